@@ -1,0 +1,100 @@
+function createPickedFile({ name, text, byteCount }) {
+  let isRead = false;
+
+  return {
+    name,
+    byteCount: byteCount ?? new TextEncoder().encode(text).length,
+    async readText() {
+      if (isRead) {
+        throw new Error(`readText was already called for '${name}'`);
+      }
+      isRead = true;
+      return text;
+    },
+  };
+}
+
+/**
+ * Implements the `fileSystem` service in memory. `privateFiles` maps a file
+ * name to its text.
+ */
+export function createFakeFileSystem(privateFiles = new Map()) {
+  const pickedFileQueue = [];
+  const savedFiles = [];
+  let isNextSaveCancelled = false;
+
+  return {
+    pickFile: async () => pickedFileQueue.shift() ?? null,
+
+    async saveFile({ name, mimeType, chunks }) {
+      if (isNextSaveCancelled) {
+        isNextSaveCancelled = false;
+        return false;
+      }
+      savedFiles.push({ name, mimeType, text: chunks.join('') });
+      return true;
+    },
+
+    async writePrivateFile(name, chunks) {
+      privateFiles.set(name, chunks.join(''));
+    },
+
+    readPrivateFile: async name => privateFiles.get(name) ?? null,
+
+    async deletePrivateFile(name) {
+      privateFiles.delete(name);
+    },
+
+    async deleteAllPrivateFiles() {
+      privateFiles.clear();
+    },
+
+    async uploadPrivateFile({ name, url, headers, onProgress, signal }) {
+      const body = privateFiles.get(name);
+      if (body === undefined) {
+        throw new Error(`private file '${name}' does not exist`);
+      }
+      onProgress?.(0);
+      const response = await fetch(url, {
+        method: 'PUT',
+        headers,
+        body,
+        signal,
+      });
+      await response.text();
+      onProgress?.(1);
+      return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+      };
+    },
+
+    async downloadPrivateFile({ name, url, onProgress, signal }) {
+      onProgress?.(0);
+      const response = await fetch(url, { signal });
+      const text = await response.text();
+      if (response.ok) {
+        privateFiles.set(name, text);
+        onProgress?.(1);
+      }
+      return { status: response.status };
+    },
+
+    // The remaining members are controls for tests.
+
+    /**
+     * Queues `{ name, text, byteCount? }` for `pickFile`, which reports a
+     * cancellation while the queue is empty.
+     */
+    queuePickedFile(file) {
+      pickedFileQueue.push(createPickedFile(file));
+    },
+
+    cancelNextSave() {
+      isNextSaveCancelled = true;
+    },
+
+    /** Returns `{ name, mimeType, text }` for each save, oldest first. */
+    getSavedFiles: () => savedFiles.slice(),
+  };
+}
