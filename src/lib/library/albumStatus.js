@@ -1,0 +1,16 @@
+import { getAlbumScore } from './overrides';
+
+/** An album whose tracks all moved elsewhere keeps its row and is not listed. */
+export const hasTracks = album => album.trackIds.length > 0;
+
+export const isAlbumRanked = album =>
+  hasTracks(album) && getAlbumScore(album) !== null;
+
+export const isAlbumUnrated = album =>
+  album.ratedTrackCount < album.includedTrackCount;
+
+export const isAlbumFullyRated = album =>
+  album.ratedTrackCount > 0 && !isAlbumUnrated(album);
+
+export const isAlbumMissing = album =>
+  album.missingTrackCount === album.trackIds.length;

@@ -1,0 +1,49 @@
+import { computeAlbumScore } from '../scoring';
+import { getScoringConfig } from '../tables/schema';
+import { getAlbumScore, getAlbumTracks } from './overrides';
+
+export const getRatingEventKind = oldValue =>
+  oldValue === null ? 'rated' : 'rerated';
+
+function summarizeTracks(tracks, config) {
+  const summary = {
+    computedScore: computeAlbumScore(tracks, config),
+    includedTrackCount: 0,
+    ratedTrackCount: 0,
+    missingTrackCount: 0,
+  };
+  tracks.forEach(track => {
+    summary.missingTrackCount += track.missing ? 1 : 0;
+    if (!track.excluded) {
+      summary.includedTrackCount += 1;
+      summary.ratedTrackCount += track.rating === null ? 0 : 1;
+    }
+  });
+  return summary;
+}
+
+/**
+ * Recomputes the score and counts of an album. A change of its effective score
+ * writes a timeline event with `eventTime` (`{ at, undated }`), unless that is null.
+ */
+export function updateAlbumSummary(transaction, albumId, eventTime) {
+  const { tables } = transaction;
+  const album = transaction.requireRow('albums', albumId);
+  const tracks = getAlbumTracks(tables, album);
+  const summary = summarizeTracks(tracks, getScoringConfig(tables));
+  const oldValue = getAlbumScore(album);
+  const newValue = getAlbumScore(
+    transaction.updateRow('albums', albumId, summary),
+  );
+
+  if (eventTime !== null && newValue !== oldValue && tracks.length > 0) {
+    transaction.insertRow('timelineEvents', {
+      entity: 'album',
+      entityId: albumId,
+      kind: getRatingEventKind(oldValue),
+      oldValue,
+      newValue,
+      ...eventTime,
+    });
+  }
+}

@@ -1,0 +1,120 @@
+import { isShallowEqual } from '../../utils/collections';
+import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { diffTables, getRow, getRows } from '../tables/table';
+import { createSortKey } from '../text';
+import { updateAlbumSummary } from './albumSummary';
+import { compareTracksByPlayOrder } from './order';
+import {
+  getAlbumTitle,
+  getArtistName,
+  getTrackAlbum,
+  getTrackTitle,
+  resolveAlbum,
+} from './overrides';
+
+const getChanges = ({ baseTables, tables }, tableName) =>
+  diffTables(baseTables[tableName], tables[tableName]);
+
+function deriveSortKeys(transaction, tableName, changes, getText) {
+  return forEachInBatches(changes, ({ oldRow, newRow }) => {
+    if (
+      newRow !== null &&
+      (oldRow === null || getText(oldRow) !== getText(newRow))
+    ) {
+      transaction.updateRow(tableName, newRow.id, {
+        sortKey: createSortKey(getText(newRow)),
+      });
+    }
+  });
+}
+
+/** Returns a Map from the id of each affected album to its current tracks. */
+function* collectAffectedAlbums(
+  { baseTables, tables },
+  albumChanges,
+  trackChanges,
+) {
+  const tracksByAlbumId = new Map();
+  const trackIds = new Set();
+  const addAlbum = album => {
+    if (album !== null && !tracksByAlbumId.has(album.id)) {
+      tracksByAlbumId.set(album.id, []);
+      getRow(baseTables.albums, album.id)?.trackIds.forEach(trackId =>
+        trackIds.add(trackId),
+      );
+    }
+  };
+
+  yield* forEachInBatches(albumChanges, ({ oldRow, newRow }) => {
+    const albumId = (oldRow ?? newRow).id;
+    addAlbum(resolveAlbum(baseTables, albumId));
+    addAlbum(resolveAlbum(tables, albumId));
+  });
+  yield* forEachInBatches(trackChanges, ({ oldRow, newRow }) => {
+    trackIds.add((oldRow ?? newRow).id);
+    addAlbum(oldRow && getTrackAlbum(baseTables, oldRow));
+    addAlbum(newRow && getTrackAlbum(tables, newRow));
+  });
+  yield* forEachInBatches(Array.from(trackIds), trackId => {
+    const track = getRow(tables.tracks, trackId);
+    if (track !== null) {
+      tracksByAlbumId.get(getTrackAlbum(tables, track).id).push(track);
+    }
+  });
+  return tracksByAlbumId;
+}
+
+function deriveTrackIds(transaction, album, tracks) {
+  const trackIds = tracks.sort(compareTracksByPlayOrder).map(track => track.id);
+  if (!isShallowEqual(album.trackIds, trackIds)) {
+    transaction.updateRow('albums', album.id, { trackIds });
+  }
+}
+
+/**
+ * A task that brings sort keys, album membership, counts and scores up to date
+ * with the changes in `transaction`. Score changes are recorded on the timeline
+ * at time `at`, unless `at` is null or the global weights changed.
+ */
+export function* deriveFields(transaction, at) {
+  const { baseTables, tables } = transaction;
+  const artistChanges = getChanges(transaction, 'artists');
+  const albumChanges = getChanges(transaction, 'albums');
+  const trackChanges = getChanges(transaction, 'tracks');
+
+  yield* scaleProgress(
+    deriveSortKeys(transaction, 'artists', artistChanges, getArtistName),
+    0,
+    0.05,
+  );
+  yield* scaleProgress(
+    deriveSortKeys(transaction, 'albums', albumChanges, getAlbumTitle),
+    0.05,
+    0.1,
+  );
+  yield* scaleProgress(
+    deriveSortKeys(transaction, 'tracks', trackChanges, getTrackTitle),
+    0.1,
+    0.7,
+  );
+  const tracksByAlbumId = yield* scaleProgress(
+    collectAffectedAlbums(transaction, albumChanges, trackChanges),
+    0.7,
+    0.7,
+  );
+
+  const hasNewWeights = tables.scoringConfig !== baseTables.scoringConfig;
+  const eventTime = hasNewWeights || at === null ? null : { at };
+  const albums = hasNewWeights
+    ? getRows(tables.albums)
+    : Array.from(tracksByAlbumId.keys(), albumId =>
+        getRow(tables.albums, albumId),
+      ).filter(Boolean);
+  const deriveAlbum = album => {
+    if (tracksByAlbumId.has(album.id)) {
+      deriveTrackIds(transaction, album, tracksByAlbumId.get(album.id));
+    }
+    updateAlbumSummary(transaction, album.id, eventTime);
+  };
+  yield* scaleProgress(forEachInBatches(albums, deriveAlbum), 0.7, 1);
+}

@@ -1,0 +1,44 @@
+// Comparators over rows. Each ends with the id, so none ties.
+import { compareStrings } from '../text';
+import { getAlbumScore, getAlbumYear, getTrackNumber } from './overrides';
+
+const UNKNOWN_YEAR = Number.MAX_SAFE_INTEGER;
+
+/** Orders non-negative numbers from high to low, with null last. */
+export const compareDescending = (left, right) => (right ?? -1) - (left ?? -1);
+
+export const compareAlphabetically = (left, right) =>
+  compareStrings(left.sortKey, right.sortKey) || left.id - right.id;
+
+export const compareByLastPlayed = (left, right) =>
+  compareDescending(left.lastPlayedAt, right.lastPlayedAt) ||
+  compareAlphabetically(left, right);
+
+export const compareAlbumsByRank = (left, right) =>
+  compareDescending(getAlbumScore(left), getAlbumScore(right)) ||
+  right.ratedTrackCount - left.ratedTrackCount ||
+  compareAlphabetically(left, right);
+
+export const compareAlbumsByYear = (left, right) =>
+  (getAlbumYear(left) ?? UNKNOWN_YEAR) -
+    (getAlbumYear(right) ?? UNKNOWN_YEAR) || compareAlphabetically(left, right);
+
+export const compareTracksByRank = (left, right) =>
+  compareDescending(left.rating, right.rating) ||
+  compareAlphabetically(left, right);
+
+export const compareTracksByPlayOrder = (left, right) =>
+  left.disc - right.disc ||
+  getTrackNumber(left) - getTrackNumber(right) ||
+  compareAlphabetically(left, right);
+
+/**
+ * Returns `rows` in a pseudo-random order that depends only on `seed` and each
+ * id, so that adding or removing a row moves no other.
+ */
+export function shuffleRows(rows, seed) {
+  return rows
+    .map(row => ({ row, key: (Math.sin((row.id + 1) * seed) * 1e6) % 1 }))
+    .sort((left, right) => left.key - right.key || left.row.id - right.row.id)
+    .map(({ row }) => row);
+}

@@ -1,0 +1,46 @@
+// The effective value of each field that the user can override.
+import { getRow } from '../tables/table';
+
+export const getArtistName = artist => artist.overrideName ?? artist.name;
+
+export const getAlbumTitle = album => album.overrideTitle ?? album.title;
+
+export const getAlbumYear = album => album.overrideYear ?? album.year;
+
+export const getAlbumScore = album => album.manualScore ?? album.computedScore;
+
+export const getTrackTitle = track => track.overrideTitle ?? track.title;
+
+export const getTrackNumber = track => track.overrideNumber ?? track.number;
+
+/** Follows joins from `artistId` to the artist row that the user sees. */
+export function resolveArtist(tables, artistId) {
+  const artist = getRow(tables.artists, artistId);
+  return artist === null || artist.joinedArtistId === null
+    ? artist
+    : resolveArtist(tables, artist.joinedArtistId);
+}
+
+/** Follows joins from `albumId` to the album row that the user sees. */
+export function resolveAlbum(tables, albumId) {
+  const album = getRow(tables.albums, albumId);
+  return album === null || album.joinedAlbumId === null
+    ? album
+    : resolveAlbum(tables, album.joinedAlbumId);
+}
+
+export const getAlbumArtist = (tables, album) =>
+  resolveArtist(tables, album.overrideArtistId ?? album.artistId);
+
+export const getAlbumTracks = (tables, album) =>
+  album.trackIds.map(trackId => getRow(tables.tracks, trackId));
+
+export const getTrackAlbum = (tables, track) =>
+  resolveAlbum(tables, track.overrideAlbumId ?? track.albumId);
+
+export function getTrackArtist(tables, track) {
+  const artistId = track.overrideArtistId ?? track.artistId;
+  return artistId === null
+    ? getAlbumArtist(tables, getTrackAlbum(tables, track))
+    : resolveArtist(tables, artistId);
+}

@@ -1,0 +1,33 @@
+import { formatInteger } from '../utils/format';
+import { UserError } from './errors';
+
+export const MAX_TRACK_COUNT = 150_000;
+export const MAX_FILE_BYTE_COUNT = 256 * 1024 * 1024;
+export const MAX_NOTE_LENGTH = 20_000;
+export const MAX_NAME_LENGTH = 300;
+export const MAX_RULE_COUNT = 20;
+
+/** Returns the user-facing message for an invalid name or title, or null. */
+export function getNameError(name) {
+  if (name.trim() === '') {
+    return 'This can’t be empty.';
+  }
+  return name.trim().length > MAX_NAME_LENGTH
+    ? `Use at most ${MAX_NAME_LENGTH} characters.`
+    : null;
+}
+
+/** Returns the user-facing message for an over-long note, or null. */
+export function getNoteError(body) {
+  return body.length > MAX_NOTE_LENGTH
+    ? `A note can hold at most ${formatInteger(MAX_NOTE_LENGTH)} characters.`
+    : null;
+}
+
+export function assertFileSize(byteCount) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new UserError(
+      `The file is over the ${MAX_FILE_BYTE_COUNT / 2 ** 20} MB limit.`,
+    );
+  }
+}

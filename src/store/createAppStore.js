@@ -1,0 +1,56 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import { memoizeByIdentity } from '../utils/collections';
+import { backupSlice } from './backup/backupSlice';
+import { lockSlice } from './lock/lockSlice';
+import { playbackSlice } from './playback/playbackSlice';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { ratingImportSlice } from './ratingImport/ratingImportSlice';
+import { scanSlice } from './scan/scanSlice';
+import { createPersistence } from './storage/persistence';
+import { storageSlice } from './storage/storageSlice';
+import { tablesSlice } from './tables/tablesSlice';
+
+const reducer = combineSlices(
+  tablesSlice,
+  storageSlice,
+  preferencesSlice,
+  scanSlice,
+  playbackSlice,
+  lockSlice,
+  backupSlice,
+  ratingImportSlice,
+);
+
+/**
+ * Returns a store that already holds artists and albums, loads the other tables
+ * in the background and saves every change. `services` is described in
+ * docs/services.md.
+ */
+export function createAppStore(services) {
+  const persistence = createPersistence(services.keyValueStorage);
+  const extraArgument = {
+    ...services,
+    persistence,
+    /** Returns this store's single result of `createInstance(services)`. */
+    getInstance: memoizeByIdentity(createInstance => createInstance(services)),
+  };
+  const store = configureStore({
+    reducer,
+    preloadedState: persistence.readInitialState(reducer),
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both checks traverse every row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware({ extra: extraArgument }).middleware),
+  });
+  store.subscribe(() => persistence.saveState(store));
+  extraArgument.hydration = persistence.hydrateStore(store);
+  return store;
+}

@@ -1,0 +1,96 @@
+// The Library grids. Each list holds objects with `id` and `sortKey`.
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  hasTracks,
+  isAlbumMissing,
+  isAlbumUnrated,
+} from '../../lib/library/albumStatus';
+import {
+  compareAlbumsByRank,
+  compareAlphabetically,
+  compareByLastPlayed,
+  compareDescending,
+  shuffleRows,
+} from '../../lib/library/order';
+import { createSortedIndex } from '../../lib/tables/indexes';
+import { memoizeByIdentity } from '../../utils/collections';
+import { LOCKED } from '../lock/guards';
+import { selectIsLocked } from '../lock/lockSlice';
+import { selectPreference } from '../preferences/preferencesSlice';
+import { selectCatalogues, sortByYear } from './artistSelectors';
+
+const ALBUM_INDEXES = {
+  alphabetical: createSortedIndex(hasTracks, compareAlphabetically),
+  score: createSortedIndex(hasTracks, compareAlbumsByRank),
+  lastPlayed: createSortedIndex(hasTracks, compareByLastPlayed),
+};
+
+const ARTIST_COMPARATORS = {
+  alphabetical: compareAlphabetically,
+  score: (left, right) =>
+    compareDescending(left.averageScore, right.averageScore) ||
+    right.ratedAlbumCount - left.ratedAlbumCount ||
+    compareAlphabetically(left, right),
+  lastPlayed: compareByLastPlayed,
+};
+
+const selectHidesMissing = state =>
+  selectPreference(state, 'hideMissingAlbums');
+
+const protectScoreSort = selectList => (state, sort) =>
+  sort === 'score' && selectIsLocked(state) ? LOCKED : selectList(state, sort);
+
+const omitMissingAlbums = memoizeByIdentity(albums =>
+  albums.filter(album => !isAlbumMissing(album)),
+);
+
+export const selectHasAlbums = state => state.tables.albums.length > 0;
+
+/** `sort` is 'alphabetical', 'score' or 'lastPlayed'. */
+export const selectAlbumList = protectScoreSort((state, sort) => {
+  const albums = ALBUM_INDEXES[sort](state.tables.albums);
+  return selectHidesMissing(state) ? omitMissingAlbums(albums) : albums;
+});
+
+/** `sort` is 'alphabetical', 'score' or 'lastPlayed'. */
+export const selectArtistList = protectScoreSort(
+  createSelector(
+    [selectCatalogues, selectHidesMissing, (_state, sort) => sort],
+    (catalogues, hidesMissing, sort) =>
+      Array.from(catalogues.values())
+        .filter(catalogue => !(hidesMissing && catalogue.missing))
+        .sort(ARTIST_COMPARATORS[sort]),
+  ),
+);
+
+const selectUnratedAlphabetically = createSelector(
+  [state => selectAlbumList(state, 'alphabetical')],
+  albums => albums.filter(isAlbumUnrated),
+);
+
+const UNRATED_SELECTORS = {
+  alphabetical: selectUnratedAlphabetically,
+  artist: createSelector(
+    [state => selectArtistList(state, 'alphabetical'), selectHidesMissing],
+    (catalogues, hidesMissing) =>
+      catalogues.flatMap(({ albums, sortKey }) =>
+        sortByYear(albums)
+          .filter(
+            album =>
+              isAlbumUnrated(album) && !(hidesMissing && isAlbumMissing(album)),
+          )
+          .map(({ id }) => ({ id, sortKey })),
+      ),
+  ),
+  shuffled: createSelector(
+    [
+      selectUnratedAlphabetically,
+      state => selectPreference(state, 'shuffleSeed'),
+    ],
+    shuffleRows,
+  ),
+};
+
+/** `sort` is 'artist', 'alphabetical' or 'shuffled'. */
+export const selectUnratedAlbumList = (state, sort) =>
+  UNRATED_SELECTORS[sort](state);

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const playbackSlice = createSlice({
+  name: 'playback',
+  initialState: {},
+  reducers: {},
+});

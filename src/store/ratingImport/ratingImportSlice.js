@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const ratingImportSlice = createSlice({
+  name: 'ratingImport',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const scanSlice = createSlice({
+  name: 'scan',
+  initialState: {},
+  reducers: {},
+});

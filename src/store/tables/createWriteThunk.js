@@ -1,0 +1,102 @@
+import { UserError } from '../../lib/errors';
+import { deriveFields } from '../../lib/library/deriveFields';
+import { createTransaction } from '../../lib/tables/transaction';
+import { isShallowEqual } from '../../utils/collections';
+import { runInSlices, runToCompletion, scaleProgress } from '../../utils/tasks';
+import { assertUnlocked } from '../lock/guards';
+import {
+  selectIsHydrated,
+  selectTablesGeneration,
+} from '../storage/storageSlice';
+import { waitForHydration } from '../storage/thunks';
+import { tablesChanged } from './tablesSlice';
+
+function commitTransaction(
+  dispatch,
+  { baseTables, tables },
+  cause,
+  at,
+  result,
+) {
+  if (!isShallowEqual(baseTables, tables)) {
+    dispatch(tablesChanged({ tables, cause, at, result }));
+  }
+  return result;
+}
+
+/**
+ * Creates a thunk that runs `applyChanges(transaction, argument, { at, state })`,
+ * updates derived fields and commits all of it as one action. The thunk resolves
+ * to the result of `applyChanges`; if that throws, nothing changes. After
+ * hydration the write is synchronous.
+ */
+export function createWriteThunk(
+  cause,
+  applyChanges,
+  { isProtected = false } = {},
+) {
+  return argument =>
+    async (dispatch, getState, { clock }) => {
+      if (!selectIsHydrated(getState())) {
+        await dispatch(waitForHydration());
+      }
+      const state = getState();
+      if (isProtected) {
+        assertUnlocked(state);
+      }
+      const at = clock.getTime();
+      const transaction = createTransaction(state.tables);
+      const result = applyChanges(transaction, argument, { at, state });
+      runToCompletion(deriveFields(transaction, at));
+      return commitTransaction(dispatch, transaction, cause, at, result);
+    };
+}
+
+/**
+ * Like `createWriteThunk`, for a generator that runs in time slices; the action
+ * creator takes `(argument, onProgress)`. If another write commits meanwhile, the
+ * generator runs again, uninterrupted, on the new tables.
+ */
+export function createSlicedWriteThunk(
+  cause,
+  generateChanges,
+  { isProtected = false } = {},
+) {
+  return (argument, onProgress) =>
+    async (dispatch, getState, { clock }) => {
+      await dispatch(waitForHydration());
+      const initialState = getState();
+      if (isProtected) {
+        assertUnlocked(initialState);
+      }
+
+      function* runTransaction(state) {
+        const at = clock.getTime();
+        const transaction = createTransaction(state.tables);
+        const result = yield* scaleProgress(
+          generateChanges(transaction, argument, { at, state }),
+          0,
+          0.7,
+        );
+        yield* scaleProgress(deriveFields(transaction, at), 0.7, 1);
+        return () =>
+          commitTransaction(dispatch, transaction, cause, at, result);
+      }
+
+      const commitSlicedRun = await runInSlices(
+        runTransaction(initialState),
+        onProgress,
+      );
+      const state = getState();
+      if (
+        selectTablesGeneration(state) !== selectTablesGeneration(initialState)
+      ) {
+        throw new UserError(
+          'Your data was replaced meanwhile, so this was cancelled.',
+        );
+      }
+      return state.tables === initialState.tables
+        ? commitSlicedRun()
+        : runToCompletion(runTransaction(state))();
+    };
+}

@@ -1,0 +1,46 @@
+import dayjs from 'dayjs';
+
+const NO_VALUE = '–';
+
+/** A track rating or an album override: one decimal. */
+export const formatRating = rating =>
+  rating === null ? NO_VALUE : rating.toFixed(1);
+
+/** A computed score has two decimals and an override has one. */
+export function formatScore(score, isOverridden = false) {
+  return score === null || isOverridden
+    ? formatRating(score)
+    : score.toFixed(2);
+}
+
+export const formatInteger = value =>
+  String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "4:08", or "1:04:08" from one hour. */
+export function formatPosition(positionSec) {
+  const padField = value => String(value).padStart(2, '0');
+  const minutes = Math.floor(positionSec / 60);
+  const seconds = padField(Math.floor(positionSec % 60));
+  return minutes < 60
+    ? `${minutes}:${seconds}`
+    : `${Math.floor(minutes / 60)}:${padField(minutes % 60)}:${seconds}`;
+}
+
+/** "42 min", or "1 h 12 min" from one hour. */
+export function formatDuration(durationSec) {
+  const minutes = Math.ceil(durationSec / 60);
+  return minutes < 60
+    ? `${minutes} min`
+    : `${formatInteger(Math.floor(minutes / 60))} h ${minutes % 60} min`;
+}
+
+export const formatDate = time => dayjs(time).format('D MMM YYYY');
+
+export const formatDateTime = time => dayjs(time).format('D MMM YYYY, HH:mm');
+
+/** Joins the truthy parts: "Mara Venn · 2019". */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

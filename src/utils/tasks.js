@@ -1,0 +1,60 @@
+// A task is a generator object that yields wherever it may be interrupted. A
+// yielded number is its progress in [0, 1].
+const TIME_SLICE_MS = 12;
+const BATCH_SIZE = 128;
+
+export const yieldToEventLoop = () =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
+/** Runs `task` in time slices that leave room for rendering and input. */
+export async function runInSlices(task, onProgress) {
+  let sliceStartTime = Date.now();
+  let step = task.next();
+  while (!step.done) {
+    if (Math.abs(Date.now() - sliceStartTime) >= TIME_SLICE_MS) {
+      if (step.value !== undefined) {
+        onProgress?.(step.value);
+      }
+      await yieldToEventLoop();
+      sliceStartTime = Date.now();
+    }
+    step = task.next();
+  }
+  return step.value;
+}
+
+export function runToCompletion(task) {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
+// Hermes runs a loop several times faster outside a generator body.
+function visitRange(items, startIndex, visitItem) {
+  const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
+  for (let index = startIndex; index < endIndex; index++) {
+    visitItem(items[index], index);
+  }
+}
+
+/** A task that calls `visitItem(item, index)` for each of `items`. */
+export function* forEachInBatches(items, visitItem) {
+  for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    yield index / items.length;
+    visitRange(items, index, visitItem);
+  }
+}
+
+/** Wraps `task` so that its progress runs from `start` to `end`. */
+export function* scaleProgress(task, start, end) {
+  let step = task.next();
+  while (!step.done) {
+    yield step.value === undefined
+      ? undefined
+      : start + step.value * (end - start);
+    step = task.next();
+  }
+  return step.value;
+}
