@@ -1,0 +1,23 @@
+const STATUS_BY_CODE = {
+  'invalid-request': 400,
+  unauthenticated: 401,
+  'recent-sign-in-required': 403,
+  'no-backup': 404,
+  'method-not-allowed': 405,
+  conflict: 409,
+  'too-large': 413,
+  'quota-exceeded': 429,
+  internal: 500,
+};
+
+/** A refusal whose code and message are sent to the caller. */
+class RequestError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'RequestError';
+    this.code = code;
+    this.status = STATUS_BY_CODE[code];
+  }
+}
+
+module.exports = { RequestError };

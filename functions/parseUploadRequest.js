@@ -1,0 +1,48 @@
+const { RequestError } = require('./RequestError');
+
+const MAX_BACKUP_BYTE_COUNT = 256 * 1024 * 1024;
+
+// A generation is an int64, so it travels as a decimal string.
+const GENERATION_PATTERN = /^[1-9]\d{0,18}$/;
+
+function parseInteger(body, name, minimum) {
+  if (!Number.isSafeInteger(body[name]) || body[name] < minimum) {
+    throw new RequestError(
+      'invalid-request',
+      `${name} must be an integer >= ${minimum}`,
+    );
+  }
+  return body[name];
+}
+
+function parseExpectedGeneration({ expectedGeneration: value }) {
+  if (
+    value === null ||
+    (typeof value === 'string' && GENERATION_PATTERN.test(value))
+  ) {
+    return value;
+  }
+  throw new RequestError(
+    'invalid-request',
+    'expectedGeneration must be null or a positive decimal string',
+  );
+}
+
+/** Validates every value that becomes a signed header. */
+function parseUploadRequest(body) {
+  const byteCount = parseInteger(body, 'byteCount', 1);
+  if (byteCount > MAX_BACKUP_BYTE_COUNT) {
+    throw new RequestError(
+      'too-large',
+      `byteCount must be <= ${MAX_BACKUP_BYTE_COUNT}, received ${byteCount}`,
+    );
+  }
+  return {
+    byteCount,
+    expectedGeneration: parseExpectedGeneration(body),
+    ratingCount: parseInteger(body, 'ratingCount', 0),
+    noteCount: parseInteger(body, 'noteCount', 0),
+  };
+}
+
+module.exports = { MAX_BACKUP_BYTE_COUNT, parseUploadRequest };
