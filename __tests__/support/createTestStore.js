@@ -1,0 +1,67 @@
+import { randomBytes } from 'node:crypto';
+import { createFakeAudioRoute } from '../../dev/fakeAudioRoute';
+import { createFakeFileSystem } from '../../dev/fakeFileSystem';
+import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
+import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
+import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
+import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
+import { createAppStore } from '../../src/store/createAppStore';
+import { scanLibrary } from '../../src/store/scan/thunks';
+import { waitForHydration } from '../../src/store/storage/thunks';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const START_TIME = new Date(2027, 0, 7, 12).getTime();
+
+function createFakeClock() {
+  let time = START_TIME;
+  let monotonicTime = 0;
+  return {
+    getTime: () => time,
+    getMonotonicTime: () => monotonicTime,
+    /** Changes the wall clock alone, as a user can. */
+    setTime(newTime) {
+      time = newTime;
+    },
+    advanceTime(durationMs) {
+      time += durationMs;
+      monotonicTime += durationMs;
+    },
+  };
+}
+
+/** `records` defaults to the sample library; other options replace services. */
+export function createTestServices({
+  records,
+  permission = 'granted',
+  ...overrides
+} = {}) {
+  return {
+    audioRoute: createFakeAudioRoute(),
+    clock: createFakeClock(),
+    cloud: null,
+    fileSystem: createFakeFileSystem(),
+    keyValueStorage: createFakeKeyValueStorage(),
+    mediaLibrary: createFakeMediaLibrary({ records, permission }),
+    random: {
+      getRandomBytes: byteCount => Uint8Array.from(randomBytes(byteCount)),
+    },
+    secureStorage: createFakeSecureStorage(),
+    trackPlayer: createFakeTrackPlayer(),
+    ...overrides,
+  };
+}
+
+/** Opens a hydrated store on `services`, as a launch of the app does. */
+export async function openStore(services) {
+  const store = createAppStore(services);
+  await store.dispatch(waitForHydration());
+  return store;
+}
+
+/** Returns `{ store, services }` after a first scan. */
+export async function createTestStore(options) {
+  const services = createTestServices(options);
+  const store = await openStore(services);
+  await store.dispatch(scanLibrary());
+  return { store, services };
+}
