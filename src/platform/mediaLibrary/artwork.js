@@ -34,6 +34,7 @@ export function createArtworkResolver() {
       ).finally(() => pendingRequests.delete(requestKey));
       pendingRequests.set(requestKey, request);
     }
-    return pendingRequests.get(requestKey);
+    // iOS resolves nil as undefined.
+    return (await pendingRequests.get(requestKey)) ?? null;
   };
 }

@@ -1,9 +1,9 @@
 import { formatArtworkUri } from './artwork';
 
-function getReleaseYear({ releaseTime }) {
-  return releaseTime === undefined
+function getReleaseYear(row) {
+  return row.releaseTime === undefined
     ? undefined
-    : new Date(releaseTime * 1000).getUTCFullYear();
+    : new Date(row.releaseTime * 1000).getUTCFullYear();
 }
 
 // MPMediaItem reports an absent number or album id as 0.

@@ -1,0 +1,175 @@
+import fs from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import fc from 'fast-check';
+import { NativeModules } from 'react-native';
+import { installFileModule, mockFileFetch } from './support/fakeFileModule';
+
+const { nativeModule, listFiles } = installFileModule();
+const picker = { pick: jest.fn(), writeDocuments: jest.fn() };
+NativeModules.RNDocumentPicker = picker;
+const {
+  createFileSystem,
+} = require('../../src/platform/fileSystem/createFileSystem');
+
+const CANCELLATION = { code: 'OPERATION_CANCELED' };
+const fileSystem = createFileSystem();
+
+function queuePickedFile(name, text) {
+  const inbox = `${nativeModule.RNFSTemporaryDirectoryPath}/app.verso.player-Inbox`;
+  fs.mkdirSync(inbox);
+  fs.writeFileSync(`${inbox}/${name}`, text);
+  const uri = pathToFileURL(`${inbox}/${name}`).href;
+  picker.pick.mockResolvedValue([{ uri, name, size: Buffer.byteLength(text) }]);
+}
+
+beforeEach(() => {
+  mockFileFetch();
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe('private files', () => {
+  it('round-trips any chunks', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.string({ unit: 'grapheme' })),
+        async chunks => {
+          await fileSystem.writePrivateFile('a.json', chunks);
+
+          expect(await fileSystem.readPrivateFile('a.json')).toBe(
+            chunks.join(''),
+          );
+        },
+      ),
+      { seed: 8, numRuns: 50 },
+    ));
+
+  it('keeps multi-byte characters intact across write blocks', async () => {
+    const chunks = ['x', '夜道🎵é'.repeat(60000), 'y'];
+
+    await fileSystem.writePrivateFile('a.json', chunks);
+
+    const text = await fileSystem.readPrivateFile('a.json');
+    expect(text === chunks.join('')).toBe(true);
+  });
+
+  it('writes one file, in a directory excluded from backups', async () => {
+    const mkdir = jest.spyOn(nativeModule, 'mkdir');
+
+    await fileSystem.writePrivateFile('a.json', ['old']);
+    await fileSystem.writePrivateFile('a.json', ['new']);
+
+    expect(listFiles()).toEqual(['Documents/private/files/a.json']);
+    expect(mkdir).toHaveBeenCalledWith(expect.stringMatching(/\/files$/), {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+  });
+
+  it.each([
+    ['writeFile', '.partial'],
+    ['appendFile', '.partial'],
+    ['moveFile', 'a.json'],
+    ['moveFile', '.partial'],
+  ])('keeps the old content when %s fails for %s', async (method, suffix) => {
+    await fileSystem.writePrivateFile('a.json', ['old']);
+    const originalMethod = nativeModule[method];
+    const spy = jest
+      .spyOn(nativeModule, method)
+      .mockImplementation((path, ...rest) =>
+        path.endsWith(suffix)
+          ? Promise.reject(new Error('ENOSPC'))
+          : originalMethod(path, ...rest),
+      );
+
+    await expect(
+      fileSystem.writePrivateFile('a.json', ['new']),
+    ).rejects.toThrow('ENOSPC');
+    expect(await fileSystem.readPrivateFile('a.json')).toBe('old');
+
+    spy.mockRestore();
+    await fileSystem.deletePrivateFile('a.json');
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('reads an absent file as null and deletes it without an error', async () => {
+    await fileSystem.deletePrivateFile('a.json');
+
+    expect(await fileSystem.readPrivateFile('a.json')).toBeNull();
+  });
+
+  it('deletes all private files and unread picked copies', async () => {
+    await fileSystem.writePrivateFile('a.json', ['a']);
+    queuePickedFile('backup.json', '{}');
+    await fileSystem.pickFile();
+    fs.writeFileSync(`${nativeModule.RNFSTemporaryDirectoryPath}/other`, '');
+
+    await fileSystem.deleteAllPrivateFiles();
+
+    expect(listFiles()).toEqual(['tmp/other']);
+  });
+});
+
+describe('pickFile', () => {
+  it('reads the text without its byte order mark and deletes the copy', async () => {
+    queuePickedFile('my ratings.csv', '\ufeffZoë');
+
+    const file = await fileSystem.pickFile();
+
+    expect(file).toMatchObject({ name: 'my ratings.csv', byteCount: 7 });
+    expect(await file.readText()).toBe('Zoë');
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('rejects when iOS cannot decode the file', async () => {
+    queuePickedFile('a.csv', '');
+    mockFileFetch().mockResolvedValue({ text: async () => undefined });
+
+    const file = await fileSystem.pickFile();
+
+    await expect(file.readText()).rejects.toThrow('not valid UTF-8');
+  });
+
+  it('returns null on cancellation and rejects on another error', async () => {
+    picker.pick
+      .mockRejectedValueOnce(CANCELLATION)
+      .mockRejectedValueOnce(new Error('no activity'));
+
+    expect(await fileSystem.pickFile()).toBeNull();
+    await expect(fileSystem.pickFile()).rejects.toThrow('no activity');
+  });
+});
+
+describe('saveFile', () => {
+  const file = {
+    name: 'My list.csv',
+    mimeType: 'text/csv',
+    chunks: ['é', 'a'],
+  };
+
+  it('exports a file with the given name and deletes the source', async () => {
+    let savedFile;
+    picker.writeDocuments.mockImplementation(async ({ sourceUris: [uri] }) => {
+      savedFile = { uri, text: fs.readFileSync(new URL(uri), 'utf8') };
+      return [{ uri, error: null }];
+    });
+
+    expect(await fileSystem.saveFile(file)).toBe(true);
+    expect(savedFile).toEqual({
+      uri: expect.stringMatching(/\/My%20list\.csv$/),
+      text: 'éa',
+    });
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('returns false on cancellation', async () => {
+    picker.writeDocuments.mockRejectedValue(CANCELLATION);
+
+    expect(await fileSystem.saveFile(file)).toBe(false);
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('rejects when the picker reports a write error', async () => {
+    picker.writeDocuments.mockResolvedValue([{ error: 'No output stream' }]);
+
+    await expect(fileSystem.saveFile(file)).rejects.toThrow('No output stream');
+  });
+});
