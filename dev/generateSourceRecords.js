@@ -1,5 +1,4 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { createIntegerGenerator } from './createIntegerGenerator';
 import { getAudioUri, getCoverUri } from './mediaUris';
 
 const splitWords = text => text.trim().split(/\s+/);
@@ -92,10 +91,7 @@ function createNameGenerator(getInteger) {
  * The same `seed` returns the same records.
  */
 export function generateSourceRecords({ trackCount, seed = 1 }) {
-  const generator = xoroshiro128plus(seed);
-  // The first outputs for small seeds are correlated.
-  generator.jump();
-  const getInteger = (min, max) => uniformInt(generator, min, max);
+  const getInteger = createIntegerGenerator(seed);
   const { createTitle, createArtistName } = createNameGenerator(getInteger);
   const records = [];
   let albumCount = 0;

@@ -1,0 +1,40 @@
+import * as trackPlayer from 'react-native-track-player';
+import { createFakeAudioRoute } from '../fakeAudioRoute';
+import { createFakeKeyValueStorage } from '../fakeKeyValueStorage';
+import { createFakeSecureStorage } from '../fakeSecureStorage';
+import { createDevCloud } from '../firebase/createDevCloud';
+import { createBrowserFileSystem } from './createBrowserFileSystem';
+import { createBrowserMediaLibrary } from './createBrowserMediaLibrary';
+
+/** Returns the services of docs/services.md, persisted in `storage`. */
+export function createBrowserServices({ storage, records, parameters }) {
+  const openKeyValueStorage = name =>
+    createFakeKeyValueStorage(storage.openMap(name));
+
+  return {
+    mediaLibrary: createBrowserMediaLibrary({
+      records,
+      isAccessDenied: parameters.get('permission') === 'denied',
+      deviceSettings: storage.openMap('deviceSettings'),
+    }),
+    trackPlayer,
+    audioRoute: createFakeAudioRoute(),
+    keyValueStorage: openKeyValueStorage('keyValueStorage'),
+    secureStorage: createFakeSecureStorage(storage.openMap('secureStorage')),
+    fileSystem: createBrowserFileSystem(storage.openMap('privateFiles')),
+    cloud:
+      parameters.get('cloud') === 'off'
+        ? null
+        : createDevCloud({
+            sessionStorage: openKeyValueStorage('cloudSession'),
+          }),
+    clock: {
+      getTime: () => Date.now(),
+      getMonotonicTime: () => performance.now(),
+    },
+    random: {
+      getRandomBytes: byteCount =>
+        crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { createAppStore } from '../../src/store/createAppStore';
+import { startPlayback } from '../../src/store/playback/startPlayback';
+import {
+  selectPermissionStatus,
+  selectScanProgress,
+} from '../../src/store/scan/scanSlice';
+import { createBrowserServices } from './createBrowserServices';
+import { mountDevPanel } from './DevPanel';
+import { selectLibrarySource } from './librarySources';
+import { loadSampleHistoryOnce } from './loadSampleHistoryOnce';
+import { openPersistentStorage } from './openPersistentStorage';
+
+const selectIsScanComplete = state =>
+  selectPermissionStatus(state) === 'granted' &&
+  selectScanProgress(state) === null;
+
+// Text is measured on the first render, so the fonts must be loaded by then.
+function loadFonts() {
+  return Promise.all(Array.from(document.fonts, font => font.load()));
+}
+
+// Two tabs would overwrite each other's pages, so the newest tab takes over.
+async function openExclusiveStorage(databaseName) {
+  const { promise: lockAcquired, resolve } = Promise.withResolvers();
+  const storagePromise = lockAcquired.then(() =>
+    openPersistentStorage(databaseName),
+  );
+  navigator.locks
+    .request(databaseName, { steal: true }, () => new Promise(() => resolve()))
+    .catch(async () => {
+      await (await storagePromise).close();
+      window.top.location.replace(`/inactive.html${location.search}`);
+    });
+  return storagePromise;
+}
+
+async function startApp() {
+  const parameters = new URLSearchParams(location.search);
+  const { musicDirectory } = await (await fetch('/config.json')).json();
+  const source = selectLibrarySource({ parameters, musicDirectory });
+  const [storage] = await Promise.all([
+    openExclusiveStorage(`verso:${source.id}`),
+    loadFonts(),
+  ]);
+
+  const services = createBrowserServices({
+    storage,
+    records: source.records,
+    parameters,
+  });
+  const store = createAppStore(services);
+  store.dispatch(startPlayback());
+
+  const ready =
+    parameters.get('history') === 'sample'
+      ? loadSampleHistoryOnce({ store, storage })
+      : Promise.resolve();
+
+  // For browser tests and the console.
+  window.verso = {
+    store,
+    services,
+    storage,
+    ready,
+    isScanComplete: () => selectIsScanComplete(store.getState()),
+  };
+  mountDevPanel({ store, services, storage });
+
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: { store, services },
+  });
+}
+
+startApp().catch(error => {
+  console.error(error);
+  document.getElementById('page-message')?.replaceChildren(error.message);
+});

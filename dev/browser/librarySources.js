@@ -1,0 +1,86 @@
+import { generateSourceRecords } from '../generateSourceRecords';
+import { createSampleRecords } from '../sampleRecords';
+
+const MAX_GENERATED_TRACK_COUNT = 200000;
+
+async function fetchUncached(url) {
+  const response = await fetch(url, { cache: 'no-store', mode: 'same-origin' });
+  if (!response.ok) {
+    throw new Error(`GET ${url} returned status ${response.status}`);
+  }
+  return response;
+}
+
+// The response has one JSON line for each file: its record, or null.
+async function fetchMusicRecords({ onProgress }) {
+  const response = await fetchUncached('/music/records');
+  const totalCount = Number(response.headers.get('x-total-count'));
+  const reader = response.body.pipeThrough(new TextDecoderStream()).getReader();
+  const records = [];
+  let completedCount = 0;
+  let partialLine = '';
+
+  for (
+    let chunk = await reader.read();
+    !chunk.done;
+    chunk = await reader.read()
+  ) {
+    const lines = (partialLine + chunk.value).split('\n');
+    partialLine = lines.pop();
+    completedCount += lines.length;
+    records.push(...lines.map(line => JSON.parse(line)).filter(Boolean));
+    onProgress({
+      completedCount,
+      totalCount,
+      skippedCount: completedCount - records.length,
+    });
+  }
+  return records;
+}
+
+function createUrlSource(recordsUrl) {
+  const url = new URL(recordsUrl, location.href);
+  if (url.origin !== location.origin) {
+    throw new RangeError(
+      `records must be a same-origin URL, received '${recordsUrl}'`,
+    );
+  }
+  return {
+    id: `records:${url.pathname}${url.search}`,
+    records: async () => (await fetchUncached(url)).json(),
+  };
+}
+
+function createGeneratedSource(trackCountText) {
+  const trackCount = Number(trackCountText);
+  if (!/^\d+$/.test(trackCountText) || trackCount > MAX_GENERATED_TRACK_COUNT) {
+    throw new RangeError(
+      `trackCount must be an integer in [0, ${MAX_GENERATED_TRACK_COUNT}], received '${trackCountText}'`,
+    );
+  }
+  let records;
+  return {
+    id: `generated:${trackCount}`,
+    records: async () => (records ??= generateSourceRecords({ trackCount })),
+  };
+}
+
+/**
+ * Returns `{ id, records }` for the URL `parameters`. `id` names the stored data
+ * of the source, and `records` is an argument of `createFakeMediaLibrary`.
+ */
+export function selectLibrarySource({ parameters, musicDirectory }) {
+  if (parameters.has('records')) {
+    return createUrlSource(parameters.get('records'));
+  }
+  if (parameters.has('trackCount')) {
+    return createGeneratedSource(parameters.get('trackCount'));
+  }
+  if (parameters.get('library') === 'empty') {
+    return { id: 'empty', records: [] };
+  }
+  if (musicDirectory) {
+    return { id: `music:${musicDirectory}`, records: fetchMusicRecords };
+  }
+  return { id: 'sample', records: createSampleRecords() };
+}
