@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { getPlayerStatus, openApp, setRecords, waitForScan } from './app';
+export { createAlbumRecords } from './records';
+export { test } from './test';
+export { dragTouch, dragTouchBy, getPoint, startTouch } from './touch';

@@ -1,0 +1,55 @@
+const DEFAULT_STEP_COUNT = 12;
+
+function waitForFrame(page) {
+  return page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+/** Returns the point at fractions `x` and `y` of `locator`, once it is at rest. */
+export async function getPoint(locator, { x = 0.5, y = 0.5 } = {}) {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  return { x: box.x + box.width * x, y: box.y + box.height * y };
+}
+
+/** Starts a touch at `startPoint` and returns `{ moveTo, release }`. */
+export async function startTouch(page, startPoint) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let currentPoint = startPoint;
+  await dispatchTouch('touchStart', [startPoint]);
+
+  return {
+    async moveTo(endPoint, { stepCount = DEFAULT_STEP_COUNT } = {}) {
+      const { x, y } = currentPoint;
+      for (let step = 1; step <= stepCount; step += 1) {
+        const fraction = step / stepCount;
+        currentPoint = {
+          x: x + (endPoint.x - x) * fraction,
+          y: y + (endPoint.y - y) * fraction,
+        };
+        await dispatchTouch('touchMove', [currentPoint]);
+      }
+      await waitForFrame(page);
+    },
+    async release() {
+      await dispatchTouch('touchEnd', []);
+      await waitForFrame(page);
+    },
+  };
+}
+
+/** Drags between two points. `holdMs` is the length of an initial long press. */
+export async function dragTouch(page, { from, to, holdMs = 0, stepCount }) {
+  const touch = await startTouch(page, from);
+  await page.waitForTimeout(holdMs);
+  await touch.moveTo(to, { stepCount });
+  await touch.release();
+}
+
+/** Drags from the centre of `locator` by `x` and `y` pixels. */
+export async function dragTouchBy(locator, { x = 0, y = 0, ...options }) {
+  const from = await getPoint(locator);
+  const to = { x: from.x + x, y: from.y + y };
+  await dragTouch(locator.page(), { from, to, ...options });
+}

@@ -1,0 +1,36 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const CHROMIUM_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
+
+function isExecutableFile(filePath) {
+  try {
+    fs.accessSync(filePath, fs.constants.X_OK);
+    return fs.statSync(filePath).isFile();
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the path of the program `name` on PATH, or undefined. */
+function findExecutable(name) {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .map(directory => path.resolve(directory, name))
+    .find(isExecutableFile);
+}
+
+/** Returns CHROMIUM_PATH if it is set, else the first Chromium on PATH. */
+function findChromium() {
+  const { CHROMIUM_PATH } = process.env;
+  return CHROMIUM_PATH
+    ? [CHROMIUM_PATH].find(isExecutableFile)
+    : CHROMIUM_NAMES.map(findExecutable).find(Boolean);
+}
+
+module.exports = { findChromium, findExecutable };
