@@ -18,14 +18,18 @@ function createBrowserSessionStorage() {
 
 // Stands in for getReactNativePersistence, which only the React Native build
 // of firebase/auth exports.
-function createPersistence(sessionStorage) {
+function createPersistence(sessionStorage, appName) {
+  const removeAppName = key => key.replace(`:${appName}`, '');
+
   return class {
     static type = 'LOCAL';
     type = 'LOCAL';
     _isAvailable = async () => true;
-    _get = async key => JSON.parse(sessionStorage.getString(key) ?? 'null');
-    _set = async (key, value) => sessionStorage.set(key, JSON.stringify(value));
-    _remove = async key => sessionStorage.delete(key);
+    _get = async key =>
+      JSON.parse(sessionStorage.getString(removeAppName(key)) ?? 'null');
+    _set = async (key, value) =>
+      sessionStorage.set(removeAppName(key), JSON.stringify(value));
+    _remove = async key => sessionStorage.delete(removeAppName(key));
     _addListener() {}
     _removeListener() {}
   };
@@ -47,9 +51,12 @@ export function createDevCloud({
     functionsUrl,
     sessionStorage,
     createAuth(firebaseApp) {
+      const { getApps, initializeApp } = require('firebase/app');
       const { connectAuthEmulator, initializeAuth } = require('firebase/auth');
-      const auth = initializeAuth(firebaseApp, {
-        persistence: createPersistence(sessionStorage),
+      // An app has one Auth instance, and one test process runs many launches.
+      const app = initializeApp(firebaseApp.options, `app-${getApps().length}`);
+      const auth = initializeAuth(app, {
+        persistence: createPersistence(sessionStorage, app.name),
       });
       connectAuthEmulator(auth, authUrl, { disableWarnings: true });
       return auth;

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { callCloudFunction } from './callCloudFunction';
+
+export function createAccountClient({ cloud, session }) {
+  return {
+    isConfigured: Boolean(cloud),
+
+    // Both are synchronous, and neither loads Firebase nor uses the network.
+    getAccount: session.getAccount,
+    signOut: session.signOut,
+
+    /** Creates the account, signs in and resolves to `{ uid, email }`. */
+    createAccount: ({ email, password }) =>
+      session.signIn(({ sdk, auth }) =>
+        sdk.createUserWithEmailAndPassword(auth, email.trim(), password),
+      ),
+
+    /** Resolves to `{ uid, email }`. */
+    signIn: ({ email, password }) =>
+      session.signIn(({ sdk, auth }) =>
+        sdk.signInWithEmailAndPassword(auth, email.trim(), password),
+      ),
+
+    /** Also resolves for an unknown `email`, so as not to reveal accounts. */
+    sendPasswordReset: email =>
+      session.runWithAuth(async ({ sdk, auth }) => {
+        try {
+          await sdk.sendPasswordResetEmail(auth, email.trim());
+        } catch (error) {
+          if (error.code !== 'auth/user-not-found') {
+            throw error;
+          }
+        }
+      }),
+
+    /** Deletes the account with all its backups, then signs out. */
+    async deleteAccount(password) {
+      await session.runWithUser(({ sdk, user }) =>
+        sdk.reauthenticateWithCredential(
+          user,
+          sdk.EmailAuthProvider.credential(user.email, password),
+        ),
+      );
+      await session.runWithUser(({ user, signal }) =>
+        callCloudFunction({
+          url: `${cloud.functionsUrl}/deleteAccount`,
+          user,
+          body: {},
+          resultSchema: v.object({}),
+          signal,
+        }),
+      );
+      session.signOut();
+    },
+  };
+}

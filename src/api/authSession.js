@@ -1,0 +1,148 @@
+import { convertAuthError } from './authErrors';
+import { CloudError, CloudErrorCode } from './CloudError';
+import { runWithTimeout } from './runWithTimeout';
+
+// Below Firebase Auth's own 30 s timeout, which it reports as a network failure.
+export const REQUEST_TIMEOUT_MS = 25_000;
+
+const ACCOUNT_KEY = 'account';
+
+const SESSION_ENDING_CODES = [
+  CloudErrorCode.SIGNED_OUT,
+  CloudErrorCode.ACCOUNT_DISABLED,
+];
+
+const createSignedOutError = () =>
+  new CloudError(CloudErrorCode.SIGNED_OUT, 'the account is not signed in');
+
+/**
+ * Owns the Firebase Auth instance and the stored session.
+ *
+ * The record at ACCOUNT_KEY decides who is signed in. Reading Firebase's own
+ * state would evaluate the SDK and wait for a network request.
+ */
+export function createAuthSession(cloud) {
+  let firebase = null;
+  let signOutCount = 0;
+
+  /** Returns `{ uid, email }`, or null when signed out. */
+  const getAccount = () =>
+    JSON.parse(cloud?.sessionStorage.getString(ACCOUNT_KEY) ?? 'null');
+
+  function assertConfigured() {
+    if (!cloud) {
+      throw new CloudError(
+        CloudErrorCode.NOT_CONFIGURED,
+        'the cloud service is null',
+      );
+    }
+  }
+
+  /** Returns the account. Throws unless it exists and has `expectedUid`, if given. */
+  function requireAccount(expectedUid) {
+    assertConfigured();
+    const account = getAccount();
+    if (!account || (expectedUid && account.uid !== expectedUid)) {
+      throw createSignedOutError();
+    }
+    return account;
+  }
+
+  function clearStoredSession() {
+    const { sessionStorage } = cloud;
+    sessionStorage.getAllKeys().forEach(key => sessionStorage.delete(key));
+    // MMKV keeps deleted values in its file until it is trimmed.
+    sessionStorage.trim();
+  }
+
+  function loadFirebase() {
+    assertConfigured();
+    if (!firebase) {
+      if (!getAccount()) {
+        clearStoredSession();
+      }
+      const app = require('firebase/app').initializeApp(cloud.firebaseOptions);
+      firebase = { sdk: require('firebase/auth'), auth: cloud.createAuth(app) };
+    }
+    return firebase;
+  }
+
+  /** Removes the stored session at once, without a network request. */
+  function signOut() {
+    signOutCount += 1;
+    // Not awaited: Firebase queues this behind its start-up request. It can
+    // fail only to delete keys that clearStoredSession deletes too.
+    firebase?.auth.signOut().catch(() => {});
+    if (cloud) {
+      clearStoredSession();
+    }
+  }
+
+  /** Runs `operation({ sdk, auth, signal })` under the request timeout. */
+  async function runWithAuth(operation) {
+    const { sdk, auth } = loadFirebase();
+    try {
+      return await runWithTimeout(REQUEST_TIMEOUT_MS, ({ signal }) =>
+        operation({ sdk, auth, signal }),
+      );
+    } catch (error) {
+      throw convertAuthError(error);
+    }
+  }
+
+  /** Signs in with the user that `requestCredential({ sdk, auth })` returns. */
+  function signIn(requestCredential) {
+    const initialSignOutCount = signOutCount;
+
+    return runWithAuth(async ({ sdk, auth, signal }) => {
+      const { user } = await requestCredential({ sdk, auth });
+      // Firebase cannot cancel a request, so it can succeed after a timeout or
+      // a sign-out. Only a retry for the same user keeps that session.
+      if (signal.aborted || signOutCount !== initialSignOutCount) {
+        if (getAccount()?.uid !== user.uid) {
+          signOut();
+        }
+        throw createSignedOutError();
+      }
+      const account = { uid: user.uid, email: user.email };
+      cloud.sessionStorage.set(ACCOUNT_KEY, JSON.stringify(account));
+      return account;
+    });
+  }
+
+  /**
+   * Runs `operation({ sdk, user, signal })` as the signed-in user, and signs
+   * out when the server has ended the session.
+   */
+  async function runWithUser(operation) {
+    const { uid } = requireAccount();
+    const initialSignOutCount = signOutCount;
+    try {
+      return await runWithAuth(async ({ sdk, auth, signal }) => {
+        await auth.authStateReady();
+        requireAccount(uid);
+        if (auth.currentUser?.uid !== uid) {
+          throw createSignedOutError();
+        }
+        return operation({ sdk, user: auth.currentUser, signal });
+      });
+    } catch (error) {
+      if (
+        SESSION_ENDING_CODES.includes(error.code) &&
+        signOutCount === initialSignOutCount
+      ) {
+        signOut();
+      }
+      throw error;
+    }
+  }
+
+  return {
+    getAccount,
+    requireAccount,
+    runWithAuth,
+    runWithUser,
+    signIn,
+    signOut,
+  };
+}

@@ -1,0 +1,172 @@
+import * as v from 'valibot';
+import { MAX_FILE_BYTE_COUNT } from '../lib/limits';
+import { runInSlices } from '../utils/tasks';
+import { callCloudFunction } from './callCloudFunction';
+import {
+  CloudError,
+  CloudErrorCode,
+  getStatusErrorCode,
+  rethrowWithCode,
+} from './CloudError';
+import { runWithTimeout } from './runWithTimeout';
+
+export const STALL_TIMEOUT_MS = 60_000;
+
+const backupInfoSchema = v.object({
+  generation: v.string(),
+  createdAt: v.pipe(v.string(), v.transform(Date.parse), v.number()),
+  byteCount: v.number(),
+  ratingCount: v.number(),
+  noteCount: v.number(),
+});
+
+const RESULT_SCHEMA_BY_ACTION = {
+  info: v.object({ backup: v.nullable(backupInfoSchema) }),
+  upload: v.object({
+    url: v.string(),
+    headers: v.record(v.string(), v.string()),
+  }),
+  download: v.object({ url: v.string(), backup: backupInfoSchema }),
+};
+
+const rethrowFileError = rethrowWithCode(CloudErrorCode.FILE_ERROR);
+
+function* countUtf8Bytes(chunks) {
+  const encoder = new TextEncoder();
+  let byteCount = 0;
+  for (const chunk of chunks) {
+    yield;
+    byteCount += encoder.encode(chunk).length;
+  }
+  return byteCount;
+}
+
+function assertBackupSize(byteCount) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new CloudError(
+      CloudErrorCode.TOO_LARGE,
+      `byteCount must be <= ${MAX_FILE_BYTE_COUNT}, received ${byteCount}`,
+    );
+  }
+}
+
+function assertTransferStatus(status, codeByStatus) {
+  if (status !== 200) {
+    throw new CloudError(
+      codeByStatus[status] ?? getStatusErrorCode(status),
+      `Cloud Storage returned status ${status}`,
+    );
+  }
+}
+
+export function createBackupClient({ cloud, fileSystem, session }) {
+  let transferCount = 0;
+
+  const callBackupFunction = body =>
+    session.runWithUser(({ user, signal }) =>
+      callCloudFunction({
+        url: `${cloud.functionsUrl}/createBackupUpload`,
+        user,
+        body,
+        resultSchema: RESULT_SCHEMA_BY_ACTION[body.action],
+        signal,
+      }),
+    );
+
+  async function runWithTemporaryFile(operation) {
+    transferCount += 1;
+    const name = `cloud-transfer-${transferCount}.json`;
+    try {
+      return await operation(name);
+    } finally {
+      // A failed delete must not hide the outcome of the transfer.
+      await fileSystem.deletePrivateFile(name).catch(() => {});
+    }
+  }
+
+  // A transfer may take any time as long as it makes progress.
+  const runTransfer = (startTransfer, onProgress) =>
+    runWithTimeout(STALL_TIMEOUT_MS, ({ signal, restartTimeout }) =>
+      startTransfer({
+        signal,
+        onProgress(fraction) {
+          if (!signal.aborted) {
+            restartTimeout();
+            onProgress?.(fraction);
+          }
+        },
+      }).catch(rethrowWithCode(CloudErrorCode.OFFLINE)),
+    );
+
+  /**
+   * Resolves to `{ generation, createdAt, byteCount, ratingCount, noteCount }`,
+   * or null without a backup. `createdAt` is in epoch milliseconds.
+   */
+  async function readBackupInfo() {
+    return (await callBackupFunction({ action: 'info' })).backup;
+  }
+
+  /**
+   * Uploads the strings `chunks` as one file and resolves to its generation.
+   * Fails with CONFLICT unless the current backup has `expectedGeneration`,
+   * where null means that none exists.
+   */
+  async function uploadBackup({
+    chunks,
+    expectedGeneration,
+    ratingCount,
+    noteCount,
+    onProgress,
+  }) {
+    const { uid } = session.requireAccount();
+    const byteCount = await runInSlices(countUtf8Bytes(chunks));
+    assertBackupSize(byteCount);
+
+    return runWithTemporaryFile(async name => {
+      await fileSystem.writePrivateFile(name, chunks).catch(rethrowFileError);
+      session.requireAccount(uid);
+      const { url, headers } = await callBackupFunction({
+        action: 'upload',
+        byteCount,
+        expectedGeneration,
+        ratingCount,
+        noteCount,
+      });
+      const response = await runTransfer(
+        options =>
+          fileSystem.uploadPrivateFile({ name, url, headers, ...options }),
+        onProgress,
+      );
+      assertTransferStatus(response.status, { 412: CloudErrorCode.CONFLICT });
+      const generation = response.headers['x-goog-generation'];
+      if (!generation) {
+        throw new CloudError(
+          CloudErrorCode.SERVER_ERROR,
+          'the upload response has no x-goog-generation header',
+        );
+      }
+      return generation;
+    });
+  }
+
+  /** Resolves to the `text` of the backup and its `info`, as readBackupInfo. */
+  async function downloadBackup({ onProgress } = {}) {
+    const { uid } = session.requireAccount();
+    const { url, backup } = await callBackupFunction({ action: 'download' });
+    assertBackupSize(backup.byteCount);
+
+    const text = await runWithTemporaryFile(async name => {
+      const { status } = await runTransfer(
+        options => fileSystem.downloadPrivateFile({ name, url, ...options }),
+        onProgress,
+      );
+      assertTransferStatus(status, { 404: CloudErrorCode.NO_BACKUP });
+      return fileSystem.readPrivateFile(name).catch(rethrowFileError);
+    });
+    // "Forgot PIN" signs out; a download that outlasts it must not return notes.
+    session.requireAccount(uid);
+    return { text, info: backup };
+  }
+
+  return { downloadBackup, readBackupInfo, uploadBackup };
+}
