@@ -1,11 +1,13 @@
 import fs from 'node:fs';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import { installFileModule, mockFileFetch } from './support/fakeFileModule';
 
 const { nativeModule, listFiles } = installFileModule();
 NativeModules.RNDocumentPicker = {};
-global.XMLHttpRequest = XMLHttpRequest;
+// The Jest preset does not install this React Native global.
+global.XMLHttpRequest = jest.requireActual(
+  'react-native/Libraries/Network/XMLHttpRequest',
+).default;
 const {
   createFileSystem,
 } = require('../../src/platform/fileSystem/createFileSystem');
