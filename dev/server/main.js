@@ -3,6 +3,7 @@ const path = require('node:path');
 const { parseArgs } = require('node:util');
 const { startDevBackend } = require('../firebase/startDevBackend');
 const { createDevBundleRoute } = require('./bundler');
+const { runMain } = require('./runMain');
 const { startAppServer } = require('./startAppServer');
 
 const DEFAULT_PORT = 8090;
@@ -42,6 +43,10 @@ async function main() {
     port,
     musicDirectory,
     bundleRoute: await createDevBundleRoute(),
+  }).catch(error => {
+    throw error.code === 'EADDRINUSE'
+      ? new Error(`Port ${port} is in use. Set PORT to another port.`)
+      : error;
   });
   if (shouldStartEmulators) {
     startDevBackend();
@@ -56,16 +61,4 @@ async function main() {
   );
 }
 
-// The backend stops in an 'exit' listener, which a default signal handler skips.
-for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
-  process.on(signal, () => process.exit());
-}
-
-main().catch(error => {
-  console.error(
-    error.code === 'EADDRINUSE'
-      ? `Port ${error.port} is in use. Set PORT to another port.`
-      : error.message,
-  );
-  process.exit(1);
-});
+runMain(main);
