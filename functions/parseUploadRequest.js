@@ -45,4 +45,4 @@ function parseUploadRequest(body) {
   };
 }
 
-module.exports = { MAX_BACKUP_BYTE_COUNT, parseUploadRequest };
+module.exports = { parseUploadRequest };

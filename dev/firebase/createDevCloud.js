@@ -1,24 +1,10 @@
 import { createFakeKeyValueStorage } from '../fakeKeyValueStorage';
 import { API_KEY, AUTH_URL, FUNCTIONS_URL, PROJECT_ID } from './backendConfig';
 
-const KEY_PREFIX = 'verso-session/';
-
-function createBrowserSessionStorage() {
-  return {
-    getString: key => localStorage.getItem(KEY_PREFIX + key) ?? undefined,
-    set: (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
-    delete: key => localStorage.removeItem(KEY_PREFIX + key),
-    getAllKeys: () =>
-      Object.keys(localStorage)
-        .filter(key => key.startsWith(KEY_PREFIX))
-        .map(key => key.slice(KEY_PREFIX.length)),
-    trim() {},
-  };
-}
-
 // Stands in for getReactNativePersistence, which only the React Native build
 // of firebase/auth exports.
 function createPersistence(sessionStorage, appName) {
+  // Each launch has its own app name but must find the same session.
   const removeAppName = key => key.replace(`:${appName}`, '');
 
   return class {
@@ -35,14 +21,9 @@ function createPersistence(sessionStorage, appName) {
   };
 }
 
-/**
- * Implements the `cloud` service for the emulators. The session is kept in
- * localStorage in a browser, and in memory elsewhere.
- */
+/** Implements the `cloud` service for the emulators. */
 export function createDevCloud({
-  sessionStorage = globalThis.document
-    ? createBrowserSessionStorage()
-    : createFakeKeyValueStorage(),
+  sessionStorage = createFakeKeyValueStorage(),
   authUrl = AUTH_URL,
   functionsUrl = FUNCTIONS_URL,
 } = {}) {
