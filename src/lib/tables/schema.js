@@ -9,6 +9,7 @@ export const ROW_DEFAULTS = {
     joinedArtistId: null,
   },
   albums: {
+    // The match key of the artist and title that the album was first seen with.
     sourceId: '',
     artistId: null,
     title: '',
@@ -18,6 +19,10 @@ export const ROW_DEFAULTS = {
     overrideTitle: null,
     overrideYear: null,
     joinedAlbumId: null,
+    // A scan set joinedAlbumId, because every track was re-tagged into that album.
+    joinedByScan: false,
+    // That scan also copied manualScore to the joined album.
+    manualScoreCopied: false,
     manualScore: null,
     manualScoreImported: false,
     lastPlayedAt: null,
@@ -33,6 +38,8 @@ export const ROW_DEFAULTS = {
     durationSec: 0,
     path: null,
     missing: false,
+    // While missing: the match key of the artist and album that the file last had.
+    lastSeenKey: null,
     overrideAlbumId: null,
     overrideArtistId: null,
     overrideNumber: null,
@@ -88,6 +95,20 @@ export const DERIVED_ROW_DEFAULTS = {
   },
   tracks: { sortKey: '' },
 };
+
+/** The fields of a track that describe its file. Only a scan or a link writes them. */
+export const TRACK_SOURCE_FIELDS = [
+  'sourceId',
+  'albumId',
+  'artistId',
+  'disc',
+  'number',
+  'title',
+  'durationSec',
+  'path',
+  'missing',
+  'lastSeenKey',
+];
 
 export const TABLE_NAMES = Object.keys(ROW_DEFAULTS);
 
