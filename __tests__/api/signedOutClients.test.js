@@ -22,11 +22,13 @@ let fetchSpy;
 beforeEach(() => {
   // Firebase leaves its own timeout running after a failed request.
   jest.useFakeTimers();
-  jest.resetModules();
   fetchSpy = disconnectNetwork();
 });
 
-afterEach(() => fetchSpy.mockRestore());
+afterEach(() => {
+  fetchSpy.mockRestore();
+  jest.resetModules();
+});
 
 it('loads Firebase and uses the network only from the first sign-in', async () => {
   const device = createDevice();
