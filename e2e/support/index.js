@@ -3,3 +3,4 @@ export { getPlayerStatus, openApp, setRecords, waitForScan } from './app';
 export { createAlbumRecords } from './records';
 export { test } from './test';
 export { dragTouch, dragTouchBy, getPoint, startTouch } from './touch';
+export * from './actions';

@@ -44,3 +44,7 @@ export const formatDateTime = time => dayjs(time).format('D MMM YYYY, HH:mm');
 
 /** Joins the truthy parts: "Mara Venn · 2019". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** "7 of 12": rated tracks among those not excluded. */
+export const formatRatedCount = album =>
+  `${album.ratedTrackCount} of ${album.includedTrackCount}`;

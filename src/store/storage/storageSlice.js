@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { UserError } from '../../lib/errors';
 import { tablesReplaced } from '../tables/tablesSlice';
 
 export const storageSlice = createSlice({
@@ -44,3 +45,11 @@ export const {
   selectHasWriteError,
   selectTablesGeneration,
 } = storageSlice.selectors;
+
+export function assertTablesGeneration(state, expectedGeneration) {
+  if (selectTablesGeneration(state) !== expectedGeneration) {
+    throw new UserError(
+      'Your data was replaced meanwhile, so this was cancelled.',
+    );
+  }
+}

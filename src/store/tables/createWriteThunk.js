@@ -1,10 +1,10 @@
-import { UserError } from '../../lib/errors';
 import { deriveFields } from '../../lib/library/deriveFields';
 import { createTransaction } from '../../lib/tables/transaction';
 import { isShallowEqual } from '../../utils/collections';
 import { runInSlices, runToCompletion, scaleProgress } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import {
+  assertTablesGeneration,
   selectIsHydrated,
   selectTablesGeneration,
 } from '../storage/storageSlice';
@@ -88,13 +88,7 @@ export function createSlicedWriteThunk(
         onProgress,
       );
       const state = getState();
-      if (
-        selectTablesGeneration(state) !== selectTablesGeneration(initialState)
-      ) {
-        throw new UserError(
-          'Your data was replaced meanwhile, so this was cancelled.',
-        );
-      }
+      assertTablesGeneration(state, selectTablesGeneration(initialState));
       return state.tables === initialState.tables
         ? commitSlicedRun()
         : runToCompletion(runTransaction(state))();

@@ -1,0 +1,58 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { OverlayProvider } from './src/components/overlay/OverlayProvider';
+import { SaveErrorBanner } from './src/components/SaveErrorBanner';
+import { usePreference } from './src/hooks/usePreference';
+import { ServicesContext } from './src/hooks/useServices';
+import { AppShell } from './src/navigation/AppShell';
+import { NavigationProvider } from './src/navigation/NavigationProvider';
+import { CrashScreen } from './src/screens/CrashScreen';
+import { ThemeProvider } from './src/theme/ThemeContext';
+import { palettes } from './src/theme/tokens';
+
+function ThemedRoot({ children }) {
+  const [appearance] = usePreference('appearance');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return (
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: palettes[scheme].background }]}
+    >
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ store, services }) {
+  return (
+    <StoreProvider store={store}>
+      <ServicesContext value={services}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemedRoot>
+            <SaveErrorBanner />
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <NavigationProvider>
+                <OverlayProvider>
+                  <AppShell />
+                </OverlayProvider>
+              </NavigationProvider>
+            </ErrorBoundary>
+          </ThemedRoot>
+        </SafeAreaProvider>
+      </ServicesContext>
+    </StoreProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,19 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { startPlayback } from '../../src/store/playback/startPlayback';
+import { scanLibrary } from '../../src/store/scan/thunks';
+
+/** Renders the whole app on the result of `createTestStore`, and waits for its launch scan. */
+export async function renderApp({ store, services }) {
+  await store.dispatch(startPlayback());
+  render(<App store={store} services={services} />);
+  await act(() => store.dispatch(scanLibrary()).catch(() => {}));
+}
+
+/** Presses the element with `role` and the accessible `name`, once it exists. */
+export async function pressByRole(role, name) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+export const pressButton = name => pressByRole('button', name);

@@ -1,0 +1,64 @@
+import { useCallback, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useArtworkUri } from '../../hooks/useArtworkUri';
+import { getInitials } from '../../lib/text';
+import { useTheme } from '../../theme/ThemeContext';
+import { DISABLED_OPACITY, radii } from '../../theme/tokens';
+import { Text } from '../ui/Text';
+
+const MAX_THUMBNAIL_SIZE = 120;
+
+/** A square cover, or a grey tile with the initials of `title`. */
+export function Artwork({
+  artworkUri,
+  title,
+  size,
+  radius = size > MAX_THUMBNAIL_SIZE ? radii.artwork : radii.thumbnail,
+  isMissing = false,
+}) {
+  const imageUri = useArtworkUri(artworkUri, size);
+  const [failedUri, setFailedUri] = useState(null);
+  const handleError = useCallback(() => setFailedUri(imageUri), [imageUri]);
+  const hasNoImage = imageUri === null || imageUri === failedUri;
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      testID="artwork"
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: radius,
+          backgroundColor: colors.border,
+        },
+      ]}
+    >
+      {hasNoImage && (
+        <Text
+          color="textSecondary"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.3, lineHeight: size * 0.4 }}
+        >
+          {getInitials(title)}
+        </Text>
+      )}
+      {!hasNoImage && imageUri !== undefined && (
+        <Image
+          key={imageUri}
+          source={{ uri: imageUri }}
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          onError={handleError}
+          style={[StyleSheet.absoluteFill, isMissing && styles.missing]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  missing: { opacity: DISABLED_OPACITY, filter: 'grayscale(1)' },
+});

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { isAlbumUnrated } from '../../lib/library/albumStatus';
+import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
+import {
+  formatRatedCount,
+  formatRating,
+  formatScore,
+  joinDetails,
+} from '../../utils/format';
+import { Badge } from '../ui/Badge';
+import { Caption, Text } from '../ui/Text';
+import { TouchableRow } from '../ui/Touchable';
+import { Artwork } from './Artwork';
+
+/** A cover with two lines of text. `children` go under the text. */
+export function MediaRow({
+  leading,
+  artworkUri,
+  artworkTitle,
+  artworkSize = 48,
+  title,
+  detail,
+  isMissing = false,
+  trailing,
+  children,
+  ...touchableProps
+}) {
+  return (
+    <TouchableRow {...touchableProps} style={styles.row}>
+      {leading}
+      <Artwork
+        artworkUri={artworkUri}
+        title={artworkTitle ?? title}
+        size={artworkSize}
+        isMissing={isMissing}
+      />
+      <View style={styles.texts}>
+        <Text
+          variant="rowTitle"
+          color={isMissing ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={1}
+        >
+          {title}
+        </Text>
+        <Caption numberOfLines={1}>
+          {joinDetails(isMissing && 'Missing', detail)}
+        </Caption>
+        {children}
+      </View>
+      {trailing}
+    </TouchableRow>
+  );
+}
+
+/** The score of `album`, over its "overridden" badge or its rated count. */
+export function AlbumScore({ album }) {
+  const isPartlyRated = album.ratedTrackCount > 0 && isAlbumUnrated(album);
+  return (
+    <View style={styles.score}>
+      <Text variant="rowScore">
+        {formatScore(album.score, album.isOverridden)}
+      </Text>
+      {album.isOverridden && <Badge label="overridden" />}
+      {!album.isOverridden && isPartlyRated && (
+        <Caption>{formatRatedCount(album)}</Caption>
+      )}
+    </View>
+  );
+}
+
+/** Opens the album. Any prop of `MediaRow` can be replaced. */
+export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
+  const navigation = useNavigation();
+  const album = useSelector(state => selectAlbum(state, albumId));
+  return (
+    album && (
+      <MediaRow
+        artworkUri={album.artworkUri}
+        artworkSize={58}
+        title={album.title}
+        detail={joinDetails(album.artistName, album.year)}
+        isMissing={album.missing}
+        trailing={<AlbumScore album={album} />}
+        onPress={() => navigation.navigate('Album', { albumId })}
+        {...rowProps}
+      />
+    )
+  );
+});
+
+/** Opens the track's album. Any prop of `MediaRow` can be replaced. */
+export const TrackRow = memo(function TrackRow({ trackId, ...rowProps }) {
+  const navigation = useNavigation();
+  const track = useSelector(state => selectTrack(state, trackId));
+  return (
+    track && (
+      <MediaRow
+        artworkUri={track.artworkUri}
+        artworkTitle={track.albumTitle}
+        title={track.title}
+        detail={joinDetails(track.artistName, track.albumTitle)}
+        isMissing={track.missing}
+        trailing={<Text variant="rowScore">{formatRating(track.rating)}</Text>}
+        onPress={() => navigation.navigate('Album', { albumId: track.albumId })}
+        {...rowProps}
+      />
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 8 },
+  texts: { flex: 1, gap: 1 },
+  score: { alignItems: 'flex-end' },
+});

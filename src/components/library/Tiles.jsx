@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectCatalogue } from '../../store/library/artistSelectors';
+import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
+import { formatCount, formatScore, joinDetails } from '../../utils/format';
+import { Caption, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Artwork } from './Artwork';
+
+function Tile({
+  title,
+  detail,
+  scoreText,
+  isMissing,
+  onPress,
+  ...artworkProps
+}) {
+  const color = isMissing ? 'textSecondary' : 'textPrimary';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { width: artworkProps.size }]}
+    >
+      <Artwork {...artworkProps} title={title} isMissing={isMissing} />
+      <View style={styles.titleRow}>
+        <Text
+          variant="rowTitle"
+          color={color}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {scoreText && (
+          <Text variant="rowValue" color={color}>
+            {scoreText}
+          </Text>
+        )}
+      </View>
+      <Caption numberOfLines={1}>
+        {joinDetails(isMissing && 'Missing', detail)}
+      </Caption>
+    </Touchable>
+  );
+}
+
+export const AlbumTile = memo(function AlbumTile({ id, size }) {
+  const navigation = useNavigation();
+  const album = useSelector(state => selectAlbum(state, id));
+  return (
+    album && (
+      <Tile
+        artworkUri={album.artworkUri}
+        size={size}
+        title={album.title}
+        detail={album.artistName}
+        scoreText={
+          album.score !== null && formatScore(album.score, album.isOverridden)
+        }
+        isMissing={album.missing}
+        onPress={() => navigation.navigate('Album', { albumId: id })}
+      />
+    )
+  );
+});
+
+export const ArtistTile = memo(function ArtistTile({ id, size }) {
+  const navigation = useNavigation();
+  const artist = useSelector(state => selectArtist(state, id));
+  const catalogue = useSelector(state => selectCatalogue(state, id));
+  return (
+    catalogue && (
+      <Tile
+        artworkUri={catalogue.artworkUri}
+        size={size}
+        radius={size / 2}
+        title={artist.name}
+        detail={formatCount(catalogue.albums.length, 'album')}
+        scoreText={
+          catalogue.averageScore !== null && formatScore(catalogue.averageScore)
+        }
+        isMissing={catalogue.missing}
+        onPress={() => navigation.navigate('Artist', { artistId: id })}
+      />
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { alignSelf: 'center', marginBottom: 16 },
+  titleRow: { flexDirection: 'row', gap: 8, marginTop: 7 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function LockBoundary({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function PinGate() {
+  return null;
+}

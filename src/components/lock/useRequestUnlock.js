@@ -1,0 +1,3 @@
+const requestUnlock = async () => true;
+
+export const useRequestUnlock = () => requestUnlock;

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, sizes } from '../../theme/tokens';
+import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+export function FloatingHeader() {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.header,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      <Text
+        variant="playerTitle"
+        allowFontScaling={false}
+        style={styles.wordmark}
+      >
+        verso
+      </Text>
+      <IconButton
+        icon="search"
+        label="Search"
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton
+        icon="settings"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: sizes.barMargin,
+    paddingLeft: 18,
+    paddingRight: 5,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+  },
+  wordmark: { flex: 1, fontSize: 24 },
+});

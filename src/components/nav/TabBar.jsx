@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { useTabBarOffset } from '../../hooks/useBottomClearance';
+import { useTheme } from '../../theme/ThemeContext';
+import { fonts, radii, sizes } from '../../theme/tokens';
+import { NowPlayingButton } from '../player/NowPlayingButton';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+// Four labels and the playing album share the width of a small phone.
+const LABEL_MAX_FONT_SCALE = 1.1;
+
+/** `tabs` holds `{ name, icon }`. */
+export function TabBar({ tabs, activeTabName, onTabPress }) {
+  const { colors } = useTheme();
+  const bottom = useTabBarOffset();
+  return (
+    <View style={[styles.bar, { bottom }]}>
+      <NowPlayingButton />
+      <View
+        role="tablist"
+        style={[
+          styles.tabList,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
+        {tabs.map(({ name, icon }) => {
+          const isActive = name === activeTabName;
+          const color = isActive ? 'textPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => onTabPress(name)}
+              style={styles.tab}
+            >
+              <Icon name={icon} color={color} />
+              <Text
+                variant="footnote"
+                color={color}
+                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+                numberOfLines={1}
+                style={isActive && styles.activeLabel}
+              >
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: sizes.barMargin,
+    right: sizes.barMargin,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  tabList: {
+    flex: 1,
+    maxWidth: 420,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: 6,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  activeLabel: { fontFamily: fonts.semibold },
+});

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { durations } from '../../theme/motion';
+import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
+import { InertView } from '../ui/InertView';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { MenuSheet } from './MenuSheet';
+import { OverlayContext, SheetContext } from './OverlayContext';
+import { TextPromptSheet } from './TextPromptSheet';
+import { Toast } from './Toast';
+
+function createOverlayApi(setSheets, setToast) {
+  let currentSheets = [];
+  let nextKey = 0;
+
+  function updateSheets(transformSheets) {
+    currentSheets = transformSheets(currentSheets);
+    setSheets(currentSheets);
+  }
+
+  function closeSheet(key) {
+    updateSheets(sheets =>
+      sheets.map(sheet =>
+        sheet.key === key ? { ...sheet, isOpen: false } : sheet,
+      ),
+    );
+    setTimeout(
+      () => updateSheets(sheets => sheets.filter(sheet => sheet.key !== key)),
+      durations.exit,
+    );
+  }
+
+  function openSheet(Component, { scheme, ...props } = {}) {
+    // The second tap of a double tap opens nothing.
+    if (
+      currentSheets.some(sheet => sheet.isOpen && sheet.Component === Component)
+    ) {
+      return Promise.resolve(undefined);
+    }
+    Keyboard.dismiss();
+    return new Promise(resolve => {
+      const key = nextKey++;
+      const onClose = result => {
+        closeSheet(key);
+        resolve(result);
+      };
+      updateSheets(sheets => [
+        ...sheets,
+        { key, Component, props, scheme, isOpen: true, onClose },
+      ]);
+    });
+  }
+
+  return {
+    openSheet,
+    showMenu: props => openSheet(MenuSheet, props),
+    requestConfirmation: async props =>
+      (await openSheet(ConfirmationSheet, props)) === true,
+    requestText: props => openSheet(TextPromptSheet, props),
+    showToast: (message, action) =>
+      setToast({ key: nextKey++, message, action }),
+    dismissToast: () => setToast(null),
+    dismissAll() {
+      const sheets = currentSheets;
+      updateSheets(() => []);
+      sheets.forEach(sheet => sheet.onClose());
+      setToast(null);
+    },
+  };
+}
+
+/**
+ * Owns every sheet, confirmation and toast. `useOverlay()` returns:
+ *
+ * - `openSheet(Component, props)`: `Component` renders a `Sheet` and receives
+ *   `onClose(result)`. Resolves to that result, or undefined when dismissed.
+ *   `props.scheme` fixes the colour scheme.
+ * - `showMenu`, `requestConfirmation`, `requestText`: `openSheet` for `MenuSheet`,
+ *   `ConfirmationSheet` and `TextPromptSheet`.
+ * - `showToast(message, action)`, where the optional `action` is `{ label, onPress }`.
+ * - `dismissToast()`, and `dismissAll()`, which unmounts everything at once.
+ */
+export function OverlayProvider({ children }) {
+  const theme = useTheme();
+  const [sheets, setSheets] = useState([]);
+  const [toast, setToast] = useState(null);
+  const [overlayApi] = useState(() => createOverlayApi(setSheets, setToast));
+  const topSheet = sheets.findLast(sheet => sheet.isOpen);
+
+  return (
+    <OverlayContext value={overlayApi}>
+      <InertView isInert={topSheet !== undefined} style={styles.content}>
+        {children}
+      </InertView>
+      {sheets.map(sheet => (
+        <InertView
+          key={sheet.key}
+          isInert={sheet !== topSheet}
+          style={[
+            StyleSheet.absoluteFill,
+            !sheet.isOpen && styles.closingSheet,
+          ]}
+        >
+          <ThemeProvider scheme={sheet.scheme ?? theme.scheme}>
+            <SheetContext value={sheet}>
+              <sheet.Component {...sheet.props} onClose={sheet.onClose} />
+            </SheetContext>
+          </ThemeProvider>
+        </InertView>
+      ))}
+      {toast && (
+        <Toast
+          key={toast.key}
+          message={toast.message}
+          action={toast.action}
+          onDismiss={overlayApi.dismissToast}
+        />
+      )}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  closingSheet: { pointerEvents: 'none' },
+});

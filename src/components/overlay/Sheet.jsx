@@ -1,0 +1,148 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { durations, springs } from '../../theme/motion';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, sizes } from '../../theme/tokens';
+import { Heading } from '../ui/Text';
+import { SheetContext } from './OverlayContext';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+function Backdrop({ animatedIndex }) {
+  const { colors } = useTheme();
+  const { onClose } = useContext(SheetContext);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, animatedIndex.get() + 1),
+  }));
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.backdrop },
+        fadeStyle,
+      ]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close"
+        // The second tap of a double tap arrives while the sheet is still rising.
+        onPress={() => animatedIndex.get() > -0.1 && onClose()}
+        style={styles.fill}
+      />
+    </Animated.View>
+  );
+}
+
+function Background({ style }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.surface }]}
+    />
+  );
+}
+
+function Handle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.control }]} />;
+}
+
+/**
+ * The frame of a component opened with `openSheet`. It fits its content and scrolls
+ * when that is too tall. With `isFullHeight` it does neither, for content that
+ * brings its own `SheetList`. `label` names a sheet that shows no `title`.
+ */
+export function Sheet({
+  title,
+  label = title,
+  isFullHeight = false,
+  children,
+}) {
+  const { isOpen, onClose } = useContext(SheetContext);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef(null);
+  const dismissSheet = () => onClose();
+
+  useBackButton(dismissSheet, isOpen);
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.forceClose({ duration: durations.exit });
+    }
+  }, [isOpen]);
+
+  const content = (
+    <View
+      role="dialog"
+      aria-label={label}
+      onAccessibilityEscape={dismissSheet}
+      style={[
+        styles.content,
+        isFullHeight
+          ? styles.fill
+          : { paddingBottom: insets.bottom + sizes.gutter },
+      ]}
+    >
+      {Boolean(title) && (
+        <Heading numberOfLines={3} style={styles.title}>
+          {title}
+        </Heading>
+      )}
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      animationConfigs={springs.sheet}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enablePanDownToClose
+      activeOffsetY={[-12, 12]}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + sizes.touchTarget}
+      onClose={dismissSheet}
+      style={{
+        marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
+      }}
+    >
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: 8,
+    marginBottom: 16,
+    borderRadius: radii.capsule,
+  },
+  content: { paddingHorizontal: sizes.gutter },
+  title: { marginBottom: 10 },
+});

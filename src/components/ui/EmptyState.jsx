@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, sizes } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Heading, Text } from './Text';
+
+/** Says why a page is empty and what to do next; `children` are its controls. */
+export function EmptyState({ icon, title, message, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconFrame, { borderColor: colors.border }]}>
+        <Icon name={icon} size={28} />
+      </View>
+      <Heading style={styles.text}>{title}</Heading>
+      <Text color="textSecondary" style={styles.text}>
+        {message}
+      </Text>
+      {Boolean(children) && <View style={styles.controls}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 48,
+  },
+  iconFrame: {
+    marginBottom: 12,
+    padding: 20,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+  },
+  text: { textAlign: 'center' },
+  controls: { minWidth: 200, maxWidth: '100%', gap: 10, marginTop: 16 },
+});

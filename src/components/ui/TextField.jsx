@@ -1,0 +1,67 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeContext';
+import { fonts, radii, sizes } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Caption, Label } from './Text';
+
+/** A text input with the theme's font, cursor and selection, and no frame. */
+export function Input({
+  component: Component = TextInput,
+  style,
+  ...inputProps
+}) {
+  const { colors, scheme } = useTheme();
+  return (
+    <Component
+      cursorColor={colors.textPrimary}
+      keyboardAppearance={scheme}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.control}
+      {...inputProps}
+      style={[styles.input, { color: colors.textPrimary }, style]}
+    />
+  );
+}
+
+export function ErrorText({ children }) {
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="warning" size={17} />
+      <Caption color="textPrimary" style={styles.errorMessage}>
+        {children}
+      </Caption>
+    </View>
+  );
+}
+
+export function TextField({ label, hint, error, ...inputProps }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.field}>
+      <Label aria-hidden>{label}</Label>
+      <Input
+        aria-label={label}
+        {...inputProps}
+        style={[
+          styles.frame,
+          { borderColor: error ? colors.textPrimary : colors.control },
+        ]}
+      />
+      {Boolean(error) && <ErrorText>{error}</ErrorText>}
+      {Boolean(hint) && <Caption>{hint}</Caption>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fonts.regular, fontSize: 16 },
+  field: { gap: 6 },
+  frame: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  error: { flexDirection: 'row', gap: 6 },
+  errorMessage: { flex: 1 },
+});

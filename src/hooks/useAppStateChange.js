@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onChange(isActive)` when the app enters or leaves the foreground. */
+export function useAppStateChange(onChange) {
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState =>
+      handleChange(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}

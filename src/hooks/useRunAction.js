@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { UserError } from '../lib/errors';
+import {
+  assertTablesGeneration,
+  selectTablesGeneration,
+} from '../store/storage/storageSlice';
+
+/**
+ * Returns a `dispatch` for user actions that resolves to `{ isSuccess, result }`
+ * and shows a failure as a toast. It refuses an action whose ids were read before
+ * the tables were replaced.
+ */
+export function useRunAction() {
+  const store = useStore();
+  const tablesGeneration = useSelector(selectTablesGeneration);
+  const { showToast } = useOverlay();
+
+  return useCallback(
+    async action => {
+      try {
+        assertTablesGeneration(store.getState(), tablesGeneration);
+        return { isSuccess: true, result: await store.dispatch(action) };
+      } catch (error) {
+        if (error instanceof UserError) {
+          showToast(error.message);
+        } else {
+          console.error(error);
+          showToast('That didn’t work. Please try again.');
+        }
+        return { isSuccess: false };
+      }
+    },
+    [showToast, store, tablesGeneration],
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useLockLifecycle } from '../components/lock/useLockLifecycle';
+import { InertView } from '../components/ui/InertView';
+import { useAppStateChange } from '../hooks/useAppStateChange';
+import { PlayerOverlay } from '../overlays/PlayerOverlay';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { selectHasAlbums } from '../store/library/listSelectors';
+import { selectIsPlayerOpen } from '../store/playback/selectors';
+import { selectPermissionStatus } from '../store/scan/scanSlice';
+import { refreshPermission, startLibrarySync } from '../store/scan/thunks';
+import { selectReadErrorCode } from '../store/storage/storageSlice';
+import { retrySave } from '../store/storage/thunks';
+import { NavigatorTabBar } from './NavigatorTabBar';
+import { RootNavigator } from './RootNavigator';
+import { useResetOnReplace } from './useResetOnReplace';
+
+/** Chooses between recovery, onboarding and the app, and runs the app-wide effects. */
+export function AppShell() {
+  const dispatch = useDispatch();
+  const hasReadError = useSelector(selectReadErrorCode) !== null;
+  const hasAlbums = useSelector(selectHasAlbums);
+  const permissionStatus = useSelector(selectPermissionStatus);
+  const isPlayerOpen = useSelector(selectIsPlayerOpen);
+
+  useLockLifecycle();
+  useResetOnReplace();
+  useEffect(() => dispatch(startLibrarySync()), [dispatch]);
+  useAppStateChange(isActive => {
+    dispatch(retrySave());
+    if (isActive) {
+      dispatch(refreshPermission());
+    }
+  });
+
+  if (hasReadError) {
+    return <RecoveryScreen />;
+  }
+  if (!hasAlbums && permissionStatus === 'unknown') {
+    return null;
+  }
+  if (permissionStatus === 'undetermined') {
+    return <OnboardingScreen />;
+  }
+  return (
+    <>
+      <InertView isInert={isPlayerOpen} style={styles.screens}>
+        <RootNavigator />
+        <NavigatorTabBar />
+      </InertView>
+      <PlayerOverlay />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { TabBar } from '../components/nav/TabBar';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+
+/** Connects the tab bar to the navigator, from outside it. */
+export function NavigatorTabBar() {
+  const navigation = useNavigation();
+  const [routes, setRoutes] = useState([]);
+  useEffect(
+    () =>
+      navigation.addListener('state', () =>
+        setRoutes(navigation.getRootState()?.routes ?? []),
+      ),
+    [navigation],
+  );
+
+  const topRoute = STACK_ROUTES.find(
+    ({ name }) => name === routes.at(-1)?.name,
+  );
+  return (
+    !topRoute?.hidesTabBar && (
+      <TabBar
+        tabs={TAB_ROUTES}
+        activeTabName={TAB_ROUTES[routes[0]?.state?.index ?? 0].name}
+        onTabPress={screen =>
+          navigation.navigate('Tabs', { screen }, { pop: true })
+        }
+      />
+    )
+  );
+}

@@ -1,0 +1,43 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
+import { LockBoundary } from '../components/lock/LockBoundary';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+// AppShell draws the tab bar, so that it stays over pushed screens.
+const renderNothing = () => null;
+
+const renderLockBoundary = ({ children }) => (
+  <LockBoundary>{children}</LockBoundary>
+);
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderNothing}>
+      {TAB_ROUTES.map(({ name, getComponent }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export const RootNavigator = memo(function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          layout={isProtected ? renderLockBoundary : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,97 @@
+// `getComponent` defers evaluating a screen's module until its first visit.
+export const TAB_ROUTES = [
+  {
+    name: 'Library',
+    icon: 'grid',
+    getComponent: () => require('../screens/LibraryScreen').LibraryScreen,
+  },
+  {
+    name: 'Rankings',
+    icon: 'ranking',
+    getComponent: () => require('../screens/RankingsScreen').RankingsScreen,
+  },
+  {
+    name: 'Timelines',
+    icon: 'clock',
+    getComponent: () => require('../screens/TimelinesScreen').TimelinesScreen,
+  },
+  {
+    name: 'Playlists',
+    icon: 'list',
+    getComponent: () => require('../screens/PlaylistsScreen').PlaylistsScreen,
+  },
+];
+
+// The PIN entry covers a route with `isProtected` while the app is locked.
+export const STACK_ROUTES = [
+  {
+    name: 'Artist',
+    getComponent: () => require('../screens/ArtistScreen').ArtistScreen,
+  },
+  {
+    name: 'Album',
+    getComponent: () => require('../screens/AlbumScreen').AlbumScreen,
+  },
+  {
+    name: 'Note',
+    hidesTabBar: true,
+    getComponent: () => require('../screens/NoteScreen').NoteScreen,
+  },
+  {
+    name: 'Scoring',
+    isProtected: true,
+    getComponent: () => require('../screens/ScoringScreen').ScoringScreen,
+  },
+  {
+    name: 'Compare',
+    getComponent: () => require('../screens/CompareScreen').CompareScreen,
+  },
+  {
+    name: 'MetadataEditor',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () =>
+      require('../screens/MetadataEditorScreen').MetadataEditorScreen,
+  },
+  {
+    name: 'LinkFiles',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () => require('../screens/LinkFilesScreen').LinkFilesScreen,
+  },
+  {
+    name: 'Playlist',
+    getComponent: () => require('../screens/PlaylistScreen').PlaylistScreen,
+  },
+  {
+    name: 'SmartPlaylistEditor',
+    hidesTabBar: true,
+    getComponent: () =>
+      require('../screens/SmartPlaylistEditorScreen').SmartPlaylistEditorScreen,
+  },
+  {
+    name: 'Search',
+    getComponent: () => require('../screens/SearchScreen').SearchScreen,
+  },
+  {
+    name: 'Settings',
+    getComponent: () => require('../screens/SettingsScreen').SettingsScreen,
+  },
+  {
+    name: 'Account',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () => require('../screens/AccountScreen').AccountScreen,
+  },
+  {
+    name: 'ImportRatings',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () =>
+      require('../screens/ImportRatingsScreen').ImportRatingsScreen,
+  },
+  {
+    name: 'Licenses',
+    getComponent: () => require('../screens/LicensesScreen').LicensesScreen,
+  },
+];

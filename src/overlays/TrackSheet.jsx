@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Artwork } from '../components/library/Artwork';
+import { TrackRating } from '../components/library/TrackRating';
+import { MenuRows } from '../components/overlay/MenuSheet';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { Sheet } from '../components/overlay/Sheet';
+import { TrackRatingHistory } from '../components/scoring/TrackRatingHistory';
+import { TrackScoringControls } from '../components/scoring/TrackScoringControls';
+import { Caption, Heading } from '../components/ui/Text';
+import { selectTrack } from '../store/library/entitySelectors';
+import { selectTrackHasNote } from '../store/notes/selectors';
+import { useTheme } from '../theme/ThemeContext';
+import { formatCount, formatPosition, joinDetails } from '../utils/format';
+import { PlaylistPickerSheet } from './PlaylistPickerSheet';
+
+/** Rates a track without playing it. `extraOptions` are appended to its menu. */
+export function TrackSheet({ trackId, extraOptions = [], onClose }) {
+  const navigation = useNavigation();
+  const { scheme } = useTheme();
+  const { openSheet } = useOverlay();
+  const track = useSelector(state => selectTrack(state, trackId));
+  const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  if (track === null) {
+    return null;
+  }
+
+  const options = [
+    {
+      icon: 'note',
+      label: hasNote ? 'Open notes' : 'Write a note',
+      onPress: () => navigation.navigate('Note', { trackId }),
+    },
+    {
+      icon: 'listAdd',
+      label: 'Add to playlist',
+      onPress: () =>
+        openSheet(PlaylistPickerSheet, { trackIds: [trackId], scheme }),
+    },
+    {
+      icon: 'edit',
+      label: 'Edit metadata',
+      onPress: () => navigation.navigate('MetadataEditor', { trackId }),
+    },
+    track.missing && {
+      icon: 'link',
+      label: 'Link to other files',
+      onPress: () => navigation.navigate('LinkFiles', { trackId }),
+    },
+    ...extraOptions,
+  ];
+
+  return (
+    <Sheet label={track.title}>
+      <View style={styles.header}>
+        <Artwork
+          artworkUri={track.artworkUri}
+          title={track.albumTitle}
+          size={58}
+          isMissing={track.missing}
+        />
+        <View style={styles.texts}>
+          <Heading numberOfLines={3}>{track.title}</Heading>
+          <Caption>
+            {joinDetails(
+              track.missing && 'Missing',
+              track.artistName,
+              formatPosition(track.durationSec),
+              track.playCount > 0 && formatCount(track.playCount, 'play'),
+            )}
+          </Caption>
+        </View>
+      </View>
+      <TrackRating trackId={trackId} />
+      <View style={styles.menu}>
+        <MenuRows options={options} onClose={onClose} />
+      </View>
+      <TrackScoringControls trackId={trackId} />
+      <TrackRatingHistory trackId={trackId} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+  menu: { marginTop: 12 },
+});

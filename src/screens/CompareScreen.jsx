@@ -1,0 +1,5 @@
+import { DetailScreen } from '../components/nav/Screen';
+
+export function CompareScreen() {
+  return <DetailScreen />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../components/nav/Screen';
+
+export function PlaylistsScreen() {
+  return <TabScreen />;
+}

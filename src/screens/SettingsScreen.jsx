@@ -1,0 +1,50 @@
+import { version } from '../../package.json';
+import { PageScrollView } from '../components/nav/PageScroll';
+import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { ChipGroup } from '../components/ui/Chip';
+import { ListRow } from '../components/ui/ListRow';
+import { Section } from '../components/ui/Section';
+import { usePreference } from '../hooks/usePreference';
+import { BackupSection } from './settings/BackupSection';
+import { ImportExportSection } from './settings/ImportExportSection';
+import { LibrarySection } from './settings/LibrarySection';
+import { LockSection } from './settings/LockSection';
+import { PlaybackSection } from './settings/PlaybackSection';
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function SettingsScreen({ navigation }) {
+  const [appearance, setAppearance] = usePreference('appearance');
+  return (
+    <DetailScreen>
+      <PageScrollView>
+        <PageTitle title="Settings" />
+        <LibrarySection />
+        <PlaybackSection />
+        <Section title="Appearance">
+          <ChipGroup
+            label="Appearance"
+            options={APPEARANCE_OPTIONS}
+            value={appearance}
+            onChange={setAppearance}
+          />
+        </Section>
+        <LockSection />
+        <BackupSection />
+        <ImportExportSection />
+        <Section title="About">
+          <ListRow title="Version" value={version} />
+          <ListRow
+            title="Licences"
+            hasChevron
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </Section>
+      </PageScrollView>
+    </DetailScreen>
+  );
+}

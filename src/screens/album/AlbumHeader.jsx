@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Artwork } from '../../components/library/Artwork';
+import { ScoredTitle } from '../../components/library/ScoredTitle';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Label } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
+import { useRunAction } from '../../hooks/useRunAction';
+import { playAlbum } from '../../store/playback/thunks';
+import { sizes } from '../../theme/tokens';
+import { formatRatedCount, formatScore, joinDetails } from '../../utils/format';
+import { ImportedScoreOffer } from './ImportedScoreOffer';
+import { ResumeButton } from './ResumeButton';
+
+const ARTWORK_WIDTH_FRACTION = 0.69;
+const ARTWORK_HEIGHT_FRACTION = 0.36;
+
+export function AlbumHeader({ album }) {
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const { width, height } = useWindowDimensions();
+  const artworkSize = Math.round(
+    Math.min(width * ARTWORK_WIDTH_FRACTION, height * ARTWORK_HEIGHT_FRACTION),
+  );
+  const albumId = album.id;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.artwork}>
+        <Artwork
+          artworkUri={album.artworkUri}
+          title={album.title}
+          size={artworkSize}
+          isMissing={album.missing}
+        />
+      </View>
+      <View style={styles.labels}>
+        <TouchableRow
+          role="link"
+          onPress={() =>
+            navigation.navigate('Artist', { artistId: album.artistId })
+          }
+          style={styles.artistLink}
+        >
+          <Label numberOfLines={2} style={styles.artistName}>
+            {joinDetails(album.artistName, album.year)}
+          </Label>
+        </TouchableRow>
+        {album.missing && <Badge label="Missing" />}
+        {album.isOverridden ? (
+          <Badge label="overridden" />
+        ) : (
+          <Label>{`${formatRatedCount(album)} rated`}</Label>
+        )}
+      </View>
+      <ScoredTitle
+        title={album.title}
+        scoreText={
+          album.score !== null && formatScore(album.score, album.isOverridden)
+        }
+      />
+      <View style={styles.buttons}>
+        {album.missing ? (
+          <Button
+            variant="primary"
+            icon="link"
+            label="Link to other files"
+            disabled={album.trackIds.length === 0}
+            onPress={() => navigation.navigate('LinkFiles', { albumId })}
+            style={styles.linkButton}
+          />
+        ) : (
+          <>
+            <Button
+              variant="primary"
+              icon="play"
+              label="Play"
+              onPress={() => runAction(playAlbum({ albumId }))}
+              style={styles.playButton}
+            />
+            <ResumeButton albumId={albumId} style={styles.resumeButton} />
+          </>
+        )}
+        <Button
+          label="Edit metadata"
+          onPress={() => navigation.navigate('MetadataEditor', { albumId })}
+          style={styles.button}
+        />
+        <Button
+          label="Scoring"
+          onPress={() => navigation.navigate('Scoring', { albumId })}
+          style={styles.button}
+        />
+      </View>
+      <ImportedScoreOffer albumId={albumId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 6 },
+  artwork: { alignItems: 'center', marginBottom: -14 },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  artistLink: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    paddingTop: 28,
+  },
+  artistName: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+  playButton: { flexGrow: 20 },
+  resumeButton: { flexGrow: 20, flexBasis: '64%' },
+  linkButton: { flexBasis: '100%' },
+});

@@ -1,0 +1,3 @@
+export function AlbumHistory() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlbumNotes() {
+  return null;
+}

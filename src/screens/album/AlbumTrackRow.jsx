@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { Badge } from '../../components/ui/Badge';
+import { Icon } from '../../components/ui/Icon';
+import { Caption, Text } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
+import { useRunAction } from '../../hooks/useRunAction';
+import { TrackSheet } from '../../overlays/TrackSheet';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { selectTrackHasNote } from '../../store/notes/selectors';
+import { selectCurrentTrackId } from '../../store/playback/selectors';
+import { playAlbum } from '../../store/playback/thunks';
+import { sizes } from '../../theme/tokens';
+import { formatRating } from '../../utils/format';
+
+/** A tap plays the album from this track; the rating opens the track's sheet. */
+export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
+  const runAction = useRunAction();
+  const { openSheet } = useOverlay();
+  const track = useSelector(state => selectTrack(state, trackId));
+  const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  const isCurrent = useSelector(
+    state => selectCurrentTrackId(state) === trackId,
+  );
+  const color = track.missing ? 'textSecondary' : 'textPrimary';
+  const ratingDescription =
+    track.rating === null ? 'not rated' : `rated ${formatRating(track.rating)}`;
+  const openTrackSheet = () => openSheet(TrackSheet, { trackId });
+  const playFromTrack = () =>
+    runAction(playAlbum({ albumId: track.albumId, trackId }));
+
+  return (
+    <View style={styles.row}>
+      <TouchableRow
+        onPress={track.missing ? openTrackSheet : playFromTrack}
+        onLongPress={openTrackSheet}
+        style={styles.main}
+      >
+        {isCurrent ? (
+          <View role="img" aria-label="Current track" style={styles.number}>
+            <Icon name="play" size={13} />
+          </View>
+        ) : (
+          <Caption style={styles.number}>{track.number || ''}</Caption>
+        )}
+        <View style={styles.texts}>
+          <Text
+            variant={isCurrent ? 'rowValue' : 'rowTitle'}
+            color={color}
+            numberOfLines={2}
+          >
+            {track.title}
+          </Text>
+          {track.artistId !== track.albumArtistId && (
+            <Caption numberOfLines={1}>{track.artistName}</Caption>
+          )}
+        </View>
+        {hasNote && (
+          <View role="img" aria-label="Has a note">
+            <Icon name="note" size={15} color="textSecondary" />
+          </View>
+        )}
+        {track.excluded && <Badge label="Excluded" />}
+        {track.missing && <Badge label="Missing" />}
+      </TouchableRow>
+      <TouchableRow
+        aria-label={`Options for ${track.title}, ${ratingDescription}`}
+        onPress={openTrackSheet}
+        style={styles.options}
+      >
+        {!(track.excluded && track.rating === null) && (
+          <Text
+            variant="rowValue"
+            color={track.excluded ? 'textSecondary' : color}
+          >
+            {formatRating(track.rating)}
+          </Text>
+        )}
+        <Icon name="more" size={18} color="textSecondary" />
+      </TouchableRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: 'row' },
+  main: { flex: 1, gap: 8, paddingVertical: 6 },
+  number: { minWidth: 20 },
+  texts: { flexShrink: 1 },
+  options: { minWidth: 68, justifyContent: 'flex-end', paddingLeft: 12 },
+});

@@ -1,0 +1,3 @@
+export function ImportedScoreOffer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResumeButton() {
+  return null;
+}

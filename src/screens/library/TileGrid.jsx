@@ -1,0 +1,69 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageList } from '../../components/nav/PageScroll';
+import { sizes } from '../../theme/tokens';
+import { AlphabetIndex } from './AlphabetIndex';
+
+const COLUMN_GAP = 14;
+const MIN_COLUMN_WIDTH = 170;
+const MIN_INDEXED_ITEM_COUNT = 40;
+
+/** A grid of tiles that returns to the top when `orderKey` changes. */
+export function TileGrid({
+  orderKey,
+  items,
+  renderTile,
+  hasIndex,
+  header,
+  emptyState,
+}) {
+  const listRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const gridWidth =
+    useWindowDimensions().width -
+    insets.left -
+    insets.right -
+    2 * sizes.gutter +
+    COLUMN_GAP;
+  const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+  const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
+  const renderItem = useCallback(
+    ({ item }) => renderTile(item.id, tileSize),
+    [renderTile, tileSize],
+  );
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [orderKey]);
+
+  return (
+    <View style={styles.grid}>
+      <PageList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        numColumns={columnCount}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={emptyState}
+        showsVerticalScrollIndicator={!hasIndex}
+        contentStyle={styles.content}
+      />
+      {hasIndex && items.length >= MIN_INDEXED_ITEM_COUNT && (
+        <AlphabetIndex
+          items={items}
+          onSelect={index =>
+            listRef.current.scrollToIndex({ index, animated: false })
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: sizes.gutter - COLUMN_GAP / 2 },
+  header: { paddingHorizontal: COLUMN_GAP / 2 },
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ScanProgress } from '../../components/library/ScanProgress';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow, SwitchRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { Caption } from '../../components/ui/Text';
+import { usePreference } from '../../hooks/usePreference';
+import { useRunAction } from '../../hooks/useRunAction';
+import { selectSkippedCount } from '../../store/scan/scanSlice';
+import { scanLibrary } from '../../store/scan/thunks';
+import { formatCount, formatInteger } from '../../utils/format';
+
+const describeScan = ({ addedCount, missingCount, returnedCount }) =>
+  `Scan finished: ${formatInteger(addedCount)} added, ${formatInteger(missingCount)} missing, ${formatInteger(returnedCount)} returned.`;
+
+export function LibrarySection() {
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const skippedCount = useSelector(selectSkippedCount);
+  const [hidesMissingAlbums, setHidesMissingAlbums] =
+    usePreference('hideMissingAlbums');
+  const [scanCounts, setScanCounts] = useState(null);
+
+  async function handleScanPress() {
+    setScanCounts(null);
+    setScanCounts((await runAction(scanLibrary())).result);
+  }
+
+  return (
+    <Section title="Library">
+      <ListRow
+        title="Re-scan library"
+        trailing={<Icon name="refresh" size={18} color="textSecondary" />}
+        onPress={handleScanPress}
+      />
+      <ScanProgress />
+      {scanCounts && (
+        <Caption role="status" aria-live="polite">
+          {describeScan(scanCounts)}
+        </Caption>
+      )}
+      {skippedCount > 0 && (
+        <ListRow
+          title={`${formatCount(skippedCount, 'item')} can’t be played`}
+          detail="Songs that are only in the cloud, copy-protected or unreadable are left out."
+        />
+      )}
+      <SwitchRow
+        title="Hide missing albums"
+        detail="Their ratings and notes are kept."
+        value={hidesMissingAlbums}
+        onChange={setHidesMissingAlbums}
+      />
+      <ListRow
+        title="Scoring"
+        detail="How interludes, hidden tracks and short songs count"
+        hasChevron
+        onPress={() => navigation.navigate('Scoring')}
+      />
+    </Section>
+  );
+}

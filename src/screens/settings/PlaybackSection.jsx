@@ -1,0 +1,3 @@
+export function PlaybackSection() {
+  return null;
+}

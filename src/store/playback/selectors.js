@@ -1,0 +1,3 @@
+export const selectCurrentTrackId = () => null;
+
+export const selectIsPlayerOpen = () => false;

@@ -1,0 +1,3 @@
+export const playAlbum = () => async () => {};
+
+export const playPlaylist = () => async () => {};
