@@ -1,13 +1,18 @@
 const { mergeConfig } = require('@react-native/metro-config');
 const phoneConfig = require('../metro.config');
 
+// Metro starts sooner when it skips native sources and build output.
+const ROOT_PATTERN = phoneConfig.projectRoot.replace(/\W/g, '\\$&');
+const OUTPUT_PATTERN = 'build|test-results';
+const NATIVE_PATTERN = '(.*/)?(android|apple|ios|ReactAndroid|ReactCommon)';
+const UNWATCHED_PATH_PATTERN = new RegExp(
+  `^${ROOT_PATTERN}/(${OUTPUT_PATTERN}|${NATIVE_PATTERN})(/|$)`,
+);
+
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
     platforms: ['web'],
-    // Metro neither crawls nor watches native sources and build output.
-    blockList: [
-      /[/\\](?:android|apple|ios|ReactAndroid|ReactCommon|\.git|test-results)(?:[/\\].*)?$/,
-    ],
+    blockList: [UNWATCHED_PATH_PATTERN],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
         { ...context, preferNativePlatform: false },

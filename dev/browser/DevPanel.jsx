@@ -52,6 +52,7 @@ function DevPanel({ store, services, storage }) {
   }
 
   async function handleReset() {
+    // eslint-disable-next-line no-alert -- The panel has no dialog of its own.
     if (window.confirm(RESET_QUESTION)) {
       await storage.destroy();
       window.parent.location.reload();

@@ -7,12 +7,12 @@ const PERMISSION_KEY = 'permission';
  * across reloads. `isAccessDenied` overrides the stored permission.
  */
 export function createBrowserMediaLibrary({
-  records,
+  source,
   isAccessDenied,
   deviceSettings,
 }) {
   const mediaLibrary = createFakeMediaLibrary({
-    records,
+    records: source.records,
     permission: isAccessDenied ? 'denied' : deviceSettings.get(PERMISSION_KEY),
   });
 
@@ -34,5 +34,10 @@ export function createBrowserMediaLibrary({
     document.dispatchEvent(new Event('visibilitychange'));
   }
 
-  return { ...mediaLibrary, requestPermission, openSettings };
+  return {
+    ...mediaLibrary,
+    getFileUri: source.getFileUri ?? mediaLibrary.getFileUri,
+    requestPermission,
+    openSettings,
+  };
 }

@@ -7,13 +7,13 @@ import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { createBrowserMediaLibrary } from './createBrowserMediaLibrary';
 
 /** Returns the services of docs/services.md, persisted in `storage`. */
-export function createBrowserServices({ storage, records, parameters }) {
+export function createBrowserServices({ storage, source, parameters }) {
   const openKeyValueStorage = name =>
     createFakeKeyValueStorage(storage.openMap(name));
 
   return {
     mediaLibrary: createBrowserMediaLibrary({
-      records,
+      source,
       isAccessDenied: parameters.get('permission') === 'denied',
       deviceSettings: storage.openMap('deviceSettings'),
     }),

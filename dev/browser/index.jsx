@@ -48,7 +48,7 @@ async function startApp() {
 
   const services = createBrowserServices({
     storage,
-    records: source.records,
+    source,
     parameters,
   });
   const store = createAppStore(services);

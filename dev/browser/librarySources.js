@@ -1,4 +1,5 @@
 import { generateSourceRecords } from '../generateSourceRecords';
+import { getMusicFileUri } from '../mediaUris';
 import { createSampleRecords } from '../sampleRecords';
 
 const MAX_GENERATED_TRACK_COUNT = 200000;
@@ -66,8 +67,8 @@ function createGeneratedSource(trackCountText) {
 }
 
 /**
- * Returns `{ id, records }` for the URL `parameters`. `id` names the stored data
- * of the source, and `records` is an argument of `createFakeMediaLibrary`.
+ * Returns `{ id, records, getFileUri? }` for the URL `parameters`. `id` names
+ * the stored data of the source; `records` is as in `createFakeMediaLibrary`.
  */
 export function selectLibrarySource({ parameters, musicDirectory }) {
   if (parameters.has('records')) {
@@ -80,7 +81,12 @@ export function selectLibrarySource({ parameters, musicDirectory }) {
     return { id: 'empty', records: [] };
   }
   if (musicDirectory) {
-    return { id: `music:${musicDirectory}`, records: fetchMusicRecords };
+    return {
+      id: `music:${musicDirectory}`,
+      records: fetchMusicRecords,
+      // Playback does not wait for a scan, which is slow for a large directory.
+      getFileUri: async sourceId => getMusicFileUri(sourceId),
+    };
   }
   return { id: 'sample', records: createSampleRecords() };
 }

@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import { PNG } from 'pngjs';
-import { synthesizeWav } from '../../dev/server/media/synthesizeWav';
+import {
+  encodeRiffChunk,
+  synthesizeWav,
+} from '../../dev/server/media/synthesizeWav';
 
 const COVER_SIZE = 64;
 const UTF8_ENCODING = '\x03';
@@ -60,11 +63,25 @@ function encodeId3Tag(record) {
   ]);
 }
 
-/** Returns a WAV file with the duration, tags and a cover of a source record. */
+function encodeWav({ path, duration }, tagChunk) {
+  return synthesizeWav({ seed: crc32(path), duration, tagChunks: [tagChunk] });
+}
+
+/** Returns a WAV file with the duration, ID3 tags and a cover of a source record. */
 export function encodeTaggedWav(record) {
-  return synthesizeWav({
-    seed: crc32(record.path),
-    duration: record.duration,
-    id3Tag: encodeId3Tag(record),
-  });
+  return encodeWav(record, encodeRiffChunk('id3 ', [encodeId3Tag(record)]));
+}
+
+/** Returns a WAV file whose title and artist are RIFF INFO tags in `encoding`. */
+export function encodeInfoTaggedWav(record, encoding) {
+  const encodeTag = (tagId, text) =>
+    encodeRiffChunk(tagId, [Buffer.from(`${text}\0`, encoding)]);
+  return encodeWav(
+    record,
+    encodeRiffChunk('LIST', [
+      Buffer.from('INFO'),
+      encodeTag('INAM', record.title),
+      encodeTag('IART', record.artist),
+    ]),
+  );
 }

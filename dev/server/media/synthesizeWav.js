@@ -103,8 +103,8 @@ function encodeFormatChunk() {
   return encodeRiffChunk('fmt ', [format]);
 }
 
-/** Returns a WAV file of `duration` seconds, with the optional `id3Tag` Buffer. */
-function synthesizeWav({ seed, duration, id3Tag }) {
+/** Returns a WAV file of `duration` seconds, followed by RIFF `tagChunks`. */
+function synthesizeWav({ seed, duration, tagChunks = [] }) {
   if (!(duration > 0 && duration <= MAX_DURATION_SECONDS)) {
     throw new RangeError(
       `duration must be in (0, ${MAX_DURATION_SECONDS}] seconds, received ${duration}`,
@@ -118,8 +118,8 @@ function synthesizeWav({ seed, duration, id3Tag }) {
     Buffer.from('WAVE'),
     encodeFormatChunk(),
     encodeRiffChunk('data', [pcm]),
-    ...(id3Tag ? [encodeRiffChunk('id3 ', [id3Tag])] : []),
+    ...tagChunks,
   ]);
 }
 
-module.exports = { synthesizeWav };
+module.exports = { encodeRiffChunk, synthesizeWav };

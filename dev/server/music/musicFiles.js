@@ -11,6 +11,9 @@ const AUDIO_CONTENT_TYPES = new Map([
   ['.wav', 'audio/wav'],
 ]);
 
+// Matches ".Trash" and "._song.mp3", but not titles such as "...Fables".
+const HIDDEN_NAME_PATTERN = /^\.[_a-z]/i;
+
 function getAudioContentType(filePath) {
   return AUDIO_CONTENT_TYPES.get(path.extname(filePath).toLowerCase());
 }
@@ -44,8 +47,9 @@ async function listAudioPaths(musicDirectory, relativeDirectory = '') {
     },
   );
   const pathLists = [];
-  // A name such as "...Fables" is a title, not a hidden entry.
-  for (const entry of entries.filter(({ name }) => !/^\.[^.]/.test(name))) {
+  for (const entry of entries.filter(
+    ({ name }) => !HIDDEN_NAME_PATTERN.test(name),
+  )) {
     const relativePath = path.posix.join(relativeDirectory, entry.name);
     if (entry.isDirectory()) {
       pathLists.push(

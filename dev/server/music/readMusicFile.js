@@ -1,12 +1,32 @@
+const { isUtf8 } = require('node:buffer');
 const fs = require('node:fs/promises');
 const path = require('node:path');
 const { parseFile, selectCover } = require('music-metadata');
+const { getMusicCoverUri, getMusicFileUri } = require('../../mediaUris');
 const { resolveFile } = require('./musicFiles');
 
 const COVER_FILE_PATTERN = /^(?:cover|folder|front|album)\.(jpe?g|png|webp)$/i;
+const TRACK_NUMBER_TAG_IDS = ['IPRT', 'ITRK', 'TRACKNUMBER', 'TRCK', 'TRK'];
 
-const encodePath = relativePath =>
-  relativePath.split('/').map(encodeURIComponent).join('/');
+// The INFO tags of a WAV file are parsed as Latin-1, but most encoders write UTF-8.
+function decodeInfoText(text, infoTags = []) {
+  const tag = infoTags.find(
+    ({ value }) => String(value).trim() === text?.trim(),
+  );
+  if (!tag) {
+    return text;
+  }
+  const bytes = Buffer.from(String(tag.value), 'latin1');
+  const isLatin1 = bytes.toString('latin1') === tag.value;
+  return isLatin1 && isUtf8(bytes) ? bytes.toString() : text;
+}
+
+// Keeps a value that is not a number, such as the vinyl position "B1".
+function findRawTrackNumber(nativeTags) {
+  return Object.values(nativeTags)
+    .flat()
+    .find(({ id }) => TRACK_NUMBER_TAG_IDS.includes(id))?.value;
+}
 
 async function findCoverFile(musicDirectory, audioPath) {
   const relativeDirectory = path.dirname(audioPath);
@@ -19,7 +39,9 @@ async function findCoverFile(musicDirectory, audioPath) {
 
 /** Returns the source record of an audio file. Rejects when it has no audio. */
 async function readSourceRecord({ musicDirectory, relativePath, realPath }) {
-  const { common, format } = await parseFile(realPath, { duration: true });
+  const { common, format, native } = await parseFile(realPath, {
+    duration: true,
+  });
   if (!(format.duration > 0)) {
     throw new Error(`'${relativePath}' has no audio stream`);
   }
@@ -29,20 +51,18 @@ async function readSourceRecord({ musicDirectory, relativePath, realPath }) {
 
   return {
     sourceId: relativePath,
-    title: common.title,
-    artist: common.artist,
-    album: common.album,
+    title: decodeInfoText(common.title, native.exif),
+    artist: decodeInfoText(common.artist, native.exif),
+    album: decodeInfoText(common.album, native.exif),
     albumArtist: common.albumartist,
     discNumber: common.disk.no ?? undefined,
-    trackNumber: common.track.no ?? undefined,
+    trackNumber: common.track.no ?? findRawTrackNumber(native),
     year: common.year,
     duration: format.duration,
     compilation: common.compilation,
     path: relativePath,
-    artworkUri: hasCover
-      ? `/music/covers/${encodePath(relativePath)}`
-      : undefined,
-    fileUri: `/music/files/${encodePath(relativePath)}`,
+    artworkUri: hasCover ? getMusicCoverUri(relativePath) : undefined,
+    fileUri: getMusicFileUri(relativePath),
   };
 }
 
