@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { startDevBackend } from '../../dev/firebase/startDevBackend';
 import { startMusicServer } from './musicServer';
 
 export const test = baseTest.extend({
@@ -38,4 +39,17 @@ export const test = baseTest.extend({
     await Promise.all(context.pages().map(page => page.close()));
     await musicServer.stop();
   },
+
+  /** Starts the Firebase emulators, or reuses those of `npm test` or `npm run dev`. */
+  cloudBackend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern.
+    async ({}, provideFixture) => {
+      const backend = startDevBackend();
+      expect(await backend.ready, 'Firebase emulators ready').toBe(true);
+      await provideFixture(backend);
+      await backend.stop();
+    },
+    // startDevBackend has its own start-up timeout.
+    { scope: 'worker', timeout: 0 },
+  ],
 });
