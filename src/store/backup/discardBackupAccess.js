@@ -1,0 +1,15 @@
+import { createCloudClients } from '../../api/cloudClients';
+import { backupAccessDiscarded } from './backupSlice';
+
+/**
+ * Signs out and deletes the Undo snapshot and every cached backup, so that none
+ * leads past a forgotten PIN. It works while locked, and rejects when a file
+ * cannot be deleted.
+ */
+export const discardBackupAccess =
+  () =>
+  async (dispatch, _getState, { fileSystem, getInstance }) => {
+    getInstance(createCloudClients).accountClient.signOut();
+    dispatch(backupAccessDiscarded());
+    await fileSystem.deleteAllPrivateFiles();
+  };
