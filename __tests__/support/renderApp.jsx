@@ -13,7 +13,10 @@ export async function renderApp({ store, services }) {
 /** Presses the element with `role` and the accessible `name`, once it exists. */
 export async function pressByRole(role, name) {
   const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    // The handler's result is not awaited: `openSheet` resolves only on close.
+    fireEvent.press(element);
+  });
 }
 
 export const pressButton = name => pressByRole('button', name);
