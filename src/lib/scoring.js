@@ -1,5 +1,8 @@
 export const MAX_RATING = 10;
 export const RATING_STEP = 0.5;
+export const OVERRIDE_STEP = 0.1;
+export const WEIGHT_STEP = 0.1;
+export const MAX_SHORT_THRESHOLD_SEC = 600;
 
 const isMultipleInRange = (value, stepsPerUnit, maximum) =>
   typeof value === 'number' &&
@@ -11,9 +14,13 @@ export const isValidRating = value =>
   isMultipleInRange(value, 1 / RATING_STEP, MAX_RATING);
 
 export const isValidOverride = value =>
-  isMultipleInRange(value, 10, MAX_RATING);
+  isMultipleInRange(value, 1 / OVERRIDE_STEP, MAX_RATING);
 
-export const isValidWeight = value => isMultipleInRange(value, 10, 1);
+export const isValidWeight = value =>
+  isMultipleInRange(value, 1 / WEIGHT_STEP, 1);
+
+export const isValidShortThreshold = value =>
+  isMultipleInRange(value, 1, MAX_SHORT_THRESHOLD_SEC);
 
 /** A duration of 0 is unknown, not short. */
 export const isShortTrack = (track, config) =>

@@ -1,20 +1,66 @@
-import { isValidOverride, isValidRating } from '../scoring';
+import {
+  isValidOverride,
+  isValidRating,
+  isValidShortThreshold,
+  isValidWeight,
+  MAX_SHORT_THRESHOLD_SEC,
+} from '../scoring';
+import { SCORING_CONFIG_ID, TRACK_KINDS } from '../tables/schema';
 import { getRatingEventKind, updateAlbumSummary } from './albumSummary';
 import { getTrackAlbum } from './overrides';
 
-const describeValue = value =>
-  typeof value === 'string' ? `"${value}"` : String(value);
+const WEIGHT_RULE = {
+  isValid: isValidWeight,
+  expected: 'a multiple of 0.1 in [0, 1]',
+};
+
+const FIELD_RULES = {
+  rating: {
+    isValid: value => value === null || isValidRating(value),
+    expected: 'null or a multiple of 0.5 in [0, 10]',
+  },
+  manualScore: {
+    isValid: value => value === null || isValidOverride(value),
+    expected: 'null or a multiple of 0.1 in [0, 10]',
+  },
+  excluded: {
+    isValid: value => typeof value === 'boolean',
+    expected: 'a boolean',
+  },
+  kind: {
+    isValid: value => TRACK_KINDS.includes(value),
+    expected: `one of ${TRACK_KINDS.join(', ')}`,
+  },
+  hiddenWeight: WEIGHT_RULE,
+  interludeWeight: WEIGHT_RULE,
+  shortWeight: WEIGHT_RULE,
+  shortThresholdSec: {
+    isValid: isValidShortThreshold,
+    expected: `an integer in [0, ${MAX_SHORT_THRESHOLD_SEC}]`,
+  },
+};
+
+function assertValidField(field, value) {
+  const { isValid, expected } = FIELD_RULES[field];
+  if (!isValid(value)) {
+    const received = typeof value === 'string' ? `"${value}"` : String(value);
+    throw new RangeError(`${field} must be ${expected}, received ${received}`);
+  }
+}
+
+function updateValidatedRow(transaction, tableName, id, changes) {
+  Object.keys(changes).forEach(field =>
+    assertValidField(field, changes[field]),
+  );
+  transaction.updateRow(tableName, id, changes);
+}
 
 /** Sets or clears a track's rating and writes the track and album events. */
 export function applyRating(
   transaction,
   { trackId, rating, at, undated = false },
 ) {
-  if (rating !== null && !isValidRating(rating)) {
-    throw new RangeError(
-      `rating must be null or a multiple of 0.5 in [0, 10], received ${describeValue(rating)}`,
-    );
-  }
+  assertValidField('rating', rating);
   const track = transaction.requireRow('tracks', trackId);
   if (rating === track.rating) {
     return;
@@ -43,11 +89,7 @@ export function applyOverride(
   transaction,
   { albumId, manualScore, at, undated = false, imported = false },
 ) {
-  if (manualScore !== null && !isValidOverride(manualScore)) {
-    throw new RangeError(
-      `manualScore must be null or a multiple of 0.1 in [0, 10], received ${describeValue(manualScore)}`,
-    );
-  }
+  assertValidField('manualScore', manualScore);
   const album = transaction.requireRow('albums', albumId);
   if (manualScore === album.manualScore) {
     return;
@@ -65,4 +107,12 @@ export function applyOverride(
     at,
     undated,
   });
+}
+
+export function applyTrackScoring(transaction, { trackId, ...changes }) {
+  updateValidatedRow(transaction, 'tracks', trackId, changes);
+}
+
+export function applyScoringConfig(transaction, changes) {
+  updateValidatedRow(transaction, 'scoringConfig', SCORING_CONFIG_ID, changes);
 }

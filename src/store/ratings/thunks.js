@@ -1,8 +1,45 @@
-import { applyRating } from '../../lib/library/ratings';
-import { createWriteThunk } from '../tables/createWriteThunk';
+import { resolveAlbum } from '../../lib/library/overrides';
+import {
+  applyOverride,
+  applyRating,
+  applyScoringConfig,
+  applyTrackScoring,
+} from '../../lib/library/ratings';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
 
 export const rateTrack = createWriteThunk(
   'rateTrack',
   (transaction, { trackId, rating }, { at }) =>
     applyRating(transaction, { trackId, rating, at }),
+);
+
+/** A `manualScore` of null clears the override. */
+export const overrideAlbumScore = createWriteThunk(
+  'overrideAlbumScore',
+  (transaction, { albumId, manualScore }, { at }) =>
+    applyOverride(transaction, {
+      albumId: resolveAlbum(transaction.tables, albumId)?.id ?? albumId,
+      manualScore,
+      at,
+    }),
+  { isProtected: true },
+);
+
+/** Takes `{ trackId }` with `excluded`, `kind` or both. */
+export const updateTrackScoring = createWriteThunk(
+  'updateTrackScoring',
+  applyTrackScoring,
+  { isProtected: true },
+);
+
+/** Takes the changed fields. It runs in slices, because it rescores every album. */
+export const updateScoringConfig = createSlicedWriteThunk(
+  'updateScoringConfig',
+  function* generateChanges(transaction, changes) {
+    applyScoringConfig(transaction, changes);
+  },
+  { isProtected: true },
 );

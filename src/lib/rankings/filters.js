@@ -1,0 +1,80 @@
+import { isAlbumFullyRated } from '../library/albumStatus';
+import {
+  getAlbumArtist,
+  getAlbumYear,
+  resolveAlbum,
+  resolveArtist,
+} from '../library/overrides';
+import { forEachRow } from '../tables/table';
+
+/** `years` is an inclusive `{ first, last }`. `isFullyRated` applies to albums only. */
+export const NO_FILTERS = Object.freeze({
+  artistId: null,
+  years: null,
+  isFullyRated: false,
+});
+
+function isInYears(album, years) {
+  if (years === null) {
+    return true;
+  }
+  const year = getAlbumYear(album);
+  return year !== null && year >= years.first && year <= years.last;
+}
+
+/** Returns an array that holds `predicate(row)` at each row's id. */
+function evaluateRows(table, predicate) {
+  const resultsById = [];
+  forEachRow(table, row => {
+    resultsById[row.id] = predicate(row);
+  });
+  return resultsById;
+}
+
+export function filterAlbums(tables, albums, filters) {
+  const { artistId, years, isFullyRated } = filters;
+  if (artistId === null && years === null && !isFullyRated) {
+    return albums;
+  }
+  const artist = resolveArtist(tables, artistId);
+  return albums.filter(
+    album =>
+      isInYears(album, years) &&
+      (!isFullyRated || isAlbumFullyRated(album)) &&
+      (artistId === null || getAlbumArtist(tables, album) === artist),
+  );
+}
+
+/** An artist's tracks are those on their albums and those credited to them elsewhere. */
+export function filterTracks(tables, tracks, { artistId, years }) {
+  // Each album and artist is evaluated once, rather than once for each track.
+  const evaluateAlbums = predicate =>
+    evaluateRows(tables.albums, ({ id }) =>
+      predicate(resolveAlbum(tables, id)),
+    );
+  let matchingTracks = tracks;
+  if (artistId !== null) {
+    const artist = resolveArtist(tables, artistId);
+    const albumMatches = evaluateAlbums(
+      album => getAlbumArtist(tables, album) === artist,
+    );
+    const artistMatches = evaluateRows(
+      tables.artists,
+      ({ id }) => resolveArtist(tables, id) === artist,
+    );
+    matchingTracks = matchingTracks.filter(track => {
+      const trackArtistId = track.overrideArtistId ?? track.artistId;
+      return (
+        albumMatches[track.overrideAlbumId ?? track.albumId] ||
+        (trackArtistId !== null && artistMatches[trackArtistId])
+      );
+    });
+  }
+  if (years !== null) {
+    const albumMatches = evaluateAlbums(album => isInYears(album, years));
+    matchingTracks = matchingTracks.filter(
+      track => albumMatches[track.overrideAlbumId ?? track.albumId],
+    );
+  }
+  return matchingTracks;
+}
