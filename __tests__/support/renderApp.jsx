@@ -1,13 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { startPlayback } from '../../src/store/playback/startPlayback';
 import { scanLibrary } from '../../src/store/scan/thunks';
+
+// The tab navigator updates its state on a 32 ms timer after each tab change.
+const waitForTabTransition = () => act(() => setTimeout(40));
 
 /** Renders the whole app on the result of `createTestStore`, and waits for its launch scan. */
 export async function renderApp({ store, services }) {
   await store.dispatch(startPlayback());
   render(<App store={store} services={services} />);
   await act(() => store.dispatch(scanLibrary()).catch(() => {}));
+  await waitForTabTransition();
 }
 
 /** Presses the element with `role` and the accessible `name`, once it exists. */
@@ -17,6 +22,9 @@ export async function pressByRole(role, name) {
     // The handler's result is not awaited: `openSheet` resolves only on close.
     fireEvent.press(element);
   });
+  if (role === 'tab') {
+    await waitForTabTransition();
+  }
 }
 
 export const pressButton = name => pressByRole('button', name);

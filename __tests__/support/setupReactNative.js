@@ -10,6 +10,9 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () =>
   jest.requireActual('@gorhom/bottom-sheet/src'),
 );
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewportLayout = { x: 0, y: 0, width: 390, height: 844 };
   return {

@@ -1,0 +1,61 @@
+import {
+  compareStrings,
+  createSortKey,
+  foldText,
+  getInitials,
+} from '../../src/lib/text';
+import {
+  formatDuration,
+  formatInteger,
+  formatPosition,
+} from '../../src/utils/format';
+
+it('sorts without regard to case, accents, leading punctuation and "The", and numbers by value', () => {
+  const expectedOrder = [
+    '!!!',
+    '7 Seas',
+    '030',
+    'As Tides Turn',
+    'The Birches',
+    'Dune',
+    'Étang',
+    '...Fables',
+    '¿Quién?',
+    'The',
+    'Theory Club',
+    'Vol. 2',
+    'Vol. 10',
+    'Zinc',
+    '夜道',
+  ];
+
+  const order = expectedOrder
+    .toReversed()
+    .sort((left, right) =>
+      compareStrings(createSortKey(left), createSortKey(right)),
+    );
+
+  expect(order).toEqual(expectedOrder);
+});
+
+it.each([
+  ['BJÖRNA', 'bjorna'],
+  ['Zoe\u0301', 'zoe'],
+  ['Øster Straße Łódź', 'oster strasse lodz'],
+  ['Don’t', "don't"],
+  ['НОЧЬ', 'ночь'],
+  ['ガラス', 'ガラス'],
+])('folds %s to %s', (text, expectedText) => {
+  expect(foldText(text)).toBe(expectedText);
+});
+
+it.each([
+  [getInitials, '(the) long winter', 'TL'],
+  [getInitials, '🎸 !!!', ''],
+  [formatInteger, 1234567, '1,234,567'],
+  [formatPosition, 248.9, '4:08'],
+  [formatPosition, 3848, '1:04:08'],
+  [formatDuration, 4320, '1 h 12 min'],
+])('%p turns %p into %p', (formatValue, value, expectedText) => {
+  expect(formatValue(value)).toBe(expectedText);
+});

@@ -1,0 +1,117 @@
+import {
+  selectAlbum,
+  selectArtist,
+  selectTrack,
+} from '../../src/store/library/entitySelectors';
+import {
+  selectAlbumList,
+  selectArtistList,
+  selectUnratedAlbumList,
+} from '../../src/store/library/listSelectors';
+import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
+import { rateTrack } from '../../src/store/ratings/thunks';
+import { createTestStore, START_TIME } from '../support/createTestStore';
+import {
+  createAlbumRecords,
+  findTrack,
+  getTableRows,
+} from '../support/library';
+
+const records = [
+  ...createAlbumRecords({
+    artist: 'Zoé Marl',
+    album: 'Étang',
+    tracks: ['Roseau'],
+  }),
+  ...createAlbumRecords({
+    artist: 'The Birches',
+    album: 'Long Winter',
+    year: 1997,
+    tracks: ['Thaw', 'Ember'],
+  }),
+  ...createAlbumRecords({
+    artist: 'The Birches',
+    album: 'Fables',
+    year: 2004,
+    tracks: ['Fox'],
+  }),
+];
+
+const rateByTitle = (store, title, rating) =>
+  store.dispatch(rateTrack({ trackId: findTrack(store, title).id, rating }));
+
+const getTitles = (state, albums) =>
+  albums.map(({ id }) => selectAlbum(state, id).title);
+
+it('orders albums, artists and unrated albums by each sort', async () => {
+  const { store } = await createTestStore({ records });
+  await rateByTitle(store, 'Roseau', 9);
+  await rateByTitle(store, 'Thaw', 0);
+  const state = store.getState();
+  const getNames = sort =>
+    selectArtistList(state, sort).map(({ id }) => selectArtist(state, id).name);
+
+  expect(getTitles(state, selectAlbumList(state, 'alphabetical'))).toEqual([
+    'Étang',
+    'Fables',
+    'Long Winter',
+  ]);
+  expect(getTitles(state, selectAlbumList(state, 'score'))).toEqual([
+    'Étang',
+    'Long Winter',
+    'Fables',
+  ]);
+  expect(getNames('alphabetical')).toEqual(['The Birches', 'Zoé Marl']);
+  expect(getNames('score')).toEqual(['Zoé Marl', 'The Birches']);
+  expect(
+    getTitles(state, selectUnratedAlbumList(state, 'alphabetical')),
+  ).toEqual(['Fables', 'Long Winter']);
+  expect(getTitles(state, selectUnratedAlbumList(state, 'artist'))).toEqual([
+    'Long Winter',
+    'Fables',
+  ]);
+});
+
+it('keeps the shuffled order until the seed changes', async () => {
+  const { store } = await createTestStore();
+  const getIds = () =>
+    selectUnratedAlbumList(store.getState(), 'shuffled').map(({ id }) => id);
+  const [firstId, ...remainingIds] = getIds();
+
+  for (const trackId of selectAlbum(store.getState(), firstId).trackIds) {
+    await store.dispatch(rateTrack({ trackId, rating: 5 }));
+  }
+  expect(getIds()).toEqual(remainingIds);
+
+  store.dispatch(preferencesChanged({ shuffleSeed: 2 }));
+  expect(getIds()).not.toEqual(remainingIds);
+  expect(new Set(getIds())).toEqual(new Set(remainingIds));
+});
+
+it('writes one track event and one album event for each rating change', async () => {
+  const { store } = await createTestStore({ records });
+  for (const rating of [7.5, 7.5, 0, null]) {
+    await rateByTitle(store, 'Thaw', rating);
+  }
+
+  expect(getTableRows(store, 'timelineEvents')).toMatchObject(
+    [
+      { kind: 'rated', oldValue: null, newValue: 7.5 },
+      { kind: 'rerated', oldValue: 7.5, newValue: 0 },
+      { kind: 'rerated', oldValue: 0, newValue: null },
+    ].flatMap(event =>
+      ['track', 'album'].map(entity => ({ ...event, entity, at: START_TIME })),
+    ),
+  );
+});
+
+it('keeps the view of a track when its neighbour is rated', async () => {
+  const { store } = await createTestStore({ records });
+  const selectEmber = () =>
+    selectTrack(store.getState(), findTrack(store, 'Ember').id);
+  const expectedView = selectEmber();
+
+  await rateByTitle(store, 'Thaw', 8);
+
+  expect(selectEmber()).toBe(expectedView);
+});
