@@ -42,7 +42,6 @@ export const test = baseTest.extend({
 
   /** Starts the Firebase emulators, or reuses those of `npm test` or `npm run dev`. */
   cloudBackend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern.
     async ({}, provideFixture) => {
       const backend = startDevBackend();
       expect(await backend.ready, 'Firebase emulators ready').toBe(true);
