@@ -1,3 +1,23 @@
-const requestUnlock = async () => true;
+import { useCallback } from 'react';
+import { useStore } from 'react-redux';
+import { refreshLock } from '../../store/lock/deadlines';
+import { selectIsLocked } from '../../store/lock/lockSlice';
+import { selectIsPlayerOpen } from '../../store/playback/selectors';
+import { useOverlay } from '../overlay/OverlayContext';
+import { UnlockSheet } from './UnlockSheet';
 
-export const useRequestUnlock = () => requestUnlock;
+/** Returns a function that asks for the PIN if needed, and resolves to whether the app is unlocked. */
+export function useRequestUnlock() {
+  const store = useStore();
+  const { openSheet } = useOverlay();
+
+  return useCallback(async () => {
+    store.dispatch(refreshLock());
+    const state = store.getState();
+    if (!selectIsLocked(state)) {
+      return true;
+    }
+    const scheme = selectIsPlayerOpen(state) ? 'dark' : undefined;
+    return (await openSheet(UnlockSheet, { scheme })) === true;
+  }, [openSheet, store]);
+}

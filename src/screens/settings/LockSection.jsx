@@ -1,3 +1,94 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { NewPinForm } from '../../components/lock/NewPinForm';
+import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { Sheet } from '../../components/overlay/Sheet';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow, SwitchRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { useRunAction } from '../../hooks/useRunAction';
+import {
+  selectIsLocked,
+  selectIsLockEnabled,
+  unlockEnded,
+} from '../../store/lock/lockSlice';
+import { disableLock, setPin } from '../../store/lock/thunks';
+
+function NewPinSheet({ title, successMessage, onClose }) {
+  const { showToast } = useOverlay();
+  const requestUnlock = useRequestUnlock();
+  const runAction = useRunAction();
+
+  async function handleSubmit(pin) {
+    // The unlock can expire while this sheet is open.
+    if ((await requestUnlock()) && (await runAction(setPin(pin))).isSuccess) {
+      onClose();
+      showToast(successMessage);
+    }
+  }
+
+  return (
+    <Sheet label={title}>
+      <NewPinForm
+        title={title}
+        hint="Use 4 to 6 digits. If you forget them, the only way back in is to erase your ratings and notes."
+        onSubmit={handleSubmit}
+      />
+    </Sheet>
+  );
+}
+
 export function LockSection() {
-  return null;
+  const dispatch = useDispatch();
+  const { openSheet, showToast } = useOverlay();
+  const requestUnlock = useRequestUnlock();
+  const runAction = useRunAction();
+  const isLockEnabled = useSelector(selectIsLockEnabled);
+  const isLocked = useSelector(selectIsLocked);
+
+  async function handleLockChange(shouldEnable) {
+    if (shouldEnable) {
+      openSheet(NewPinSheet, {
+        title: 'Choose a PIN',
+        successMessage: 'PIN lock is on.',
+      });
+    } else if (await requestUnlock()) {
+      runAction(disableLock());
+    }
+  }
+
+  async function handleChangePinPress() {
+    if (await requestUnlock()) {
+      openSheet(NewPinSheet, {
+        title: 'Choose a new PIN',
+        successMessage: 'PIN changed.',
+      });
+    }
+  }
+
+  function handleLockNowPress() {
+    dispatch(unlockEnded());
+    showToast('Verso is locked.');
+  }
+
+  return (
+    <Section title="Privacy">
+      <SwitchRow
+        title="PIN lock"
+        detail="Protects notes, rankings, timelines, edits and backups."
+        value={isLockEnabled}
+        onChange={handleLockChange}
+      />
+      {isLockEnabled && (
+        <ListRow title="Change PIN" hasChevron onPress={handleChangePinPress} />
+      )}
+      {isLockEnabled && !isLocked && (
+        <ListRow
+          title="Lock now"
+          trailing={<Icon name="lock" size={18} color="textSecondary" />}
+          onPress={handleLockNowPress}
+        />
+      )}
+    </Section>
+  );
 }

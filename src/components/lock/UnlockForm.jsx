@@ -1,0 +1,102 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+import { useRunAction } from '../../hooks/useRunAction';
+import {
+  selectLockoutRemainingSec,
+  selectPinStatus,
+  selectRemainingAttemptCount,
+} from '../../store/lock/lockSlice';
+import { checkStoredPin } from '../../store/lock/storedPin';
+import { replaceAbsentPin, unlockWithPin } from '../../store/lock/thunks';
+import { useTheme } from '../../theme/ThemeContext';
+import { formatCount } from '../../utils/format';
+import { useOverlay } from '../overlay/OverlayContext';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ForgotPinSheet } from './ForgotPinSheet';
+import { NewPinForm } from './NewPinForm';
+import { PinEntry } from './PinEntry';
+
+function selectLockoutMessage(state) {
+  const remainingSec = selectLockoutRemainingSec(state);
+  return remainingSec > 0
+    ? `Too many attempts. Try again in ${remainingSec} s.`
+    : null;
+}
+
+function CurrentPinEntry() {
+  const store = useStore();
+  const runAction = useRunAction();
+  const lockoutMessage = useSelector(selectLockoutMessage);
+
+  async function handleSubmit(pin) {
+    const { result: isUnlocked } = await runAction(unlockWithPin(pin));
+    const state = store.getState();
+    if (isUnlocked !== false || selectPinStatus(state) !== 'present') {
+      return null;
+    }
+    if (selectLockoutMessage(state) !== null) {
+      AccessibilityInfo.announceForAccessibility(selectLockoutMessage(state));
+      return null;
+    }
+    const attemptCount = selectRemainingAttemptCount(state);
+    return `Wrong PIN. ${formatCount(attemptCount, 'attempt')} left.`;
+  }
+
+  return (
+    <PinEntry
+      title="Enter your PIN"
+      hint="Verso stays unlocked for 5 minutes."
+      submitLabel="Unlock"
+      disabledReason={lockoutMessage}
+      onSubmit={handleSubmit}
+    />
+  );
+}
+
+/** The way to unlock that fits the state of the keychain entry. */
+export function UnlockForm() {
+  const { scheme } = useTheme();
+  const { openSheet } = useOverlay();
+  const runAction = useRunAction();
+  const pinStatus = useSelector(selectPinStatus);
+
+  if (pinStatus === 'absent') {
+    return (
+      <NewPinForm
+        title="Choose a new PIN"
+        hint="Your ratings and notes are here, but your PIN didn’t move with them. Use 4 to 6 digits."
+        onSubmit={pin => runAction(replaceAbsentPin(pin))}
+      />
+    );
+  }
+  return (
+    <>
+      {pinStatus === 'unreadable' ? (
+        <EmptyState
+          icon="lock"
+          title="Can’t check your PIN"
+          message="This phone’s secure storage didn’t answer. Your data is safe and stays locked."
+        >
+          <Button
+            variant="primary"
+            label="Try again"
+            onPress={() => runAction(checkStoredPin())}
+          />
+        </EmptyState>
+      ) : (
+        <CurrentPinEntry />
+      )}
+      <Button
+        variant="plain"
+        label="Forgot PIN"
+        onPress={() => openSheet(ForgotPinSheet, { scheme })}
+        style={styles.forgotButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotButton: { alignSelf: 'center' },
+});

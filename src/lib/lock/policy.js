@@ -1,0 +1,20 @@
+export const MIN_PIN_LENGTH = 4;
+export const MAX_PIN_LENGTH = 6;
+export const MAX_ATTEMPT_COUNT = 5;
+export const LOCKOUT_DURATION_MS = 60 * 1000;
+export const UNLOCK_DURATION_MS = 5 * 60 * 1000;
+
+const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
+
+export const isValidPin = pin =>
+  typeof pin === 'string' && PIN_PATTERN.test(pin);
+
+/**
+ * `unlockedAt` and `now` are `{ time, monotonicTime }`. Either clock ends the
+ * unlock, so one that was set back or stood still cannot extend it.
+ */
+export const isUnlockExpired = (unlockedAt, now) =>
+  Math.max(
+    now.time - unlockedAt.time,
+    now.monotonicTime - unlockedAt.monotonicTime,
+  ) >= UNLOCK_DURATION_MS;

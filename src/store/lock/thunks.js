@@ -1,0 +1,71 @@
+import { UserError } from '../../lib/errors';
+import { verifyPin } from '../../lib/lock/pinRecord';
+import { LOCKOUT_DURATION_MS } from '../../lib/lock/policy';
+import { readClocks, refreshLock } from './deadlines';
+import { assertUnlocked, LockedError } from './guards';
+import {
+  attemptCounted,
+  lockEnabledChanged,
+  selectIsLockEnabled,
+  selectLockoutRemainingSec,
+  unlockStarted,
+} from './lockSlice';
+import {
+  cleanUpDisabledLock,
+  flushState,
+  readStoredPin,
+  writeStoredPin,
+} from './storedPin';
+
+/**
+ * Resolves to whether `pin` unlocked the app. During a lockout, or without a
+ * readable keychain entry, it is neither verified nor counted.
+ */
+export const unlockWithPin =
+  pin =>
+  async (dispatch, getState, { clock }) => {
+    const { status, record } = await dispatch(readStoredPin());
+    dispatch(refreshLock());
+    if (status !== 'present' || selectLockoutRemainingSec(getState()) > 0) {
+      return false;
+    }
+    // Counted first, so that ending the process during the check gains no attempt.
+    dispatch(
+      attemptCounted({ lockedUntil: clock.getTime() + LOCKOUT_DURATION_MS }),
+    );
+    const isCorrect = verifyPin(pin, record);
+    dispatch(isCorrect ? unlockStarted(readClocks(clock)) : refreshLock());
+    return isCorrect;
+  };
+
+/** Changes the PIN, or with the lock off sets one and locks the app. */
+export const setPin = pin => async (dispatch, getState) => {
+  dispatch(refreshLock());
+  assertUnlocked(getState());
+  // After a wipe that is not stored yet, the new PIN would open the earlier data.
+  if (!dispatch(flushState())) {
+    throw new UserError('Free up some space on this phone, then try again.');
+  }
+  await dispatch(writeStoredPin(pin));
+  if (!selectIsLockEnabled(getState())) {
+    dispatch(lockEnabledChanged(true));
+  }
+};
+
+/** Sets a PIN and unlocks, when the data came to this phone without its keychain entry. */
+export const replaceAbsentPin =
+  pin =>
+  async (dispatch, _getState, { clock }) => {
+    if ((await dispatch(readStoredPin())).status !== 'absent') {
+      throw new LockedError();
+    }
+    await dispatch(writeStoredPin(pin));
+    dispatch(unlockStarted(readClocks(clock)));
+  };
+
+export const disableLock = () => async (dispatch, getState) => {
+  dispatch(refreshLock());
+  assertUnlocked(getState());
+  dispatch(lockEnabledChanged(false));
+  await dispatch(cleanUpDisabledLock());
+};

@@ -1,0 +1,49 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { UserError } from '../../lib/errors';
+import {
+  countProtectedData,
+  eraseProtectedData,
+} from '../../lib/lock/protectedData';
+import { createEmptyTables } from '../../lib/tables/schema';
+import { runInSlices } from '../../utils/tasks';
+import { discardBackupAccess } from '../backup/discardBackupAccess';
+import { selectIsHydrated } from '../storage/storageSlice';
+import { replaceTables } from '../storage/thunks';
+import { cleanUpDisabledLock, flushState } from './storedPin';
+
+/** The counts of what a wipe removes, or null until every table is loaded. */
+export const selectProtectedCounts = createSelector(
+  [selectIsHydrated, state => state.tables],
+  (isHydrated, tables) => (isHydrated ? countProtectedData(tables) : null),
+);
+
+async function computeWipedTables(getState, onProgress) {
+  if (!selectIsHydrated(getState())) {
+    // Protected rows cannot be told from the rest of unreadable data.
+    return createEmptyTables();
+  }
+  const { tables } = getState();
+  const wipedTables = await runInSlices(eraseProtectedData(tables), onProgress);
+  return getState().tables === tables
+    ? wipedTables
+    : computeWipedTables(getState, onProgress);
+}
+
+/**
+ * Erases the protected data and removes the PIN. The order of the steps keeps
+ * the data either locked or erased, wherever a failure or crash interrupts them.
+ */
+export const wipeProtectedData =
+  onProgress =>
+  async (dispatch, getState, { hydration }) => {
+    await hydration;
+    await dispatch(discardBackupAccess());
+    const tables = await computeWipedTables(getState, onProgress);
+    await dispatch(replaceTables({ tables, isWipe: true }));
+    if (!dispatch(flushState())) {
+      throw new UserError(
+        'Erasing isn’t finished. Free up some space on this phone.',
+      );
+    }
+    await dispatch(cleanUpDisabledLock());
+  };
