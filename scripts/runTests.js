@@ -10,6 +10,10 @@ const REPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/test-reports');
 const JEST_WORKER_COUNT = Math.min(os.availableParallelism(), 4);
 const BROWSER_WORKER_COUNT = Math.min(os.availableParallelism(), 2);
 
+// With an empty Jest cache, the first test that renders the app also transforms
+// every lazily loaded module.
+const COLD_CACHE_TEST_TIMEOUT_MS = 240000;
+
 // Stands for a suite that could not run or wrote no report.
 const ABORTED_SUITE_COUNTS = { passed: 0, failed: 1, skipped: 0 };
 
@@ -87,7 +91,10 @@ async function main() {
   // The emulators start while the first suite, which needs none, runs.
   const backend = startDevBackend();
   const suiteCounts = [
-    await runJest('jest', [`--maxWorkers=${JEST_WORKER_COUNT}`]),
+    await runJest('jest', [
+      `--maxWorkers=${JEST_WORKER_COUNT}`,
+      `--testTimeout=${COLD_CACHE_TEST_TIMEOUT_MS}`,
+    ]),
   ];
   const isBackendReady = await backend.ready;
   suiteCounts.push(
