@@ -34,6 +34,11 @@ export function createIosRow({ sourceId, ...fields }) {
 export function setPlatform(os, version) {
   jest.replaceProperty(Platform, 'OS', os);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  jest
+    .spyOn(Platform, 'select')
+    .mockImplementation(
+      values => values[[os, 'native', 'default'].find(key => key in values)],
+    );
 }
 
 /** `permission` behaves as it does in `createFakeMediaLibrary`. */
