@@ -190,12 +190,12 @@ describe('getArtworkUri', () => {
 
   it('rounds sizes up and shares a pending request', async () => {
     await Promise.all(
-      [510.5, 576, 577].map(size => getArtworkUri('artwork:7-1', size)),
+      [510.5, 512, 513].map(size => getArtworkUri('artwork:7-1', size)),
     );
 
     expect(getArtworkFileUri.mock.calls).toEqual([
+      ['7-1', 512],
       ['7-1', 576],
-      ['7-1', 768],
     ]);
   });
 
@@ -216,7 +216,7 @@ describe('getArtworkUri', () => {
     getArtworkFileUri.mockRejectedValueOnce(new Error('ENOSPC'));
 
     await expect(getArtworkUri('artwork:1', 100)).rejects.toThrow('ENOSPC');
-    expect(await getArtworkUri('artwork:1', 100)).toMatch(/1-192\.jpg$/);
+    expect(await getArtworkUri('artwork:1', 100)).toMatch(/1-128\.jpg$/);
   });
 
   it('returns null when iOS resolves nil as undefined', async () => {

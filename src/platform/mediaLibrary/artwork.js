@@ -5,7 +5,7 @@ import { createTaskLimiter } from './createTaskLimiter';
 const ARTWORK_URI_PATTERN = /^artwork:([\d-]+)$/;
 
 // Rounding sizes up lets similar views share one cached file.
-const PIXEL_SIZE_STEP = 192;
+const PIXEL_SIZE_STEP = 64;
 const MAX_CONCURRENT_DECODES = 3;
 
 export function formatArtworkUri(artworkId) {
