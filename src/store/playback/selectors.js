@@ -1,3 +1,107 @@
-export const selectCurrentTrackId = () => null;
+import { createSelector } from '@reduxjs/toolkit';
+import { getRow } from '../../lib/tables/table';
+import { selectAlbumTracks, selectTrack } from '../library/entitySelectors';
 
-export const selectIsPlayerOpen = () => false;
+// Enough for gapless playback across very short tracks.
+const UPCOMING_ITEM_COUNT = 2;
+
+export const selectIsTrackPlayable = (state, trackId) =>
+  getRow(state.tables.tracks, trackId)?.missing === false;
+
+export const selectCurrentTrack = state =>
+  selectTrack(state, state.playback.trackId);
+
+export const selectCurrentTrackId = state =>
+  getRow(state.tables.tracks, state.playback.trackId)?.id ?? null;
+
+export const selectIsPlayerOpen = state =>
+  state.playback.isPlayerOpen && selectCurrentTrackId(state) !== null;
+
+export const selectPlaybackStatus = state => state.playback.status;
+
+export const selectQueuedPlaylist = state => state.playback.persisted.playlist;
+
+/** The album whose end the user has not yet seen, or null. */
+export const selectEndedAlbumId = state =>
+  state.playback.isAlbumEndPending
+    ? (selectCurrentTrack(state)?.albumId ?? null)
+    : null;
+
+const selectAlbumQueue = createSelector(
+  [
+    state => selectAlbumTracks(state, selectCurrentTrack(state)?.albumId),
+    selectCurrentTrackId,
+  ],
+  (tracks, currentTrackId) =>
+    (tracks ?? [])
+      .filter(track => !track.missing || track.id === currentTrackId)
+      .map(track => track.id),
+);
+
+/** An album's queue follows edits and scans; a playlist's is a snapshot. */
+export const selectQueueTrackIds = state =>
+  selectQueuedPlaylist(state)?.trackIds ?? selectAlbumQueue(state);
+
+export const selectQueueIndex = state =>
+  selectQueuedPlaylist(state) === null
+    ? selectAlbumQueue(state).indexOf(state.playback.trackId)
+    : state.playback.playlistIndex;
+
+/** The nearest playable index after (`step` 1) or before (-1) `fromIndex`, or null. */
+export function selectAdjacentIndex(
+  state,
+  step,
+  fromIndex = selectQueueIndex(state),
+) {
+  const trackIds = selectQueueTrackIds(state);
+  for (let index = fromIndex + step; index in trackIds; index += step) {
+    if (selectIsTrackPlayable(state, trackIds[index])) {
+      return index;
+    }
+  }
+  return null;
+}
+
+/** The album that is the queue and has not ended, or null. */
+export const selectUnfinishedAlbumId = state =>
+  selectQueuedPlaylist(state) === null && state.playback.status !== 'ended'
+    ? (selectCurrentTrack(state)?.albumId ?? null)
+    : null;
+
+/** `{ trackId, positionSec }` where an album was left for another queue, or null. */
+export function selectBookmark(state, albumId) {
+  const bookmark = state.playback.persisted.bookmarksByAlbumId[albumId];
+  const track = selectTrack(state, bookmark?.trackId);
+  return track?.albumId === albumId && !track.missing ? bookmark : null;
+}
+
+function selectQueueItem(state, trackId) {
+  const track = selectTrack(state, trackId);
+  return {
+    sourceId: getRow(state.tables.tracks, trackId).sourceId,
+    title: track.title,
+    artist: track.artistName,
+    album: track.albumTitle,
+    artworkUri: track.artworkUri,
+    duration: track.durationSec,
+  };
+}
+
+/** What the track player should hold, as `createReconciler` describes it. */
+export function selectPlayerTarget(state) {
+  const { trackId, status, playId } = state.playback;
+  const isPlaying = status === 'playing';
+  if (
+    !(isPlaying || status === 'paused') ||
+    !selectIsTrackPlayable(state, trackId)
+  ) {
+    return null;
+  }
+  const items = [selectQueueItem(state, trackId)];
+  let index = selectAdjacentIndex(state, 1);
+  while (index !== null && items.length <= UPCOMING_ITEM_COUNT) {
+    items.push(selectQueueItem(state, selectQueueTrackIds(state)[index]));
+    index = selectAdjacentIndex(state, 1, index);
+  }
+  return { playId, isPlaying, items };
+}

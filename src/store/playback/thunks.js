@@ -1,3 +1,172 @@
-export const playAlbum = () => async () => {};
+// Each command changes the slice at once and resolves when the audio has followed.
+import { UserError } from '../../lib/errors';
+import { selectAlbumTracks } from '../library/entitySelectors';
+import { selectIsHydrated } from '../storage/storageSlice';
+import { waitForHydration } from '../storage/thunks';
+import {
+  playbackPaused,
+  playbackResumed,
+  playbackRetried,
+  playerOpened,
+  queueEnded,
+  queueStarted,
+  trackChanged,
+} from './playbackSlice';
+import {
+  selectAdjacentIndex,
+  selectBookmark,
+  selectCurrentTrackId,
+  selectIsTrackPlayable,
+  selectPlaybackStatus,
+  selectQueueIndex,
+  selectQueueTrackIds,
+  selectUnfinishedAlbumId,
+} from './selectors';
+import { getPlaybackSession } from './session';
 
-export const playPlaylist = () => async () => {};
+const RESTART_THRESHOLD_SEC = 3;
+
+const getPosition = dispatch =>
+  dispatch(getPlaybackSession()).progressStore.getProgress().positionSec;
+
+const waitForPlayer = dispatch =>
+  dispatch(getPlaybackSession()).reconciler?.schedulePass();
+
+function changeTrack(dispatch, action, positionSec = 0) {
+  dispatch(action);
+  dispatch(getPlaybackSession()).progressStore.updateProgress({
+    positionSec,
+    durationSec: 0,
+  });
+  return waitForPlayer(dispatch);
+}
+
+/** `selectQueue(state)` returns the payload of `queueStarted`, with `positionSec`. */
+const startQueue = selectQueue => async (dispatch, getState) => {
+  if (!selectIsHydrated(getState())) {
+    await dispatch(waitForHydration());
+  }
+  const state = getState();
+  const { positionSec, ...queue } = selectQueue(state);
+  if (queue.trackId === undefined) {
+    throw new UserError('These songs are no longer on this device.');
+  }
+  const albumId = selectUnfinishedAlbumId(state);
+  const bookmark =
+    albumId === null
+      ? null
+      : {
+          albumId,
+          trackId: selectCurrentTrackId(state),
+          positionSec: getPosition(dispatch),
+        };
+  await changeTrack(
+    dispatch,
+    queueStarted({ ...queue, bookmark }),
+    positionSec,
+  );
+};
+
+/** Plays an album from its start, or from `trackId`. */
+export const playAlbum = ({ albumId, trackId, positionSec }) =>
+  startQueue(state => {
+    const tracks = selectAlbumTracks(state, albumId) ?? [];
+    const startIndex = tracks.findIndex(({ id }) => id === trackId);
+    const track = tracks.find(
+      ({ missing }, index) => index >= startIndex && !missing,
+    );
+    return { albumId: track?.albumId, trackId: track?.id, positionSec };
+  });
+
+/** Plays a snapshot of `trackIds`, without its missing tracks. */
+export const playPlaylist = ({ playlistId, name, trackIds, startIndex = 0 }) =>
+  startQueue(state => {
+    const isPlayable = trackId => selectIsTrackPlayable(state, trackId);
+    const earlierIds = trackIds.slice(0, startIndex).filter(isPlayable);
+    const remainingIds = trackIds.slice(startIndex).filter(isPlayable);
+    return {
+      // Immer does not traverse a frozen object.
+      playlist: Object.freeze({
+        playlistId,
+        name,
+        trackIds: earlierIds.concat(remainingIds),
+      }),
+      index: earlierIds.length,
+      trackId: remainingIds[0],
+    };
+  });
+
+export const jumpToIndex =
+  (index, { status = 'playing', positionSec } = {}) =>
+  (dispatch, getState) => {
+    const trackId = selectQueueTrackIds(getState())[index];
+    return changeTrack(
+      dispatch,
+      trackChanged({ trackId, index, status }),
+      positionSec,
+    );
+  };
+
+// A paused player stays paused on the new track.
+const skipToIndex = index => (dispatch, getState) => {
+  const isPaused = selectPlaybackStatus(getState()) === 'paused';
+  return dispatch(
+    jumpToIndex(index, { status: isPaused ? 'paused' : 'playing' }),
+  );
+};
+
+/** Moves to the next playable track, or ends the queue. */
+export const advanceQueue = () => (dispatch, getState) => {
+  const index = selectAdjacentIndex(getState(), 1);
+  dispatch(index === null ? queueEnded() : skipToIndex(index));
+  return waitForPlayer(dispatch);
+};
+
+export const skipToNext = () => async (dispatch, getState) => {
+  if (selectAdjacentIndex(getState(), 1) !== null) {
+    await dispatch(advanceQueue());
+  }
+};
+
+export const seekToPosition = positionSec => (dispatch, getState) => {
+  const state = getState();
+  return selectPlaybackStatus(state) === 'ended'
+    ? dispatch(
+        jumpToIndex(selectQueueIndex(state), { status: 'paused', positionSec }),
+      )
+    : dispatch(getPlaybackSession()).reconciler?.seekTo(positionSec);
+};
+
+export const skipToPrevious = () => (dispatch, getState) => {
+  const index = selectAdjacentIndex(getState(), -1);
+  return dispatch(
+    index === null || getPosition(dispatch) > RESTART_THRESHOLD_SEC
+      ? seekToPosition(0)
+      : skipToIndex(index),
+  );
+};
+
+/** The player's own button, which also retries a failed track and replays an ended queue. */
+export const togglePlayback = () => (dispatch, getState) => {
+  const createActionByStatus = {
+    playing: playbackPaused,
+    paused: playbackResumed,
+    failed: playbackRetried,
+    ended: () => jumpToIndex(selectAdjacentIndex(getState(), 1, -1) ?? 0),
+  };
+  dispatch(createActionByStatus[selectPlaybackStatus(getState())]());
+  return waitForPlayer(dispatch);
+};
+
+/** Continues an album from where it was left. */
+export const resumeAlbum = albumId => async (dispatch, getState) => {
+  const state = getState();
+  if (selectUnfinishedAlbumId(state) !== albumId) {
+    await dispatch(playAlbum({ albumId, ...selectBookmark(state, albumId) }));
+    return;
+  }
+  dispatch(playerOpened());
+  if (selectPlaybackStatus(state) !== 'playing') {
+    await dispatch(togglePlayback());
+  }
+};

@@ -1,0 +1,123 @@
+import { isShallowEqual } from '../utils/collections';
+
+const ARTWORK_PIXEL_SIZE = 512;
+
+// Android retains the artwork of every queued item. Past this length the queue
+// grows only within an album, and is rebuilt at the next load.
+const MAX_QUEUE_LENGTH = 32;
+
+const hasSameSource = (left, right) =>
+  left !== undefined && left.sourceId === right?.sourceId;
+
+/**
+ * Mirrors the track player's queue: the items already played, the active one and a
+ * few upcoming ones for gapless playback. It only moves forward, because removing
+ * or moving earlier items shifts the active index differently on each platform.
+ *
+ * An item is `{ sourceId, title, artist, album, artworkUri, duration }`. Calls must
+ * not overlap.
+ */
+export function createNativeQueue(player, mediaLibrary) {
+  let items = [];
+  let activeIndex = -1;
+
+  async function createMetadata({
+    title,
+    artist,
+    album,
+    duration,
+    artworkUri,
+  }) {
+    const artwork =
+      artworkUri &&
+      (await mediaLibrary
+        .getArtworkUri(artworkUri, ARTWORK_PIXEL_SIZE)
+        .catch(() => null));
+    // A null artwork crashes iOS, and an empty one throws on Android.
+    return { title, artist, album, duration, ...(artwork && { artwork }) };
+  }
+
+  async function createTrack(item) {
+    const [url, metadata] = await Promise.all([
+      mediaLibrary.getFileUri(item.sourceId),
+      createMetadata(item),
+    ]);
+    return { url, ...metadata };
+  }
+
+  async function appendItem(item, track) {
+    // The web build keeps a track whose load rejects, so the mirror is updated first.
+    items.push(item);
+    await player.add([track]);
+  }
+
+  async function removeUpcomingItems() {
+    if (items.length > activeIndex + 1) {
+      // Explicit indexes stay correct if the player advances during the call.
+      const removedItems = items.splice(activeIndex + 1);
+      await player.remove(
+        removedItems.map((_item, offset) => items.length + offset),
+      );
+    }
+  }
+
+  async function clearItems() {
+    if (items.length > 0) {
+      items = [];
+      activeIndex = -1;
+      await player.reset();
+    }
+  }
+
+  /** Makes `item` active, at its start. Rejects when its file is unavailable. */
+  async function loadItem(item) {
+    if (items.length >= MAX_QUEUE_LENGTH) {
+      await clearItems();
+    }
+    if (!hasSameSource(item, items[activeIndex + 1])) {
+      const track = await createTrack(item);
+      await removeUpcomingItems();
+      await appendItem(item, track);
+    }
+    activeIndex += 1;
+    if (activeIndex > 0) {
+      await player.skip(activeIndex);
+    }
+  }
+
+  /** Updates metadata and upcoming items. `targetItems` starts with the active item. */
+  async function updateItems(targetItems) {
+    const isStale = (item, offset) => !hasSameSource(item, targetItems[offset]);
+    if (items.slice(activeIndex).some(isStale)) {
+      await removeUpcomingItems();
+    }
+    for (const [offset, item] of targetItems.entries()) {
+      const index = activeIndex + offset;
+      if (index === items.length) {
+        const isFull =
+          index >= MAX_QUEUE_LENGTH && item.album !== items.at(-1).album;
+        // An unavailable file ends the native queue, and fails when its turn comes.
+        const track = isFull ? null : await createTrack(item).catch(() => null);
+        if (track === null) {
+          return;
+        }
+        await appendItem(item, track);
+      } else if (!isShallowEqual(item, items[index])) {
+        items[index] = item;
+        await player.updateMetadataForTrack(index, await createMetadata(item));
+      }
+    }
+  }
+
+  return {
+    clearItems,
+    loadItem,
+    updateItems,
+    getActiveIndex: () => activeIndex,
+    isActiveItem: item => hasSameSource(item, items[activeIndex]),
+    /** Records that the player moved to the next item by itself. */
+    advanceIndex() {
+      activeIndex += 1;
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { createProgressStore } from '../../playback/createProgressStore';
+
+const createSession = () => ({
+  progressStore: createProgressStore(),
+  reconciler: null,
+});
+
+/** Returns the store's playback objects. `reconciler` is null before `startPlayback`. */
+export const getPlaybackSession =
+  () =>
+  (_dispatch, _getState, { getInstance }) =>
+    getInstance(createSession);
