@@ -1,0 +1,124 @@
+import { UserError } from '../../lib/errors';
+import { getNameError, MAX_RULE_COUNT } from '../../lib/limits';
+import { POSITION_STEP, positionItem } from '../../lib/playlists/positions';
+import { isValidRule, SMART_ORDERS } from '../../lib/playlists/smartRules';
+import { getRow } from '../../lib/tables/table';
+import { createWriteThunk } from '../tables/createWriteThunk';
+import { selectAbsentTrackIds, selectPlaylistItems } from './selectors';
+
+function parseName(name) {
+  const message = getNameError(name);
+  if (message !== null) {
+    throw new UserError(message);
+  }
+  return name.trim();
+}
+
+function assertSmartCriteria(rules, order) {
+  if (rules.length > MAX_RULE_COUNT) {
+    throw new UserError(`A playlist can have at most ${MAX_RULE_COUNT} rules.`);
+  }
+  if (!rules.every(isValidRule) || !SMART_ORDERS.includes(order)) {
+    throw new RangeError(
+      `rules and order must be valid, received ${JSON.stringify({ rules, order })}`,
+    );
+  }
+}
+
+/** Resolves to the id of a new, empty manual playlist. */
+export const createPlaylist = createWriteThunk(
+  'createPlaylist',
+  (transaction, name, { at }) =>
+    transaction.insertRow('playlists', { name: parseName(name), createdAt: at })
+      .id,
+);
+
+/** Updates the smart playlist `playlistId`, or creates one. Resolves to its id. */
+export const saveSmartPlaylist = createWriteThunk(
+  'saveSmartPlaylist',
+  (transaction, { playlistId = null, name, rules, order }, { at }) => {
+    assertSmartCriteria(rules, order);
+    const fields = { type: 'smart', name: parseName(name), rules, order };
+    const playlist =
+      playlistId === null
+        ? transaction.insertRow('playlists', { ...fields, createdAt: at })
+        : transaction.updateRow('playlists', playlistId, fields);
+    return playlist.id;
+  },
+);
+
+export const renamePlaylist = createWriteThunk(
+  'renamePlaylist',
+  (transaction, { playlistId, name }) => {
+    transaction.updateRow('playlists', playlistId, { name: parseName(name) });
+  },
+);
+
+/** Resolves to the argument of `restorePlaylist`. */
+export const deletePlaylist = createWriteThunk(
+  'deletePlaylist',
+  (transaction, playlistId, { state }) => ({
+    playlist: transaction.deleteRow('playlists', playlistId),
+    items: selectPlaylistItems(state, playlistId).map(item =>
+      transaction.deleteRow('playlistItems', item.id),
+    ),
+  }),
+);
+
+// A link may have merged an item's track into another since the removal.
+function restoreItems(transaction, items) {
+  items
+    .filter(item => getRow(transaction.tables.tracks, item.trackId) !== null)
+    .forEach(item => transaction.restoreRow('playlistItems', item));
+}
+
+export const restorePlaylist = createWriteThunk(
+  'restorePlaylist',
+  (transaction, { playlist, items }) => {
+    transaction.restoreRow('playlists', playlist);
+    restoreItems(transaction, items);
+  },
+);
+
+/** Appends the tracks that the playlist does not hold yet. Resolves to the new item ids. */
+export const addPlaylistTracks = createWriteThunk(
+  'addPlaylistTracks',
+  (transaction, { playlistId, trackIds }, { state }) => {
+    if (transaction.requireRow('playlists', playlistId).type !== 'manual') {
+      throw new TypeError(`playlist ${playlistId} is not a manual playlist`);
+    }
+    const lastPosition =
+      selectPlaylistItems(state, playlistId).at(-1)?.position ?? 0;
+    return selectAbsentTrackIds(state, playlistId, trackIds).map(
+      (trackId, index) =>
+        transaction.insertRow('playlistItems', {
+          playlistId,
+          trackId: transaction.requireRow('tracks', trackId).id,
+          position: lastPosition + (index + 1) * POSITION_STEP,
+        }).id,
+    );
+  },
+);
+
+/** Resolves to the deleted rows, for `restorePlaylistItems`. */
+export const removePlaylistItems = createWriteThunk(
+  'removePlaylistItems',
+  (transaction, itemIds) =>
+    itemIds.map(itemId => transaction.deleteRow('playlistItems', itemId)),
+);
+
+export const restorePlaylistItems = createWriteThunk(
+  'restorePlaylistItems',
+  restoreItems,
+);
+
+export const movePlaylistItem = createWriteThunk(
+  'movePlaylistItem',
+  (transaction, { itemId, toIndex }, { state }) => {
+    const { playlistId } = transaction.requireRow('playlistItems', itemId);
+    const otherItems = selectPlaylistItems(state, playlistId).filter(
+      item => item.id !== itemId,
+    );
+    positionItem(transaction, itemId, otherItems, toIndex);
+  },
+);
