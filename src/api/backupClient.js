@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { countUtf8Bytes } from '../lib/backup/jsonChunks';
 import { MAX_FILE_BYTE_COUNT } from '../lib/limits';
 import { runInSlices } from '../utils/tasks';
 import { callCloudFunction } from './callCloudFunction';
@@ -30,16 +31,6 @@ const RESULT_SCHEMA_BY_ACTION = {
 };
 
 const rethrowFileError = rethrowWithCode(CloudErrorCode.FILE_ERROR);
-
-function* countUtf8Bytes(chunks) {
-  const encoder = new TextEncoder();
-  let byteCount = 0;
-  for (const chunk of chunks) {
-    yield;
-    byteCount += encoder.encode(chunk).length;
-  }
-  return byteCount;
-}
 
 function assertBackupSize(byteCount) {
   if (byteCount > MAX_FILE_BYTE_COUNT) {

@@ -1,5 +1,66 @@
-import { DetailScreen } from '../components/nav/Screen';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { CloudOperationRows } from '../components/backup/OperationRow';
+import { useAccount } from '../components/backup/useAccount';
+import { PageScrollView } from '../components/nav/PageScroll';
+import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { ListRow } from '../components/ui/ListRow';
+import { Section } from '../components/ui/Section';
+import { useRunAction } from '../hooks/useRunAction';
+import { signOut } from '../store/account/thunks';
+import { selectIsOperationRunning } from '../store/backup/backupSlice';
+import { CloudBackupSummary } from './account/CloudBackupSummary';
+import { DeleteAccountSheet } from './account/DeleteAccountSheet';
+import { SignInForm } from './account/SignInForm';
+
+function AccountDetails() {
+  const runAction = useRunAction();
+  const { openSheet } = useOverlay();
+  const isOperationRunning = useSelector(selectIsOperationRunning);
+  return (
+    <>
+      <View style={styles.summary}>
+        <CloudBackupSummary />
+      </View>
+      <CloudOperationRows />
+      <Section title="Manage account">
+        <ListRow
+          title="Sign out"
+          detail="Your data and your backup both stay."
+          disabled={isOperationRunning}
+          onPress={() => runAction(signOut())}
+        />
+        <ListRow
+          title="Delete account"
+          detail="Also deletes your cloud backups."
+          hasChevron
+          disabled={isOperationRunning}
+          onPress={() => openSheet(DeleteAccountSheet)}
+        />
+      </Section>
+    </>
+  );
+}
 
 export function AccountScreen() {
-  return <DetailScreen />;
+  const { account } = useAccount();
+  return (
+    <DetailScreen>
+      <PageScrollView>
+        <PageTitle
+          title="Account"
+          description={
+            account?.email ??
+            'An account keeps a backup of your ratings and notes in the cloud. Everything else works without one.'
+          }
+        />
+        {account ? <AccountDetails /> : <SignInForm />}
+      </PageScrollView>
+    </DetailScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginTop: 16, marginBottom: 10 },
+});

@@ -1,3 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import {
+  CloudOperationRows,
+  OperationRow,
+} from '../../components/backup/OperationRow';
+import { useAccount } from '../../components/backup/useAccount';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import {
+  selectBackupRecord,
+  selectLastBackupAt,
+} from '../../store/backup/backupSlice';
+import { selectIsLocked } from '../../store/lock/lockSlice';
+import { formatDateTime } from '../../utils/format';
+
+function LastBackupRow() {
+  const lastBackupAt = useSelector(selectLastBackupAt);
+  const { lastCloudBackupAt } = useSelector(selectBackupRecord);
+  if (lastBackupAt === null) {
+    return <ListRow title="Last backup" value="Never" />;
+  }
+  return (
+    <ListRow
+      title="Last backup"
+      detail={lastBackupAt === lastCloudBackupAt ? 'To the cloud' : 'To a file'}
+      value={formatDateTime(lastBackupAt)}
+    />
+  );
+}
+
 export function BackupSection() {
-  return null;
+  const navigation = useNavigation();
+  const { account, isCloudConfigured } = useAccount();
+  const isLocked = useSelector(selectIsLocked);
+  const [snapshot] = useSelector(selectBackupRecord).snapshots;
+  const openAccount = () => navigation.navigate('Account');
+  const signedInDetail = isLocked ? 'Signed in' : account?.email;
+
+  return (
+    <Section title="Backup">
+      <LastBackupRow />
+      {isCloudConfigured ? (
+        <>
+          <ListRow
+            title="Account"
+            detail={account ? signedInDetail : 'Only needed for cloud backup'}
+            hasChevron
+            onPress={openAccount}
+          />
+          <CloudOperationRows>
+            {!account && (
+              <Button variant="primary" label="Sign in" onPress={openAccount} />
+            )}
+          </CloudOperationRows>
+        </>
+      ) : (
+        <ListRow title="Cloud backup" value="Unavailable in this version" />
+      )}
+      <OperationRow
+        name="saveBackupFile"
+        title="Save backup file"
+        icon="file"
+      />
+      <OperationRow
+        name="restoreFromFile"
+        title="Restore from file"
+        icon="refresh"
+      />
+      {snapshot && (
+        <OperationRow
+          name="undoRestore"
+          title={snapshot.isRedo ? 'Redo restore' : 'Undo restore'}
+          detail={`Back to your data of ${formatDateTime(snapshot.createdAt)}`}
+          icon="clock"
+        />
+      )}
+    </Section>
+  );
 }

@@ -2,7 +2,7 @@ import { createCloudClients } from '../../api/cloudClients';
 import { backupAccessDiscarded } from './backupSlice';
 
 /**
- * Signs out and deletes the Undo snapshot and every cached backup, so that none
+ * Signs out and deletes the Undo snapshots and every cached backup, so that none
  * leads past a forgotten PIN. It works while locked, and rejects when a file
  * cannot be deleted.
  */

@@ -1,0 +1,45 @@
+import { useSelector } from 'react-redux';
+import { selectOperation } from '../../store/backup/backupSlice';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { OperationStatus } from './OperationStatus';
+import { useBackupActions } from './useBackupActions';
+
+/** A row that starts the operation `name` of `useBackupActions` and shows its status. */
+export function OperationRow({ name, title, detail, icon, children }) {
+  const actions = useBackupActions();
+  const runningName = useSelector(state => selectOperation(state)?.name);
+  return (
+    <>
+      <ListRow
+        aria-label={title}
+        accessibilityHint={detail}
+        aria-busy={runningName === name}
+        disabled={runningName !== undefined && runningName !== name}
+        title={title}
+        detail={detail}
+        trailing={<Icon name={icon} size={18} color="textSecondary" />}
+        onPress={() => actions[name]()}
+      />
+      <OperationStatus name={name}>{children}</OperationStatus>
+    </>
+  );
+}
+
+/** `children` are buttons for a failure. */
+export function CloudOperationRows({ children }) {
+  return (
+    <>
+      <OperationRow name="backUpToCloud" title="Back up now" icon="upload">
+        {children}
+      </OperationRow>
+      <OperationRow
+        name="restoreFromCloud"
+        title="Restore from cloud"
+        icon="download"
+      >
+        {children}
+      </OperationRow>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDateTime } from '../../utils/format';
+import { Sheet } from '../overlay/Sheet';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { CountComparison } from './CountComparison';
+
+/** Closes with 'overwrite' or, for a backup unknown to this install, 'restore'. */
+export function OverwriteBackupSheet({ info, counts, isKnown, onClose }) {
+  const subject = `The backup from ${formatDateTime(info.createdAt)}`;
+  return (
+    <Sheet
+      title={isKnown ? 'Replace a fuller backup?' : 'You already have a backup'}
+    >
+      <Text color="textSecondary">
+        {isKnown
+          ? `${subject} holds more ratings or notes than this phone. Backing up now replaces it.`
+          : `${subject} wasn’t made from the data now on this phone. On a new phone, restore it first: backing up now replaces it.`}
+      </Text>
+      <CountComparison
+        columns={[
+          { label: 'This phone', counts },
+          { label: 'Backup', counts: info },
+        ]}
+      />
+      <View style={styles.buttons}>
+        {!isKnown && (
+          <Button
+            variant="primary"
+            label="Restore it first"
+            onPress={() => onClose('restore')}
+          />
+        )}
+        <Button label="Replace backup" onPress={() => onClose('overwrite')} />
+        <Button label="Cancel" onPress={() => onClose()} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 10, marginTop: 22 },
+});

@@ -1,0 +1,136 @@
+import { useStore } from 'react-redux';
+import { selectSnapshots } from '../../store/backup/backupSlice';
+import * as backupThunks from '../../store/backup/backupThunks';
+import * as restoreThunks from '../../store/backup/restoreThunks';
+import { formatDateTime } from '../../utils/format';
+import { useRequestUnlock } from '../lock/useRequestUnlock';
+import { useOverlay } from '../overlay/OverlayContext';
+import { CountComparison, describeCounts } from './CountComparison';
+import { OverwriteBackupSheet } from './OverwriteBackupSheet';
+
+const BACKUP_TEXTS = {
+  title: 'Restore this backup?',
+  datePrefix: 'It was made on',
+  columnLabel: 'Backup',
+  successMessage: 'Backup restored',
+};
+
+const SNAPSHOT_TEXTS = {
+  title: 'Go back to this data?',
+  datePrefix: 'This is your data as it was on',
+  columnLabel: 'Earlier data',
+  successMessage: 'Earlier data restored',
+};
+
+/** Returns a function for each backup operation, with its PIN request, questions and toast. */
+export function useBackupActions() {
+  const store = useStore();
+  const requestUnlock = useRequestUnlock();
+  const { openSheet, requestConfirmation, showMenu, showToast } = useOverlay();
+
+  const runProtected = async action =>
+    (await requestUnlock()) ? store.dispatch(action) : null;
+
+  async function runRestore(createThunk, texts, argument) {
+    const confirmRestore = async ({ createdAt, counts, currentCounts }) =>
+      (await requestConfirmation({
+        title: texts.title,
+        message: `${texts.datePrefix} ${formatDateTime(createdAt)}. ${
+          currentCounts === null
+            ? 'The unreadable data is set aside, not erased.'
+            : 'It replaces everything you have in Verso now. A copy is kept, so you can undo this in Settings.'
+        }`,
+        details: (
+          <CountComparison
+            columns={[
+              { label: 'This phone', counts: currentCounts },
+              { label: texts.columnLabel, counts },
+            ]}
+          />
+        ),
+        confirmLabel: 'Replace my data',
+        // The unlock can expire while the question is open.
+      })) && requestUnlock();
+
+    const result = await runProtected(
+      createThunk({ ...argument, confirmRestore }),
+    );
+    if (result !== null) {
+      showToast(
+        result.isScanned
+          ? texts.successMessage
+          : `${texts.successMessage}. Songs will be matched to this phone’s music at the next scan.`,
+      );
+    }
+  }
+
+  const restoreFromFile = () =>
+    runRestore(restoreThunks.restoreFromFile, BACKUP_TEXTS);
+
+  const restoreFromCloud = () =>
+    runRestore(restoreThunks.restoreFromCloud, BACKUP_TEXTS);
+
+  function requestSnapshotFileName() {
+    const snapshots = selectSnapshots(store.getState());
+    if (snapshots.length <= 1) {
+      return snapshots[0]?.fileName;
+    }
+    return showMenu({
+      title: 'Go back to which data?',
+      options: snapshots.map((snapshot, index) => ({
+        value: snapshot.fileName,
+        label:
+          index === 0 ? 'Before the last restore' : `${index + 1} restores ago`,
+        detail: `${formatDateTime(snapshot.createdAt)} · ${describeCounts(snapshot)}`,
+      })),
+    });
+  }
+
+  async function undoRestore() {
+    const fileName =
+      (await requestUnlock()) && (await requestSnapshotFileName());
+    if (fileName) {
+      await runRestore(restoreThunks.undoRestore, SNAPSHOT_TEXTS, { fileName });
+    }
+  }
+
+  async function saveBackupFile() {
+    if (await runProtected(backupThunks.saveBackupFile())) {
+      showToast('Backup file saved');
+    }
+  }
+
+  async function backUpToCloud() {
+    let choice;
+    async function confirmOverwrite(comparison) {
+      choice = await openSheet(OverwriteBackupSheet, comparison);
+      return choice === 'overwrite' && requestUnlock();
+    }
+    if (await runProtected(backupThunks.backUpToCloud({ confirmOverwrite }))) {
+      showToast('Backed up to your account');
+    } else if (choice === 'restore') {
+      await restoreFromCloud();
+    }
+  }
+
+  async function resetUnreadableData() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Start again without your data?',
+      message:
+        'Verso will open with no ratings, notes or playlists. The unreadable data is set aside, and you can still restore a backup in Settings.',
+      confirmLabel: 'Start again',
+    });
+    if (isConfirmed) {
+      await runProtected(restoreThunks.resetUnreadableData());
+    }
+  }
+
+  return {
+    backUpToCloud,
+    resetUnreadableData,
+    restoreFromCloud,
+    restoreFromFile,
+    saveBackupFile,
+    undoRestore,
+  };
+}

@@ -1,0 +1,21 @@
+import { formatInteger } from '../../utils/format';
+import { UserError } from '../errors';
+import { TABLE_FORMATS } from './backupFormat';
+
+const MAX_QUOTE_LENGTH = 40;
+
+export const quoteText = text =>
+  `“${text.slice(0, MAX_QUOTE_LENGTH)}${text.length > MAX_QUOTE_LENGTH ? '…' : ''}”`;
+
+/** Returns a UserError such as "Track 3 (“Hallway”) `problem`." `row` can be any JSON value. */
+export function createRowError(tableName, row, rowIndex, problem) {
+  const { rowLabel, isSingleRow } = TABLE_FORMATS[tableName];
+  const title = row?.title ?? row?.name;
+  const parts = [
+    rowLabel,
+    !isSingleRow && formatInteger(rowIndex + 1),
+    typeof title === 'string' && `(${quoteText(title)})`,
+    `${problem}.`,
+  ];
+  return new UserError(parts.filter(Boolean).join(' '));
+}

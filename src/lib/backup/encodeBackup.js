@@ -1,0 +1,71 @@
+import { ROW_DEFAULTS } from '../tables/schema';
+import { getRow, getRows } from '../tables/table';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  getFields,
+  TABLE_FORMATS,
+} from './backupFormat';
+import { TIME } from './fieldTypes';
+import { mapTables } from './mapTables';
+
+// For Undo, rows of these tables outlive the note or playlist that they refer to.
+const DEPENDENT_TABLE_NAMES = ['playlistItems', 'timelineEvents'];
+
+/** Returns a function from a stored row to a file row, or to null for a row that is left out. */
+function createRowEncoder(tables, tableName) {
+  const isDependent = DEPENDENT_TABLE_NAMES.includes(tableName);
+  const fields = getFields(tableName).map(field => ({
+    name: field.name,
+    omittedValue:
+      field.presence === 'sparse'
+        ? ROW_DEFAULTS[tableName][field.name]
+        : undefined,
+    getTargetName: isDependent ? field.getTargetName : undefined,
+    encode: field.name === 'id' || field.getTargetName ? String : field.encode,
+  }));
+
+  return row => {
+    const fileRow = {};
+    for (let fieldIndex = 0; fieldIndex < fields.length; fieldIndex++) {
+      const { name, omittedValue, getTargetName, encode } = fields[fieldIndex];
+      const value = row[name];
+      if (value === omittedValue) {
+        continue;
+      }
+      if (getTargetName && getRow(tables[getTargetName(row)], value) === null) {
+        return null;
+      }
+      fileRow[name] = encode && value !== null ? encode(value) : value;
+    }
+    if (tableName === 'albums') {
+      fileRow.computedScore = row.computedScore;
+    }
+    return fileRow;
+  };
+}
+
+/** A task that returns the JSON value of a backup of `tables`. */
+export function* encodeBackup(tables, createdAt) {
+  const rowsByTable = {};
+  for (const tableName of Object.keys(TABLE_FORMATS)) {
+    yield 0;
+    rowsByTable[tableName] = getRows(tables[tableName]);
+  }
+  const fileRowsByTable = yield* mapTables(rowsByTable, tableName =>
+    createRowEncoder(tables, tableName),
+  );
+  return {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: TIME.encode(createdAt),
+    tables: Object.fromEntries(
+      Object.entries(fileRowsByTable).map(([tableName, fileRows]) => [
+        tableName,
+        TABLE_FORMATS[tableName].isSingleRow
+          ? fileRows[0]
+          : fileRows.filter(Boolean),
+      ]),
+    ),
+  };
+}

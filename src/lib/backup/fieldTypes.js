@@ -1,0 +1,87 @@
+// A field type is `{ schema, encode?, getTargetName? }`. `schema` validates and
+// decodes a value of the file, and its messages complete "It must be …".
+// `getTargetName(row)` names the table that a reference points to.
+import * as v from 'valibot';
+import { formatInteger } from '../../utils/format';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RULE_COUNT } from '../limits';
+import { isValidRule } from '../playlists/smartRules';
+import {
+  isValidOverride,
+  isValidRating,
+  isValidWeight,
+  MAX_RATING,
+} from '../scoring';
+
+// Date.parse also accepts ambiguous forms such as "1/2/2027".
+const ISO_DATE_PATTERN = /^(\d{4}|[+-]\d{6})-\d\d-\d\d/;
+
+const defineType = (isValid, requirement) => ({
+  schema: v.custom(isValid, requirement),
+});
+
+const defineText = maxLength =>
+  defineType(
+    value => typeof value === 'string' && value.length <= maxLength,
+    `text of at most ${formatInteger(maxLength)} characters`,
+  );
+
+export const defineEnum = values => ({
+  schema: v.picklist(values, `one of ${values.join(', ')}`),
+});
+
+export const TEXT = { schema: v.string('text') };
+export const NAME = defineText(MAX_NAME_LENGTH);
+export const NOTE_BODY = defineText(MAX_NOTE_LENGTH);
+export const BOOLEAN = { schema: v.boolean('true or false') };
+export const NUMBER = defineType(Number.isFinite, 'a number');
+export const INTEGER = defineType(Number.isInteger, 'a whole number');
+export const RATING = defineType(isValidRating, 'from 0 to 10 in half points');
+export const WEIGHT = defineType(isValidWeight, 'from 0 to 1 in steps of 0.1');
+
+export const OVERRIDE = defineType(
+  isValidOverride,
+  'from 0 to 10 in steps of 0.1',
+);
+
+export const SCORE = defineType(
+  value => typeof value === 'number' && value >= 0 && value <= MAX_RATING,
+  'from 0 to 10',
+);
+
+export const COUNT = defineType(
+  value => Number.isInteger(value) && value >= 0,
+  'a whole number, 0 or more',
+);
+
+export const TIME = {
+  schema: v.pipe(
+    v.unknown(),
+    v.transform(value =>
+      typeof value === 'string' && ISO_DATE_PATTERN.test(value)
+        ? Date.parse(value)
+        : NaN,
+    ),
+    v.number('a date such as 2027-01-07T21:14:00Z'),
+  ),
+  encode: time => new Date(time).toISOString(),
+};
+
+export const RULES = {
+  schema: v.pipe(
+    v.array(
+      v.custom(isValidRule, 'rules whose operator and value fit their field'),
+      'a list of rules',
+    ),
+    v.maxLength(MAX_RULE_COUNT, `at most ${MAX_RULE_COUNT} rules`),
+  ),
+};
+
+export const defineReference = tableName => ({
+  ...TEXT,
+  getTargetName: () => tableName,
+});
+
+export const ENTITY_REFERENCE = {
+  ...TEXT,
+  getTargetName: event => (event.entity === 'album' ? 'albums' : 'tracks'),
+};

@@ -1,0 +1,155 @@
+import * as v from 'valibot';
+import { formatInteger } from '../../utils/format';
+import { scaleProgress } from '../../utils/tasks';
+import { UserError } from '../errors';
+import { MAX_TRACK_COUNT } from '../limits';
+import { ROW_DEFAULTS } from '../tables/schema';
+import { getFields, TABLE_FORMATS } from './backupFormat';
+import { createRowError, quoteText } from './createRowError';
+import { TIME } from './fieldTypes';
+import { mapTables } from './mapTables';
+
+// Joins are resolved by recursion, so a longer chain could overflow the stack.
+const MAX_JOIN_DEPTH = 500;
+
+function getFileRows(backup, tableName) {
+  const value = backup.tables?.[tableName];
+  const rows = TABLE_FORMATS[tableName].isSingleRow && value ? [value] : value;
+  if (!Array.isArray(rows)) {
+    throw new UserError(
+      `This backup is incomplete: its “${tableName}” table is missing.`,
+    );
+  }
+  if (tableName === 'tracks' && rows.length > MAX_TRACK_COUNT) {
+    throw new UserError(
+      `This backup has ${formatInteger(rows.length)} tracks, over the limit of ${formatInteger(MAX_TRACK_COUNT)}.`,
+    );
+  }
+  return rows;
+}
+
+function describeIssue({ path, message }) {
+  if (path === undefined) {
+    return 'is damaged';
+  }
+  const [{ key, value }] = path;
+  if (value === undefined || value === null) {
+    return `has no ${key}`;
+  }
+  const valueSuffix = typeof value === 'number' ? ` (${value})` : '';
+  return `has an invalid ${key} value${valueSuffix}. It must be ${message}`;
+}
+
+/** Returns a mapper that validates a row's values and records its id in `indexesById`. */
+function createRowParser(tableName, indexesById) {
+  const rowParser = v.safeParser(
+    v.object(
+      Object.fromEntries(
+        getFields(tableName).map(({ name, schema, presence }) => [
+          name,
+          presence === 'required'
+            ? schema
+            : v.nullish(schema, ROW_DEFAULTS[tableName][name]),
+        ]),
+      ),
+    ),
+  );
+  return (fileRow, rowIndex) => {
+    const { output: row, issues } = rowParser(fileRow);
+    if (issues !== undefined) {
+      const problem = describeIssue(issues[0]);
+      throw createRowError(tableName, fileRow, rowIndex, problem);
+    }
+    if (row.id !== undefined) {
+      if (indexesById.has(row.id)) {
+        const problem = `has a duplicate id, ${quoteText(row.id)}`;
+        throw createRowError(tableName, row, rowIndex, problem);
+      }
+      indexesById.set(row.id, rowIndex);
+    }
+    row.id = rowIndex;
+    return row;
+  };
+}
+
+/** Returns a mapper that replaces, in place, each reference with its target's index. */
+function createReferenceResolver(tableName, indexesByTable) {
+  const fields = getFields(tableName).filter(field => field.getTargetName);
+  return row => {
+    fields.forEach(({ name, getTargetName }) => {
+      if (row[name] === null) {
+        return;
+      }
+      const targetName = getTargetName(row);
+      const targetIndex = indexesByTable[targetName].get(row[name]);
+      if (targetIndex === undefined) {
+        const targetLabel = TABLE_FORMATS[targetName].rowLabel.toLowerCase();
+        const problem = `refers to ${targetLabel} ${quoteText(row[name])}, which is missing from the backup`;
+        throw createRowError(tableName, row, row.id, problem);
+      }
+      row[name] = targetIndex;
+    });
+    return row;
+  };
+}
+
+function assertAcyclicJoins(rowsByTable, tableName, fieldName) {
+  const rows = rowsByTable[tableName];
+  rows.forEach(row => {
+    let depth = 0;
+    for (let id = row[fieldName]; id !== null; id = rows[id][fieldName]) {
+      depth += 1;
+      if (depth > MAX_JOIN_DEPTH) {
+        const problem = `is joined to other ${tableName} in a loop, or more than ${MAX_JOIN_DEPTH} times over`;
+        throw createRowError(tableName, row, row.id, problem);
+      }
+    }
+  });
+}
+
+function assertNoteTargets({ notes }) {
+  const note = notes.find(
+    ({ trackId, albumId }) => (trackId === null) === (albumId === null),
+  );
+  if (note !== undefined) {
+    const problem = 'must belong to either one track or one album';
+    throw createRowError('notes', note, note.id, problem);
+  }
+}
+
+/**
+ * A task that checks the result of `parseBackup` without changing it, and returns
+ * `{ createdAt, rowsByTable }`. The rows have every stored field, and their indexes
+ * as ids. It throws a UserError that names the first fault.
+ */
+export function* validateBackup(backup) {
+  const createdAt = v.safeParse(TIME.schema, backup.createdAt);
+  if (!createdAt.success) {
+    throw new UserError('This backup has no valid date.');
+  }
+  const fileRowsByTable = {};
+  const indexesByTable = {};
+  Object.keys(TABLE_FORMATS).forEach(tableName => {
+    fileRowsByTable[tableName] = getFileRows(backup, tableName);
+    indexesByTable[tableName] = new Map();
+  });
+
+  const parsedRowsByTable = yield* scaleProgress(
+    mapTables(fileRowsByTable, tableName =>
+      createRowParser(tableName, indexesByTable[tableName]),
+    ),
+    0,
+    0.85,
+  );
+  const rowsByTable = yield* scaleProgress(
+    mapTables(parsedRowsByTable, tableName =>
+      createReferenceResolver(tableName, indexesByTable),
+    ),
+    0.85,
+    1,
+  );
+  assertAcyclicJoins(rowsByTable, 'artists', 'joinedArtistId');
+  assertAcyclicJoins(rowsByTable, 'albums', 'joinedAlbumId');
+  assertNoteTargets(rowsByTable);
+  return { createdAt: createdAt.output, rowsByTable };
+}
