@@ -1,63 +1,66 @@
-import { forEachInBatches } from '../../utils/tasks';
-import { getRows } from '../tables/table';
+import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { matchFiles } from './matchFiles';
+import { assertTrackCount } from './trackLimit';
+import { upsertRow, writeGroups } from './writeGroups';
 
-const indexRows = (table, field) =>
-  new Map(getRows(table).map(row => [row[field], row]));
-
-/** A task that writes well-tagged source records to the tables, matched by `sourceId`. */
-export function* applyScan(transaction, records) {
-  const { tables } = transaction;
-  const rowsByKey = {
-    artists: indexRows(tables.artists, 'name'),
-    albums: indexRows(tables.albums, 'sourceId'),
+/**
+ * A task that brings the source fields of `transaction` in line with `library`, a
+ * result of `groupSourceRecords`, which it does not modify. It returns
+ * `{ addedCount, missingCount, returnedCount }`, counting this scan's changes.
+ */
+export function* applyScan(transaction, library, areSourceIdsInDoubt) {
+  const matches = yield* scaleProgress(
+    matchFiles(transaction.baseTables, library.files, areSourceIdsInDoubt),
+    0,
+    0.4,
+  );
+  const { storedLibrary, tracksByFile, unmatchedTracks } = matches;
+  // Missing tracks count too: a backup of more rows could not be restored.
+  assertTrackCount(library.files.length + unmatchedTracks.length);
+  const { artistIdsByKey, rowIdsByAlbum, remapArtistId } = yield* scaleProgress(
+    writeGroups(transaction, library, matches),
+    0.45,
+    0.45,
+  );
+  const counts = {
+    addedCount: library.files.length - tracksByFile.size,
+    missingCount: 0,
+    returnedCount: 0,
   };
-  const unmatchedTracks = indexRows(tables.tracks, 'sourceId');
-  const counts = { addedCount: 0, missingCount: 0, returnedCount: 0 };
 
-  function getRowId(tableName, key, fields) {
-    if (!rowsByKey[tableName].has(key)) {
-      rowsByKey[tableName].set(key, transaction.insertRow(tableName, fields));
-    }
-    return rowsByKey[tableName].get(key).id;
+  function writeFile(file) {
+    const track = tracksByFile.get(file);
+    counts.returnedCount += track?.missing ? 1 : 0;
+    upsertRow(transaction, 'tracks', track?.id, {
+      sourceId: file.sourceId,
+      albumId: rowIdsByAlbum.get(file.album),
+      artistId:
+        file.artist === file.album.artist
+          ? null
+          : artistIdsByKey.get(file.artist.key),
+      disc: file.disc,
+      number: file.number,
+      title: file.title,
+      durationSec: file.durationSec,
+      path: file.path,
+      missing: false,
+      lastSeenKey: null,
+    });
   }
 
-  yield* forEachInBatches(records, record => {
-    const artist = record.artist || 'Unknown Artist';
-    const albumArtist = record.albumArtist || artist;
-    const title = record.album || 'Unknown Album';
-    const sourceId = `${albumArtist}/${title}`;
-    const fields = {
-      sourceId: record.sourceId,
-      albumId: getRowId('albums', sourceId, {
-        sourceId,
-        title,
-        artistId: getRowId('artists', albumArtist, { name: albumArtist }),
-        year: Number(record.year) || null,
-        artworkUri: record.artworkUri ?? null,
-      }),
-      artistId:
-        artist === albumArtist
-          ? null
-          : getRowId('artists', artist, { name: artist }),
-      disc: parseInt(record.discNumber, 10) || 1,
-      number: parseInt(record.trackNumber, 10) || 0,
-      title: record.title || 'Untitled',
-      durationSec: Math.round(record.duration) || 0,
-      path: record.path ?? null,
-      missing: false,
-    };
-    const track = unmatchedTracks.get(record.sourceId);
-    if (unmatchedTracks.delete(record.sourceId)) {
-      counts.returnedCount += track.missing ? 1 : 0;
-      transaction.updateRow('tracks', track.id, fields);
-    } else {
-      counts.addedCount += 1;
-      transaction.insertRow('tracks', fields);
-    }
-  });
-  unmatchedTracks.forEach(track => {
+  function markMissing(track) {
+    // The track keeps its artist when its album gets another one.
+    const artistId = remapArtistId(storedLibrary.getTrackArtistId(track));
+    const album = transaction.requireRow('albums', track.albumId);
     counts.missingCount += track.missing ? 0 : 1;
-    transaction.updateRow('tracks', track.id, { missing: true });
-  });
+    transaction.updateRow('tracks', track.id, {
+      artistId: artistId === album.artistId ? null : artistId,
+      missing: true,
+      lastSeenKey: track.lastSeenKey ?? storedLibrary.getReleaseKey(track),
+    });
+  }
+
+  yield* scaleProgress(forEachInBatches(library.files, writeFile), 0.5, 0.95);
+  yield* scaleProgress(forEachInBatches(unmatchedTracks, markMissing), 0.95, 1);
   return counts;
 }

@@ -9,7 +9,7 @@ export const ROW_DEFAULTS = {
     joinedArtistId: null,
   },
   albums: {
-    // The match key of the artist and title that the album was first seen with.
+    // The match key of the first artist and title; shared by albums split from it.
     sourceId: '',
     artistId: null,
     title: '',

@@ -1,82 +1,101 @@
-import { UserError } from '../../lib/errors';
-import { applyScan } from '../../lib/scan/applyScan';
-import { createSlicedWriteThunk } from '../tables/createWriteThunk';
-import {
-  permissionChecked,
-  scanFailed,
-  scanFinished,
-  scanProgressed,
-  scanStarted,
-  selectPermissionStatus,
-} from './scanSlice';
+import { addListener } from '@reduxjs/toolkit';
+import { tablesReplaced } from '../tables/tablesSlice';
+import { runScan } from './runScan';
+import { permissionChecked, selectPermissionStatus } from './scanSlice';
 
-const CHANGE_DEBOUNCE_MS = 1000;
+export const CHANGE_DEBOUNCE_MS = 1000;
 
-const writeScan = createSlicedWriteThunk('scan', applyScan);
+// The slice holds the message of a failed scan.
+const ignoreError = () => {};
 
+/** Runs one scan at a time. Calls made during a scan share the next one. */
+function createScanQueue() {
+  let runningScan = null;
+  let queuedScan = null;
+
+  function startScan(dispatch) {
+    queuedScan = null;
+    runningScan = dispatch(runScan()).finally(() => {
+      runningScan = null;
+    });
+    return runningScan;
+  }
+
+  return dispatch => {
+    if (runningScan !== null) {
+      queuedScan ??= runningScan
+        .catch(ignoreError)
+        .then(() => startScan(dispatch));
+    }
+    return queuedScan ?? startScan(dispatch);
+  };
+}
+
+/**
+ * Resolves to `{ addedCount, missingCount, returnedCount, skippedCount }` of a scan
+ * that starts no earlier than this call. A failed, denied or over-limit scan
+ * changes no table and rejects with a UserError.
+ */
 export const scanLibrary =
   () =>
-  async (dispatch, _getState, { mediaLibrary }) => {
-    dispatch(scanStarted());
-    try {
-      dispatch(permissionChecked(await mediaLibrary.getPermissionStatus()));
-      let skippedCount = 0;
-      const records = await mediaLibrary.scan({
-        onProgress(progress) {
-          skippedCount = progress.skippedCount;
-          dispatch(
-            scanProgressed(progress.completedCount / progress.totalCount || 0),
-          );
-        },
-      });
-      const result = { ...(await dispatch(writeScan(records))), skippedCount };
-      dispatch(scanFinished(result));
-      return result;
-    } catch (cause) {
-      const error = new UserError(
-        'Your music couldn’t be read. Nothing was changed.',
-        { cause },
-      );
-      dispatch(scanFailed(error.message));
-      throw error;
-    }
-  };
+  (dispatch, _getState, { getInstance }) =>
+    getInstance(createScanQueue)(dispatch);
 
 const scanInBackground = () => dispatch =>
-  dispatch(scanLibrary()).catch(() => {});
+  dispatch(scanLibrary()).catch(ignoreError);
+
+const selectIsGranted = state => selectPermissionStatus(state) === 'granted';
 
 const createPermissionThunk =
-  methodName =>
+  readStatus =>
   () =>
   async (dispatch, getState, { mediaLibrary }) => {
-    const status = await mediaLibrary[methodName]();
-    if (status === 'granted' && selectPermissionStatus(getState()) !== status) {
+    const status = await readStatus(mediaLibrary).catch(() => {
+      const lastStatus = selectPermissionStatus(getState());
+      return lastStatus === 'unknown' ? 'undetermined' : lastStatus;
+    });
+    const wasGranted = selectIsGranted(getState());
+    dispatch(permissionChecked(status));
+    if (status === 'granted' && !wasGranted) {
       await dispatch(scanInBackground());
-    } else {
-      dispatch(permissionChecked(status));
     }
   };
 
-export const requestPermission = createPermissionThunk('requestPermission');
-export const refreshPermission = createPermissionThunk('getPermissionStatus');
+/** Prompts for access, and scans if it has become granted. Never rejects. */
+export const requestPermission = createPermissionThunk(mediaLibrary =>
+  mediaLibrary.requestPermission(),
+);
 
+/** Like `requestPermission`, without a prompt. */
+export const refreshPermission = createPermissionThunk(mediaLibrary =>
+  mediaLibrary.getPermissionStatus(),
+);
+
+/**
+ * Scans now, and after the device library changes or the tables are replaced.
+ * Returns a function that stops listening.
+ */
 export const startLibrarySync =
   () =>
-  (dispatch, _getState, { mediaLibrary }) => {
+  (dispatch, getState, { mediaLibrary }) => {
     let timeoutId;
-    async function syncLibrary() {
-      const status = await mediaLibrary.getPermissionStatus();
+    const syncLibrary = () =>
       dispatch(
-        status === 'granted' ? scanInBackground() : permissionChecked(status),
+        selectIsGranted(getState()) ? scanInBackground() : refreshPermission(),
       );
-    }
-    const removeListener = mediaLibrary.addChangeListener(() => {
+    function scheduleSync() {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(syncLibrary, CHANGE_DEBOUNCE_MS);
-    });
+    }
+
+    const removeChangeListener = mediaLibrary.addChangeListener(scheduleSync);
+    const removeReplaceListener = dispatch(
+      addListener({ actionCreator: tablesReplaced, effect: scheduleSync }),
+    );
     syncLibrary();
     return () => {
       clearTimeout(timeoutId);
-      removeListener();
+      removeChangeListener();
+      removeReplaceListener();
     };
   };

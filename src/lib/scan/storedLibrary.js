@@ -1,0 +1,39 @@
+import { getRow, getRows } from '../tables/table';
+import { memoizeByValue } from './collections';
+import { createAlbumMatchKey, createMatchKey, joinKeys } from './names';
+
+/** A view of the source-side values in `tables`, before overrides and joins. */
+export function createStoredLibrary(tables) {
+  const getAlbum = albumId => getRow(tables.albums, albumId);
+  const getArtistKey = memoizeByValue(artistId =>
+    createMatchKey(getRow(tables.artists, artistId).name),
+  );
+  const getAlbumTags = memoizeByValue(albumId => {
+    const { sourceId, artistId, title, year } = getAlbum(albumId);
+    const artistKey = getArtistKey(artistId);
+    const titleKey = createAlbumMatchKey(title);
+    return {
+      key: joinKeys(artistKey, titleKey),
+      sourceId,
+      artistId,
+      artistKey,
+      titleKey,
+      year,
+    };
+  });
+  const getTrackArtistId = track =>
+    track.artistId ?? getAlbumTags(track.albumId).artistId;
+
+  return {
+    tracks: getRows(tables.tracks),
+    getArtistKey,
+    getAlbumTags,
+    getTrackArtistId,
+    /** The joined match keys of a track's artist and album title. */
+    getReleaseKey: track =>
+      joinKeys(
+        getArtistKey(getTrackArtistId(track)),
+        getAlbumTags(track.albumId).titleKey,
+      ),
+  };
+}

@@ -1,0 +1,128 @@
+import { forEachInBatches } from '../../utils/tasks';
+import { getRows } from '../tables/table';
+import { joinEmptiedAlbum, undoScanJoin } from './albumJoins';
+import { assignRows } from './assignRows';
+import { findHighestCount } from './collections';
+import { countVotes } from './countVotes';
+import { UNKNOWN_ALBUM_KEY } from './names';
+
+export const upsertRow = (transaction, tableName, id, fields) =>
+  id === undefined
+    ? transaction.insertRow(tableName, fields)
+    : transaction.updateRow(tableName, id, fields);
+
+function* writeArtists(transaction, storedLibrary, artists, getVotes) {
+  const rowIdsByArtist = yield* assignRows({
+    rows: getRows(transaction.baseTables.artists),
+    groups: artists,
+    getVotes,
+    getKey: row => storedLibrary.getArtistKey(row.id),
+    hasSameName: (row, artist) =>
+      storedLibrary.getArtistKey(row.id) === artist.key,
+    isNameUnique: true,
+  });
+  const artistIdsByKey = new Map();
+  yield* forEachInBatches(artists, artist => {
+    const row = upsertRow(transaction, 'artists', rowIdsByArtist.get(artist), {
+      name: artist.name,
+    });
+    artistIdsByKey.set(artist.key, row.id);
+  });
+  return artistIdsByKey;
+}
+
+const hasEdits = album =>
+  (album.overrideTitle ??
+    album.overrideArtistId ??
+    album.overrideYear ??
+    album.joinedAlbumId) !== null;
+
+// Scans can see an album re-tagged one file at a time. Each part that splits off
+// inherits its sourceId, so that the original row takes the whole album back.
+const isOriginOf = (album, otherAlbum) =>
+  album.sourceId === otherAlbum.sourceId &&
+  album.id < otherAlbum.id &&
+  !hasEdits(otherAlbum);
+
+function getNewSourceId({ storedLibrary, tracksByFile }, album) {
+  const track = tracksByFile.get(album.files[0]);
+  const origin = track && storedLibrary.getAlbumTags(track.albumId);
+  return origin && origin.titleKey !== UNKNOWN_ALBUM_KEY
+    ? origin.sourceId
+    : album.key;
+}
+
+function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
+  const { getAlbumTags } = matches.storedLibrary;
+  const rowIdsByAlbum = yield* assignRows({
+    rows: getRows(transaction.baseTables.albums),
+    groups: albums,
+    getVotes,
+    getKey: row => getAlbumTags(row.id).key,
+    hasSameName: (row, album) =>
+      getAlbumTags(row.id).titleKey === album.titleKey,
+    isNameUnique: false,
+    isOriginOf,
+  });
+  yield* forEachInBatches(albums, album => {
+    const id = rowIdsByAlbum.get(album);
+    const row = upsertRow(transaction, 'albums', id, {
+      sourceId:
+        id === undefined
+          ? getNewSourceId(matches, album)
+          : getAlbumTags(id).sourceId,
+      artistId: artistIdsByKey.get(album.artist.key),
+      title: album.title,
+      year: album.year,
+      artworkUri: album.artworkUri,
+    });
+    undoScanJoin(transaction, row);
+    rowIdsByAlbum.set(album, row.id);
+  });
+  return rowIdsByAlbum;
+}
+
+/**
+ * A task that writes the scanned artists and albums. It returns `artistIdsByKey`,
+ * `rowIdsByAlbum`, and `remapArtistId`, which gives the row that now has a stored
+ * artist's name.
+ */
+export function* writeGroups(transaction, { artists, albums }, matches) {
+  const { storedLibrary } = matches;
+  const { getArtistVotes, getAlbumVotes } = yield* countVotes(albums, matches);
+  const artistIdsByKey = yield* writeArtists(
+    transaction,
+    storedLibrary,
+    artists,
+    getArtistVotes,
+  );
+  const rowIdsByAlbum = yield* writeAlbums(
+    transaction,
+    matches,
+    albums,
+    getAlbumVotes,
+    artistIdsByKey,
+  );
+  const remapArtistId = artistId =>
+    artistIdsByKey.get(storedLibrary.getArtistKey(artistId)) ?? artistId;
+
+  const scannedAlbumIds = new Set(rowIdsByAlbum.values());
+  const unscannedAlbums = getRows(
+    transaction.baseTables.albums,
+    row => !scannedAlbumIds.has(row.id),
+  );
+  yield* forEachInBatches(unscannedAlbums, ({ id, artistId }) => {
+    const votes = getAlbumVotes(id);
+    transaction.updateRow('albums', id, { artistId: remapArtistId(artistId) });
+    if (votes.size > 0 && !votes.has(null)) {
+      const countsByAlbumId = new Map(
+        Array.from(votes, ([album, count]) => [
+          rowIdsByAlbum.get(album),
+          count,
+        ]),
+      );
+      joinEmptiedAlbum(transaction, id, findHighestCount(countsByAlbumId));
+    }
+  });
+  return { artistIdsByKey, rowIdsByAlbum, remapArtistId };
+}

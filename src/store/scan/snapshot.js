@@ -1,0 +1,75 @@
+// The snapshot is a copy of the raw records of the last applied scan. Comparing
+// strings is native on Hermes, several times faster than hashing, and exact.
+import { serializeRecords } from '../../lib/scan/serializeRecords';
+
+// Increment when src/lib/scan/ gives another result for the same records.
+const RULES_VERSION = 1;
+const CHUNK_RECORD_COUNT = 256;
+
+const REVISION_KEY = 'scanSnapshot/revision';
+const getChunkKey = recordIndex =>
+  `scanSnapshot/${recordIndex / CHUNK_RECORD_COUNT}`;
+
+const serializeChunk = (records, recordIndex) =>
+  serializeRecords(
+    records.slice(recordIndex, recordIndex + CHUNK_RECORD_COUNT),
+  );
+
+const readRevision = keyValueStorage =>
+  Number(keyValueStorage.getString(REVISION_KEY)) || 0;
+
+/** A task that returns whether `records` equal those of `snapshot`, which may be null. */
+export function* matchesSnapshot(keyValueStorage, snapshot, records) {
+  if (
+    snapshot?.rulesVersion !== RULES_VERSION ||
+    snapshot.recordCount !== records.length ||
+    snapshot.revision !== readRevision(keyValueStorage)
+  ) {
+    return false;
+  }
+  for (let index = 0; index < records.length; index += CHUNK_RECORD_COUNT) {
+    yield index / records.length;
+    if (
+      keyValueStorage.getString(getChunkKey(index)) !==
+      serializeChunk(records, index)
+    ) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/**
+ * A task that stores `records` and returns the snapshot's descriptor, or null when
+ * storage refuses a write. The revision changes first, so after an interruption
+ * no saved descriptor refers to these chunks.
+ */
+export function* writeSnapshot(keyValueStorage, records, trackCount) {
+  const revision = readRevision(keyValueStorage) + 1;
+  try {
+    keyValueStorage.set(REVISION_KEY, String(revision));
+    let index = 0;
+    for (; index < records.length; index += CHUNK_RECORD_COUNT) {
+      yield index / records.length;
+      const chunk = serializeChunk(records, index);
+      if (keyValueStorage.getString(getChunkKey(index)) !== chunk) {
+        keyValueStorage.set(getChunkKey(index), chunk);
+      }
+    }
+    for (
+      ;
+      keyValueStorage.getString(getChunkKey(index)) !== undefined;
+      index += CHUNK_RECORD_COUNT
+    ) {
+      keyValueStorage.delete(getChunkKey(index));
+    }
+  } catch {
+    return null;
+  }
+  return {
+    rulesVersion: RULES_VERSION,
+    revision,
+    recordCount: records.length,
+    trackCount,
+  };
+}
