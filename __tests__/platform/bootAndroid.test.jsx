@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-import { describeBoot } from './support/describeBoot';
+import { describeBoot, expectOnePlaybackService } from './support/describeBoot';
 import { createAndroidRow } from './support/fakeMediaModule';
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
@@ -19,4 +19,5 @@ it('keeps the headless playback task pending, so that timers run', async () => {
 
   expect(taskKey).toBe('TrackPlayer');
   expect(handleSettled).not.toHaveBeenCalled();
+  expectOnePlaybackService();
 });

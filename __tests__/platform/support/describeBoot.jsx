@@ -18,6 +18,11 @@ function createNativeModule(members = {}) {
   });
 }
 
+export function expectOnePlaybackService() {
+  expect(NativeModules.TrackPlayerModule.setupPlayer).toHaveBeenCalledTimes(1);
+  expect(NativeModules.VersoAudioRoute.addListener).toHaveBeenCalledTimes(1);
+}
+
 /** Runs index.js and the libraries' own JavaScript over stand-in native modules. */
 export function describeBoot({ os, version, createRow }) {
   setPlatform(os, version);
@@ -59,6 +64,7 @@ export function describeBoot({ os, version, createRow }) {
       await screen.findAllByText('Mara Venn', {}, { timeout: 30000 }),
     ).not.toHaveLength(0);
     expect(mediaModule.getArtworkFileUri).toHaveBeenCalled();
+    expectOnePlaybackService();
     expect(consoleError).not.toHaveBeenCalled();
   });
 }
