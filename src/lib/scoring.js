@@ -46,28 +46,38 @@ export function getTrackWeightPercent(track, config) {
 const divideHundredths = (hundredthsSum, divisor) =>
   divisor === 0 ? null : Math.round(hundredthsSum / divisor) / 100;
 
-const getCurrentRating = track => track.rating;
+export const getCurrentRating = track => track.rating;
 
-/**
- * Returns the weighted mean rating, rounded half up to 0.01, or null when no
- * rated track has a weight. `getRating` substitutes past ratings.
- */
-export function computeAlbumScore(
+/** Returns Σ(weight × rating) and Σ weight over rated tracks, both in hundredths. */
+export function sumWeightedRatings(
   tracks,
   config,
   getRating = getCurrentRating,
 ) {
-  let hundredthsSum = 0;
+  let ratingSum = 0;
   let weightSum = 0;
   tracks.forEach(track => {
     const rating = getRating(track);
     if (rating !== null) {
       const weight = getTrackWeightPercent(track, config);
-      hundredthsSum += weight * rating * 100;
+      ratingSum += weight * rating;
       weightSum += weight;
     }
   });
-  return divideHundredths(hundredthsSum, weightSum);
+  return { ratingSum, weightSum };
+}
+
+/**
+ * Returns the weighted mean rating, rounded half up to 0.01, or null when no
+ * rated track has a weight. `getRating` substitutes past ratings.
+ */
+export function computeAlbumScore(tracks, config, getRating) {
+  const { ratingSum, weightSum } = sumWeightedRatings(
+    tracks,
+    config,
+    getRating,
+  );
+  return divideHundredths(ratingSum * 100, weightSum);
 }
 
 /** Returns the mean of `scores`, rounded half up to 0.01, or null for none. */

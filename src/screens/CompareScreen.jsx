@@ -1,5 +1,115 @@
-import { DetailScreen } from '../components/nav/Screen';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PinGate } from '../components/lock/PinGate';
+import { PageList } from '../components/nav/PageScroll';
+import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { ArtistPickerSheet } from '../components/scoring/ArtistPickerSheet';
+import { Chip } from '../components/ui/Chip';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { LOCKED } from '../store/lock/guards';
+import { selectComparison } from '../store/rankings/compareSelectors';
+import { ArtistSuggestions } from './compare/ArtistSuggestions';
+import {
+  CatalogueChart,
+  CatalogueItem,
+  createCatalogueItems,
+} from './compare/Catalogues';
+import { ComparisonSummary } from './compare/ComparisonSummary';
 
-export function CompareScreen() {
-  return <DetailScreen />;
+const MIN_ARTIST_COUNT = 2;
+const MAX_ARTIST_COUNT = 4;
+const NO_ARTIST_IDS = [];
+
+const getItemType = item => item.type;
+
+const renderItem = ({ item }) => <CatalogueItem item={item} />;
+
+function Comparison({ artists, onChange }) {
+  const { openSheet } = useOverlay();
+  const artistIds = artists.map(({ id }) => id);
+  const isComparable = artists.length >= MIN_ARTIST_COUNT;
+  const addArtist = artistId => onChange([...artistIds, artistId]);
+
+  async function pickArtist() {
+    const artistId = await openSheet(ArtistPickerSheet, {
+      title: 'Add artist',
+      excludedIds: artistIds,
+    });
+    if (artistId !== undefined) {
+      addArtist(artistId);
+    }
+  }
+
+  const header = (
+    <>
+      <PageTitle title="Compare" />
+      <View style={styles.chips}>
+        {artists.map(({ id, name }) => (
+          <Chip
+            key={id}
+            aria-label={`Remove ${name}`}
+            label={`${name} ×`}
+            onPress={() =>
+              onChange(artistIds.filter(artistId => artistId !== id))
+            }
+          />
+        ))}
+        {artists.length < MAX_ARTIST_COUNT && (
+          <Chip
+            aria-label="Add artist"
+            label={isComparable ? undefined : 'Add artist'}
+            icon="add"
+            isSelected={!isComparable}
+            onPress={pickArtist}
+          />
+        )}
+      </View>
+      {isComparable ? (
+        <>
+          <ComparisonSummary artists={artists} />
+          <CatalogueChart artists={artists} />
+        </>
+      ) : (
+        <ArtistSuggestions selectedIds={artistIds} onSelect={addArtist} />
+      )}
+    </>
+  );
+
+  return (
+    <PageList
+      data={isComparable ? createCatalogueItems(artists) : null}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      ListHeaderComponent={header}
+    />
+  );
 }
+
+export function CompareScreen({ navigation, route }) {
+  const artistIds = route.params?.artistIds ?? NO_ARTIST_IDS;
+  const artists = useFocusedSelector(
+    useCallback(state => selectComparison(state, artistIds), [artistIds]),
+  );
+  return (
+    <DetailScreen>
+      {artists === LOCKED ? (
+        <PinGate />
+      ) : (
+        <Comparison
+          artists={artists}
+          onChange={newIds => navigation.setParams({ artistIds: newIds })}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginTop: -6,
+  },
+});

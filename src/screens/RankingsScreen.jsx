@@ -1,59 +1,138 @@
-import { useState } from 'react';
-import { AlbumRow, TrackRow } from '../components/library/MediaRows';
-import { RankNumber } from '../components/library/RankNumber';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
-import { SegmentedTabs } from '../components/ui/SegmentedTabs';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { EntityTabs } from '../components/scoring/EntityTabs';
+import { Chip } from '../components/ui/Chip';
+import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
+import { Label } from '../components/ui/Text';
+import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';
 import { LOCKED } from '../store/lock/guards';
-import {
-  selectAlbumRanking,
-  selectTrackRanking,
-} from '../store/rankings/selectors';
+import { formatDate } from '../utils/format';
+import { EmptyRanking } from './rankings/EmptyRanking';
+import { RankingFilters, TODAY } from './rankings/RankingFilters';
+import { RankingRow } from './rankings/RankingRow';
+import { useRanking } from './rankings/useRanking';
 
-const TABS = [
-  { value: 'album', label: 'Albums' },
-  { value: 'track', label: 'Songs' },
-];
+function indexRanks(rows) {
+  const ranksById = new Map();
+  rows.forEach((row, index) => ranksById.set(row.id, index + 1));
+  return ranksById;
+}
 
-export function RankingsScreen() {
-  const [entity, setEntity] = useState('album');
-  const rows = useFocusedSelector(
-    entity === 'album' ? selectAlbumRanking : selectTrackRanking,
+function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
+  const currentRanks = useMemo(
+    () =>
+      isPast && currentRows !== null ? indexRanks(currentRows) : undefined,
+    [currentRows, isPast],
   );
   return (
-    <TabScreen>
-      {rows === LOCKED ? (
-        <PinGate />
-      ) : (
-        <PageList
-          data={rows}
-          renderItem={({ item, index }) =>
-            entity === 'album' ? (
-              <AlbumRow
-                albumId={item.id}
-                leading={<RankNumber rank={index + 1} />}
-              />
-            ) : (
-              <TrackRow
-                trackId={item.id}
-                leading={<RankNumber rank={index + 1} />}
-              />
-            )
-          }
-          ListHeaderComponent={
-            <>
-              <PageTitle title="Rankings" />
-              <SegmentedTabs
-                options={TABS}
-                value={entity}
-                onChange={setEntity}
-              />
-            </>
-          }
+    <PageList
+      data={rows}
+      renderItem={({ item, index }) => (
+        <RankingRow
+          entity={entity}
+          row={item}
+          rank={index + 1}
+          currentRank={currentRanks && (currentRanks.get(item.id) ?? null)}
         />
       )}
+      {...listProps}
+    />
+  );
+}
+
+export function RankingsScreen({ navigation }) {
+  const [entity, setEntity] = useState('album');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [asOf, setAsOf] = useState(TODAY);
+  const { rows, currentRows, progress } = useRanking(
+    entity,
+    filters,
+    asOf.time,
+  );
+  if (currentRows === LOCKED || rows === LOCKED) {
+    return (
+      <TabScreen>
+        <PinGate />
+      </TabScreen>
+    );
+  }
+
+  const isPast = asOf !== TODAY;
+  const openCompare = () =>
+    navigation.navigate('Compare', {
+      artistIds: filters.artistId === null ? [] : [filters.artistId],
+    });
+  const header = (
+    <View style={styles.header}>
+      <PageTitle
+        title="Rankings"
+        action={<Chip label="Compare" onPress={openCompare} />}
+      />
+      <EntityTabs entity={entity} onChange={setEntity} />
+      <View style={styles.filters}>
+        <RankingFilters
+          entity={entity}
+          filters={filters}
+          asOf={asOf}
+          onFiltersChange={setFilters}
+          onAsOfChange={setAsOf}
+        />
+      </View>
+      {isPast && rows?.length > 0 && (
+        <View style={styles.columnLabels}>
+          <Label>{`As of ${formatDate(asOf.time)}`}</Label>
+          <Label>Moved since</Label>
+        </View>
+      )}
+    </View>
+  );
+  const loadingIndicator = isPast ? (
+    <ProgressBar
+      label="Replaying your ratings"
+      progress={progress}
+      style={styles.progress}
+    />
+  ) : (
+    <Spinner />
+  );
+
+  return (
+    <TabScreen>
+      <RankingList
+        entity={entity}
+        rows={rows}
+        currentRows={currentRows}
+        isPast={isPast}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          rows === null ? (
+            loadingIndicator
+          ) : (
+            <EmptyRanking
+              entity={entity}
+              isFiltered={hasActiveFilter(entity, filters)}
+              isPast={isPast}
+              onClearFilters={() => setFilters(NO_FILTERS)}
+              onShowToday={() => setAsOf(TODAY)}
+            />
+          )
+        }
+      />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: 4 },
+  filters: { marginTop: 4 },
+  columnLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: 8,
+  },
+  progress: { marginTop: 24 },
+});

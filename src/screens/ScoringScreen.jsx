@@ -1,5 +1,108 @@
-import { DetailScreen } from '../components/nav/Screen';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PageList, PageScrollView } from '../components/nav/PageScroll';
+import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
+import { Section } from '../components/ui/Section';
+import { Caption } from '../components/ui/Text';
+import {
+  selectAlbum,
+  selectAlbumTracks,
+} from '../store/library/entitySelectors';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import { sizes } from '../theme/tokens';
+import { LiveScore } from './scoring/LiveScore';
+import { OverrideSection } from './scoring/OverrideSection';
+import { ScoreFormula, TrackWeightRow } from './scoring/TrackWeights';
+import { useScoringConfig } from './scoring/useScoringConfig';
+import { WeightsSection } from './scoring/WeightsSection';
 
-export function ScoringScreen() {
-  return <DetailScreen />;
+function AlbumScoring({ album, tracks, config, children }) {
+  const [expandedTrackId, setExpandedTrackId] = useState(null);
+  return (
+    <PageList
+      data={tracks}
+      renderItem={({ item }) => (
+        <TrackWeightRow
+          track={item}
+          config={config}
+          isExpanded={item.id === expandedTrackId}
+          onExpand={setExpandedTrackId}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          <PageTitle title="Scoring" />
+          <OverrideSection album={album} />
+          <Section title="Tracks">
+            <Caption style={styles.hint}>
+              Each rating is multiplied by its weight. Tap a track to change its
+              kind or exclude it.
+            </Caption>
+          </Section>
+        </>
+      }
+      ListFooterComponent={
+        <>
+          <ScoreFormula tracks={tracks} config={config} />
+          {children}
+        </>
+      }
+    />
+  );
 }
+
+function GlobalScoring({ children }) {
+  return (
+    <PageScrollView>
+      <PageTitle
+        title="Scoring"
+        description="An album’s score is the weighted average of its rated tracks. To mark interludes, exclude tracks or override a score, open Scoring on that album."
+      />
+      {children}
+    </PageScrollView>
+  );
+}
+
+export function ScoringScreen({ route }) {
+  const albumId = route.params?.albumId;
+  const album = useSelector(state => selectAlbum(state, albumId));
+  const tracks = useSelector(state => selectAlbumTracks(state, albumId));
+  const isHydrated = useSelector(selectIsHydrated);
+  const { config, progress, saveValue, previewValue } = useScoringConfig();
+  if (!isHydrated) {
+    return (
+      <DetailScreen>
+        <Spinner />
+      </DetailScreen>
+    );
+  }
+
+  const Page = album === null ? GlobalScoring : AlbumScoring;
+  return (
+    <DetailScreen
+      toolbar={
+        album && <LiveScore album={album} tracks={tracks} config={config} />
+      }
+    >
+      <View style={styles.progress}>
+        {progress !== null && (
+          <ProgressBar label="Updating scores" progress={progress} />
+        )}
+      </View>
+      <Page album={album} tracks={tracks} config={config}>
+        <WeightsSection
+          config={config}
+          onChange={saveValue}
+          onPreview={previewValue}
+        />
+      </Page>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: 6 },
+  progress: { height: 3, marginHorizontal: sizes.gutter },
+});

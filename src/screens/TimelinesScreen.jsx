@@ -1,5 +1,122 @@
-import { TabScreen } from '../components/nav/Screen';
+import { useCallback, useMemo, useReducer, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PinGate } from '../components/lock/PinGate';
+import { PageList } from '../components/nav/PageScroll';
+import { PageTitle, TabScreen } from '../components/nav/Screen';
+import { EntityTabs } from '../components/scoring/EntityTabs';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Spinner } from '../components/ui/ProgressBar';
+import { useAppStateChange } from '../hooks/useAppStateChange';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useServices } from '../hooks/useServices';
+import { LOCKED } from '../store/lock/guards';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import {
+  selectTimeline,
+  TIMELINE_PAGE_SIZE,
+} from '../store/timeline/selectors';
+import { groupItems } from '../utils/collections';
+import { DayHeading } from './timelines/DayHeading';
+import { ChangeRow, ImportRow, NoteRow } from './timelines/TimelineRow';
 
-export function TimelinesScreen() {
-  return <TabScreen />;
+const EMPTY_MESSAGES = {
+  album:
+    'Rate a track to begin. Each album’s first score, later changes and notes are kept here by day.',
+  track:
+    'Rate a track or write a note to begin. Every change of mind is kept here by day.',
+};
+
+const insertDayHeadings = entries =>
+  Array.from(groupItems(entries, entry => entry.dayStart)).flatMap(
+    ([dayStart, dayEntries]) => [
+      { id: `day ${dayStart}`, kind: 'day', dayStart },
+      ...dayEntries,
+    ],
+  );
+
+const getItemType = item => item.kind;
+
+function renderTimelineItem(
+  { kind, dayStart, firstEvent, lastEvent, eventCount },
+  currentTime,
+) {
+  switch (kind) {
+    case 'day':
+      return <DayHeading time={dayStart} currentTime={currentTime} />;
+    case 'imported':
+      return <ImportRow entity={lastEvent.entity} eventCount={eventCount} />;
+    case 'noted':
+      return <NoteRow noteId={lastEvent.noteId} />;
+    default:
+      return <ChangeRow event={lastEvent} oldValue={firstEvent.oldValue} />;
+  }
 }
+
+export function TimelinesScreen({ navigation }) {
+  const { clock } = useServices();
+  const [entity, setEntity] = useState('album');
+  const [entryCount, setEntryCount] = useState(TIMELINE_PAGE_SIZE);
+  const isHydrated = useFocusedSelector(selectIsHydrated);
+  const timeline = useFocusedSelector(
+    useCallback(
+      state => selectTimeline(state, entity, entryCount),
+      [entity, entryCount],
+    ),
+  );
+  const items = useMemo(
+    () => insertDayHeadings(timeline.entries ?? []),
+    [timeline],
+  );
+  // "Today" can be another day when the app returns to the foreground.
+  const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
+  useAppStateChange(forceRender);
+
+  function handleEntityChange(newEntity) {
+    setEntity(newEntity);
+    setEntryCount(TIMELINE_PAGE_SIZE);
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="clock"
+      title="No history yet"
+      message={EMPTY_MESSAGES[entity]}
+    >
+      <Button
+        variant="primary"
+        label="Choose an album"
+        onPress={() => navigation.navigate('Library')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <TabScreen>
+      {timeline === LOCKED ? (
+        <PinGate />
+      ) : (
+        <PageList
+          data={isHydrated ? items : null}
+          renderItem={({ item }) => renderTimelineItem(item, clock.getTime())}
+          getItemType={getItemType}
+          onEndReached={() =>
+            timeline.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)
+          }
+          onEndReachedThreshold={1}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <PageTitle title="Timelines" />
+              <EntityTabs entity={entity} onChange={handleEntityChange} />
+            </View>
+          }
+          ListEmptyComponent={isHydrated ? emptyState : <Spinner />}
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 4 },
+});

@@ -1,3 +1,76 @@
-export function TrackScoringControls() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useRunAction } from '../../hooks/useRunAction';
+import { TRACK_KINDS } from '../../lib/tables/schema';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { updateTrackScoring } from '../../store/ratings/thunks';
+import { useRequestUnlock } from '../lock/useRequestUnlock';
+import { ChipGroup } from '../ui/Chip';
+import { SwitchRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+export const TRACK_KIND_LABELS = {
+  normal: 'Normal',
+  interlude: 'Interlude',
+  hidden: 'Hidden',
+};
+
+export const TRACK_KIND_OPTIONS = TRACK_KINDS.map(value => ({
+  value,
+  label: TRACK_KIND_LABELS[value],
+}));
+
+export function TrackScoringFields({ trackId }) {
+  const runAction = useRunAction();
+  const requestUnlock = useRequestUnlock();
+  const track = useSelector(state => selectTrack(state, trackId));
+
+  async function saveChanges(changes) {
+    if (await requestUnlock()) {
+      runAction(updateTrackScoring({ trackId, ...changes }));
+    }
+  }
+
+  return (
+    track && (
+      <>
+        <View style={styles.kind}>
+          <Text variant="rowTitle" aria-hidden>
+            Kind
+          </Text>
+          <ChipGroup
+            label="Kind"
+            options={TRACK_KIND_OPTIONS}
+            value={track.kind}
+            onChange={kind => saveChanges({ kind })}
+          />
+        </View>
+        <SwitchRow
+          title="Exclude from score"
+          detail="It won’t count as unrated either"
+          value={track.excluded}
+          onChange={excluded => saveChanges({ excluded })}
+        />
+      </>
+    )
+  );
 }
+
+export function TrackScoringControls({ trackId }) {
+  return (
+    <Section title="Scoring">
+      <TrackScoringFields trackId={trackId} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  kind: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

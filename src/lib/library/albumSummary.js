@@ -1,13 +1,14 @@
-import { computeAlbumScore } from '../scoring';
+import { computeAlbumScore, getCurrentRating } from '../scoring';
 import { getScoringConfig } from '../tables/schema';
 import { getAlbumScore, getAlbumTracks } from './overrides';
 
 export const getRatingEventKind = oldValue =>
   oldValue === null ? 'rated' : 'rerated';
 
-function summarizeTracks(tracks, config) {
+/** Returns an album's score and counts. `getRating` substitutes past ratings. */
+export function summarizeTracks(tracks, config, getRating = getCurrentRating) {
   const summary = {
-    computedScore: computeAlbumScore(tracks, config),
+    computedScore: computeAlbumScore(tracks, config, getRating),
     includedTrackCount: 0,
     ratedTrackCount: 0,
     missingTrackCount: 0,
@@ -16,7 +17,7 @@ function summarizeTracks(tracks, config) {
     summary.missingTrackCount += track.missing ? 1 : 0;
     if (!track.excluded) {
       summary.includedTrackCount += 1;
-      summary.ratedTrackCount += track.rating === null ? 0 : 1;
+      summary.ratedTrackCount += getRating(track) === null ? 0 : 1;
     }
   });
   return summary;

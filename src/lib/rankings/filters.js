@@ -14,6 +14,9 @@ export const NO_FILTERS = Object.freeze({
   isFullyRated: false,
 });
 
+export const hasActiveFilter = (entity, { artistId, years, isFullyRated }) =>
+  artistId !== null || years !== null || (entity === 'album' && isFullyRated);
+
 function isInYears(album, years) {
   if (years === null) {
     return true;
@@ -33,7 +36,7 @@ function evaluateRows(table, predicate) {
 
 export function filterAlbums(tables, albums, filters) {
   const { artistId, years, isFullyRated } = filters;
-  if (artistId === null && years === null && !isFullyRated) {
+  if (!hasActiveFilter('album', filters)) {
     return albums;
   }
   const artist = resolveArtist(tables, artistId);

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { ScoreBar } from '../../components/charts/ScoreBar';
+import { Artwork } from '../../components/library/Artwork';
+import { Icon } from '../../components/ui/Icon';
+import { Caption, Label, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { selectAlbum } from '../../store/library/entitySelectors';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, sizes } from '../../theme/tokens';
+import { formatCount, formatScore } from '../../utils/format';
+
+const COLUMN_GAP = 14;
+
+function BestAlbum({ artist, size }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const album = useSelector(state => selectAlbum(state, artist.bestAlbum?.id));
+  if (album === null) {
+    return (
+      <>
+        <View
+          style={[
+            styles.emptyTile,
+            { height: size, borderColor: colors.border },
+          ]}
+        >
+          <Icon name="album" color="control" />
+        </View>
+        <Caption style={styles.albumTitle}>Nothing rated yet</Caption>
+      </>
+    );
+  }
+  const scoreText = formatScore(album.score, album.isOverridden);
+  return (
+    <Touchable
+      aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}`}
+      onPress={() => navigation.navigate('Album', { albumId: album.id })}
+    >
+      <Artwork
+        artworkUri={album.artworkUri}
+        title={album.title}
+        size={size}
+        isMissing={album.missing}
+      />
+      <Text variant="rowTitle" numberOfLines={2} style={styles.albumTitle}>
+        {album.title}
+      </Text>
+      <Text variant="rowValue">{scoreText}</Text>
+    </Touchable>
+  );
+}
+
+function useColumnWidth(columnCount) {
+  const insets = useSafeAreaInsets();
+  const contentWidth =
+    Math.min(
+      useWindowDimensions().width - 2 * sizes.gutter,
+      sizes.maxContentWidth,
+    ) -
+    insets.left -
+    insets.right;
+  return Math.floor((contentWidth + COLUMN_GAP) / columnCount) - COLUMN_GAP;
+}
+
+/** One column for each of `artists`: average score, rated album count and best album. */
+export function ComparisonSummary({ artists }) {
+  const width = useColumnWidth(artists.length);
+  const { colors } = useTheme();
+  const highestScore = Math.max(
+    ...artists.map(artist => artist.averageScore ?? 0),
+  );
+  const renderRow = renderCell => (
+    <View style={styles.row}>
+      {artists.map(artist => (
+        <View key={artist.id} style={{ width }}>
+          {renderCell(artist)}
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <>
+      <Label role="heading" style={styles.heading}>
+        Average album score
+      </Label>
+      <View style={[styles.row, styles.bars, { borderColor: colors.control }]}>
+        {artists.map(({ id, name, averageScore }) => (
+          <ScoreBar
+            key={id}
+            label={`${name}: ${averageScore === null ? 'no average yet' : `average ${formatScore(averageScore)}`}`}
+            score={averageScore}
+            width={width}
+            isHighlighted={averageScore === highestScore}
+          />
+        ))}
+      </View>
+      {renderRow(({ name, ratedAlbumCount }) => (
+        <>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Caption>
+            {ratedAlbumCount === 0
+              ? 'No rated albums'
+              : formatCount(ratedAlbumCount, 'rated album')}
+          </Caption>
+        </>
+      ))}
+      <Label role="heading" style={[styles.heading, styles.bestHeading]}>
+        Best album
+      </Label>
+      {renderRow(artist => (
+        <BestAlbum artist={artist} size={width} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 14, marginBottom: 10 },
+  bestHeading: { marginTop: 22, marginBottom: 8 },
+  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  bars: { marginBottom: 8, borderBottomWidth: 1 },
+  albumTitle: { marginTop: 6 },
+  emptyTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,108 @@
+import dayjs from 'dayjs';
+import { useStore, useSelector } from 'react-redux';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { ArtistPickerSheet } from '../../components/scoring/ArtistPickerSheet';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { useServices } from '../../hooks/useServices';
+import { selectEarliestEventTime } from '../../store/history/selectors';
+import { selectArtist } from '../../store/library/entitySelectors';
+import { formatYears, YearPickerSheet } from './YearPickerSheet';
+
+export const TODAY = { label: 'Today', time: null };
+
+function createDateOptions(time, earliestEventTime) {
+  const today = dayjs(time);
+  const yearCount = Math.max(
+    1,
+    today.year() - dayjs(Math.min(time, earliestEventTime)).year(),
+  );
+  const createOption = (label, date) => ({
+    label,
+    time: date.endOf('day').valueOf(),
+  });
+  return [
+    TODAY,
+    createOption('A month ago', today.subtract(1, 'month')),
+    createOption('A year ago', today.subtract(1, 'year')),
+    ...Array.from({ length: yearCount }, (_item, index) => {
+      const yearEnd = today.subtract(index + 1, 'year').endOf('year');
+      return createOption(`End of ${yearEnd.year()}`, yearEnd);
+    }),
+  ];
+}
+
+/** `asOf` is the `{ label, time }` of the ranking's date. */
+export function RankingFilters({
+  entity,
+  filters,
+  asOf,
+  onFiltersChange,
+  onAsOfChange,
+}) {
+  const store = useStore();
+  const { clock } = useServices();
+  const { openSheet, showMenu } = useOverlay();
+  const artist = useSelector(state => selectArtist(state, filters.artistId));
+
+  async function pickFilter(field, Picker, pickerProps) {
+    const value = await openSheet(Picker, pickerProps);
+    if (value !== undefined) {
+      onFiltersChange({ ...filters, [field]: value });
+    }
+  }
+
+  const pickDate = () =>
+    showMenu({
+      title: 'Rankings as of',
+      selectedValue: asOf.label,
+      options: createDateOptions(
+        clock.getTime(),
+        selectEarliestEventTime(store.getState()),
+      ).map(option => ({
+        label: option.label,
+        value: option.label,
+        onPress: () => onAsOfChange(option),
+      })),
+    });
+
+  return (
+    <ChipBar>
+      <Chip
+        label={artist?.name ?? 'All artists'}
+        accessibilityHint="Filters by artist"
+        isSelected={artist !== null}
+        onPress={() =>
+          pickFilter('artistId', ArtistPickerSheet, {
+            title: 'Artist',
+            selectedId: artist?.id ?? null,
+          })
+        }
+      />
+      <Chip
+        label={formatYears(filters.years)}
+        accessibilityHint="Filters by year or decade"
+        isSelected={filters.years !== null}
+        onPress={() =>
+          pickFilter('years', YearPickerSheet, { selectedYears: filters.years })
+        }
+      />
+      {entity === 'album' && (
+        <Chip
+          role="checkbox"
+          aria-checked={filters.isFullyRated}
+          label="Fully rated"
+          isSelected={filters.isFullyRated}
+          onPress={() =>
+            onFiltersChange({ ...filters, isFullyRated: !filters.isFullyRated })
+          }
+        />
+      )}
+      <Chip
+        label={asOf.label}
+        accessibilityHint="Shows the rankings as of an earlier date"
+        isSelected={asOf !== TODAY}
+        onPress={pickDate}
+      />
+    </ChipBar>
+  );
+}

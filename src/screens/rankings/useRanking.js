@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useRunAction } from '../../hooks/useRunAction';
+import { selectIsLocked } from '../../store/lock/lockSlice';
+import {
+  selectPastRanking,
+  selectRanking,
+} from '../../store/rankings/selectors';
+import { replayRanking } from '../../store/rankings/thunks';
+import { selectIsHydrated } from '../../store/storage/storageSlice';
+
+/** Replays again after each change of the tables, and keeps the last result meanwhile. */
+function useReplay(entity, time) {
+  const runAction = useRunAction();
+  const [replay, setReplay] = useState(null);
+  const [progress, setProgress] = useState(0);
+  const tables = useFocusedSelector(
+    useCallback(
+      state => (time === null || selectIsLocked(state) ? null : state.tables),
+      [time],
+    ),
+  );
+
+  useEffect(() => {
+    let isCurrent = true;
+    if (tables !== null) {
+      const handleProgress = fraction => isCurrent && setProgress(fraction);
+      runAction(replayRanking({ entity, time }, handleProgress)).then(
+        ({ isSuccess, result }) => {
+          if (isCurrent && isSuccess) {
+            setReplay({ entity, time, rows: result });
+            setProgress(0);
+          }
+        },
+      );
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [entity, runAction, tables, time]);
+
+  const isReady = replay?.entity === entity && replay.time === time;
+  return { replayedRows: isReady ? replay.rows : null, progress };
+}
+
+/**
+ * Returns the `rows` ranked at `time` (null for today), today's `currentRows` and the
+ * `progress` of a replay. Each list is null while it loads, or `LOCKED`.
+ */
+export function useRanking(entity, filters, time) {
+  const currentRows = useFocusedSelector(
+    useCallback(
+      state =>
+        entity === 'track' && !selectIsHydrated(state)
+          ? null
+          : selectRanking(state, entity, filters),
+      [entity, filters],
+    ),
+  );
+  const { replayedRows, progress } = useReplay(entity, time);
+  const pastRows = useSelector(
+    state =>
+      replayedRows && selectPastRanking(state, entity, replayedRows, filters),
+  );
+  return {
+    rows: time === null ? currentRows : pastRows,
+    currentRows,
+    progress,
+  };
+}

@@ -1,0 +1,80 @@
+// One album's or track's own history stays open while the app is locked.
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import {
+  compareChronologically,
+  isOverrideEvent,
+  isRatingEvent,
+} from '../../lib/history/replay';
+import { computeScoreHistory } from '../../lib/history/scoreHistory';
+import { resolveAlbum } from '../../lib/library/overrides';
+import { createSortedIndex } from '../../lib/tables/indexes';
+import { forEachRow } from '../../lib/tables/table';
+import { selectAlbumTracks } from '../library/entitySelectors';
+import { selectScoringConfig } from '../ratings/selectors';
+
+// An index scans the events once and then follows their changes. Several Album
+// screens can be mounted at a time.
+const INDEX_CACHE_OPTIONS = { maxSize: 16 };
+
+const getAlbumEventIndex = lruMemoize((albumId, trackIds) => {
+  const trackIdSet = new Set(trackIds);
+  return createSortedIndex(
+    event =>
+      event.entity === 'track'
+        ? trackIdSet.has(event.entityId) && isRatingEvent(event)
+        : event.entityId === albumId && isOverrideEvent(event),
+    compareChronologically,
+  );
+}, INDEX_CACHE_OPTIONS);
+
+const getTrackEventIndex = lruMemoize(
+  trackId =>
+    createSortedIndex(
+      event => event.entityId === trackId && isRatingEvent(event),
+      (left, right) => compareChronologically(right, left),
+    ),
+  INDEX_CACHE_OPTIONS,
+);
+
+/** Newest first, with undated events last. */
+export const selectTrackRatingEvents = (state, trackId) =>
+  getTrackEventIndex(trackId)(state.tables.timelineEvents);
+
+function selectAlbumEvents({ tables }, albumId) {
+  const { id, trackIds } = resolveAlbum(tables, albumId);
+  return getAlbumEventIndex(id, trackIds)(tables.timelineEvents);
+}
+
+/** `(state, albumId)` to the points of `computeScoreHistory`. */
+export const selectScoreHistory = createSelector(
+  [
+    (state, albumId) => resolveAlbum(state.tables, albumId).manualScore,
+    selectAlbumTracks,
+    selectScoringConfig,
+    selectAlbumEvents,
+  ],
+  computeScoreHistory,
+);
+
+/** The time of the earliest event, or Infinity without one. */
+export const selectEarliestEventTime = createSelector(
+  [state => state.tables.timelineEvents],
+  events => {
+    let earliestTime = Infinity;
+    forEachRow(events, ({ at }) => {
+      earliestTime = at < earliestTime ? at : earliestTime;
+    });
+    return earliestTime;
+  },
+);
+
+/** The number of times that every included track of the album has been played. */
+export function selectPlayThroughCount(state, albumId) {
+  const playCounts = selectAlbumTracks(state, albumId)
+    .filter(track => !track.excluded)
+    .map(track => track.playCount);
+  return playCounts.reduce(
+    (minimum, count) => Math.min(minimum, count),
+    playCounts[0] ?? 0,
+  );
+}

@@ -1,0 +1,3 @@
+import { getScoringConfig } from '../../lib/tables/schema';
+
+export const selectScoringConfig = state => getScoringConfig(state.tables);
