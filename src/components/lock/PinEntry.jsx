@@ -26,6 +26,9 @@ const FULL_KEYPAD_MIN_WINDOW_HEIGHT = 760;
 const SHAKE_OFFSETS = [-10, 8, -5, 3, 0];
 const SHAKE_STEP_MS = 55;
 
+// Outside the StyleSheet, so that it takes precedence over a browser page's CSS.
+const NO_FOCUS_RING = { outlineWidth: 0 };
+
 function DigitDots({ digitCount }) {
   const { colors } = useTheme();
   const filledStyle = {
@@ -119,7 +122,7 @@ export function PinEntry({
       ref={containerRef}
       tabIndex={-1}
       onKeyDown={handleKeyDown}
-      style={styles.container}
+      style={[styles.container, NO_FOCUS_RING]}
     >
       <Heading style={styles.text}>{title}</Heading>
       <Caption
@@ -152,7 +155,7 @@ export function PinEntry({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', outlineWidth: 0, outlineStyle: 'solid' },
+  container: { alignItems: 'center' },
   text: { maxWidth: 300, textAlign: 'center' },
   dots: { flexDirection: 'row', gap: 14, marginVertical: 24 },
   denseDots: { marginTop: 10, marginBottom: 4 },

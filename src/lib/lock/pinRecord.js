@@ -8,10 +8,10 @@ const SALT_BYTE_COUNT = 16;
 // own parameters, so changing these does not invalidate a stored PIN.
 const SCRYPT_PARAMETERS = { N: 512, r: 8, p: 1, dkLen: 32 };
 
+const encodePin = pin => Uint8Array.from(pin, digit => digit.charCodeAt(0));
+
 const computeHash = (pin, { salt, parameters }) =>
-  bytesToHex(
-    scrypt(Uint8Array.from(pin, Number), hexToBytes(salt), parameters),
-  );
+  bytesToHex(scrypt(encodePin(pin), hexToBytes(salt), parameters));
 
 /** Returns `{ algorithm, parameters, salt, hash }`, with bytes in hexadecimal. */
 export function createPinRecord(pin, random) {

@@ -31,7 +31,7 @@ function NewPinSheet({ title, successMessage, onClose }) {
     <Sheet label={title}>
       <NewPinForm
         title={title}
-        hint="Use 4 to 6 digits. If you forget them, the only way back in is to erase your ratings and notes."
+        hint="Use 4 to 6 digits. Removing a forgotten PIN erases your ratings and notes."
         onSubmit={handleSubmit}
       />
     </Sheet>
@@ -75,7 +75,7 @@ export function LockSection() {
     <Section title="Privacy">
       <SwitchRow
         title="PIN lock"
-        detail="Protects notes, rankings, timelines, edits and backups."
+        detail="Protects notes, rankings and edits."
         value={isLockEnabled}
         onChange={handleLockChange}
       />

@@ -1,0 +1,41 @@
+import { refreshLock } from '../../../src/store/lock/deadlines';
+import { selectIsLocked } from '../../../src/store/lock/lockSlice';
+import { checkStoredPin } from '../../../src/store/lock/storedPin';
+import { setPin } from '../../../src/store/lock/thunks';
+import { saveNote } from '../../../src/store/notes/thunks';
+import { rateTrack } from '../../../src/store/ratings/thunks';
+import { createTestStore, openStore } from '../../support/createTestStore';
+import { createAlbumRecords, findTrack } from '../../support/library';
+
+export const PIN = '482913';
+export const WRONG_PIN = '1111';
+export const NOTE_TEXT = 'The second guitar enters under the last verse.';
+
+export const isLocked = store => selectIsLocked(store.getState());
+
+/** Returns `{ store, services }` with one rating and one note, locked with `PIN`. */
+export async function createLockedStore(options) {
+  const app = await createTestStore({
+    records: createAlbumRecords(),
+    ...options,
+  });
+  const trackId = findTrack(app.store, 'First Frost').id;
+  await app.store.dispatch(rateTrack({ trackId, rating: 8 }));
+  await app.store.dispatch(saveNote({ trackId, body: NOTE_TEXT }));
+  await app.store.dispatch(setPin(PIN));
+  return app;
+}
+
+/** Opens a new store on `services`, and runs the launch steps of `useLockLifecycle`. */
+export async function restartApp(services) {
+  const store = await openStore(services);
+  store.dispatch(refreshLock());
+  await store.dispatch(checkStoredPin());
+  return store;
+}
+
+export const readStoredText = ({ keyValueStorage }) =>
+  keyValueStorage
+    .getAllKeys()
+    .map(key => keyValueStorage.getString(key))
+    .join('\n');
