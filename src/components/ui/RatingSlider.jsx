@@ -37,9 +37,13 @@ function Ticks({ rating }) {
   });
 }
 
-/** A rating in half steps, or null. `heading` is an element; see `SliderBase` for the rest. */
+/**
+ * A rating in half steps, or null. `heading` is an element, and `isCompact` suits a
+ * list row; see `SliderBase` for the rest.
+ */
 export function RatingSlider({
   heading = <Label>Your rating</Label>,
+  isCompact = false,
   value,
   onChange,
   onPreview,
@@ -53,19 +57,19 @@ export function RatingSlider({
   }
 
   return (
-    <View>
+    <View style={isCompact && styles.compact}>
       <View style={styles.header}>
         <View style={styles.heading}>{heading}</View>
         {value !== null && (
           <Touchable
             aria-label="Clear rating"
-            onPress={() => onChange(null)}
+            onPress={() => !sliderProps.ignoresTap && onChange(null)}
             style={styles.clearButton}
           >
             <Caption>Clear</Caption>
           </Touchable>
         )}
-        <Text variant="pageTitle" aria-hidden>
+        <Text variant={isCompact ? 'sectionTitle' : 'pageTitle'} aria-hidden>
           {formatRating(previewValue ?? value)}
         </Text>
       </View>
@@ -82,23 +86,26 @@ export function RatingSlider({
       >
         {rating => <Ticks rating={rating} />}
       </SliderBase>
-      <View aria-hidden style={styles.axis}>
-        {AXIS_VALUES.map(axisValue => (
-          <Text
-            key={axisValue}
-            variant="footnote"
-            color="textSecondary"
-            style={axisValue === 0 && styles.axisStart}
-          >
-            {axisValue}
-          </Text>
-        ))}
-      </View>
+      {!isCompact && (
+        <View aria-hidden style={styles.axis}>
+          {AXIS_VALUES.map(axisValue => (
+            <Text
+              key={axisValue}
+              variant="footnote"
+              color="textSecondary"
+              style={axisValue === 0 && styles.axisStart}
+            >
+              {axisValue}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  compact: { marginBottom: -4 },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -67,17 +67,21 @@ function createGesture(propsRef, widthRef, setDragValue) {
     .failOffsetY(FAILURE_OFFSETS)
     .onBegin(() => {
       touch.initialProps = propsRef.current;
+      propsRef.current.onTouchChange?.(true);
     })
     .onStart(event => previewValue(getValue(event)))
     .onUpdate(event => previewValue(getValue(event)))
     .onEnd(commitValue)
-    .onFinalize(() => previewValue(null));
+    .onFinalize(() => {
+      previewValue(null);
+      propsRef.current.onTouchChange?.(false);
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(FAILURE_OFFSETS[1])
     .maxDuration(MAX_TAP_DURATION_MS)
     .onEnd((event, isCompleted) =>
-      commitValue(event, isCompleted && !touch.initialProps.ignoresTap),
+      commitValue(event, isCompleted && !propsRef.current.ignoresTap),
     );
   return Gesture.Race(pan, tap);
 }
@@ -86,7 +90,8 @@ function createGesture(propsRef, widthRef, setDragValue) {
  * The input of a horizontal slider: tap, drag, arrow keys and screen reader.
  * `children(displayedValue)` draws it. A drag calls `onPreview(value)` as it moves,
  * then `onChange(value)` once on release, then `onPreview(null)`. A touch uses the
- * `onChange` and `ignoresTap` that were current when it began.
+ * `onChange` that was current when it began, and is bracketed by
+ * `onTouchChange(isTouched)`. `ignoresTap` is read on release.
  */
 export function SliderBase(props) {
   const {

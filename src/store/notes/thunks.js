@@ -1,5 +1,22 @@
 import { insertNote, updateNote } from '../../lib/library/notes';
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { createWriteThunk } from '../tables/createWriteThunk';
+
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+const writeNote = (transaction, { noteId = null, ...fields }) =>
+  noteId === null
+    ? insertNote(transaction, fields)
+    : updateNote(transaction, { noteId, ...fields });
+
+function splitBody(body) {
+  const parts = [];
+  for (let index = 0; index < body.length; index += parts.at(-1).length) {
+    const part = body.slice(index, index + MAX_NOTE_LENGTH);
+    parts.push(part.replace(TRAILING_HIGH_SURROGATE, '') || part);
+  }
+  return parts.filter(part => part.trim() !== '');
+}
 
 /**
  * Updates the note `noteId`, or without one adds a note to `trackId` or `albumId`.
@@ -8,13 +25,24 @@ import { createWriteThunk } from '../tables/createWriteThunk';
  */
 export const saveNote = createWriteThunk(
   'saveNote',
-  (transaction, { noteId = null, trackId, albumId, body }, { at }) => {
-    const note =
-      noteId === null
-        ? insertNote(transaction, { trackId, albumId, body, at })
-        : updateNote(transaction, { noteId, body, at });
-    return note.id;
-  },
+  (transaction, note, { at }) => writeNote(transaction, { ...note, at }).id,
+);
+
+/**
+ * `saveNote` for a `body` of any length: text past `MAX_NOTE_LENGTH` continues in
+ * new notes. Resolves to the first note.
+ */
+export const saveNoteInParts = createWriteThunk(
+  'saveNote',
+  (transaction, { noteId, body, ...owner }, { at }) =>
+    splitBody(body).map((part, index) =>
+      writeNote(transaction, {
+        ...owner,
+        noteId: index === 0 ? noteId : null,
+        body: part,
+        at,
+      }),
+    )[0],
 );
 
 /** Resolves to the deleted row. Its "noted" event stays, for `restoreNote`. */

@@ -12,6 +12,9 @@ const initialState = {
   playEventId: null,
   isAlbumEndPending: false,
   isPlayerOpen: false,
+  isFocusMode: false,
+  // Open note editors and rating drags, which the End of album sheet waits for.
+  activeInputCount: 0,
   persisted: {
     // Ties the separately stored cursor to this queue and to these tables.
     queueRevision: 0,
@@ -69,6 +72,7 @@ export const playbackSlice = createSlice({
     playbackFailed(state, { payload: playId }) {
       if (playId === state.playId && state.status !== 'ended') {
         state.status = 'failed';
+        state.isFocusMode = false;
       }
     },
     playbackRetried(state) {
@@ -88,6 +92,16 @@ export const playbackSlice = createSlice({
     },
     playerMinimized(state) {
       state.isPlayerOpen = false;
+      state.isFocusMode = false;
+    },
+    focusModeChanged(state, { payload: isFocusMode }) {
+      state.isFocusMode = isFocusMode;
+    },
+    inputStarted(state) {
+      state.activeInputCount += 1;
+    },
+    inputFinished(state) {
+      state.activeInputCount -= 1;
     },
   },
   extraReducers: builder =>
@@ -97,8 +111,9 @@ export const playbackSlice = createSlice({
           state.playEventId = result;
         }
       })
-      .addCase(tablesReplaced, ({ playId, persisted }) => ({
+      .addCase(tablesReplaced, ({ activeInputCount, playId, persisted }) => ({
         ...initialState,
+        activeInputCount,
         playId: playId + 1,
         persisted: {
           ...initialState.persisted,
@@ -110,6 +125,9 @@ export const playbackSlice = createSlice({
 export const {
   albumEndAcknowledged,
   cursorRestored,
+  focusModeChanged,
+  inputFinished,
+  inputStarted,
   playbackFailed,
   playbackPaused,
   playbackResumed,

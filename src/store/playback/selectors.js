@@ -17,9 +17,17 @@ export const selectCurrentTrackId = state =>
 export const selectIsPlayerOpen = state =>
   state.playback.isPlayerOpen && selectCurrentTrackId(state) !== null;
 
+export const selectIsFocusMode = state =>
+  state.playback.isFocusMode && selectIsPlayerOpen(state);
+
+export const selectIsInputActive = state => state.playback.activeInputCount > 0;
+
 export const selectPlaybackStatus = state => state.playback.status;
 
 export const selectQueuedPlaylist = state => state.playback.persisted.playlist;
+
+export const selectQueueName = state =>
+  selectQueuedPlaylist(state)?.name ?? selectCurrentTrack(state)?.albumTitle;
 
 /** The album whose end the user has not yet seen, or null. */
 export const selectEndedAlbumId = state =>

@@ -128,6 +128,12 @@ export const skipToNext = () => async (dispatch, getState) => {
   }
 };
 
+export const skipFailedTrack = () => async (dispatch, getState) => {
+  if (selectPlaybackStatus(getState()) === 'failed') {
+    await dispatch(advanceQueue());
+  }
+};
+
 export const seekToPosition = positionSec => (dispatch, getState) => {
   const state = getState();
   return selectPlaybackStatus(state) === 'ended'

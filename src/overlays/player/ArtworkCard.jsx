@@ -1,0 +1,133 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { Artwork } from '../../components/library/Artwork';
+import { NoteEditor } from '../../components/notes/NoteEditor';
+import { Button } from '../../components/ui/Button';
+import { InertView } from '../../components/ui/InertView';
+import { Label } from '../../components/ui/Text';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { durations } from '../../theme/motion';
+import { ThemeProvider } from '../../theme/ThemeContext';
+import { palettes, radii } from '../../theme/tokens';
+import { useExitDelay } from './useExitDelay';
+
+// The note faces away after half of this, which is when it unmounts.
+const FLIP_DURATION_MS = 2 * durations.exit;
+const PERSPECTIVE = 1100;
+const MAX_TAP_DISTANCE = 12;
+
+function CardFace({ angle, angleOffset, isActive, children }) {
+  const rotationStyle = useAnimatedStyle(() => {
+    const faceAngle = angle.get() + angleOffset;
+    return {
+      opacity: Math.abs(faceAngle) < 90 ? 1 : 0,
+      transform: [{ perspective: PERSPECTIVE }, { rotateY: `${faceAngle}deg` }],
+    };
+  });
+  return (
+    <InertView
+      isInert={!isActive}
+      style={[StyleSheet.absoluteFill, !isActive && styles.inactiveFace]}
+    >
+      <Animated.View style={[styles.fill, rotationStyle]}>
+        {children}
+      </Animated.View>
+    </InertView>
+  );
+}
+
+function NoteCard({ trackId, onClose }) {
+  const title = useSelector(state => selectTrack(state, trackId)?.title);
+  return (
+    <ThemeProvider scheme="light">
+      <View style={styles.note}>
+        <View style={styles.noteHeader}>
+          <Label role="heading" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Label>
+          <Button
+            variant="plain"
+            label="Done"
+            onPress={onClose}
+            style={styles.doneButton}
+          />
+        </View>
+        <NoteEditor key={trackId} isCompact trackId={trackId} />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+/** The cover of `track`, which flips to the note editor of `noteTrackId`. Fills its parent. */
+export function ArtworkCard({
+  track,
+  artworkSize,
+  noteTrackId,
+  isNoteOpen,
+  onNoteOpen,
+  onNoteClose,
+}) {
+  const isNoteMounted = useExitDelay(isNoteOpen);
+  const pressStartYRef = useRef(undefined);
+  const angle = useDerivedValue(() =>
+    withTiming(isNoteOpen ? 180 : 0, { duration: FLIP_DURATION_MS }),
+  );
+
+  // The cover follows a swipe, so a mouse release still lands on it as a click.
+  function handlePress(event) {
+    const distance = event?.nativeEvent.pageY - pressStartYRef.current || 0;
+    if (distance <= MAX_TAP_DISTANCE) {
+      onNoteOpen();
+    }
+  }
+
+  return (
+    <>
+      <CardFace angle={angle} angleOffset={0} isActive={!isNoteOpen}>
+        <Pressable
+          role="button"
+          aria-label="Flip artwork"
+          accessibilityHint="Opens your note for this track"
+          onPressIn={({ nativeEvent }) => {
+            pressStartYRef.current = nativeEvent.pageY;
+          }}
+          onPress={handlePress}
+          style={styles.artwork}
+        >
+          <Artwork
+            artworkUri={track.artworkUri}
+            title={track.albumTitle}
+            size={artworkSize}
+          />
+        </Pressable>
+      </CardFace>
+      <CardFace angle={angle} angleOffset={-180} isActive={isNoteOpen}>
+        {isNoteMounted && (
+          <NoteCard trackId={noteTrackId} onClose={onNoteClose} />
+        )}
+      </CardFace>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inactiveFace: { pointerEvents: 'none' },
+  artwork: { alignSelf: 'center' },
+  note: {
+    flex: 1,
+    paddingHorizontal: 20,
+    paddingVertical: 5,
+    borderRadius: radii.artwork,
+    backgroundColor: palettes.light.surface,
+    overflow: 'hidden',
+  },
+  noteHeader: { flexDirection: 'row', alignItems: 'center' },
+  doneButton: { marginRight: -17 },
+});

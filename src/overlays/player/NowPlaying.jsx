@@ -1,0 +1,155 @@
+import { useState } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { PinnedRating } from '../../components/player/PinnedRating';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import {
+  selectIsInputActive,
+  selectPlaybackStatus,
+} from '../../store/playback/selectors';
+import { sizes } from '../../theme/tokens';
+import { QueueSheet } from '../QueueSheet';
+import { ArtworkCard } from './ArtworkCard';
+import { FullScreenDialog } from './FullScreenDialog';
+import { PlaybackFailure } from './PlaybackFailure';
+import { PlayerHeader } from './PlayerHeader';
+import { SeekBar } from './SeekBar';
+import { TrackHeading } from './TrackHeading';
+import { TransportControls } from './TransportControls';
+import { useDimming } from './useDimming';
+import { CARD_MARGIN, usePlayerLayout } from './usePlayerLayout';
+
+export function NowPlaying({
+  track,
+  isOpen,
+  isCovered,
+  onClose,
+  onFocusModePress,
+}) {
+  const { openSheet } = useOverlay();
+  const hasFailed = useSelector(
+    state => selectPlaybackStatus(state) === 'failed',
+  );
+  const isInputActive = useSelector(selectIsInputActive);
+  // The note keeps the track that it was opened on.
+  const [note, setNote] = useState({ isOpen: false, trackId: null });
+  const [isSeeking, setIsSeeking] = useState(false);
+  const layout = usePlayerLayout(note.isOpen);
+  const { dimStyle, ignoresTap, registerInput } = useDimming(
+    isOpen && !(isCovered || isInputActive || isSeeking || hasFailed),
+  );
+  useAppStateChange(registerInput);
+
+  const openNote = () => setNote({ isOpen: true, trackId: track.id });
+
+  function closeNote() {
+    Keyboard.dismiss();
+    setNote({ ...note, isOpen: false });
+  }
+
+  const closeNoteBefore = callback => () => {
+    closeNote();
+    callback();
+  };
+
+  function handleTouchStart() {
+    registerInput();
+    return false;
+  }
+
+  return (
+    <FullScreenDialog
+      label="Now Playing"
+      isOpen={isOpen}
+      isInert={isCovered}
+      isSwipeEnabled={!note.isOpen}
+      onBack={note.isOpen ? closeNote : onClose}
+      onClose={onClose}
+      onKeyDown={registerInput}
+      onStartShouldSetResponderCapture={handleTouchStart}
+    >
+      {isOpen && <StatusBar barStyle="light-content" />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.page, { paddingTop: layout.paddingTop }]}
+      >
+        <Animated.View style={dimStyle}>
+          <PlayerHeader
+            onMinimizePress={closeNoteBefore(onClose)}
+            onFocusModePress={closeNoteBefore(onFocusModePress)}
+          />
+        </Animated.View>
+        <View style={[styles.card, { height: layout.cardHeight }]}>
+          <ArtworkCard
+            track={track}
+            artworkSize={layout.artworkSize}
+            noteTrackId={note.trackId}
+            isNoteOpen={note.isOpen}
+            onNoteOpen={openNote}
+            onNoteClose={closeNote}
+          />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEnabled={layout.isOverflowing}
+          contentContainerStyle={{ paddingBottom: layout.paddingBottom }}
+          style={styles.fill}
+        >
+          <View onLayout={layout.handleControlsLayout} style={styles.controls}>
+            <TrackHeading track={track} width={layout.contentWidth} />
+            <Animated.View testID="player-controls" style={dimStyle}>
+              {hasFailed ? (
+                <PlaybackFailure isMissing={track.missing} />
+              ) : (
+                <SeekBar
+                  trackId={track.id}
+                  ignoresTap={ignoresTap}
+                  onTouchChange={setIsSeeking}
+                />
+              )}
+              <TransportControls
+                trackId={track.id}
+                isNoteOpen={note.isOpen}
+                onNotePress={note.isOpen ? closeNote : openNote}
+                onQueuePress={() =>
+                  openSheet(QueueSheet, { scheme: 'dark' }).then(registerInput)
+                }
+              />
+              <View style={styles.rating}>
+                <PinnedRating trackId={track.id} ignoresTap={ignoresTap} />
+              </View>
+            </Animated.View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </FullScreenDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+  },
+  // With the keyboard open, the controls give up their height before the card does.
+  card: {
+    flexShrink: 1,
+    marginTop: CARD_MARGIN,
+    marginHorizontal: sizes.gutter,
+    zIndex: 1,
+  },
+  controls: { paddingHorizontal: sizes.gutter },
+  rating: { marginTop: 4 },
+});

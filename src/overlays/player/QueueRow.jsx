@@ -1,0 +1,116 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { PinnedRating } from '../../components/player/PinnedRating';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Caption, Text } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { selectQueuedPlaylist } from '../../store/playback/selectors';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, sizes } from '../../theme/tokens';
+import { formatRating } from '../../utils/format';
+import { TrackSheet } from '../TrackSheet';
+
+export function QueueRow({
+  trackId,
+  index,
+  isCurrent,
+  isExpanded,
+  onPress,
+  onRatingPress,
+}) {
+  const { colors, scheme } = useTheme();
+  const { openSheet } = useOverlay();
+  const track = useSelector(state => selectTrack(state, trackId));
+  const isPlaylist = useSelector(selectQueuedPlaylist) !== null;
+  if (track === null) {
+    return null;
+  }
+  const ratingText = track.rating === null ? null : formatRating(track.rating);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <TouchableRow
+          disabled={track.missing}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {isCurrent ? (
+            <View role="img" aria-label="Current track" style={styles.number}>
+              <Icon name="play" size={13} />
+            </View>
+          ) : (
+            <Caption style={styles.number}>{index + 1}</Caption>
+          )}
+          <View style={styles.texts}>
+            <Text
+              variant={isCurrent ? 'rowValue' : 'rowTitle'}
+              numberOfLines={2}
+            >
+              {track.title}
+            </Text>
+            {(isPlaylist || track.artistId !== track.albumArtistId) && (
+              <Caption numberOfLines={1}>{track.artistName}</Caption>
+            )}
+          </View>
+        </TouchableRow>
+        <TouchableRow
+          aria-expanded={isExpanded}
+          aria-label={`Rate ${track.title}, ${ratingText ?? 'not rated'}`}
+          onPress={onRatingPress}
+        >
+          <View
+            style={[
+              styles.rating,
+              { borderColor: isExpanded ? colors.textPrimary : colors.border },
+            ]}
+          >
+            {ratingText === null ? (
+              <Caption>Rate</Caption>
+            ) : (
+              <Text variant="rowValue">{ratingText}</Text>
+            )}
+          </View>
+        </TouchableRow>
+        <IconButton
+          icon="more"
+          label={`Options for ${track.title}`}
+          size={18}
+          color="textSecondary"
+          onPress={() => openSheet(TrackSheet, { trackId, scheme })}
+          style={styles.options}
+        />
+      </View>
+      {isExpanded && (
+        <View style={styles.slider}>
+          <PinnedRating
+            isCompact
+            trackId={trackId}
+            label={`Rating for ${track.title}`}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: 'row' },
+  main: { flex: 1, gap: 8, paddingVertical: 6, paddingRight: 12 },
+  number: { minWidth: 20 },
+  texts: { flex: 1 },
+  rating: {
+    minWidth: 54,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+  },
+  options: { alignItems: 'flex-end', alignSelf: 'center' },
+  slider: { paddingHorizontal: 2, paddingBottom: 16 },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '../../theme/tokens';
+
+// The height at the default text size, used until the controls are measured.
+const DEFAULT_CONTROLS_HEIGHT = 311;
+const MIN_ARTWORK_SIZE = 150;
+const MIN_EDGE_PADDING = 8;
+const MAX_TOP_SPACING = 34;
+
+export const CARD_MARGIN = 8;
+
+/** Gives the cover the height that the controls leave, up to the content width. */
+export function usePlayerLayout(isNoteOpen) {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [controlsHeight, setControlsHeight] = useState(DEFAULT_CONTROLS_HEIGHT);
+
+  const contentWidth =
+    Math.min(width, sizes.maxContentWidth) - 2 * sizes.gutter;
+  const topInset = Math.max(insets.top, MIN_EDGE_PADDING);
+  const paddingBottom = Math.max(insets.bottom, MIN_EDGE_PADDING);
+  const availableHeight =
+    height -
+    topInset -
+    sizes.touchTarget -
+    CARD_MARGIN -
+    controlsHeight -
+    paddingBottom;
+  const artworkSize = Math.floor(
+    Math.min(contentWidth, Math.max(MIN_ARTWORK_SIZE, availableHeight)),
+  );
+  const spareHeight = Math.max(0, availableHeight - artworkSize);
+  const cardHeight = isNoteOpen ? contentWidth : artworkSize;
+
+  return {
+    artworkSize,
+    cardHeight,
+    contentWidth,
+    paddingBottom,
+    paddingTop:
+      topInset + Math.min(MAX_TOP_SPACING, Math.floor(spareHeight / 3)),
+    isOverflowing: cardHeight > availableHeight,
+    handleControlsLayout: ({ nativeEvent }) =>
+      setControlsHeight(nativeEvent.layout.height),
+  };
+}
