@@ -22,36 +22,44 @@ const SNAPSHOT_TEXTS = {
   successMessage: 'Earlier data restored',
 };
 
+function getConfirmationProps(texts, { createdAt, counts, currentCounts }) {
+  const consequence =
+    currentCounts === null
+      ? 'The unreadable data is set aside, not erased.'
+      : 'It replaces everything you have in Verso now. A copy is kept, so you can undo this in Settings.';
+  return {
+    title: texts.title,
+    message: `${texts.datePrefix} ${formatDateTime(createdAt)}. ${consequence}`,
+    details: (
+      <CountComparison
+        columns={[
+          { label: 'This phone', counts: currentCounts },
+          { label: texts.columnLabel, counts },
+        ]}
+      />
+    ),
+    confirmLabel: 'Replace my data',
+  };
+}
+
 /** Returns a function for each backup operation, with its PIN request, questions and toast. */
 export function useBackupActions() {
   const store = useStore();
   const requestUnlock = useRequestUnlock();
-  const { openSheet, requestConfirmation, showMenu, showToast } = useOverlay();
+  const { dismissToast, openSheet, requestConfirmation, showMenu, showToast } =
+    useOverlay();
 
-  const runProtected = async action =>
-    (await requestUnlock()) ? store.dispatch(action) : null;
+  async function runProtected(action) {
+    // An earlier success must not read as the result of this operation.
+    dismissToast();
+    return (await requestUnlock()) ? store.dispatch(action) : null;
+  }
 
   async function runRestore(createThunk, texts, argument) {
-    const confirmRestore = async ({ createdAt, counts, currentCounts }) =>
-      (await requestConfirmation({
-        title: texts.title,
-        message: `${texts.datePrefix} ${formatDateTime(createdAt)}. ${
-          currentCounts === null
-            ? 'The unreadable data is set aside, not erased.'
-            : 'It replaces everything you have in Verso now. A copy is kept, so you can undo this in Settings.'
-        }`,
-        details: (
-          <CountComparison
-            columns={[
-              { label: 'This phone', counts: currentCounts },
-              { label: texts.columnLabel, counts },
-            ]}
-          />
-        ),
-        confirmLabel: 'Replace my data',
-        // The unlock can expire while the question is open.
-      })) && requestUnlock();
-
+    // The unlock can expire while the question is open.
+    const confirmRestore = async comparison =>
+      (await requestConfirmation(getConfirmationProps(texts, comparison))) &&
+      requestUnlock();
     const result = await runProtected(
       createThunk({ ...argument, confirmRestore }),
     );

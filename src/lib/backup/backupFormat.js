@@ -9,7 +9,6 @@ import {
   INTEGER,
   NAME,
   NOTE_BODY,
-  NUMBER,
   OVERRIDE,
   RATING,
   RULES,
@@ -102,7 +101,7 @@ export const TABLE_FORMATS = {
     required: {
       playlistId: defineReference('playlists'),
       trackId: defineReference('tracks'),
-      position: NUMBER,
+      position: INTEGER,
     },
   },
   timelineEvents: {

@@ -1,37 +1,56 @@
+import { groupItems } from '../../utils/collections';
 import { scaleProgress } from '../../utils/tasks';
 import { deriveFields } from '../library/deriveFields';
 import { createEmptyTables } from '../tables/schema';
 import { createTransaction } from '../tables/transaction';
 import { mapTables } from './mapTables';
 
-const getNoteKey = (entity, entityId, time) => `${entity} ${entityId} ${time}`;
-
-/** Returns, by table name, functions that fill the defaults that depend on other fields. */
-function createRowCompleters({ notes }) {
-  let noteIdsByKey = null;
-
-  function findNoteId({ entity, entityId, at }) {
-    noteIdsByKey ??= new Map(
-      notes.map(({ id, trackId, albumId, createdAt }) => [
-        trackId === null
-          ? getNoteKey('album', albumId, createdAt)
-          : getNoteKey('track', trackId, createdAt),
-        id,
-      ]),
-    );
-    return noteIdsByKey.get(getNoteKey(entity, entityId, at)) ?? null;
+/**
+ * Gives each "noted" event without a noteId an unclaimed note of its track or
+ * album, preferring the note that was created at the event's time.
+ */
+function linkNotedEvents(transaction, { notes, timelineEvents }) {
+  const events = timelineEvents.filter(event => event.kind === 'noted');
+  let unlinkedEvents = events.filter(event => event.noteId === null);
+  if (unlinkedEvents.length === 0) {
+    return;
   }
+  const claimedNoteIds = new Set(events.map(event => event.noteId));
+  const candidates = notes.map(({ id, trackId, albumId, createdAt }) => ({
+    noteId: id,
+    entity: trackId === null ? 'album' : 'track',
+    entityId: trackId ?? albumId,
+    at: createdAt,
+  }));
+  const getEntityKey = ({ entity, entityId }) => `${entity} ${entityId}`;
+  const getTimedKey = event => `${getEntityKey(event)} ${event.at}`;
 
-  return {
-    playlists: playlist =>
-      playlist.type === 'smart' && playlist.rules === null
-        ? { ...playlist, rules: [] }
-        : playlist,
-    timelineEvents: event =>
-      event.kind === 'noted' && event.noteId === null
-        ? { ...event, noteId: findNoteId(event) }
-        : event,
-  };
+  [getTimedKey, getEntityKey].forEach(getKey => {
+    const candidatesByKey = groupItems(
+      candidates.filter(({ noteId }) => !claimedNoteIds.has(noteId)),
+      getKey,
+    );
+    unlinkedEvents = unlinkedEvents.filter(event => {
+      const noteId = candidatesByKey.get(getKey(event))?.shift()?.noteId;
+      if (noteId !== undefined) {
+        claimedNoteIds.add(noteId);
+        transaction.updateRow('timelineEvents', event.id, { noteId });
+      }
+      return noteId === undefined;
+    });
+  });
+}
+
+/** Replaces the values that a file may hold and the tables may not. */
+function normalizeRows(transaction, { albums, playlists }) {
+  albums
+    .filter(album => album.artworkUri === '')
+    .forEach(({ id }) =>
+      transaction.updateRow('albums', id, { artworkUri: null }),
+    );
+  playlists
+    .filter(playlist => playlist.type === 'smart' && playlist.rules === null)
+    .forEach(({ id }) => transaction.updateRow('playlists', id, { rules: [] }));
 }
 
 /** A task that returns tables, with derived fields, for the `rowsByTable` of `validateBackup`. */
@@ -40,12 +59,16 @@ export function* buildTables(rowsByTable) {
     ...createEmptyTables(),
     scoringConfig: [],
   });
-  const completersByTable = createRowCompleters(rowsByTable);
-  const createInserter = tableName => {
-    const completeRow = completersByTable[tableName];
-    return row => transaction.insertRow(tableName, completeRow?.(row) ?? row);
-  };
-  yield* scaleProgress(mapTables(rowsByTable, createInserter), 0, 0.4);
+  yield* scaleProgress(
+    mapTables(
+      rowsByTable,
+      tableName => row => transaction.insertRow(tableName, row),
+    ),
+    0,
+    0.4,
+  );
+  normalizeRows(transaction, rowsByTable);
+  linkNotedEvents(transaction, rowsByTable);
   yield* scaleProgress(deriveFields(transaction, null), 0.4, 1);
   return transaction.tables;
 }

@@ -39,6 +39,7 @@ function createRowEncoder(tables, tableName) {
       fileRow[name] = encode && value !== null ? encode(value) : value;
     }
     if (tableName === 'albums') {
+      fileRow.artworkUri ??= '';
       fileRow.computedScore = row.computedScore;
     }
     return fileRow;

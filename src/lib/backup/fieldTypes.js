@@ -33,7 +33,6 @@ export const TEXT = { schema: v.string('text') };
 export const NAME = defineText(MAX_NAME_LENGTH);
 export const NOTE_BODY = defineText(MAX_NOTE_LENGTH);
 export const BOOLEAN = { schema: v.boolean('true or false') };
-export const NUMBER = defineType(Number.isFinite, 'a number');
 export const INTEGER = defineType(Number.isInteger, 'a whole number');
 export const RATING = defineType(isValidRating, 'from 0 to 10 in half points');
 export const WEIGHT = defineType(isValidWeight, 'from 0 to 1 in steps of 0.1');
