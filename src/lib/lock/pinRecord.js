@@ -4,8 +4,8 @@ import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from './policy';
 
 const SALT_BYTE_COUNT = 16;
 
-// The highest cost that keeps a check under 500 ms on Hermes. A record holds its
-// own parameters, so changing these does not invalidate a stored PIN.
+// A check must stay under 500 ms on Hermes, also on a slow phone. A record holds
+// its own parameters, so changing these does not invalidate a stored PIN.
 const SCRYPT_PARAMETERS = { N: 512, r: 8, p: 1, dkLen: 32 };
 
 const encodePin = pin => Uint8Array.from(pin, digit => digit.charCodeAt(0));
