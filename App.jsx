@@ -1,5 +1,11 @@
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import {
+  Appearance,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -20,6 +26,14 @@ function ThemedRoot({ children }) {
   const [appearance] = usePreference('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => {
+    // Native menus and system bars follow this. Browsers have no such setting.
+    Appearance.setColorScheme?.(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
+
   return (
     <GestureHandlerRootView
       style={[styles.root, { backgroundColor: palettes[scheme].background }]}
