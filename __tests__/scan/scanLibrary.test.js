@@ -159,3 +159,14 @@ it.each([
     expect(selectScanError(store.getState())).toBeNull();
   },
 );
+
+it('counts missing tracks towards the limit', async () => {
+  const { getTables, scanRecords } = await createScanHarness(RECORDS);
+  const tables = getTables();
+  const records = Array.from({ length: MAX_TRACK_COUNT }, (_value, index) => ({
+    sourceId: String(1e6 + index),
+  }));
+  await expect(scanRecords(records)).rejects.toThrow(/150,003 tracks/);
+  expect(getTables()).toBe(tables);
+  expect(await scanRecords(RECORDS)).toEqual(NO_CHANGES);
+});

@@ -66,11 +66,10 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
   });
   yield* forEachInBatches(albums, album => {
     const id = rowIdsByAlbum.get(album);
+    // A restored album can lack a sourceId too.
+    const storedSourceId = id === undefined ? '' : getAlbumTags(id).sourceId;
     const row = upsertRow(transaction, 'albums', id, {
-      sourceId:
-        id === undefined
-          ? getNewSourceId(matches, album)
-          : getAlbumTags(id).sourceId,
+      sourceId: storedSourceId || getNewSourceId(matches, album),
       artistId: artistIdsByKey.get(album.artist.key),
       title: album.title,
       year: album.year,

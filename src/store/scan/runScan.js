@@ -60,9 +60,10 @@ function createScanMonitor(dispatch, getState) {
   async function runPhase(start, end, runStep) {
     const result = await runStep(fraction => {
       const progress = start + Math.min(fraction, 1) * (end - start);
+      const lastProgress = selectScanProgress(getState());
       if (
-        progress >=
-        (selectScanProgress(getState()) ?? 1) + MIN_PROGRESS_STEP
+        lastProgress !== null &&
+        progress >= lastProgress + MIN_PROGRESS_STEP
       ) {
         dispatch(scanProgressed(progress));
       }
@@ -103,13 +104,12 @@ const applyRecords =
       unplayableCount + records.length - trackCount;
 
     const snapshot = selectSnapshot(getState());
-    if (
-      await runTask(
-        0.5,
-        0.55,
-        matchesSnapshot(keyValueStorage, snapshot, records),
-      )
-    ) {
+    const isUnchanged = await runTask(
+      0.5,
+      0.55,
+      matchesSnapshot(keyValueStorage, snapshot, records),
+    );
+    if (isUnchanged) {
       return {
         counts: NO_CHANGES,
         persistedChanges: { skippedCount: countSkipped(snapshot.trackCount) },
