@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { TEST_LOGIN } from '../firebase/testLogin';
 import { loadSampleHistory } from '../sampleHistory';
+import { loadSamplePlaylists } from '../samplePlaylists';
 
 const DROPPED_RECORD_COUNT = 3;
 const SLOW_SCAN_DELAY_MS = 8000;
@@ -23,6 +24,7 @@ function DevPanel({ store, services, storage }) {
     setStatusText('Loading sample listening…');
     try {
       await store.dispatch(loadSampleHistory());
+      await store.dispatch(loadSamplePlaylists());
       setStatusText('Sample listening loaded.');
     } catch (error) {
       setStatusText(error.message);

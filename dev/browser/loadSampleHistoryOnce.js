@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import { scanFinished } from '../../src/store/scan/scanSlice';
 import { loadSampleHistory } from '../sampleHistory';
+import { loadSamplePlaylists } from '../samplePlaylists';
 
 const LOADED_KEY = 'isLoaded';
 
@@ -16,5 +17,6 @@ export async function loadSampleHistoryOnce({ store, storage }) {
     ),
   );
   await store.dispatch(loadSampleHistory());
+  await store.dispatch(loadSamplePlaylists());
   flags.set(LOADED_KEY, true);
 }

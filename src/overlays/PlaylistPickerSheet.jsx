@@ -1,3 +1,103 @@
-export function PlaylistPickerSheet() {
-  return null;
+import { useSelector } from 'react-redux';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { Sheet } from '../components/overlay/Sheet';
+import { SheetList } from '../components/overlay/SheetList';
+import { Mosaic } from '../components/playlists/Mosaic';
+import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
+import { Badge } from '../components/ui/Badge';
+import { ListRow } from '../components/ui/ListRow';
+import { Spinner } from '../components/ui/ProgressBar';
+import { useRunAction } from '../hooks/useRunAction';
+import { describeSummary } from '../lib/playlists/summary';
+import {
+  selectAbsentTrackIds,
+  selectManualPlaylists,
+  selectPlaylistSummary,
+} from '../store/playlists/selectors';
+import {
+  addPlaylistTracks,
+  removePlaylistItems,
+} from '../store/playlists/thunks';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import { formatCount } from '../utils/format';
+
+const MOSAIC_SIZE = 48;
+
+// More rows than this fill the screen, and are virtualised.
+const MAX_FITTED_ROW_COUNT = 10;
+
+function PickerRow({ playlist, trackIds, onSelect }) {
+  const summary = useSelector(state => selectPlaylistSummary(state, playlist));
+  const isAdded = useSelector(
+    state => selectAbsentTrackIds(state, playlist.id, trackIds).length === 0,
+  );
+  return (
+    <ListRow
+      leading={
+        <Mosaic albumIds={summary.albumIds} icon="list" size={MOSAIC_SIZE} />
+      }
+      title={playlist.name}
+      detail={describeSummary(summary)}
+      trailing={isAdded && <Badge label="Added" />}
+      numberOfLines={1}
+      onPress={() => onSelect(playlist)}
+    />
+  );
+}
+
+/** Adds `trackIds` to a manual playlist, or to a new one. */
+export function PlaylistPickerSheet({ trackIds, onClose }) {
+  const { showToast } = useOverlay();
+  const runAction = useRunAction();
+  const createPlaylist = useCreatePlaylist();
+  const isHydrated = useSelector(selectIsHydrated);
+  const playlists = useSelector(selectManualPlaylists);
+  const isFullHeight = isHydrated && playlists.length > MAX_FITTED_ROW_COUNT;
+
+  async function addTracks({ id: playlistId, name }) {
+    const { isSuccess, result: itemIds } = await runAction(
+      addPlaylistTracks({ playlistId, trackIds }),
+    );
+    if (isSuccess && itemIds.length === 0) {
+      showToast(`Already in “${name}”`);
+    } else if (isSuccess) {
+      showToast(`Added ${formatCount(itemIds.length, 'track')} to “${name}”`, {
+        label: 'Undo',
+        onPress: () => runAction(removePlaylistItems(itemIds)),
+      });
+    }
+  }
+
+  async function handleSelect(existingPlaylist) {
+    onClose();
+    const playlist = existingPlaylist ?? (await createPlaylist());
+    if (playlist !== null) {
+      await addTracks(playlist);
+    }
+  }
+
+  const renderRow = playlist => (
+    <PickerRow
+      key={playlist.id}
+      playlist={playlist}
+      trackIds={trackIds}
+      onSelect={handleSelect}
+    />
+  );
+  const rows = isFullHeight ? (
+    <SheetList data={playlists} renderItem={({ item }) => renderRow(item)} />
+  ) : (
+    playlists.map(renderRow)
+  );
+
+  return (
+    <Sheet title="Add to playlist" isFullHeight={isFullHeight}>
+      <ListRow
+        leading={<Mosaic icon="add" size={MOSAIC_SIZE} />}
+        title="New playlist"
+        onPress={() => handleSelect(null)}
+      />
+      {isHydrated ? rows : <Spinner />}
+    </Sheet>
+  );
 }

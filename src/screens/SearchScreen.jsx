@@ -1,5 +1,61 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Spinner } from '../components/ui/ProgressBar';
+import { SearchField } from '../components/ui/SearchField';
+import { MAX_NAME_LENGTH } from '../lib/limits';
+import { MIN_QUERY_LENGTH, parseQuery } from '../lib/search/query';
+import { SearchResults } from './search/SearchResults';
+import { useSearchIndex } from './search/useSearchIndex';
 
 export function SearchScreen() {
-  return <DetailScreen />;
+  const searchIndex = useSearchIndex();
+  const [text, setText] = useState('');
+  const [expandedGroup, setExpandedGroup] = useState(null);
+  const query = useMemo(() => parseQuery(text), [text]);
+
+  function handleChangeText(newText) {
+    setText(newText);
+    setExpandedGroup(null);
+  }
+
+  return (
+    <DetailScreen
+      toolbar={
+        <SearchField
+          autoFocus
+          label="Search"
+          maxLength={MAX_NAME_LENGTH}
+          value={text}
+          onChangeText={handleChangeText}
+          style={styles.field}
+        />
+      }
+    >
+      {query === null && (
+        <PageScrollView>
+          <EmptyState
+            icon="search"
+            title="Search your library"
+            message={`Type at least ${MIN_QUERY_LENGTH} characters of an album, song, artist, note or playlist.`}
+          />
+        </PageScrollView>
+      )}
+      {query !== null && searchIndex === null && <Spinner label="Searching" />}
+      {query !== null && searchIndex !== null && (
+        <SearchResults
+          searchIndex={searchIndex}
+          query={query}
+          expandedGroup={expandedGroup}
+          onExpand={setExpandedGroup}
+        />
+      )}
+    </DetailScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  field: { flex: 1, marginRight: 16, marginBottom: 2 },
+});

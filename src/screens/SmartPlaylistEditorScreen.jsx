@@ -1,5 +1,125 @@
-import { DetailScreen } from '../components/nav/Screen';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PageScrollView } from '../components/nav/PageScroll';
+import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { useOverlay } from '../components/overlay/OverlayContext';
+import { ChipGroup } from '../components/ui/Chip';
+import { Label } from '../components/ui/Text';
+import { TextField } from '../components/ui/TextField';
+import { useRunAction } from '../hooks/useRunAction';
+import { getNameError } from '../lib/limits';
+import {
+  createRule,
+  isValidRule,
+  SMART_ORDERS,
+} from '../lib/playlists/smartRules';
+import { selectPlaylist } from '../store/playlists/selectors';
+import { saveSmartPlaylist } from '../store/playlists/thunks';
+import { RuleList } from './smartPlaylistEditor/RuleList';
+import { SaveBar } from './smartPlaylistEditor/SaveBar';
 
-export function SmartPlaylistEditorScreen() {
-  return <DetailScreen />;
+const BLANK_TEMPLATE = {
+  name: '',
+  rules: [createRule('rating')],
+  order: 'album',
+};
+
+const ORDER_LABELS = {
+  album: 'Album order',
+  rating: 'Rating',
+  lastPlayed: 'Last played',
+};
+const ORDER_OPTIONS = SMART_ORDERS.map(value => ({
+  value,
+  label: ORDER_LABELS[value],
+}));
+
+const getFormValues = ({ name, rules, order }) => ({ name, rules, order });
+
+/** Edits the smart playlist `playlistId`, or creates one from an optional `template`. */
+export function SmartPlaylistEditorScreen({ navigation, route }) {
+  const { playlistId = null, template = BLANK_TEMPLATE } = route.params ?? {};
+  const { requestConfirmation } = useOverlay();
+  const runAction = useRunAction();
+  const playlist = useSelector(state => selectPlaylist(state, playlistId));
+  const [savedId, setSavedId] = useState(null);
+
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: getFormValues(playlist ?? template),
+  });
+  const { field: name } = useController({
+    control,
+    name: 'name',
+    rules: { validate: value => getNameError(value) ?? true },
+  });
+  const { field: rules } = useController({
+    control,
+    name: 'rules',
+    rules: { validate: value => value.every(isValidRule) },
+  });
+  const { field: order } = useController({ control, name: 'order' });
+
+  usePreventRemove(formState.isDirty && savedId === null, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard changes?',
+      message: 'Your changes to this playlist haven’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (savedId !== null) {
+      navigation.popTo('Playlist', { playlistId: savedId });
+    }
+  }, [navigation, savedId]);
+
+  const handleSave = handleSubmit(async values => {
+    const { result = null } = await runAction(
+      saveSmartPlaylist({ playlistId, ...values }),
+    );
+    setSavedId(result);
+  });
+
+  return (
+    <DetailScreen>
+      <PageScrollView contentStyle={styles.content}>
+        <PageTitle title="Smart playlist" />
+        <TextField
+          ref={name.ref}
+          label="Name"
+          enterKeyHint="done"
+          value={name.value}
+          error={formState.errors.name?.message}
+          onChangeText={name.onChange}
+        />
+        <RuleList rules={rules.value} onChange={rules.onChange} />
+        <View>
+          <Label aria-hidden>Order by</Label>
+          <ChipGroup
+            label="Order by"
+            options={ORDER_OPTIONS}
+            value={order.value}
+            onChange={order.onChange}
+          />
+        </View>
+      </PageScrollView>
+      <SaveBar
+        rules={rules.value}
+        order={order.value}
+        isSaving={formState.isSubmitting || savedId !== null}
+        onSave={handleSave}
+      />
+    </DetailScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 18, paddingBottom: 18 },
+});

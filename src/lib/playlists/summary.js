@@ -1,3 +1,4 @@
+import { formatCount, formatDuration, joinDetails } from '../../utils/format';
 import { getTrackAlbum } from '../library/overrides';
 
 export const MOSAIC_TILE_COUNT = 4;
@@ -18,3 +19,10 @@ export function summarizePlaylist(tables, tracks) {
   });
   return { trackCount: tracks.length, durationSec, albumIds };
 }
+
+/** "12 tracks · 48 min". */
+export const describeSummary = ({ trackCount, durationSec }) =>
+  joinDetails(
+    formatCount(trackCount, 'track'),
+    trackCount > 0 && formatDuration(durationSec),
+  );

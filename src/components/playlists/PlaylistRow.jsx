@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { describeSummary } from '../../lib/playlists/summary';
+import { LOCKED } from '../../store/lock/guards';
+import {
+  selectPlaylist,
+  selectPlaylistSummary,
+} from '../../store/playlists/selectors';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { Mosaic } from './Mosaic';
+import { useEvaluationTime } from './useEvaluationTime';
+
+export const ROW_MOSAIC_SIZE = 58;
+
+/** Opens the playlist. */
+export const PlaylistRow = memo(function PlaylistRow({ playlistId }) {
+  const navigation = useNavigation();
+  const time = useEvaluationTime();
+  const playlist = useSelector(state => selectPlaylist(state, playlistId));
+  const summary = useFocusedSelector(
+    state => playlist && selectPlaylistSummary(state, playlist, time),
+  );
+  return (
+    playlist && (
+      <ListRow
+        leading={
+          <Mosaic
+            albumIds={summary.albumIds}
+            icon={summary === LOCKED ? 'lock' : 'list'}
+            size={ROW_MOSAIC_SIZE}
+          />
+        }
+        title={playlist.name}
+        detail={summary === LOCKED ? 'Locked' : describeSummary(summary)}
+        trailing={playlist.type === 'smart' && <Badge label="Smart" />}
+        numberOfLines={2}
+        onPress={() => navigation.navigate('Playlist', { playlistId })}
+      />
+    )
+  );
+});

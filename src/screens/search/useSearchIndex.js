@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useRunAction } from '../../hooks/useRunAction';
+import { loadSearchIndex } from '../../store/search/thunks';
+
+const selectTables = state => state.tables;
+
+/** The search index, kept current while the screen is in view; null until it is built. */
+export function useSearchIndex() {
+  const runAction = useRunAction();
+  const tables = useFocusedSelector(selectTables);
+  const [searchIndex, setSearchIndex] = useState(null);
+
+  useEffect(() => {
+    runAction(loadSearchIndex()).then(({ result = null }) =>
+      setSearchIndex(result),
+    );
+  }, [runAction, tables]);
+
+  return searchIndex;
+}

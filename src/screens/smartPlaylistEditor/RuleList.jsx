@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { Button } from '../../components/ui/Button';
+import { Caption, Label } from '../../components/ui/Text';
+import { MAX_RULE_COUNT } from '../../lib/limits';
+import { createRule } from '../../lib/playlists/smartRules';
+import { FIELD_OPTIONS } from './ruleOptions';
+import { RuleSentence } from './RuleSentence';
+
+export function RuleList({ rules, onChange }) {
+  const { showMenu } = useOverlay();
+
+  async function addRule() {
+    const field = await showMenu({ title: 'Add rule', options: FIELD_OPTIONS });
+    if (field !== undefined) {
+      onChange([...rules, createRule(field)]);
+    }
+  }
+
+  const replaceRule = (ruleIndex, newRules) =>
+    onChange(
+      rules.flatMap((rule, index) => (index === ruleIndex ? newRules : rule)),
+    );
+
+  return (
+    <View style={styles.list}>
+      {rules.length === 0 && (
+        <Caption>Without a rule, every track is included.</Caption>
+      )}
+      {rules.map((rule, index) => (
+        <View
+          key={index}
+          role="group"
+          aria-label={`Rule ${index + 1}`}
+          style={styles.rule}
+        >
+          <Label>{index === 0 ? 'Include a track when' : 'And'}</Label>
+          <RuleSentence
+            rule={rule}
+            onChange={newRule => replaceRule(index, [newRule])}
+            onRemove={() => replaceRule(index, [])}
+          />
+        </View>
+      ))}
+      {rules.length < MAX_RULE_COUNT ? (
+        <Button icon="add" label="Add rule" onPress={addRule} />
+      ) : (
+        <Caption>{`A playlist can have at most ${MAX_RULE_COUNT} rules.`}</Caption>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 12, marginVertical: 4 },
+  rule: { gap: 6 },
+});
