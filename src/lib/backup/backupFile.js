@@ -29,8 +29,8 @@ export function* deserializeBackup(text) {
   const { createdAt, rowsByTable } = yield* scaleProgress(
     validateBackup(parseBackup(text)),
     0.1,
-    0.65,
+    0.75,
   );
-  const tables = yield* scaleProgress(buildTables(rowsByTable), 0.65, 1);
+  const tables = yield* scaleProgress(buildTables(rowsByTable), 0.75, 1);
   return { createdAt, tables };
 }

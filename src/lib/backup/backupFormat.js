@@ -13,6 +13,7 @@ import {
   RATING,
   RULES,
   SCORE,
+  SHORT_THRESHOLD,
   TEXT,
   TIME,
   WEIGHT,
@@ -128,7 +129,7 @@ export const TABLE_FORMATS = {
       hiddenWeight: WEIGHT,
       interludeWeight: WEIGHT,
       shortWeight: WEIGHT,
-      shortThresholdSec: COUNT,
+      shortThresholdSec: SHORT_THRESHOLD,
     },
   },
 };

@@ -1,9 +1,9 @@
 import { groupItems } from '../../utils/collections';
-import { scaleProgress } from '../../utils/tasks';
+import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { deriveFields } from '../library/deriveFields';
 import { createEmptyTables } from '../tables/schema';
+import { PAGE_SIZE } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
-import { mapTables } from './mapTables';
 
 /**
  * Gives each "noted" event without a noteId an unclaimed note of its track or
@@ -53,22 +53,27 @@ function normalizeRows(transaction, { albums, playlists }) {
     .forEach(({ id }) => transaction.updateRow('playlists', id, { rules: [] }));
 }
 
+const splitIntoPages = rows =>
+  Array.from({ length: Math.ceil(rows.length / PAGE_SIZE) }, (_, pageIndex) =>
+    rows.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
+  );
+
 /** A task that returns tables, with derived fields, for the `rowsByTable` of `validateBackup`. */
 export function* buildTables(rowsByTable) {
-  const transaction = createTransaction({
-    ...createEmptyTables(),
-    scoringConfig: [],
+  const transaction = createTransaction(createEmptyTables());
+  const { albums, ...otherRowsByTable } = rowsByTable;
+  // These rows are complete and have their ids, so `insertRow` would only copy them.
+  Object.entries(otherRowsByTable).forEach(([tableName, rows]) => {
+    transaction.tables[tableName] = splitIntoPages(rows);
   });
+  // `deriveFields` reads the defaults of an album's derived fields.
   yield* scaleProgress(
-    mapTables(
-      rowsByTable,
-      tableName => row => transaction.insertRow(tableName, row),
-    ),
+    forEachInBatches(albums, album => transaction.insertRow('albums', album)),
     0,
-    0.4,
+    0.05,
   );
   normalizeRows(transaction, rowsByTable);
   linkNotedEvents(transaction, rowsByTable);
-  yield* scaleProgress(deriveFields(transaction, null), 0.4, 1);
+  yield* scaleProgress(deriveFields(transaction, null), 0.05, 1);
   return transaction.tables;
 }

@@ -8,8 +8,10 @@ import { isValidRule } from '../playlists/smartRules';
 import {
   isValidOverride,
   isValidRating,
+  isValidShortThreshold,
   isValidWeight,
   MAX_RATING,
+  MAX_SHORT_THRESHOLD_SEC,
 } from '../scoring';
 
 // Date.parse also accepts ambiguous forms such as "1/2/2027".
@@ -40,6 +42,11 @@ export const WEIGHT = defineType(isValidWeight, 'from 0 to 1 in steps of 0.1');
 export const OVERRIDE = defineType(
   isValidOverride,
   'from 0 to 10 in steps of 0.1',
+);
+
+export const SHORT_THRESHOLD = defineType(
+  isValidShortThreshold,
+  `a whole number from 0 to ${MAX_SHORT_THRESHOLD_SEC}`,
 );
 
 export const SCORE = defineType(

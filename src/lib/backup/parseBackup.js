@@ -8,7 +8,7 @@ function describeSyntaxError(text) {
   if (!/\S/.test(text)) {
     return 'This file is empty.';
   }
-  return /^\s*\{/.test(text)
+  return /^\s*\{\s*"/.test(text)
     ? 'This file is incomplete or damaged. It may have been cut short while it was copied.'
     : FOREIGN_FILE_MESSAGE;
 }

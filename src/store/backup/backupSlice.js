@@ -80,6 +80,7 @@ export const backupSlice = createSlice({
       // A restore passes `backupChanges`, so they are saved atomically with its tables.
       .addCase(tablesReplaced, ({ persisted }, { payload }) => {
         persisted.knownCloudBackup = null;
+        persisted.isReminderDismissed = false;
         Object.assign(persisted, payload.backupChanges);
       }),
   selectors: {

@@ -1,0 +1,163 @@
+import { insertNote } from '../../../src/lib/library/notes';
+import {
+  resolveAlbum,
+  resolveArtist,
+} from '../../../src/lib/library/overrides';
+import { applyOverride, applyRating } from '../../../src/lib/library/ratings';
+import {
+  createRule,
+  RULE_FIELDS,
+  SMART_ORDERS,
+} from '../../../src/lib/playlists/smartRules';
+import { TRACK_KINDS } from '../../../src/lib/tables/schema';
+import { getRows } from '../../../src/lib/tables/table';
+import { deleteNote } from '../../../src/store/notes/thunks';
+import * as playlistThunks from '../../../src/store/playlists/thunks';
+import {
+  updateScoringConfig,
+  updateTrackScoring,
+} from '../../../src/store/ratings/thunks';
+import { createWriteThunk } from '../../../src/store/tables/createWriteThunk';
+import { createAlbumRecords } from '../../support/library';
+
+export const RECORDS = [
+  ...createAlbumRecords(),
+  ...createAlbumRecords({
+    artist: 'Björna',
+    album: 'Cold Lantern',
+    tracks: ['Thaw', { title: 'Ember', artist: 'Zoé Marl' }],
+  }),
+  ...createAlbumRecords({
+    artist: 'Grey Kiln',
+    album: 'Salt and Wire',
+    tracks: ['Oak'],
+  }),
+];
+
+const writeTables = createWriteThunk(
+  'test',
+  (transaction, applyChanges, { at }) => applyChanges(transaction, at),
+);
+
+const updateRow = (tableName, id, changes) =>
+  writeTables(transaction => transaction.updateRow(tableName, id, changes));
+
+const defineJoin =
+  (tableName, field, resolveRow) =>
+  ({ pickId }) =>
+    writeTables(transaction => {
+      const [source, target] = [0, 1].map(offset =>
+        resolveRow(transaction.tables, pickId(tableName, offset)),
+      );
+      if (source !== target) {
+        transaction.updateRow(tableName, source.id, { [field]: target.id });
+      }
+    });
+
+const defineNote =
+  (tableName, field) =>
+  ({ pickId, text }) =>
+    writeTables((transaction, at) =>
+      insertNote(transaction, { [field]: pickId(tableName), body: text, at }),
+    );
+
+const defineDeletion =
+  (tableName, createThunk) =>
+  ({ pickId }) =>
+  dispatch =>
+    pickId(tableName) !== undefined && dispatch(createThunk(pickId(tableName)));
+
+const EDITS = {
+  rateTrack: ({ pickId, seed }) =>
+    writeTables((transaction, at) =>
+      applyRating(transaction, {
+        trackId: pickId('tracks'),
+        rating: seed % 22 === 21 ? null : (seed % 22) / 2,
+        undated: seed % 5 === 0,
+        at,
+      }),
+    ),
+  overrideScore: ({ pickId, seed }) =>
+    writeTables((transaction, at) =>
+      applyOverride(transaction, {
+        albumId: resolveAlbum(transaction.tables, pickId('albums')).id,
+        manualScore: (seed % 101) / 10,
+        imported: seed % 5 === 0,
+        at,
+      }),
+    ),
+  updateTrackScoring: ({ pickId, pickItem, seed }) =>
+    updateTrackScoring({
+      trackId: pickId('tracks'),
+      kind: pickItem(TRACK_KINDS),
+      excluded: seed % 5 === 0,
+    }),
+  updateWeights: ({ seed }) =>
+    updateScoringConfig({
+      interludeWeight: (seed % 11) / 10,
+      shortThresholdSec: seed % 200,
+    }),
+  playTrack: ({ pickId, seed }) =>
+    writeTables(({ insertRow, updateRow: update }, at) => {
+      const changes = { playCount: seed, lastPlayedAt: at };
+      const { id, albumId } = update('tracks', pickId('tracks'), changes);
+      update('albums', albumId, { lastPlayedAt: at });
+      insertRow('playEvents', { trackId: id, startedAt: at, completed: true });
+    }),
+  addTrackNote: defineNote('tracks', 'trackId'),
+  addAlbumNote: defineNote('albums', 'albumId'),
+  renameArtist: ({ pickId, text }) =>
+    updateRow('artists', pickId('artists'), { overrideName: text }),
+  editAlbum: ({ pickId, seed, text }) =>
+    updateRow('albums', pickId('albums'), {
+      overrideTitle: text,
+      overrideYear: 1950 + (seed % 70),
+      overrideArtistId: pickId('artists'),
+    }),
+  editTrack: ({ pickId, seed, text }) =>
+    updateRow('tracks', pickId('tracks'), {
+      overrideTitle: text,
+      overrideNumber: seed % 4,
+      overrideAlbumId: pickId('albums', 1),
+      overrideArtistId: pickId('artists'),
+    }),
+  joinAlbums: defineJoin('albums', 'joinedAlbumId', resolveAlbum),
+  joinArtists: defineJoin('artists', 'joinedArtistId', resolveArtist),
+  addManualPlaylist:
+    ({ pickId, text }) =>
+    async dispatch =>
+      dispatch(
+        playlistThunks.addPlaylistTracks({
+          playlistId: await dispatch(playlistThunks.createPlaylist(text)),
+          trackIds: [pickId('tracks', 2), pickId('tracks')],
+        }),
+      ),
+  addSmartPlaylist: ({ pickItem, text }) =>
+    playlistThunks.saveSmartPlaylist({
+      name: text,
+      rules: [createRule(pickItem([...RULE_FIELDS.keys()]))],
+      order: pickItem(SMART_ORDERS),
+    }),
+  deleteNote: defineDeletion('notes', deleteNote),
+  deletePlaylist: defineDeletion('playlists', playlistThunks.deletePlaylist),
+};
+
+export const EDIT_NAMES = Object.keys(EDITS);
+
+/** Applies the edit `name`. `seed` selects its rows and numbers, and `text` is its name or note. */
+export function applyEdit({ store, services }, { name, seed, text }) {
+  const { tables } = store.getState();
+  const pickItem = (items, offset = 0) => items[(seed + offset) % items.length];
+  const pickId = (tableName, offset) =>
+    pickItem(getRows(tables[tableName]), offset)?.id;
+  services.clock.advanceTime(seed * 1001);
+  return store.dispatch(EDITS[name]({ pickId, pickItem, seed, text }));
+}
+
+/** Leaves a tombstone at id 0 of each library table, so that a restore changes every id. */
+export const insertTombstones = () =>
+  writeTables(({ deleteRow, insertRow }) =>
+    ['artists', 'albums', 'tracks'].forEach(tableName =>
+      deleteRow(tableName, insertRow(tableName, {}).id),
+    ),
+  );
