@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { sizes } from '../../theme/tokens';
+import { ListCell } from '../ui/ListCell';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
@@ -40,6 +41,7 @@ export function PageList({ contentStyle, ...listProps }) {
       {...usePageScrollProps(contentStyle)}
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      CellRendererComponent={ListCell}
       {...listProps}
     />
   );
