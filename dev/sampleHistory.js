@@ -1,5 +1,4 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import dayjs from 'dayjs';
 import { hasTracks } from '../src/lib/library/albumStatus';
 import { insertNote } from '../src/lib/library/notes';
 import { getAlbumTracks } from '../src/lib/library/overrides';
@@ -7,9 +6,14 @@ import { applyOverride, applyRating } from '../src/lib/library/ratings';
 import { getRows } from '../src/lib/tables/table';
 import { createSlicedWriteThunk } from '../src/store/tables/createWriteThunk';
 import { forEachInBatches } from '../src/utils/tasks';
+import { createIntegerGenerator } from './createIntegerGenerator';
 
-const HOUR_MS = 60 * 60 * 1000;
-const HISTORY_HOUR_COUNT = 3 * 365 * 24;
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const HISTORY_DAY_COUNT = 3 * 365;
+// The age in days of the latest listen to each of the first albums.
+const RECENT_AGES = [0, 1, 4, 9, 1, 16, 2];
 
 const TRACK_NOTES = [
   'Skipped this for years. On headphones the second guitar comes in under the last verse and the whole side makes sense.',
@@ -24,13 +28,13 @@ const TRACK_NOTES = [
 const ALBUM_NOTES = [
   'A winter record. The first half took three years to land.',
   'Sequenced perfectly. Never play it out of order.',
+  'Better on a long walk than at a desk. It needs somewhere to go.',
+  'Came back to it after a year away and knew every pause between the songs.',
   'Front-loaded, though the closer nearly makes up for the middle.',
 ];
 
 function createRandom(seed) {
-  const generator = xoroshiro128plus(seed);
-  const getInteger = (minimum, maximum) =>
-    uniformInt(generator, minimum, maximum);
+  const getInteger = createIntegerGenerator(seed);
   return {
     getInteger,
     getBoolean: percent => getInteger(1, 100) <= percent,
@@ -38,72 +42,100 @@ function createRandom(seed) {
   };
 }
 
-/** Plans two to five plays of 70% of `albums`, oldest first. */
-function planSessions(albums, endTime, random) {
+/** Returns the age in days of each listen to one album, oldest first. */
+function planAges(albumIndex, random) {
+  const recentAge = RECENT_AGES[albumIndex];
+  const isFavourite = recentAge !== undefined;
+  const firstAge = random.getInteger(isFavourite ? 800 : 20, HISTORY_DAY_COUNT);
+  const revisitAges = Array.from(
+    { length: isFavourite ? random.getInteger(4, 9) : random.getInteger(0, 4) },
+    () => random.getInteger(20, firstAge),
+  );
+  return [firstAge, ...revisitAges]
+    .concat(recentAge ?? [])
+    .sort((left, right) => right - left);
+}
+
+/** Plans the listens to 70% of `albums`, oldest first, mostly in the evening. */
+function planListens(albums, endTime, random) {
+  const todayStart = dayjs(endTime).startOf('day').valueOf();
   return albums
     .filter((_album, albumIndex) => albumIndex % 10 < 7)
-    .flatMap(album => {
-      const baseHalfPoints = random.getInteger(11, 17);
-      const trackCount =
-        album.trackIds.length -
-        (random.getBoolean(35) ? random.getInteger(1, 5) : 0);
-      return Array.from({ length: random.getInteger(2, 5) }, () => ({
+    .flatMap((album, albumIndex) => {
+      const isUnfinished = albumIndex % 5 === 3;
+      const opinion = {
         albumId: album.id,
-        baseHalfPoints,
-        trackCount: Math.max(1, trackCount),
-        startTime: endTime - random.getInteger(3, HISTORY_HOUR_COUNT) * HOUR_MS,
+        baseHalfPoints: random.getInteger(11, 17),
+        // Most albums grow on the listener; the rest wear thin.
+        trend: random.getBoolean(70) ? 1 : -1,
+        trackCount: isUnfinished
+          ? random.getInteger(1, album.trackIds.length)
+          : album.trackIds.length,
+      };
+      return planAges(albumIndex, random).map((age, listenIndex) => ({
+        ...opinion,
+        hasOverride: albumIndex % 12 === 1 && listenIndex === 3,
+        startTime: Math.min(
+          endTime - 2 * HOUR_MS,
+          todayStart -
+            age * DAY_MS +
+            random.getInteger(17 * 60, 22 * 60) * MINUTE_MS,
+        ),
       }));
     })
     .sort((left, right) => left.startTime - right.startTime);
 }
 
-function writeSession(
-  transaction,
-  { albumId, baseHalfPoints, trackCount, startTime },
-  random,
-) {
+function chooseRating(track, { baseHalfPoints, trend }, random) {
+  if (track.rating !== null && !random.getBoolean(25)) {
+    return track.rating;
+  }
+  const halfPoints =
+    track.rating === null
+      ? baseHalfPoints + random.getInteger(-3, 2)
+      : track.rating * 2 + trend * random.getItem([-1, 1, 1, 2, 3]);
+  return Math.max(0, Math.min(20, halfPoints)) / 2;
+}
+
+/** Returns the time at which the track ends. */
+function writePlay(transaction, track, startedAt, listen, random) {
+  const trackId = track.id;
+  const at = startedAt + track.durationSec * 1000;
+  transaction.insertRow('playEvents', { trackId, startedAt, completed: true });
+  transaction.updateRow('tracks', trackId, {
+    playCount: track.playCount + 1,
+    lastPlayedAt: startedAt,
+    kind: track.title.startsWith('Interlude') ? 'interlude' : track.kind,
+  });
+  applyRating(transaction, {
+    trackId,
+    rating: chooseRating(track, listen, random),
+    at,
+  });
+  if (random.getBoolean(4)) {
+    insertNote(transaction, { trackId, body: random.getItem(TRACK_NOTES), at });
+  }
+  return at;
+}
+
+function writeListen(transaction, listen, random) {
+  const { albumId, trackCount, startTime, hasOverride } = listen;
   const album = transaction.updateRow('albums', albumId, {
     lastPlayedAt: startTime,
   });
-  let at = startTime;
-  getAlbumTracks(transaction.tables, album)
+  const at = getAlbumTracks(transaction.tables, album)
     .slice(0, trackCount)
-    .forEach(({ id: trackId, ...track }) => {
-      transaction.insertRow('playEvents', {
-        trackId,
-        startedAt: at,
-        completed: true,
-      });
-      transaction.updateRow('tracks', trackId, {
-        playCount: track.playCount + 1,
-        lastPlayedAt: at,
-      });
-      at += track.durationSec * 1000;
-      if (track.rating === null || random.getBoolean(15)) {
-        const halfPoints =
-          (track.rating === null ? baseHalfPoints : track.rating * 2) +
-          random.getInteger(-2, 3);
-        applyRating(transaction, {
-          trackId,
-          rating: Math.max(0, Math.min(20, halfPoints)) / 2,
-          at,
-        });
-      }
-      if (random.getBoolean(5)) {
-        insertNote(transaction, {
-          trackId,
-          body: random.getItem(TRACK_NOTES),
-          at,
-        });
-      }
-    });
-  if (random.getBoolean(10)) {
+    .reduce(
+      (time, track) => writePlay(transaction, track, time, listen, random),
+      startTime,
+    );
+  if (random.getBoolean(12)) {
     insertNote(transaction, { albumId, body: random.getItem(ALBUM_NOTES), at });
   }
-  if (random.getBoolean(3)) {
+  if (hasOverride) {
     applyOverride(transaction, {
       albumId,
-      manualScore: random.getInteger(70, 98) / 10,
+      manualScore: random.getInteger(88, 97) / 10,
       at,
     });
   }
@@ -118,8 +150,8 @@ export const loadSampleHistory = createSlicedWriteThunk(
       transaction.tables.albums,
       album => hasTracks(album) && album.ratedTrackCount === 0,
     );
-    return forEachInBatches(planSessions(albums, at, random), session =>
-      writeSession(transaction, session, random),
+    return forEachInBatches(planListens(albums, at, random), listen =>
+      writeListen(transaction, listen, random),
     );
   },
 );

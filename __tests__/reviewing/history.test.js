@@ -1,0 +1,144 @@
+import dayjs from 'dayjs';
+import { applyRating } from '../../src/lib/library/ratings';
+import {
+  selectScoreHistory,
+  selectTrackRatingEvents,
+} from '../../src/store/history/selectors';
+import { replayRanking } from '../../src/store/rankings/thunks';
+import { updateTrackScoring } from '../../src/store/ratings/thunks';
+import { findAlbum, findTrack } from '../support/library';
+import { createReviewApp, getDayTime } from './support';
+
+let app;
+
+beforeEach(async () => {
+  app = await createReviewApp();
+});
+
+/** Returns `[dayOffset, score]` for each point. */
+const getHistory = title =>
+  selectScoreHistory(app.store.getState(), findAlbum(app.store, title).id).map(
+    ({ time, score }) => [
+      time && dayjs(time).diff(getDayTime(0), 'day'),
+      score,
+    ],
+  );
+
+const importRating = (title, fields) =>
+  app.writeTables(transaction =>
+    applyRating(transaction, {
+      trackId: findTrack(app.store, title).id,
+      ...fields,
+    }),
+  );
+
+async function getPastRatings(dayOffset) {
+  const tracks = await app.store.dispatch(
+    replayRanking({ entity: 'track', time: getDayTime(dayOffset) }),
+  );
+  return tracks.map(track => track.rating);
+}
+
+it('has one point for each day that changed the score', async () => {
+  await app.rateTracks({ Wick: 10, Duet: 4 });
+  app.setDay(10);
+  await app.rateTracks({ Wick: 9, Duet: 7 });
+  app.setDay(20);
+  await app.rateTracks({ Wick: 8, Duet: 8 });
+  app.setDay(30);
+  await app.overrideScore('Cold Lantern', 9.5);
+  app.setDay(40);
+  await app.overrideScore('Cold Lantern', null);
+  app.setDay(50);
+  await app.rateTracks({ Wick: null, Duet: null });
+
+  expect(getHistory('Cold Lantern')).toEqual([
+    [0, 7],
+    [10, 8],
+    [30, 9.5],
+    [40, 8],
+    [50, null],
+  ]);
+});
+
+it('keeps the first score when it is revised on the same day', async () => {
+  await app.rateTracks({ Wick: 10, Duet: 4 });
+  await app.rateTracks({ Duet: 8 });
+
+  expect(getHistory('Cold Lantern')).toEqual([
+    [0, 7],
+    [0, 9],
+  ]);
+});
+
+it('replays under today’s exclusions, so that they show no movement', async () => {
+  await app.rateTracks({ Wick: 10, Duet: 4 });
+  app.setDay(10);
+  await app.store.dispatch(
+    updateTrackScoring({
+      trackId: findTrack(app.store, 'Duet').id,
+      excluded: true,
+    }),
+  );
+
+  expect(getHistory('Cold Lantern')).toEqual([[0, 10]]);
+});
+
+it('starts from undated imports, whenever they were made', async () => {
+  await app.rateTracks({ Wick: 10 });
+  await importRating('Duet', { rating: 4, at: getDayTime(10), undated: true });
+
+  expect(getHistory('Cold Lantern')).toEqual([
+    [null, 4],
+    [0, 7],
+  ]);
+  expect(await getPastRatings(-400)).toEqual([4]);
+});
+
+it('starts from restored ratings that have no event', async () => {
+  await app.writeTables(({ updateRow }) => {
+    updateRow('tracks', findTrack(app.store, 'Wick').id, { rating: 6 });
+    updateRow('tracks', findTrack(app.store, 'Duet').id, { rating: 5 });
+  });
+  await app.rateTracks({ Wick: 9 });
+
+  expect(getHistory('Cold Lantern')).toEqual([
+    [null, 5.5],
+    [0, 7],
+  ]);
+  expect(await getPastRatings(-1)).toEqual([6, 5]);
+});
+
+it('orders a back-dated import by its date, and ends on today’s rating', async () => {
+  await app.rateTracks({ Slip: 8 });
+  await importRating('Slip', { rating: 3, at: getDayTime(-20) });
+
+  expect(await Promise.all([-30, -10, 10].map(getPastRatings))).toEqual([
+    [],
+    [3],
+    [3],
+  ]);
+  expect(
+    selectTrackRatingEvents(
+      app.store.getState(),
+      findTrack(app.store, 'Slip').id,
+    ),
+  ).toMatchObject([{ newValue: 8 }, { newValue: 3 }]);
+});
+
+it('includes the ratings of a joined album, but not its override', async () => {
+  await app.rateTracks({ Slip: 4 });
+  await app.overrideScore('Afterglaze', 1);
+  app.setDay(10);
+  await app.rateTracks({ Encore: 8 });
+  await app.writeTables(({ updateRow }) =>
+    updateRow('albums', findAlbum(app.store, 'Afterglaze').id, {
+      joinedAlbumId: findAlbum(app.store, 'Live at Dusk').id,
+    }),
+  );
+
+  expect(getHistory('Afterglaze')).toEqual([
+    [0, 4],
+    [10, 6],
+  ]);
+});
