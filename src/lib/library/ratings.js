@@ -55,8 +55,11 @@ function updateValidatedRow(transaction, tableName, id, changes) {
   transaction.updateRow(tableName, id, changes);
 }
 
-/** Sets or clears a track's rating and writes the track and album events. */
-export function applyRating(
+/**
+ * Sets or clears a track's rating and writes the track's event. Its album's score
+ * and event are left to `updateAlbumSummary`.
+ */
+export function writeTrackRating(
   transaction,
   { trackId, rating, at, undated = false },
 ) {
@@ -78,6 +81,18 @@ export function applyRating(
     at,
     undated,
   });
+}
+
+/** Sets or clears a track's rating and writes the track and album events. */
+export function applyRating(
+  transaction,
+  { trackId, rating, at, undated = false },
+) {
+  const track = transaction.requireRow('tracks', trackId);
+  if (rating === track.rating) {
+    return;
+  }
+  writeTrackRating(transaction, { trackId, rating, at, undated });
   updateAlbumSummary(transaction, getTrackAlbum(transaction.tables, track).id, {
     at,
     undated,

@@ -1,7 +1,92 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
 
+const CLOSED_STATE = {
+  // `{ id, name, progress }` of the running step: 'read', 'plan' or 'apply'.
+  step: null,
+  // The user-facing message of the last failed step.
+  failure: null,
+  // `{ fileName, source, matches, options, plan }`
+  preview: null,
+  replacesConflicts: false,
+  // The counts of the import that the screen has just applied.
+  appliedCounts: null,
+};
+
+const INITIAL_STATE = {
+  ...CLOSED_STATE,
+  // `{ fileName, oldTables, newTables }` of the last import that changed anything.
+  undoData: null,
+};
+
+// Immer does not traverse a frozen object, which matters for large previews and tables.
 export const ratingImportSlice = createSlice({
   name: 'ratingImport',
-  initialState: {},
-  reducers: {},
+  initialState: INITIAL_STATE,
+  reducers: {
+    stepStarted(state, { payload: { id, name } }) {
+      state.step = { id, name, progress: 0 };
+      state.failure = null;
+    },
+    stepProgressed(state, { payload: progress }) {
+      state.step.progress = progress;
+    },
+    stepFailed(state, { payload: message }) {
+      state.step = null;
+      state.failure = message;
+    },
+    previewChanged(state, { payload: preview }) {
+      state.step = null;
+      state.preview = Object.freeze(preview);
+    },
+    conflictRuleChanged(state, { payload: replacesConflicts }) {
+      state.replacesConflicts = replacesConflicts;
+    },
+    importApplied(state, { payload: appliedCounts }) {
+      Object.assign(state, CLOSED_STATE, { appliedCounts });
+    },
+    importClosed(state) {
+      Object.assign(state, CLOSED_STATE);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(tablesChanged, (state, { payload }) => {
+        if (payload.cause === 'applyImport') {
+          const { fileName, oldTables } = payload.result;
+          const newTables = payload.tables;
+          state.undoData = Object.freeze({ fileName, oldTables, newTables });
+        } else if (payload.cause === 'undoImport') {
+          state.undoData = null;
+          state.appliedCounts = null;
+        }
+      })
+      .addCase(tablesReplaced, () => INITIAL_STATE),
+  selectors: {
+    selectImportStep: state => state.step,
+    selectImportFailure: state => state.failure,
+    selectImportPreview: state => state.preview,
+    selectReplacesConflicts: state => state.replacesConflicts,
+    selectAppliedCounts: state => state.appliedCounts,
+    selectImportUndoData: state => state.undoData,
+  },
 });
+
+export const {
+  stepStarted,
+  stepProgressed,
+  stepFailed,
+  previewChanged,
+  conflictRuleChanged,
+  importApplied,
+  importClosed,
+} = ratingImportSlice.actions;
+
+export const {
+  selectImportStep,
+  selectImportFailure,
+  selectImportPreview,
+  selectReplacesConflicts,
+  selectAppliedCounts,
+  selectImportUndoData,
+} = ratingImportSlice.selectors;

@@ -1,0 +1,140 @@
+import {
+  createItunesTrack,
+  formatItunesLibrary,
+} from '../../dev/formatItunesLibrary';
+import { MAX_FILE_BYTE_COUNT } from '../../src/lib/limits';
+import { formatDate } from '../../src/utils/format';
+import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
+import {
+  createApp,
+  formatSheet,
+  getColumn,
+  getRatings,
+  importText,
+  previewText,
+} from './support/importHarness';
+
+const formatLibrary = (...trackFields) =>
+  formatItunesLibrary(
+    createAlbumRecords().map((record, index) => ({
+      ...createItunesTrack(record),
+      ...trackFields[index],
+    })),
+  );
+
+describe('an iTunes library', () => {
+  it('gives ratings and plays, without computed ratings or comments', async () => {
+    const app = await createApp();
+    const playDate = new Date('2019-05-04T20:15:00Z');
+    const computedAlbum = { 'Album Rating': 80, 'Album Rating Computed': true };
+    await importText(
+      app,
+      formatLibrary(
+        { ...computedAlbum, Rating: 90, Comments: 'Visit our shop' },
+        { ...computedAlbum, Rating: 80, 'Rating Computed': true },
+        { Rating: 0, 'Play Count': 12, 'Play Date UTC': playDate },
+      ),
+    );
+
+    expect(getRatings(app)).toEqual([9, null, null]);
+    expect(getColumn(app, 'notes', 'body')).toEqual([]);
+    expect(findTrack(app.store, 'Glass Road')).toMatchObject({
+      playCount: 12,
+      lastPlayedAt: playDate.getTime(),
+    });
+    expect(findAlbum(app.store, 'Tin Orchard')).toMatchObject({
+      manualScore: null,
+      computedScore: 9,
+      lastPlayedAt: playDate.getTime(),
+    });
+  });
+
+  it('gives one override for an album rating, and nothing the second time', async () => {
+    const app = await createApp();
+    const fields = { 'Album Rating': 60, Rating: 100, 'Play Count': 3 };
+    const text = formatLibrary(fields, fields, fields);
+    expect((await importText(app, text)).additions).toHaveLength(4);
+    expect(findAlbum(app.store, 'Tin Orchard')).toMatchObject({
+      manualScore: 6,
+      manualScoreImported: true,
+    });
+
+    const { tables } = app.store.getState();
+    expect((await importText(app, text)).unchanged).toHaveLength(4);
+    expect(app.store.getState().tables).toBe(tables);
+  });
+});
+
+it('reads a RateYourMusic export', async () => {
+  const app = await createApp([
+    ...createAlbumRecords({ artist: 'The Birches', album: 'Salt & Wire' }),
+    ...createAlbumRecords({ artist: 'Aoi Mori', album: 'Rain' }),
+    ...createAlbumRecords({ artist: 'Björna', album: 'Cold Lantern' }),
+  ]);
+  await importText(
+    app,
+    [
+      'RYM Album, First Name,Last Name,First Name localized, Last Name localized,Title,Release_Date,Rating,Ownership,Purchase Date,Media Type,Review',
+      '"17","The","Birches","","","Salt &amp; Wire","1997","7","n","","",  ""',
+      '"18","","森葵","Aoi","Mori","Rain","2019","4","n","","",  "Slow, ""wet"",  ""grey""\nR&B &#34;noir&#34;"',
+      '"19","","Bj&ouml;rna","","","Cold Lantern","2019","0","o","","CD",  "Unheard"',
+    ].join('\n'),
+  );
+
+  expect(getColumn(app, 'albums', 'manualScore')).toEqual([7, 4, null]);
+  expect(getColumn(app, 'notes', 'albumId')).toEqual([1, 2]);
+  expect(getColumn(app, 'notes', 'body')).toEqual([
+    'Slow, "wet",  "grey"\nR&B "noir"',
+    'Unheard',
+  ]);
+});
+
+it('reads an Album of the Year export', async () => {
+  const app = await createApp(
+    ['30', '4:23', '030'].flatMap(album => createAlbumRecords({ album })),
+  );
+  await importText(
+    app,
+    '\ufeffArtist,Album,Year,Type,Rating,Date Rated\r\n' +
+      'Mara Venn,30,2019,LP,83,2021-11-19\r\n' +
+      'Mara Venn,4:23,2019,EP,7,3/4/22\r\n',
+  );
+
+  expect(getColumn(app, 'albums', 'manualScore')).toEqual([8.3, 0.7, null]);
+  expect(getColumn(app, 'timelineEvents', 'at').map(formatDate)).toEqual([
+    '19 Nov 2021',
+    '4 Mar 2022',
+  ]);
+});
+
+describe('a wrong or damaged file', () => {
+  const library = formatLibrary({ Rating: 80 });
+
+  it.each(
+    [
+      ['is empty', ' \n'],
+      ['ends too early', library.slice(0, -40)],
+      ['damaged at line 11', library.replace('Frost</string>', 'Frost</key>')],
+      ['isn’t an iTunes or Apple Music library', '<html><body/></html>'],
+      ['isn’t an iTunes or Apple Music library', '<plist><dict/></plist>'],
+      ['holds no ratings or notes', formatLibrary()],
+      ['holds no ratings or notes', formatSheet('Hallway,')],
+      ['damaged at row 3', formatSheet('Hallway,8', 'Glass Road,7,"Cut o')],
+      ['has no Rating column', 'Artist;Album;Year\nMara Venn;Tin Orchard;2019'],
+      ['has no Artist, Album or Rating column', 'Milk\nEggs'],
+      ['Two columns are named “Rating”', 'Artist,Album,Rating,rating\na,b,1,2'],
+      ['isn’t UTF-8 text', formatSheet('Hallway,8,Caf\ufffd')],
+      ['Excel, Numbers or ZIP', 'PK\u0003\u0004\u0014\0'],
+      ['Restore from file', '{"format":"verso-backup","version":1}'],
+      ['256 MB limit', library, { byteCount: MAX_FILE_BYTE_COUNT + 1 }],
+    ].map(([message, text, fileFields]) => ({ message, text, fileFields })),
+  )(
+    'changes nothing and reports $message',
+    async ({ message, text, fileFields }) => {
+      const app = await createApp();
+      const { tables } = app.store.getState();
+      await expect(previewText(app, text, fileFields)).rejects.toThrow(message);
+      expect(app.store.getState().tables).toBe(tables);
+    },
+  );
+});

@@ -1,0 +1,153 @@
+import { groupItems } from '../../utils/collections';
+import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { HISTORY_START } from '../history/replay';
+import { updateAlbumSummary } from '../library/albumSummary';
+import { insertNote } from '../library/notes';
+import { getTrackAlbum, resolveAlbum } from '../library/overrides';
+import { applyOverride, writeTrackRating } from '../library/ratings';
+import { groupInBatches } from '../scan/collections';
+import { getRow, getRows } from '../tables/table';
+import { countChanges, getChanges, isValueImported } from './changes';
+import {
+  compareTimes,
+  getEventTargetKey,
+  getTargetKey,
+  getTargetValue,
+} from './targets';
+
+function* collectLastEventTimes(tables) {
+  const timesByTarget = new Map();
+  yield* forEachInBatches(getRows(tables.timelineEvents), event => {
+    const key = event.undated ? null : getEventTargetKey(event);
+    if (key !== null && event.at > (timesByTarget.get(key) ?? HISTORY_START)) {
+      timesByTarget.set(key, event.at);
+    }
+  });
+  return timesByTarget;
+}
+
+/**
+ * A target's history must end at its current value. So a rating that replaces a
+ * later one is dated `importTime`, when the user chose it.
+ */
+function getRatingsAfter(ratings, lastEventTime, importTime) {
+  if (lastEventTime === undefined) {
+    return ratings;
+  }
+  const laterRatings = ratings.filter(
+    ({ at }) => at !== null && at > lastEventTime,
+  );
+  return laterRatings.length > 0
+    ? laterRatings
+    : [{ value: ratings[ratings.length - 1].value, at: importTime }];
+}
+
+function writePlays(transaction, track, album, { playCount, lastPlayedAt }) {
+  const getLatestTime = row =>
+    lastPlayedAt > row.lastPlayedAt ? lastPlayedAt : row.lastPlayedAt;
+  transaction.updateRow('tracks', track.id, {
+    playCount: Math.max(playCount, track.playCount),
+    lastPlayedAt: getLatestTime(track),
+  });
+  transaction.updateRow('albums', album.id, {
+    lastPlayedAt: getLatestTime(album),
+  });
+}
+
+/**
+ * A task that writes the changes of `plan` and returns their counts. A value that
+ * changed after planning is kept.
+ */
+export function* applyPlan(
+  transaction,
+  { source, plan, replacesConflicts },
+  importTime,
+) {
+  const { tables } = transaction;
+  const getEventTime = at => ({ at: at ?? importTime, undated: at === null });
+  const lastEventTimes = yield* scaleProgress(
+    collectLastEventTimes(tables),
+    0,
+    0.1,
+  );
+
+  const appliedChanges = [];
+  const writes = [];
+  function applyChange(change) {
+    const { entity, entityId, oldValue, notes, plays } = change;
+    const isTrack = entity === 'track';
+    const row = isTrack
+      ? getRow(tables.tracks, entityId)
+      : resolveAlbum(tables, entityId);
+    if (row === null) {
+      return;
+    }
+    const album = isTrack ? getTrackAlbum(tables, row) : row;
+    notes.forEach(({ body, at }) =>
+      insertNote(transaction, {
+        [`${entity}Id`]: row.id,
+        body,
+        ...getEventTime(at),
+      }),
+    );
+    if (plays !== null) {
+      writePlays(transaction, row, album, plays);
+    }
+    const isCurrent = oldValue === getTargetValue(entity, row);
+    appliedChanges.push(isCurrent ? change : { ...change, newValue: null });
+    if (isCurrent && isValueImported(change, replacesConflicts)) {
+      const trackId = isTrack ? row.id : null;
+      getRatingsAfter(
+        change.ratings,
+        lastEventTimes.get(getTargetKey(entity, row.id)),
+        importTime,
+      ).forEach(({ value, at }) =>
+        writes.push({ albumId: album.id, trackId, value, at }),
+      );
+    }
+  }
+  yield* scaleProgress(
+    forEachInBatches(getChanges(plan), applyChange),
+    0.1,
+    0.4,
+  );
+
+  // Values of one album and time give one change of its score.
+  function writeAlbumValues(albumWrites) {
+    const { albumId } = albumWrites[0];
+    const { at, undated } = getEventTime(albumWrites[0].at);
+    albumWrites.forEach(({ trackId, value }) =>
+      trackId === null
+        ? applyOverride(transaction, {
+            albumId,
+            manualScore: value,
+            at,
+            undated,
+            imported: !source.isOwnExport,
+          })
+        : writeTrackRating(transaction, {
+            trackId,
+            rating: value,
+            at,
+            undated,
+          }),
+    );
+    updateAlbumSummary(transaction, albumId, { at, undated });
+  }
+  const writeAlbumHistory = albumWrites =>
+    Array.from(groupItems(albumWrites, write => write.at).values())
+      .sort((left, right) => compareTimes(left[0], right[0]))
+      .forEach(writeAlbumValues);
+
+  const writesByAlbumId = yield* scaleProgress(
+    groupInBatches(writes, write => write.albumId),
+    0.4,
+    0.45,
+  );
+  let albumCount = 0;
+  for (const albumWrites of writesByAlbumId.values()) {
+    yield 0.45 + (0.55 * albumCount++) / writesByAlbumId.size;
+    writeAlbumHistory(albumWrites);
+  }
+  return countChanges(appliedChanges, replacesConflicts);
+}

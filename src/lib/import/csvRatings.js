@@ -1,0 +1,102 @@
+import { decodeHTMLStrict } from 'entities/decode';
+import { UserError } from '../errors';
+import { isUneditedExport, unescapeFormula } from '../export/csvFormat';
+import {
+  parseDiscNumber,
+  parseDuration,
+  parseTrackNumber,
+  parseYear,
+} from '../scan/numbers';
+import { findHeader } from './csvHeader';
+import { readRows } from './csvRows';
+import { appendEntry } from './entries';
+import { inferScale } from './ratingValues';
+
+const UNRATED_PATTERN = /^(?:[-–—?]+|#?n\/?a|nr|none|null|unrated|not rated)$/i;
+const INTEGER_PATTERN = /^\d+$/;
+
+/** Whether an unquoted delimiter, as in 7,5, split a cell of the row. */
+function hasSplitCell(cells, header) {
+  const extraCells = cells.slice(header.cells.length);
+  return (
+    extraCells.some(cell => cell.trim() !== '') ||
+    (extraCells.length > 0 &&
+      INTEGER_PATTERN.test(cells[header.indexes.rating + 1]))
+  );
+}
+
+function appendRow(entries, header, cells, rowNumber) {
+  const { format, indexes } = header;
+  const decodeCell = format.isHtmlEncoded ? decodeHTMLStrict : unescapeFormula;
+  const getCell = column =>
+    cells[indexes[column]] ? decodeCell(cells[indexes[column]]) : '';
+  const getText = column => getCell(column).trim();
+  const getName = (prefixColumn, column) =>
+    `${getText(prefixColumn)} ${getText(column)}`.trim();
+
+  const ratingText = getText('rating');
+  const isUnrated =
+    ratingText === '' ||
+    UNRATED_PATTERN.test(ratingText) ||
+    (format.isZeroUnrated === true && Number(ratingText) === 0);
+  const note = getText('note').replace(/\r\n?/g, '\n');
+  const isSplit = hasSplitCell(cells, header);
+  const isRepeatedHeader =
+    cells[indexes.rating] === header.cells[indexes.rating];
+  if (isRepeatedHeader || (isUnrated && note === '' && !isSplit)) {
+    return;
+  }
+  const position = parseTrackNumber(getText('number'));
+  appendEntry(entries, {
+    rowNumber,
+    artists: [
+      getText('albumArtist'),
+      getName('artistPrefix', 'artist'),
+      getName('localizedPrefix', 'localizedArtist'),
+    ],
+    album: getText('album'),
+    year: parseYear(getText('year')),
+    title: getText('title'),
+    disc: parseDiscNumber(getText('disc')) || position.disc || position.side,
+    number: position.number,
+    durationSec: parseDuration(getText('duration')),
+    fileId: getCell('fileId'),
+    ratingText: isUnrated ? '' : ratingText,
+    dateText: getText('date'),
+    note: note !== '' && format.isOwnExport ? getCell('note') : note,
+    noteDateText: getText('noteDate'),
+    error: isSplit
+      ? 'This row has more cells than the header. Put quotation marks around a value that contains the separator.'
+      : null,
+  });
+}
+
+/** A task that returns the source for the text of a delimited file. */
+export function* parseCsvRatings(text) {
+  // Reading substitutes U+FFFD for invalid bytes, but a damaged tag can hold it too.
+  if (
+    (text.includes('\ufffd') || text.includes('\0')) &&
+    !isUneditedExport(text)
+  ) {
+    throw new UserError(
+      'The file isn’t UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
+    );
+  }
+  const header = findHeader(text);
+  const entries = [];
+  yield* readRows(text, header.delimiter, (cells, rowNumber) => {
+    if (rowNumber > header.rowNumber) {
+      appendRow(entries, header, cells, rowNumber);
+    }
+  });
+  const { name, isOwnExport, isScaleAdjustable, dateOrder } = header.format;
+  const scale = header.scale ?? (yield* inferScale(entries));
+  return {
+    formatName: name,
+    isOwnExport,
+    isScaleAdjustable,
+    dateOrder,
+    scale,
+    entries,
+  };
+}

@@ -1,0 +1,117 @@
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { formatDate } from '../../utils/format';
+import { forEachInBatches } from '../../utils/tasks';
+
+dayjs.extend(customParseFormat);
+
+const MAX_DATE_LENGTH = 60;
+const MONTH_COUNT = 12;
+// A date without a time zone becomes noon, so that it keeps its day after travel.
+const NOON_HOUR = 12;
+
+const TIMESTAMP_PATTERN =
+  /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d[\d:.]*) ?(Z|[+-]\d\d:\d\d)$/;
+const TIME_SUFFIX_PATTERN = /(?:T|,? +(?:at )?)\d\d?:\d\d.*$/;
+const WEEKDAY_PREFIX_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const YEAR_LAST_PATTERN = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+\d\d/;
+
+const FORMATS_BY_ORDER = {
+  dayFirst: ['D M YYYY', 'D M YY'],
+  monthFirst: ['M D YYYY', 'M D YY'],
+};
+const UNAMBIGUOUS_FORMATS = [
+  'YYYY M D',
+  'D MMM YYYY',
+  'MMM D YYYY',
+  'D MMM YY',
+  'MMM D YY',
+  'YYYY MMM D',
+  'YYYYMMDD',
+];
+
+// "7th" becomes "7", and "january" becomes "Jan".
+const normalizeToken = token =>
+  /^\d/.test(token)
+    ? token.replace(/\D+$/, '')
+    : token[0].toUpperCase() + token.slice(1, 3);
+
+/** Returns the time of `text` in the first of `formats` that fits, or NaN. */
+function parseDay(text, formats) {
+  const tokens = text
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .toLowerCase()
+    .replace(WEEKDAY_PREFIX_PATTERN, '')
+    .match(/\d+(?:st|nd|rd|th)?|[a-z]+/g);
+  const dayText = (tokens ?? []).map(normalizeToken).join(' ');
+  // Strict parsing refuses a leading zero, except in a two-digit year.
+  const zeroPattern = /^\d{4} /.test(dayText) ? /\b0/g : /\b0(?=\d )/g;
+  return dayjs(dayText.replace(zeroPattern, ''), formats, true)
+    .hour(NOON_HOUR)
+    .valueOf();
+}
+
+function parseTimestamp([, date, day, time, zone]) {
+  // Date.parse turns 30 February into March.
+  return new Date(date).getUTCDate() === Number(day)
+    ? Date.parse(`${date}T${time}${zone}`)
+    : NaN;
+}
+
+/** The only order that fits `text`, 'ambiguous', or null when order is irrelevant. */
+function getDateOrder(text) {
+  const [, first, second] = YEAR_LAST_PATTERN.exec(text)?.map(Number) ?? [];
+  if (first === second || Math.min(first, second) > MONTH_COUNT) {
+    return null;
+  }
+  if (first > MONTH_COUNT) {
+    return 'dayFirst';
+  }
+  return second > MONTH_COUNT ? 'monthFirst' : 'ambiguous';
+}
+
+/**
+ * Returns `{ value }` in epoch milliseconds, or `{ error }` with a user-facing
+ * message. `dateOrder` is 'dayFirst', 'monthFirst' or null, and applies only to a
+ * date that is valid in both orders.
+ */
+export function parseDate(fullText, dateOrder) {
+  const text = fullText.slice(0, MAX_DATE_LENGTH);
+  const timestampMatch = TIMESTAMP_PATTERN.exec(text);
+  const ownOrder = getDateOrder(text);
+  const order = ownOrder === 'ambiguous' ? dateOrder : ownOrder;
+  const formats = YEAR_LAST_PATTERN.test(text)
+    ? FORMATS_BY_ORDER[order ?? 'dayFirst']
+    : UNAMBIGUOUS_FORMATS;
+  const value = timestampMatch
+    ? parseTimestamp(timestampMatch)
+    : parseDay(text, formats);
+
+  if (Number.isNaN(value)) {
+    return { error: `“${text}” isn’t a date. Write it like 2024-03-21.` };
+  }
+  if (ownOrder === 'ambiguous' && dateOrder === null) {
+    const otherValue = parseDay(text, FORMATS_BY_ORDER.monthFirst);
+    return {
+      error: `“${text}” can be ${formatDate(value)} or ${formatDate(otherValue)}. Choose the date order.`,
+    };
+  }
+  return { value };
+}
+
+/**
+ * A task that returns `{ hasAmbiguousDates, dateOrder }`. The order is the one that
+ * the other dates prove, null when they disagree, or else `defaultOrder`.
+ */
+export function* inferDateOrder(entries, defaultOrder = null) {
+  const orders = new Set();
+  yield* forEachInBatches(entries, ({ dateText, noteDateText }) => {
+    if (dateText !== '' || noteDateText !== '') {
+      orders.add(getDateOrder(dateText)).add(getDateOrder(noteDateText));
+    }
+  });
+  orders.delete(null);
+  const hasAmbiguousDates = orders.delete('ambiguous');
+  const [dateOrder = defaultOrder] = orders;
+  return { hasAmbiguousDates, dateOrder: orders.size > 1 ? null : dateOrder };
+}

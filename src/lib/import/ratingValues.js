@@ -1,0 +1,71 @@
+import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { memoizeByValue } from '../scan/collections';
+import {
+  isValidOverride,
+  isValidRating,
+  MAX_RATING,
+  OVERRIDE_STEP,
+  RATING_STEP,
+} from '../scoring';
+
+// "7.5", "7,5", "4 stars", "8/10", "85%"
+const NUMBER_PATTERN =
+  /^['+]?(\d+(?:[.,]\d*)?|[.,]\d+)\s*(?:stars?|(%)|(?:\/|out of)\s*(5|10|100))?$/i;
+const STARS_PATTERN = /^(★*)(½?)☆*$/;
+
+const RULES = {
+  track: { isValid: isValidRating, step: RATING_STEP, name: 'A track rating' },
+  album: {
+    isValid: isValidOverride,
+    step: OVERRIDE_STEP,
+    name: 'An album score',
+  },
+};
+
+/** Returns `{ number, scale }`; `scale` is null unless `text` states it. */
+function parseNumber(text) {
+  const starsMatch = text === '' ? null : STARS_PATTERN.exec(text);
+  if (starsMatch !== null) {
+    return {
+      number: starsMatch[1].length + starsMatch[2].length / 2,
+      scale: null,
+    };
+  }
+  const [, digits, percentSign, scaleText] = NUMBER_PATTERN.exec(text) ?? [];
+  return {
+    number: Number(digits?.replace(',', '.')),
+    scale: percentSign ? 100 : Number(scaleText) || null,
+  };
+}
+
+const removeRoundingError = value => Math.round(value * 1e6) / 1e6;
+
+/** Returns `{ value }` in [0, 10], or `{ error }` with a user-facing message. */
+export function parseRating(text, entity, defaultScale) {
+  const { isValid, step, name } = RULES[entity];
+  const parsed = parseNumber(text);
+  const scale = parsed.scale ?? defaultScale;
+  const value = removeRoundingError((parsed.number * MAX_RATING) / scale);
+  return isValid(value)
+    ? { value }
+    : {
+        error: `${name} goes from 0 to ${scale} in steps of ${removeRoundingError((step * scale) / MAX_RATING)}.`,
+      };
+}
+
+/** A task that returns 5, 10 or 100. One mistyped value does not make it 100. */
+export function* inferScale(entries) {
+  const counts = { 5: 0, 10: 0, 100: 0 };
+  const parseText = memoizeByValue(parseNumber);
+  const countEntry = entry => {
+    const { number, scale } = parseText(entry.ratingText);
+    if (number > 0) {
+      counts[scale ?? [5, 10].find(maximum => number <= maximum) ?? 100] += 1;
+    }
+  };
+  yield* scaleProgress(forEachInBatches(entries, countEntry), 1, 1);
+  if (counts[100] > counts[5] + counts[10]) {
+    return 100;
+  }
+  return counts[5] > 0 && counts[10] === 0 ? 5 : 10;
+}

@@ -1,0 +1,23 @@
+// A target is the track or album that an import writes to. Its value is the track's
+// rating or the album's override.
+import {
+  HISTORY_START,
+  isOverrideEvent,
+  isRatingEvent,
+} from '../history/replay';
+
+export const getTargetKey = (entity, entityId) =>
+  entityId * 2 + (entity === 'album' ? 1 : 0);
+
+export const getTargetValue = (entity, row) =>
+  entity === 'album' ? row.manualScore : row.rating;
+
+/** The key of the target whose value `event` changed, or null for other events. */
+export const getEventTargetKey = event =>
+  isRatingEvent(event) || isOverrideEvent(event)
+    ? getTargetKey(event.entity, event.entityId)
+    : null;
+
+/** Orders values by `at`, oldest first. An undated value has `at` null and comes first. */
+export const compareTimes = (left, right) =>
+  (left.at ?? HISTORY_START) - (right.at ?? HISTORY_START);

@@ -1,0 +1,146 @@
+import { UserError } from '../../lib/errors';
+import { applyPlan } from '../../lib/import/applyPlan';
+import { revertImport } from '../../lib/import/revertImport';
+import { assertFileSize } from '../../lib/limits';
+import { runInSlices } from '../../utils/tasks';
+import { assertUnlocked } from '../lock/guards';
+import { waitForHydration } from '../storage/thunks';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
+import {
+  importApplied,
+  importClosed,
+  previewChanged,
+  selectImportPreview,
+  selectImportStep,
+  selectImportUndoData,
+  selectReplacesConflicts,
+} from './ratingImportSlice';
+import { runStep } from './runStep';
+
+// The parsers and their libraries are evaluated on first use.
+const loadPreviewModule = () => require('../../lib/import/createPreview');
+
+async function readFileText(file) {
+  assertFileSize(file.byteCount);
+  const text = await file.readText().catch(cause => {
+    throw new UserError(
+      'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
+      { cause },
+    );
+  });
+  // An Android document provider can report a `byteCount` of 0.
+  assertFileSize(text.length);
+  return text;
+}
+
+/** Lets the user pick a file, and stores its preview or the reason why it has none. */
+export const pickImportFile =
+  () =>
+  async (dispatch, getState, { clock, fileSystem }) => {
+    await dispatch(waitForHydration());
+    assertUnlocked(getState());
+    const file = await fileSystem.pickFile();
+    if (file === null) {
+      return;
+    }
+    dispatch(importClosed());
+    await dispatch(
+      runStep('read', async onProgress => {
+        const text = await readFileText(file);
+        const task = loadPreviewModule().createPreview(
+          getState().tables,
+          { fileName: file.name, text },
+          clock.getTime(),
+        );
+        return previewChanged(await runInSlices(task, onProgress));
+      }),
+    );
+  };
+
+/** Plans the import again with changes to `scale`, `dateOrder` or `chosenIds`. */
+export const updateImportOptions =
+  optionChanges =>
+  async (dispatch, getState, { clock }) => {
+    const preview = selectImportPreview(getState());
+    if (preview === null || selectImportStep(getState())?.name === 'apply') {
+      return;
+    }
+    const options = { ...preview.options, ...optionChanges };
+    // The controls show the new options at once; the lists follow.
+    dispatch(previewChanged({ ...preview, options }));
+    await dispatch(
+      runStep('plan', async onProgress => {
+        const task = loadPreviewModule().planPreview(
+          getState().tables,
+          { ...preview, options },
+          clock.getTime(),
+        );
+        return previewChanged(await runInSlices(task, onProgress));
+      }),
+    );
+  };
+
+/** Assigns an ambiguous entry to one of its candidates, or with null to none. */
+export const chooseCandidate = (entryId, entityId) => (dispatch, getState) =>
+  dispatch(
+    updateImportOptions({
+      chosenIds: {
+        ...selectImportPreview(getState())?.options.chosenIds,
+        [entryId]: entityId,
+      },
+    }),
+  );
+
+const writeImport = createSlicedWriteThunk(
+  'applyImport',
+  function* generateChanges(transaction, preview, { at }) {
+    return {
+      counts: yield* applyPlan(transaction, preview, at),
+      fileName: preview.fileName,
+      oldTables: transaction.baseTables,
+    };
+  },
+  { isProtected: true },
+);
+
+/** Writes the stored preview in one transaction. */
+export const applyImport = () => async (dispatch, getState) => {
+  const state = getState();
+  const preview = selectImportPreview(state);
+  if (preview === null || selectImportStep(state) !== null) {
+    return;
+  }
+  const replacesConflicts = selectReplacesConflicts(state);
+  await dispatch(
+    runStep('apply', async onProgress => {
+      const { counts } = await dispatch(
+        writeImport({ ...preview, replacesConflicts }, onProgress),
+      );
+      return importApplied(counts);
+    }),
+  );
+};
+
+export const undoImport = createSlicedWriteThunk(
+  'undoImport',
+  function* generateChanges(transaction, _argument, { state }) {
+    const undoData = selectImportUndoData(state);
+    if (undoData === null) {
+      throw new UserError('There is no import to undo.');
+    }
+    yield* revertImport(transaction, undoData);
+  },
+  { isProtected: true },
+);
+
+/** Makes an imported override the user's own, which ends the offer to clear it. */
+export const keepImportedScore = createWriteThunk(
+  'keepImportedScore',
+  (transaction, albumId) => {
+    transaction.updateRow('albums', albumId, { manualScoreImported: false });
+  },
+  { isProtected: true },
+);
