@@ -78,3 +78,11 @@ it.each([null, undefined, '0', false, -1, 0.5, NaN, 1])(
     );
   },
 );
+
+it('refuses a field that the schema lacks, since it would not be stored', () => {
+  const { insertRow, updateRow } = createTransaction(createEmptyTables());
+  const { id } = insertRow('tracks', {});
+
+  expect(() => insertRow('tracks', { volume: 1 })).toThrow('volume');
+  expect(() => updateRow('tracks', id, { volume: 1 })).toThrow('volume');
+});

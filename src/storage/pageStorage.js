@@ -6,6 +6,7 @@ import {
   MANIFEST_KEY,
 } from './keys';
 import { readJsonObject, readManifest, writeManifest } from './manifest';
+import { decodePage, encodePage } from './pageEncoding';
 
 /**
  * Atomic storage of tables (arrays of JSON pages) over a key-value store without
@@ -15,6 +16,7 @@ import { readJsonObject, readManifest, writeManifest } from './manifest';
 export function createPageStorage(keyValueStorage) {
   let slotsByTable = null;
   let committedTables = {};
+  const preparedJsonByPage = new WeakMap();
 
   const getSlots = tableName => slotsByTable?.[tableName] ?? '';
 
@@ -28,15 +30,34 @@ export function createPageStorage(keyValueStorage) {
     const pages = [];
     while (pages.length < slots.length) {
       yield;
+      const pageIndex = pages.length;
+      const key = getPageKey(tableName, pageIndex, slots[pageIndex]);
       pages.push(
-        readJsonObject(
-          keyValueStorage,
-          getPageKey(tableName, pages.length, slots[pages.length]),
-        ),
+        decodePage(tableName, pageIndex, readJsonObject(keyValueStorage, key)),
       );
     }
     committedTables[tableName] = pages;
     return pages;
+  }
+
+  function serializePage(tableName, page) {
+    const preparedJson = preparedJsonByPage.get(page);
+    preparedJsonByPage.delete(page);
+    return preparedJson ?? JSON.stringify(encodePage(tableName, page));
+  }
+
+  /** A task that serialises the changed pages of `tables` ahead of their commit. It stores nothing. */
+  function* prepareCommit(tables) {
+    const changes = Object.entries(tables).flatMap(([tableName, pages]) =>
+      pages
+        .filter((page, index) => page !== committedTables[tableName]?.[index])
+        .map(page => ({ tableName, page })),
+    );
+    for (let index = 0; index < changes.length; index++) {
+      yield index / changes.length;
+      const { tableName, page } = changes[index];
+      preparedJsonByPage.set(page, serializePage(tableName, page));
+    }
   }
 
   /** Returns the table's new slots, and appends the keys they replace to `staleKeys`. */
@@ -56,7 +77,7 @@ export function createPageStorage(keyValueStorage) {
         newSlots[pageIndex] = oldSlots[pageIndex] === '0' ? '1' : '0';
         keyValueStorage.set(
           getPageKey(tableName, pageIndex, newSlots[pageIndex]),
-          JSON.stringify(pages[pageIndex]),
+          serializePage(tableName, pages[pageIndex]),
         );
       }
     }
@@ -132,6 +153,7 @@ export function createPageStorage(keyValueStorage) {
   return {
     loadManifest,
     readTable,
+    prepareCommit,
     commitTables,
     quarantineData,
     purgeInactiveData,

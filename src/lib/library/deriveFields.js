@@ -15,15 +15,17 @@ import {
 const getChanges = ({ baseTables, tables }, tableName) =>
   diffTables(baseTables[tableName], tables[tableName]);
 
-function deriveSortKeys(transaction, tableName, changes, getText) {
+// A row with an outdated key is not committed yet, so it is updated without a copy.
+function deriveSortKeys(changes, getText) {
   return forEachInBatches(changes, ({ oldRow, newRow }) => {
     if (
       newRow !== null &&
       (oldRow === null || getText(oldRow) !== getText(newRow))
     ) {
-      transaction.updateRow(tableName, newRow.id, {
-        sortKey: createSortKey(getText(newRow)),
-      });
+      const sortKey = createSortKey(getText(newRow));
+      if (newRow.sortKey !== sortKey) {
+        newRow.sortKey = sortKey;
+      }
     }
   });
 }
@@ -82,21 +84,9 @@ export function* deriveFields(transaction, at) {
   const albumChanges = getChanges(transaction, 'albums');
   const trackChanges = getChanges(transaction, 'tracks');
 
-  yield* scaleProgress(
-    deriveSortKeys(transaction, 'artists', artistChanges, getArtistName),
-    0,
-    0.05,
-  );
-  yield* scaleProgress(
-    deriveSortKeys(transaction, 'albums', albumChanges, getAlbumTitle),
-    0.05,
-    0.1,
-  );
-  yield* scaleProgress(
-    deriveSortKeys(transaction, 'tracks', trackChanges, getTrackTitle),
-    0.1,
-    0.7,
-  );
+  yield* scaleProgress(deriveSortKeys(artistChanges, getArtistName), 0, 0.05);
+  yield* scaleProgress(deriveSortKeys(albumChanges, getAlbumTitle), 0.05, 0.1);
+  yield* scaleProgress(deriveSortKeys(trackChanges, getTrackTitle), 0.1, 0.7);
   const tracksByAlbumId = yield* scaleProgress(
     collectAffectedAlbums(transaction, albumChanges, trackChanges),
     0.7,

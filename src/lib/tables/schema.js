@@ -1,14 +1,18 @@
 /**
- * The fields of each table's rows, besides `id`, with their default values.
- * References are integer ids and times are epoch milliseconds.
+ * Each function returns a new row of its table, with the default values. References
+ * are integer ids and times are epoch milliseconds. Hermes creates an object from a
+ * literal many times faster than it copies one.
  */
-export const ROW_DEFAULTS = {
-  artists: {
+export const ROW_FACTORIES = {
+  artists: () => ({
+    id: 0,
     name: '',
     overrideName: null,
     joinedArtistId: null,
-  },
-  albums: {
+    sortKey: '',
+  }),
+  albums: () => ({
+    id: 0,
     // The match key of the first artist and title; shared by albums split from it.
     sourceId: '',
     artistId: null,
@@ -26,8 +30,16 @@ export const ROW_DEFAULTS = {
     manualScore: null,
     manualScoreImported: false,
     lastPlayedAt: null,
-  },
-  tracks: {
+    sortKey: '',
+    computedScore: null,
+    includedTrackCount: 0,
+    ratedTrackCount: 0,
+    missingTrackCount: 0,
+    // Membership after overrides and joins, in play order.
+    trackIds: [],
+  }),
+  tracks: () => ({
+    id: 0,
     sourceId: '',
     albumId: null,
     // null when the track's artist is its album's artist.
@@ -50,18 +62,33 @@ export const ROW_DEFAULTS = {
     ratedAt: null,
     playCount: 0,
     lastPlayedAt: null,
-  },
+    sortKey: '',
+  }),
   // Exactly one of trackId and albumId is set.
-  notes: { trackId: null, albumId: null, body: '', createdAt: 0, updatedAt: 0 },
-  playlists: {
+  notes: () => ({
+    id: 0,
+    trackId: null,
+    albumId: null,
+    body: '',
+    createdAt: 0,
+    updatedAt: 0,
+  }),
+  playlists: () => ({
+    id: 0,
     name: '',
     type: 'manual',
     rules: null,
     order: 'album',
     createdAt: 0,
-  },
-  playlistItems: { playlistId: null, trackId: null, position: 0 },
-  timelineEvents: {
+  }),
+  playlistItems: () => ({
+    id: 0,
+    playlistId: null,
+    trackId: null,
+    position: 0,
+  }),
+  timelineEvents: () => ({
+    id: 0,
     entity: 'track',
     entityId: null,
     kind: 'rated',
@@ -71,30 +98,45 @@ export const ROW_DEFAULTS = {
     at: 0,
     // An imported value without a date: `at` is the time of the import.
     undated: false,
-  },
-  playEvents: { trackId: null, startedAt: 0, completed: false },
-  scoringConfig: {
+  }),
+  playEvents: () => ({ id: 0, trackId: null, startedAt: 0, completed: false }),
+  scoringConfig: () => ({
+    id: 0,
     hiddenWeight: 1,
     interludeWeight: 1,
     shortWeight: 1,
     shortThresholdSec: 90,
-  },
+  }),
 };
 
-/** Fields that `deriveFields` maintains. No other code writes them. */
-export const DERIVED_ROW_DEFAULTS = {
-  artists: { sortKey: '' },
-  albums: {
-    sortKey: '',
-    // Membership after overrides and joins, in play order.
-    trackIds: [],
-    computedScore: null,
-    includedTrackCount: 0,
-    ratedTrackCount: 0,
-    missingTrackCount: 0,
-  },
-  tracks: { sortKey: '' },
-};
+// `deriveFields` maintains these. No other code writes them.
+const DERIVED_FIELDS = [
+  'sortKey',
+  'computedScore',
+  'includedTrackCount',
+  'ratedTrackCount',
+  'missingTrackCount',
+  'trackIds',
+];
+
+const pickDefaults = includeField =>
+  Object.fromEntries(
+    Object.entries(ROW_FACTORIES).map(([tableName, createRow]) => [
+      tableName,
+      Object.fromEntries(
+        Object.entries(createRow()).filter(([field]) => includeField(field)),
+      ),
+    ]),
+  );
+
+/** The default values of each table, without `id` and the derived fields. */
+export const ROW_DEFAULTS = pickDefaults(
+  field => field !== 'id' && !DERIVED_FIELDS.includes(field),
+);
+
+export const DERIVED_ROW_DEFAULTS = pickDefaults(field =>
+  DERIVED_FIELDS.includes(field),
+);
 
 /** The fields of a track that describe its file. Only a scan or a link writes them. */
 export const TRACK_SOURCE_FIELDS = [
@@ -110,7 +152,7 @@ export const TRACK_SOURCE_FIELDS = [
   'lastSeenKey',
 ];
 
-export const TABLE_NAMES = Object.keys(ROW_DEFAULTS);
+export const TABLE_NAMES = Object.keys(ROW_FACTORIES);
 
 export const TRACK_KINDS = ['normal', 'interlude', 'hidden'];
 
@@ -122,5 +164,5 @@ export const getScoringConfig = tables =>
 
 export const createEmptyTables = () => ({
   ...Object.fromEntries(TABLE_NAMES.map(tableName => [tableName, []])),
-  scoringConfig: [[{ id: SCORING_CONFIG_ID, ...ROW_DEFAULTS.scoringConfig }]],
+  scoringConfig: [[ROW_FACTORIES.scoringConfig()]],
 });

@@ -1,5 +1,13 @@
-import { DERIVED_ROW_DEFAULTS, ROW_DEFAULTS } from './schema';
+import { ROW_FACTORIES } from './schema';
 import { getNextId, getPageIndex, getRow, PAGE_SIZE } from './table';
+
+// Only the schema's fields are stored, so assigning another one throws a TypeError.
+const createRow = (tableName, fields, changes) =>
+  Object.assign(
+    Object.preventExtensions(ROW_FACTORIES[tableName]()),
+    fields,
+    changes,
+  );
 
 /**
  * Collects row changes over `baseTables`, which stays untouched. A table or page
@@ -34,13 +42,9 @@ export function createTransaction(baseTables) {
   }
 
   function insertRow(tableName, fields) {
-    const id = getNextId(tables[tableName]);
-    return writeRow(tableName, id, {
-      ...ROW_DEFAULTS[tableName],
-      ...DERIVED_ROW_DEFAULTS[tableName],
-      ...fields,
-      id,
-    });
+    const row = createRow(tableName, fields);
+    row.id = getNextId(tables[tableName]);
+    return writeRow(tableName, row.id, row);
   }
 
   /** Writes nothing when every value in `changes` equals the stored one. */
@@ -48,7 +52,7 @@ export function createTransaction(baseTables) {
     const row = requireRow(tableName, id);
     for (const field in changes) {
       if (changes[field] !== row[field]) {
-        return writeRow(tableName, id, { ...row, ...changes });
+        return writeRow(tableName, id, createRow(tableName, row, changes));
       }
     }
     return row;

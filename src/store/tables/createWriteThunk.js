@@ -63,7 +63,7 @@ export function createSlicedWriteThunk(
   { isProtected = false } = {},
 ) {
   return (argument, onProgress) =>
-    async (dispatch, getState, { clock }) => {
+    async (dispatch, getState, { clock, persistence }) => {
       await dispatch(waitForHydration());
       const initialState = getState();
       if (isProtected) {
@@ -76,9 +76,14 @@ export function createSlicedWriteThunk(
         const result = yield* scaleProgress(
           generateChanges(transaction, argument, { at, state }),
           0,
-          0.7,
+          0.5,
         );
-        yield* scaleProgress(deriveFields(transaction, at), 0.7, 1);
+        yield* scaleProgress(deriveFields(transaction, at), 0.5, 0.8);
+        yield* scaleProgress(
+          persistence.pageStorage.prepareCommit(transaction.tables),
+          0.8,
+          1,
+        );
         return () =>
           commitTransaction(dispatch, transaction, cause, at, result);
       }
