@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  transform: { '^.+\\.(js|jsx|ts|tsx)$': 'babel-jest' },
+  transform: { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
