@@ -72,7 +72,7 @@ it('rates and clears a track of a two-disc album with a screen reader', async ()
 
   await act(async () =>
     fireEvent(
-      screen.getByRole('slider', { name: 'Rating' }),
+      screen.getByRole('adjustable', { name: 'Rating' }),
       'accessibilityAction',
       { nativeEvent: { actionName: 'increment' } },
     ),

@@ -7,7 +7,10 @@ import { STACK_ROUTES, TAB_ROUTES } from './routes';
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false };
+const TAB_OPTIONS = { headerShown: false };
+
+// From iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // AppShell draws the tab bar, so that it stays over pushed screens.
 const renderNothing = () => null;
@@ -18,7 +21,7 @@ const renderLockBoundary = ({ children }) => (
 
 function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderNothing}>
+    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderNothing}>
       {TAB_ROUTES.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
@@ -28,7 +31,7 @@ function TabNavigator() {
 
 export const RootNavigator = memo(function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
         <Stack.Screen

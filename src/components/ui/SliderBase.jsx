@@ -17,7 +17,16 @@ const STEP_COUNTS_BY_INPUT = {
   Home: -Infinity,
 };
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Makes a view adjustable by a screen reader, through `onAccessibilityAction`. */
+export const SLIDER_ACCESSIBILITY_PROPS = {
+  accessible: true,
+  accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+  // React Native gives role="slider" no iOS trait, and `role` overrides `accessibilityRole`.
+  ...Platform.select({
+    ios: { accessibilityRole: 'adjustable' },
+    default: { role: 'slider' },
+  }),
+};
 
 // Native accessibility ranges hold integers only, so phones announce the text alone.
 const getRangeProps = (minimum, maximum, value) =>
@@ -132,13 +141,11 @@ export function SliderBase(props) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
+        {...SLIDER_ACCESSIBILITY_PROPS}
         tabIndex={0}
         aria-label={label}
         {...getRangeProps(minimum, maximum, displayedValue ?? minimum)}
         aria-valuetext={formatValue(displayedValue)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleStepInput}
         onKeyDown={handleStepInput}
         onLayout={event => {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SLIDER_ACCESSIBILITY_PROPS } from '../../components/ui/SliderBase';
 import { Text } from '../../components/ui/Text';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { getAlphabetSections } from '../../lib/library/alphabet';
@@ -56,14 +57,12 @@ export function AlphabetIndex({ items, onSelect }) {
     >
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="slider"
+          {...SLIDER_ACCESSIBILITY_PROPS}
           aria-label="Jump to letter"
           aria-valuemin={0}
           aria-valuemax={sections.length - 1}
           aria-valuenow={sectionIndex}
           aria-valuetext={sections[sectionIndex].label}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
             selectSection(
               clampIndex(
