@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 import { sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
+import { KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { Heading, Text } from '../ui/Text';
 import { FloatingHeader } from './FloatingHeader';
 
@@ -12,8 +13,7 @@ export function Screen({ children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardSafeView
       style={[
         styles.screen,
         {
@@ -25,7 +25,7 @@ export function Screen({ children }) {
       ]}
     >
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

@@ -77,6 +77,8 @@ export function Sheet({
 
   const content = (
     <View
+      // A view with layout props alone is flattened, and would lose the escape action.
+      collapsable={false}
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={dismissSheet}

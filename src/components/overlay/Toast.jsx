@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  useBottomClearance,
+  useTabBarOffset,
+} from '../../hooks/useBottomClearance';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
@@ -13,16 +18,19 @@ const ACTION_TIMEOUT_MS = 8000;
 
 export function Toast({ message, action, onDismiss }) {
   const { colors, scheme } = useTheme();
-  const bottom = useBottomClearance();
+  const bottom = Math.max(
+    useBottomClearance(),
+    useKeyboardHeight() + useTabBarOffset() + sizes.barMargin,
+  );
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(
       onDismiss,
       action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [action, message, onDismiss]);
+  }, [action, onDismiss]);
 
   function handleActionPress() {
     onDismiss();

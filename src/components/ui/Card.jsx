@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ export function Notice({
   style,
   ...viewProps
 }) {
+  useAnnouncement(viewProps.role === 'alert' && title);
   return (
     <Card {...viewProps} style={[styles.notice, style]}>
       <Icon name={icon} size={20} />

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/ThemeContext';
 import { fonts, radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -23,9 +24,11 @@ export function Input({
   );
 }
 
+/** `children` is a string. */
 export function ErrorText({ children }) {
+  useAnnouncement(children);
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="warning" size={17} />
       <Caption color="textPrimary" style={styles.errorMessage}>
         {children}

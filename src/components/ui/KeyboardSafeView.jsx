@@ -1,0 +1,15 @@
+import { KeyboardAvoidingView, Platform } from 'react-native';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+
+/** A full-height view whose bottom padding keeps its content above the keyboard. */
+export function KeyboardSafeView(viewProps) {
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // Edge to edge, Android's hide event leaves the height of both system bars as padding.
+      enabled={Platform.OS !== 'android' || isKeyboardVisible}
+      {...viewProps}
+    />
+  );
+}
