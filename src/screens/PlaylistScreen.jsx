@@ -1,76 +1,38 @@
 import { useSelector } from 'react-redux';
-import { PinGate } from '../components/lock/PinGate';
 import { DetailScreen } from '../components/nav/Screen';
-import { useEvaluationTime } from '../components/playlists/useEvaluationTime';
 import { Spinner } from '../components/ui/ProgressBar';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useRunAction } from '../hooks/useRunAction';
-import { LOCKED } from '../store/lock/guards';
 import { playPlaylist } from '../store/playback/thunks';
-import {
-  selectPlaylist,
-  selectPlaylistSummary,
-  selectPlaylistTracks,
-} from '../store/playlists/selectors';
+import { selectPlaylist } from '../store/playlists/selectors';
 import { selectIsHydrated } from '../store/storage/storageSlice';
-import { PlaylistHeader } from './playlist/PlaylistHeader';
+import { ManualTrackList } from './playlist/ManualTrackList';
 import { PlaylistMenuButton } from './playlist/PlaylistMenuButton';
-import { ManualTrackList, SmartTrackList } from './playlist/TrackLists';
+import { SmartTrackList } from './playlist/SmartTrackList';
 
-function PlaylistContent({ playlist }) {
+export function PlaylistScreen({ route }) {
+  const { playlistId } = route.params;
   const runAction = useRunAction();
-  const time = useEvaluationTime();
-  const tracks = useFocusedSelector(state =>
-    selectPlaylistTracks(state, playlist, time),
-  );
-  const summary = useFocusedSelector(state =>
-    selectPlaylistSummary(state, playlist, time),
-  );
-  if (tracks === LOCKED) {
-    return <PinGate />;
+  const isHydrated = useSelector(selectIsHydrated);
+  // null while the screen of a deleted playlist slides away.
+  const playlist = useSelector(state => selectPlaylist(state, playlistId));
+  if (!isHydrated || playlist === null) {
+    return <DetailScreen>{!isHydrated && <Spinner />}</DetailScreen>;
   }
 
-  const playFromIndex = startIndex =>
+  const playTracks = (tracks, startIndex) =>
     runAction(
       playPlaylist({
-        playlistId: playlist.id,
+        playlistId,
         name: playlist.name,
         trackIds: tracks.map(track => track.id),
         startIndex,
       }),
     );
-  const header = (
-    <PlaylistHeader
-      playlist={playlist}
-      summary={summary}
-      onPlay={() => playFromIndex(0)}
-    />
-  );
-  return playlist.type === 'smart' ? (
-    <SmartTrackList tracks={tracks} header={header} onPlay={playFromIndex} />
-  ) : (
-    <ManualTrackList
-      playlistId={playlist.id}
-      header={header}
-      onPlay={playFromIndex}
-    />
-  );
-}
-
-export function PlaylistScreen({ route }) {
-  const isHydrated = useSelector(selectIsHydrated);
-  // null while the screen of a deleted playlist slides away.
-  const playlist = useSelector(state =>
-    selectPlaylist(state, route.params.playlistId),
-  );
+  const TrackList =
+    playlist.type === 'smart' ? SmartTrackList : ManualTrackList;
   return (
-    <DetailScreen
-      toolbar={playlist && <PlaylistMenuButton playlist={playlist} />}
-    >
-      {!isHydrated && <Spinner />}
-      {isHydrated && playlist && (
-        <PlaylistContent key={playlist.id} playlist={playlist} />
-      )}
+    <DetailScreen toolbar={<PlaylistMenuButton playlist={playlist} />}>
+      <TrackList key={playlistId} playlist={playlist} onPlay={playTracks} />
     </DetailScreen>
   );
 }

@@ -20,6 +20,13 @@ export function PlaylistsScreen({ navigation }) {
   const isHydrated = useSelector(selectIsHydrated);
   const playlists = useSelector(selectPlaylists);
 
+  async function openNewPlaylist() {
+    const playlist = await createPlaylist();
+    if (playlist !== null) {
+      navigation.navigate('Playlist', { playlistId: playlist.id });
+    }
+  }
+
   const showCreateMenu = () =>
     showMenu({
       title: 'New playlist',
@@ -28,7 +35,7 @@ export function PlaylistsScreen({ navigation }) {
           icon: 'list',
           label: 'Playlist',
           detail: 'Tracks you pick, in your own order',
-          onPress: createPlaylist,
+          onPress: openNewPlaylist,
         },
         {
           icon: 'filter',

@@ -1,10 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Spinner } from '../components/ui/ProgressBar';
 import { SearchField } from '../components/ui/SearchField';
+import { useBackButton } from '../hooks/useBackButton';
 import { MAX_NAME_LENGTH } from '../lib/limits';
 import { MIN_QUERY_LENGTH, parseQuery } from '../lib/search/query';
 import { SearchResults } from './search/SearchResults';
@@ -14,7 +16,15 @@ export function SearchScreen() {
   const searchIndex = useSearchIndex();
   const [text, setText] = useState('');
   const [expandedGroup, setExpandedGroup] = useState(null);
-  const query = useMemo(() => parseQuery(text), [text]);
+  // The field shows each character before the results render.
+  const queryText = useDeferredValue(text);
+  const query = useMemo(() => parseQuery(queryText), [queryText]);
+  const isFocused = useIsFocused();
+
+  useBackButton(
+    () => setExpandedGroup(null),
+    isFocused && expandedGroup !== null,
+  );
 
   function handleChangeText(newText) {
     setText(newText);

@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Mosaic } from './Mosaic';
 import { useEvaluationTime } from './useEvaluationTime';
 
-export const ROW_MOSAIC_SIZE = 58;
+const MOSAIC_SIZE = 58;
 
 /** Opens the playlist. */
 export const PlaylistRow = memo(function PlaylistRow({ playlistId }) {
@@ -30,7 +30,7 @@ export const PlaylistRow = memo(function PlaylistRow({ playlistId }) {
           <Mosaic
             albumIds={summary.albumIds}
             icon={summary === LOCKED ? 'lock' : 'list'}
-            size={ROW_MOSAIC_SIZE}
+            size={MOSAIC_SIZE}
           />
         }
         title={playlist.name}

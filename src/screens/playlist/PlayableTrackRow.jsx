@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   options: {
     minWidth: sizes.touchTarget,
     justifyContent: 'flex-end',
-    gap: 10,
-    paddingLeft: 10,
+    gap: 8,
+    paddingLeft: 8,
   },
 });

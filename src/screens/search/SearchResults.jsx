@@ -76,7 +76,12 @@ function createGroupItems(group, ids, maxRowCount) {
 const getItemType = item => item.type;
 
 /** A few matches of each group, or every match of `expandedGroup`. */
-export function SearchResults({ searchIndex, query, expandedGroup, onExpand }) {
+export const SearchResults = memo(function SearchResults({
+  searchIndex,
+  query,
+  expandedGroup,
+  onExpand,
+}) {
   const requestUnlock = useRequestUnlock();
   const listRef = useRef(null);
   const [expandedLimit, setExpandedLimit] = useState(FIRST_PAGE_ROW_COUNT);
@@ -144,7 +149,7 @@ export function SearchResults({ searchIndex, query, expandedGroup, onExpand }) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

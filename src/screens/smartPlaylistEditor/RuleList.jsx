@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay/OverlayContext';
-import { Button } from '../../components/ui/Button';
+import { Button, IconButton } from '../../components/ui/Button';
 import { Caption, Label } from '../../components/ui/Text';
 import { MAX_RULE_COUNT } from '../../lib/limits';
 import { createRule } from '../../lib/playlists/smartRules';
@@ -24,34 +24,44 @@ export function RuleList({ rules, onChange }) {
 
   return (
     <View style={styles.list}>
-      {rules.length === 0 && (
-        <Caption>Without a rule, every track is included.</Caption>
-      )}
       {rules.map((rule, index) => (
-        <View
-          key={index}
-          role="group"
-          aria-label={`Rule ${index + 1}`}
-          style={styles.rule}
-        >
-          <Label>{index === 0 ? 'Include a track when' : 'And'}</Label>
+        <View key={index} role="group" aria-label={`Rule ${index + 1}`}>
+          <View style={styles.heading}>
+            <Label>{index === 0 ? 'Include a track when' : 'And'}</Label>
+            <IconButton
+              icon="close"
+              label={`Remove rule ${index + 1}`}
+              size={16}
+              color="textSecondary"
+              onPress={() => replaceRule(index, [])}
+            />
+          </View>
           <RuleSentence
             rule={rule}
             onChange={newRule => replaceRule(index, [newRule])}
-            onRemove={() => replaceRule(index, [])}
           />
         </View>
       ))}
-      {rules.length < MAX_RULE_COUNT ? (
-        <Button icon="add" label="Add rule" onPress={addRule} />
-      ) : (
-        <Caption>{`A playlist can have at most ${MAX_RULE_COUNT} rules.`}</Caption>
-      )}
+      <View style={styles.footer}>
+        {rules.length === 0 && (
+          <Caption>Without a rule, every track is included.</Caption>
+        )}
+        {rules.length < MAX_RULE_COUNT ? (
+          <Button icon="add" label="Add rule" onPress={addRule} />
+        ) : (
+          <Caption>{`A playlist can have at most ${MAX_RULE_COUNT} rules.`}</Caption>
+        )}
+      </View>{' '}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 12, marginVertical: 4 },
-  rule: { gap: 6 },
+  list: { marginTop: -12, marginBottom: 4 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  footer: { gap: 12, marginTop: 16 },
 });

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay/OverlayContext';
-import { IconButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -59,7 +58,7 @@ function NumberInput({ editor: { label, inputMode, unit }, value, onChange }) {
   );
 }
 
-export function RuleSentence({ rule, onChange, onRemove }) {
+export function RuleSentence({ rule, onChange }) {
   const editor = FIELD_EDITORS[rule.field];
   const operatorOptions = getOperatorOptions(rule.field);
   const valueProps = {
@@ -68,54 +67,44 @@ export function RuleSentence({ rule, onChange, onRemove }) {
   };
   return (
     <Card style={styles.card}>
-      <View style={styles.body}>
-        <View style={styles.sentence}>
+      <View style={styles.sentence}>
+        <Choice
+          title="Rule"
+          text={editor.subject}
+          options={FIELD_OPTIONS}
+          value={rule.field}
+          onChange={field => onChange(createRule(field))}
+        />
+        {operatorOptions.length > 1 && (
           <Choice
-            title="Rule"
-            text={editor.subject}
-            options={FIELD_OPTIONS}
-            value={rule.field}
-            onChange={field => onChange(createRule(field))}
+            title={editor.label}
+            options={operatorOptions}
+            value={rule.op}
+            onChange={op => onChange({ ...rule, op })}
           />
-          {operatorOptions.length > 1 && (
-            <Choice
-              title={editor.label}
-              options={operatorOptions}
-              value={rule.op}
-              onChange={op => onChange({ ...rule, op })}
-            />
-          )}
-          {editor.valueOptions ? (
-            <Choice
-              title={editor.label}
-              options={editor.valueOptions}
-              {...valueProps}
-            />
-          ) : (
-            <NumberInput editor={editor} {...valueProps} />
-          )}
-        </View>
-        {!isValidRule(rule) && (
-          <View style={styles.error}>
-            <ErrorText>{editor.error}</ErrorText>
-          </View>
+        )}
+        {editor.valueOptions ? (
+          <Choice
+            title={editor.label}
+            options={editor.valueOptions}
+            {...valueProps}
+          />
+        ) : (
+          <NumberInput editor={editor} {...valueProps} />
         )}
       </View>
-      <IconButton
-        icon="close"
-        label="Remove rule"
-        size={16}
-        color="textSecondary"
-        onPress={onRemove}
-      />
+      {!isValidRule(rule) && (
+        <View style={styles.error}>
+          <ErrorText>{editor.error}</ErrorText>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 6, paddingRight: 0 },
-  body: { flex: 1 },
-  sentence: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  card: { paddingVertical: 8 },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   words: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
@@ -127,7 +116,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   input: {
     width: 64,
-    minHeight: sizes.touchTarget,
+    minHeight: 44,
     marginRight: 4,
     borderRadius: radii.card,
     borderWidth: 1,

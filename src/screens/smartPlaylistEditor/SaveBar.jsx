@@ -47,7 +47,7 @@ function MatchCount({ rules, order }) {
     return (
       <ListRow
         leading={mosaic}
-        title={isHydrated ? 'A rule needs a number' : 'Counting…'}
+        title={isHydrated ? 'Check your rules' : 'Counting…'}
       />
     );
   }

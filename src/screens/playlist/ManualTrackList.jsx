@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { PageList } from '../../components/nav/PageScroll';
+import { useSelector, useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRunAction } from '../../hooks/useRunAction';
-import { selectPlaylistItems } from '../../store/playlists/selectors';
+import {
+  selectPlaylistItems,
+  selectPlaylistSummary,
+  selectPlaylistTracks,
+} from '../../store/playlists/selectors';
 import {
   movePlaylistItem,
   removePlaylistItems,
@@ -13,32 +17,28 @@ import {
 } from '../../store/playlists/thunks';
 import { DragHandle } from './DragHandle';
 import { PlayableTrackRow } from './PlayableTrackRow';
+import { PlaylistHeader } from './PlaylistHeader';
 import { ReorderableList } from './ReorderableList';
 
-export function SmartTrackList({ tracks, header, onPlay }) {
+// It selects the summary itself, so that a rating does not render every row again.
+function SummaryHeader({ playlist, onPlay }) {
+  const summary = useFocusedSelector(state =>
+    selectPlaylistSummary(state, playlist),
+  );
   return (
-    <PageList
-      data={tracks}
-      renderItem={({ item, index }) => (
-        <PlayableTrackRow trackId={item.id} onPlay={() => onPlay(index)} />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon="filter"
-          title="No tracks match yet"
-          message="They appear here as you listen, rate and write. You can also loosen the rules."
-        />
-      }
-    />
+    <PlaylistHeader playlist={playlist} summary={summary} onPlay={onPlay} />
   );
 }
 
-export function ManualTrackList({ playlistId, header, onPlay }) {
+export function ManualTrackList({ playlist, onPlay }) {
   const navigation = useNavigation();
+  const store = useStore();
   const { showToast } = useOverlay();
   const runAction = useRunAction();
-  const items = useSelector(state => selectPlaylistItems(state, playlistId));
+  const items = useSelector(state => selectPlaylistItems(state, playlist.id));
+
+  const playFromIndex = index =>
+    onPlay(selectPlaylistTracks(store.getState(), playlist), index);
 
   async function removeItem(itemId) {
     const { isSuccess, result } = await runAction(
@@ -65,7 +65,7 @@ export function ManualTrackList({ playlistId, header, onPlay }) {
       renderTrailing={track =>
         items.length > 1 && <DragHandle index={index} title={track.title} />
       }
-      onPlay={() => onPlay(index)}
+      onPlay={() => playFromIndex(index)}
     />
   );
 
@@ -76,7 +76,9 @@ export function ManualTrackList({ playlistId, header, onPlay }) {
       onMove={(item, toIndex) =>
         runAction(movePlaylistItem({ itemId: item.id, toIndex }))
       }
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <SummaryHeader playlist={playlist} onPlay={() => playFromIndex(0)} />
+      }
       ListEmptyComponent={
         <EmptyState
           icon="listAdd"
