@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { Artwork } from '../components/library/Artwork';
+import { TrackRating } from '../components/library/TrackRating';
 import { Sheet } from '../components/overlay/Sheet';
 import { SheetList } from '../components/overlay/SheetList';
-import { PinnedRating } from '../components/player/PinnedRating';
 import { Button } from '../components/ui/Button';
 import { Caption, Heading, Label, Text } from '../components/ui/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
@@ -50,7 +50,7 @@ function AlbumSummary({ album }) {
 function UnratedTrack({ track }) {
   return (
     <View style={styles.track}>
-      <PinnedRating
+      <TrackRating
         isCompact
         trackId={track.id}
         label={`Rating for ${track.title}`}

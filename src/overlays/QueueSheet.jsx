@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Sheet } from '../components/overlay/Sheet';
 import { SheetList } from '../components/overlay/SheetList';
 import {
+  selectIsPlayerOpen,
   selectQueueIndex,
   selectQueueName,
   selectQueueTrackIds,
@@ -27,6 +28,14 @@ export function QueueSheet({ onClose }) {
   );
   const [expandedRow, setExpandedRow] = useState(null);
   const isFullHeight = trackIds.length > MAX_FITTED_ROW_COUNT;
+
+  // Navigation minimises the player, and this sheet would cover the new screen.
+  const isPlayerOpen = useSelector(selectIsPlayerOpen);
+  useEffect(() => {
+    if (!isPlayerOpen) {
+      onClose();
+    }
+  }, [isPlayerOpen, onClose]);
 
   function renderRow(trackId, index, key) {
     const isExpanded =

@@ -9,8 +9,8 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { TrackRating } from '../../components/library/TrackRating';
 import { useOverlay } from '../../components/overlay/OverlayContext';
-import { PinnedRating } from '../../components/player/PinnedRating';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import {
   selectIsInputActive,
@@ -44,9 +44,10 @@ export function NowPlaying({
   const [note, setNote] = useState({ isOpen: false, trackId: null });
   const [isSeeking, setIsSeeking] = useState(false);
   const layout = usePlayerLayout(note.isOpen);
-  const { dimStyle, ignoresTap, registerInput } = useDimming(
-    isOpen && !(isCovered || isInputActive || isSeeking || hasFailed),
-  );
+  const { dimStyle, ignoresTap, registerInput } = useDimming({
+    canDim: isOpen && !(isCovered || note.isOpen || hasFailed),
+    isTouched: isInputActive || isSeeking,
+  });
   useAppStateChange(registerInput);
 
   const openNote = () => setNote({ isOpen: true, trackId: track.id });
@@ -60,6 +61,9 @@ export function NowPlaying({
     closeNote();
     callback();
   };
+
+  const openQueue = () =>
+    openSheet(QueueSheet, { scheme: 'dark' }).then(registerInput);
 
   function handleTouchStart() {
     registerInput();
@@ -120,12 +124,10 @@ export function NowPlaying({
                 trackId={track.id}
                 isNoteOpen={note.isOpen}
                 onNotePress={note.isOpen ? closeNote : openNote}
-                onQueuePress={() =>
-                  openSheet(QueueSheet, { scheme: 'dark' }).then(registerInput)
-                }
+                onQueuePress={closeNoteBefore(openQueue)}
               />
               <View style={styles.rating}>
-                <PinnedRating trackId={track.id} ignoresTap={ignoresTap} />
+                <TrackRating trackId={track.id} ignoresTap={ignoresTap} />
               </View>
             </Animated.View>
           </View>

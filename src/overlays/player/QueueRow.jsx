@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { TrackRating } from '../../components/library/TrackRating';
 import { useOverlay } from '../../components/overlay/OverlayContext';
-import { PinnedRating } from '../../components/player/PinnedRating';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
@@ -86,7 +86,7 @@ export function QueueRow({
       </View>
       {isExpanded && (
         <View style={styles.slider}>
-          <PinnedRating
+          <TrackRating
             isCompact
             trackId={trackId}
             label={`Rating for ${track.title}`}

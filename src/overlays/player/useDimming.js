@@ -25,22 +25,24 @@ function useIsScreenReaderEnabled() {
 }
 
 /**
- * Fades `dimStyle` after a time without `registerInput()`, while `canDim`.
- * `ignoresTap` holds from then until the input after the one that restores it.
+ * Fades `dimStyle` after a time without `registerInput()`, while `canDim` and not
+ * `isTouched`. `ignoresTap` holds from then until the input after the one that
+ * restores it. `isTouched` restores nothing: a slider can report its touch before
+ * `registerInput()` has read the dimmed state.
  */
-export function useDimming(canDim) {
+export function useDimming({ canDim, isTouched }) {
   const isEnabled = !useIsScreenReaderEnabled() && canDim;
   const [isDimmed, setIsDimmed] = useState(false);
   const [lastInput, setLastInput] = useState({ wasDimmed: false });
 
+  useEffect(() => setIsDimmed(false), [isEnabled, lastInput]);
   useEffect(() => {
-    setIsDimmed(false);
-    if (!isEnabled) {
+    if (!isEnabled || isTouched) {
       return undefined;
     }
     const timeoutId = setTimeout(() => setIsDimmed(true), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [isEnabled, lastInput]);
+  }, [isEnabled, isTouched, lastInput]);
 
   const dimStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isDimmed ? DIMMED_OPACITY : 1, {
