@@ -62,6 +62,8 @@ const hermesRules = {
       { property: 'isDisjointFrom' },
       { property: 'intersection' },
       { property: 'symmetricDifference' },
+      { property: 'throwIfAborted' },
+      { object: 'AbortSignal' },
       { object: 'Array', property: 'fromAsync' },
       { object: 'Intl', property: 'ListFormat' },
       { object: 'Intl', property: 'PluralRules' },
@@ -71,6 +73,7 @@ const hermesRules = {
       { object: 'Object', property: 'groupBy' },
       { object: 'Promise', property: 'withResolvers' },
       { object: 'RegExp', property: 'escape' },
+      { object: 'URL', property: 'canParse' },
     ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE })),
   ],
 };
