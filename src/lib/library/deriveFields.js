@@ -2,8 +2,8 @@ import { isShallowEqual } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { diffTables, getRow, getRows } from '../tables/table';
 import { createSortKey } from '../text';
+import { sortAlbumTracks } from './albumOrder';
 import { updateAlbumSummary } from './albumSummary';
-import { compareTracksByPlayOrder } from './order';
 import {
   getAlbumTitle,
   getArtistName,
@@ -67,7 +67,7 @@ function* collectAffectedAlbums(
 }
 
 function deriveTrackIds(transaction, album, tracks) {
-  const trackIds = tracks.sort(compareTracksByPlayOrder).map(track => track.id);
+  const trackIds = sortAlbumTracks(album.id, tracks).map(track => track.id);
   if (!isShallowEqual(album.trackIds, trackIds)) {
     transaction.updateRow('albums', album.id, { trackIds });
   }
