@@ -67,10 +67,10 @@ it.each(['between scans', 'during a scan'])(
     const { writeRows, scanRecords, getTracks } =
       await createScanHarness(RECORDS);
     const linkFiles = () =>
-      writeRows(
-        ({ updateRow }) => updateRow('tracks', 0, { missing: true }),
-        'linkFiles',
-      );
+      writeRows(({ updateRow }) => {
+        updateRow('tracks', 0, { missing: true });
+        return new Map();
+      }, 'linkFiles');
     await (timing === 'between scans'
       ? linkFiles()
       : scanRecords(() => linkFiles().then(() => RECORDS)));

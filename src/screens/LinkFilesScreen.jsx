@@ -1,5 +1,33 @@
+import { useSelector } from 'react-redux';
 import { DetailScreen } from '../components/nav/Screen';
+import { Spinner } from '../components/ui/ProgressBar';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import { CandidatePicker } from './linkFiles/CandidatePicker';
+import { PairReview } from './linkFiles/PairReview';
 
-export function LinkFilesScreen() {
-  return <DetailScreen />;
+/**
+ * Params: `{ albumId }` or `{ trackId }`, the missing music. Picking its replacement
+ * pushes the route again with `newId`, the id of that album or track.
+ */
+export function LinkFilesScreen({ navigation, route }) {
+  const { albumId, trackId, newId } = route.params;
+  if (!useSelector(selectIsHydrated)) {
+    return (
+      <DetailScreen>
+        <Spinner />
+      </DetailScreen>
+    );
+  }
+  return newId === undefined ? (
+    <CandidatePicker
+      albumId={albumId}
+      trackId={trackId}
+      onPick={id =>
+        navigation.isFocused() &&
+        navigation.push('LinkFiles', { ...route.params, newId: id })
+      }
+    />
+  ) : (
+    <PairReview albumId={albumId} trackId={trackId} newId={newId} />
+  );
 }

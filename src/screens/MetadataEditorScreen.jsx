@@ -1,5 +1,31 @@
+import { useSelector } from 'react-redux';
 import { DetailScreen } from '../components/nav/Screen';
+import { Spinner } from '../components/ui/ProgressBar';
+import {
+  selectAlbumMetadata,
+  selectTrackMetadata,
+} from '../store/metadata/selectors';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import { AlbumEditor } from './metadata/AlbumEditor';
+import { TrackEditor } from './metadata/TrackEditor';
 
-export function MetadataEditorScreen() {
-  return <DetailScreen />;
+/** Params: `{ albumId }` or `{ trackId }`. */
+export function MetadataEditorScreen({ route }) {
+  const { albumId, trackId } = route.params;
+  const isAlbum = trackId === undefined;
+  const metadata = useSelector(
+    state =>
+      selectIsHydrated(state) &&
+      (isAlbum
+        ? selectAlbumMetadata(state, albumId)
+        : selectTrackMetadata(state, trackId)),
+  );
+  if (!metadata) {
+    return <DetailScreen>{metadata !== null && <Spinner />}</DetailScreen>;
+  }
+  return isAlbum ? (
+    <AlbumEditor key={albumId} albumId={albumId} metadata={metadata} />
+  ) : (
+    <TrackEditor key={trackId} trackId={trackId} metadata={metadata} />
+  );
 }

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import { memoizeByIdentity } from '../utils/collections';
 import { backupSlice } from './backup/backupSlice';
+import { withLinkedTracks } from './link/withLinkedTracks';
 import { lockSlice } from './lock/lockSlice';
 import { playbackSlice } from './playback/playbackSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
@@ -19,7 +20,7 @@ const reducer = combineSlices(
   storageSlice,
   preferencesSlice,
   scanSlice,
-  playbackSlice,
+  withLinkedTracks(playbackSlice),
   lockSlice,
   backupSlice,
   ratingImportSlice,

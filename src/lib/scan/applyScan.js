@@ -1,4 +1,7 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { joinAlbumIfEmptied } from '../library/albumJoins';
+import { resolveAlbum } from '../library/overrides';
+import { getRows } from '../tables/table';
 import { matchFiles } from './matchFiles';
 import { assertTrackCount } from './trackLimit';
 import { upsertRow, writeGroups } from './writeGroups';
@@ -8,7 +11,7 @@ import { upsertRow, writeGroups } from './writeGroups';
  * result of `groupSourceRecords`, which it does not modify. It returns
  * `{ addedCount, missingCount, returnedCount }`, counting this scan's changes.
  */
-export function* applyScan(transaction, library, areSourceIdsInDoubt) {
+export function* applyScan(transaction, library, areSourceIdsInDoubt, at) {
   const matches = yield* scaleProgress(
     matchFiles(transaction.baseTables, library.files, areSourceIdsInDoubt),
     0,
@@ -18,7 +21,7 @@ export function* applyScan(transaction, library, areSourceIdsInDoubt) {
   // Missing tracks count too: a backup of more rows could not be restored.
   assertTrackCount(library.files.length + unmatchedTracks.length);
   const { artistIdsByKey, rowIdsByAlbum, remapArtistId } = yield* scaleProgress(
-    writeGroups(transaction, library, matches),
+    writeGroups(transaction, library, matches, at),
     0.45,
     0.45,
   );
@@ -62,5 +65,22 @@ export function* applyScan(transaction, library, areSourceIdsInDoubt) {
 
   yield* scaleProgress(forEachInBatches(library.files, writeFile), 0.5, 0.95);
   yield* scaleProgress(forEachInBatches(unmatchedTracks, markMissing), 0.95, 1);
+  // An album may be left with only the files that the user moved elsewhere.
+  yield* scaleProgress(
+    forEachInBatches(
+      getRows(
+        transaction.tables.tracks,
+        track => track.overrideAlbumId !== null,
+      ),
+      ({ albumId, overrideAlbumId }) =>
+        joinAlbumIfEmptied(
+          transaction,
+          resolveAlbum(transaction.tables, albumId).id,
+          overrideAlbumId,
+        ),
+    ),
+    1,
+    1,
+  );
   return counts;
 }

@@ -1,6 +1,6 @@
 import { forEachInBatches } from '../../utils/tasks';
+import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
 import { getRows } from '../tables/table';
-import { joinEmptiedAlbum, undoScanJoin } from './albumJoins';
 import { assignRows } from './assignRows';
 import { findHighestCount } from './collections';
 import { countVotes } from './countVotes';
@@ -75,7 +75,6 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
       year: album.year,
       artworkUri: album.artworkUri,
     });
-    undoScanJoin(transaction, row);
     rowIdsByAlbum.set(album, row.id);
   });
   return rowIdsByAlbum;
@@ -86,7 +85,7 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
  * `rowIdsByAlbum`, and `remapArtistId`, which gives the row that now has a stored
  * artist's name.
  */
-export function* writeGroups(transaction, { artists, albums }, matches) {
+export function* writeGroups(transaction, { artists, albums }, matches, at) {
   const { storedLibrary } = matches;
   const { getArtistVotes, getAlbumVotes } = yield* countVotes(albums, matches);
   const artistIdsByKey = yield* writeArtists(
@@ -106,6 +105,10 @@ export function* writeGroups(transaction, { artists, albums }, matches) {
     artistIdsByKey.get(storedLibrary.getArtistKey(artistId)) ?? artistId;
 
   const scannedAlbumIds = new Set(rowIdsByAlbum.values());
+  getRows(
+    transaction.baseTables.albums,
+    row => row.joinedByScan && scannedAlbumIds.has(row.id),
+  ).forEach(row => clearAlbumJoin(transaction, row.id, at));
   const unscannedAlbums = getRows(
     transaction.baseTables.albums,
     row => !scannedAlbumIds.has(row.id),
@@ -120,7 +123,7 @@ export function* writeGroups(transaction, { artists, albums }, matches) {
           count,
         ]),
       );
-      joinEmptiedAlbum(transaction, id, findHighestCount(countsByAlbumId));
+      joinRetaggedAlbum(transaction, id, findHighestCount(countsByAlbumId));
     }
   });
   return { artistIdsByKey, rowIdsByAlbum, remapArtistId };

@@ -35,12 +35,13 @@ export const writeScan = createSlicedWriteThunk(
   function* (
     transaction,
     { library, persistedChanges = { snapshot: null } },
-    { state },
+    { at, state },
   ) {
     const counts = yield* applyScan(
       transaction,
       library,
       selectAreSourceIdsInDoubt(state),
+      at,
     );
     return { counts, persistedChanges };
   },

@@ -1,0 +1,63 @@
+import {
+  deserializeBackup,
+  serializeBackup,
+} from '../../../src/lib/backup/backupFile';
+import {
+  selectAlbum,
+  selectAlbumTracks,
+} from '../../../src/store/library/entitySelectors';
+import { selectAlbumList } from '../../../src/store/library/listSelectors';
+import { selectAlbumNotes } from '../../../src/store/notes/selectors';
+import { runToCompletion } from '../../../src/utils/tasks';
+import { createScanHarness } from '../../scan/support/scanHarness';
+import { START_TIME } from '../../support/createTestStore';
+
+/** `createScanHarness`, with shortcuts for editing and for reading what the user sees. */
+export async function createEditHarness(records) {
+  const harness = await createScanHarness(records);
+  const { dispatch, getState } = harness.store;
+  const listAlbums = () =>
+    selectAlbumList(getState(), 'alphabetical').map(({ id }) =>
+      selectAlbum(getState(), id),
+    );
+  const listTracks = albumId => selectAlbumTracks(getState(), albumId);
+
+  return {
+    ...harness,
+    dispatch,
+    getState,
+    listAlbums,
+    listTracks,
+    readAlbum: albumId => selectAlbum(getState(), albumId),
+    listAlbumNotes: albumId =>
+      selectAlbumNotes(getState(), albumId)
+        .map(note => note.body)
+        .sort(),
+
+    /** One line per listed album: "artist / title: track, track". */
+    summarizeLibrary: () =>
+      listAlbums().map(({ id, artistName, title }) => {
+        const trackTitles = listTracks(id).map(track => track.title);
+        return `${artistName} / ${title}: ${trackTitles.join(', ')}`;
+      }),
+
+    /** Dispatches an edit, and confirms the join that it proposes with `choices`. */
+    async saveEdit(createThunk, argument, choices) {
+      const proposal = await dispatch(createThunk(argument));
+      if (proposal !== null) {
+        const decision = { targetId: proposal.targetId, ...choices };
+        await dispatch(createThunk({ ...argument, decision }));
+      }
+      return proposal;
+    },
+
+    restoreOwnBackup() {
+      const chunks = runToCompletion(
+        serializeBackup(harness.getTables(), START_TIME),
+      );
+      return harness.restoreTables(
+        runToCompletion(deserializeBackup(chunks.join(''))).tables,
+      );
+    },
+  };
+}

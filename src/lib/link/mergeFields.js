@@ -1,0 +1,14 @@
+export const pickFields = (row, fields) =>
+  Object.fromEntries(fields.map(field => [field, row[field]]));
+
+/** For each field of `defaults`, the value of `row`, or of `newRow` where that is the default. */
+export const mergeEdits = (row, newRow, defaults) =>
+  Object.fromEntries(
+    Object.entries(defaults).map(([field, defaultValue]) => [
+      field,
+      row[field] === defaultValue ? newRow[field] : row[field],
+    ]),
+  );
+
+export const getLatestTime = (left, right) =>
+  left === null || right > left ? right : left;

@@ -1,0 +1,163 @@
+import {
+  clearAlbumJoin,
+  copyJoinedScore,
+  joinAlbum,
+} from '../library/albumJoins';
+import {
+  getAlbumArtist,
+  getAlbumTitle,
+  getAlbumTracks,
+  getAlbumYear,
+  resolveAlbum,
+  resolveArtist,
+} from '../library/overrides';
+import { formatIntegerField, parseChanges, writeOverride } from './fields';
+import { findAlbums, findOrInsertArtist, getAlbumArtistName } from './lookup';
+import {
+  followDepartedTracks,
+  getJoinedAlbums,
+  proposeJoin,
+  returnTrack,
+} from './membership';
+
+export const NO_ALBUM_OVERRIDES = {
+  overrideArtistId: null,
+  overrideTitle: null,
+  overrideYear: null,
+};
+
+const getTexts = (tables, album) => ({
+  title: getAlbumTitle(album),
+  artist: getAlbumArtistName(tables, album),
+  year: formatIntegerField(getAlbumYear(album)),
+});
+
+const getMovedTracks = (tables, album) =>
+  getAlbumTracks(tables, album).filter(track => track.overrideAlbumId !== null);
+
+/** Returns the text of an album's fields, now and originally, and what was joined or moved to it. */
+export function describeAlbum(tables, albumId) {
+  const album = resolveAlbum(tables, albumId);
+  const joinedAlbums = getJoinedAlbums(tables, album).map(row => ({
+    id: row.id,
+    ...getTexts(tables, row),
+  }));
+  const movedTrackCount = getMovedTracks(tables, album).length;
+  return {
+    values: getTexts(tables, album),
+    originals: getTexts(tables, { ...album, ...NO_ALBUM_OVERRIDES }),
+    joinedAlbums,
+    movedTrackCount,
+    isEdited:
+      Object.keys(NO_ALBUM_OVERRIDES).some(field => album[field] !== null) ||
+      joinedAlbums.length + movedTrackCount > 0,
+  };
+}
+
+/** Another album that the changed artist or title now names, preferably of the same year. */
+function findJoinTarget(tables, album, changes) {
+  if (changes.artist === undefined && changes.title === undefined) {
+    return undefined;
+  }
+  const { artist, title, year } = { ...getTexts(tables, album), ...changes };
+  const targets = findAlbums(tables, artist, title).filter(
+    ({ id }) => id !== album.id,
+  );
+  return (
+    targets.find(target => getAlbumYear(target) === Number(year)) ?? targets[0]
+  );
+}
+
+export function writeAlbumYear(transaction, album, year) {
+  writeOverride(
+    transaction,
+    'albums',
+    album.id,
+    'overrideYear',
+    year,
+    album.year,
+  );
+}
+
+function writeAlbumArtist(transaction, album, name) {
+  const { tables } = transaction;
+  const originalArtist = resolveArtist(tables, album.artistId);
+  const artist = findOrInsertArtist(
+    transaction,
+    name,
+    getAlbumArtist(tables, album),
+    originalArtist,
+  );
+  writeOverride(
+    transaction,
+    'albums',
+    album.id,
+    'overrideArtistId',
+    artist.id,
+    originalArtist.id,
+  );
+}
+
+/**
+ * Saves `texts` and returns null. If they name another album, it writes nothing and
+ * returns the result of `proposeJoin`, until `decision` answers that with
+ * `{ targetId, staysSeparate, usesOwnScore }`. A joined album keeps its previous
+ * artist and title, which it shows again when separated.
+ */
+export function applyAlbumEdit(
+  transaction,
+  { albumId, texts, decision },
+  { at },
+) {
+  const { tables } = transaction;
+  const album = resolveAlbum(tables, albumId);
+  const changes = parseChanges(texts, describeAlbum(tables, albumId));
+  const target = findJoinTarget(tables, album, changes);
+  if (target !== undefined && decision?.targetId !== target.id) {
+    return proposeJoin(tables, album, getAlbumTracks(tables, album), target);
+  }
+
+  if (target !== undefined && !decision.staysSeparate) {
+    joinAlbum(transaction, album.id, target.id);
+    writeAlbumYear(transaction, target, changes.year);
+    if (decision.usesOwnScore) {
+      copyJoinedScore(transaction, album.id, at);
+    }
+    return null;
+  }
+
+  writeOverride(
+    transaction,
+    'albums',
+    album.id,
+    'overrideTitle',
+    changes.title,
+    album.title,
+  );
+  writeAlbumYear(transaction, album, changes.year);
+  if (changes.artist !== undefined) {
+    writeAlbumArtist(transaction, album, changes.artist);
+  }
+  return null;
+}
+
+/** Takes the id of one of the `joinedAlbums` of `describeAlbum`. */
+export function applyAlbumSeparation(transaction, joinedAlbumId, { at }) {
+  const album = resolveAlbum(transaction.tables, joinedAlbumId);
+  clearAlbumJoin(transaction, joinedAlbumId, at);
+  followDepartedTracks(transaction, album);
+}
+
+/** Clears an album's overrides, separates its joined albums and returns the tracks moved to it. */
+export function clearAlbumEdits(transaction, albumId, { at }) {
+  const { baseTables } = transaction;
+  const album = resolveAlbum(baseTables, albumId);
+  getJoinedAlbums(baseTables, album).forEach(({ id }) =>
+    clearAlbumJoin(transaction, id, at),
+  );
+  getMovedTracks(baseTables, album).forEach(track =>
+    returnTrack(transaction, track, at),
+  );
+  transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
+  followDepartedTracks(transaction, album);
+}

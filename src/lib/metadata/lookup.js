@@ -1,0 +1,67 @@
+// Finds artists and albums by the names that the user sees, ignoring case and accents.
+import { hasTracks } from '../library/albumStatus';
+import {
+  getAlbumArtist,
+  getAlbumTitle,
+  getArtistName,
+  resolveArtist,
+} from '../library/overrides';
+import { createMatchKey } from '../scan/names';
+import { getRows } from '../tables/table';
+import { createSortKey } from '../text';
+
+export const isSameName = (left, right) =>
+  createMatchKey(left) === createMatchKey(right);
+
+export const getAlbumArtistName = (tables, album) =>
+  getArtistName(getAlbumArtist(tables, album));
+
+function findRowsByName(table, getName, name) {
+  // The stored sort key rules out most rows without folding their names.
+  const sortKey = createSortKey(name);
+  return getRows(
+    table,
+    row => row.sortKey === sortKey && isSameName(getName(row), name),
+  );
+}
+
+export const findAlbums = (tables, artistName, title) =>
+  findRowsByName(tables.albums, getAlbumTitle, title).filter(
+    album =>
+      hasTracks(album) &&
+      isSameName(getAlbumArtistName(tables, album), artistName),
+  );
+
+function isArtistCredited(tables, artist) {
+  const isCredited = row =>
+    resolveArtist(tables, row.overrideArtistId ?? row.artistId) === artist;
+  return (
+    getRows(tables.albums, isCredited).some(hasTracks) ||
+    getRows(tables.tracks, isCredited).length > 0
+  );
+}
+
+export const findArtists = (tables, name) =>
+  findRowsByName(tables.artists, getArtistName, name).filter(artist =>
+    isArtistCredited(tables, artist),
+  );
+
+/**
+ * Returns the artist that a changed artist field names. Another spelling of
+ * `currentArtist` is a new artist, or the edit would have no effect.
+ */
+export function findOrInsertArtist(
+  transaction,
+  name,
+  currentArtist,
+  originalArtist,
+) {
+  const artists = findArtists(transaction.tables, name);
+  return (
+    [originalArtist, ...artists].find(
+      artist => getArtistName(artist) === name,
+    ) ??
+    artists.find(artist => artist.id !== currentArtist.id) ??
+    transaction.insertRow('artists', { name })
+  );
+}

@@ -1,0 +1,63 @@
+// How joins and moves placed tracks on an album, and where they came from.
+import {
+  clearAlbumJoin,
+  getJoinChain,
+  joinAlbumIfEmptied,
+} from '../library/albumJoins';
+import { hasRepeatedPositions } from '../library/albumOrder';
+import { getAlbumTracks, getTrackAlbum } from '../library/overrides';
+import { getRow } from '../tables/table';
+
+const isJoinedByUser = album =>
+  album.joinedAlbumId !== null && !album.joinedByScan;
+
+/** The albums that the user joined to `album` and that add tracks to it. */
+export function getJoinedAlbums(tables, album) {
+  const albums = getAlbumTracks(tables, album).flatMap(track =>
+    getJoinChain(tables, track.overrideAlbumId ?? track.albumId),
+  );
+  return Array.from(new Set(albums)).filter(isJoinedByUser);
+}
+
+/**
+ * The album that a track returns to. An album that is joined only because all its
+ * tracks moved away counts as separate.
+ */
+export function getOriginalAlbum(tables, track) {
+  const chain = getJoinChain(tables, track.albumId);
+  const isEmptied = album =>
+    isJoinedByUser(album) &&
+    !getJoinedAlbums(tables, chain.at(-1)).includes(album);
+  return chain.find(isEmptied) ?? chain.at(-1);
+}
+
+export function returnTrack(transaction, track, at) {
+  const { id } = getOriginalAlbum(transaction.baseTables, track);
+  clearAlbumJoin(transaction, id, at);
+  transaction.updateRow('tracks', track.id, { overrideAlbumId: null });
+}
+
+/** If every track has left `album`, joins it to the first one's album. Returns whether it did. */
+export function followDepartedTracks(transaction, album) {
+  const { tables } = transaction;
+  const track = getRow(tables.tracks, album.trackIds[0]);
+  return (
+    track !== null &&
+    joinAlbumIfEmptied(transaction, album.id, getTrackAlbum(tables, track).id)
+  );
+}
+
+/** What the user must confirm before `tracks` of `album` go to `target`. */
+export function proposeJoin(tables, album, tracks, target) {
+  return {
+    targetId: target.id,
+    // An album that keeps some tracks also keeps its override.
+    ownScore:
+      tracks.length === album.trackIds.length ? album.manualScore : null,
+    targetScore: target.manualScore,
+    hasNumberConflict: hasRepeatedPositions(
+      tracks,
+      getAlbumTracks(tables, target),
+    ),
+  };
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { PageList } from '../../components/nav/PageScroll';
+import { DetailScreen } from '../../components/nav/Screen';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useRunAction } from '../../hooks/useRunAction';
+import { getTrackTitle } from '../../lib/library/overrides';
+import { linkFiles } from '../../store/link/thunks';
+import { formatCount } from '../../utils/format';
+import { ToolbarButton } from '../metadata/editorParts';
+import { NewTrackSheet } from './NewTrackSheet';
+import { PairRow } from './PairRow';
+import { ReviewHeader } from './ReviewHeader';
+import { useLinkDraft } from './useLinkDraft';
+
+// The picker and this review.
+const LINK_ROUTE_COUNT = 2;
+
+export function PairReview({ albumId, trackId, newId }) {
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const { openSheet, showToast } = useOverlay();
+  const isAlbum = trackId === undefined;
+  const draft = useLinkDraft(isAlbum, trackId ?? albumId, newId);
+  // 'reviewing', 'linking' or 'linked'
+  const [status, setStatus] = useState('reviewing');
+  const { pairs, manualScore } = draft;
+  const countText = formatCount(pairs.length, 'track');
+
+  useConfirmDiscard(
+    draft.hasChangedPairs && status === 'reviewing',
+    'The pairs you chose haven’t been linked.',
+  );
+  useEffect(() => {
+    if (status === 'linked') {
+      navigation.pop(LINK_ROUTE_COUNT);
+    }
+  }, [navigation, status]);
+
+  async function handleLinkPress() {
+    setStatus('linking');
+    const { isSuccess } = await runAction(linkFiles({ pairs, manualScore }));
+    setStatus(isSuccess ? 'linked' : 'reviewing');
+    if (isSuccess) {
+      showToast(`${countText} linked.`);
+    }
+  }
+
+  async function handleRowPress({ track, newTrack }) {
+    if (!isAlbum) {
+      navigation.goBack();
+      return;
+    }
+    const newTrackId = await openSheet(NewTrackSheet, {
+      title: getTrackTitle(track),
+      newTracks: draft.replacement.tracks,
+      selectedId: newTrack?.id ?? null,
+      pairedIds: new Set(pairs.map(pair => pair.newTrackId)),
+    });
+    if (newTrackId !== undefined) {
+      draft.chooseNewTrack(track.id, newTrackId);
+    }
+  }
+
+  if (status !== 'reviewing') {
+    return <DetailScreen />;
+  }
+  return (
+    <DetailScreen
+      toolbar={
+        <ToolbarButton
+          icon="link"
+          label={`Link ${countText}`}
+          disabled={pairs.length === 0 || draft.openChoiceCount > 0}
+          onPress={handleLinkPress}
+        />
+      }
+    >
+      <PageList
+        data={draft.rows}
+        renderItem={({ item: row }) => (
+          <PairRow
+            row={row}
+            onPress={() => navigation.isFocused() && handleRowPress(row)}
+            onRatingChange={rating => draft.chooseRating(row.id, rating)}
+          />
+        )}
+        ListHeaderComponent={<ReviewHeader draft={draft} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check"
+            title="Nothing to link"
+            message="The missing files are back on this device."
+          />
+        }
+      />
+    </DetailScreen>
+  );
+}

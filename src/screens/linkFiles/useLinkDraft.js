@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { hasScoreConflict } from '../../lib/link/applyLinks';
+import { hasRatingConflict } from '../../lib/link/mergeTracks';
+import { proposePairs } from '../../lib/link/proposePairs';
+import { selectLinkSides } from '../../store/link/selectors';
+
+/**
+ * The pairs under review. Each of `rows` is `{ id, track, newTrack, rating, needsRating }`
+ * for one missing track; `newTrack` is null while it has no pair.
+ */
+export function useLinkDraft(isAlbum, id, newId) {
+  const { missing, replacement } = useSelector(state =>
+    selectLinkSides(state, isAlbum, id, newId),
+  );
+  const [proposedIds] = useState(() =>
+    isAlbum
+      ? proposePairs(missing.tracks, replacement.tracks)
+      : { [id]: newId },
+  );
+  const [newIdsByTrackId, setNewIdsByTrackId] = useState(proposedIds);
+  const [ratingsByTrackId, setRatingsByTrackId] = useState({});
+  const [manualScore, setManualScore] = useState();
+
+  const newTracksById = new Map(
+    replacement.tracks.map(track => [track.id, track]),
+  );
+  const rows = missing.tracks.map(track => {
+    const newTrack = newTracksById.get(newIdsByTrackId[track.id]) ?? null;
+    const rating = ratingsByTrackId[track.id];
+    const needsRating =
+      newTrack !== null &&
+      hasRatingConflict(track, newTrack) &&
+      ![track.rating, newTrack.rating].includes(rating);
+    return { id: track.id, track, newTrack, rating, needsRating };
+  });
+  const pairs = rows
+    .filter(row => row.newTrack !== null)
+    .map(row => ({
+      trackId: row.id,
+      newTrackId: row.newTrack.id,
+      rating: row.rating,
+    }));
+  const hasScoreChoice =
+    pairs.length > 0 &&
+    hasScoreConflict(missing.album, replacement.album, pairs.length);
+
+  return {
+    missing,
+    replacement,
+    rows,
+    pairs,
+    hasScoreChoice,
+    manualScore,
+    setManualScore,
+    openChoiceCount:
+      rows.filter(row => row.needsRating).length +
+      (hasScoreChoice && manualScore === undefined ? 1 : 0),
+    hasChangedPairs: newIdsByTrackId !== proposedIds,
+    chooseRating: (trackId, rating) =>
+      setRatingsByTrackId(ratings => ({ ...ratings, [trackId]: rating })),
+    /** Any other track that had `newTrackId` loses its pair. */
+    chooseNewTrack: (trackId, newTrackId) =>
+      setNewIdsByTrackId(newIds => ({
+        ...Object.fromEntries(
+          Object.entries(newIds).filter(
+            ([, pairedId]) => pairedId !== newTrackId,
+          ),
+        ),
+        [trackId]: newTrackId,
+      })),
+  };
+}

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PageList } from '../../components/nav/PageScroll';
+import { DetailScreen } from '../../components/nav/Screen';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { Badge } from '../../components/ui/Badge';
+import { ListRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { Caption } from '../../components/ui/Text';
+import {
+  selectAlbum,
+  selectAlbumTracks,
+} from '../../store/library/entitySelectors';
+import { selectIsTrackEdited } from '../../store/metadata/selectors';
+import {
+  editAlbum,
+  revertAlbum,
+  separateAlbum,
+} from '../../store/metadata/thunks';
+import { joinDetails } from '../../utils/format';
+import { EditorForm, SaveButton } from './editorParts';
+import { JoinedRow } from './JoinedRow';
+import { MetadataField } from './MetadataField';
+import { useEditorScreen } from './useEditorScreen';
+
+function EditableTrackRow({ track }) {
+  const navigation = useNavigation();
+  const isEdited = useSelector(state => selectIsTrackEdited(state, track.id));
+  return (
+    <ListRow
+      leading={<Caption style={styles.number}>{track.number || ''}</Caption>}
+      title={track.title}
+      detail={joinDetails(
+        track.disc > 1 && `Disc ${track.disc}`,
+        track.artistId !== track.albumArtistId && track.artistName,
+      )}
+      numberOfLines={1}
+      trailing={isEdited && <Badge label="Edited" />}
+      hasChevron
+      onPress={() =>
+        navigation.isFocused() &&
+        navigation.push('MetadataEditor', { trackId: track.id })
+      }
+    />
+  );
+}
+
+const renderTrack = ({ item }) => <EditableTrackRow track={item} />;
+
+function JoinedAlbums({ editor }) {
+  const { showToast } = useOverlay();
+
+  async function handleSeparate({ id, title }) {
+    if ((await editor.runEdit(separateAlbum(id))).isSuccess) {
+      showToast(`“${title}” is its own album again.`);
+    }
+  }
+
+  return (
+    <Section title="Joined to this album">
+      {editor.metadata.joinedAlbums.map(album => (
+        <JoinedRow
+          key={album.id}
+          title={album.title}
+          detail={joinDetails(album.artist, album.year)}
+          onSeparate={() => handleSeparate(album)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function AlbumEditor({ albumId, metadata }) {
+  const album = useSelector(state => selectAlbum(state, albumId));
+  const tracks = useSelector(state => selectAlbumTracks(state, albumId));
+  const editor = useEditorScreen({
+    metadata,
+    createEditAction: edit => editAlbum({ albumId, ...edit }),
+    revertAction: revertAlbum(albumId),
+  });
+  const { dirtyFields } = editor.form.formState;
+
+  const header = (
+    <>
+      <EditorForm
+        editor={editor}
+        title="Edit album"
+        artworkUri={album.artworkUri}
+        albumTitle={album.title}
+      >
+        <MetadataField editor={editor} name="title" nextName="artist" />
+        <MetadataField
+          editor={editor}
+          name="artist"
+          nextName="year"
+          hint={
+            dirtyFields.artist && 'Only this album moves to the new artist.'
+          }
+        />
+        <MetadataField editor={editor} name="year" inputMode="numeric" />
+      </EditorForm>
+      {metadata.joinedAlbums.length > 0 && <JoinedAlbums editor={editor} />}
+      <Section title="Tracks" />
+    </>
+  );
+  return (
+    <DetailScreen toolbar={<SaveButton editor={editor} />}>
+      <PageList
+        data={tracks}
+        renderItem={renderTrack}
+        ListHeaderComponent={header}
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { minWidth: 16 },
+});

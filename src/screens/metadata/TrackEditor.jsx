@@ -1,0 +1,91 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PageScrollView } from '../../components/nav/PageScroll';
+import { DetailScreen } from '../../components/nav/Screen';
+import { TRACK_KIND_OPTIONS } from '../../components/scoring/TrackScoringControls';
+import { ChipGroup } from '../../components/ui/Chip';
+import { Caption, Label } from '../../components/ui/Text';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { editTrack, revertTrack } from '../../store/metadata/thunks';
+import { EditorForm, SaveButton } from './editorParts';
+import {
+  FIELD_LABELS,
+  formatOriginalHint,
+  MetadataField,
+} from './MetadataField';
+import { useEditorScreen } from './useEditorScreen';
+
+function KindField({ editor: { form, metadata } }) {
+  const { field } = useController({ control: form.control, name: 'kind' });
+  const hint = formatOriginalHint('kind', field.value, metadata.originals.kind);
+  return (
+    <View>
+      <Label aria-hidden>{FIELD_LABELS.kind}</Label>
+      <ChipGroup
+        label={FIELD_LABELS.kind}
+        options={TRACK_KIND_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {hint && <Caption>{hint}</Caption>}
+    </View>
+  );
+}
+
+export function TrackEditor({ trackId, metadata }) {
+  const track = useSelector(state => selectTrack(state, trackId));
+  const editor = useEditorScreen({
+    metadata,
+    isTrack: true,
+    createEditAction: edit => editTrack({ trackId, ...edit }),
+    revertAction: revertTrack(trackId),
+  });
+  const { dirtyFields } = editor.form.formState;
+
+  return (
+    <DetailScreen toolbar={<SaveButton editor={editor} />}>
+      <PageScrollView>
+        <EditorForm
+          editor={editor}
+          title="Edit track"
+          artworkUri={track.artworkUri}
+          albumTitle={track.albumTitle}
+        >
+          <MetadataField editor={editor} name="title" nextName="artist" />
+          <MetadataField editor={editor} name="artist" nextName="album" />
+          <MetadataField
+            editor={editor}
+            name="album"
+            nextName="year"
+            hint={dirtyFields.album && 'Only this track moves to that album.'}
+          />
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              <MetadataField
+                editor={editor}
+                name="year"
+                nextName="number"
+                inputMode="numeric"
+                hint={dirtyFields.year && 'For the whole album.'}
+              />
+            </View>
+            <View style={styles.column}>
+              <MetadataField
+                editor={editor}
+                name="number"
+                inputMode="numeric"
+              />
+            </View>
+          </View>
+          <KindField editor={editor} />
+        </EditorForm>
+      </PageScrollView>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: 12 },
+  column: { flex: 1 },
+});

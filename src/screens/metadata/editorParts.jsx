@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../components/library/Artwork';
+import { Button } from '../../components/ui/Button';
+import { Caption, Heading } from '../../components/ui/Text';
+
+/** A screen's main action. In the toolbar, the keyboard never covers it. */
+export function ToolbarButton(buttonProps) {
+  return (
+    <Button variant="primary" {...buttonProps} style={styles.toolbarButton} />
+  );
+}
+
+export function SaveButton({ editor }) {
+  return (
+    <ToolbarButton
+      label="Save"
+      disabled={!editor.canSave}
+      onPress={editor.submitForm}
+    />
+  );
+}
+
+/** `children` are the fields. */
+export function EditorForm({
+  editor,
+  title,
+  artworkUri,
+  albumTitle,
+  children,
+}) {
+  return (
+    <View style={styles.form}>
+      <View style={styles.header}>
+        <Artwork artworkUri={artworkUri} title={albumTitle} size={58} />
+        <View style={styles.texts}>
+          <Heading variant="pageTitle">{title}</Heading>
+          <Caption>Your files are never changed.</Caption>
+        </View>
+      </View>
+      {children}
+      <Button
+        label="Revert to original"
+        disabled={!editor.canRevert}
+        onPress={editor.revertEdits}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbarButton: {
+    minWidth: 92,
+    flexShrink: 1,
+    marginRight: 16,
+  },
+  form: { gap: 18, paddingTop: 12, paddingBottom: 10 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    marginBottom: 4,
+  },
+  texts: { flex: 1 },
+});
