@@ -64,7 +64,7 @@ export function Sheet({
 }) {
   const { isOpen, onClose } = useContext(SheetContext);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheetRef = useRef(null);
   const dismissSheet = () => onClose();
 
@@ -84,8 +84,9 @@ export function Sheet({
       onAccessibilityEscape={dismissSheet}
       style={[
         styles.content,
+        // Until the sheet is measured, a list without `maxHeight` mounts every row.
         isFullHeight
-          ? styles.fill
+          ? [styles.fill, { maxHeight: height }]
           : { paddingBottom: insets.bottom + sizes.gutter },
       ]}
     >
