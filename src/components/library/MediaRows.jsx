@@ -22,6 +22,7 @@ export function MediaRow({
   artworkTitle,
   artworkSize = 48,
   title,
+  titleLineCount = 1,
   detail,
   isMissing = false,
   trailing,
@@ -41,7 +42,7 @@ export function MediaRow({
         <Text
           variant="rowTitle"
           color={isMissing ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={titleLineCount}
         >
           {title}
         </Text>
@@ -81,6 +82,7 @@ export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
         artworkUri={album.artworkUri}
         artworkSize={58}
         title={album.title}
+        titleLineCount={2}
         detail={joinDetails(album.artistName, album.year)}
         isMissing={album.missing}
         trailing={<AlbumScore album={album} />}
