@@ -22,3 +22,6 @@ export function countChanges(changes, replacesConflicts) {
   });
   return counts;
 }
+
+export const hasChanges = counts =>
+  Object.values(counts).some(count => count > 0);

@@ -1,3 +1,57 @@
-export function ImportedScoreOffer() {
-  return null;
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Card';
+import { useRunAction } from '../../hooks/useRunAction';
+import { selectAlbum } from '../../store/library/entitySelectors';
+import { selectIsComputedScoreOffered } from '../../store/ratingImport/selectors';
+import { keepImportedScore } from '../../store/ratingImport/thunks';
+import { overrideAlbumScore } from '../../store/ratings/thunks';
+import { formatRating, formatScore } from '../../utils/format';
+
+function OfferNotice({ albumId }) {
+  const album = useSelector(state => selectAlbum(state, albumId));
+  const requestUnlock = useRequestUnlock();
+  const runAction = useRunAction();
+  const importedText = formatRating(album.score);
+  const computedText = formatScore(album.computedScore);
+
+  async function runProtectedAction(action) {
+    if (await requestUnlock()) {
+      await runAction(action);
+    }
+  }
+
+  return (
+    <Notice
+      icon="check"
+      title="Every track is rated"
+      detail={`Your ratings add up to ${computedText}, but the album still shows the ${importedText} you imported.`}
+      style={styles.notice}
+    >
+      <Button
+        label="Use computed score"
+        onPress={() =>
+          runProtectedAction(overrideAlbumScore({ albumId, manualScore: null }))
+        }
+      />
+      <Button
+        variant="plain"
+        label={`Keep ${importedText}`}
+        onPress={() => runProtectedAction(keepImportedScore(album.id))}
+      />
+    </Notice>
+  );
 }
+
+export function ImportedScoreOffer({ albumId }) {
+  const isOffered = useSelector(state =>
+    selectIsComputedScoreOffered(state, albumId),
+  );
+  return isOffered && <OfferNotice albumId={albumId} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { marginVertical: 8 },
+});

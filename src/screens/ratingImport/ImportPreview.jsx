@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { PageList } from '../../components/nav/PageScroll';
+import { PageTitle } from '../../components/nav/Screen';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/Chip';
+import { Section } from '../../components/ui/Section';
+import { Caption } from '../../components/ui/Text';
+import { countChanges, getChanges, hasChanges } from '../../lib/import/changes';
+import { selectReplacesConflicts } from '../../store/ratingImport/ratingImportSlice';
+import { applyImport } from '../../store/ratingImport/thunks';
+import { formatInteger, joinDetails } from '../../utils/format';
+import { ActionBar } from './ActionBar';
+import { ImportCounts } from './ImportCounts';
+import { ImportFailure } from './ImportFailure';
+import { ImportOptions } from './ImportOptions';
+import { PREVIEW_LISTS } from './previewLists';
+
+export function ImportPreview({ preview, isPlanning }) {
+  const { fileName, source, options, plan } = preview;
+  const dispatch = useDispatch();
+  const replacesConflicts = useSelector(selectReplacesConflicts);
+  const [listName, setListName] = useState(null);
+  const counts = useMemo(
+    () => countChanges(getChanges(plan), replacesConflicts),
+    [plan, replacesConflicts],
+  );
+  const needsDateOrder = source.hasAmbiguousDates && options.dateOrder === null;
+
+  const lists = PREVIEW_LISTS.filter(({ name }) => plan[name].length > 0);
+  const list = lists.find(({ name }) => name === listName) ?? lists[0];
+
+  const header = (
+    <>
+      <PageTitle
+        title="Review import"
+        description={joinDetails(fileName, source.formatName)}
+      />
+      <ImportFailure />
+      <ImportCounts counts={counts} />
+      <ImportOptions preview={preview} replacesConflicts={replacesConflicts} />
+      <Section title="In the file">
+        <ChipGroup
+          label="In the file"
+          options={lists.map(({ name, label }) => ({
+            value: name,
+            label: `${label} ${formatInteger(plan[name].length)}`,
+          }))}
+          value={list.name}
+          onChange={setListName}
+        />
+        <Caption style={styles.description}>{list.description}</Caption>
+      </Section>
+    </>
+  );
+
+  return (
+    <>
+      <PageList
+        data={plan[list.name]}
+        renderItem={list.renderItem}
+        ListHeaderComponent={header}
+      />
+      <ActionBar>
+        {needsDateOrder && (
+          <Caption style={styles.hint}>Choose the date order first.</Caption>
+        )}
+        <Button
+          variant="primary"
+          label="Apply import"
+          isBusy={isPlanning}
+          disabled={needsDateOrder || !hasChanges(counts)}
+          onPress={() => dispatch(applyImport())}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginTop: 4, marginBottom: 6 },
+  hint: { textAlign: 'center' },
+});

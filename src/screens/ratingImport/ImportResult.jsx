@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { PageScrollView } from '../../components/nav/PageScroll';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { hasChanges } from '../../lib/import/changes';
+import { ActionBar } from './ActionBar';
+import { ImportCounts } from './ImportCounts';
+import { useUndoImport } from './useUndoImport';
+
+const TITLE = 'Import complete';
+
+export function ImportResult({ counts }) {
+  const navigation = useNavigation();
+  const { isUndoing, startUndo } = useUndoImport();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(TITLE);
+  }, []);
+  return (
+    <>
+      <PageScrollView>
+        <EmptyState
+          icon="check"
+          title={TITLE}
+          message="You can undo it here or in Settings, until you close Verso or import again."
+        />
+        <ImportCounts counts={counts} />
+      </PageScrollView>
+      <ActionBar>
+        <Button
+          variant="primary"
+          label="Done"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+        {hasChanges(counts) && (
+          <Button label="Undo import" isBusy={isUndoing} onPress={startUndo} />
+        )}
+      </ActionBar>
+    </>
+  );
+}

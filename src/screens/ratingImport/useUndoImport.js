@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useRunAction } from '../../hooks/useRunAction';
+import { undoImport } from '../../store/ratingImport/thunks';
+
+export function useUndoImport() {
+  const runAction = useRunAction();
+  const { showToast } = useOverlay();
+  const [isUndoing, setIsUndoing] = useState(false);
+
+  async function startUndo() {
+    setIsUndoing(true);
+    const { isSuccess } = await runAction(undoImport());
+    setIsUndoing(false);
+    if (isSuccess) {
+      showToast('Import undone');
+    }
+  }
+  return { isUndoing, startUndo };
+}
