@@ -1,9 +1,13 @@
+import fc from 'fast-check';
 import {
   createItunesTrack,
   formatItunesLibrary,
 } from '../../dev/formatItunesLibrary';
+import { UserError } from '../../src/lib/errors';
+import { parseRatingFile } from '../../src/lib/import/parseRatingFile';
 import { MAX_FILE_BYTE_COUNT } from '../../src/lib/limits';
 import { formatDate } from '../../src/utils/format';
+import { runToCompletion } from '../../src/utils/tasks';
 import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
 import {
   createApp,
@@ -136,5 +140,31 @@ describe('a wrong or damaged file', () => {
       await expect(previewText(app, text, fileFields)).rejects.toThrow(message);
       expect(app.store.getState().tables).toBe(tables);
     },
+  );
+});
+
+it('reads any tags of an iTunes library, and refuses every truncation', () => {
+  const tracks = fc.array(
+    fc.record({
+      Name: fc.stringMatching(/^[a-zé🎧&<>"';#\]]{1,200}$/u),
+      Rating: fc.integer({ min: 1, max: 100 }),
+    }),
+    { minLength: 1, maxLength: 120, size: 'max' },
+  );
+  const parseText = text => runToCompletion(parseRatingFile(text));
+  fc.assert(
+    fc.property(tracks, fc.nat(), (expectedTracks, cutIndex) => {
+      const text = formatItunesLibrary(expectedTracks).trimEnd();
+      expect(
+        parseText(text).entries.map(entry => ({
+          Name: entry.title,
+          Rating: Number(entry.ratingText),
+        })),
+      ).toEqual(expectedTracks);
+      expect(() => parseText(text.slice(0, cutIndex % text.length))).toThrow(
+        UserError,
+      );
+    }),
+    { seed: 9, numRuns: 40 },
   );
 });

@@ -53,3 +53,10 @@ export const getColumn = ({ store }, tableName, field) =>
   getTableRows(store, tableName).map(row => row[field]);
 
 export const getRatings = app => getColumn(app, 'tracks', 'rating');
+
+/** The records of an album inside `directory`, so that its tags can repeat another's. */
+export const createEditionRecords = (directory, album) =>
+  createAlbumRecords(album).map(record => {
+    const path = `${directory}/${record.path}`;
+    return { ...record, path, sourceId: path };
+  });

@@ -12,8 +12,11 @@ import { readRows } from './csvRows';
 import { appendEntry } from './entries';
 import { inferScale } from './ratingValues';
 
-const UNRATED_PATTERN = /^(?:[-–—?]+|#?n\/?a|nr|none|null|unrated|not rated)$/i;
+const UNRATED_PATTERN =
+  /^(?:[-–—?]+|#?n\/?a|nan|nr|none|null|unrated|not rated)$/i;
 const INTEGER_PATTERN = /^\d+$/;
+// A year formatted as a number: "2,014".
+const GROUPED_YEAR_PATTERN = /^(\d)\D(\d{3})$/;
 
 /** Whether an unquoted delimiter, as in 7,5, split a cell of the row. */
 function hasSplitCell(cells, header) {
@@ -55,7 +58,7 @@ function appendRow(entries, header, cells, rowNumber) {
       getName('localizedPrefix', 'localizedArtist'),
     ],
     album: getText('album'),
-    year: parseYear(getText('year')),
+    year: parseYear(getText('year').replace(GROUPED_YEAR_PATTERN, '$1$2')),
     title: getText('title'),
     disc: parseDiscNumber(getText('disc')) || position.disc || position.side,
     number: position.number,

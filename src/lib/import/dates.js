@@ -14,6 +14,7 @@ const TIMESTAMP_PATTERN =
   /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d[\d:.]*) ?(Z|[+-]\d\d:\d\d)$/;
 const TIME_SUFFIX_PATTERN = /(?:T|,? +(?:at )?)\d\d?:\d\d.*$/;
 const WEEKDAY_PREFIX_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const DAY_SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+\d\d/;
 
 const FORMATS_BY_ORDER = {
@@ -87,6 +88,12 @@ export function parseDate(fullText, dateOrder) {
     ? parseTimestamp(timestampMatch)
     : parseDay(text, formats);
 
+  // Day 0 is in 1900 or 1904, depending on the workbook.
+  if (DAY_SERIAL_PATTERN.test(text)) {
+    return {
+      error: `“${text}” is a day number. Format its column as dates and save the file again.`,
+    };
+  }
   if (Number.isNaN(value)) {
     return { error: `“${text}” isn’t a date. Write it like 2024-03-21.` };
   }

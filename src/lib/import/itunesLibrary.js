@@ -95,6 +95,15 @@ function getRatingText(fields, key) {
   return text === '0' || fields.get(`${key} Computed`) === true ? '' : text;
 }
 
+function readPlays(fields) {
+  const playCount = Number(fields.get('Play Count') ?? 0);
+  const dateText = fields.get('Play Date UTC');
+  const lastPlayedAt = dateText === undefined ? null : Date.parse(dateText);
+  return Number.isSafeInteger(playCount) && !Number.isNaN(lastPlayedAt)
+    ? { playCount, lastPlayedAt }
+    : { error: 'Its play count or play date is damaged.' };
+}
+
 /** A task that returns the source for the text of a Library.xml. */
 export function* parseItunesLibrary(text) {
   const entries = [];
@@ -113,10 +122,9 @@ export function* parseItunesLibrary(text) {
     const year = parseYear(fields.get('Year'));
     const { number } = parseTrackNumber(fields.get('Track Number'));
     const ratingText = getRatingText(fields, 'Rating');
-    const playCount = Number(fields.get('Play Count'));
-    const lastPlayedAt = Date.parse(fields.get('Play Date UTC')) || null;
+    const hasPlays = fields.has('Play Count') || fields.has('Play Date UTC');
 
-    if (ratingText !== '' || playCount > 0 || lastPlayedAt !== null) {
+    if (ratingText !== '' || hasPlays) {
       appendEntry(entries, {
         artists,
         album,
@@ -126,8 +134,7 @@ export function* parseItunesLibrary(text) {
         number,
         durationSec: parseDuration(fields.get('Total Time') / 1000),
         ratingText,
-        playCount: Number.isSafeInteger(playCount) ? playCount : 0,
-        lastPlayedAt,
+        ...readPlays(fields),
       });
     }
 

@@ -1,4 +1,6 @@
+import { groupItems } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { getFileId } from '../export/csvFormat';
 import { hasTracks } from '../library/albumStatus';
 import {
   getAlbumTracks,
@@ -111,5 +113,19 @@ export function* createLibraryIndex(tables) {
     return removeDuplicates(tracks);
   }
 
-  return { findAlbums, findTracks, hasArtist };
+  let tracksByFileId = null;
+  function findFileTracks({ fileId }) {
+    tracksByFileId ??= groupItems(getRows(tables.tracks), getFileId);
+    return tracksByFileId.get(fileId) ?? [];
+  }
+
+  return {
+    findAlbums,
+    findTracks,
+    findFileTracks,
+    hasArtist,
+    hasAlbumTitle: (album, entry) => getTitledAlbums(entry).includes(album),
+    hasTrackTitle: (track, entry) =>
+      createTitleKey(track.title) === createTitleKey(entry.title),
+  };
 }

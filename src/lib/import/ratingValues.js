@@ -7,10 +7,13 @@ import {
   OVERRIDE_STEP,
   RATING_STEP,
 } from '../scoring';
+import { foldText } from '../text';
 
 // "7.5", "7,5", "4 stars", "8/10", "85%"
 const NUMBER_PATTERN =
-  /^['+]?(\d+(?:[.,]\d*)?|[.,]\d+)\s*(?:stars?|(%)|(?:\/|out of)\s*(5|10|100))?$/i;
+  /^['+]?(\d*[.,]?\d+(?:e[+-]\d+)?)\s*(?:stars?|(%)|(?:\/|out of)\s*(5|10|100))?$/i;
+// Bounds the backtracking of NUMBER_PATTERN.
+const MAX_NUMBER_LENGTH = 40;
 const STARS_PATTERN = /^(★*)(½?)☆*$/;
 
 const RULES = {
@@ -24,14 +27,18 @@ const RULES = {
 
 /** Returns `{ number, scale }`; `scale` is null unless `text` states it. */
 function parseNumber(text) {
-  const starsMatch = text === '' ? null : STARS_PATTERN.exec(text);
+  if (text === '' || text.length > MAX_NUMBER_LENGTH) {
+    return { number: NaN, scale: null };
+  }
+  const starsMatch = STARS_PATTERN.exec(text);
   if (starsMatch !== null) {
     return {
       number: starsMatch[1].length + starsMatch[2].length / 2,
       scale: null,
     };
   }
-  const [, digits, percentSign, scaleText] = NUMBER_PATTERN.exec(text) ?? [];
+  const [, digits, percentSign, scaleText] =
+    NUMBER_PATTERN.exec(foldText(text)) ?? [];
   return {
     number: Number(digits?.replace(',', '.')),
     scale: percentSign ? 100 : Number(scaleText) || null,

@@ -1,3 +1,4 @@
+import { isShallowEqual } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import {
   getRatingEventKind,
@@ -63,7 +64,11 @@ export function* revertImport(transaction, { oldTables, newTables }) {
     const newValue = getTargetValue(entity, newRow);
     const events = laterEventsByTarget.get(getTargetKey(entity, row.id));
     const isUntouched =
-      events === undefined && getTargetValue(entity, row) === newValue;
+      events === undefined &&
+      isShallowEqual(
+        getValueFields(entity, row),
+        getValueFields(entity, newRow),
+      );
     const fields = isUntouched ? getValueFields(entity, oldRow) : {};
     if (events !== undefined && oldValue !== newValue) {
       rebaseEvent(transaction, events[0], oldValue);

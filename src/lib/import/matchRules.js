@@ -1,0 +1,104 @@
+import {
+  getAlbumYear,
+  getTrackAlbum,
+  getTrackNumber,
+} from '../library/overrides';
+import { splitDiscLabel } from '../scan/discLabels';
+import {
+  createMatchKey,
+  isGenericTitleKey,
+  UNKNOWN_ALBUM_KEY,
+} from '../scan/names';
+
+// Encoders and players measure one recording differently by up to this much.
+const DURATION_TOLERANCE_SEC = 3;
+
+// Each comparison returns whether an entry and a row agree, or null when either
+// lacks the value.
+const compareYears = (entry, album) =>
+  entry.year === null || getAlbumYear(album) === null
+    ? null
+    : entry.year === album.year || entry.year === album.overrideYear;
+
+const compareDurations = (entry, track) =>
+  entry.durationSec === 0 || track.durationSec === 0
+    ? null
+    : Math.abs(entry.durationSec - track.durationSec) <= DURATION_TOLERANCE_SEC;
+
+const compareNumbers = (entry, track) =>
+  entry.number === 0 || getTrackNumber(track) === 0
+    ? null
+    : entry.number === track.number || entry.number === track.overrideNumber;
+
+function compareDiscs(entry, track) {
+  const disc = Math.max(entry.disc, splitDiscLabel(entry.album).disc);
+  return disc === 0 ? null : disc === track.disc;
+}
+
+const hasUnknownAlbum = entry =>
+  createMatchKey(entry.album) === UNKNOWN_ALBUM_KEY;
+
+/**
+ * Returns these functions of an entry, for each entity:
+ *
+ * - `findRows`: the rows with its names.
+ * - `findFileRows`: the rows with the file that a Verso export names.
+ * - `isRenamed`: whether such a row has other names, but is recognisably the same.
+ * - `isConsistent`: whether no other value of a row with its names differs.
+ * - `findDoubt`: why the only row with its names may be another one, or null.
+ */
+export const createMatchRules = (tables, index) => ({
+  album: {
+    findRows: index.findAlbums,
+    findFileRows: entry =>
+      index.findFileTracks(entry).map(track => getTrackAlbum(tables, track)),
+    isRenamed: (entry, album) =>
+      index.hasAlbumTitle(album, entry) || index.hasArtist(album, entry),
+    isConsistent: (entry, album) => compareYears(entry, album) !== false,
+    // A reissue has another year too, but an artist can have several self-titled albums.
+    findDoubt: (entry, album) =>
+      compareYears(entry, album) === false &&
+      index.hasArtist(album, { artists: [entry.album] })
+        ? 'year'
+        : null,
+  },
+  track: {
+    findRows: index.findTracks,
+    findFileRows: entry =>
+      index
+        .findFileTracks(entry)
+        .filter(track => compareDurations(entry, track) !== false),
+    isRenamed: (entry, track) =>
+      track.durationSec > 0 &&
+      track.durationSec === entry.durationSec &&
+      (index.hasTrackTitle(track, entry) ||
+        index.hasAlbumTitle(getTrackAlbum(tables, track), entry)),
+    isConsistent: (entry, track) =>
+      compareDurations(entry, track) !== false &&
+      compareNumbers(entry, track) !== false &&
+      compareDiscs(entry, track) !== false,
+    findDoubt(entry, track) {
+      const hasSameDuration = compareDurations(entry, track);
+      if (hasSameDuration === false) {
+        return 'duration';
+      }
+      const isGeneric = isGenericTitleKey(createMatchKey(entry.title));
+      if (isGeneric && hasUnknownAlbum(entry)) {
+        return 'untagged';
+      }
+      const hasOtherPosition =
+        compareNumbers(entry, track) === false ||
+        compareDiscs(entry, track) === false;
+      return hasOtherPosition && (isGeneric || !hasSameDuration)
+        ? 'position'
+        : null;
+    },
+    // A track's year and artist can differ from its album's, so they only break ties.
+    tieBreakers: [
+      (entry, track) =>
+        compareYears(entry, getTrackAlbum(tables, track)) !== false,
+      (entry, track) =>
+        track.artistId === null || index.hasArtist(track, entry),
+    ],
+  },
+});
