@@ -52,7 +52,7 @@ export function AccountScreen() {
           title="Account"
           description={
             account?.email ??
-            'An account keeps a backup of your ratings and notes in the cloud. Everything else works without one.'
+            'Sign in to back up your ratings and notes to the cloud. Nothing else needs an account.'
           }
         />
         {account ? <AccountDetails /> : <SignInForm />}

@@ -18,7 +18,7 @@ const BACKUP_TEXTS = {
 const SNAPSHOT_TEXTS = {
   title: 'Go back to this data?',
   datePrefix: 'This is your data as it was on',
-  columnLabel: 'Earlier data',
+  columnLabel: 'Earlier',
   successMessage: 'Earlier data restored',
 };
 

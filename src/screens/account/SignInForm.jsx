@@ -65,6 +65,15 @@ export function SignInForm({ canCreateAccount = true }) {
         onSubmitEditing={() => submitLogin()}
       />
       <FormError errors={form.formState.errors} />
+      {resetEmail !== null && (
+        <Notice
+          role="status"
+          aria-live="polite"
+          icon="check"
+          title="Check your email"
+          detail={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           variant="primary"
@@ -81,15 +90,6 @@ export function SignInForm({ canCreateAccount = true }) {
           />
         )}
       </View>
-      {resetEmail !== null && (
-        <Notice
-          role="status"
-          aria-live="polite"
-          icon="check"
-          title="Check your email"
-          detail={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
-        />
-      )}
     </View>
   );
 }

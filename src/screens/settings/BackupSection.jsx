@@ -61,6 +61,7 @@ export function BackupSection() {
       <OperationRow
         name="saveBackupFile"
         title="Save backup file"
+        detail="Works offline, without an account"
         icon="file"
       />
       <OperationRow

@@ -50,7 +50,7 @@ export function LockSection() {
     if (shouldEnable) {
       openSheet(NewPinSheet, {
         title: 'Choose a PIN',
-        successMessage: 'PIN lock is on.',
+        successMessage: 'PIN lock is on',
       });
     } else if (await requestUnlock()) {
       runAction(disableLock());
@@ -61,14 +61,14 @@ export function LockSection() {
     if (await requestUnlock()) {
       openSheet(NewPinSheet, {
         title: 'Choose a new PIN',
-        successMessage: 'PIN changed.',
+        successMessage: 'PIN changed',
       });
     }
   }
 
   function handleLockNowPress() {
     dispatch(unlockEnded());
-    showToast('Verso is locked.');
+    showToast('Verso is locked');
   }
 
   return (
