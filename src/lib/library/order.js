@@ -1,5 +1,5 @@
-// Comparators over rows. Each ends with the id, so none ties.
-import { compareStrings } from '../text';
+// Comparators over rows. Each ends with the id, so none ties. Those that sort
+// whole tables avoid helper calls, which Hermes does not inline.
 import { getAlbumScore, getAlbumYear, getTrackNumber } from './overrides';
 
 const UNKNOWN_YEAR = Number.MAX_SAFE_INTEGER;
@@ -7,15 +7,19 @@ const UNKNOWN_YEAR = Number.MAX_SAFE_INTEGER;
 /** Orders non-negative numbers from high to low, with null last. */
 export const compareDescending = (left, right) => (right ?? -1) - (left ?? -1);
 
-export const compareAlphabetically = (left, right) =>
-  compareStrings(left.sortKey, right.sortKey) || left.id - right.id;
+export function compareAlphabetically(left, right) {
+  if (left.sortKey < right.sortKey) {
+    return -1;
+  }
+  return left.sortKey === right.sortKey ? left.id - right.id : 1;
+}
 
 export const compareByLastPlayed = (left, right) =>
-  compareDescending(left.lastPlayedAt, right.lastPlayedAt) ||
+  (right.lastPlayedAt ?? -1) - (left.lastPlayedAt ?? -1) ||
   compareAlphabetically(left, right);
 
 export const compareAlbumsByRank = (left, right) =>
-  compareDescending(getAlbumScore(left), getAlbumScore(right)) ||
+  (getAlbumScore(right) ?? -1) - (getAlbumScore(left) ?? -1) ||
   right.ratedTrackCount - left.ratedTrackCount ||
   compareAlphabetically(left, right);
 
@@ -24,7 +28,7 @@ export const compareAlbumsByYear = (left, right) =>
     (getAlbumYear(right) ?? UNKNOWN_YEAR) || compareAlphabetically(left, right);
 
 export const compareTracksByRank = (left, right) =>
-  compareDescending(left.rating, right.rating) ||
+  (right.rating ?? -1) - (left.rating ?? -1) ||
   compareAlphabetically(left, right);
 
 export const compareTracksByPlayOrder = (left, right) =>
