@@ -11,6 +11,8 @@ import {
 import { waitForHydration } from '../storage/thunks';
 import { tablesChanged } from './tablesSlice';
 
+const MAX_SLICED_ATTEMPT_COUNT = 3;
+
 function commitTransaction(
   dispatch,
   { baseTables, tables },
@@ -55,7 +57,7 @@ export function createWriteThunk(
 /**
  * Like `createWriteThunk`, for a generator that runs in time slices; the action
  * creator takes `(argument, onProgress)`. If another write commits meanwhile, the
- * generator runs again, uninterrupted, on the new tables.
+ * generator runs again on the new tables; after repeated conflicts, uninterrupted.
  */
 export function createSlicedWriteThunk(
   cause,
@@ -88,14 +90,19 @@ export function createSlicedWriteThunk(
           commitTransaction(dispatch, transaction, cause, at, result);
       }
 
-      const commitSlicedRun = await runInSlices(
-        runTransaction(initialState),
-        onProgress,
-      );
-      const state = getState();
-      assertTablesGeneration(state, selectTablesGeneration(initialState));
-      return state.tables === initialState.tables
-        ? commitSlicedRun()
-        : runToCompletion(runTransaction(state))();
+      let state = initialState;
+      for (let attempt = 0; attempt < MAX_SLICED_ATTEMPT_COUNT; attempt++) {
+        const { tables } = state;
+        const commitSlicedRun = await runInSlices(
+          runTransaction(state),
+          onProgress,
+        );
+        state = getState();
+        assertTablesGeneration(state, selectTablesGeneration(initialState));
+        if (state.tables === tables) {
+          return commitSlicedRun();
+        }
+      }
+      return runToCompletion(runTransaction(state))();
     };
 }
