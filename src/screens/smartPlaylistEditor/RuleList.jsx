@@ -51,7 +51,7 @@ export function RuleList({ rules, onChange }) {
         ) : (
           <Caption>{`A playlist can have at most ${MAX_RULE_COUNT} rules.`}</Caption>
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }
