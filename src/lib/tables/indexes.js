@@ -1,3 +1,4 @@
+import { sortInBatches } from '../../utils/sortTasks';
 import { diffTables, getRows } from './table';
 
 // Above this many changed rows, one sort is faster than a splice for each.
@@ -30,13 +31,14 @@ function removeSortedRow(sortedRows, row, compareRows) {
 /**
  * Returns a memoised `table => rows`, filtered and sorted. Only rows that changed
  * since the previous call move. `includeRow` and `compareRows` must read nothing
- * but the rows, and `compareRows` must never tie.
+ * but the rows, and `compareRows` must never tie. Its `load(table)` is a task
+ * that does the first sort ahead of the first call.
  */
 export function createSortedIndex(includeRow, compareRows) {
   let indexedTable = [];
   let sortedRows = NO_ROWS;
 
-  return table => {
+  function getSortedRows(table) {
     if (table === indexedTable) {
       return sortedRows;
     }
@@ -57,7 +59,13 @@ export function createSortedIndex(includeRow, compareRows) {
       }
     });
     return sortedRows;
+  }
+
+  getSortedRows.load = function* loadIndex(table) {
+    sortedRows = yield* sortInBatches(getRows(table, includeRow), compareRows);
+    indexedTable = table;
   };
+  return getSortedRows;
 }
 
 const compareIds = (left, right) => left.id - right.id;

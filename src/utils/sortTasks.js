@@ -1,0 +1,44 @@
+// Tasks that sort arrays too long to sort within one frame.
+import { forEachInBatches, scaleProgress } from './tasks';
+
+const MAX_NATIVE_SORT_LENGTH = 512;
+
+/** A task that returns the items of two sorted arrays in one sorted array. */
+export function* mergeInBatches(leftItems, rightItems, compareItems) {
+  const items = [];
+  let rightIndex = 0;
+  yield* forEachInBatches(leftItems, leftItem => {
+    while (
+      rightIndex < rightItems.length &&
+      compareItems(rightItems[rightIndex], leftItem) < 0
+    ) {
+      items.push(rightItems[rightIndex++]);
+    }
+    items.push(leftItem);
+  });
+  return items.concat(rightItems.slice(rightIndex));
+}
+
+/** A task that returns a sorted copy of `items`. */
+export function* sortInBatches(items, compareItems) {
+  if (items.length <= MAX_NATIVE_SORT_LENGTH) {
+    yield 0;
+    return items.slice().sort(compareItems);
+  }
+  const middleIndex = Math.floor(items.length / 2);
+  const leftItems = yield* scaleProgress(
+    sortInBatches(items.slice(0, middleIndex), compareItems),
+    0,
+    0.45,
+  );
+  const rightItems = yield* scaleProgress(
+    sortInBatches(items.slice(middleIndex), compareItems),
+    0.45,
+    0.9,
+  );
+  return yield* scaleProgress(
+    mergeInBatches(leftItems, rightItems, compareItems),
+    0.9,
+    1,
+  );
+}
