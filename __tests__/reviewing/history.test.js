@@ -6,8 +6,9 @@ import {
 } from '../../src/store/history/selectors';
 import { replayRanking } from '../../src/store/rankings/thunks';
 import { updateTrackScoring } from '../../src/store/ratings/thunks';
+import { scanLibrary } from '../../src/store/scan/thunks';
 import { findAlbum, findTrack } from '../support/library';
-import { createReviewApp, getDayTime } from './support';
+import { createReviewApp, getDayTime, records } from './support';
 
 let app;
 
@@ -141,4 +142,35 @@ it('includes the ratings of a joined album, but not its override', async () => {
     [0, 4],
     [10, 6],
   ]);
+});
+
+it('keeps the date of an override that a scan moves to another album', async () => {
+  await app.rateTracks({ Encore: 8 });
+  app.setDay(10);
+  await app.overrideScore('Live at Dusk', 9.5);
+  app.services.mediaLibrary.setRecords(
+    records.map(record =>
+      record.title === 'Encore'
+        ? {
+            ...record,
+            album: 'Tin Orchard',
+            year: 2019,
+            trackNumber: 4,
+            path: 'Mara Venn/Tin Orchard/4.flac',
+          }
+        : record,
+    ),
+  );
+
+  await app.store.dispatch(scanLibrary());
+
+  expect(getHistory('Tin Orchard')).toEqual([
+    [0, 8],
+    [10, 9.5],
+  ]);
+  expect(
+    await app.store.dispatch(
+      replayRanking({ entity: 'album', time: getDayTime(5) }),
+    ),
+  ).toMatchObject([{ title: 'Tin Orchard', manualScore: null }]);
 });

@@ -7,7 +7,7 @@ import {
 } from '../support/createTestStore';
 import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
 
-const records = [
+export const records = [
   ...createAlbumRecords(),
   ...createAlbumRecords({
     album: 'Live at Dusk',
@@ -30,8 +30,9 @@ const records = [
 
 export const getDayTime = dayOffset => START_TIME + dayOffset * DAY_MS;
 
-const runTransaction = createWriteThunk('test', (transaction, applyChanges) =>
-  applyChanges(transaction),
+export const runTransaction = createWriteThunk(
+  'test',
+  (transaction, applyChanges) => applyChanges(transaction),
 );
 
 /** A store with four albums by three artists, and writers that take titles. */

@@ -1,33 +1,39 @@
 // Tasks that rank copies of today's rows, holding the values of an earlier time.
+import { mergeInBatches, sortInBatches } from '../../utils/sortTasks';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { hasTracks, isAlbumRanked } from '../library/albumStatus';
 import { summarizeTracks } from '../library/albumSummary';
 import { compareAlbumsByRank, compareTracksByRank } from '../library/order';
 import { getAlbumTracks } from '../library/overrides';
+import { groupInBatches } from '../scan/collections';
 import { getScoringConfig } from '../tables/schema';
 import { getRow, getRows } from '../tables/table';
-import { getValueAt, isOverrideEvent, isRatingEvent } from './replay';
+import {
+  getOverrideAlbumId,
+  getValueAt,
+  isOverrideEvent,
+  isRatingEvent,
+} from './replay';
 
-const RATING = { tableName: 'tracks', field: 'rating', isEvent: isRatingEvent };
+const RATING = {
+  tableName: 'tracks',
+  field: 'rating',
+  isEvent: isRatingEvent,
+  getRowId: (_tables, trackId) => trackId,
+};
 const OVERRIDE = {
   tableName: 'albums',
   field: 'manualScore',
   isEvent: isOverrideEvent,
+  getRowId: getOverrideAlbumId,
 };
 
 /** Returns a Map from row id to the value of `field` at `time`, where that differs from today's. */
-function* replayField(tables, { tableName, field, isEvent }, time) {
-  const eventsById = new Map();
-  const groupEvent = event => {
-    const events = eventsById.get(event.entityId);
-    if (events === undefined) {
-      eventsById.set(event.entityId, [event]);
-    } else {
-      events.push(event);
-    }
-  };
-  yield* scaleProgress(
-    forEachInBatches(getRows(tables.timelineEvents, isEvent), groupEvent),
+function* replayField(tables, { tableName, field, isEvent, getRowId }, time) {
+  const eventsById = yield* scaleProgress(
+    groupInBatches(getRows(tables.timelineEvents, isEvent), event =>
+      getRowId(tables, event.entityId),
+    ),
     0,
     0.4,
   );
@@ -75,9 +81,13 @@ export function* replayAlbumRanking(tables, time) {
   yield* scaleProgress(
     forEachInBatches(getRows(tables.albums, hasTracks), replayAlbum),
     0.6,
+    0.9,
+  );
+  return yield* scaleProgress(
+    sortInBatches(albums.filter(isAlbumRanked), compareAlbumsByRank),
+    0.9,
     1,
   );
-  return albums.filter(isAlbumRanked).sort(compareAlbumsByRank);
 }
 
 /** Sorts only the tracks whose rating differed, and merges them into today's `rankedTracks`. */
@@ -85,29 +95,29 @@ export function* replayTrackRanking(tables, time, rankedTracks) {
   const ratings = yield* scaleProgress(
     replayField(tables, RATING, time),
     0,
-    0.7,
+    0.6,
   );
   const changedTracks = [];
-  ratings.forEach((rating, trackId) => {
+  const addChangedTrack = trackId => {
+    const rating = ratings.get(trackId);
     if (rating !== null) {
       changedTracks.push({ ...getRow(tables.tracks, trackId), rating });
     }
-  });
-  changedTracks.sort(compareTracksByRank);
-
-  const tracks = [];
-  let changedIndex = 0;
-  const mergeTrack = track => {
-    while (
-      changedIndex < changedTracks.length &&
-      compareTracksByRank(changedTracks[changedIndex], track) < 0
-    ) {
-      tracks.push(changedTracks[changedIndex++]);
-    }
-    if (!ratings.has(track.id)) {
-      tracks.push(track);
-    }
   };
-  yield* scaleProgress(forEachInBatches(rankedTracks, mergeTrack), 0.7, 1);
-  return tracks.concat(changedTracks.slice(changedIndex));
+  yield* scaleProgress(
+    forEachInBatches(Array.from(ratings.keys()), addChangedTrack),
+    0.6,
+    0.7,
+  );
+  const sortedTracks = yield* scaleProgress(
+    sortInBatches(changedTracks, compareTracksByRank),
+    0.7,
+    0.9,
+  );
+  const unchangedTracks = rankedTracks.filter(track => !ratings.has(track.id));
+  return yield* scaleProgress(
+    mergeInBatches(unchangedTracks, sortedTracks, compareTracksByRank),
+    0.9,
+    1,
+  );
 }

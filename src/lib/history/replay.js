@@ -1,4 +1,5 @@
 // Event ids are not in time order: imports append old dates, and clocks change.
+import { getRow } from '../tables/table';
 
 /** The time of the starting state, which undated events belong to. */
 export const HISTORY_START = Number.MIN_SAFE_INTEGER;
@@ -12,6 +13,17 @@ export const isRatingEvent = event =>
   event.entity === 'track' && event.kind !== 'noted';
 
 export const isOverrideEvent = event => event.kind === 'overridden';
+
+/**
+ * Returns the id of the album that the override events of `albumId` apply to. A scan
+ * that joins two albums moves an override without writing an event.
+ */
+export function getOverrideAlbumId(tables, albumId) {
+  const album = getRow(tables.albums, albumId);
+  return album?.joinedByScan && album.manualScoreCopied
+    ? getOverrideAlbumId(tables, album.joinedAlbumId)
+    : albumId;
+}
 
 /**
  * Returns the value before any of `events` was written. It reads the lowest id, since

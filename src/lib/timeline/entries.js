@@ -1,10 +1,10 @@
 // An entry is one row of a timeline. It spans one or more events, from
-// `firstEvent` to `lastEvent`; entries with the same `id` are merged.
-
-const compareEvents = (left, right) => left.at - right.at || left.id - right.id;
+// `firstEvent` to `lastEvent`; entries with the same `id` are merged. The span is
+// in id order, since each oldValue is the newValue of the event written before it.
 
 export const compareNewestFirst = (left, right) =>
-  compareEvents(right.lastEvent, left.lastEvent);
+  right.lastEvent.at - left.lastEvent.at ||
+  right.lastEvent.id - left.lastEvent.id;
 
 /** Returns `time => start of its local day`. It reuses the last day, since Hermes converts time zones slowly. */
 function createDayResolver() {
@@ -42,10 +42,10 @@ function getEntryId(kind, event, dayStart) {
 
 function extendEntry(entry, firstEvent, lastEvent, eventCount) {
   entry.eventCount += eventCount;
-  if (compareEvents(firstEvent, entry.firstEvent) < 0) {
+  if (firstEvent.id < entry.firstEvent.id) {
     entry.firstEvent = firstEvent;
   }
-  if (compareEvents(lastEvent, entry.lastEvent) > 0) {
+  if (lastEvent.id > entry.lastEvent.id) {
     entry.lastEvent = lastEvent;
   }
 }

@@ -7,8 +7,17 @@ import {
   selectPastRanking,
   selectRanking,
 } from '../../store/rankings/selectors';
-import { replayRanking } from '../../store/rankings/thunks';
-import { selectIsHydrated } from '../../store/storage/storageSlice';
+import { loadTrackRanking, replayRanking } from '../../store/rankings/thunks';
+
+/** Sorts the songs while the Albums tab is shown, and returns whether that is complete. */
+function useLoadTrackRanking() {
+  const runAction = useRunAction();
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    runAction(loadTrackRanking()).then(() => setIsLoaded(true));
+  }, [runAction]);
+  return isLoaded;
+}
 
 /** Replays again after each change of the tables, and keeps the last result meanwhile. */
 function useReplay(entity, time) {
@@ -49,13 +58,11 @@ function useReplay(entity, time) {
  * `progress` of a replay. Each list is null while it loads, or `LOCKED`.
  */
 export function useRanking(entity, filters, time) {
+  const isLoading = !useLoadTrackRanking() && entity === 'track';
   const currentRows = useFocusedSelector(
     useCallback(
-      state =>
-        entity === 'track' && !selectIsHydrated(state)
-          ? null
-          : selectRanking(state, entity, filters),
-      [entity, filters],
+      state => (isLoading ? null : selectRanking(state, entity, filters)),
+      [entity, filters, isLoading],
     ),
   );
   const { replayedRows, progress } = useReplay(entity, time);

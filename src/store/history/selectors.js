@@ -2,13 +2,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
   compareChronologically,
+  getOverrideAlbumId,
   isOverrideEvent,
   isRatingEvent,
 } from '../../lib/history/replay';
 import { computeScoreHistory } from '../../lib/history/scoreHistory';
 import { resolveAlbum } from '../../lib/library/overrides';
 import { createSortedIndex } from '../../lib/tables/indexes';
-import { forEachRow } from '../../lib/tables/table';
+import { forEachRow, getRows } from '../../lib/tables/table';
 import { selectAlbumTracks } from '../library/entitySelectors';
 import { selectScoringConfig } from '../ratings/selectors';
 
@@ -16,13 +17,13 @@ import { selectScoringConfig } from '../ratings/selectors';
 // screens can be mounted at a time.
 const INDEX_CACHE_OPTIONS = { maxSize: 16 };
 
-const getAlbumEventIndex = lruMemoize((albumId, trackIds) => {
+const getAlbumEventIndex = lruMemoize((trackIds, ...albumIds) => {
   const trackIdSet = new Set(trackIds);
   return createSortedIndex(
     event =>
       event.entity === 'track'
         ? trackIdSet.has(event.entityId) && isRatingEvent(event)
-        : event.entityId === albumId && isOverrideEvent(event),
+        : isOverrideEvent(event) && albumIds.includes(event.entityId),
     compareChronologically,
   );
 }, INDEX_CACHE_OPTIONS);
@@ -40,9 +41,20 @@ const getTrackEventIndex = lruMemoize(
 export const selectTrackRatingEvents = (state, trackId) =>
   getTrackEventIndex(trackId)(state.tables.timelineEvents);
 
+const getOverrideSources = lruMemoize(albums =>
+  getRows(albums, album => album.manualScoreCopied),
+);
+
 function selectAlbumEvents({ tables }, albumId) {
   const { id, trackIds } = resolveAlbum(tables, albumId);
-  return getAlbumEventIndex(id, trackIds)(tables.timelineEvents);
+  const sourceAlbumIds = getOverrideSources(tables.albums)
+    .map(album => album.id)
+    .filter(sourceId => getOverrideAlbumId(tables, sourceId) === id);
+  return getAlbumEventIndex(
+    trackIds,
+    id,
+    ...sourceAlbumIds,
+  )(tables.timelineEvents);
 }
 
 /** `(state, albumId)` to the points of `computeScoreHistory`. */

@@ -18,7 +18,7 @@ import { protectSelector } from '../lock/guards';
 
 const getRankedAlbums = createSortedIndex(isAlbumRanked, compareAlbumsByRank);
 
-const getRankedTracks = createSortedIndex(
+export const getRankedTracks = createSortedIndex(
   track => track.rating !== null,
   compareTracksByRank,
 );
@@ -47,12 +47,6 @@ export const selectRanking = protectSelector(
     return FILTERS[entity](tables.artists, tables.albums, rows, filters);
   },
 );
-
-export const selectAlbumRanking = (state, filters) =>
-  selectRanking(state, 'album', filters);
-
-export const selectTrackRanking = (state, filters) =>
-  selectRanking(state, 'track', filters);
 
 /** Filters `pastRows`, the result of `replayRanking`. */
 export const selectPastRanking = protectSelector(

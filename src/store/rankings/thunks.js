@@ -5,7 +5,13 @@ import {
 import { runInSlices } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import { waitForHydration } from '../storage/thunks';
-import { selectTrackRanking } from './selectors';
+import { getRankedTracks } from './selectors';
+
+/** Sorts the rated tracks in time slices, so that `selectRanking` only has to follow changes. */
+export const loadTrackRanking = () => async (dispatch, getState) => {
+  await dispatch(waitForHydration());
+  await runInSlices(getRankedTracks.load(getState().tables.tracks));
+};
 
 /** Resolves to the ranking of `entity` as it stood at `time`, under today's weights. */
 export const replayRanking =
@@ -17,7 +23,11 @@ export const replayRanking =
     return runInSlices(
       entity === 'album'
         ? replayAlbumRanking(state.tables, time)
-        : replayTrackRanking(state.tables, time, selectTrackRanking(state)),
+        : replayTrackRanking(
+            state.tables,
+            time,
+            getRankedTracks(state.tables.tracks),
+          ),
       onProgress,
     );
   };
