@@ -5,6 +5,10 @@ import { RankNumber } from '../components/library/RankNumber';
 import { ScoredTitle } from '../components/library/ScoredTitle';
 import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
+import {
+  CatalogueChart,
+  isAlbumCharted,
+} from '../components/scoring/CatalogueChart';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Label } from '../components/ui/Text';
@@ -14,6 +18,7 @@ import { getAlbumYear } from '../lib/library/overrides';
 import {
   selectArtistAlbums,
   selectCatalogue,
+  sortByYear,
 } from '../store/library/artistSelectors';
 import { selectArtist } from '../store/library/entitySelectors';
 import { selectIsLocked } from '../store/lock/lockSlice';
@@ -86,6 +91,13 @@ export function ArtistScreen({ navigation, route }) {
               navigation.navigate('Compare', { artistIds: [id] })
             }
           />
+        }
+        ListFooterComponent={
+          hasRanks && albums.filter(isAlbumCharted).length > 1 ? (
+            <CatalogueChart
+              artists={[{ id: artistId, albums: sortByYear(albums) }]}
+            />
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState

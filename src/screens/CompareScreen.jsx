@@ -5,16 +5,14 @@ import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { ArtistPickerSheet } from '../components/scoring/ArtistPickerSheet';
+import { CatalogueChart } from '../components/scoring/CatalogueChart';
 import { Chip } from '../components/ui/Chip';
+import { EmptyState } from '../components/ui/EmptyState';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { LOCKED } from '../store/lock/guards';
 import { selectComparison } from '../store/rankings/compareSelectors';
 import { ArtistSuggestions } from './compare/ArtistSuggestions';
-import {
-  CatalogueChart,
-  CatalogueItem,
-  createCatalogueItems,
-} from './compare/Catalogues';
+import { CatalogueItem, createCatalogueItems } from './compare/Catalogues';
 import { ComparisonSummary } from './compare/ComparisonSummary';
 
 const MIN_ARTIST_COUNT = 2;
@@ -24,6 +22,21 @@ const NO_ARTIST_IDS = [];
 const getItemType = item => item.type;
 
 const renderItem = ({ item }) => <CatalogueItem item={item} />;
+
+function ComparisonCharts({ artists }) {
+  return artists.some(artist => artist.ratedAlbumCount > 0) ? (
+    <>
+      <ComparisonSummary artists={artists} />
+      <CatalogueChart artists={artists} />
+    </>
+  ) : (
+    <EmptyState
+      icon="ranking"
+      title="No scores to compare yet"
+      message="Open an album below and rate its tracks."
+    />
+  );
+}
 
 function Comparison({ artists, onChange }) {
   const { openSheet } = useOverlay();
@@ -66,10 +79,7 @@ function Comparison({ artists, onChange }) {
         )}
       </View>
       {isComparable ? (
-        <>
-          <ComparisonSummary artists={artists} />
-          <CatalogueChart artists={artists} />
-        </>
+        <ComparisonCharts artists={artists} />
       ) : (
         <ArtistSuggestions selectedIds={artistIds} onSelect={addArtist} />
       )}

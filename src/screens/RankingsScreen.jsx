@@ -15,6 +15,8 @@ import { RankingFilters, TODAY } from './rankings/RankingFilters';
 import { RankingRow } from './rankings/RankingRow';
 import { useRanking } from './rankings/useRanking';
 
+const REPLAY_LABEL = 'Replaying your ratings';
+
 function indexRanks(rows) {
   const ranksById = new Map();
   rows.forEach((row, index) => ranksById.set(row.id, index + 1));
@@ -36,6 +38,7 @@ function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
           row={item}
           rank={index + 1}
           currentRank={currentRanks && (currentRanks.get(item.id) ?? null)}
+          rankCount={currentRanks && Math.max(rows.length, currentRanks.size)}
         />
       )}
       {...listProps}
@@ -90,11 +93,10 @@ export function RankingsScreen({ navigation }) {
     </View>
   );
   const loadingIndicator = isPast ? (
-    <ProgressBar
-      label="Replaying your ratings"
-      progress={progress}
-      style={styles.progress}
-    />
+    <View style={styles.progress}>
+      <Label aria-hidden>{REPLAY_LABEL}</Label>
+      <ProgressBar label={REPLAY_LABEL} progress={progress} />
+    </View>
   ) : (
     <Spinner />
   );
@@ -114,7 +116,7 @@ export function RankingsScreen({ navigation }) {
             <EmptyRanking
               entity={entity}
               isFiltered={hasActiveFilter(entity, filters)}
-              isPast={isPast}
+              isPast={isPast && currentRows?.length > 0}
               onClearFilters={() => setFilters(NO_FILTERS)}
               onShowToday={() => setAsOf(TODAY)}
             />
@@ -134,5 +136,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: 8,
   },
-  progress: { marginTop: 24 },
+  progress: { gap: 10, marginTop: 4 },
 });

@@ -6,7 +6,7 @@ import { MAX_RATING } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
 import { typography } from '../../theme/tokens';
 
-const MARGINS = { top: 10, right: 14, bottom: 28, left: 32 };
+const MARGINS = { top: 10, right: 18, bottom: 28, left: 32 };
 const GRID_LEFT = 20;
 
 /** Returns the whole scores that get a grid line; the first and last enclose `scores`. */

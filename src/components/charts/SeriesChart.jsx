@@ -63,6 +63,24 @@ export function SeriesKey({ seriesIndex }) {
   );
 }
 
+function Legend({ series }) {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {series.map(
+        ({ id, name, points }, seriesIndex) =>
+          points.length > 0 && (
+            <View key={id} style={styles.legendItem}>
+              <SeriesKey seriesIndex={seriesIndex} />
+              <Caption numberOfLines={1} style={styles.legendName}>
+                {name}
+              </Caption>
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
 /** Up to four `series` of `{ id, name, points }`, whose points are `{ year, score }` by year. */
 export function SeriesChart({ label, series }) {
   const allPoints = series.flatMap(({ points }) => points);
@@ -70,7 +88,7 @@ export function SeriesChart({ label, series }) {
   const xDomain = [Math.min(...years) - 1, Math.max(...years) + 1];
   const xTicks = scaleLinear()
     .domain(xDomain)
-    .ticks(5)
+    .ticks(4)
     .filter(Number.isInteger)
     .map(value => ({ value, label: String(value) }));
 
@@ -96,19 +114,7 @@ export function SeriesChart({ label, series }) {
           ))
         }
       </ScorePlot>
-      <View aria-hidden style={styles.legend}>
-        {series.map(
-          ({ id, name, points }, seriesIndex) =>
-            points.length > 0 && (
-              <View key={id} style={styles.legendItem}>
-                <SeriesKey seriesIndex={seriesIndex} />
-                <Caption numberOfLines={1} style={styles.legendName}>
-                  {name}
-                </Caption>
-              </View>
-            ),
-        )}
-      </View>
+      {series.length > 1 && <Legend series={series} />}
     </>
   );
 }

@@ -20,7 +20,7 @@ import {
 
 function describeStart(time, currentTime) {
   if (time === null) {
-    return 'your import';
+    return 'your first ratings';
   }
   const date = dayjs(time);
   if (date.isSame(currentTime, 'day')) {
@@ -32,9 +32,12 @@ function describeStart(time, currentTime) {
 }
 
 function describeTrend(points, currentTime) {
-  const { score } = points[points.length - 1];
+  const { time, score } = points[points.length - 1];
   if (score === null) {
     return 'No score at the moment';
+  }
+  if (points.length === 1 && time !== null) {
+    return `First rated ${dayjs(time).isSame(currentTime, 'day') ? 'today' : `${formatDate(time)}, unchanged since`}`;
   }
   const difference = score - points[0].score;
   const change = `${difference > 0 ? 'Up' : 'Down'} ${formatScore(Math.abs(difference))}`;

@@ -38,6 +38,7 @@ function BestAlbum({ artist, size }) {
     <Touchable
       aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}`}
       onPress={() => navigation.navigate('Album', { albumId: album.id })}
+      style={styles.fill}
     >
       <Artwork
         artworkUri={album.artworkUri}
@@ -99,7 +100,7 @@ export function ComparisonSummary({ artists }) {
       </View>
       {renderRow(({ name, ratedAlbumCount }) => (
         <>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
             {name}
           </Text>
           <Caption>
@@ -124,7 +125,9 @@ const styles = StyleSheet.create({
   bestHeading: { marginTop: 22, marginBottom: 8 },
   row: { flexDirection: 'row', gap: COLUMN_GAP },
   bars: { marginBottom: 8, borderBottomWidth: 1 },
-  albumTitle: { marginTop: 6 },
+  // A one-line name grows to the height of its row, so that the figures align.
+  fill: { flexGrow: 1 },
+  albumTitle: { flexGrow: 1, marginTop: 6 },
   emptyTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AlbumRow,
   AlbumScore,
@@ -10,6 +10,11 @@ import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { getAlbumScore } from '../../lib/library/overrides';
 import { formatCount, formatInteger, formatRating } from '../../utils/format';
+
+const NARROW_WINDOW_WIDTH = 360;
+const NARROW_ARTWORK_SIZE = 44;
+const ARROW_SIZE = 13;
+const DIGIT_WIDTH = 8;
 
 function describeMovement(rank, currentRank) {
   if (currentRank === null) {
@@ -28,16 +33,18 @@ function describeMovement(rank, currentRank) {
   };
 }
 
-function RankMovement({ rank, currentRank }) {
+function RankMovement({ rank, currentRank, rankCount }) {
   const {
     icon,
     color = 'textSecondary',
     text,
     label,
   } = describeMovement(rank, currentRank);
+  // Every row reserves the widest movement, so that the scores align.
+  const minWidth = ARROW_SIZE + DIGIT_WIDTH * formatInteger(rankCount).length;
   return (
-    <View role="img" aria-label={label} style={styles.movement}>
-      {icon && <Icon name={icon} size={13} color={color} />}
+    <View role="img" aria-label={label} style={[styles.movement, { minWidth }]}>
+      {icon && <Icon name={icon} size={ARROW_SIZE} color={color} />}
       <Caption color={color}>{text}</Caption>
     </View>
   );
@@ -57,19 +64,30 @@ function PastScore({ entity, row }) {
   );
 }
 
-/** In a past ranking, `row` holds the past values and `currentRank` is today's rank or null. */
+/**
+ * In a past ranking, `row` holds the past values, `currentRank` is today's rank or
+ * null, and `rankCount` is the length of the longer ranking.
+ */
 export const RankingRow = memo(function RankingRow({
   entity,
   row,
   rank,
   currentRank,
+  rankCount,
 }) {
   const rowProps = { leading: <RankNumber rank={rank} /> };
+  if (useWindowDimensions().width < NARROW_WINDOW_WIDTH) {
+    rowProps.artworkSize = NARROW_ARTWORK_SIZE;
+  }
   if (currentRank !== undefined) {
     rowProps.trailing = (
       <View style={styles.trailing}>
         <PastScore entity={entity} row={row} />
-        <RankMovement rank={rank} currentRank={currentRank} />
+        <RankMovement
+          rank={rank}
+          currentRank={currentRank}
+          rankCount={rankCount}
+        />
       </View>
     );
   }
@@ -81,9 +99,8 @@ export const RankingRow = memo(function RankingRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   movement: {
-    minWidth: 30,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

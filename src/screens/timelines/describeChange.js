@@ -35,7 +35,12 @@ export function describeChange(event) {
     return { label: labels.set, oldText: null, newText, spokenText: newText };
   }
   return event.newValue === null
-    ? { label: labels.cleared, oldText, newText, spokenText: `was ${oldText}` }
+    ? {
+        label: labels.cleared,
+        oldText,
+        newText: null,
+        spokenText: `was ${oldText}`,
+      }
     : {
         label: labels.changed,
         oldText,
