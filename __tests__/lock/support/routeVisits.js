@@ -1,0 +1,88 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AlbumEndSheet } from '../../../src/overlays/AlbumEndSheet';
+import { PlaylistPickerSheet } from '../../../src/overlays/PlaylistPickerSheet';
+import { QueueSheet } from '../../../src/overlays/QueueSheet';
+import { TrackSheet } from '../../../src/overlays/TrackSheet';
+import { playAlbum } from '../../../src/store/playback/thunks';
+import { pressButton, pressByRole } from '../../support/renderApp';
+
+// Each function returns a step of a visit.
+const selectTab = name => () => pressByRole('tab', name);
+const selectOption = name => () => pressByRole('radio', name);
+const pressNamedButton = name => () => pressButton(name);
+
+const enterQuery = text => async () => {
+  fireEvent.changeText(screen.getByLabelText('Search'), text);
+  await screen.findAllByText(/Album/);
+};
+
+/**
+ * The states of each route, where every id is a row of `createRankedApp`. `steps`
+ * run while locked, and `unlockedSteps` after the unlock. `reveals` lists what the
+ * unlocked state shows ('notes', 'order'), which proves that a leak would be found.
+ */
+export const ROUTE_VISITS = {
+  Library: [
+    { steps: [selectTab('Unrated')] },
+    { steps: [selectTab('Albums')] },
+    { steps: [selectTab('Albums'), selectOption('Score')], reveals: ['order'] },
+    { steps: [selectTab('Artists')] },
+    {
+      steps: [selectTab('Artists'), selectOption('Score')],
+      reveals: ['order'],
+    },
+  ],
+  Rankings: [
+    { reveals: ['order'] },
+    { unlockedSteps: [selectTab('Songs')], reveals: ['order'] },
+  ],
+  Timelines: [
+    { reveals: ['notes'] },
+    { unlockedSteps: [selectTab('Songs')], reveals: ['notes'] },
+  ],
+  Playlists: [{}],
+  Artist: [{ params: { artistId: 0 }, reveals: ['order'] }],
+  Album: [{ params: { albumId: 0 }, reveals: ['notes'] }],
+  Note: [
+    { params: { trackId: 0 }, reveals: ['notes'] },
+    { params: { albumId: 0 }, reveals: ['notes'] },
+  ],
+  Scoring: [{}, { params: { albumId: 0 } }],
+  Compare: [{}, { params: { artistIds: [0, 1] }, reveals: ['order'] }],
+  MetadataEditor: [{ params: { albumId: 0 } }, { params: { trackId: 0 } }],
+  LinkFiles: [{ params: { albumId: 0 } }],
+  Playlist: [
+    { params: { playlistId: 0 } },
+    { params: { playlistId: 1 }, reveals: ['order'] },
+    { params: { playlistId: 2 }, reveals: ['order'] },
+  ],
+  SmartPlaylistEditor: [
+    { params: { playlistId: 1 } },
+    { params: { playlistId: 2 } },
+  ],
+  Search: [{ steps: [enterQuery('album')], reveals: ['notes'] }],
+  Settings: [{}],
+  Account: [{}],
+  ImportRatings: [{}],
+  Licenses: [{}],
+};
+
+/** The same for each file of src/overlays. `sheet` holds the arguments of `openSheet`. */
+export const OVERLAY_VISITS = {
+  TrackSheet: [{ sheet: [TrackSheet, { trackId: 0 }] }],
+  PlaylistPickerSheet: [{ sheet: [PlaylistPickerSheet, { trackIds: [0] }] }],
+  AlbumEndSheet: [{ sheet: [AlbumEndSheet, { albumId: 0 }] }],
+  QueueSheet: [{ action: playAlbum({ albumId: 0 }), sheet: [QueueSheet] }],
+  PlayerOverlay: [
+    { action: playAlbum({ albumId: 0 }) },
+    {
+      action: playAlbum({ albumId: 0 }),
+      steps: [pressNamedButton('Focus mode')],
+    },
+    {
+      action: playAlbum({ albumId: 0 }),
+      steps: [pressNamedButton('Flip artwork')],
+      reveals: ['notes'],
+    },
+  ],
+};
