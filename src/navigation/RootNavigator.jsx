@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import { LockBoundary } from '../components/lock/LockBoundary';
+import { selectIsFocusMode } from '../store/playback/selectors';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -30,8 +32,15 @@ function TabNavigator() {
 }
 
 export const RootNavigator = memo(function RootNavigator() {
+  // The native screen beneath focus mode controls the system's bottom bar.
+  const isFocusMode = useSelector(selectIsFocusMode);
+  const screenOptions = {
+    ...STACK_OPTIONS,
+    autoHideHomeIndicator: isFocusMode,
+    navigationBarHidden: isFocusMode,
+  };
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
         <Stack.Screen
