@@ -7,7 +7,8 @@ import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
   deleteNote,
   restoreNote,
-  saveNoteInParts,
+  saveNote,
+  splitNoteBody,
 } from '../../store/notes/thunks';
 import { useOverlay } from '../overlay/OverlayContext';
 
@@ -39,14 +40,15 @@ function createDraftActions(
     if (body === savedBody || isBlank(body)) {
       return;
     }
-    const { result: note } = await runAction(
-      saveNoteInParts({ ...owner, noteId, body }),
+    const { isSuccess, result } = await runAction(
+      saveNote({ ...owner, noteId, body }),
     );
-    if (note) {
+    if (isSuccess) {
+      const [firstPart] = splitNoteBody(body);
       updateDraft({
-        noteId: note.id,
-        savedBody: note.body,
-        ...(draft.body === body && { body: note.body }),
+        noteId: result,
+        savedBody: firstPart,
+        ...(draft.body === body && { body: firstPart }),
       });
     }
   }

@@ -4,45 +4,41 @@ import { createWriteThunk } from '../tables/createWriteThunk';
 
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-const writeNote = (transaction, { noteId = null, ...fields }) =>
-  noteId === null
-    ? insertNote(transaction, fields)
-    : updateNote(transaction, { noteId, ...fields });
+/** The start of `body` that fits one note. It ends between words where it can. */
+function truncateNoteBody(body) {
+  if (body.length <= MAX_NOTE_LENGTH) {
+    return body;
+  }
+  const part = body.slice(0, MAX_NOTE_LENGTH);
+  const breakIndex = Math.max(part.lastIndexOf(' '), part.lastIndexOf('\n'));
+  return breakIndex > MAX_NOTE_LENGTH / 2
+    ? part.slice(0, breakIndex + 1)
+    : part.replace(TRAILING_HIGH_SURROGATE, '');
+}
 
-function splitBody(body) {
+/** Splits `body` into the non-blank bodies of one or more notes. */
+export function splitNoteBody(body) {
   const parts = [];
   for (let index = 0; index < body.length; index += parts.at(-1).length) {
-    const part = body.slice(index, index + MAX_NOTE_LENGTH);
-    parts.push(part.replace(TRAILING_HIGH_SURROGATE, '') || part);
+    parts.push(truncateNoteBody(body.slice(index)));
   }
   return parts.filter(part => part.trim() !== '');
 }
 
 /**
  * Updates the note `noteId`, or without one adds a note to `trackId` or `albumId`.
- * Resolves to the note's id. It reveals no text and works while locked, so that an
- * editor can save when the unlock expires.
+ * Text past `MAX_NOTE_LENGTH` continues in new notes. Resolves to the first note's
+ * id. It reveals no text and works while locked, so that an editor can save when
+ * the unlock expires.
  */
 export const saveNote = createWriteThunk(
   'saveNote',
-  (transaction, note, { at }) => writeNote(transaction, { ...note, at }).id,
-);
-
-/**
- * `saveNote` for a `body` of any length: text past `MAX_NOTE_LENGTH` continues in
- * new notes. Resolves to the first note.
- */
-export const saveNoteInParts = createWriteThunk(
-  'saveNote',
-  (transaction, { noteId, body, ...owner }, { at }) =>
-    splitBody(body).map((part, index) =>
-      writeNote(transaction, {
-        ...owner,
-        noteId: index === 0 ? noteId : null,
-        body: part,
-        at,
-      }),
-    )[0],
+  (transaction, { noteId = null, body, ...owner }, { at }) =>
+    splitNoteBody(body).map((part, index) =>
+      index === 0 && noteId !== null
+        ? updateNote(transaction, { noteId, body: part, at })
+        : insertNote(transaction, { ...owner, body: part, at }),
+    )[0]?.id,
 );
 
 /** Resolves to the deleted row. Its "noted" event stays, for `restoreNote`. */
