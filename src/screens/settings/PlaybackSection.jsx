@@ -1,12 +1,10 @@
-import { Platform } from 'react-native';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 import { usePreference } from '../../hooks/usePreference';
 import { RESUME_GRACE_PERIOD_SEC } from '../../playback/createPlayerSetup';
 
-const ANDROID_LIMIT = `On Android this works while Verso is on screen, and for ${RESUME_GRACE_PERIOD_SEC / 60} minutes after you pause.`;
-const IOS_LIMIT = 'On iPhone this works only while Verso is on screen.';
+const SYSTEM_LIMITS = `On Android this works while Verso is on screen, and for ${RESUME_GRACE_PERIOD_SEC / 60} minutes after you pause. On iPhone it works only while Verso is on screen.`;
 
 export function PlaybackSection() {
   const [resumeOnConnect, setResumeOnConnect] =
@@ -19,13 +17,7 @@ export function PlaybackSection() {
         value={resumeOnConnect}
         onChange={setResumeOnConnect}
       />
-      <Caption>
-        {Platform.select({
-          android: ANDROID_LIMIT,
-          ios: IOS_LIMIT,
-          default: `${ANDROID_LIMIT} ${IOS_LIMIT}`,
-        })}
-      </Caption>
+      <Caption>{SYSTEM_LIMITS}</Caption>
     </Section>
   );
 }
