@@ -25,7 +25,15 @@ const SPREADSHEET_HEADINGS = {
   duration: ['seconds'],
   year: ['year', 'release year', 'release date'],
   // In Verso's album rankings, "Score" can be computed and is not an override.
-  rating: ['manual score', 'my rating', 'rating', 'my score', 'score', 'stars'],
+  rating: [
+    'manual score',
+    'track rating',
+    'my rating',
+    'rating',
+    'my score',
+    'score',
+    'stars',
+  ],
   date: ['date rated', 'rating date', 'rated on', 'rated at', 'date'],
   note: ['note', 'notes', 'review', 'comment', 'comments'],
   noteDate: ['note date'],

@@ -22,6 +22,20 @@ const hasContradiction = ratings =>
       value !== ratings[index - 1].value,
   );
 
+/** Returns the ratings of one target, or null when they contradict and no choice settles it. */
+function resolveRatings(records, chosenIds) {
+  const ratings = collectRatings(records);
+  if (!hasContradiction(ratings)) {
+    return ratings;
+  }
+  const chosenRatings = collectRatings(
+    records.filter(record => chosenIds[record.id] === record.entityId),
+  );
+  return chosenRatings.length === 0 || hasContradiction(chosenRatings)
+    ? null
+    : chosenRatings;
+}
+
 /** In an export, a repeated text is a note of its own; elsewhere it is a repeated row. */
 function collectNewNotes(records, storedNotes, isOwnExport) {
   const notedRecords = records.filter(({ entry }) => entry.note !== '');
@@ -134,25 +148,22 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
   );
 
   function addChange(targetKey) {
-    const records = recordsByTarget.get(targetKey);
+    let records = recordsByTarget.get(targetKey);
+    let ratings = resolveRatings(records, options.chosenIds);
+    if (ratings === null) {
+      records
+        .filter(record => record.rating !== null)
+        .forEach(record =>
+          plan.ambiguous.push({ ...record, doubt: 'contradiction' }),
+        );
+      records = records.filter(record => record.rating === null);
+      ratings = [];
+    }
+    if (records.length === 0) {
+      return;
+    }
     const { id, entity, entityId } = records[0];
     const row = getTargetRow(records[0]);
-    let ratings = collectRatings(records);
-    if (hasContradiction(ratings)) {
-      ratings = collectRatings(
-        records.filter(record => options.chosenIds[record.id] === entityId),
-      );
-      if (ratings.length === 0 || hasContradiction(ratings)) {
-        records.forEach(record =>
-          plan.ambiguous.push({
-            ...record,
-            doubt: 'contradiction',
-            candidateIds: [entityId],
-          }),
-        );
-        return;
-      }
-    }
     const storedNotes = notesByTarget.get(targetKey) ?? [];
     const change = {
       id,

@@ -27,7 +27,7 @@ function OfferNotice({ albumId }) {
     <Notice
       icon="check"
       title="Every track is rated"
-      detail={`Your ratings add up to ${computedText}, but the album still shows the ${importedText} you imported.`}
+      detail={`Your ratings give it ${computedText}, but it still shows the ${importedText} you imported.`}
       style={styles.notice}
     >
       <Button

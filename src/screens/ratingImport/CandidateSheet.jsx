@@ -5,7 +5,12 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { Caption, Text } from '../../components/ui/Text';
 import { cleanText } from '../../lib/scan/names';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
-import { formatCount, formatPosition, joinDetails } from '../../utils/format';
+import {
+  formatCount,
+  formatPosition,
+  formatRating,
+  joinDetails,
+} from '../../utils/format';
 
 const describeRecording = ({ disc, number, durationSec }, year) =>
   joinDetails(
@@ -40,7 +45,7 @@ function AlbumCandidate({ id, onPress }) {
 
 /** Closes with the id of the track or album that the user chooses for `record`. */
 export function CandidateSheet({ record, onClose }) {
-  const { entry, entity, candidateIds } = record;
+  const { entry, entity, rating, candidateIds } = record;
   const Candidate = entity === 'track' ? TrackCandidate : AlbumCandidate;
   return (
     <Sheet title={`Choose the ${entity}`}>
@@ -49,6 +54,7 @@ export function CandidateSheet({ record, onClose }) {
         {joinDetails(
           cleanText(entry.title || entry.album),
           describeRecording(entry, entry.year),
+          rating !== null && `rated ${formatRating(rating)}`,
         )}
       </Text>
       {candidateIds.map(id => (

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { PageList } from '../../components/nav/PageScroll';
 import { PageTitle } from '../../components/nav/Screen';
+import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/Chip';
 import { Section } from '../../components/ui/Section';
@@ -27,6 +28,10 @@ export function ImportPreview({ preview, isPlanning }) {
     [plan, replacesConflicts],
   );
   const needsDateOrder = source.hasAmbiguousDates && options.dateOrder === null;
+
+  // The Undo of a chosen match applies to this preview alone.
+  const { dismissToast } = useOverlay();
+  useEffect(() => dismissToast, [dismissToast]);
 
   const lists = PREVIEW_LISTS.filter(({ name }) => plan[name].length > 0);
   const list = lists.find(({ name }) => name === listName) ?? lists[0];

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { PageScrollView } from '../../components/nav/PageScroll';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -23,20 +23,33 @@ export function ImportResult({ counts }) {
         <EmptyState
           icon="check"
           title={TITLE}
-          message="You can undo it here or in Settings, until you close Verso or import again."
+          message="Undo stays in Settings until you close Verso or import again."
         />
         <ImportCounts counts={counts} />
       </PageScrollView>
       <ActionBar>
-        <Button
-          variant="primary"
-          label="Done"
-          onPress={() => navigation.isFocused() && navigation.goBack()}
-        />
-        {hasChanges(counts) && (
-          <Button label="Undo import" isBusy={isUndoing} onPress={startUndo} />
-        )}
+        <View style={styles.buttons}>
+          {hasChanges(counts) && (
+            <Button
+              label="Undo import"
+              isBusy={isUndoing}
+              onPress={startUndo}
+              style={styles.button}
+            />
+          )}
+          <Button
+            variant="primary"
+            label="Done"
+            onPress={() => navigation.isFocused() && navigation.goBack()}
+            style={styles.button}
+          />
+        </View>
       </ActionBar>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1 },
+});
