@@ -1,3 +1,4 @@
+import { NO_FILTERS } from '../../src/lib/rankings/filters';
 import { selectArtistList } from '../../src/store/library/listSelectors';
 import { linkFiles } from '../../src/store/link/thunks';
 import { LockedError } from '../../src/store/lock/guards';
@@ -8,6 +9,7 @@ import {
 } from '../../src/store/metadata/selectors';
 import * as thunks from '../../src/store/metadata/thunks';
 import { selectQueueTrackIds } from '../../src/store/playback/selectors';
+import { selectRanking } from '../../src/store/rankings/selectors';
 import { rateTrack, updateScoringConfig } from '../../src/store/ratings/thunks';
 import { createLockedStore } from '../lock/support/lockedStore';
 import { updateRecords } from '../scan/support/scanHarness';
@@ -116,6 +118,24 @@ describe('an album', () => {
       expect(selectArtistList(app.getState(), 'alphabetical')).toHaveLength(
         expectedCount,
       );
+    },
+  );
+
+  it.each(['album', 'track'])(
+    'is filtered by its edited artist and year in the %s ranking',
+    async entity => {
+      const countRanked = (name, year) =>
+        selectRanking(app.getState(), entity, {
+          ...NO_FILTERS,
+          artistId: findArtist(app.store, name).id,
+          years: { first: year, last: year },
+        }).length;
+      await app.dispatch(rateTrack({ trackId, rating: 8 }));
+      await app.dispatch(editAlbum({ albumId, texts }));
+
+      expect(countRanked('M. Venn', 2020)).toBe(1);
+      expect(countRanked('M. Venn', 2019)).toBe(0);
+      expect(countRanked('Mara Venn', 2020)).toBe(0);
     },
   );
 

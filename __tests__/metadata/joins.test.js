@@ -110,6 +110,20 @@ describe('an album given the name of another', () => {
     ]);
   });
 
+  it('joins an album that already has its name, on request', async () => {
+    await joinToDusk(bonusId, { staysSeparate: true });
+    expect(selectAlbumMetadata(app.getState(), bonusId).hasJoinTarget).toBe(
+      true,
+    );
+
+    await app.saveEdit(editAlbum, {
+      albumId: bonusId,
+      texts: {},
+      decision: {},
+    });
+    expect(app.readAlbum(bonusId).id).toBe(duskId);
+  });
+
   it('forms no cycle when the joined album gets its former name', async () => {
     await joinToDusk(bonusId);
     await app.saveEdit(editAlbum, {
@@ -248,6 +262,17 @@ describe('a track given another album', () => {
     await app.dispatch(revertTrack(trackId));
     expect(app.summarizeLibrary()).toEqual(originalLibrary);
     expect(getScores()).toEqual([6, 9, null]);
+  });
+
+  it('takes no later file of the album that it emptied', async () => {
+    await moveTrack('Ember', 'Bonus');
+    await app.scanRecords([
+      ...RECORDS,
+      createAlbumRecords({ album: 'Dusk', tracks: ['Ember', 'Ash'] })[1],
+    ]);
+
+    expect(app.summarizeLibrary()).toContain('Mara Venn / Dusk: Ash');
+    expect(app.listTracks(bonusId)).toHaveLength(3);
   });
 
   it('keeps its former album’s notes in reach when a scan takes the other tracks', async () => {

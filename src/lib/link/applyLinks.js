@@ -80,10 +80,27 @@ function takeOverAlbum(transaction, album, newAlbum) {
   joinAlbum(transaction, newAlbum.id, album.id, true);
 }
 
-function mergeScores(transaction, albums, manualScore, at) {
-  const joinedAlbum = albums.find(
-    ({ id }) => transaction.requireRow('albums', id).joinedAlbumId !== null,
+function moveAlbumNotes({ tables, updateRow }, albumId, targetAlbumId) {
+  getRows(tables.notes, note => note.albumId === albumId).forEach(({ id }) =>
+    updateRow('notes', id, { albumId: targetAlbumId }),
   );
+  getRows(
+    tables.timelineEvents,
+    ({ entity, entityId, kind }) =>
+      entityId === albumId && entity === 'album' && kind === 'noted',
+  ).forEach(({ id }) =>
+    updateRow('timelineEvents', id, { entityId: targetAlbumId }),
+  );
+}
+
+/**
+ * If one of the two `albums` is now joined to the other, moves its notes and
+ * override there. A scan may later reuse the joined row for other files.
+ */
+function mergeAlbums(transaction, albums, manualScore, at) {
+  const joinedAlbum = albums
+    .map(({ id }) => transaction.requireRow('albums', id))
+    .find(album => album.joinedAlbumId !== null);
   if (joinedAlbum === undefined) {
     return;
   }
@@ -94,6 +111,12 @@ function mergeScores(transaction, albums, manualScore, at) {
   if (scores.size === 1 || manualScore === joinedAlbum.manualScore) {
     copyJoinedScore(transaction, joinedAlbum.id, at);
   }
+  transaction.updateRow('albums', joinedAlbum.id, {
+    manualScore: null,
+    manualScoreCopied: false,
+    manualScoreImported: false,
+  });
+  moveAlbumNotes(transaction, joinedAlbum.id, joinedAlbum.joinedAlbumId);
 }
 
 /**
@@ -114,6 +137,6 @@ export function applyLinks(transaction, { pairs, manualScore }, { at }) {
   } else {
     joinAlbumIfEmptied(transaction, album.id, newAlbum.id);
   }
-  mergeScores(transaction, [album, newAlbum], manualScore, at);
+  mergeAlbums(transaction, [album, newAlbum], manualScore, at);
   return idsByNewId;
 }

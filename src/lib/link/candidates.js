@@ -62,23 +62,28 @@ export function rankAlbumCandidates(tables, albumId) {
   );
 }
 
-export function rankTrackCandidates(tables, trackId) {
+export function* rankTrackCandidates(tables, trackId) {
   const track = getRow(tables.tracks, trackId);
   const artist = getTrackArtist(tables, track);
   const scoreTitle = createTitleScorer(track);
-  const scoreAlbumTitle = createTitleScorer(getTrackAlbum(tables, track));
+  const likelyAlbumIds = yield* rankAlbumCandidates(
+    tables,
+    getTrackAlbum(tables, track).id,
+  );
 
-  return rankRows(
+  return yield* rankRows(
     getRows(tables.tracks, candidate => !candidate.missing),
     candidate => {
+      // In a large library many titles share a word, so a partial match counts little.
       const score =
-        3 * scoreTitle(candidate) + 1.25 * scoreDurations(track, candidate);
-      return score === 0
+        3 * scoreTitle(candidate) ** 3 +
+        1.25 * scoreDurations(track, candidate);
+      return score < 0.5
         ? 0
         : score +
-            0.75 * (getPosition(candidate) === getPosition(track)) +
-            0.5 * (getTrackArtist(tables, candidate) === artist) +
-            0.5 * scoreAlbumTitle(getTrackAlbum(tables, candidate));
+            0.5 * (getPosition(candidate) === getPosition(track)) +
+            0.75 * (getTrackArtist(tables, candidate) === artist) +
+            1.75 * likelyAlbumIds.includes(getTrackAlbum(tables, candidate).id);
     },
   );
 }

@@ -35,6 +35,17 @@ const getTexts = (tables, album) => ({
 const getMovedTracks = (tables, album) =>
   getAlbumTracks(tables, album).filter(track => track.overrideAlbumId !== null);
 
+/** Another album with the same artist and title after `changes`, preferably of the same year. */
+function findJoinTarget(tables, album, changes = {}) {
+  const { artist, title, year } = { ...getTexts(tables, album), ...changes };
+  const targets = findAlbums(tables, artist, title).filter(
+    ({ id }) => id !== album.id,
+  );
+  return (
+    targets.find(target => getAlbumYear(target) === Number(year)) ?? targets[0]
+  );
+}
+
 /** Returns the text of an album's fields, now and originally, and what was joined or moved to it. */
 export function describeAlbum(tables, albumId) {
   const album = resolveAlbum(tables, albumId);
@@ -48,24 +59,11 @@ export function describeAlbum(tables, albumId) {
     originals: getTexts(tables, { ...album, ...NO_ALBUM_OVERRIDES }),
     joinedAlbums,
     movedTrackCount,
+    hasJoinTarget: findJoinTarget(tables, album) !== undefined,
     isEdited:
       Object.keys(NO_ALBUM_OVERRIDES).some(field => album[field] !== null) ||
       joinedAlbums.length + movedTrackCount > 0,
   };
-}
-
-/** Another album that the changed artist or title now names, preferably of the same year. */
-function findJoinTarget(tables, album, changes) {
-  if (changes.artist === undefined && changes.title === undefined) {
-    return undefined;
-  }
-  const { artist, title, year } = { ...getTexts(tables, album), ...changes };
-  const targets = findAlbums(tables, artist, title).filter(
-    ({ id }) => id !== album.id,
-  );
-  return (
-    targets.find(target => getAlbumYear(target) === Number(year)) ?? targets[0]
-  );
 }
 
 export function writeAlbumYear(transaction, album, year) {
@@ -102,7 +100,8 @@ function writeAlbumArtist(transaction, album, name) {
  * Saves `texts` and returns null. If they name another album, it writes nothing and
  * returns the result of `proposeJoin`, until `decision` answers that with
  * `{ targetId, staysSeparate, usesOwnScore }`. A joined album keeps its previous
- * artist and title, which it shows again when separated.
+ * artist and title, which it shows again when separated. Unchanged names propose a
+ * join only with an empty `decision`, since two editions can share them.
  */
 export function applyAlbumEdit(
   transaction,
@@ -112,7 +111,8 @@ export function applyAlbumEdit(
   const { tables } = transaction;
   const album = resolveAlbum(tables, albumId);
   const changes = parseChanges(texts, describeAlbum(tables, albumId));
-  const target = findJoinTarget(tables, album, changes);
+  const mayJoin = (changes.artist ?? changes.title ?? decision) !== undefined;
+  const target = mayJoin ? findJoinTarget(tables, album, changes) : undefined;
   if (target !== undefined && decision?.targetId !== target.id) {
     return proposeJoin(tables, album, getAlbumTracks(tables, album), target);
   }

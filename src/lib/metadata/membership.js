@@ -1,12 +1,17 @@
 // How joins and moves placed tracks on an album, and where they came from.
+import { forEachInBatches } from '../../utils/tasks';
 import {
   clearAlbumJoin,
   getJoinChain,
   joinAlbumIfEmptied,
 } from '../library/albumJoins';
 import { hasRepeatedPositions } from '../library/albumOrder';
-import { getAlbumTracks, getTrackAlbum } from '../library/overrides';
-import { getRow } from '../tables/table';
+import {
+  getAlbumTracks,
+  getTrackAlbum,
+  resolveAlbum,
+} from '../library/overrides';
+import { getRow, getRows } from '../tables/table';
 
 const isJoinedByUser = album =>
   album.joinedAlbumId !== null && !album.joinedByScan;
@@ -45,6 +50,39 @@ export function followDepartedTracks(transaction, album) {
     track !== null &&
     joinAlbumIfEmptied(transaction, album.id, getTrackAlbum(tables, track).id)
   );
+}
+
+/**
+ * A task for the end of a scan, over the albums that the user moved tracks from. One
+ * that has no other track left is joined, and an emptied one with new files is separated.
+ */
+export function* updateEmptiedAlbums(transaction, at) {
+  const { baseTables, tables } = transaction;
+  const isMoved = track => track.overrideAlbumId !== null;
+  const movedTracks = getRows(baseTables.tracks, isMoved);
+  if (movedTracks.length === 0) {
+    return;
+  }
+  const occupiedAlbumIds = new Set();
+  yield* forEachInBatches(
+    getRows(tables.tracks, track => !isMoved(track)),
+    track => occupiedAlbumIds.add(track.albumId),
+  );
+  yield* forEachInBatches(movedTracks, track => {
+    const originalAlbum = getOriginalAlbum(baseTables, track);
+    if (
+      isJoinedByUser(originalAlbum) &&
+      occupiedAlbumIds.has(originalAlbum.id)
+    ) {
+      clearAlbumJoin(transaction, originalAlbum.id, at);
+    }
+    const { albumId } = transaction.requireRow('tracks', track.id);
+    joinAlbumIfEmptied(
+      transaction,
+      resolveAlbum(tables, albumId).id,
+      track.overrideAlbumId,
+    );
+  });
 }
 
 /** What the user must confirm before `tracks` of `album` go to `target`. */

@@ -1,7 +1,5 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
-import { joinAlbumIfEmptied } from '../library/albumJoins';
-import { resolveAlbum } from '../library/overrides';
-import { getRows } from '../tables/table';
+import { updateEmptiedAlbums } from '../metadata/membership';
 import { matchFiles } from './matchFiles';
 import { assertTrackCount } from './trackLimit';
 import { upsertRow, writeGroups } from './writeGroups';
@@ -65,22 +63,6 @@ export function* applyScan(transaction, library, areSourceIdsInDoubt, at) {
 
   yield* scaleProgress(forEachInBatches(library.files, writeFile), 0.5, 0.95);
   yield* scaleProgress(forEachInBatches(unmatchedTracks, markMissing), 0.95, 1);
-  // An album may be left with only the files that the user moved elsewhere.
-  yield* scaleProgress(
-    forEachInBatches(
-      getRows(
-        transaction.tables.tracks,
-        track => track.overrideAlbumId !== null,
-      ),
-      ({ albumId, overrideAlbumId }) =>
-        joinAlbumIfEmptied(
-          transaction,
-          resolveAlbum(transaction.tables, albumId).id,
-          overrideAlbumId,
-        ),
-    ),
-    1,
-    1,
-  );
+  yield* scaleProgress(updateEmptiedAlbums(transaction, at), 1, 1);
   return counts;
 }

@@ -3,7 +3,6 @@ import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { getTrackTitle } from '../../lib/library/overrides';
-import { hasRatingConflict } from '../../lib/link/mergeTracks';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatRating } from '../../utils/format';
 import { ValueChoice } from '../metadata/ValueChoice';
@@ -35,14 +34,16 @@ function TrackCell({ track }) {
       >
         {track ? getTrackTitle(track) : 'Not linked'}
       </Text>
-      <Caption>{track ? formatTrackDetails(track) : 'Stays missing'}</Caption>
+      <Caption>
+        {track ? formatTrackDetails(track, '\n') : 'Stays missing'}
+      </Caption>
     </View>
   );
 }
 
 /** A missing track beside its new file. `row` is one of the rows of `useLinkDraft`. */
 export function PairRow({
-  row: { track, newTrack, rating },
+  row: { track, newTrack, rating, hasConflict },
   onPress,
   onRatingChange,
 }) {
@@ -64,7 +65,7 @@ export function PairRow({
           <Icon name="chevronDown" size={16} color="control" />
         </View>
       </TouchableRow>
-      {newTrack !== null && hasRatingConflict(track, newTrack) && (
+      {hasConflict && (
         <ConflictChoice
           label="Rating to keep"
           subject={getTrackTitle(track)}

@@ -41,11 +41,16 @@ export function ReviewHeader({ draft }) {
         title="Check the pairs"
         description="Each pair becomes one track on the new album, with the notes and plays of both. This can’t be undone."
       />
-      {openChoiceCount > 0 && (
+      {draft.hasChoices && (
         <Notice
           role="status"
-          title={`${formatCount(openChoiceCount, 'choice')} to make`}
-          detail="You rated both versions. Choose which to keep below."
+          icon={openChoiceCount > 0 ? 'warning' : 'check'}
+          title={
+            openChoiceCount > 0
+              ? `${formatCount(openChoiceCount, 'choice')} to make`
+              : 'Ready to link'
+          }
+          detail="Where you rated both versions, the rating you choose below is kept."
           style={styles.notice}
         />
       )}

@@ -5,8 +5,11 @@ import { hasRatingConflict } from '../../lib/link/mergeTracks';
 import { proposePairs } from '../../lib/link/proposePairs';
 import { selectLinkSides } from '../../store/link/selectors';
 
+const isRatingOpen = ({ track, newTrack, rating }) =>
+  rating !== track.rating && rating !== newTrack.rating;
+
 /**
- * The pairs under review. Each of `rows` is `{ id, track, newTrack, rating, needsRating }`
+ * The pairs under review. Each of `rows` is `{ id, track, newTrack, rating, hasConflict }`
  * for one missing track; `newTrack` is null while it has no pair.
  */
 export function useLinkDraft(isAlbum, id, newId) {
@@ -28,11 +31,8 @@ export function useLinkDraft(isAlbum, id, newId) {
   const rows = missing.tracks.map(track => {
     const newTrack = newTracksById.get(newIdsByTrackId[track.id]) ?? null;
     const rating = ratingsByTrackId[track.id];
-    const needsRating =
-      newTrack !== null &&
-      hasRatingConflict(track, newTrack) &&
-      ![track.rating, newTrack.rating].includes(rating);
-    return { id: track.id, track, newTrack, rating, needsRating };
+    const hasConflict = newTrack !== null && hasRatingConflict(track, newTrack);
+    return { id: track.id, track, newTrack, rating, hasConflict };
   });
   const pairs = rows
     .filter(row => row.newTrack !== null)
@@ -45,6 +45,8 @@ export function useLinkDraft(isAlbum, id, newId) {
     pairs.length > 0 &&
     hasScoreConflict(missing.album, replacement.album, pairs.length);
 
+  const conflictRows = rows.filter(row => row.hasConflict);
+
   return {
     missing,
     replacement,
@@ -53,8 +55,9 @@ export function useLinkDraft(isAlbum, id, newId) {
     hasScoreChoice,
     manualScore,
     setManualScore,
+    hasChoices: hasScoreChoice || conflictRows.length > 0,
     openChoiceCount:
-      rows.filter(row => row.needsRating).length +
+      conflictRows.filter(isRatingOpen).length +
       (hasScoreChoice && manualScore === undefined ? 1 : 0),
     hasChangedPairs: newIdsByTrackId !== proposedIds,
     chooseRating: (trackId, rating) =>

@@ -5,6 +5,8 @@ import { PageList } from '../../components/nav/PageScroll';
 import { DetailScreen } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
@@ -100,6 +102,16 @@ export function AlbumEditor({ albumId, metadata }) {
         />
         <MetadataField editor={editor} name="year" inputMode="numeric" />
       </EditorForm>
+      {metadata.hasJoinTarget && (
+        <Notice
+          icon="album"
+          title="Another album has this artist and title"
+          detail="If they are parts of one album, join them."
+          style={styles.notice}
+        >
+          <Button label="Join" onPress={editor.requestJoin} />
+        </Notice>
+      )}
       {metadata.joinedAlbums.length > 0 && <JoinedAlbums editor={editor} />}
       <Section title="Tracks" />
     </>
@@ -116,5 +128,6 @@ export function AlbumEditor({ albumId, metadata }) {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginVertical: 8 },
   number: { minWidth: 16 },
 });

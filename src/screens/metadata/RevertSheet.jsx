@@ -4,6 +4,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { formatCount } from '../../utils/format';
 import { FIELD_LABELS, formatFieldText } from './MetadataField';
 
+const EFFECT_LABELS = { ...FIELD_LABELS, year: 'Year of the whole album' };
+
 function listEffects({
   values,
   originals,
@@ -15,7 +17,7 @@ function listEffects({
       .filter(name => values[name] !== originals[name])
       .map(name => ({
         title: formatFieldText(name, originals[name]),
-        detail: `${FIELD_LABELS[name]}, instead of ${formatFieldText(name, values[name])}`,
+        detail: `${EFFECT_LABELS[name]}, instead of ${formatFieldText(name, values[name])}`,
       })),
     ...joinedAlbums.map(({ title }) => ({
       title,

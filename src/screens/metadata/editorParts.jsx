@@ -52,8 +52,9 @@ const styles = StyleSheet.create({
     minWidth: 92,
     flexShrink: 1,
     marginRight: 16,
+    marginVertical: 4,
   },
-  form: { gap: 18, paddingTop: 12, paddingBottom: 10 },
+  form: { gap: 18, paddingTop: 6, paddingBottom: 10 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,12 +16,13 @@ export function useEditorScreen({
   const navigation = useNavigation();
   const { dismissToast, openSheet, showToast } = useOverlay();
   const [resultMessage, setResultMessage] = useState(null);
-  const { form, runEdit, submitForm } = useMetadataForm({
+  const metadataForm = useMetadataForm({
     values: metadata.values,
     createEditAction,
     requestDecision: proposal => openSheet(JoinSheet, { proposal, isTrack }),
     onSaved: () => setResultMessage('Changes saved.'),
   });
+  const { form, runEdit } = metadataForm;
   const { isDirty } = form.formState;
   const isOpen = resultMessage === null;
 
@@ -50,10 +51,8 @@ export function useEditorScreen({
   }
 
   return {
-    form,
+    ...metadataForm,
     metadata,
-    runEdit,
-    submitForm,
     revertEdits,
     canSave: isOpen && isDirty,
     canRevert: isOpen && (isDirty || metadata.isEdited),

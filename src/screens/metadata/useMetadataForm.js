@@ -49,9 +49,13 @@ export function useMetadataForm({
     }
   }
 
+  const submitWithDecision = decision =>
+    form.handleSubmit(texts => saveTexts(texts, decision))();
+
   return {
     form,
     runEdit,
-    submitForm: () => form.handleSubmit(texts => saveTexts(texts))(),
+    submitForm: () => submitWithDecision(undefined),
+    requestJoin: () => submitWithDecision({}),
   };
 }
