@@ -31,7 +31,7 @@ it.each(TABLE_NAMES)('decodes any page of %s to the rows it encoded', name => {
   fc.assert(
     fc.property(fc.array(fc.option(fieldsArbitrary)), rowFields => {
       const page = createPage(name, rowFields);
-      const json = JSON.stringify(encodePage(name, page));
+      const json = encodePage(name, page);
 
       expect(decodePage(name, PAGE_INDEX, JSON.parse(json))).toEqual(page);
     }),
@@ -52,7 +52,7 @@ it('omits deleted rows and columns that hold only the default', () => {
     { trackId: 8 },
   ]);
 
-  expect(encodePage('playEvents', page)).toEqual(STORED_PAGE);
+  expect(JSON.parse(encodePage('playEvents', page))).toEqual(STORED_PAGE);
 });
 
 it.each([

@@ -48,6 +48,9 @@ const IGNORED_PREFIX_PATTERN = new RegExp(
   `^${PUNCTUATION}*(?:the ${PUNCTUATION}*)?`,
 );
 
+// Most titles match this, and one test costs far less than two replacements.
+const UNCHANGED_KEY_PATTERN = /^(?!the )[a-z]\D*$/;
+
 // A length prefix makes digit strings compare by value.
 function encodeNumber(_match, digits) {
   return String(digits.length).padStart(2, '0') + digits;
@@ -59,6 +62,9 @@ function encodeNumber(_match, digits) {
  */
 export function createSortKey(text) {
   const foldedText = foldText(text);
+  if (UNCHANGED_KEY_PATTERN.test(foldedText)) {
+    return foldedText;
+  }
   const significantText =
     foldedText.replace(IGNORED_PREFIX_PATTERN, '') || foldedText;
   return significantText.replace(/0*(\d+)/g, encodeNumber);

@@ -23,19 +23,32 @@ function hasOnlyValue(rows, field, value) {
   return true;
 }
 
+function copyColumn(rows, field, values) {
+  for (let rowIndex = rows.length - 1; rowIndex >= 0; rowIndex--) {
+    values[rowIndex] = rows[rowIndex][field];
+  }
+  return values;
+}
+
+/** Returns the JSON text of `page`. */
 export function encodePage(tableName, page) {
   const createRow = ROW_FACTORIES[tableName];
   if (createRow === undefined) {
-    return page;
+    return JSON.stringify(page);
   }
   const rows = omitDeletedRows(page);
-  const columns = { id: page.map(row => row && row.id) };
+  const values = page.map(row => row && row.id);
+  const members = [`"id":${JSON.stringify(values)}`];
+  // Every column reuses this array: Hermes overwrites an element far faster than it adds one.
+  values.length = rows.length;
   getColumnDefaults(createRow).forEach((defaultValue, field) => {
     if (!hasOnlyValue(rows, field, defaultValue)) {
-      columns[field] = rows.map(row => row[field]);
+      members.push(
+        `"${field}":${JSON.stringify(copyColumn(rows, field, values))}`,
+      );
     }
   });
-  return columns;
+  return `{${members.join(',')}}`;
 }
 
 function assignColumn(rows, field, values, defaultValue) {
@@ -47,7 +60,10 @@ function assignColumn(rows, field, values, defaultValue) {
   }
 }
 
-/** Reverses `encodePage`. Throws a StorageReadError unless the columns fit the schema and each other. */
+/**
+ * Takes the parsed text of `encodePage`. Throws a StorageReadError unless its
+ * columns fit the schema and each other.
+ */
 export function decodePage(tableName, pageIndex, storedPage) {
   const createRow = ROW_FACTORIES[tableName];
   if (createRow === undefined) {

@@ -43,7 +43,7 @@ export function createPageStorage(keyValueStorage) {
   function serializePage(tableName, page) {
     const preparedJson = preparedJsonByPage.get(page);
     preparedJsonByPage.delete(page);
-    return preparedJson ?? JSON.stringify(encodePage(tableName, page));
+    return preparedJson ?? encodePage(tableName, page);
   }
 
   /** A task that serialises the changed pages of `tables` ahead of their commit. It stores nothing. */

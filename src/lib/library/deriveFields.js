@@ -37,13 +37,20 @@ function* collectAffectedAlbums(
   trackChanges,
 ) {
   const tracksByAlbumId = new Map();
-  const trackIds = new Set();
   const addAlbum = album => {
     if (album !== null && !tracksByAlbumId.has(album.id)) {
       tracksByAlbumId.set(album.id, []);
-      getRow(baseTables.albums, album.id)?.trackIds.forEach(trackId =>
-        trackIds.add(trackId),
-      );
+    }
+  };
+  const addTrack = track => {
+    const album = getTrackAlbum(tables, track);
+    addAlbum(album);
+    tracksByAlbumId.get(album.id).push(track);
+  };
+  const addUnchangedTrack = trackId => {
+    const track = getRow(tables.tracks, trackId);
+    if (track === getRow(baseTables.tracks, trackId)) {
+      addTrack(track);
     }
   };
 
@@ -53,16 +60,16 @@ function* collectAffectedAlbums(
     addAlbum(resolveAlbum(tables, albumId));
   });
   yield* forEachInBatches(trackChanges, ({ oldRow, newRow }) => {
-    trackIds.add((oldRow ?? newRow).id);
-    addAlbum(oldRow && getTrackAlbum(baseTables, oldRow));
-    addAlbum(newRow && getTrackAlbum(tables, newRow));
-  });
-  yield* forEachInBatches(Array.from(trackIds), trackId => {
-    const track = getRow(tables.tracks, trackId);
-    if (track !== null) {
-      tracksByAlbumId.get(getTrackAlbum(tables, track).id).push(track);
+    if (oldRow !== null) {
+      addAlbum(getTrackAlbum(baseTables, oldRow));
+    }
+    if (newRow !== null) {
+      addTrack(newRow);
     }
   });
+  yield* forEachInBatches(Array.from(tracksByAlbumId.keys()), albumId =>
+    getRow(baseTables.albums, albumId)?.trackIds.forEach(addUnchangedTrack),
+  );
   return tracksByAlbumId;
 }
 
