@@ -56,27 +56,31 @@ function Comparison({ artists, onChange }) {
 
   const header = (
     <>
-      <PageTitle title="Compare" />
+      <PageTitle
+        title="Compare"
+        action={
+          artists.length < MAX_ARTIST_COUNT && (
+            <Chip
+              label="Add artist"
+              icon="add"
+              isSelected={!isComparable}
+              onPress={pickArtist}
+            />
+          )
+        }
+      />
       <View style={styles.chips}>
         {artists.map(({ id, name }) => (
           <Chip
             key={id}
             aria-label={`Remove ${name}`}
-            label={`${name} ×`}
+            label={name}
+            icon="close"
             onPress={() =>
               onChange(artistIds.filter(artistId => artistId !== id))
             }
           />
         ))}
-        {artists.length < MAX_ARTIST_COUNT && (
-          <Chip
-            aria-label="Add artist"
-            label={isComparable ? undefined : 'Add artist'}
-            icon="add"
-            isSelected={!isComparable}
-            onPress={pickArtist}
-          />
-        )}
       </View>
       {isComparable ? (
         <ComparisonCharts artists={artists} />

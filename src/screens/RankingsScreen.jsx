@@ -38,7 +38,6 @@ function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
           row={item}
           rank={index + 1}
           currentRank={currentRanks && (currentRanks.get(item.id) ?? null)}
-          rankCount={currentRanks && Math.max(rows.length, currentRanks.size)}
         />
       )}
       {...listProps}

@@ -9,12 +9,14 @@ import { RankNumber } from '../../components/library/RankNumber';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { getAlbumScore } from '../../lib/library/overrides';
-import { formatCount, formatInteger, formatRating } from '../../utils/format';
+import { formatCount, formatRating } from '../../utils/format';
 
 const NARROW_WINDOW_WIDTH = 360;
 const NARROW_ARTWORK_SIZE = 44;
-const ARROW_SIZE = 13;
-const DIGIT_WIDTH = 8;
+
+// Three characters fit the movement column.
+const formatDistance = distance =>
+  distance < 1000 ? String(distance) : `${Math.round(distance / 1000)}k`;
 
 function describeMovement(rank, currentRank) {
   if (currentRank === null) {
@@ -28,23 +30,21 @@ function describeMovement(rank, currentRank) {
   return {
     icon: isUp ? 'arrowUp' : 'arrowDown',
     color: isUp ? 'textPrimary' : 'textSecondary',
-    text: formatInteger(distance),
+    text: formatDistance(distance),
     label: `${isUp ? 'Up' : 'Down'} ${formatCount(distance, 'place')} since`,
   };
 }
 
-function RankMovement({ rank, currentRank, rankCount }) {
+function RankMovement({ rank, currentRank }) {
   const {
     icon,
     color = 'textSecondary',
     text,
     label,
   } = describeMovement(rank, currentRank);
-  // Every row reserves the widest movement, so that the scores align.
-  const minWidth = ARROW_SIZE + DIGIT_WIDTH * formatInteger(rankCount).length;
   return (
-    <View role="img" aria-label={label} style={[styles.movement, { minWidth }]}>
-      {icon && <Icon name={icon} size={ARROW_SIZE} color={color} />}
+    <View role="img" aria-label={label} style={styles.movement}>
+      {icon && <Icon name={icon} size={13} color={color} />}
       <Caption color={color}>{text}</Caption>
     </View>
   );
@@ -64,16 +64,12 @@ function PastScore({ entity, row }) {
   );
 }
 
-/**
- * In a past ranking, `row` holds the past values, `currentRank` is today's rank or
- * null, and `rankCount` is the length of the longer ranking.
- */
+/** In a past ranking, `row` holds the past values and `currentRank` is today's rank or null. */
 export const RankingRow = memo(function RankingRow({
   entity,
   row,
   rank,
   currentRank,
-  rankCount,
 }) {
   const rowProps = { leading: <RankNumber rank={rank} /> };
   if (useWindowDimensions().width < NARROW_WINDOW_WIDTH) {
@@ -83,11 +79,7 @@ export const RankingRow = memo(function RankingRow({
     rowProps.trailing = (
       <View style={styles.trailing}>
         <PastScore entity={entity} row={row} />
-        <RankMovement
-          rank={rank}
-          currentRank={currentRank}
-          rankCount={rankCount}
-        />
+        <RankMovement rank={rank} currentRank={currentRank} />
       </View>
     );
   }
@@ -99,8 +91,9 @@ export const RankingRow = memo(function RankingRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   movement: {
+    minWidth: 36,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
