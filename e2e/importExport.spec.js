@@ -15,6 +15,7 @@ import {
   selectTab,
   test,
 } from './support';
+import { enableLock, enterPin, PIN } from './support/lock';
 
 const RECORDS = [
   ...createAlbumRecords({
@@ -161,6 +162,14 @@ RATING;artist;Album;Track;Note;Date
   await expect(getButton(page, 'Apply import')).toBeDisabled();
   await page.getByRole('switch', { name: 'Replace my ratings' }).click();
   await applyImport(page, '1 track rating');
+
+  await enableLock(page);
+  await pressButton(page, 'Export notes');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    enterPin(page, PIN),
+  ]);
+  expect(download.suggestedFilename()).toMatch(/^verso-notes-.+\.md$/);
 });
 
 test('imports a 20,000-track iTunes library with progress', async ({

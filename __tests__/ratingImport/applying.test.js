@@ -4,6 +4,7 @@ import {
 } from '../../dev/formatItunesLibrary';
 import { TABLE_NAMES } from '../../src/lib/tables/schema';
 import { saveExport } from '../../src/store/export/thunks';
+import { linkFiles } from '../../src/store/link/thunks';
 import { setPin } from '../../src/store/lock/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { recordPlayCompletion } from '../../src/store/playback/history';
@@ -21,6 +22,7 @@ import {
   undoImport,
 } from '../../src/store/ratingImport/thunks';
 import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
+import { scanLibrary } from '../../src/store/scan/thunks';
 import { tablesReplaced } from '../../src/store/tables/tablesSlice';
 import { DAY_MS, openStore, START_TIME } from '../support/createTestStore';
 import { createAlbumRecords, getTableRows } from '../support/library';
@@ -173,6 +175,23 @@ describe('Undo', () => {
       newValue: 4,
     });
     expect(getEvents('album').at(-1).newValue).toBe(5.5);
+  });
+
+  it('keeps an own rating that a link merged with an equal imported one', async () => {
+    const records = createAlbumRecords({ tracks: ['Hallway'] });
+    const newRecords = createAlbumRecords({
+      album: 'Rip',
+      tracks: ['Track 2'],
+    });
+    app = await createApp([...records, ...newRecords]);
+    ({ dispatch } = app.store);
+    await dispatch(rateTrack({ trackId: 1, rating: 8 }));
+    app.services.mediaLibrary.setRecords(newRecords);
+    await dispatch(scanLibrary());
+    await importText(app, formatSheet('Hallway,8'));
+    await dispatch(linkFiles({ pairs: [{ trackId: 0, newTrackId: 1 }] }));
+    await dispatch(undoImport());
+    expect(getRatings(app)).toEqual([8]);
   });
 
   it('keeps plays made after the import', async () => {

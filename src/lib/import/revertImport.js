@@ -6,7 +6,7 @@ import {
 } from '../library/albumSummary';
 import { getTrackAlbum } from '../library/overrides';
 import { groupInBatches } from '../scan/collections';
-import { diffTables, getNextId, getRow, getRows } from '../tables/table';
+import { diffTables, getRow } from '../tables/table';
 import { getEventTargetKey, getTargetKey, getTargetValue } from './targets';
 
 /** Makes the user's first change after the import start from `oldValue`. */
@@ -32,7 +32,7 @@ const getValueFields = (entity, row) =>
 
 /**
  * A task that reverts the import that turned `oldTables` into `newTables`. Ratings,
- * overrides, notes and plays that were made or edited after it are kept.
+ * overrides, notes and plays that were made, edited or linked after it are kept.
  */
 export function* revertImport(transaction, { oldTables, newTables }) {
   const { tables } = transaction;
@@ -47,11 +47,13 @@ export function* revertImport(transaction, { oldTables, newTables }) {
       },
     );
 
-  const firstLaterEventId = getNextId(newTables.timelineEvents);
-  const laterEvents = getRows(
+  // These include the events that a link has moved to another track.
+  const laterEvents = diffTables(
+    newTables.timelineEvents,
     tables.timelineEvents,
-    event => event.id >= firstLaterEventId && event.kind !== 'noted',
-  );
+  )
+    .map(({ newRow }) => newRow)
+    .filter(event => event !== null && event.kind !== 'noted');
   const laterEventsByTarget = yield* scaleProgress(
     groupInBatches(laterEvents, getEventTargetKey),
     0,
@@ -70,7 +72,7 @@ export function* revertImport(transaction, { oldTables, newTables }) {
         getValueFields(entity, newRow),
       );
     const fields = isUntouched ? getValueFields(entity, oldRow) : {};
-    if (events !== undefined && oldValue !== newValue) {
+    if (oldValue !== newValue && events?.[0].oldValue === newValue) {
       rebaseEvent(transaction, events[0], oldValue);
     }
     if (row.lastPlayedAt === newRow.lastPlayedAt) {
@@ -89,8 +91,12 @@ export function* revertImport(transaction, { oldTables, newTables }) {
     }
   }
 
-  function revertEvent(event) {
-    if (getRow(tables.notes, event.noteId) === null) {
+  function revertEvent(event, importedEvent) {
+    const isKept =
+      event.kind === 'noted'
+        ? getRow(tables.notes, event.noteId) !== null
+        : event.entityId !== importedEvent.entityId;
+    if (!isKept) {
       transaction.deleteRow('timelineEvents', event.id);
     }
   }
