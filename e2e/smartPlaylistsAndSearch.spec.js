@@ -13,6 +13,7 @@ import {
   tapRating,
   test,
 } from './support';
+import { enableLock, enterPin, PIN } from './support/lock';
 import { getRow, getTrackTitles, pressRow } from './support/playlists';
 
 const NOTE_TEXT = 'The cello enters under the last verse.';
@@ -22,12 +23,6 @@ const records = createAlbumRecords({
   album: 'Cold Lantern',
   tracks: ['Wick', 'Taper', 'Ember', 'Soot'].map(title => ({ title })),
 });
-
-async function enterPin(page, submitLabel) {
-  for (const name of [...'2580', submitLabel]) {
-    await pressButton(page, name);
-  }
-}
 
 test('acceptance check 7: a note written behind the artwork appears in Search and on the Songs timeline', async ({
   page,
@@ -95,9 +90,7 @@ test('acceptance check 9: "rating ≥ 8 and has note" lists only the noted track
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');
-  await page.getByRole('switch', { name: 'PIN lock' }).click();
-  await enterPin(page, 'Continue');
-  await enterPin(page, 'Save PIN');
+  await enableLock(page);
   await selectTab(page, 'Playlists');
   await expect(getRow(page, 'Keepers')).toHaveText('KeepersLockedSmart');
   await expect(getRow(page, 'Keepers').locator('img')).toHaveCount(0);
@@ -115,7 +108,7 @@ test('acceptance check 9: "rating ≥ 8 and has note" lists only the noted track
   await pressRow(page, 'Keepers');
   await expect(getVisibleText(page, 'Enter your PIN')).toBeVisible();
   expect(await getTrackTitles(page)).toEqual([]);
-  await enterPin(page, 'Unlock');
+  await enterPin(page, PIN);
   await expect.poll(() => getTrackTitles(page)).toEqual(['Wick']);
 });
 

@@ -4,11 +4,15 @@ import { parseQuery } from '../../src/lib/search/query';
 import { getRow } from '../../src/lib/tables/table';
 import { LOCKED } from '../../src/store/lock/guards';
 import { unlockWithPin } from '../../src/store/lock/thunks';
+import {
+  editAlbum,
+  editArtist,
+  editTrack,
+} from '../../src/store/metadata/thunks';
 import { deleteNote, saveNote } from '../../src/store/notes/thunks';
 import { createPlaylist } from '../../src/store/playlists/thunks';
 import { selectSearchResults } from '../../src/store/search/selectors';
 import { loadSearchIndex } from '../../src/store/search/thunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { createLockedStore, NOTE_TEXT, PIN } from '../lock/support/lockedStore';
 import { createTestStore } from '../support/createTestStore';
 import {
@@ -29,10 +33,6 @@ const records = [
 );
 
 const NO_RESULTS = { albums: [], tracks: [], notes: [], playlists: [] };
-
-const updateRow = createWriteThunk('updateRow', (transaction, parameters) =>
-  transaction.updateRow(...parameters),
-);
 
 async function searchIds(store, text, limit = 100) {
   const searchIndex = await store.dispatch(loadSearchIndex());
@@ -106,28 +106,24 @@ it('follows edits of titles and artist names', async () => {
   await store.dispatch(loadSearchIndex());
 
   await store.dispatch(
-    updateRow([
-      'tracks',
-      findTrack(store, 'Wick').id,
-      { overrideTitle: 'Taper' },
-    ]),
+    editTrack({
+      trackId: findTrack(store, 'Wick').id,
+      texts: { title: 'Taper' },
+    }),
   );
   expect((await searchLibrary(store, 'taper')).tracks).toEqual(['Wick']);
   expect(await searchLibrary(store, 'wick')).toEqual(NO_RESULTS);
 
   const artistId = findArtist(store, 'Björna').id;
-  await store.dispatch(
-    updateRow(['artists', artistId, { overrideName: 'Ursa' }]),
-  );
+  await store.dispatch(editArtist({ artistId, texts: { artist: 'Ursa' } }));
   expect((await searchLibrary(store, 'ursa')).tracks).toHaveLength(2);
   expect(await searchLibrary(store, 'bjorna')).toEqual(NO_RESULTS);
 
   await store.dispatch(
-    updateRow([
-      'albums',
-      findAlbum(store, 'Weather').id,
-      { overrideArtistId: artistId },
-    ]),
+    editAlbum({
+      albumId: findAlbum(store, 'Weather').id,
+      texts: { artist: 'Ursa' },
+    }),
   );
   expect((await searchLibrary(store, 'ursa')).tracks).toHaveLength(6);
   expect(await searchLibrary(store, 'oslo')).toEqual(NO_RESULTS);
