@@ -24,7 +24,7 @@ export function Notice({
   style,
   ...viewProps
 }) {
-  useAnnouncement(viewProps.role === 'alert' && title);
+  useAnnouncement(['alert', 'status'].includes(viewProps.role) && title);
   return (
     <Card {...viewProps} style={[styles.notice, style]}>
       <Icon name={icon} size={20} />
