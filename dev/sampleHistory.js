@@ -32,6 +32,8 @@ const ALBUM_NOTES = [
   'Came back to it after a year away and knew every pause between the songs.',
   'Front-loaded, though the closer nearly makes up for the middle.',
 ];
+const OVERRIDE_NOTE =
+  'More than the sum of its songs. No average does it justice.';
 
 function createRandom(seed) {
   const getInteger = createIntegerGenerator(seed);
@@ -63,18 +65,22 @@ function planListens(albums, endTime, random) {
     .filter((_album, albumIndex) => albumIndex % 10 < 7)
     .flatMap((album, albumIndex) => {
       const isUnfinished = albumIndex % 5 === 3;
+      const isOverridden = albumIndex % 12 === 1;
       const opinion = {
         albumId: album.id,
-        baseHalfPoints: random.getInteger(11, 17),
+        baseHalfPoints: Math.max(
+          random.getInteger(11, 17),
+          isOverridden ? 16 : 0,
+        ),
         // Most albums grow on the listener; the rest wear thin.
-        trend: random.getBoolean(70) ? 1 : -1,
+        trend: random.getBoolean(70) || isOverridden ? 1 : -1,
         trackCount: isUnfinished
           ? random.getInteger(1, album.trackIds.length)
           : album.trackIds.length,
       };
       return planAges(albumIndex, random).map((age, listenIndex) => ({
         ...opinion,
-        hasOverride: albumIndex % 12 === 1 && listenIndex === 3,
+        hasOverride: isOverridden && listenIndex === 3,
         startTime: Math.min(
           endTime - 2 * HOUR_MS,
           todayStart -
@@ -133,6 +139,7 @@ function writeListen(transaction, listen, random) {
     insertNote(transaction, { albumId, body: random.getItem(ALBUM_NOTES), at });
   }
   if (hasOverride) {
+    insertNote(transaction, { albumId, body: OVERRIDE_NOTE, at });
     applyOverride(transaction, {
       albumId,
       manualScore: random.getInteger(88, 97) / 10,

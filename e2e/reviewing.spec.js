@@ -4,6 +4,7 @@ import {
   createAlbumRecords,
   expect,
   getButton,
+  getPoint,
   getVisibleText,
   openAlbum,
   openApp,
@@ -11,6 +12,7 @@ import {
   pressButton,
   rateTracks,
   selectTab,
+  startTouch,
   test,
 } from './support';
 
@@ -31,13 +33,19 @@ async function openRatedAlbum(page, ratingsByTitle) {
   await rateTracks(page, ratingsByTitle);
 }
 
-/** Opens Scoring, and makes "Hallway" an interlude with weight 0.5. */
-async function halveInterludeWeight(page) {
+/** Opens Scoring, and makes "Hallway" an interlude with weight 0.5, which previews `expectedScore`. */
+async function halveInterludeWeight(page, expectedScore) {
   await pressButton(page, 'Scoring');
   await pressButton(page, /^Hallway, rated/);
   await page.getByRole('radio', { name: 'Interlude' }).click();
   const slider = page.getByRole('slider', { name: 'Interlude weight' });
-  await slider.tap();
+  await slider.hover();
+  const touch = await startTouch(page, await getPoint(slider, { x: 0.9 }));
+  await touch.moveTo(await getPoint(slider), { stepCount: 4 });
+  await expect(
+    page.getByRole('status').filter({ hasText: 'Tin Orchard' }),
+  ).toContainText(expectedScore);
+  await touch.release();
   await expect(slider).toHaveAttribute('aria-valuenow', '0.5');
 }
 
@@ -53,12 +61,9 @@ test('acceptance check 3: ratings of 8, 6 and an interlude 2 at weight 0.5 score
 }) => {
   await openRatedAlbum(page, { 'First Frost': 8, 'Glass Road': 6, Hallway: 2 });
 
-  await halveInterludeWeight(page);
+  await halveInterludeWeight(page, '6.00');
 
   await expect(getButton(page, /^Hallway, Interlude/)).toContainText('× 0.5');
-  await expect(
-    page.getByRole('status').filter({ hasText: 'Tin Orchard' }),
-  ).toContainText('6.00');
   await expectNoViolations(page);
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, /^6\.00$/)).toHaveCount(1);
@@ -88,7 +93,7 @@ test('acceptance check 5: an override of 9.5 shows in Rankings, and clearing it 
   page,
 }) => {
   await openRatedAlbum(page, { 'First Frost': 8, 'Glass Road': 7, Hallway: 6 });
-  await halveInterludeWeight(page);
+  await halveInterludeWeight(page, '7.20');
 
   await pressButton(page, 'Override score');
   await expect(page.getByRole('dialog')).toContainText('The tracks give 7.20');
