@@ -66,9 +66,7 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
           {error === null ? (
             <Caption>{describeDraft(draft, note)}</Caption>
           ) : (
-            <ErrorText>
-              {`${error} If you leave now, the rest goes into a new note.`}
-            </ErrorText>
+            <ErrorText>{`${error} The rest will become a new note.`}</ErrorText>
           )}
         </View>
         {note && (
@@ -134,7 +132,7 @@ const styles = StyleSheet.create({
   input: {
     ...typography.note,
     flex: 1,
-    minHeight: 2 * typography.note.lineHeight,
+    minHeight: 3 * typography.note.lineHeight,
     padding: 0,
     textAlignVertical: 'top',
   },

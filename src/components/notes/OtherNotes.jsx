@@ -15,6 +15,7 @@ export function OtherNotes({ notes, offersNewNote, onOpenNote }) {
   }
   return (
     <ScrollView
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, { borderColor: colors.border }]}
     >
