@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import { getFields } from '../../src/lib/backup/backupFormat';
+import { getTrackAlbum } from '../../src/lib/library/overrides';
 import { ROW_DEFAULTS, TABLE_NAMES } from '../../src/lib/tables/schema';
 import { getRows } from '../../src/lib/tables/table';
+import { linkFiles } from '../../src/store/link/thunks';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import {
   createTestServices,
   createTestStore,
   openStore,
 } from '../support/createTestStore';
+import { createAlbumRecords, getTableRows } from '../support/library';
 import {
   applyEdit,
   EDIT_NAMES,
@@ -62,14 +65,17 @@ function normalizeIds(tables) {
   );
 }
 
-async function createEditedApp(edits) {
-  const services = createTestServices({ records: RECORDS });
+async function createEditedApp(edits, records = RECORDS) {
+  const services = createTestServices({ records });
   const app = { services, store: await openStore(services) };
   await app.store.dispatch(insertTombstones());
   await app.store.dispatch(scanLibrary());
   for (const edit of edits) {
     await applyEdit(app, edit);
   }
+  // A restore ends with a full scan, so the expected tables get one too.
+  services.mediaLibrary.setRecords([...records].reverse());
+  await app.store.dispatch(scanLibrary());
   return app;
 }
 
@@ -127,4 +133,33 @@ it('keeps all data on its song when each source id names another song', () =>
       expect(normalizeIds(getTables(target.store))).toEqual(expectedTables);
     }),
     { seed: 11, numRuns: 15 },
+  ));
+
+it('restores a track that was linked to another file', () =>
+  fc.assert(
+    fc.asyncProperty(editsArbitrary, async edits => {
+      const newRecords = createAlbumRecords({
+        album: 'Rarities',
+        tracks: [{ title: 'Elm', duration: 400 }],
+      });
+      const records = [...RECORDS.slice(0, -1), ...newRecords];
+      const source = await createEditedApp(edits, [...RECORDS, ...newRecords]);
+      source.services.mediaLibrary.setRecords(records);
+      await source.store.dispatch(scanLibrary());
+      const [track, newTrack] = getTableRows(source.store, 'tracks').slice(-2);
+      const pairs = [
+        { trackId: track.id, newTrackId: newTrack.id, rating: track.rating },
+      ];
+      const { manualScore } = getTrackAlbum(getTables(source.store), track);
+      await source.store.dispatch(linkFiles({ pairs, manualScore }));
+      await source.store.dispatch(scanLibrary());
+      const target = await createTestStore({ records });
+
+      await restoreText(target, await exportText(source));
+
+      expect(normalizeIds(getTables(target.store))).toEqual(
+        normalizeIds(getTables(source.store)),
+      );
+    }),
+    { seed: 13, numRuns: 10 },
   ));

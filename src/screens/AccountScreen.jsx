@@ -16,7 +16,7 @@ import { SignInForm } from './account/SignInForm';
 
 function AccountDetails() {
   const runAction = useRunAction();
-  const { openSheet } = useOverlay();
+  const { dismissToast, openSheet } = useOverlay();
   const isOperationRunning = useSelector(selectIsOperationRunning);
   return (
     <>
@@ -36,7 +36,10 @@ function AccountDetails() {
           detail="Also deletes your cloud backups."
           hasChevron
           disabled={isOperationRunning}
-          onPress={() => openSheet(DeleteAccountSheet)}
+          onPress={() => {
+            dismissToast();
+            openSheet(DeleteAccountSheet);
+          }}
         />
       </Section>
     </>
@@ -52,7 +55,7 @@ export function AccountScreen() {
           title="Account"
           description={
             account?.email ??
-            'Sign in to back up your ratings and notes to the cloud. Nothing else needs an account.'
+            'Sign in to back up your ratings and notes to the cloud. The rest of Verso works without an account.'
           }
         />
         {account ? <AccountDetails /> : <SignInForm />}

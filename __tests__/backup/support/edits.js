@@ -1,8 +1,5 @@
 import { insertNote } from '../../../src/lib/library/notes';
-import {
-  resolveAlbum,
-  resolveArtist,
-} from '../../../src/lib/library/overrides';
+import { resolveAlbum } from '../../../src/lib/library/overrides';
 import { applyOverride, applyRating } from '../../../src/lib/library/ratings';
 import {
   createRule,
@@ -11,6 +8,11 @@ import {
 } from '../../../src/lib/playlists/smartRules';
 import { TRACK_KINDS } from '../../../src/lib/tables/schema';
 import { getRows } from '../../../src/lib/tables/table';
+import {
+  editAlbum,
+  editArtist,
+  editTrack,
+} from '../../../src/store/metadata/thunks';
 import { deleteNote } from '../../../src/store/notes/thunks';
 import * as playlistThunks from '../../../src/store/playlists/thunks';
 import {
@@ -39,20 +41,14 @@ const writeTables = createWriteThunk(
   (transaction, applyChanges, { at }) => applyChanges(transaction, at),
 );
 
-const updateRow = (tableName, id, changes) =>
-  writeTables(transaction => transaction.updateRow(tableName, id, changes));
-
-const defineJoin =
-  (tableName, field, resolveRow) =>
-  ({ pickId }) =>
-    writeTables(transaction => {
-      const [source, target] = [0, 1].map(offset =>
-        resolveRow(transaction.tables, pickId(tableName, offset)),
-      );
-      if (source !== target) {
-        transaction.updateRow(tableName, source.id, { [field]: target.id });
-      }
-    });
+/** Runs a metadata edit, and accepts the join that it may propose. */
+const editAndJoin = (createThunk, edit) => async dispatch => {
+  const proposal = await dispatch(createThunk(edit));
+  if (proposal !== null) {
+    const decision = { targetId: proposal.targetId };
+    await dispatch(createThunk({ ...edit, decision }));
+  }
+};
 
 const defineNote =
   (tableName, field) =>
@@ -98,31 +94,38 @@ const EDITS = {
       shortThresholdSec: seed % 200,
     }),
   playTrack: ({ pickId, seed }) =>
-    writeTables(({ insertRow, updateRow: update }, at) => {
+    writeTables(({ insertRow, updateRow }, at) => {
       const changes = { playCount: seed, lastPlayedAt: at };
-      const { id, albumId } = update('tracks', pickId('tracks'), changes);
-      update('albums', albumId, { lastPlayedAt: at });
+      const { id, albumId } = updateRow('tracks', pickId('tracks'), changes);
+      updateRow('albums', albumId, { lastPlayedAt: at });
       insertRow('playEvents', { trackId: id, startedAt: at, completed: true });
     }),
   addTrackNote: defineNote('tracks', 'trackId'),
   addAlbumNote: defineNote('albums', 'albumId'),
-  renameArtist: ({ pickId, text }) =>
-    updateRow('artists', pickId('artists'), { overrideName: text }),
-  editAlbum: ({ pickId, seed, text }) =>
-    updateRow('albums', pickId('albums'), {
-      overrideTitle: text,
-      overrideYear: 1950 + (seed % 70),
-      overrideArtistId: pickId('artists'),
+  editArtist: ({ pickId, pickTag }) =>
+    editAndJoin(editArtist, {
+      artistId: pickId('artists'),
+      texts: { artist: pickTag('artist') },
     }),
-  editTrack: ({ pickId, seed, text }) =>
-    updateRow('tracks', pickId('tracks'), {
-      overrideTitle: text,
-      overrideNumber: seed % 4,
-      overrideAlbumId: pickId('albums', 1),
-      overrideArtistId: pickId('artists'),
+  editAlbum: ({ pickId, pickTag, seed }) =>
+    editAndJoin(editAlbum, {
+      albumId: pickId('albums'),
+      texts: {
+        artist: pickTag('artist'),
+        title: pickTag('album'),
+        year: String(1950 + (seed % 70)),
+      },
     }),
-  joinAlbums: defineJoin('albums', 'joinedAlbumId', resolveAlbum),
-  joinArtists: defineJoin('artists', 'joinedArtistId', resolveArtist),
+  editTrack: ({ pickId, pickTag, seed, text }) =>
+    editAndJoin(editTrack, {
+      trackId: pickId('tracks', 2),
+      texts: {
+        artist: pickTag('artist'),
+        album: pickTag('album'),
+        title: text,
+        number: String(1 + (seed % 4)),
+      },
+    }),
   addManualPlaylist:
     ({ pickId, text }) =>
     async dispatch =>
@@ -150,8 +153,10 @@ export function applyEdit({ store, services }, { name, seed, text }) {
   const pickItem = (items, offset = 0) => items[(seed + offset) % items.length];
   const pickId = (tableName, offset) =>
     pickItem(getRows(tables[tableName]), offset)?.id;
+  // The tag of another record causes a join.
+  const pickTag = tagName => (seed % 7 < 3 ? text : pickItem(RECORDS)[tagName]);
   services.clock.advanceTime(seed * 1001);
-  return store.dispatch(EDITS[name]({ pickId, pickItem, seed, text }));
+  return store.dispatch(EDITS[name]({ pickId, pickItem, pickTag, seed, text }));
 }
 
 /** Leaves a tombstone at id 0 of each library table, so that a restore changes every id. */

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   failureDismissed,
   selectFailure,
@@ -13,9 +13,7 @@ import { Caption } from '../ui/Text';
 
 function FailureNotice({ title, detail, children }) {
   const dispatch = useDispatch();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
-  }, [detail, title]);
+  useAnnouncement(`${title}. ${detail}`);
   return (
     <Notice role="alert" title={title} detail={detail} style={styles.notice}>
       {children}

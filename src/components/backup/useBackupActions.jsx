@@ -95,6 +95,7 @@ export function useBackupActions() {
   }
 
   async function undoRestore() {
+    dismissToast();
     const fileName =
       (await requestUnlock()) && (await requestSnapshotFileName());
     if (fileName) {
