@@ -32,8 +32,8 @@ function ComparisonCharts({ artists }) {
   ) : (
     <EmptyState
       icon="ranking"
-      title="No scores to compare yet"
-      message="Open an album below and rate its tracks."
+      title="No scores yet"
+      message="Rate an album below to begin."
     />
   );
 }
