@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 /** A string `name` matches exactly. */
@@ -51,4 +52,26 @@ export async function rateTracks(page, ratingsByTitle) {
     await tapRating(sheet.getByRole('slider', { name: 'Rating' }), rating);
     await closeSheet(page);
   }
+}
+
+/** Presses the button `buttonName` and picks a file `name` that holds `text`. */
+export async function pickFile(page, buttonName, { name, text }) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
+}
+
+/** Presses the button `buttonName` and returns the text of the file it saves. */
+export async function downloadText(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return readFile(await download.path(), 'utf8');
 }
