@@ -116,6 +116,31 @@ it('writes undated ratings as one starting score', async () => {
   expect(new Set(getColumn(app, 'timelineEvents', 'at')).size).toBe(1);
 });
 
+it.each([
+  ['dated earlier', '2020-05-01', '2020-05-01'],
+  ['undated', '', ''],
+  ['dated before and after it', '2020-05-01', '2027-02-01'],
+])(
+  'continues an album’s timeline from its last score, for ratings %s',
+  async (_name, firstDate, secondDate) => {
+    await dispatch(rateTrack({ trackId: 0, rating: 10 }));
+    app.services.clock.advanceTime(60 * DAY_MS);
+    await importText(
+      app,
+      formatSheet(`Hallway,6,,${firstDate}`, `Glass Road,5,,${secondDate}`),
+    );
+    expect(getEvents('album')).toMatchObject([
+      { oldValue: null, newValue: 10, at: START_TIME },
+      {
+        oldValue: 10,
+        newValue: 7,
+        at: START_TIME + 60 * DAY_MS,
+        undated: false,
+      },
+    ]);
+  },
+);
+
 it('turns dated rows of one track into its history', async () => {
   await importText(
     app,

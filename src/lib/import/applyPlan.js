@@ -1,6 +1,5 @@
 import { groupItems } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
-import { HISTORY_START } from '../history/replay';
 import { updateAlbumSummary } from '../library/albumSummary';
 import { insertNote } from '../library/notes';
 import { getTrackAlbum, resolveAlbum } from '../library/overrides';
@@ -15,15 +14,24 @@ import {
   getTargetValue,
 } from './targets';
 
+/** A task that finds the last dated change of each target's value and of each album's score. */
 function* collectLastEventTimes(tables) {
   const timesByTarget = new Map();
+  const scoreTimesByAlbumId = new Map();
+  const recordTime = (times, key, at) =>
+    times.set(key, Math.max(at, times.get(key) ?? at));
   yield* forEachInBatches(getRows(tables.timelineEvents), event => {
-    const key = event.undated ? null : getEventTargetKey(event);
-    if (key !== null && event.at > (timesByTarget.get(key) ?? HISTORY_START)) {
-      timesByTarget.set(key, event.at);
+    if (event.undated || event.kind === 'noted') {
+      return;
+    }
+    const key = getEventTargetKey(event);
+    if (key === null) {
+      recordTime(scoreTimesByAlbumId, event.entityId, event.at);
+    } else {
+      recordTime(timesByTarget, key, event.at);
     }
   });
-  return timesByTarget;
+  return { timesByTarget, scoreTimesByAlbumId };
 }
 
 /**
@@ -65,7 +73,7 @@ export function* applyPlan(
 ) {
   const { tables } = transaction;
   const getEventTime = at => ({ at: at ?? importTime, undated: at === null });
-  const lastEventTimes = yield* scaleProgress(
+  const { timesByTarget, scoreTimesByAlbumId } = yield* scaleProgress(
     collectLastEventTimes(tables),
     0,
     0.1,
@@ -99,7 +107,7 @@ export function* applyPlan(
       const trackId = isTrack ? row.id : null;
       getRatingsAfter(
         change.ratings,
-        lastEventTimes.get(getTargetKey(entity, row.id)),
+        timesByTarget.get(getTargetKey(entity, row.id)),
         importTime,
       ).forEach(({ value, at }) =>
         writes.push({ albumId: album.id, trackId, value, at }),
@@ -112,32 +120,37 @@ export function* applyPlan(
     0.4,
   );
 
-  // Values of one album and time give one change of its score.
-  function writeAlbumValues(albumWrites) {
+  const writeValue = ({ albumId, trackId, value, at }) =>
+    trackId === null
+      ? applyOverride(transaction, {
+          albumId,
+          manualScore: value,
+          imported: !source.isOwnExport,
+          ...getEventTime(at),
+        })
+      : writeTrackRating(transaction, {
+          trackId,
+          rating: value,
+          ...getEventTime(at),
+        });
+
+  // Values of one time give one change of the album's score. Each change starts from
+  // the current score, so values from before that score give one, at `importTime`.
+  function writeAlbumHistory(albumWrites) {
     const { albumId } = albumWrites[0];
-    const { at, undated } = getEventTime(albumWrites[0].at);
-    albumWrites.forEach(({ trackId, value }) =>
-      trackId === null
-        ? applyOverride(transaction, {
-            albumId,
-            manualScore: value,
-            at,
-            undated,
-            imported: !source.isOwnExport,
-          })
-        : writeTrackRating(transaction, {
-            trackId,
-            rating: value,
-            at,
-            undated,
-          }),
-    );
-    updateAlbumSummary(transaction, albumId, { at, undated });
+    const writeGroups = Array.from(
+      groupItems(albumWrites, write => write.at).values(),
+    ).sort((left, right) => compareTimes(left[0], right[0]));
+    const isBackdated =
+      compareTimes(writeGroups[0][0], {
+        at: scoreTimesByAlbumId.get(albumId),
+      }) < 0;
+    (isBackdated ? [writeGroups.flat()] : writeGroups).forEach(group => {
+      group.forEach(writeValue);
+      const at = isBackdated ? importTime : group[0].at;
+      updateAlbumSummary(transaction, albumId, getEventTime(at));
+    });
   }
-  const writeAlbumHistory = albumWrites =>
-    Array.from(groupItems(albumWrites, write => write.at).values())
-      .sort((left, right) => compareTimes(left[0], right[0]))
-      .forEach(writeAlbumValues);
 
   const writesByAlbumId = yield* scaleProgress(
     groupInBatches(writes, write => write.albumId),
