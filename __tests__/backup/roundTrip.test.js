@@ -73,9 +73,6 @@ async function createEditedApp(edits, records = RECORDS) {
   for (const edit of edits) {
     await applyEdit(app, edit);
   }
-  // A restore ends with a full scan, so the expected tables get one too.
-  services.mediaLibrary.setRecords([...records].reverse());
-  await app.store.dispatch(scanLibrary());
   return app;
 }
 

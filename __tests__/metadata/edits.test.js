@@ -269,3 +269,17 @@ it('refuses every edit and link while the app is locked', async () => {
     await expect(store.dispatch(createThunk(0))).rejects.toThrow(LockedError);
   }
 });
+
+it('keeps the artist of a new album that has a renamed artist’s former name, through a scan', async () => {
+  await app.saveEdit(editArtist, { artistId, texts: { artist: 'M. Venn' } });
+  await app.saveEdit(editTrack, {
+    trackId: findTrack(app.store, 'Clay').id,
+    texts: { artist: 'Mara Venn', album: 'Glaze' },
+  });
+  const library = app.summarizeLibrary();
+  expect(library).toContain('Mara Venn / Glaze: Clay');
+
+  await app.scanRecords([...RECORDS].reverse());
+
+  expect(app.summarizeLibrary()).toEqual(library);
+});

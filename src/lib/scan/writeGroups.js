@@ -109,14 +109,15 @@ export function* writeGroups(transaction, { artists, albums }, matches, at) {
     transaction.baseTables.albums,
     row => row.joinedByScan && scannedAlbumIds.has(row.id),
   ).forEach(row => clearAlbumJoin(transaction, row.id, at));
+  // An album without votes has no files of its own, so tags do not decide its artist.
   const unscannedAlbums = getRows(
     transaction.baseTables.albums,
-    row => !scannedAlbumIds.has(row.id),
+    row => !scannedAlbumIds.has(row.id) && getAlbumVotes(row.id).size > 0,
   );
   yield* forEachInBatches(unscannedAlbums, ({ id, artistId }) => {
     const votes = getAlbumVotes(id);
     transaction.updateRow('albums', id, { artistId: remapArtistId(artistId) });
-    if (votes.size > 0 && !votes.has(null)) {
+    if (!votes.has(null)) {
       const countsByAlbumId = new Map(
         Array.from(votes, ([album, count]) => [
           rowIdsByAlbum.get(album),
