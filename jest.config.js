@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-[^/]*',
   'internmap',
   'entities',
+  'saxen',
 ];
 
 const sharedConfig = {

@@ -27,6 +27,15 @@ const formatLibrary = (...trackFields) =>
   );
 
 describe('an iTunes library', () => {
+  it('decodes character references, and leaves CDATA as it is', () => {
+    const text = formatLibrary({ Rating: 80 }).replace(
+      'First Frost</string>',
+      'R&#38;B &lt;&#127925;&gt; <![CDATA[&amp;]]></string>',
+    );
+    const { entries } = runToCompletion(parseRatingFile(text));
+    expect(entries[0].title).toBe('R&B <🎵> &amp;');
+  });
+
   it('gives ratings and plays, without computed ratings or comments', async () => {
     const app = await createApp();
     const playDate = new Date('2019-05-04T20:15:00Z');
@@ -113,12 +122,18 @@ it('reads an Album of the Year export', async () => {
 
 describe('a wrong or damaged file', () => {
   const library = formatLibrary({ Rating: 80 });
+  const appendToName = text => library.replace('Frost</string>', `$&${text}`);
+  const fieldLines = '<key>Size</key><integer>1</integer>\n'.repeat(10000);
 
   it.each(
     [
       ['is empty', ' \n'],
       ['ends too early', library.slice(0, -40)],
       ['damaged at line 11', library.replace('Frost</string>', 'Frost</key>')],
+      ['ends too early', library.slice(0, library.indexOf('<plist'))],
+      ['damaged at line 10,011', appendToName(`${fieldLines}</key>`)],
+      ['damaged at line 12', appendToName('\n\0\0\0\0')],
+      ['damaged at line', appendToName(`<!--${fieldLines}`)],
       ['isn’t an iTunes or Apple Music library', '<html><body/></html>'],
       ['isn’t an iTunes or Apple Music library', '<plist><dict/></plist>'],
       ['holds no ratings or notes', formatLibrary()],

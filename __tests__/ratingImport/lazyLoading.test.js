@@ -7,7 +7,7 @@ function mockRecordLoad(moduleName) {
 
 jest.mock('entities/decode', () => mockRecordLoad('entities/decode'));
 jest.mock('papaparse', () => mockRecordLoad('papaparse'));
-jest.mock('saxes', () => mockRecordLoad('saxes'));
+jest.mock('saxen', () => mockRecordLoad('saxen'));
 
 it('evaluates no parser until a file is picked', async () => {
   const app = await createApp();

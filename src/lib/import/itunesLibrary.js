@@ -1,6 +1,3 @@
-import { SaxesParser } from 'saxes';
-import { formatInteger } from '../../utils/format';
-import { UserError } from '../errors';
 import { memoizeByValue } from '../scan/collections';
 import {
   cleanText,
@@ -16,78 +13,9 @@ import {
   parseYear,
 } from '../scan/numbers';
 import { appendEntry } from './entries';
+import { readItunesTracks } from './itunesTracks';
 
-const CHUNK_LENGTH = 8192;
 const NON_MUSIC_KEYS = ['Podcast', 'Movie', 'TV Show', 'Music Video'];
-
-// Element depths in plist > dict > Tracks dict > track dict > field.
-const SECTION_DEPTH = 3;
-const TRACK_DEPTH = 4;
-const FIELD_DEPTH = 5;
-
-const createWrongFormatError = () =>
-  new UserError(
-    'This isn’t an iTunes or Apple Music library. In Music, choose File › Library › Export Library.',
-  );
-
-/** A task that calls `visitTrack` with a Map of the text of each track's fields. */
-function* readTracks(text, visitTrack) {
-  const parser = new SaxesParser();
-  let depth = 0;
-  let content = '';
-  let sectionKey = null;
-  let fieldKey = null;
-  let fields = new Map();
-  let hasTracksSection = false;
-  let isAtEnd = false;
-  const appendContent = value => {
-    content += value;
-  };
-
-  parser.on('error', cause => {
-    throw new UserError(
-      isAtEnd
-        ? 'The file is incomplete: it ends too early. Export it again.'
-        : `The file is damaged at line ${formatInteger(parser.line)}. Export it again.`,
-      { cause },
-    );
-  });
-  parser.on('text', appendContent);
-  parser.on('cdata', appendContent);
-  parser.on('opentag', ({ name }) => {
-    if (depth === 0 && name !== 'plist') {
-      throw createWrongFormatError();
-    }
-    depth += 1;
-    content = '';
-  });
-  parser.on('closetag', ({ name }) => {
-    if (depth === SECTION_DEPTH && name === 'key') {
-      sectionKey = content.trim();
-      hasTracksSection ||= sectionKey === 'Tracks';
-    } else if (sectionKey === 'Tracks' && depth === FIELD_DEPTH) {
-      if (name === 'key') {
-        fieldKey = content.trim();
-      } else {
-        fields.set(fieldKey, name === 'true' || content.trim());
-      }
-    } else if (depth === TRACK_DEPTH && fields.size > 0) {
-      visitTrack(fields);
-      fields = new Map();
-    }
-    depth -= 1;
-  });
-
-  for (let index = 0; index < text.length; index += CHUNK_LENGTH) {
-    yield index / text.length;
-    parser.write(text.slice(index, index + CHUNK_LENGTH));
-  }
-  isAtEnd = true;
-  parser.close();
-  if (!hasTracksSection) {
-    throw createWrongFormatError();
-  }
-}
 
 // iTunes derives a computed track rating from the album's, and the reverse.
 function getRatingText(fields, key) {
@@ -109,7 +37,7 @@ export function* parseItunesLibrary(text) {
   const entries = [];
   const getAlbumYears = memoizeByValue(() => new Set());
 
-  yield* readTracks(text, fields => {
+  yield* readItunesTracks(text, fields => {
     if (NON_MUSIC_KEYS.some(key => fields.get(key) === true)) {
       return;
     }

@@ -28,7 +28,8 @@ function assertSupportedFile(start) {
  * flags `isScaleAdjustable` and `isOwnExport`.
  */
 export function* parseRatingFile(fileText) {
-  const text = fileText.replace(/^\ufeff+/, '');
+  // Skips byte order marks. On Hermes, `replace` would traverse the whole file.
+  const text = fileText.slice(fileText.search(/[^\ufeff]|$/));
   const trimmedText = text.trimStart();
   assertSupportedFile(trimmedText.slice(0, SIGNATURE_LENGTH));
   const source = yield* scaleProgress(
