@@ -1,7 +1,9 @@
 import { memoizeByIdentity } from '../../utils/collections';
 import { getAlbumScore } from '../library/overrides';
+import { memoizeByValue } from '../scan/collections';
 import { MAX_RATING, RATING_STEP } from '../scoring';
-import { getPageIndex, getRow, getRows, PAGE_SIZE } from '../tables/table';
+import { createColumnIndex } from '../tables/indexes';
+import { forEachRow, getNextId, PAGE_SIZE } from '../tables/table';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -9,6 +11,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 // satisfies no rating rule, and before every date, so it counts as not played.
 const NO_VALUE = -Infinity;
 
+/** The inclusive `[minimum, maximum]` of the values that satisfy a rule. */
 function getRuleRange({ field, op, value }, time) {
   const number = Number(field === 'hasNote' ? value === 'true' : value);
   const cutoffTime = time - number * DAY_MS;
@@ -21,76 +24,93 @@ function getRuleRange({ field, op, value }, time) {
   }[op];
 }
 
-/** The inclusive `[minimum, maximum]` that satisfies every rule on `field`. */
-function getFieldRange(rules, field, time) {
-  const ranges = rules
-    .filter(rule => rule.field === field)
-    .map(rule => getRuleRange(rule, time));
-  return [
-    Math.max(...ranges.map(([minimum]) => minimum)),
-    Math.min(...ranges.map(([, maximum]) => maximum)),
-  ];
-}
+const getNoteFlags = memoizeByIdentity(notes =>
+  memoizeByValue(trackCount => {
+    const flags = new Uint8Array(trackCount);
+    forEachRow(notes, ({ trackId }) => {
+      if (trackId !== null) {
+        flags[trackId] = 1;
+      }
+    });
+    return flags;
+  }),
+);
 
-/** An array that holds 1 at the id of each track with a note. */
-const getNoteFlags = memoizeByIdentity(notes => {
-  const trackIds = getRows(notes, note => note.trackId !== null).map(
-    note => note.trackId,
-  );
-  const flags = new Uint8Array(
-    trackIds.reduce((length, trackId) => Math.max(length, trackId + 1), 0),
-  );
-  trackIds.forEach(trackId => {
-    flags[trackId] = 1;
-  });
-  return flags;
-});
+const TRACK_COLUMNS = {
+  rating: createColumnIndex(track => track.rating ?? NO_VALUE),
+  playCount: createColumnIndex(track => track.playCount),
+  lastPlayedAt: createColumnIndex(track => track.lastPlayedAt ?? NO_VALUE),
+};
+
+/** The value of a rule's `field` at each track id. */
+const getColumn = ({ tracks, notes }, field) =>
+  field === 'hasNote'
+    ? getNoteFlags(notes)(getNextId(tracks))
+    : TRACK_COLUMNS[field](tracks);
 
 // Calls are slow on Hermes, `push` included, so the loops over tracks make none.
-function filterTracks({ tracks, notes }, albums, rules, time) {
-  const getRange = field => getFieldRange(rules, field, time);
-  const [minScore, maxScore] = getRange('albumScore');
-  const [minRating, maxRating] = getRange('rating');
-  const [minPlayCount, maxPlayCount] = getRange('playCount');
-  const [minPlayTime, maxPlayTime] = getRange('lastPlayedAt');
-  const [minNoteFlag, maxNoteFlag] = getRange('hasNote');
-  const noteFlags = getNoteFlags(notes);
-  const noteFlagCount = noteFlags.length;
-  const matches = [];
-  let matchCount = 0;
+const concatTrackIds = memoizeByIdentity(albums => {
+  const allTrackIds = new Int32Array(
+    albums.reduce((count, album) => count + album.trackIds.length, 0),
+  );
+  let trackCount = 0;
+  albums.forEach(({ trackIds }) => {
+    for (let index = 0; index < trackIds.length; index++) {
+      allTrackIds[trackCount++] = trackIds[index];
+    }
+  });
+  return allTrackIds;
+});
 
-  for (let albumIndex = 0; albumIndex < albums.length; albumIndex++) {
-    const { trackIds } = albums[albumIndex];
-    const score = getAlbumScore(albums[albumIndex]) ?? NO_VALUE;
-    const trackCount =
-      score >= minScore && score <= maxScore ? trackIds.length : 0;
-    // Most of an album's tracks share one page.
-    const pageIndex = getPageIndex(trackIds[0]);
-    const page = tracks[pageIndex];
-    const pageStartId = pageIndex * PAGE_SIZE;
-    for (let index = 0; index < trackCount; index++) {
-      const trackId = trackIds[index];
-      const noteFlag = trackId < noteFlagCount ? noteFlags[trackId] : 0;
-      if (noteFlag < minNoteFlag || noteFlag > maxNoteFlag) {
-        continue;
-      }
-      const track = page[trackId - pageStartId] ?? getRow(tracks, trackId);
-      const rating = track.rating ?? NO_VALUE;
-      if (rating < minRating || rating > maxRating) {
-        continue;
-      }
-      const playTime = track.lastPlayedAt ?? NO_VALUE;
-      if (
-        playTime >= minPlayTime &&
-        playTime <= maxPlayTime &&
-        track.playCount >= minPlayCount &&
-        track.playCount <= maxPlayCount
-      ) {
-        matches[matchCount++] = track;
-      }
+function filterTrackIds(trackIds, column, [minimum, maximum]) {
+  const trackCount = trackIds.length;
+  const matches = new Int32Array(trackCount);
+  let matchCount = 0;
+  for (let index = 0; index < trackCount; index++) {
+    const value = column[trackIds[index]];
+    if (value >= minimum && value <= maximum) {
+      matches[matchCount++] = trackIds[index];
     }
   }
-  return matches;
+  return matches.subarray(0, matchCount);
+}
+
+function getTracks(table, trackIds) {
+  const trackCount = trackIds.length;
+  const tracks = [];
+  for (let index = 0; index < trackCount; index++) {
+    const trackId = trackIds[index];
+    const rowIndex = trackId % PAGE_SIZE;
+    tracks[index] = table[(trackId - rowIndex) / PAGE_SIZE][rowIndex];
+  }
+  return tracks;
+}
+
+const filterAlbums = (albums, [minimum, maximum]) =>
+  albums.filter(album => {
+    const score = getAlbumScore(album) ?? NO_VALUE;
+    return score >= minimum && score <= maximum;
+  });
+
+function filterTracks(tables, albums, rules, time) {
+  const matchingAlbums = rules
+    .filter(rule => rule.field === 'albumScore')
+    .reduce(
+      (rows, rule) => filterAlbums(rows, getRuleRange(rule, time)),
+      albums,
+    );
+  const trackIds = rules
+    .filter(rule => rule.field !== 'albumScore')
+    .reduce(
+      (ids, rule) =>
+        filterTrackIds(
+          ids,
+          getColumn(tables, rule.field),
+          getRuleRange(rule, time),
+        ),
+      concatTrackIds(matchingAlbums),
+    );
+  return getTracks(tables.tracks, trackIds);
 }
 
 // A bucket sort: there are only 21 ratings.

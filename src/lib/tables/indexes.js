@@ -1,5 +1,5 @@
 import { sortInBatches } from '../../utils/sortTasks';
-import { diffTables, getRows } from './table';
+import { diffTables, getRows, PAGE_SIZE } from './table';
 
 // Above this many changed rows, one sort is faster than a splice for each.
 const MAX_INCREMENTAL_CHANGE_COUNT = 64;
@@ -103,5 +103,34 @@ export function createGroupIndex(getKey) {
       indexedTable = table;
     }
     return rowsByKey.get(key) ?? NO_ROWS;
+  };
+}
+
+/**
+ * Returns a memoised `table => values`, with the number `getValue(row)` at each id.
+ * Scanning it is several times faster than visiting the rows, which lie scattered
+ * in memory. The next call overwrites `values`.
+ */
+export function createColumnIndex(getValue) {
+  let indexedTable = [];
+  let values = new Float64Array(0);
+
+  function indexPage(page, pageIndex) {
+    const firstId = pageIndex * PAGE_SIZE;
+    const rowCount = page === indexedTable[pageIndex] ? 0 : page.length;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const row = page[rowIndex];
+      values[firstId + rowIndex] = row === null ? NaN : getValue(row);
+    }
+  }
+
+  return table => {
+    if (table.length !== indexedTable.length) {
+      indexedTable = [];
+      values = new Float64Array(table.length * PAGE_SIZE);
+    }
+    table.forEach(indexPage);
+    indexedTable = table;
+    return values;
   };
 }
