@@ -1,5 +1,4 @@
 import { groupItems } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { deriveFields } from '../library/deriveFields';
 import { createEmptyTables } from '../tables/schema';
 import { PAGE_SIZE } from '../tables/table';
@@ -61,19 +60,12 @@ const splitIntoPages = rows =>
 /** A task that returns tables, with derived fields, for the `rowsByTable` of `validateBackup`. */
 export function* buildTables(rowsByTable) {
   const transaction = createTransaction(createEmptyTables());
-  const { albums, ...otherRowsByTable } = rowsByTable;
   // These rows are complete and have their ids, so `insertRow` would only copy them.
-  Object.entries(otherRowsByTable).forEach(([tableName, rows]) => {
+  Object.entries(rowsByTable).forEach(([tableName, rows]) => {
     transaction.tables[tableName] = splitIntoPages(rows);
   });
-  // `deriveFields` reads the defaults of an album's derived fields.
-  yield* scaleProgress(
-    forEachInBatches(albums, album => transaction.insertRow('albums', album)),
-    0,
-    0.05,
-  );
   normalizeRows(transaction, rowsByTable);
   linkNotedEvents(transaction, rowsByTable);
-  yield* scaleProgress(deriveFields(transaction, null), 0.05, 1);
+  yield* deriveFields(transaction, null);
   return transaction.tables;
 }

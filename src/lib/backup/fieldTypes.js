@@ -1,5 +1,5 @@
-// A field type is `{ schema, encode?, getTargetName? }`. `schema` validates and
-// decodes a value of the file, and its messages complete "It must be …".
+// A field type is `{ schema, encode?, decode?, getTargetName? }`. `schema` validates
+// a decoded value of the file, and its messages complete "It must be …".
 // `getTargetName(row)` names the table that a reference points to.
 import * as v from 'valibot';
 import { formatInteger } from '../../utils/format';
@@ -60,15 +60,11 @@ export const COUNT = defineType(
 );
 
 export const TIME = {
-  schema: v.pipe(
-    v.unknown(),
-    v.transform(value =>
-      typeof value === 'string' && ISO_DATE_PATTERN.test(value)
-        ? Date.parse(value)
-        : NaN,
-    ),
-    v.number('a date such as 2027-01-07T21:14:00Z'),
-  ),
+  schema: v.number('a date such as 2027-01-07T21:14:00Z'),
+  decode: value =>
+    typeof value === 'string' && ISO_DATE_PATTERN.test(value)
+      ? Date.parse(value)
+      : NaN,
   encode: time => new Date(time).toISOString(),
 };
 

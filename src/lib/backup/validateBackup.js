@@ -3,7 +3,7 @@ import { formatInteger } from '../../utils/format';
 import { scaleProgress } from '../../utils/tasks';
 import { UserError } from '../errors';
 import { MAX_TRACK_COUNT } from '../limits';
-import { ROW_DEFAULTS } from '../tables/schema';
+import { ROW_FACTORIES } from '../tables/schema';
 import { getFields, TABLE_FORMATS } from './backupFormat';
 import { createRowError, quoteText } from './createRowError';
 import { TIME } from './fieldTypes';
@@ -28,39 +28,54 @@ function getFileRows(backup, tableName) {
   return rows;
 }
 
-function describeIssue({ path, message }) {
-  if (path === undefined) {
-    return 'is damaged';
+function describeInvalidValue({ name, schema, decode }, fileValue) {
+  if (fileValue === null) {
+    return `has no ${name}`;
   }
-  const [{ key, value }] = path;
-  if (value === undefined || value === null) {
-    return `has no ${key}`;
-  }
-  const valueSuffix = typeof value === 'number' ? ` (${value})` : '';
-  return `has an invalid ${key} value${valueSuffix}. It must be ${message}`;
+  const { issues } = v.safeParse(
+    schema,
+    decode ? decode(fileValue) : fileValue,
+  );
+  const valueSuffix = typeof fileValue === 'number' ? ` (${fileValue})` : '';
+  return `has an invalid ${name} value${valueSuffix}. It must be ${issues[0].message}`;
 }
 
-/** Returns a mapper that validates a row's values and records its id in `indexesById`. */
+/**
+ * Returns a mapper from a file row to a validated row. It checks field by field, because
+ * most values are absent or repeat the previous row's, and `v.object` would check them all.
+ */
 function createRowParser(tableName, indexesById) {
-  const rowParser = v.safeParser(
-    v.object(
-      Object.fromEntries(
-        getFields(tableName).map(({ name, schema, presence }) => [
-          name,
-          presence === 'required'
-            ? schema
-            : v.nullish(schema, ROW_DEFAULTS[tableName][name]),
-        ]),
-      ),
-    ),
-  );
+  const createRow = ROW_FACTORIES[tableName];
+  const fields = getFields(tableName);
+  const names = fields.map(field => field.name);
+  const requiredFlags = fields.map(field => field.presence === 'required');
+  const hasId = names.includes('id');
+  const lastFileValues = fields.map(() => null);
+  const lastValues = fields.map(() => null);
+
   return (fileRow, rowIndex) => {
-    const { output: row, issues } = rowParser(fileRow);
-    if (issues !== undefined) {
-      const problem = describeIssue(issues[0]);
-      throw createRowError(tableName, fileRow, rowIndex, problem);
+    if (typeof fileRow !== 'object' || fileRow === null) {
+      throw createRowError(tableName, fileRow, rowIndex, 'is damaged');
     }
-    if (row.id !== undefined) {
+    const row = createRow();
+    for (let index = 0; index < names.length; index++) {
+      const fileValue = fileRow[names[index]] ?? null;
+      if (fileValue === null && !requiredFlags[index]) {
+        continue;
+      }
+      if (fileValue === null || fileValue !== lastFileValues[index]) {
+        const { schema, decode } = fields[index];
+        const value = decode ? decode(fileValue) : fileValue;
+        if (!v.is(schema, value)) {
+          const problem = describeInvalidValue(fields[index], fileValue);
+          throw createRowError(tableName, fileRow, rowIndex, problem);
+        }
+        lastFileValues[index] = fileValue;
+        lastValues[index] = value;
+      }
+      row[names[index]] = lastValues[index];
+    }
+    if (hasId) {
       if (indexesById.has(row.id)) {
         const problem = `has a duplicate id, ${quoteText(row.id)}`;
         throw createRowError(tableName, row, rowIndex, problem);
@@ -123,8 +138,8 @@ function assertNoteTargets({ notes }) {
  * as ids. It throws a UserError that names the first fault.
  */
 export function* validateBackup(backup) {
-  const createdAt = v.safeParse(TIME.schema, backup.createdAt);
-  if (!createdAt.success) {
+  const createdAt = TIME.decode(backup.createdAt);
+  if (!v.is(TIME.schema, createdAt)) {
     throw new UserError('This backup has no valid date.');
   }
   const fileRowsByTable = {};
@@ -151,5 +166,5 @@ export function* validateBackup(backup) {
   assertAcyclicJoins(rowsByTable, 'artists', 'joinedArtistId');
   assertAcyclicJoins(rowsByTable, 'albums', 'joinedAlbumId');
   assertNoteTargets(rowsByTable);
-  return { createdAt: createdAt.output, rowsByTable };
+  return { createdAt, rowsByTable };
 }
