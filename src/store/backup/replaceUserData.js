@@ -1,7 +1,7 @@
 import { countUserData } from '../../lib/backup/countUserData';
 import { UserError } from '../../lib/errors';
 import { selectHasWriteError, selectIsHydrated } from '../storage/storageSlice';
-import { replaceTables } from '../storage/thunks';
+import { prepareTables, replaceTables } from '../storage/thunks';
 import { tablesReplaced } from '../tables/tablesSlice';
 import { selectBackupRecord, selectSnapshots } from './backupSlice';
 import { rethrowWithMessage } from './createOperationThunk';
@@ -113,7 +113,13 @@ async function replaceUnreadableData(
  * stored, and rejects unless they were saved. `backupChanges` go to the backup
  * slice. `sourceSnapshot` is the snapshot that the tables came from, if any.
  */
-export const replaceUserData = (context, replacement) =>
-  selectIsHydrated(context.getState())
+export async function replaceUserData(context, replacement) {
+  const { dispatch, getState, runTask } = context;
+  await runTask(
+    'Preparing your data',
+    dispatch(prepareTables(replacement.tables)),
+  );
+  return selectIsHydrated(getState())
     ? replaceReadableData(context, replacement)
     : replaceUnreadableData(context, replacement);
+}

@@ -5,10 +5,10 @@ import {
   eraseProtectedData,
 } from '../../lib/lock/protectedData';
 import { createEmptyTables } from '../../lib/tables/schema';
-import { runInSlices } from '../../utils/tasks';
+import { runInSlices, scaleProgress } from '../../utils/tasks';
 import { discardBackupAccess } from '../backup/discardBackupAccess';
 import { selectIsHydrated } from '../storage/storageSlice';
-import { replaceTables } from '../storage/thunks';
+import { prepareTables, replaceTables } from '../storage/thunks';
 import { cleanUpDisabledLock, flushState } from './storedPin';
 
 /** The counts of what a wipe removes, or null until every table is loaded. */
@@ -17,16 +17,25 @@ export const selectProtectedCounts = createSelector(
   (isHydrated, tables) => (isHydrated ? countProtectedData(tables) : null),
 );
 
-async function computeWipedTables(getState, onProgress) {
+function* prepareWipedTables(dispatch, tables) {
+  const wipedTables = yield* scaleProgress(eraseProtectedData(tables), 0, 0.6);
+  yield* scaleProgress(dispatch(prepareTables(wipedTables)), 0.6, 1);
+  return wipedTables;
+}
+
+async function computeWipedTables(dispatch, getState, onProgress) {
   if (!selectIsHydrated(getState())) {
     // Protected rows cannot be told from the rest of unreadable data.
     return createEmptyTables();
   }
   const { tables } = getState();
-  const wipedTables = await runInSlices(eraseProtectedData(tables), onProgress);
+  const wipedTables = await runInSlices(
+    prepareWipedTables(dispatch, tables),
+    onProgress,
+  );
   return getState().tables === tables
     ? wipedTables
-    : computeWipedTables(getState, onProgress);
+    : computeWipedTables(dispatch, getState, onProgress);
 }
 
 /**
@@ -38,7 +47,7 @@ export const wipeProtectedData =
   async (dispatch, getState, { hydration }) => {
     await hydration;
     await dispatch(discardBackupAccess());
-    const tables = await computeWipedTables(getState, onProgress);
+    const tables = await computeWipedTables(dispatch, getState, onProgress);
     await dispatch(replaceTables({ tables, isWipe: true }));
     if (!dispatch(flushState())) {
       throw new UserError(

@@ -17,6 +17,12 @@ export const retrySave =
   (dispatch, getState, { persistence }) =>
     persistence.saveState({ dispatch, getState }, { isRetry: true });
 
+/** Returns a task that serialises `tables` ahead of the action that stores them. */
+export const prepareTables =
+  tables =>
+  (_dispatch, _getState, { persistence }) =>
+    persistence.pageStorage.prepareCommit(tables);
+
 /**
  * Replaces all tables atomically. `payload.tables` must have its derived fields;
  * other fields of `payload` reach the slices. Unreadable data is quarantined first.

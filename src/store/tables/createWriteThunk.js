@@ -8,7 +8,7 @@ import {
   selectIsHydrated,
   selectTablesGeneration,
 } from '../storage/storageSlice';
-import { waitForHydration } from '../storage/thunks';
+import { prepareTables, waitForHydration } from '../storage/thunks';
 import { tablesChanged } from './tablesSlice';
 
 const MAX_SLICED_ATTEMPT_COUNT = 3;
@@ -65,7 +65,7 @@ export function createSlicedWriteThunk(
   { isProtected = false } = {},
 ) {
   return (argument, onProgress) =>
-    async (dispatch, getState, { clock, persistence }) => {
+    async (dispatch, getState, { clock }) => {
       await dispatch(waitForHydration());
       const initialState = getState();
       if (isProtected) {
@@ -82,7 +82,7 @@ export function createSlicedWriteThunk(
         );
         yield* scaleProgress(deriveFields(transaction, at), 0.5, 0.8);
         yield* scaleProgress(
-          persistence.pageStorage.prepareCommit(transaction.tables),
+          dispatch(prepareTables(transaction.tables)),
           0.8,
           1,
         );
