@@ -64,8 +64,8 @@ it('keeps only the Android permissions in use after the manifest merge', () => {
 
 it('has patches for the pinned library versions', () => {
   expect(listProjectFiles('patches', /\.patch$/)).toEqual(
-    ['react-native-fs', 'react-native-track-player'].map(
-      name => `patches/${name}+${dependencies[name]}.patch`,
+    ['@shopify/flash-list', 'react-native-fs', 'react-native-track-player'].map(
+      name => `patches/${name.replace('/', '+')}+${dependencies[name]}.patch`,
     ),
   );
 });
