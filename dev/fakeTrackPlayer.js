@@ -135,8 +135,11 @@ export function createFakeTrackPlayer({ platform = 'android' } = {}) {
       position = newPosition;
       updateState();
     },
+    // Android's lock screen shows new metadata for the active track only.
     updateMetadataForTrack(trackIndex, metadata) {
-      queue[trackIndex] = { ...queue[trackIndex], ...metadata };
+      if (trackIndex === index) {
+        queue[index] = { ...queue[index], ...metadata };
+      }
     },
     play: () => setPlayWhenReady(true),
     pause: () => setPlayWhenReady(false),

@@ -153,6 +153,15 @@ describe.each(['android', 'ios'])('on %s', platform => {
     player.expectPlayback('Glass Road', 'playing');
   });
 
+  it('shows the edited title of a queued track when its turn comes', async () => {
+    await player.startAlbum();
+
+    await changeTrack('Hallway', { overrideTitle: 'Corridor' });
+    await player.finishTrack();
+
+    expect(player.trackPlayer.getSnapshot().track.title).toBe('Corridor');
+  });
+
   it('plays the new file of a current or queued track whose sourceId changes', async () => {
     await player.startAlbum();
     await player.advanceTime(20);

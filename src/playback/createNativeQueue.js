@@ -87,7 +87,10 @@ export function createNativeQueue(player, mediaLibrary) {
 
   /** Updates metadata and upcoming items. `targetItems` starts with the active item. */
   async function updateItems(targetItems) {
-    const isStale = (item, offset) => !hasSameSource(item, targetItems[offset]);
+    // Android updates only the active item's metadata, so later ones are added again.
+    const isStale = (item, offset) =>
+      !hasSameSource(item, targetItems[offset]) ||
+      (offset > 0 && !isShallowEqual(item, targetItems[offset]));
     if (items.slice(activeIndex).some(isStale)) {
       await removeUpcomingItems();
     }
