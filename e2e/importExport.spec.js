@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   createItunesTrack,
   formatItunesLibrary,
@@ -6,11 +5,13 @@ import {
 import { generateSourceRecords } from '../dev/generateSourceRecords';
 import {
   createAlbumRecords,
+  downloadText,
   expect,
   getButton,
   getVisibleText,
   openAlbum,
   openApp,
+  pickFile,
   pressButton,
   selectTab,
   test,
@@ -32,17 +33,8 @@ const RECORDS = [
   }),
 ];
 
-async function pickFile(page, name, text, buttonName = 'Import ratings') {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await fileChooser.setFiles({
-    name,
-    mimeType: 'text/plain',
-    buffer: Buffer.from(text),
-  });
-}
+const pickRatingFile = (page, name, text, buttonName = 'Import ratings') =>
+  pickFile(page, buttonName, { name, text });
 
 const expectCount = (page, name) =>
   expect(page.getByRole('group', { name, exact: true })).toBeVisible();
@@ -59,21 +51,13 @@ async function applyImport(page, ...expectedCounts) {
   await pressButton(page, 'Done');
 }
 
-async function downloadText(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
-  return readFile(await download.path(), 'utf8');
-}
-
 test('imports from RateYourMusic, Album of the Year and iTunes, then offers the computed score', async ({
   page,
 }) => {
   await openApp(page, { records: RECORDS });
   await pressButton(page, 'Settings');
 
-  await pickFile(
+  await pickRatingFile(
     page,
     'export.txt',
     `RYM Album, First Name,Last Name,First Name localized, Last Name localized,Title,Release_Date,Rating,Ownership,Purchase Date,Media Type,Review
@@ -81,7 +65,7 @@ test('imports from RateYourMusic, Album of the Year and iTunes, then offers the 
   );
   await applyImport(page, '1 album score', '1 note');
 
-  await pickFile(
+  await pickRatingFile(
     page,
     'aoty.csv',
     '\ufeffArtist,Album,Year,Type,Rating,Date Rated\r\nBjörna,4:23,2014,LP,83,3/4/22\r\n',
@@ -94,9 +78,9 @@ test('imports from RateYourMusic, Album of the Year and iTunes, then offers the 
       Rating: 90,
     })),
   );
-  await pickFile(page, 'Library.xml', library.slice(0, -30));
+  await pickRatingFile(page, 'Library.xml', library.slice(0, -30));
   await expect(page.getByRole('alert')).toContainText('ends too early');
-  await pickFile(page, 'Library.xml', library, 'Choose a file');
+  await pickRatingFile(page, 'Library.xml', library, 'Choose a file');
   await applyImport(page, '2 track ratings');
 
   await selectTab(page, 'Timelines');
@@ -115,7 +99,7 @@ test('reviews a spreadsheet, exports the result, undoes it and imports the expor
 }) => {
   await openApp(page, { records: RECORDS });
   await pressButton(page, 'Settings');
-  await pickFile(
+  await pickRatingFile(
     page,
     'mine.csv',
     `My ratings
@@ -153,11 +137,11 @@ RATING;artist;Album;Track;Note;Date
   await expect(getButton(page, 'Undo last import')).toBeHidden();
   await expect(getVisibleText(page, 'Import undone')).toBeVisible();
 
-  await pickFile(page, 'verso.csv', exportedText);
+  await pickRatingFile(page, 'verso.csv', exportedText);
   await applyImport(page, '2 track ratings', '1 note');
   expect(await downloadText(page, 'Export track ratings')).toBe(exportedText);
 
-  await pickFile(page, 'verso.csv', exportedText.replace(',4.5,', ',8,'));
+  await pickRatingFile(page, 'verso.csv', exportedText.replace(',4.5,', ',8,'));
   await expect(getVisibleText(page, 'file has 8.0')).toBeVisible();
   await expect(getButton(page, 'Apply import')).toBeDisabled();
   await page.getByRole('switch', { name: 'Replace my ratings' }).click();
@@ -196,7 +180,7 @@ test('imports a 20,000-track iTunes library with progress', async ({
   }));
 
   await pressButton(page, 'Settings');
-  await pickFile(page, 'Library.xml', formatItunesLibrary(tracks));
+  await pickRatingFile(page, 'Library.xml', formatItunesLibrary(tracks));
   await applyImport(page, '20,000 track ratings');
   expect(await page.evaluate(() => Array.from(window.progressLabels))).toEqual([
     'Reading your file',

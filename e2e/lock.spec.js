@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   expect,
+  expectAccessible,
   getButton,
   getVisibleText,
   openApp,
@@ -21,13 +21,6 @@ async function openLockedLibrary(page) {
 }
 
 const getAlbumTile = page => page.getByRole('button', { name: 'Tin Orchard' });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
-  ).toEqual([]);
-}
 
 test('acceptance check 10: five wrong PINs disable entry for 60 s', async ({
   page,

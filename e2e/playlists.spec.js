@@ -24,9 +24,6 @@ import {
 
 const ROW_HEIGHT = 64;
 
-// Chromium treats a touch that ends in motion as a fling, and suppresses the next tap.
-const RELEASE_DELAY_MS = 150;
-
 const getHandle = (page, rowNumber) =>
   page.getByRole('button', {
     name: new RegExp(`^Reorder .*, ${rowNumber} of \\d+$`),
@@ -34,7 +31,6 @@ const getHandle = (page, rowNumber) =>
 
 async function dropRow(page, touch, point) {
   await touch.moveTo(point);
-  await page.waitForTimeout(RELEASE_DELAY_MS);
   await touch.release();
   await expect(page.getByTestId('drag-preview')).toHaveCount(0);
 }

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   closeSheet,
   createAlbumRecords,
   expect,
+  expectAccessible,
   getButton,
   getPoint,
   getVisibleText,
@@ -49,13 +49,6 @@ async function halveInterludeWeight(page, expectedScore) {
   await expect(slider).toHaveAttribute('aria-valuenow', '0.5');
 }
 
-async function expectNoViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
-  ).toEqual([]);
-}
-
 test('acceptance check 3: ratings of 8, 6 and an interlude 2 at weight 0.5 score 6.00', async ({
   page,
 }) => {
@@ -64,7 +57,7 @@ test('acceptance check 3: ratings of 8, 6 and an interlude 2 at weight 0.5 score
   await halveInterludeWeight(page, '6.00');
 
   await expect(getButton(page, /^Hallway, Interlude/)).toContainText('× 0.5');
-  await expectNoViolations(page);
+  await expectAccessible(page);
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, /^6\.00$/)).toHaveCount(1);
 });
@@ -139,7 +132,7 @@ test('compares four of a hundred artists, and pages through the timeline', async
   ).toContainText('2000');
 
   await selectTab(page, 'Timelines');
-  await expectNoViolations(page);
+  await expectAccessible(page);
   await page.mouse.move(200, 400);
   const getScrolledDistance = async () =>
     -(await page.getByRole('heading', { name: 'Timelines' }).boundingBox()).y;

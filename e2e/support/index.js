@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility';
 export { getPlayerStatus, openApp, setRecords, waitForScan } from './app';
 export { createAlbumRecords } from './records';
 export { test } from './test';

@@ -1,4 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 const DEFAULT_STEP_COUNT = 12;
+
+// Chromium treats a touch that ends in motion as a fling, and suppresses the next tap.
+const RELEASE_DELAY_MS = 150;
 
 function waitForFrame(page) {
   return page.evaluate(() => new Promise(requestAnimationFrame));
@@ -33,16 +38,15 @@ export async function startTouch(page, startPoint) {
       await waitForFrame(page);
     },
     async release() {
+      await setTimeout(RELEASE_DELAY_MS);
       await dispatchTouch('touchEnd', []);
       await waitForFrame(page);
     },
   };
 }
 
-/** Drags between two points. `holdMs` is the length of an initial long press. */
-export async function dragTouch(page, { from, to, holdMs = 0, stepCount }) {
+export async function dragTouch(page, { from, to, stepCount }) {
   const touch = await startTouch(page, from);
-  await page.waitForTimeout(holdMs);
   await touch.moveTo(to, { stepCount });
   await touch.release();
 }

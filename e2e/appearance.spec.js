@@ -1,0 +1,32 @@
+import { PNG } from 'pngjs';
+import { expect, expectAccessible, test } from './support';
+import { visitEveryScreen } from './support/screenTour';
+
+const HIDDEN_ARTWORK_STYLE = '[data-testid="artwork"] * { visibility: hidden }';
+
+async function countColoredPixels(page) {
+  const { data } = PNG.sync.read(
+    await page.screenshot({ style: HIDDEN_ARTWORK_STYLE }),
+  );
+  let pixelCount = 0;
+  for (let offset = 0; offset < data.length; offset += 4) {
+    const red = data[offset];
+    if (red !== data[offset + 1] || red !== data[offset + 2]) {
+      pixelCount += 1;
+    }
+  }
+  return pixelCount;
+}
+
+['light', 'dark'].forEach(colorScheme => {
+  test(`every ${colorScheme} screen is grey outside artwork and has no serious axe violation`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await visitEveryScreen(page, async screenName => {
+      await expectAccessible(page, screenName);
+      expect.soft(await countColoredPixels(page), screenName).toBe(0);
+    });
+  });
+});

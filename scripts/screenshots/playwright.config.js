@@ -1,0 +1,7 @@
+const { defineConfig } = require('@playwright/test');
+const baseConfig = require('../../playwright.config');
+
+module.exports = defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: 'captureScreenshots.js',
+});
