@@ -15,7 +15,7 @@ import {
 } from '../scoring';
 
 // Date.parse also accepts ambiguous forms such as "1/2/2027".
-const ISO_DATE_PATTERN = /^(\d{4}|[+-]\d{6})-\d\d-\d\d/;
+const ISO_DATE_PATTERN = /^(?:\d\d\d\d|[+-]\d{6})-\d\d-\d\d/;
 
 const defineType = (isValid, requirement) => ({
   schema: v.custom(isValid, requirement),

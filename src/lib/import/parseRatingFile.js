@@ -6,6 +6,12 @@ import { parseItunesLibrary } from './itunesLibrary';
 
 const SIGNATURE_LENGTH = 200;
 
+// On Hermes, `replace` and `trimStart` copy the whole file even when they remove nothing.
+function removePrefix(text, optionalPrefixPattern) {
+  const [prefix] = optionalPrefixPattern.exec(text);
+  return prefix === '' ? text : text.slice(prefix.length);
+}
+
 function assertSupportedFile(start) {
   if (start === '') {
     throw new UserError('The file is empty.');
@@ -28,9 +34,8 @@ function assertSupportedFile(start) {
  * flags `isScaleAdjustable` and `isOwnExport`.
  */
 export function* parseRatingFile(fileText) {
-  // Skips byte order marks. On Hermes, `replace` would traverse the whole file.
-  const text = fileText.slice(fileText.search(/[^\ufeff]|$/));
-  const trimmedText = text.trimStart();
+  const text = removePrefix(fileText, /\ufeff*/);
+  const trimmedText = removePrefix(text, /\s*/);
   assertSupportedFile(trimmedText.slice(0, SIGNATURE_LENGTH));
   const source = yield* scaleProgress(
     trimmedText.startsWith('<')
