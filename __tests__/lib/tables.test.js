@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import {
+  createColumnIndex,
   createGroupIndex,
   createSortedIndex,
 } from '../../src/lib/tables/indexes';
 import { createEmptyTables } from '../../src/lib/tables/schema';
 import { getRow, getRows } from '../../src/lib/tables/table';
 import { createTransaction } from '../../src/lib/tables/transaction';
+import { runToCompletion } from '../../src/utils/tasks';
 
 const operationArbitrary = fc.record({
   kind: fc.constantFrom('insert', 'insert', 'update', 'delete'),
@@ -30,12 +32,19 @@ function applyOperations(tables, operations) {
   return transaction.tables;
 }
 
-it('leaves base tables untouched and keeps both indexes equal to a full rebuild', () => {
+/** Runs the first step of `task`, and returns a function that runs the rest. */
+function startTask(task) {
+  const { done, value } = task.next();
+  return () => (done ? value : runToCompletion(task));
+}
+
+it('leaves base tables untouched and keeps every index equal to a full rebuild, also during a load', () => {
   const includeRow = row => row.position > 2;
   const compareRows = (left, right) =>
     left.position - right.position || left.id - right.id;
   const getSortedRows = createSortedIndex(includeRow, compareRows);
   const getGroup = createGroupIndex(row => row.playlistId);
+  const getPositions = createColumnIndex(row => row.position);
 
   fc.assert(
     fc.property(
@@ -47,6 +56,9 @@ it('leaves base tables untouched and keeps both indexes equal to a full rebuild'
           const serializedBase = JSON.stringify(baseTables);
           const tables = applyOperations(baseTables, operations);
           const rows = getRows(tables.playlistItems);
+          const finishers = [getSortedRows, getPositions].map(index =>
+            startTask(index.load(baseTables.playlistItems)),
+          );
 
           expect(JSON.stringify(baseTables)).toBe(serializedBase);
           expect(
@@ -57,6 +69,15 @@ it('leaves base tables untouched and keeps both indexes equal to a full rebuild'
           );
           expect(getGroup(tables.playlistItems, 0)).toEqual(
             rows.filter(row => row.playlistId === 0),
+          );
+          getPositions(tables.playlistItems);
+          const [baseRows] = finishers.map(finishTask => finishTask());
+          expect(baseRows).toEqual(
+            getRows(baseTables.playlistItems, includeRow).sort(compareRows),
+          );
+          const positions = getPositions(tables.playlistItems);
+          expect(rows.map(row => positions[row.id])).toEqual(
+            rows.map(row => row.position),
           );
           return tables;
         }, createEmptyTables());

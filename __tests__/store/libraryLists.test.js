@@ -8,6 +8,7 @@ import {
   selectArtistList,
   selectUnratedAlbumList,
 } from '../../src/store/library/listSelectors';
+import { preloadIndexes } from '../../src/store/library/thunks';
 import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
 import { rateTrack } from '../../src/store/ratings/thunks';
 import { createTestStore, START_TIME } from '../support/createTestStore';
@@ -114,4 +115,17 @@ it('keeps the view of a track when its neighbour is rated', async () => {
   await rateByTitle(store, 'Thaw', 8);
 
   expect(selectEmber()).toBe(expectedView);
+});
+
+it('follows a rating made after the indexes were preloaded', async () => {
+  const { store } = await createTestStore({ records });
+  const getRankedTitles = () =>
+    getTitles(store.getState(), selectAlbumList(store.getState(), 'score'));
+  await rateByTitle(store, 'Fox', 6);
+
+  await store.dispatch(preloadIndexes());
+  expect(getRankedTitles()).toEqual(['Fables', 'Étang', 'Long Winter']);
+
+  await rateByTitle(store, 'Thaw', 9);
+  expect(getRankedTitles()).toEqual(['Long Winter', 'Fables', 'Étang']);
 });

@@ -8,6 +8,7 @@ import { PlayerOverlay } from '../overlays/PlayerOverlay';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { selectHasAlbums } from '../store/library/listSelectors';
+import { preloadIndexes } from '../store/library/thunks';
 import { selectIsPlayerOpen } from '../store/playback/selectors';
 import { selectPermissionStatus } from '../store/scan/scanSlice';
 import { refreshPermission, startLibrarySync } from '../store/scan/thunks';
@@ -28,6 +29,9 @@ export function AppShell() {
   useLockLifecycle();
   useResetOnReplace();
   useEffect(() => dispatch(startLibrarySync()), [dispatch]);
+  useEffect(() => {
+    dispatch(preloadIndexes());
+  }, [dispatch]);
   useAppStateChange(isActive => {
     dispatch(retrySave());
     if (isActive) {

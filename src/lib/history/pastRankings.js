@@ -7,7 +7,7 @@ import { compareAlbumsByRank, compareTracksByRank } from '../library/order';
 import { getAlbumTracks } from '../library/overrides';
 import { groupInBatches } from '../scan/collections';
 import { getScoringConfig } from '../tables/schema';
-import { getRow, getRows } from '../tables/table';
+import { getRow, getRows, getRowsInBatches } from '../tables/table';
 import {
   getOverrideAlbumId,
   getValueAt,
@@ -30,11 +30,14 @@ const OVERRIDE = {
 
 /** Returns a Map from row id to the value of `field` at `time`, where that differs from today's. */
 function* replayField(tables, { tableName, field, isEvent, getRowId }, time) {
-  const eventsById = yield* scaleProgress(
-    groupInBatches(getRows(tables.timelineEvents, isEvent), event =>
-      getRowId(tables, event.entityId),
-    ),
+  const events = yield* scaleProgress(
+    getRowsInBatches(tables.timelineEvents, isEvent),
     0,
+    0.1,
+  );
+  const eventsById = yield* scaleProgress(
+    groupInBatches(events, event => getRowId(tables, event.entityId)),
+    0.1,
     0.4,
   );
 
@@ -112,9 +115,19 @@ export function* replayTrackRanking(tables, time, rankedTracks) {
   const sortedTracks = yield* scaleProgress(
     sortInBatches(changedTracks, compareTracksByRank),
     0.7,
+    0.85,
+  );
+  const unchangedTracks = [];
+  const addUnchangedTrack = track => {
+    if (!ratings.has(track.id)) {
+      unchangedTracks.push(track);
+    }
+  };
+  yield* scaleProgress(
+    forEachInBatches(rankedTracks, addUnchangedTrack),
+    0.85,
     0.9,
   );
-  const unchangedTracks = rankedTracks.filter(track => !ratings.has(track.id));
   return yield* scaleProgress(
     mergeInBatches(unchangedTracks, sortedTracks, compareTracksByRank),
     0.9,

@@ -42,6 +42,12 @@ const TRACK_COLUMNS = {
   lastPlayedAt: createColumnIndex(track => track.lastPlayedAt ?? NO_VALUE),
 };
 
+export function* loadTrackColumns(tracks) {
+  for (const column of Object.values(TRACK_COLUMNS)) {
+    yield* column.load(tracks);
+  }
+}
+
 /** The value of a rule's `field` at each track id. */
 const getColumn = ({ tracks, notes }, field) =>
   field === 'hasNote'
@@ -92,14 +98,14 @@ const filterAlbums = (albums, [minimum, maximum]) =>
     return score >= minimum && score <= maximum;
   });
 
-function filterTracks(tables, albums, rules, time) {
+function findTrackIds(tables, albums, rules, time) {
   const matchingAlbums = rules
     .filter(rule => rule.field === 'albumScore')
     .reduce(
       (rows, rule) => filterAlbums(rows, getRuleRange(rule, time)),
       albums,
     );
-  const trackIds = rules
+  return rules
     .filter(rule => rule.field !== 'albumScore')
     .reduce(
       (ids, rule) =>
@@ -110,34 +116,47 @@ function filterTracks(tables, albums, rules, time) {
         ),
       concatTrackIds(matchingAlbums),
     );
-  return getTracks(tables.tracks, trackIds);
 }
 
 // A bucket sort: there are only 21 ratings.
-function sortByRating(tracks) {
+function sortByRating(trackIds, tracks) {
+  const ratings = TRACK_COLUMNS.rating(tracks);
   const unratedIndex = MAX_RATING / RATING_STEP + 1;
   const buckets = Array.from({ length: unratedIndex + 1 }, () => []);
-  for (let index = 0; index < tracks.length; index++) {
-    const { rating } = tracks[index];
+  const trackCount = trackIds.length;
+  for (let index = 0; index < trackCount; index++) {
+    const rating = ratings[trackIds[index]];
     const bucket =
       buckets[
-        rating === null ? unratedIndex : (MAX_RATING - rating) / RATING_STEP
+        rating === NO_VALUE ? unratedIndex : (MAX_RATING - rating) / RATING_STEP
       ];
-    bucket[bucket.length] = tracks[index];
+    bucket[bucket.length] = trackIds[index];
   }
   return [].concat(...buckets);
 }
 
+function sortByLastPlayed(trackIds, tracks) {
+  const times = TRACK_COLUMNS.lastPlayedAt(tracks);
+  // The difference of two NO_VALUEs is NaN.
+  return Array.from(trackIds).sort(
+    (leftId, rightId) => times[rightId] - times[leftId] || 0,
+  );
+}
+
 const SORT_FUNCTIONS = {
-  album: tracks => tracks,
+  album: trackIds => trackIds,
   rating: sortByRating,
-  lastPlayed: tracks =>
-    tracks.sort((left, right) => right.lastPlayedAt - left.lastPlayedAt),
+  lastPlayed: sortByLastPlayed,
 };
 
 /**
  * Returns the track rows that satisfy all `rules` at `time`, in `order`. Ties keep
  * the order of `albums` and of each album's tracks.
  */
-export const findSmartTracks = (tables, albums, { rules, order }, time) =>
-  SORT_FUNCTIONS[order](filterTracks(tables, albums, rules, time));
+export function findSmartTracks(tables, albums, { rules, order }, time) {
+  const trackIds = findTrackIds(tables, albums, rules, time);
+  return getTracks(
+    tables.tracks,
+    SORT_FUNCTIONS[order](trackIds, tables.tracks),
+  );
+}

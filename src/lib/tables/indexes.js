@@ -1,5 +1,6 @@
 import { sortInBatches } from '../../utils/sortTasks';
-import { diffTables, getRows, PAGE_SIZE } from './table';
+import { forEachInBatches, runToCompletion } from '../../utils/tasks';
+import { diffTables, getRows, getRowsInBatches, PAGE_SIZE } from './table';
 
 // Above this many changed rows, one sort is faster than a splice for each.
 const MAX_INCREMENTAL_CHANGE_COUNT = 64;
@@ -32,20 +33,26 @@ function removeSortedRow(sortedRows, row, compareRows) {
  * Returns a memoised `table => rows`, filtered and sorted. Only rows that changed
  * since the previous call move. `includeRow` and `compareRows` must read nothing
  * but the rows, and `compareRows` must never tie. Its `load(table)` is a task
- * that does the first sort ahead of the first call.
+ * with the same result, which can interrupt a full sort.
  */
 export function createSortedIndex(includeRow, compareRows) {
   let indexedTable = [];
   let sortedRows = NO_ROWS;
 
+  /** Returns null when `table` needs a full sort. */
+  function getIncrementalChanges(table) {
+    const changes =
+      sortedRows.length > 0 ? diffTables(indexedTable, table) : null;
+    return changes?.length <= MAX_INCREMENTAL_CHANGE_COUNT ? changes : null;
+  }
+
   function getSortedRows(table) {
     if (table === indexedTable) {
       return sortedRows;
     }
-    const changes =
-      sortedRows.length > 0 ? diffTables(indexedTable, table) : null;
+    const changes = getIncrementalChanges(table);
     indexedTable = table;
-    if (changes === null || changes.length > MAX_INCREMENTAL_CHANGE_COUNT) {
+    if (changes === null) {
       sortedRows = getRows(table, includeRow).sort(compareRows);
       return sortedRows;
     }
@@ -62,8 +69,20 @@ export function createSortedIndex(includeRow, compareRows) {
   }
 
   getSortedRows.load = function* loadIndex(table) {
-    sortedRows = yield* sortInBatches(getRows(table, includeRow), compareRows);
-    indexedTable = table;
+    if (table !== indexedTable && getIncrementalChanges(table) === null) {
+      const initialTable = indexedTable;
+      const rows = yield* sortInBatches(
+        yield* getRowsInBatches(table, includeRow),
+        compareRows,
+      );
+      // A call made meanwhile has done its own sort, on a table at least as new.
+      if (indexedTable !== initialTable) {
+        return rows;
+      }
+      sortedRows = rows;
+      indexedTable = table;
+    }
+    return getSortedRows(table);
   };
   return getSortedRows;
 }
@@ -109,28 +128,35 @@ export function createGroupIndex(getKey) {
 /**
  * Returns a memoised `table => values`, with the number `getValue(row)` at each id.
  * Scanning it is several times faster than visiting the rows, which lie scattered
- * in memory. The next call overwrites `values`.
+ * in memory. The next call overwrites `values`. Its `load(table)` is a task that
+ * reads the rows ahead of the first call.
  */
 export function createColumnIndex(getValue) {
-  let indexedTable = [];
+  let indexedPages = [];
   let values = new Float64Array(0);
 
   function indexPage(page, pageIndex) {
     const firstId = pageIndex * PAGE_SIZE;
-    const rowCount = page === indexedTable[pageIndex] ? 0 : page.length;
+    const rowCount = page === indexedPages[pageIndex] ? 0 : page.length;
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
       const row = page[rowIndex];
       values[firstId + rowIndex] = row === null ? NaN : getValue(row);
     }
+    indexedPages[pageIndex] = page;
   }
 
-  return table => {
-    if (table.length !== indexedTable.length) {
-      indexedTable = [];
+  function* loadIndex(table) {
+    if (values.length !== table.length * PAGE_SIZE) {
+      indexedPages = [];
       values = new Float64Array(table.length * PAGE_SIZE);
     }
-    table.forEach(indexPage);
-    indexedTable = table;
+    yield* forEachInBatches(table, indexPage);
+  }
+
+  function getValues(table) {
+    runToCompletion(loadIndex(table));
     return values;
-  };
+  }
+  getValues.load = loadIndex;
+  return getValues;
 }

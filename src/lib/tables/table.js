@@ -1,5 +1,7 @@
 // A table is an immutable array of pages. A row's id is its index across the
 // pages, and a deleted row leaves null, so ids are never reused.
+import { forEachInBatches } from '../../utils/tasks';
+
 export const PAGE_SIZE = 64;
 
 const EMPTY_PAGE = [];
@@ -34,11 +36,26 @@ export function forEachRow(table, visitRow) {
 
 export function getRows(table, predicate) {
   const rows = [];
-  forEachRow(table, row => {
-    if (predicate === undefined || predicate(row)) {
-      rows.push(row);
+  let rowCount = 0;
+  for (let pageIndex = 0; pageIndex < table.length; pageIndex++) {
+    const page = table[pageIndex];
+    const pageLength = page.length;
+    for (let rowIndex = 0; rowIndex < pageLength; rowIndex++) {
+      const row = page[rowIndex];
+      if (row !== null && (predicate === undefined || predicate(row))) {
+        rows[rowCount++] = row;
+      }
     }
-  });
+  }
+  return rows;
+}
+
+/** Like `getRows`, as a task. */
+export function* getRowsInBatches(table, predicate) {
+  const rows = [];
+  yield* forEachInBatches(table, page =>
+    rows.push(...getRows([page], predicate)),
+  );
   return rows;
 }
 

@@ -17,13 +17,25 @@ import { selectScoringConfig } from '../ratings/selectors';
 // screens can be mounted at a time.
 const INDEX_CACHE_OPTIONS = { maxSize: 16 };
 
+const getIdRange = ids => [
+  ids.reduce((minimum, id) => Math.min(minimum, id), Infinity),
+  ids.reduce((maximum, id) => Math.max(maximum, id), -Infinity),
+];
+
 const getAlbumEventIndex = lruMemoize((trackIds, ...albumIds) => {
   const trackIdSet = new Set(trackIds);
+  const isAlbumEvent = event =>
+    event.entity === 'track'
+      ? trackIdSet.has(event.entityId) && isRatingEvent(event)
+      : isOverrideEvent(event) && albumIds.includes(event.entityId);
+  // The id ranges rule out nearly every event without a call, which is slow on Hermes.
+  const [minTrackId, maxTrackId] = getIdRange(trackIds);
+  const [minAlbumId, maxAlbumId] = getIdRange(albumIds);
   return createSortedIndex(
     event =>
-      event.entity === 'track'
-        ? trackIdSet.has(event.entityId) && isRatingEvent(event)
-        : isOverrideEvent(event) && albumIds.includes(event.entityId),
+      ((event.entityId >= minTrackId && event.entityId <= maxTrackId) ||
+        (event.entityId >= minAlbumId && event.entityId <= maxAlbumId)) &&
+      isAlbumEvent(event),
     compareChronologically,
   );
 }, INDEX_CACHE_OPTIONS);

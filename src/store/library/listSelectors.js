@@ -94,3 +94,14 @@ const UNRATED_SELECTORS = {
 /** `sort` is 'artist', 'alphabetical' or 'shuffled'. */
 export const selectUnratedAlbumList = (state, sort) =>
   UNRATED_SELECTORS[sort](state);
+
+/** A task that builds what the lists share, so that none starts with a sort of all albums. */
+export function* loadListIndexes(state) {
+  for (const index of Object.values(ALBUM_INDEXES)) {
+    yield* index.load(state.tables.albums);
+  }
+  yield;
+  selectCatalogues(state);
+  yield;
+  selectArtistList(state, 'alphabetical');
+}

@@ -7,7 +7,10 @@ import {
 import { resolveArtist } from '../../lib/library/overrides';
 import { compareByPosition } from '../../lib/playlists/positions';
 import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
-import { findSmartTracks } from '../../lib/playlists/smartTracks';
+import {
+  findSmartTracks,
+  loadTrackColumns,
+} from '../../lib/playlists/smartTracks';
 import { summarizePlaylist } from '../../lib/playlists/summary';
 import { createGroupIndex, createSortedIndex } from '../../lib/tables/indexes';
 import { getRow, getRows } from '../../lib/tables/table';
@@ -70,6 +73,13 @@ const getAlbumIndex = memoizeByIdentity(artists => {
       compareAlbumsByYear(left, right),
   );
 });
+
+/** A task that builds the indexes that smart playlists are evaluated over. */
+export function* loadSmartPlaylistIndexes({ artists, albums, tracks }) {
+  yield;
+  yield* getAlbumIndex(artists).load(albums);
+  yield* loadTrackColumns(tracks);
+}
 
 const selectSmartTracks = createSelector(
   [

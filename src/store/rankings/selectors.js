@@ -16,7 +16,10 @@ import { createSortedIndex } from '../../lib/tables/indexes';
 import { getRows } from '../../lib/tables/table';
 import { protectSelector } from '../lock/guards';
 
-const getRankedAlbums = createSortedIndex(isAlbumRanked, compareAlbumsByRank);
+export const getRankedAlbums = createSortedIndex(
+  isAlbumRanked,
+  compareAlbumsByRank,
+);
 
 export const getRankedTracks = createSortedIndex(
   track => track.rating !== null,

@@ -26,7 +26,7 @@ export const replayRanking =
         : replayTrackRanking(
             state.tables,
             time,
-            getRankedTracks(state.tables.tracks),
+            await runInSlices(getRankedTracks.load(state.tables.tracks)),
           ),
       onProgress,
     );

@@ -1,0 +1,24 @@
+import { runInSlices } from '../../utils/tasks';
+import { selectTrackHasNote } from '../notes/selectors';
+import { loadSmartPlaylistIndexes } from '../playlists/selectors';
+import { getRankedAlbums } from '../rankings/selectors';
+import { selectIsHydrated } from '../storage/storageSlice';
+import { loadListIndexes } from './listSelectors';
+
+function* loadIndexes(state) {
+  yield* loadListIndexes(state);
+  yield;
+  selectTrackHasNote(state, 0);
+  yield* getRankedAlbums.load(state.tables.albums);
+  yield* loadSmartPlaylistIndexes(state.tables);
+}
+
+/** Builds, in time slices, the indexes that would otherwise delay the first use of a screen. */
+export const preloadIndexes =
+  () =>
+  async (_dispatch, getState, { hydration }) => {
+    await hydration;
+    if (selectIsHydrated(getState())) {
+      await runInSlices(loadIndexes(getState()));
+    }
+  };
