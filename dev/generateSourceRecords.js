@@ -1,5 +1,6 @@
-import { createIntegerGenerator } from './createIntegerGenerator';
-import { getAudioUri, getCoverUri } from './mediaUris';
+// CommonJS, because the dev server loads this module without a transform.
+const { createIntegerGenerator } = require('./createIntegerGenerator');
+const { getAudioUri, getRasterCoverUri } = require('./mediaUris');
 
 const splitWords = text => text.trim().split(/\s+/);
 
@@ -90,7 +91,7 @@ function createNameGenerator(getInteger) {
  * Returns `trackCount` source records with distinct titles, about 11 per album.
  * The same `seed` returns the same records.
  */
-export function generateSourceRecords({ trackCount, seed = 1 }) {
+function generateSourceRecords({ trackCount, seed = 1 }) {
   const getInteger = createIntegerGenerator(seed);
   const { createTitle, createArtistName } = createNameGenerator(getInteger);
   const records = [];
@@ -99,7 +100,7 @@ export function generateSourceRecords({ trackCount, seed = 1 }) {
   function appendAlbum(artist) {
     const album = createTitle();
     const year = getInteger(1965, 2025);
-    const artworkUri = getCoverUri(albumCount);
+    const artworkUri = getRasterCoverUri(albumCount);
     const albumTrackCount = getInteger(
       MIN_ALBUM_TRACK_COUNT,
       MAX_ALBUM_TRACK_COUNT,
@@ -142,3 +143,5 @@ export function generateSourceRecords({ trackCount, seed = 1 }) {
   }
   return records.slice(0, trackCount);
 }
+
+module.exports = { generateSourceRecords };

@@ -1,8 +1,6 @@
-import { generateSourceRecords } from '../generateSourceRecords';
-import { getMusicFileUri } from '../mediaUris';
+import { forEachInBatches, runInSlices } from '../../src/utils/tasks';
+import { getMusicFileUri, getRecordsUri, parseTrackCount } from '../mediaUris';
 import { createSampleRecords } from '../sampleRecords';
-
-const MAX_GENERATED_TRACK_COUNT = 200000;
 
 async function fetchUncached(url) {
   const response = await fetch(url, { cache: 'no-store', mode: 'same-origin' });
@@ -13,8 +11,8 @@ async function fetchUncached(url) {
 }
 
 // The response has one JSON line for each file: its record, or null.
-async function fetchMusicRecords({ onProgress }) {
-  const response = await fetchUncached('/music/records');
+async function streamRecords(url, { onProgress }) {
+  const response = await fetchUncached(url);
   const totalCount = Number(response.headers.get('x-total-count'));
   const reader = response.body.pipeThrough(new TextDecoderStream()).getReader();
   const records = [];
@@ -29,7 +27,12 @@ async function fetchMusicRecords({ onProgress }) {
     const lines = (partialLine + chunk.value).split('\n');
     partialLine = lines.pop();
     completedCount += lines.length;
-    records.push(...lines.map(line => JSON.parse(line)).filter(Boolean));
+    await runInSlices(
+      forEachInBatches(
+        lines.filter(line => line !== 'null'),
+        line => records.push(JSON.parse(line)),
+      ),
+    );
     onProgress({
       completedCount,
       totalCount,
@@ -53,16 +56,10 @@ function createUrlSource(recordsUrl) {
 }
 
 function createGeneratedSource(trackCountText) {
-  const trackCount = Number(trackCountText);
-  if (!/^\d+$/.test(trackCountText) || trackCount > MAX_GENERATED_TRACK_COUNT) {
-    throw new RangeError(
-      `trackCount must be an integer in [0, ${MAX_GENERATED_TRACK_COUNT}], received '${trackCountText}'`,
-    );
-  }
-  let records;
+  const trackCount = parseTrackCount(trackCountText);
   return {
     id: `generated:${trackCount}`,
-    records: async () => (records ??= generateSourceRecords({ trackCount })),
+    records: options => streamRecords(getRecordsUri(trackCount), options),
   };
 }
 
@@ -83,7 +80,7 @@ export function selectLibrarySource({ parameters, musicDirectory }) {
   if (musicDirectory) {
     return {
       id: `music:${musicDirectory}`,
-      records: fetchMusicRecords,
+      records: options => streamRecords('/music/records', options),
       // Playback does not wait for a scan, which is slow for a large directory.
       getFileUri: async sourceId => getMusicFileUri(sourceId),
     };

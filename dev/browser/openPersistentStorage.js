@@ -70,11 +70,11 @@ export async function openPersistentStorage(databaseName) {
     return lastCommit;
   }
 
-  await commitChanges(
-    withObjectStore,
-    JSON.parse(localStorage.getItem(journalKey) ?? '[]'),
-  );
-  localStorage.removeItem(journalKey);
+  const journal = localStorage.getItem(journalKey);
+  if (journal !== null) {
+    await commitChanges(withObjectStore, JSON.parse(journal));
+    localStorage.removeItem(journalKey);
+  }
   const storedEntries = await entries(withObjectStore);
 
   return {

@@ -15,6 +15,15 @@ function sendJson(response, value) {
   response.end(JSON.stringify(value));
 }
 
+/** Writes the head of a response that has `lineCount` lines of JSON. */
+function startJsonLines(response, lineCount) {
+  response.writeHead(200, {
+    'cache-control': 'no-store',
+    'content-type': 'application/x-ndjson',
+    'x-total-count': lineCount,
+  });
+}
+
 /** Returns inclusive offsets, or null unless `header` is a single byte range. */
 function parseByteRange(header, byteCount) {
   const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
@@ -53,4 +62,4 @@ function sendByteRange(
   pipeline(createStream({ start, end }), response, () => {});
 }
 
-module.exports = { sendByteRange, sendJson, sendText };
+module.exports = { sendByteRange, sendJson, sendText, startJsonLines };

@@ -30,17 +30,20 @@ const PALETTES = [
   ['#9b1d20', '#f7ede2', '#f6bd60', '#3d2b3d'],
 ];
 
-/** Returns the SVG document of the cover at `coverIndex`. */
-function renderCover(coverIndex) {
+function getCoverColors(coverIndex) {
   const palette = PALETTES[coverIndex % PALETTES.length];
-  const drawPattern = COVER_PATTERNS[coverIndex % COVER_PATTERNS.length];
   const colorOffset = Math.floor(
     coverIndex / (PALETTES.length * COVER_PATTERNS.length),
   );
-  const colors = palette.map(
+  return palette.map(
     (_, index) => palette[(index + colorOffset) % palette.length],
   );
+}
 
+/** Returns the SVG document of the cover at `coverIndex`. */
+function renderCover(coverIndex) {
+  const colors = getCoverColors(coverIndex);
+  const drawPattern = COVER_PATTERNS[coverIndex % COVER_PATTERNS.length];
   return [
     '<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600" viewBox="0 0 100 100">',
     `<rect width="100" height="100" fill="${colors[0]}"/>`,
@@ -49,4 +52,4 @@ function renderCover(coverIndex) {
   ].join('');
 }
 
-module.exports = { renderCover };
+module.exports = { getCoverColors, renderCover };

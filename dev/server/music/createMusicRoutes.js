@@ -1,5 +1,5 @@
 const { createReadStream } = require('node:fs');
-const { sendByteRange, sendText } = require('../http');
+const { sendByteRange, sendText, startJsonLines } = require('../http');
 const {
   getAudioContentType,
   listAudioPaths,
@@ -45,11 +45,7 @@ function createMusicRoutes(musicDirectory) {
   // Streams one JSON line for each file: its record, or null if unreadable.
   async function sendRecords(request, response) {
     const audioPaths = await listAudioPaths(musicDirectory);
-    response.writeHead(200, {
-      'cache-control': 'no-store',
-      'content-type': 'application/x-ndjson',
-      'x-total-count': audioPaths.length,
-    });
+    startJsonLines(response, audioPaths.length);
     for (const relativePath of audioPaths) {
       if (response.destroyed) {
         return;
