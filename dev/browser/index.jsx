@@ -45,6 +45,8 @@ async function startApp() {
     openExclusiveStorage(`verso:${source.id}`),
     loadFonts(),
   ]);
+  // A phone's storage is memory-mapped, so its start begins here.
+  performance.mark('storageLoaded');
 
   const services = createBrowserServices({
     storage,
