@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { groupItems } from '../../utils/collections';
 import { computeAlbumScore } from '../scoring';
 import {
@@ -15,13 +14,14 @@ import {
 function getSampleTimes(events) {
   const datedEvents = events.filter(event => !event.undated);
   const firstRevision = datedEvents.find(event => event.kind !== 'rated');
+  const days = datedEvents.map(event => new Date(event.at).toDateString());
   return datedEvents
     .filter((event, index) => {
       const nextEvent = datedEvents[index + 1];
       return (
         nextEvent === undefined ||
         nextEvent === firstRevision ||
-        !dayjs(event.at).isSame(nextEvent.at, 'day')
+        days[index] !== days[index + 1]
       );
     })
     .map(event => event.at);
