@@ -19,7 +19,8 @@ const selectIsScanComplete = state =>
 
 // Text is measured on the first render, so the fonts must be loaded by then.
 function loadFonts() {
-  return Promise.all(Array.from(document.fonts, font => font.load()));
+  // A local() fallback face rejects when that font is not installed.
+  return Promise.allSettled(Array.from(document.fonts, font => font.load()));
 }
 
 // Two tabs would overwrite each other's pages, so the newest tab takes over.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { TabBar } from '../components/nav/TabBar';
+import { TabBarFade } from '../components/nav/TabBarFade';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 /** Connects the tab bar to the navigator, from outside it. */
@@ -20,13 +21,16 @@ export function NavigatorTabBar() {
   );
   return (
     !topRoute?.hidesTabBar && (
-      <TabBar
-        tabs={TAB_ROUTES}
-        activeTabName={TAB_ROUTES[routes[0]?.state?.index ?? 0].name}
-        onTabPress={screen =>
-          navigation.navigate('Tabs', { screen }, { pop: true })
-        }
-      />
+      <>
+        <TabBarFade />
+        <TabBar
+          tabs={TAB_ROUTES}
+          activeTabName={TAB_ROUTES[routes[0]?.state?.index ?? 0].name}
+          onTabPress={screen =>
+            navigation.navigate('Tabs', { screen }, { pop: true })
+          }
+        />
+      </>
     )
   );
 }

@@ -16,7 +16,7 @@ import { SignInForm } from './account/SignInForm';
 
 function AccountDetails() {
   const runAction = useRunAction();
-  const { dismissToast, openSheet } = useOverlay();
+  const { openSheet } = useOverlay();
   const isOperationRunning = useSelector(selectIsOperationRunning);
   return (
     <>
@@ -36,10 +36,7 @@ function AccountDetails() {
           detail="Also deletes your cloud backups."
           hasChevron
           disabled={isOperationRunning}
-          onPress={() => {
-            dismissToast();
-            openSheet(DeleteAccountSheet);
-          }}
+          onPress={() => openSheet(DeleteAccountSheet)}
         />
       </Section>
     </>
@@ -49,7 +46,7 @@ function AccountDetails() {
 export function AccountScreen() {
   const { account } = useAccount();
   return (
-    <DetailScreen>
+    <DetailScreen title="Account">
       <PageScrollView>
         <PageTitle
           title="Account"

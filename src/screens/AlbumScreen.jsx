@@ -9,9 +9,10 @@ import {
   selectAlbum,
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
+import { sizes } from '../theme/tokens';
 import { groupItems } from '../utils/collections';
 import { formatCount, formatDuration, joinDetails } from '../utils/format';
-import { AlbumHeader } from './album/AlbumHeader';
+import { AlbumHeader, useArtworkSize } from './album/AlbumHeader';
 import { AlbumHistory } from './album/AlbumHistory';
 import { AlbumMenuButton } from './album/AlbumMenuButton';
 import { AlbumNotes } from './album/AlbumNotes';
@@ -61,9 +62,14 @@ export function AlbumScreen({ route }) {
     selectAlbumTracks(state, route.params.albumId),
   );
   const items = useMemo(() => insertDiscHeadings(tracks), [tracks]);
+  const artworkSize = useArtworkSize();
   const isLoading = tracks.length < album.trackIds.length;
   return (
-    <DetailScreen toolbar={<AlbumMenuButton album={album} />}>
+    <DetailScreen
+      title={album.title}
+      titleOffset={artworkSize + sizes.header}
+      toolbar={<AlbumMenuButton album={album} />}
+    >
       <PageList
         key={album.id}
         data={items}

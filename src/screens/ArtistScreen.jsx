@@ -25,12 +25,11 @@ import { selectIsLocked } from '../store/lock/lockSlice';
 import { formatCount, formatScore, joinDetails } from '../utils/format';
 import { useRenameArtist } from './metadata/useRenameArtist';
 
-function ArtistHeader({ artistId, onCompare }) {
-  const artist = useSelector(state => selectArtist(state, artistId));
+function ArtistHeader({ artist, onCompare }) {
   const catalogue = useFocusedSelector(state =>
-    selectCatalogue(state, artistId),
+    selectCatalogue(state, artist.id),
   );
-  const renameArtist = useRenameArtist(artistId);
+  const renameArtist = useRenameArtist(artist.id);
   const averageScore = catalogue?.averageScore ?? null;
   return (
     <View style={styles.header}>
@@ -62,12 +61,13 @@ function ArtistHeader({ artistId, onCompare }) {
 
 export function ArtistScreen({ navigation, route }) {
   const { artistId } = route.params;
+  const artist = useSelector(state => selectArtist(state, artistId));
   const albums = useFocusedSelector(state =>
     selectArtistAlbums(state, artistId),
   );
   const hasRanks = !useSelector(selectIsLocked) && albums.some(isAlbumRanked);
   return (
-    <DetailScreen>
+    <DetailScreen title={artist.name}>
       <PageList
         data={albums}
         renderItem={({ item: album, index }) => (
@@ -86,7 +86,7 @@ export function ArtistScreen({ navigation, route }) {
         )}
         ListHeaderComponent={
           <ArtistHeader
-            artistId={artistId}
+            artist={artist}
             onCompare={id =>
               navigation.navigate('Compare', { artistIds: [id] })
             }

@@ -106,7 +106,7 @@ export function CompareScreen({ navigation, route }) {
     useCallback(state => selectComparison(state, artistIds), [artistIds]),
   );
   return (
-    <DetailScreen>
+    <DetailScreen title="Compare">
       {artists === LOCKED ? (
         <PinGate />
       ) : (

@@ -12,7 +12,7 @@ const FONT_LICENSE = {
 
 export function LicensesScreen() {
   return (
-    <DetailScreen>
+    <DetailScreen title="Licences">
       <PageScrollView>
         <PageTitle
           title="Licences"

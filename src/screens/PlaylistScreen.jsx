@@ -5,13 +5,16 @@ import { useRunAction } from '../hooks/useRunAction';
 import { playPlaylist } from '../store/playback/thunks';
 import { selectPlaylist } from '../store/playlists/selectors';
 import { selectIsHydrated } from '../store/storage/storageSlice';
+import { sizes } from '../theme/tokens';
 import { ManualTrackList } from './playlist/ManualTrackList';
+import { useMosaicSize } from './playlist/PlaylistHeader';
 import { PlaylistMenuButton } from './playlist/PlaylistMenuButton';
 import { SmartTrackList } from './playlist/SmartTrackList';
 
 export function PlaylistScreen({ route }) {
   const { playlistId } = route.params;
   const runAction = useRunAction();
+  const mosaicSize = useMosaicSize();
   const isHydrated = useSelector(selectIsHydrated);
   // null while the screen of a deleted playlist slides away.
   const playlist = useSelector(state => selectPlaylist(state, playlistId));
@@ -31,7 +34,11 @@ export function PlaylistScreen({ route }) {
   const TrackList =
     playlist.type === 'smart' ? SmartTrackList : ManualTrackList;
   return (
-    <DetailScreen toolbar={<PlaylistMenuButton playlist={playlist} />}>
+    <DetailScreen
+      title={playlist.name}
+      titleOffset={mosaicSize + sizes.header}
+      toolbar={<PlaylistMenuButton playlist={playlist} />}
+    >
       <TrackList key={playlistId} playlist={playlist} onPlay={playTracks} />
     </DetailScreen>
   );

@@ -82,6 +82,7 @@ export function ScoringScreen({ route }) {
   const Page = album === null ? GlobalScoring : AlbumScoring;
   return (
     <DetailScreen
+      title={album === null && 'Scoring'}
       toolbar={
         album && <LiveScore album={album} tracks={tracks} config={config} />
       }

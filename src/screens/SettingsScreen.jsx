@@ -20,7 +20,7 @@ const APPEARANCE_OPTIONS = [
 export function SettingsScreen({ navigation }) {
   const [appearance, setAppearance] = usePreference('appearance');
   return (
-    <DetailScreen>
+    <DetailScreen title="Settings">
       <PageScrollView>
         <PageTitle title="Settings" />
         <LibrarySection />

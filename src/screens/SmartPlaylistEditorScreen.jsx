@@ -1,14 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
-import { useOverlay } from '../components/overlay/OverlayContext';
 import { ChipGroup } from '../components/ui/Chip';
 import { Label } from '../components/ui/Text';
 import { TextField } from '../components/ui/TextField';
+import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { useRunAction } from '../hooks/useRunAction';
 import { getNameError } from '../lib/limits';
 import {
@@ -42,7 +41,6 @@ const getFormValues = ({ name, rules, order }) => ({ name, rules, order });
 /** Edits the smart playlist `playlistId`, or creates one from an optional `template`. */
 export function SmartPlaylistEditorScreen({ navigation, route }) {
   const { playlistId = null, template = BLANK_TEMPLATE } = route.params ?? {};
-  const { requestConfirmation } = useOverlay();
   const runAction = useRunAction();
   const playlist = useSelector(state => selectPlaylist(state, playlistId));
   const [savedId, setSavedId] = useState(null);
@@ -62,17 +60,10 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
   });
   const { field: order } = useController({ control, name: 'order' });
 
-  usePreventRemove(formState.isDirty && savedId === null, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard changes?',
-      message: 'Your changes to this playlist haven’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useConfirmDiscard(
+    formState.isDirty && savedId === null,
+    'Your changes to this playlist haven’t been saved.',
+  );
 
   useEffect(() => {
     if (savedId !== null) {
@@ -88,7 +79,7 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
   });
 
   return (
-    <DetailScreen>
+    <DetailScreen title="Smart playlist">
       <PageScrollView contentStyle={styles.content}>
         <PageTitle title="Smart playlist" />
         <TextField

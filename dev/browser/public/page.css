@@ -1,3 +1,17 @@
+/* Hanken Grotesk lacks Greek and Cyrillic. A family's earlier face supplies missing glyphs. */
+@font-face {
+  font-family: HankenGrotesk-Regular;
+  src: local('Arial'), local('Roboto'), local('Liberation Sans');
+}
+@font-face {
+  font-family: HankenGrotesk-Medium;
+  src: local('Arial'), local('Roboto'), local('Liberation Sans');
+}
+@font-face {
+  font-family: HankenGrotesk-SemiBold;
+  src: local('Arial Bold'), local('Roboto Bold'), local('Liberation Sans Bold');
+}
+
 @font-face {
   font-family: HankenGrotesk-Regular;
   src: url('/fonts/HankenGrotesk-Regular.ttf');

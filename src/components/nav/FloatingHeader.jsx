@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 
+const GUTTER_OVERLAP = sizes.gutter - sizes.barMargin;
+
 export function FloatingHeader() {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const marginHorizontal = usePageLayout().gutter - GUTTER_OVERLAP;
   return (
     <View
       style={[
         styles.header,
-        { backgroundColor: colors.surface, borderColor: colors.border },
+        {
+          marginHorizontal,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
       ]}
     >
       <Text
@@ -41,7 +49,6 @@ const styles = StyleSheet.create({
     height: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: sizes.barMargin,
     paddingLeft: 18,
     paddingRight: 5,
     borderRadius: radii.capsule,

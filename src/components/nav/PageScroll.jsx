@@ -1,23 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { sizes } from '../../theme/tokens';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { ListCell } from '../ui/ListCell';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 const getItemKey = item => String(item.id);
 
+/** The scroll listener of the screen that contains the page. */
+export const PageScrollContext = createContext(undefined);
+
 // The page gutter, a readable width on tablets and room for the tab bar.
 function usePageScrollProps(contentStyle) {
-  const { width } = useWindowDimensions();
   return {
     keyboardShouldPersistTaps: 'handled',
+    onScroll: useContext(PageScrollContext),
+    scrollEventThrottle: 16,
     contentContainerStyle: {
-      paddingHorizontal: Math.max(
-        sizes.gutter,
-        (width - sizes.maxContentWidth) / 2,
-      ),
+      paddingHorizontal: usePageLayout().gutter,
       paddingBottom: useBottomClearance(),
       ...contentStyle,
     },

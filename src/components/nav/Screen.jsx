@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageLayout } from '../../hooks/usePageLayout';
+import { durations } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
-import { sizes } from '../../theme/tokens';
+import { BAR_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
 import { KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { Heading, Text } from '../ui/Text';
 import { FloatingHeader } from './FloatingHeader';
+import { PageScrollContext } from './PageScroll';
+
+const BACK_ICON_INSET = 16;
 
 /** A page that stays clear of the status bar, side cut-outs and keyboard. */
 export function Screen({ children }) {
@@ -39,20 +46,55 @@ export function TabScreen({ children }) {
   );
 }
 
-/** A pushed page with a Back button; `toolbar` fills the rest of that row. */
-export function DetailScreen({ toolbar, children }) {
+// It repeats the page's heading, so screen readers skip it.
+function ToolbarTitle({ title }) {
+  return (
+    <Animated.View
+      aria-hidden
+      entering={FadeIn.duration(durations.fade)}
+      style={styles.toolbarTitle}
+    >
+      <Text
+        variant="rowTitle"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        numberOfLines={1}
+      >
+        {title}
+      </Text>
+    </Animated.View>
+  );
+}
+
+/**
+ * A pushed page with a Back button; `toolbar` fills the rest of that row.
+ * `title` appears between them once the page has scrolled past `titleOffset`.
+ */
+export function DetailScreen({
+  title,
+  titleOffset = sizes.touchTarget,
+  toolbar,
+  children,
+}) {
   const navigation = useNavigation();
+  const paddingHorizontal = usePageLayout().gutter - BACK_ICON_INSET;
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+  const handleScroll = useCallback(
+    ({ nativeEvent }) =>
+      setIsTitleVisible(nativeEvent.contentOffset.y > titleOffset),
+    [titleOffset],
+  );
   return (
     <Screen>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, { paddingHorizontal }]}>
         <IconButton
           icon="chevronLeft"
           label="Back"
           onPress={() => navigation.isFocused() && navigation.goBack()}
         />
+        {isTitleVisible && Boolean(title) && <ToolbarTitle title={title} />}
         {toolbar}
       </View>
-      {children}
+      <PageScrollContext value={handleScroll}>{children}</PageScrollContext>
     </Screen>
   );
 }
@@ -77,8 +119,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: 6,
   },
+  toolbarTitle: { flex: 1, marginRight: 8 },
   pageTitle: { marginTop: 6, marginBottom: 6 },
   titleRow: {
     minHeight: sizes.touchTarget,

@@ -113,6 +113,7 @@ export function OverlayProvider({ children }) {
           key={toast.key}
           message={toast.message}
           action={toast.action}
+          isSheetOpen={topSheet !== undefined}
           onDismiss={overlayApi.dismissToast}
         />
       )}

@@ -1,12 +1,15 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useBottomClearance,
   useTabBarOffset,
 } from '../../hooks/useBottomClearance';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
@@ -15,13 +18,28 @@ import { Text } from '../ui/Text';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
+const MIN_TOP_OFFSET = 6;
 
-export function Toast({ message, action, onDismiss }) {
-  const { colors, scheme } = useTheme();
+// A sheet and the player keep their main controls at the bottom, so the toast goes to the top.
+function useToastPosition(isSheetOpen) {
+  const isPlayerOpen = useSelector(selectIsPlayerOpen);
+  const top = Math.max(useSafeAreaInsets().top, MIN_TOP_OFFSET);
   const bottom = Math.max(
     useBottomClearance(),
     useKeyboardHeight() + useTabBarOffset() + sizes.barMargin,
   );
+  if (isSheetOpen) {
+    return { top };
+  }
+  // The padding leaves the player's two header buttons uncovered.
+  return isPlayerOpen
+    ? { top, paddingHorizontal: sizes.touchTarget }
+    : { bottom };
+}
+
+export function Toast({ message, action, isSheetOpen, onDismiss }) {
+  const { colors, scheme } = useTheme();
+  const position = useToastPosition(isSheetOpen);
 
   useAnnouncement(message);
   useEffect(() => {
@@ -38,7 +56,7 @@ export function Toast({ message, action, onDismiss }) {
   }
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, position]}>
       <Animated.View
         role="status"
         entering={FadeIn.duration(durations.fade)}
@@ -69,8 +87,9 @@ export function Toast({ message, action, onDismiss }) {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    left: sizes.barMargin,
-    right: sizes.barMargin,
+    left: 0,
+    right: 0,
+    paddingHorizontal: sizes.barMargin,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -16,13 +16,17 @@ import { ResumeButton } from './ResumeButton';
 const ARTWORK_WIDTH_FRACTION = 0.69;
 const ARTWORK_HEIGHT_FRACTION = 0.36;
 
+export function useArtworkSize() {
+  const { width, height } = useWindowDimensions();
+  return Math.round(
+    Math.min(width * ARTWORK_WIDTH_FRACTION, height * ARTWORK_HEIGHT_FRACTION),
+  );
+}
+
 export function AlbumHeader({ album }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const { width, height } = useWindowDimensions();
-  const artworkSize = Math.round(
-    Math.min(width * ARTWORK_WIDTH_FRACTION, height * ARTWORK_HEIGHT_FRACTION),
-  );
+  const artworkSize = useArtworkSize();
   const albumId = album.id;
 
   return (

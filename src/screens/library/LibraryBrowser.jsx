@@ -8,6 +8,7 @@ import { Chip, ChipBar, ChipGroup } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { usePreference } from '../../hooks/usePreference';
 import { LOCKED } from '../../store/lock/guards';
 import { sizes } from '../../theme/tokens';
@@ -32,6 +33,7 @@ function LibraryNotices() {
 }
 
 export function LibraryBrowser() {
+  const { gutter } = usePageLayout();
   const [tabValue, setTabValue] = usePreference('libraryTab');
   const tab = LIBRARY_TABS.find(({ value }) => value === tabValue);
   const [sort, setSort] = usePreference(tab.sortPreference);
@@ -40,7 +42,7 @@ export function LibraryBrowser() {
 
   return (
     <>
-      <View style={styles.controls}>
+      <View style={[styles.controls, { marginHorizontal: gutter }]}>
         <ScanProgress style={styles.scanProgress} />
         <SegmentedTabs
           options={LIBRARY_TABS}
@@ -84,15 +86,14 @@ export function LibraryBrowser() {
 const styles = StyleSheet.create({
   controls: {
     gap: 2,
-    paddingHorizontal: sizes.gutter,
     paddingTop: 12,
     paddingBottom: 4,
   },
   scanProgress: {
     position: 'absolute',
     top: 5,
-    left: 2 * sizes.gutter,
-    right: 2 * sizes.gutter,
+    left: sizes.gutter,
+    right: sizes.gutter,
   },
   notice: { marginBottom: 16 },
 });

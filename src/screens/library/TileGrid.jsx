@@ -1,12 +1,11 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { PageList } from '../../components/nav/PageScroll';
-import { sizes } from '../../theme/tokens';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { AlphabetIndex } from './AlphabetIndex';
 
 const COLUMN_GAP = 14;
-const MIN_COLUMN_WIDTH = 170;
+const MIN_COLUMN_WIDTH = 160;
 const MIN_INDEXED_ITEM_COUNT = 40;
 
 /** A grid of tiles that returns to the top when `orderKey` changes. */
@@ -19,13 +18,8 @@ export function TileGrid({
   emptyState,
 }) {
   const listRef = useRef(null);
-  const insets = useSafeAreaInsets();
-  const gridWidth =
-    useWindowDimensions().width -
-    insets.left -
-    insets.right -
-    2 * sizes.gutter +
-    COLUMN_GAP;
+  const { contentWidth, gutter } = usePageLayout();
+  const gridWidth = contentWidth + COLUMN_GAP;
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
   const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
   const renderItem = useCallback(
@@ -48,7 +42,7 @@ export function TileGrid({
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={emptyState}
         showsVerticalScrollIndicator={!hasIndex}
-        contentStyle={styles.content}
+        contentStyle={{ paddingHorizontal: gutter - COLUMN_GAP / 2 }}
       />
       {hasIndex && items.length >= MIN_INDEXED_ITEM_COUNT && (
         <AlphabetIndex
@@ -64,6 +58,5 @@ export function TileGrid({
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  content: { paddingHorizontal: sizes.gutter - COLUMN_GAP / 2 },
   header: { paddingHorizontal: COLUMN_GAP / 2 },
 });

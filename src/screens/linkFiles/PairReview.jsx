@@ -44,7 +44,7 @@ export function PairReview({ albumId, trackId, newId }) {
     const { isSuccess } = await runAction(linkFiles({ pairs, manualScore }));
     setStatus(isSuccess ? 'linked' : 'reviewing');
     if (isSuccess) {
-      showToast(`${countText} linked.`);
+      showToast(`${countText} linked`);
     }
   }
 

@@ -55,7 +55,7 @@ function JoinedAlbums({ editor }) {
 
   async function handleSeparate({ id, title }) {
     if ((await editor.runEdit(separateAlbum(id))).isSuccess) {
-      showToast(`“${title}” is its own album again.`);
+      showToast(`“${title}” is its own album again`);
     }
   }
 
@@ -117,7 +117,7 @@ export function AlbumEditor({ albumId, metadata }) {
     </>
   );
   return (
-    <DetailScreen toolbar={<SaveButton editor={editor} />}>
+    <DetailScreen title="Edit album" toolbar={<SaveButton editor={editor} />}>
       <PageList
         data={tracks}
         renderItem={renderTrack}

@@ -67,7 +67,7 @@ export function RenameArtistSheet({ artistId, onClose }) {
               onSeparate={() =>
                 runAndClose(
                   separateArtist(id),
-                  `${name} is a separate artist again.`,
+                  `${name} is a separate artist again`,
                 )
               }
             />
@@ -84,7 +84,7 @@ export function RenameArtistSheet({ artistId, onClose }) {
           variant="plain"
           label="Revert to original"
           onPress={() =>
-            runAndClose(revertArtist(artistId), 'Reverted to the original.')
+            runAndClose(revertArtist(artistId), 'Reverted to the original')
           }
           style={styles.revertButton}
         />

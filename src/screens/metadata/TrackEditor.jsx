@@ -44,7 +44,7 @@ export function TrackEditor({ trackId, metadata }) {
   const { dirtyFields } = editor.form.formState;
 
   return (
-    <DetailScreen toolbar={<SaveButton editor={editor} />}>
+    <DetailScreen title="Edit track" toolbar={<SaveButton editor={editor} />}>
       <PageScrollView>
         <EditorForm
           editor={editor}

@@ -20,7 +20,7 @@ export function useEditorScreen({
     values: metadata.values,
     createEditAction,
     requestDecision: proposal => openSheet(JoinSheet, { proposal, isTrack }),
-    onSaved: () => setResultMessage('Changes saved.'),
+    onSaved: () => setResultMessage('Changes saved'),
   });
   const { form, runEdit } = metadataForm;
   const { isDirty } = form.formState;
@@ -46,7 +46,7 @@ export function useEditorScreen({
       (await openSheet(RevertSheet, { metadata })) &&
       (await runEdit(revertAction)).isSuccess
     ) {
-      setResultMessage('Reverted to the original.');
+      setResultMessage('Reverted to the original');
     }
   }
 

@@ -11,13 +11,17 @@ import { radii } from '../../theme/tokens';
 const MOSAIC_WIDTH_FRACTION = 0.56;
 const MOSAIC_HEIGHT_FRACTION = 0.26;
 
-export function PlaylistHeader({ playlist, summary, onPlay }) {
-  const navigation = useNavigation();
+export function useMosaicSize() {
   const { width, height } = useWindowDimensions();
-  const mosaicSize = Math.min(
+  return Math.min(
     width * MOSAIC_WIDTH_FRACTION,
     height * MOSAIC_HEIGHT_FRACTION,
   );
+}
+
+export function PlaylistHeader({ playlist, summary, onPlay }) {
+  const navigation = useNavigation();
+  const mosaicSize = useMosaicSize();
   const isSmart = playlist.type === 'smart';
   const hasTracks = summary.trackCount > 0;
 

@@ -1,3 +1,4 @@
+import { ActionBar } from '../../components/nav/ActionBar';
 import { PageScrollView } from '../../components/nav/PageScroll';
 import { PageTitle } from '../../components/nav/Screen';
 import { Button } from '../../components/ui/Button';
@@ -5,7 +6,6 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { useRunAction } from '../../hooks/useRunAction';
 import { pickImportFile } from '../../store/ratingImport/thunks';
-import { ActionBar } from './ActionBar';
 import { ImportFailure } from './ImportFailure';
 
 const SOURCES = [

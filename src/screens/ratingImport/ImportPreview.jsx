@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { ActionBar } from '../../components/nav/ActionBar';
 import { PageList } from '../../components/nav/PageScroll';
 import { PageTitle } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
@@ -12,7 +13,6 @@ import { countChanges, getChanges, hasChanges } from '../../lib/import/changes';
 import { selectReplacesConflicts } from '../../store/ratingImport/ratingImportSlice';
 import { applyImport } from '../../store/ratingImport/thunks';
 import { formatInteger, joinDetails } from '../../utils/format';
-import { ActionBar } from './ActionBar';
 import { ImportCounts } from './ImportCounts';
 import { ImportFailure } from './ImportFailure';
 import { ImportOptions } from './ImportOptions';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { ActionBar } from '../../components/nav/ActionBar';
 import { PageScrollView } from '../../components/nav/PageScroll';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { hasChanges } from '../../lib/import/changes';
-import { ActionBar } from './ActionBar';
 import { ImportCounts } from './ImportCounts';
 import { useUndoImport } from './useUndoImport';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { ActionBar } from '../../components/nav/ActionBar';
 import { Mosaic } from '../../components/playlists/Mosaic';
 import { useEvaluationTime } from '../../components/playlists/useEvaluationTime';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +11,6 @@ import { isValidRule } from '../../lib/playlists/smartRules';
 import { LOCKED } from '../../store/lock/guards';
 import { selectPlaylistSummary } from '../../store/playlists/selectors';
 import { selectIsHydrated } from '../../store/storage/storageSlice';
-import { useTheme } from '../../theme/ThemeContext';
 import { sizes } from '../../theme/tokens';
 import { formatCount, formatDuration } from '../../utils/format';
 
@@ -62,17 +61,10 @@ function MatchCount({ rules, order }) {
 
 /** The live match count beside Save. It stays in view above the keyboard. */
 export function SaveBar({ rules, order, isSaving, onSave }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.bar,
-        { borderColor: colors.border, paddingBottom: insets.bottom },
-      ]}
-    >
-      <View style={styles.content}>
-        <View aria-live="polite" style={styles.count}>
+    <ActionBar>
+      <View style={styles.row}>
+        <View collapsable={false} aria-live="polite" style={styles.count}>
           <MatchCount rules={rules} order={order} />
         </View>
         <Button
@@ -83,24 +75,12 @@ export function SaveBar({ rules, order, isSaving, onSave }) {
           style={styles.button}
         />
       </View>
-    </View>
+    </ActionBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    alignItems: 'center',
-    paddingHorizontal: sizes.gutter,
-    borderTopWidth: 1,
-  },
-  content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 6,
-  },
-  count: { flex: 1 },
-  button: { minWidth: 84 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  count: { flex: 1, marginVertical: -8 },
+  button: { minWidth: 92 },
 });
