@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../components/library/Artwork';
+import { Thumbnail } from '../components/library/Artwork';
 import { TrackRating } from '../components/library/TrackRating';
 import { MenuRows } from '../components/overlay/MenuSheet';
 import { useOverlay } from '../components/overlay/OverlayContext';
@@ -54,7 +54,7 @@ export function TrackSheet({ trackId, extraOptions = [], onClose }) {
   return (
     <Sheet label={track.title}>
       <View style={styles.header}>
-        <Artwork
+        <Thumbnail
           artworkUri={track.artworkUri}
           title={track.albumTitle}
           size={58}

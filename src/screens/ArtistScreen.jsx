@@ -113,7 +113,12 @@ export function ArtistScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: 12, paddingBottom: 14 },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
 });

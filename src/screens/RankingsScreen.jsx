@@ -127,7 +127,7 @@ export function RankingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: 4 },
+  header: { paddingBottom: 4 },
   filters: { marginTop: 4 },
   columnLabels: {
     flexDirection: 'row',

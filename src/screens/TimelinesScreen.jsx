@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useReducer, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
@@ -105,10 +104,10 @@ export function TimelinesScreen({ navigation }) {
           }
           onEndReachedThreshold={1}
           ListHeaderComponent={
-            <View style={styles.header}>
+            <>
               <PageTitle title="Timelines" />
               <EntityTabs entity={entity} onChange={handleEntityChange} />
-            </View>
+            </>
           }
           ListEmptyComponent={isHydrated ? emptyState : <Spinner />}
         />
@@ -116,7 +115,3 @@ export function TimelinesScreen({ navigation }) {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: 4 },
-});

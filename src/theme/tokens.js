@@ -74,7 +74,13 @@ export const sizes = {
 /** Text in the fixed-height floating bars scales only this far. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
-/** Titles of 26 and above start large, and scale only this far. */
-export const TITLE_MAX_FONT_SCALE = 1.4;
+/** These `typography` entries start large, and scale only this far. */
+export const maxFontScales = {
+  pageTitle: 1.4,
+  pageScore: 1.4,
+  playerTitle: 1.4,
+  sectionTitle: 1.6,
+  rowScore: 1.6,
+};
 
 export const DISABLED_OPACITY = 0.4;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatCount, formatInteger, joinDetails } from '../../utils/format';
 import { Label, Text } from '../ui/Text';
@@ -16,7 +17,7 @@ export const describeCounts = ({ ratingCount, noteCount }) =>
     formatCount(noteCount, 'note'),
   );
 
-function CountRow({ label, cells }) {
+function CountRow({ label, labelStyle, cells }) {
   const { colors } = useTheme();
   const description = cells
     .map(cell => `${cell.label} ${cell.text}`)
@@ -28,7 +29,7 @@ function CountRow({ label, cells }) {
       aria-label={`${label}: ${description}`}
       style={[styles.row, styles.countRow, { borderColor: colors.border }]}
     >
-      <Text variant="rowTitle" style={styles.rowLabel}>
+      <Text variant="rowTitle" style={labelStyle}>
         {label}
       </Text>
       {cells.map((cell, cellIndex) => (
@@ -52,6 +53,7 @@ function CountRow({ label, cells }) {
  * column is emphasised. Columns with null `counts` are left out.
  */
 export function CountComparison({ columns }) {
+  const labelStyle = useIsLargeText() ? styles.stackedLabel : styles.rowLabel;
   const visibleColumns = columns.filter(({ counts }) => counts !== null);
   const countNames = Object.keys(COUNT_LABELS).filter(name =>
     visibleColumns.every(({ counts }) => name in counts),
@@ -59,7 +61,7 @@ export function CountComparison({ columns }) {
   return (
     <View style={styles.table}>
       <View aria-hidden style={styles.row}>
-        <View style={styles.rowLabel} />
+        <View style={labelStyle} />
         {visibleColumns.map(({ label }) => (
           <Label key={label} style={styles.cell}>
             {label}
@@ -71,6 +73,7 @@ export function CountComparison({ columns }) {
           <CountRow
             key={name}
             label={COUNT_LABELS[name]}
+            labelStyle={labelStyle}
             cells={visibleColumns.map(({ label, counts }) => ({
               label,
               text: formatInteger(counts[name]),
@@ -84,8 +87,14 @@ export function CountComparison({ columns }) {
 
 const styles = StyleSheet.create({
   table: { marginTop: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: 8,
+  },
   countRow: { borderTopWidth: 1 },
   rowLabel: { flex: 1 },
+  stackedLabel: { width: '100%' },
   cell: { flex: 1, textAlign: 'right' },
 });

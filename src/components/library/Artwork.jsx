@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkUri } from '../../hooks/useArtworkUri';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getInitials } from '../../lib/text';
 import { useTheme } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, radii } from '../../theme/tokens';
@@ -56,6 +57,11 @@ export function Artwork({
       )}
     </View>
   );
+}
+
+/** An `Artwork` beside text. Large text takes its place. */
+export function Thumbnail(artworkProps) {
+  return useIsLargeText() ? null : <Artwork {...artworkProps} />;
 }
 
 const styles = StyleSheet.create({

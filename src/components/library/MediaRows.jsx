@@ -13,7 +13,7 @@ import {
 import { Badge } from '../ui/Badge';
 import { Caption, Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
-import { Artwork } from './Artwork';
+import { Thumbnail } from './Artwork';
 
 /** A cover with two lines of text. `children` go under the text. */
 export function MediaRow({
@@ -32,7 +32,7 @@ export function MediaRow({
   return (
     <TouchableRow {...touchableProps} style={styles.row}>
       {leading}
-      <Artwork
+      <Thumbnail
         artworkUri={artworkUri}
         title={artworkTitle ?? title}
         size={artworkSize}

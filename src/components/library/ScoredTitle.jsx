@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { fonts } from '../../theme/tokens';
 import { Heading, Text } from '../ui/Text';
 
@@ -6,13 +7,14 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 
 /** The title of an album or artist page, with its score. */
 export function ScoredTitle({ title, scoreText }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.container, !isLargeText && styles.row]}>
       <Heading
         variant={
           title.length > MAX_LARGE_TITLE_LENGTH ? 'playerTitle' : 'pageTitle'
         }
-        style={styles.title}
+        style={[styles.title, !isLargeText && styles.fill]}
       >
         {title}
       </Heading>
@@ -22,11 +24,8 @@ export function ScoredTitle({ title, scoreText }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: 16,
-    marginBottom: 12,
-  },
-  title: { flex: 1, fontFamily: fonts.regular },
+  container: { marginBottom: 12 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: 16 },
+  fill: { flex: 1 },
+  title: { fontFamily: fonts.regular },
 });

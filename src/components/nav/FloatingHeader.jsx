@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     height: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
+    marginBottom: 4,
     paddingLeft: 18,
     paddingRight: 5,
     borderRadius: radii.capsule,

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { durations, springs } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
@@ -64,7 +65,8 @@ export function Sheet({
 }) {
   const { isOpen, onClose } = useContext(SheetContext);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { gutter } = usePageLayout();
   const sheetRef = useRef(null);
   const dismissSheet = () => onClose();
 
@@ -116,9 +118,7 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       topInset={insets.top + sizes.touchTarget}
       onClose={dismissSheet}
-      style={{
-        marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
-      }}
+      style={{ marginHorizontal: gutter - sizes.gutter }}
     >
       {isFullHeight ? (
         content

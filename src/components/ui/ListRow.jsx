@@ -3,6 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { durations } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
@@ -29,6 +30,8 @@ export function ListRow({
   onPress,
   ...touchableProps
 }) {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && <Caption>{value}</Caption>;
   const content = (
     <>
       {icon && <Icon name={icon} />}
@@ -40,8 +43,9 @@ export function ListRow({
         {Boolean(detail) && (
           <Caption numberOfLines={numberOfLines}>{detail}</Caption>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && <Caption>{value}</Caption>}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && <Icon name="chevronRight" size={16} color="control" />}
     </>

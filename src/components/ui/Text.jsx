@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { TITLE_MAX_FONT_SCALE, typography } from '../../theme/tokens';
+import { maxFontScales, typography } from '../../theme/tokens';
 
 /** `variant` names an entry of `typography`, and `color` a palette token. */
 export function Text({
@@ -10,11 +10,9 @@ export function Text({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const isTitle =
-    typography[variant].fontSize >= typography.playerTitle.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[styles[variant], { color: colors[color] }, style]}
     />

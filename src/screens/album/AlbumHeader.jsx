@@ -6,6 +6,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Label } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
@@ -27,6 +28,7 @@ export function AlbumHeader({ album }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const artworkSize = useArtworkSize();
+  const isLargeText = useIsLargeText();
   const albumId = album.id;
 
   return (
@@ -39,13 +41,13 @@ export function AlbumHeader({ album }) {
           isMissing={album.missing}
         />
       </View>
-      <View style={styles.labels}>
+      <View style={isLargeText ? styles.stackedLabels : styles.labels}>
         <TouchableRow
           role="link"
           onPress={() =>
             navigation.navigate('Artist', { artistId: album.artistId })
           }
-          style={styles.artistLink}
+          style={[styles.artistLink, !isLargeText && styles.fill]}
         >
           <Label numberOfLines={2} style={styles.artistName}>
             {joinDetails(album.artistName, album.year)}
@@ -86,16 +88,18 @@ export function AlbumHeader({ album }) {
             <ResumeButton albumId={albumId} style={styles.resumeButton} />
           </>
         )}
-        <Button
-          label="Edit metadata"
-          onPress={() => navigation.navigate('MetadataEditor', { albumId })}
-          style={styles.button}
-        />
-        <Button
-          label="Scoring"
-          onPress={() => navigation.navigate('Scoring', { albumId })}
-          style={styles.button}
-        />
+        <View style={[styles.buttons, styles.secondaryButtons]}>
+          <Button
+            label="Edit metadata"
+            onPress={() => navigation.navigate('MetadataEditor', { albumId })}
+            style={styles.button}
+          />
+          <Button
+            label="Scoring"
+            onPress={() => navigation.navigate('Scoring', { albumId })}
+            style={styles.button}
+          />
+        </View>
       </View>
       <ImportedScoreOffer albumId={albumId} />
     </View>
@@ -106,14 +110,17 @@ const styles = StyleSheet.create({
   header: { paddingBottom: 6 },
   artwork: { alignItems: 'center', marginBottom: -14 },
   labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  stackedLabels: { alignItems: 'flex-start', gap: 4 },
+  fill: { flex: 1 },
   artistLink: {
-    flex: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     paddingTop: 28,
   },
   artistName: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  secondaryButtons: { flexGrow: 1, maxWidth: '100%' },
   button: { flexGrow: 1 },
   playButton: { flexGrow: 20 },
   resumeButton: { flexGrow: 20, flexBasis: '64%' },

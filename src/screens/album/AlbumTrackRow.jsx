@@ -6,6 +6,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { TrackSheet } from '../../overlays/TrackSheet';
 import { selectTrack } from '../../store/library/entitySelectors';
@@ -24,12 +25,19 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
   const isCurrent = useSelector(
     state => selectCurrentTrackId(state) === trackId,
   );
+  const isLargeText = useIsLargeText();
   const color = track.missing ? 'textSecondary' : 'textPrimary';
   const ratingDescription =
     track.rating === null ? 'not rated' : `rated ${formatRating(track.rating)}`;
   const openTrackSheet = () => openSheet(TrackSheet, { trackId });
   const playFromTrack = () =>
     runAction(playAlbum({ albumId: track.albumId, trackId }));
+  const badges = (
+    <>
+      {track.excluded && <Badge label="Excluded" />}
+      {track.missing && <Badge label="Missing" />}
+    </>
+  );
 
   return (
     <View style={styles.row}>
@@ -56,14 +64,14 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
           {track.artistId !== track.albumArtistId && (
             <Caption numberOfLines={1}>{track.artistName}</Caption>
           )}
+          {isLargeText && <View style={styles.badges}>{badges}</View>}
         </View>
         {hasNote && (
           <View role="img" aria-label="Has a note">
             <Icon name="note" size={15} color="textSecondary" />
           </View>
         )}
-        {track.excluded && <Badge label="Excluded" />}
-        {track.missing && <Badge label="Missing" />}
+        {!isLargeText && badges}
       </TouchableRow>
       <TouchableRow
         aria-label={`Options for ${track.title}, ${ratingDescription}`}
@@ -89,5 +97,6 @@ const styles = StyleSheet.create({
   main: { flex: 1, gap: 8, paddingVertical: 6 },
   number: { minWidth: 20 },
   texts: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   options: { minWidth: 68, justifyContent: 'flex-end', paddingLeft: 12 },
 });

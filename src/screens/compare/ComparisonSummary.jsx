@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScoreBar } from '../../components/charts/ScoreBar';
 import { Artwork } from '../../components/library/Artwork';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
-import { radii, sizes } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
 import { formatCount, formatScore } from '../../utils/format';
 
 const COLUMN_GAP = 14;
@@ -55,14 +55,7 @@ function BestAlbum({ artist, size }) {
 }
 
 function useColumnWidth(columnCount) {
-  const insets = useSafeAreaInsets();
-  const contentWidth =
-    Math.min(
-      useWindowDimensions().width - 2 * sizes.gutter,
-      sizes.maxContentWidth,
-    ) -
-    insets.left -
-    insets.right;
+  const { contentWidth } = usePageLayout();
   return Math.floor((contentWidth + COLUMN_GAP) / columnCount) - COLUMN_GAP;
 }
 

@@ -86,12 +86,12 @@ export function LibraryBrowser() {
 const styles = StyleSheet.create({
   controls: {
     gap: 2,
-    paddingTop: 12,
+    paddingTop: 8,
     paddingBottom: 4,
   },
   scanProgress: {
     position: 'absolute',
-    top: 5,
+    top: 1,
     left: sizes.gutter,
     right: sizes.gutter,
   },

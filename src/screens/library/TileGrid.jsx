@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PageList } from '../../components/nav/PageScroll';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { AlphabetIndex } from './AlphabetIndex';
 
@@ -19,8 +20,12 @@ export function TileGrid({
 }) {
   const listRef = useRef(null);
   const { contentWidth, gutter } = usePageLayout();
+  const { fontScale } = useWindowDimensions();
   const gridWidth = contentWidth + COLUMN_GAP;
-  const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(
+    useIsLargeText() ? 1 : 2,
+    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  );
   const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
   const renderItem = useCallback(
     ({ item }) => renderTile(item.id, tileSize),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
@@ -37,7 +37,7 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
     <Sheet title="Join this album?">
       <ListRow
         leading={
-          <Artwork
+          <Thumbnail
             artworkUri={target.artworkUri}
             title={target.title}
             size={58}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { Button } from '../../components/ui/Button';
 import { Caption, Heading } from '../../components/ui/Text';
 
@@ -31,7 +31,7 @@ export function EditorForm({
   return (
     <View style={styles.form}>
       <View style={styles.header}>
-        <Artwork artworkUri={artworkUri} title={albumTitle} size={58} />
+        <Thumbnail artworkUri={artworkUri} title={albumTitle} size={58} />
         <View style={styles.texts}>
           <Heading variant="pageTitle">{title}</Heading>
           <Caption>Your files are never changed.</Caption>
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     minWidth: 92,
     flexShrink: 1,
     marginRight: 16,
-    marginVertical: 4,
   },
   form: { gap: 18, paddingTop: 6, paddingBottom: 10 },
   header: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { ListRow } from '../../components/ui/ListRow';
 import { Caption, Text } from '../../components/ui/Text';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
@@ -40,7 +40,7 @@ export function ChangeRow({ change }) {
       <View accessible>
         <ListRow
           leading={
-            <Artwork
+            <Thumbnail
               artworkUri={target.artworkUri}
               title={target.albumTitle ?? target.title}
               size={48}

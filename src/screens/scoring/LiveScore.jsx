@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { Badge } from '../../components/ui/Badge';
 import { Text } from '../../components/ui/Text';
 import { computeAlbumScore } from '../../lib/scoring';
@@ -12,7 +12,7 @@ export function LiveScore({ album, tracks, config }) {
     : computeAlbumScore(tracks, config);
   return (
     <View accessible role="status" aria-live="polite" style={styles.row}>
-      <Artwork artworkUri={album.artworkUri} title={album.title} size={32} />
+      <Thumbnail artworkUri={album.artworkUri} title={album.title} size={32} />
       <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
         {album.title}
       </Text>

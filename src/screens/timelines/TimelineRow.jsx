@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectNote } from '../../store/notes/selectors';
 import { useTheme } from '../../theme/ThemeContext';
@@ -23,17 +24,22 @@ const createExcerpt = body =>
   body.trim().slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
 
 function EntryRow({ subject, label, trailing, children, ...touchableProps }) {
+  const isLargeText = useIsLargeText();
   return (
     <TouchableRow {...touchableProps} style={styles.row}>
-      <Artwork
+      <Thumbnail
         artworkUri={subject.artworkUri}
         title={subject.albumTitle ?? subject.title}
         size={ARTWORK_SIZE}
         isMissing={subject.missing}
       />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={1}
+            style={!isLargeText && styles.title}
+          >
             {subject.title}
           </Text>
           {trailing}
