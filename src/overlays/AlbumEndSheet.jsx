@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { Artwork } from '../components/library/Artwork';
+import { Thumbnail } from '../components/library/Artwork';
 import { TrackRating } from '../components/library/TrackRating';
 import { Sheet } from '../components/overlay/Sheet';
 import { SheetList } from '../components/overlay/SheetList';
@@ -27,7 +27,7 @@ const ROW_HEIGHT = 92;
 function AlbumSummary({ album }) {
   return (
     <View style={styles.summary}>
-      <Artwork artworkUri={album.artworkUri} title={album.title} size={64} />
+      <Thumbnail artworkUri={album.artworkUri} title={album.title} size={64} />
       <View style={styles.fill}>
         <Label>End of album</Label>
         <Heading numberOfLines={2}>{album.title}</Heading>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../components/library/Artwork';
+import { Thumbnail } from '../components/library/Artwork';
 import { DetailScreen } from '../components/nav/Screen';
 import { NoteEditor } from '../components/notes/NoteEditor';
 import { Button } from '../components/ui/Button';
@@ -23,7 +23,7 @@ export function NoteScreen({ navigation, route }) {
 
   const toolbar = (
     <>
-      <Artwork
+      <Thumbnail
         artworkUri={owner.artworkUri}
         title={owner.albumTitle ?? owner.title}
         size={40}
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   page: {
     flex: 1,
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    maxWidth: sizes.maxContentWidth + 2 * sizes.gutter,
     alignSelf: 'center',
     paddingHorizontal: sizes.gutter,
     paddingTop: 18,

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
@@ -82,6 +84,7 @@ function createOverlayApi(setSheets, setToast) {
  */
 export function OverlayProvider({ children }) {
   const theme = useTheme();
+  const isPlayerOpen = useSelector(selectIsPlayerOpen);
   const [sheets, setSheets] = useState([]);
   const [toast, setToast] = useState(null);
   const [overlayApi] = useState(() => createOverlayApi(setSheets, setToast));
@@ -114,6 +117,7 @@ export function OverlayProvider({ children }) {
           message={toast.message}
           action={toast.action}
           isSheetOpen={topSheet !== undefined}
+          isPlayerOpen={isPlayerOpen}
           onDismiss={overlayApi.dismissToast}
         />
       )}

@@ -2,14 +2,12 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useBottomClearance,
   useTabBarOffset,
 } from '../../hooks/useBottomClearance';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
@@ -21,8 +19,7 @@ const ACTION_TIMEOUT_MS = 8000;
 const MIN_TOP_OFFSET = 6;
 
 // A sheet and the player keep their main controls at the bottom, so the toast goes to the top.
-function useToastPosition(isSheetOpen) {
-  const isPlayerOpen = useSelector(selectIsPlayerOpen);
+function useToastPosition(isSheetOpen, isPlayerOpen) {
   const top = Math.max(useSafeAreaInsets().top, MIN_TOP_OFFSET);
   const bottom = Math.max(
     useBottomClearance(),
@@ -37,9 +34,15 @@ function useToastPosition(isSheetOpen) {
     : { bottom };
 }
 
-export function Toast({ message, action, isSheetOpen, onDismiss }) {
+export function Toast({
+  message,
+  action,
+  isSheetOpen,
+  isPlayerOpen,
+  onDismiss,
+}) {
   const { colors, scheme } = useTheme();
-  const position = useToastPosition(isSheetOpen);
+  const position = useToastPosition(isSheetOpen, isPlayerOpen);
 
   useAnnouncement(message);
   useEffect(() => {

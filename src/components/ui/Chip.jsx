@@ -74,7 +74,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  group: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+  },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
   barContent: { gap: 8, paddingHorizontal: sizes.gutter },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -7,6 +7,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { InertView } from '../../components/ui/InertView';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -34,7 +35,7 @@ export function FullScreenDialog({
   ...viewProps
 }) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
   const offset = useSharedValue(fadesIn ? 0 : height);
   const opacity = useSharedValue(fadesIn ? 0 : 1);
 

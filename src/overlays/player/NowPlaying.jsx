@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import {
   Keyboard,
-  KeyboardAvoidingView,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -11,6 +10,7 @@ import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TrackRating } from '../../components/library/TrackRating';
 import { useOverlay } from '../../components/overlay/OverlayContext';
+import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import {
   selectIsInputActive,
@@ -82,8 +82,7 @@ export function NowPlaying({
       onStartShouldSetResponderCapture={handleTouchStart}
     >
       {isOpen && <StatusBar barStyle="light-content" />}
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardSafeView
         style={[styles.page, { paddingTop: layout.paddingTop }]}
       >
         <Animated.View style={dimStyle}>
@@ -132,7 +131,7 @@ export function NowPlaying({
             </Animated.View>
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </FullScreenDialog>
   );
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { sizes } from '../../theme/tokens';
 
 // The height at the default text size, used until the controls are measured.
@@ -14,7 +16,8 @@ export const CARD_MARGIN = 8;
 /** Gives the cover the height that the controls leave, up to the content width. */
 export function usePlayerLayout(isNoteOpen) {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  // Up to Android 14, the window's dimensions exclude the system bars.
+  const { width, height } = useSafeAreaFrame();
   const [controlsHeight, setControlsHeight] = useState(DEFAULT_CONTROLS_HEIGHT);
 
   const contentWidth =

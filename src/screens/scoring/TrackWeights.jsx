@@ -8,6 +8,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Caption, Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   computeAlbumScore,
   getTrackWeightPercent,
@@ -29,6 +30,7 @@ export const TrackWeightRow = memo(function TrackWeightRow({
   isExpanded,
   onExpand,
 }) {
+  const isLargeText = useIsLargeText();
   const weightPercent = getTrackWeightPercent(track, config);
   const weightText = formatHundredths(weightPercent);
   const isCounted = track.rating !== null && weightPercent > 0;
@@ -52,16 +54,18 @@ export const TrackWeightRow = memo(function TrackWeightRow({
         numberOfLines={2}
         trailing={
           <>
-            <Text
-              variant="rowValue"
-              color={isCounted ? 'textPrimary' : 'textSecondary'}
-            >
-              {formatRating(track.rating)}
-            </Text>
-            <Caption
-              color={weightPercent === 100 ? 'textSecondary' : 'textPrimary'}
-              style={styles.weight}
-            >{`× ${weightText}`}</Caption>
+            <View style={isLargeText ? styles.stackedFactors : styles.factors}>
+              <Text
+                variant="rowValue"
+                color={isCounted ? 'textPrimary' : 'textSecondary'}
+              >
+                {formatRating(track.rating)}
+              </Text>
+              <Caption
+                color={weightPercent === 100 ? 'textSecondary' : 'textPrimary'}
+                style={styles.weight}
+              >{`× ${weightText}`}</Caption>
+            </View>
             <Icon
               name={isExpanded ? 'chevronDown' : 'chevronRight'}
               size={14}
@@ -91,9 +95,13 @@ function Term({ value, label }) {
 
 /** The division that gives the computed score of `tracks`. */
 export function ScoreFormula({ tracks, config }) {
+  const isLargeText = useIsLargeText();
   const { ratingSum, weightSum } = sumWeightedRatings(tracks, config);
   return (
-    <Card accessible style={styles.formula}>
+    <Card
+      accessible
+      style={[styles.formula, isLargeText && styles.stackedFormula]}
+    >
       {weightSum === 0 ? (
         <Caption>
           No score yet. It takes one rated track with a weight above 0.
@@ -120,7 +128,14 @@ export function ScoreFormula({ tracks, config }) {
 
 const styles = StyleSheet.create({
   number: { minWidth: 16 },
-  weight: { minWidth: 40, marginHorizontal: -6 },
+  factors: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginRight: -6,
+  },
+  stackedFactors: { alignItems: 'flex-end' },
+  weight: { minWidth: 40 },
   fields: { marginBottom: 6, paddingVertical: 6 },
   formula: {
     flexDirection: 'row',
@@ -129,5 +144,6 @@ const styles = StyleSheet.create({
     marginTop: 8,
     marginBottom: 8,
   },
+  stackedFormula: { flexDirection: 'column', alignItems: 'center' },
   term: { flexShrink: 1, alignItems: 'center' },
 });
