@@ -1,0 +1,37 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { Thumbnail } from '../../src/components/library/Artwork';
+import { Toast } from '../../src/components/overlay/Toast';
+
+jest.mock('../../src/hooks/useArtworkUri', () => ({
+  useArtworkUri: () => null,
+}));
+
+it.each([
+  [{}, 'bottom'],
+  [{ isSheetOpen: true }, 'top'],
+  [{ isPlayerOpen: true }, 'top'],
+])('anchors a toast with %j to the %s edge', (toastProps, expectedEdge) => {
+  render(<Toast message="Saved" onDismiss={() => {}} {...toastProps} />);
+
+  const style = StyleSheet.flatten(screen.root.props.style);
+  expect(['top', 'bottom'].filter(edge => edge in style)).toEqual([
+    expectedEdge,
+  ]);
+});
+
+it.each([
+  { width: 320, fontScale: 1, expectedCount: 1 },
+  { width: 390, fontScale: 2, expectedCount: 0 },
+  { width: 768, fontScale: 2, expectedCount: 1 },
+])(
+  'renders $expectedCount thumbnails at width $width and font scale $fontScale',
+  ({ width, fontScale, expectedCount }) => {
+    Dimensions.set({ window: { width, height: 844, scale: 2, fontScale } });
+    render(<Thumbnail artworkUri={null} title="Dune" size={48} />);
+
+    expect(
+      screen.queryAllByTestId('artwork', { includeHiddenElements: true }),
+    ).toHaveLength(expectedCount);
+  },
+);
