@@ -10,6 +10,7 @@ import { lockSlice } from './lock/lockSlice';
 import { playbackSlice } from './playback/playbackSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { ratingImportSlice } from './ratingImport/ratingImportSlice';
+import { ratingsSlice } from './ratings/ratingsSlice';
 import { scanSlice } from './scan/scanSlice';
 import { createPersistence } from './storage/persistence';
 import { storageSlice } from './storage/storageSlice';
@@ -20,6 +21,7 @@ const reducer = combineSlices(
   storageSlice,
   preferencesSlice,
   scanSlice,
+  ratingsSlice,
   withLinkedTracks(playbackSlice),
   lockSlice,
   backupSlice,

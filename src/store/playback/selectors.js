@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getRow } from '../../lib/tables/table';
 import { selectAlbumTracks, selectTrack } from '../library/entitySelectors';
+import { LOCKED } from '../lock/guards';
+import { selectIsLocked } from '../lock/lockSlice';
 
 // Enough for gapless playback across very short tracks.
 const UPCOMING_ITEM_COUNT = 2;
@@ -49,6 +51,12 @@ const selectAlbumQueue = createSelector(
 /** An album's queue follows edits and scans; a playlist's is a snapshot. */
 export const selectQueueTrackIds = state =>
   selectQueuedPlaylist(state)?.trackIds ?? selectAlbumQueue(state);
+
+/** The queue for display: LOCKED while its tracks or order would reveal protected data. */
+export const selectVisibleQueueTrackIds = state =>
+  selectQueuedPlaylist(state)?.isProtected && selectIsLocked(state)
+    ? LOCKED
+    : selectQueueTrackIds(state);
 
 export const selectQueueIndex = state =>
   selectQueuedPlaylist(state) === null

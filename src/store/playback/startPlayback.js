@@ -12,12 +12,7 @@ import {
 } from './playbackSlice';
 import { selectIsTrackPlayable, selectPlayerTarget } from './selectors';
 import { getPlaybackSession } from './session';
-import {
-  advanceQueue,
-  seekToPosition,
-  skipToNext,
-  skipToPrevious,
-} from './thunks';
+import { seekToPosition, skipToNext, skipToPrevious } from './thunks';
 
 const OBSERVED_SLICE_NAMES = ['playback', 'preferences', 'storage', 'tables'];
 
@@ -48,7 +43,7 @@ function createHandlers(dispatch, getState) {
     },
     onTrackFinished() {
       dispatch(recordPlayCompletion(getState().playback));
-      dispatch(advanceQueue());
+      dispatch(skipToNext());
     },
   };
 }

@@ -1,5 +1,8 @@
 // Each command changes the slice at once and resolves when the audio has followed.
 import { UserError } from '../../lib/errors';
+import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
+import { getRow } from '../../lib/tables/table';
+import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
@@ -18,6 +21,7 @@ import {
   selectCurrentTrackId,
   selectIsTrackPlayable,
   selectPlaybackStatus,
+  selectQueuedPlaylist,
   selectQueueIndex,
   selectQueueTrackIds,
   selectUnfinishedAlbumId,
@@ -26,7 +30,7 @@ import { getPlaybackSession } from './session';
 
 const RESTART_THRESHOLD_SEC = 3;
 
-const getPosition = dispatch =>
+const getPositionSec = dispatch =>
   dispatch(getPlaybackSession()).progressStore.getProgress().positionSec;
 
 const waitForPlayer = dispatch =>
@@ -41,7 +45,32 @@ function changeTrack(dispatch, action, positionSec = 0) {
   return waitForPlayer(dispatch);
 }
 
-/** `selectQueue(state)` returns the payload of `queueStarted`, with `positionSec`. */
+const resumeCurrentTrack = () => async (dispatch, getState) => {
+  dispatch(playerOpened());
+  if (selectPlaybackStatus(getState()) !== 'playing') {
+    await dispatch(togglePlayback());
+  }
+};
+
+const selectIsCurrentIndex = (state, index) =>
+  selectPlaybackStatus(state) !== 'ended' && index === selectQueueIndex(state);
+
+function selectIsCurrentItem(state, { albumId, playlist, trackId, index }) {
+  if (trackId !== selectCurrentTrackId(state)) {
+    return false;
+  }
+  const queuedPlaylist = selectQueuedPlaylist(state);
+  return playlist === undefined
+    ? albumId === selectUnfinishedAlbumId(state)
+    : playlist.playlistId === queuedPlaylist?.playlistId &&
+        selectIsCurrentIndex(state, index) &&
+        isShallowEqual(playlist.trackIds, queuedPlaylist.trackIds);
+}
+
+/**
+ * `selectQueue(state)` returns the payload of `queueStarted`, with an optional
+ * `positionSec`. Without one, the current track of the current queue only resumes.
+ */
 const startQueue = selectQueue => async (dispatch, getState) => {
   if (!selectIsHydrated(getState())) {
     await dispatch(waitForHydration());
@@ -51,6 +80,10 @@ const startQueue = selectQueue => async (dispatch, getState) => {
   if (queue.trackId === undefined) {
     throw new UserError('These songs are no longer on this device.');
   }
+  if (positionSec === undefined && selectIsCurrentItem(state, queue)) {
+    await dispatch(resumeCurrentTrack());
+    return;
+  }
   const albumId = selectUnfinishedAlbumId(state);
   const bookmark =
     albumId === null
@@ -58,7 +91,7 @@ const startQueue = selectQueue => async (dispatch, getState) => {
       : {
           albumId,
           trackId: selectCurrentTrackId(state),
-          positionSec: getPosition(dispatch),
+          positionSec: getPositionSec(dispatch),
         };
   await changeTrack(
     dispatch,
@@ -75,7 +108,11 @@ export const playAlbum = ({ albumId, trackId, positionSec }) =>
     const track = tracks.find(
       ({ missing }, index) => index >= startIndex && !missing,
     );
-    return { albumId: track?.albumId, trackId: track?.id, positionSec };
+    return {
+      albumId: track?.albumId,
+      trackId: track?.id,
+      positionSec: trackId === undefined ? 0 : positionSec,
+    };
   });
 
 /** Plays a snapshot of `trackIds`, without its missing tracks. */
@@ -84,19 +121,22 @@ export const playPlaylist = ({ playlistId, name, trackIds, startIndex = 0 }) =>
     const isPlayable = trackId => selectIsTrackPlayable(state, trackId);
     const earlierIds = trackIds.slice(0, startIndex).filter(isPlayable);
     const remainingIds = trackIds.slice(startIndex).filter(isPlayable);
+    const playlist = getRow(state.tables.playlists, playlistId);
     return {
       // Immer does not traverse a frozen object.
       playlist: Object.freeze({
         playlistId,
         name,
         trackIds: earlierIds.concat(remainingIds),
+        isProtected:
+          playlist?.type === 'smart' && hasProtectedCriteria(playlist),
       }),
       index: earlierIds.length,
       trackId: remainingIds[0],
     };
   });
 
-export const jumpToIndex =
+const loadIndex =
   (index, { status = 'playing', positionSec } = {}) =>
   (dispatch, getState) => {
     const trackId = selectQueueTrackIds(getState())[index];
@@ -107,30 +147,32 @@ export const jumpToIndex =
     );
   };
 
+/** Plays the track at `index` of the queue. The current track only resumes. */
+export const jumpToIndex = index => (dispatch, getState) =>
+  dispatch(
+    selectIsCurrentIndex(getState(), index)
+      ? resumeCurrentTrack()
+      : loadIndex(index),
+  );
+
 // A paused player stays paused on the new track.
 const skipToIndex = index => (dispatch, getState) => {
   const isPaused = selectPlaybackStatus(getState()) === 'paused';
   return dispatch(
-    jumpToIndex(index, { status: isPaused ? 'paused' : 'playing' }),
+    loadIndex(index, { status: isPaused ? 'paused' : 'playing' }),
   );
 };
 
 /** Moves to the next playable track, or ends the queue. */
-export const advanceQueue = () => (dispatch, getState) => {
+export const skipToNext = () => (dispatch, getState) => {
   const index = selectAdjacentIndex(getState(), 1);
   dispatch(index === null ? queueEnded() : skipToIndex(index));
   return waitForPlayer(dispatch);
 };
 
-export const skipToNext = () => async (dispatch, getState) => {
-  if (selectAdjacentIndex(getState(), 1) !== null) {
-    await dispatch(advanceQueue());
-  }
-};
-
 export const skipFailedTrack = () => async (dispatch, getState) => {
   if (selectPlaybackStatus(getState()) === 'failed') {
-    await dispatch(advanceQueue());
+    await dispatch(skipToNext());
   }
 };
 
@@ -138,7 +180,7 @@ export const seekToPosition = positionSec => (dispatch, getState) => {
   const state = getState();
   return selectPlaybackStatus(state) === 'ended'
     ? dispatch(
-        jumpToIndex(selectQueueIndex(state), { status: 'paused', positionSec }),
+        loadIndex(selectQueueIndex(state), { status: 'paused', positionSec }),
       )
     : dispatch(getPlaybackSession()).reconciler?.seekTo(positionSec);
 };
@@ -146,7 +188,7 @@ export const seekToPosition = positionSec => (dispatch, getState) => {
 export const skipToPrevious = () => (dispatch, getState) => {
   const index = selectAdjacentIndex(getState(), -1);
   return dispatch(
-    index === null || getPosition(dispatch) > RESTART_THRESHOLD_SEC
+    index === null || getPositionSec(dispatch) > RESTART_THRESHOLD_SEC
       ? seekToPosition(0)
       : skipToIndex(index),
   );
@@ -158,21 +200,18 @@ export const togglePlayback = () => (dispatch, getState) => {
     playing: playbackPaused,
     paused: playbackResumed,
     failed: playbackRetried,
-    ended: () => jumpToIndex(selectAdjacentIndex(getState(), 1, -1) ?? 0),
+    ended: () => loadIndex(selectAdjacentIndex(getState(), 1, -1) ?? 0),
   };
   dispatch(createActionByStatus[selectPlaybackStatus(getState())]());
   return waitForPlayer(dispatch);
 };
 
 /** Continues an album from where it was left. */
-export const resumeAlbum = albumId => async (dispatch, getState) => {
+export const resumeAlbum = albumId => (dispatch, getState) => {
   const state = getState();
-  if (selectUnfinishedAlbumId(state) !== albumId) {
-    await dispatch(playAlbum({ albumId, ...selectBookmark(state, albumId) }));
-    return;
-  }
-  dispatch(playerOpened());
-  if (selectPlaybackStatus(state) !== 'playing') {
-    await dispatch(togglePlayback());
-  }
+  return dispatch(
+    selectUnfinishedAlbumId(state) === albumId
+      ? resumeCurrentTrack()
+      : playAlbum({ albumId, ...selectBookmark(state, albumId) }),
+  );
 };

@@ -5,15 +5,21 @@ import {
   applyScoringConfig,
   applyTrackScoring,
 } from '../../lib/library/ratings';
+import { applyRatingStep } from '../../lib/library/ratingSteps';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
 } from '../tables/createWriteThunk';
 
+/** `isStep` marks a key press or a screen-reader increment. */
 export const rateTrack = createWriteThunk(
   'rateTrack',
-  (transaction, { trackId, rating }, { at }) =>
-    applyRating(transaction, { trackId, rating, at }),
+  (transaction, { trackId, rating, isStep = false }, { at, state }) => {
+    const change = { trackId, rating, at };
+    return isStep
+      ? applyRatingStep(transaction, change, state.ratings.lastStep)
+      : applyRating(transaction, change);
+  },
 );
 
 /** A `manualScore` of null clears the override. */
