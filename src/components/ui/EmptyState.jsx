@@ -1,15 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 
+const SHORT_WINDOW_HEIGHT = 640;
+
 /** Says why a page is empty and what to do next; `children` are its controls. */
 export function EmptyState({ icon, title, message, children }) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={[styles.iconFrame, { borderColor: colors.border }]}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View
+        style={[
+          styles.iconFrame,
+          isCompact && styles.compactIconFrame,
+          { borderColor: colors.border },
+        ]}
+      >
         <Icon name={icon} size={28} />
       </View>
       <Heading style={styles.text}>{title}</Heading>
@@ -37,6 +46,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     borderWidth: 1,
   },
+  compactContainer: { paddingVertical: 16 },
+  compactIconFrame: { marginBottom: 6, padding: 14 },
   text: { textAlign: 'center' },
   controls: { minWidth: 200, maxWidth: '100%', gap: 10, marginTop: 16 },
 });

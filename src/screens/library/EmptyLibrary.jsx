@@ -14,7 +14,7 @@ export function EmptyLibrary() {
   const { action, ...emptyStateProps } = useLibraryError() ?? {
     icon: 'album',
     title: 'No music on this device',
-    message: 'Copy some albums to this phone and they will appear here.',
+    message: 'Copy some albums to it and they will appear here.',
     action: { label: 'Look again', onPress: () => runAction(scanLibrary()) },
   };
   return (
