@@ -3,7 +3,6 @@ import { createContext, useContext } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
-import { ListCell } from '../ui/ListCell';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
@@ -43,7 +42,6 @@ export function PageList({ contentStyle, ...listProps }) {
       {...usePageScrollProps(contentStyle)}
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      CellRendererComponent={ListCell}
       {...listProps}
     />
   );

@@ -2,7 +2,6 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../theme/tokens';
-import { ListCell } from '../ui/ListCell';
 
 /** A virtualised list inside a `Sheet` with `isFullHeight`. Takes FlashList's props. */
 export function SheetList(listProps) {
@@ -15,7 +14,6 @@ export function SheetList(listProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom + sizes.gutter }}
       renderScrollComponent={renderScrollComponent}
-      CellRendererComponent={ListCell}
       {...listProps}
     />
   );
