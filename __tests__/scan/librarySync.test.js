@@ -8,6 +8,7 @@ import {
   CHANGE_DEBOUNCE_MS,
   refreshPermission,
   requestPermission,
+  scanLibrary,
   startLibrarySync,
 } from '../../src/store/scan/thunks';
 import { replaceTables } from '../../src/store/storage/thunks';
@@ -120,6 +121,16 @@ describe('startLibrarySync', () => {
     await store.dispatch(replaceTables({ tables: createEmptyTables() }));
     await jest.runAllTimersAsync();
     expect(getTableRows(store, 'tracks')).toHaveLength(3);
+  });
+
+  it('does not repeat the scan that follows a restore', async () => {
+    const { store, scanSpy } = await openUnscannedStore('granted');
+    await startSync(store);
+    scanSpy.mockClear();
+    await store.dispatch(replaceTables({ tables: createEmptyTables() }));
+    store.dispatch(scanLibrary());
+    await jest.runAllTimersAsync();
+    expect(scanSpy).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the library when access was revoked', async () => {

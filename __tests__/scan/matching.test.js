@@ -239,6 +239,46 @@ describe('re-tagged files', () => {
     ).toEqual([1, 2, 3]);
   });
 
+  it.each([
+    [{ artist: THIRD.artist }, 3],
+    [{ album: THIRD.album }, 3],
+    [{ path: THIRD.path }, 3],
+    [{}, null],
+  ])(
+    'gives a file with the same id, a duration 1 s longer and %j the rating %p',
+    async (unchangedFields, expectedRating) => {
+      const record = {
+        ...THIRD,
+        ...OTHER_SONG,
+        ...unchangedFields,
+        duration: THIRD.duration + 1,
+      };
+      expect(
+        await getRatingsAfterScan(RECORDS, [FIRST, SECOND, record]),
+      ).toEqual([1, 2, expectedRating]);
+    },
+  );
+
+  it('does not swap the ratings of similarly long songs on a reordered remaster', async () => {
+    const records = updateRecords(RECORDS, (_record, index) => ({
+      duration: [200, 201, 260][index],
+    }));
+    const remasteredRecords = updateRecords(
+      [records[1], records[0], records[2]],
+      ({ title }, index) => ({
+        sourceId: String(index),
+        title: `${title} (Remastered)`,
+        trackNumber: index + 1,
+        path: `Music/Remaster/${title}.flac`,
+      }),
+    );
+    expect(await getRatingsAfterScan(records, remasteredRecords)).toEqual([
+      null,
+      null,
+      3,
+    ]);
+  });
+
   it('does not match a file that shares only its id and path', async () => {
     expect(
       await getRatingsAfterScan(

@@ -1,11 +1,20 @@
 // The rules of docs/scanning.md, as `{ getKey, canPair }` for `pairSongs`.
 import { groupItems } from '../../utils/collections';
+import { foldText } from '../text';
 import { memoizeByValue } from './collections';
 import { hasYearConflict } from './editions';
-import { joinKeys, UNKNOWN_ALBUM_KEY, UNKNOWN_ARTIST_KEY } from './names';
+import {
+  joinKeys,
+  splitKeys,
+  UNKNOWN_ALBUM_KEY,
+  UNKNOWN_ARTIST_KEY,
+} from './names';
 import { getPosition } from './numbers';
 
 const DURATION_TOLERANCE_SEC = 2;
+
+// "Ash (Remastered)", "Ash - Live"
+const TITLE_SUFFIX_PATTERN = / (?:[([]|- ).*$/;
 
 const hasDurations = (left, right) =>
   left.durationSec > 0 && right.durationSec > 0;
@@ -94,6 +103,22 @@ export function createAlbumComparator(tracksByAlbumId) {
     getScorer(scanned.source.album)(stored.source.albumId);
 }
 
+const removeTitleSuffix = titleKey =>
+  titleKey.replace(TITLE_SUFFIX_PATTERN, '');
+
+/** Whether the stored title, without a suffix, names another file of the album instead. */
+function isTitleOnOtherFile(stored, { source: scannedFile }) {
+  const hasStoredTitle = file =>
+    removeTitleSuffix(foldText(file.title)) ===
+    removeTitleSuffix(stored.titleKey);
+  return (
+    !hasStoredTitle(scannedFile) &&
+    scannedFile.album.files.some(
+      file => hasSameDuration(stored, file) && hasStoredTitle(file),
+    )
+  );
+}
+
 export const createCorrectedTitleRule = getAlbumSimilarity => ({
   getKey: song =>
     song.source.number > 0
@@ -103,6 +128,7 @@ export const createCorrectedTitleRule = getAlbumSimilarity => ({
     scanned.source.hasNumberTag &&
     hasAlbumTag(scanned.source) &&
     hasSameDuration(stored, scanned) &&
+    !isTitleOnOtherFile(stored, scanned) &&
     // On another album of the same name, one duration can agree by chance.
     getAlbumSimilarity(stored, scanned) >
       (hasYearConflict(stored, scanned) ? 1 : 0),
@@ -112,6 +138,19 @@ export const hasSameTitleOrDuration = (stored, scanned) =>
   hasSameDuration(stored, scanned) ||
   (stored.titleKey === scanned.titleKey &&
     !(scanned.isGeneric && hasDurationConflict(stored, scanned)));
+
+/** Whether more than a similar duration agrees, which a reused id can have by chance. */
+function hasUnchangedField(stored, scanned) {
+  const [artistKey, albumTitleKey] = splitKeys(stored.releaseKey);
+  const file = scanned.source;
+  return (
+    stored.durationSec === scanned.durationSec ||
+    stored.titleKey === scanned.titleKey ||
+    hasSamePath(stored, scanned) ||
+    (artistKey === file.artist.key && artistKey !== UNKNOWN_ARTIST_KEY) ||
+    (albumTitleKey === file.album.titleKey && hasAlbumTag(file))
+  );
+}
 
 export function createRetaggedRules(areSourceIdsInDoubt, getAlbumSimilarity) {
   // A reassigned id can land on another album's "Intro" of similar length.
@@ -125,6 +164,7 @@ export function createRetaggedRules(areSourceIdsInDoubt, getAlbumSimilarity) {
     !areSourceIdsInDoubt &&
     !stored.source.missing &&
     hasSameTitleOrDuration(stored, scanned) &&
+    hasUnchangedField(stored, scanned) &&
     (!isUnidentified(scanned) ||
       stored.titleKey === scanned.titleKey ||
       hasSamePath(stored, scanned));

@@ -3,7 +3,7 @@
 import { serializeRecords } from '../../lib/scan/serializeRecords';
 
 // Increment when src/lib/scan/ gives another result for the same records.
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 const CHUNK_RECORD_COUNT = 256;
 
 const REVISION_KEY = 'scanSnapshot/revision';

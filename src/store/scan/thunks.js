@@ -1,7 +1,11 @@
 import { addListener } from '@reduxjs/toolkit';
 import { tablesReplaced } from '../tables/tablesSlice';
 import { runScan } from './runScan';
-import { permissionChecked, selectPermissionStatus } from './scanSlice';
+import {
+  permissionChecked,
+  scanStarted,
+  selectPermissionStatus,
+} from './scanSlice';
 
 export const CHANGE_DEBOUNCE_MS = 1000;
 
@@ -83,19 +87,23 @@ export const startLibrarySync =
       dispatch(
         selectIsGranted(getState()) ? scanInBackground() : refreshPermission(),
       );
+    const cancelSync = () => clearTimeout(timeoutId);
     function scheduleSync() {
-      clearTimeout(timeoutId);
+      cancelSync();
       timeoutId = setTimeout(syncLibrary, CHANGE_DEBOUNCE_MS);
     }
 
-    const removeChangeListener = mediaLibrary.addChangeListener(scheduleSync);
-    const removeReplaceListener = dispatch(
-      addListener({ actionCreator: tablesReplaced, effect: scheduleSync }),
-    );
+    const listenerRemovers = [
+      mediaLibrary.addChangeListener(scheduleSync),
+      dispatch(
+        addListener({ actionCreator: tablesReplaced, effect: scheduleSync }),
+      ),
+      // A scan covers every change that precedes its start.
+      dispatch(addListener({ actionCreator: scanStarted, effect: cancelSync })),
+    ];
     syncLibrary();
     return () => {
-      clearTimeout(timeoutId);
-      removeChangeListener();
-      removeReplaceListener();
+      cancelSync();
+      listenerRemovers.forEach(removeListener => removeListener());
     };
   };
