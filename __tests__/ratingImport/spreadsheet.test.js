@@ -96,6 +96,35 @@ it('lists invalid values with their row numbers, across chunks', async () => {
   );
 });
 
+it.each([
+  ['Songs', 'Hallway', 'track'],
+  ['Tracks', 'Hallway', 'track'],
+  ['Tracks', '3', 'album'],
+  ['Track,Name', '2,Hallway', 'track'],
+  ['Track', '2', undefined],
+])(
+  'with the columns %s and the cells %s rates the entity %s',
+  async (headings, cells, expectedEntity) => {
+    const { plan } = await previewText(
+      app,
+      `Artist,Album,${headings},Rating\nMara Venn,Tin Orchard,${cells},8`,
+    );
+    expect(plan.additions[0]?.entity).toBe(expectedEntity);
+  },
+);
+
+it('reads a tab-separated cell that only starts with a quotation as text', async () => {
+  const text = formatSheet(
+    'Hallway,8,"Heroes" (Live)',
+    'Glass Road,7,"""Low"" too"',
+  ).replaceAll(',', '\t');
+  const { plan } = await previewText(app, text);
+  expect(plan.additions.map(change => change.notes[0].body)).toEqual([
+    '"Heroes" (Live)',
+    '"Low" too',
+  ]);
+});
+
 describe('the scale', () => {
   it.each([
     [['4.5', '3', '0'], 5, [9, 6, 0]],
@@ -103,6 +132,10 @@ describe('the scale', () => {
     [['７．５', '1.0E+01', '.5'], 10, [7.5, 10, 0.5]],
     [['85', '70', '5'], 100, [8.5, 7, 0.5]],
     [['★★★½', '★★☆☆☆', '4 stars'], 5, [7, 4, 8]],
+    [['4 stars', '7/10', '9'], 10, [8, 7, 9]],
+    [['★★★★☆', '7', '★★★★★'], 10, [8, 7, 10]],
+    [['4 stars', '7 stars', '★★★★★'], 10, [4, 7, 5]],
+    [['★★★★☆☆☆☆☆☆', '3', '2'], 10, [4, 3, 2]],
     [['4/5', '3/10', '85%'], 10, [8, 3, 8.5]],
   ])('of %j is %d', async (texts, expectedScale, expectedRatings) => {
     const rows = ['First Frost', 'Hallway', 'Glass Road'].map(

@@ -5,7 +5,8 @@ import { readLeadingRows } from './csvRows';
 const DELIMITERS = [',', ';', '\t', '|'];
 
 // The headings of each column, by precedence. A heading serves only the first
-// column that takes it, so "Track" beside "Title" is the track number.
+// column that takes it, so "Track" beside "Title" is the track number. "numeric"
+// marks one of `AMBIGUOUS_KEYS` above cells that are mostly numbers.
 const SPREADSHEET_HEADINGS = {
   artist: ['artist', 'artists', 'artist name', 'band', 'album artist'],
   albumArtist: ['album artist'],
@@ -18,9 +19,12 @@ const SPREADSHEET_HEADINGS = {
     'song',
     'title',
     'track',
+    'songs',
+    'tracks',
     'name',
+    'numeric track',
   ],
-  number: ['track number', 'track no', 'track #', 'track'],
+  number: ['track number', 'track no', 'track #', 'numeric track', 'track'],
   disc: ['disc', 'disc number'],
   duration: ['seconds'],
   year: ['year', 'release year', 'release date'],
@@ -94,8 +98,24 @@ const createHeadingKey = heading =>
     .replace(SCALE_SUFFIX_PATTERN, '')
     .replace(/[^a-z\d#]/g, '');
 
-function describeHeader(cells) {
-  const keys = cells.map(createHeadingKey);
+// Each heads either titles, or track numbers or counts.
+const AMBIGUOUS_KEYS = ['track', 'tracks', 'songs'];
+const SMALL_NUMBER_PATTERN = /^\d{1,3}(?:\/\d+)?$/;
+
+function isNumericColumn(rows, index) {
+  const texts = rows.map(row => row[index]?.trim()).filter(Boolean);
+  const numbers = texts.filter(text => SMALL_NUMBER_PATTERN.test(text));
+  return numbers.length > texts.length / 2;
+}
+
+function describeHeader(cells, dataRows) {
+  const keys = cells
+    .map(createHeadingKey)
+    .map((key, index) =>
+      AMBIGUOUS_KEYS.includes(key) && isNumericColumn(dataRows, index)
+        ? `numeric${key}`
+        : key,
+    );
   const findIndex = heading => keys.indexOf(heading.replace(/ /g, ''));
   const format = FORMATS.find(({ signature }) =>
     signature.every(heading => findIndex(heading) >= 0),
@@ -137,14 +157,14 @@ export function findHeader(text) {
   for (const delimiter of DELIMITERS) {
     const rows = readLeadingRows(text, delimiter);
     for (const cells of rows.filter(row => HEADER_WORD_PATTERN.test(row))) {
-      const header = describeHeader(cells);
+      const rowNumber = rows.indexOf(cells) + 1;
+      const header = describeHeader(cells, rows.slice(rowNumber));
       if (header.missingNames.length === 0) {
         assertDistinctHeadings(header);
         const suffix = SCALE_SUFFIX_PATTERN.exec(
           createMatchKey(cells[header.indexes.rating]),
         );
         const scale = suffix ? Number(suffix[1]) : header.format.scale;
-        const rowNumber = rows.indexOf(cells) + 1;
         return { ...header, delimiter, rowNumber, scale };
       }
       if (header.missingNames.length < missingNames.length) {

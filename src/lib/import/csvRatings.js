@@ -10,7 +10,7 @@ import {
 import { findHeader } from './csvHeader';
 import { readRows } from './csvRows';
 import { appendEntry } from './entries';
-import { inferScale } from './ratingValues';
+import { inferScales } from './ratingValues';
 
 const UNRATED_PATTERN =
   /^(?:[-–—?]+|#?n\/?a|nan|nr|none|null|unrated|not rated)$/i;
@@ -93,13 +93,17 @@ export function* parseCsvRatings(text) {
     }
   });
   const { name, isOwnExport, isScaleAdjustable, dateOrder } = header.format;
-  const scale = header.scale ?? (yield* inferScale(entries));
+  const { scale, starScale } =
+    header.scale === undefined
+      ? yield* inferScales(entries)
+      : { scale: header.scale, starScale: null };
   return {
     formatName: name,
     isOwnExport,
     isScaleAdjustable,
     dateOrder,
     scale,
+    starScale,
     entries,
   };
 }

@@ -4,21 +4,31 @@ import { UserError } from '../errors';
 
 const CHUNK_LENGTH = 8192;
 
+// Tab-separated text often has no quoting, so `"Heroes" (Live)` is a literal field.
+const LITERAL_FIELD_SOURCE = '"[^"\\t\\r\\n]*" *[^\\s"][^\\t\\r\\n]*';
+const QUOTED_FIELD_SOURCE = '"[^"]*(?:""[^"]*)*"';
+const NO_MATCH_SOURCE = '(?!)';
+
 /**
  * Returns the whole rows from `startIndex` to about `CHUNK_LENGTH` further, with LF
  * between rows and without spaces before an opening quote. RateYourMusic writes such
  * spaces, and Papa Parse would read the field as unquoted.
  */
 function readChunk(text, startIndex, delimiter) {
+  const literalSource =
+    delimiter === '\t' ? LITERAL_FIELD_SOURCE : NO_MATCH_SOURCE;
   const tokenPattern = new RegExp(
-    `(?<=^|[${delimiter}\\r\\n]) *("[^"]*(?:""[^"]*)*")|\\r\\n?|\\n`,
+    `(?<=^|[${delimiter}\\r\\n]) *(?:(${literalSource})|(${QUOTED_FIELD_SOURCE}))|\\r\\n?|\\n`,
     'g',
   );
   const parts = [];
   let index = startIndex;
   tokenPattern.lastIndex = startIndex;
   for (let token; (token = tokenPattern.exec(text)) !== null;) {
-    const quotedField = token[1];
+    const literalField = token[1];
+    const quotedField = literalField
+      ? Papa.unparse([[literalField]])
+      : token[2];
     parts.push(text.slice(index, token.index));
     index = tokenPattern.lastIndex;
     if (quotedField === undefined && index - startIndex >= CHUNK_LENGTH) {

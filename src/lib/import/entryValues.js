@@ -24,8 +24,12 @@ function getNamesError(entry) {
 export function createValueReader(source, { scale, dateOrder }, currentTime) {
   const latestTime = dayjs(currentTime).add(1, 'day').endOf('day').valueOf();
   const ratingParsers = {
-    album: createCellParser(text => parseRating(text, 'album', scale)),
-    track: createCellParser(text => parseRating(text, 'track', scale)),
+    album: createCellParser(text =>
+      parseRating(text, 'album', scale, source.starScale),
+    ),
+    track: createCellParser(text =>
+      parseRating(text, 'track', scale, source.starScale),
+    ),
   };
   const parseTime = createCellParser(text => {
     const date = parseDate(text, dateOrder);

@@ -11,7 +11,7 @@ import { foldText } from '../text';
 
 // "7.5", "7,5", "4 stars", "8/10", "85%"
 const NUMBER_PATTERN =
-  /^['+]?(\d*[.,]?\d+(?:e[+-]\d+)?)\s*(?:stars?|(%)|(?:\/|out of)\s*(5|10|100))?$/i;
+  /^['+]?(\d*[.,]?\d+(?:e[+-]\d+)?)\s*(?:(stars?)|(%)|(?:\/|out of)\s*(5|10|100))?$/i;
 // Bounds the backtracking of NUMBER_PATTERN.
 const MAX_NUMBER_LENGTH = 40;
 const STARS_PATTERN = /^(★*)(½?)☆*$/;
@@ -25,33 +25,36 @@ const RULES = {
   },
 };
 
-/** Returns `{ number, scale }`; `scale` is null unless `text` states it. */
+/** Returns `{ number, scale, isStars }`; `scale` is null unless `text` states it. */
 function parseNumber(text) {
   if (text === '' || text.length > MAX_NUMBER_LENGTH) {
-    return { number: NaN, scale: null };
+    return { number: NaN, scale: null, isStars: false };
   }
   const starsMatch = STARS_PATTERN.exec(text);
   if (starsMatch !== null) {
     return {
       number: starsMatch[1].length + starsMatch[2].length / 2,
-      scale: null,
+      scale: text.length === 10 ? 10 : null,
+      isStars: true,
     };
   }
-  const [, digits, percentSign, scaleText] =
+  const [, digits, starsWord, percentSign, scaleText] =
     NUMBER_PATTERN.exec(foldText(text)) ?? [];
   return {
     number: Number(digits?.replace(',', '.')),
     scale: percentSign ? 100 : Number(scaleText) || null,
+    isStars: starsWord !== undefined,
   };
 }
 
 const removeRoundingError = value => Math.round(value * 1e6) / 1e6;
 
 /** Returns `{ value }` in [0, 10], or `{ error }` with a user-facing message. */
-export function parseRating(text, entity, defaultScale) {
+export function parseRating(text, entity, defaultScale, starScale) {
   const { isValid, step, name } = RULES[entity];
   const parsed = parseNumber(text);
-  const scale = parsed.scale ?? defaultScale;
+  const scale =
+    parsed.scale ?? (parsed.isStars ? starScale : null) ?? defaultScale;
   const value = removeRoundingError((parsed.number * MAX_RATING) / scale);
   return isValid(value)
     ? { value }
@@ -60,19 +63,34 @@ export function parseRating(text, entity, defaultScale) {
       };
 }
 
-/** A task that returns 5, 10 or 100. One mistyped value does not make it 100. */
-export function* inferScale(entries) {
-  const counts = { 5: 0, 10: 0, 100: 0 };
-  const parseText = memoizeByValue(parseNumber);
-  const countEntry = entry => {
-    const { number, scale } = parseText(entry.ratingText);
-    if (number > 0) {
-      counts[scale ?? [5, 10].find(maximum => number <= maximum) ?? 100] += 1;
-    }
-  };
-  yield* scaleProgress(forEachInBatches(entries, countEntry), 1, 1);
+// One mistyped value does not make the scale 100.
+function chooseScale(counts) {
   if (counts[100] > counts[5] + counts[10]) {
     return 100;
   }
   return counts[5] > 0 && counts[10] === 0 ? 5 : 10;
+}
+
+/**
+ * A task that returns `{ scale, starScale }`. `scale` is 5, 10 or 100. `starScale`
+ * is 5 when ratings of at most 5 stars stand among numbers of a larger scale, or null.
+ */
+export function* inferScales(entries) {
+  const counts = { 5: 0, 10: 0, 100: 0 };
+  let largestStarScale = 0;
+  const parseText = memoizeByValue(parseNumber);
+  const countEntry = entry => {
+    const { number, scale, isStars } = parseText(entry.ratingText);
+    if (number > 0) {
+      const entryScale =
+        scale ?? [5, 10].find(maximum => number <= maximum) ?? 100;
+      counts[entryScale] += 1;
+      if (isStars) {
+        largestStarScale = Math.max(largestStarScale, entryScale);
+      }
+    }
+  };
+  yield* scaleProgress(forEachInBatches(entries, countEntry), 1, 1);
+  const scale = chooseScale(counts);
+  return { scale, starScale: largestStarScale === 5 && scale > 5 ? 5 : null };
 }
