@@ -55,6 +55,9 @@ it.each([
   [formatInteger, 1234567, '1,234,567'],
   [formatPosition, 248.9, '4:08'],
   [formatPosition, 3848, '1:04:08'],
+  [formatDuration, 0, '0 min'],
+  [formatDuration, 10, '1 min'],
+  [formatDuration, 303, '5 min'],
   [formatDuration, 4320, '1 h 12 min'],
 ])('%p turns %p into %p', (formatValue, value, expectedText) => {
   expect(formatValue(value)).toBe(expectedText);

@@ -32,7 +32,8 @@ export function formatPosition(positionSec) {
 
 /** "42 min", or "1 h 12 min" from one hour. */
 export function formatDuration(durationSec) {
-  const minutes = Math.ceil(durationSec / 60);
+  const minutes =
+    durationSec > 0 ? Math.max(1, Math.round(durationSec / 60)) : 0;
   return minutes < 60
     ? `${minutes} min`
     : `${formatInteger(Math.floor(minutes / 60))} h ${minutes % 60} min`;
