@@ -72,6 +72,28 @@ it('keeps the first score when it is revised on the same day', async () => {
   ]);
 });
 
+it('keeps the order of changes after the clock is set back', async () => {
+  await app.rateTracks({ Slip: 6 });
+  app.setDay(-3);
+  await app.rateTracks({ Slip: 9 });
+  app.setDay(10);
+  await app.overrideScore('Afterglaze', 4);
+  app.setDay(5);
+  await app.overrideScore('Afterglaze', 5);
+
+  expect(getHistory('Afterglaze')).toEqual([
+    [0, 6],
+    [0, 9],
+    [10, 5],
+  ]);
+  expect(
+    selectTrackRatingEvents(
+      app.store.getState(),
+      findTrack(app.store, 'Slip').id,
+    ),
+  ).toMatchObject([{ newValue: 9 }, { newValue: 6 }]);
+});
+
 it('replays under today’s exclusions, so that they show no movement', async () => {
   await app.rateTracks({ Wick: 10, Duet: 4 });
   app.setDay(10);

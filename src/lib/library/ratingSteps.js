@@ -1,7 +1,7 @@
 import { getNextId } from '../tables/table';
 import { updateAlbumSummary } from './albumSummary';
 import { getTrackAlbum } from './overrides';
-import { applyRating } from './ratings';
+import { applyLiveRating } from './ratings';
 
 const MAX_STEP_INTERVAL_MS = 3000;
 
@@ -20,7 +20,7 @@ function revertStep(transaction, step) {
 }
 
 /**
- * Like `applyRating`, for one key press or screen-reader increment. It replaces a
+ * Like `applyLiveRating`, for one key press or screen-reader increment. It replaces a
  * `lastStep` that directly precedes it, so that a series of steps is one change on
  * the timeline. Returns the `lastStep` of the next call.
  */
@@ -32,7 +32,7 @@ export function applyRatingStep(transaction, change, lastStep) {
   }
   const { rating, ratedAt } = transaction.requireRow('tracks', trackId);
   const startEventId = getNextId(tables.timelineEvents);
-  applyRating(transaction, change);
+  applyLiveRating(transaction, change);
   return {
     trackId,
     at,

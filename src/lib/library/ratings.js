@@ -1,3 +1,4 @@
+import { getTimeAfter } from '../../utils/times';
 import {
   isValidOverride,
   isValidRating,
@@ -89,14 +90,17 @@ export function applyRating(
   { trackId, rating, at, undated = false },
 ) {
   const track = transaction.requireRow('tracks', trackId);
-  if (rating === track.rating) {
-    return;
-  }
   writeTrackRating(transaction, { trackId, rating, at, undated });
   updateAlbumSummary(transaction, getTrackAlbum(transaction.tables, track).id, {
     at,
     undated,
   });
+}
+
+/** Like `applyRating`, but dated after the rating that it replaces. */
+export function applyLiveRating(transaction, { trackId, rating, at }) {
+  const { ratedAt } = transaction.requireRow('tracks', trackId);
+  applyRating(transaction, { trackId, rating, at: getTimeAfter(ratedAt, at) });
 }
 
 /** Sets or clears an album's override. Its event holds the old and new override. */

@@ -69,6 +69,10 @@ function selectAlbumEvents({ tables }, albumId) {
   )(tables.timelineEvents);
 }
 
+/** The time of the album's last track rating or override, or null. */
+export const selectLastAlbumEventTime = (state, albumId) =>
+  selectAlbumEvents(state, albumId).at(-1)?.at ?? null;
+
 /** `(state, albumId)` to the points of `computeScoreHistory`. */
 export const selectScoreHistory = createSelector(
   [

@@ -1,11 +1,13 @@
 import { resolveAlbum } from '../../lib/library/overrides';
 import {
+  applyLiveRating,
   applyOverride,
-  applyRating,
   applyScoringConfig,
   applyTrackScoring,
 } from '../../lib/library/ratings';
 import { applyRatingStep } from '../../lib/library/ratingSteps';
+import { getTimeAfter } from '../../utils/times';
+import { selectLastAlbumEventTime } from '../history/selectors';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
@@ -18,19 +20,21 @@ export const rateTrack = createWriteThunk(
     const change = { trackId, rating, at };
     return isStep
       ? applyRatingStep(transaction, change, state.ratings.lastStep)
-      : applyRating(transaction, change);
+      : applyLiveRating(transaction, change);
   },
 );
 
 /** A `manualScore` of null clears the override. */
 export const overrideAlbumScore = createWriteThunk(
   'overrideAlbumScore',
-  (transaction, { albumId, manualScore }, { at }) =>
+  (transaction, { albumId, manualScore }, { at, state }) => {
+    transaction.requireRow('albums', albumId);
     applyOverride(transaction, {
-      albumId: resolveAlbum(transaction.tables, albumId)?.id ?? albumId,
+      albumId: resolveAlbum(transaction.tables, albumId).id,
       manualScore,
-      at,
-    }),
+      at: getTimeAfter(selectLastAlbumEventTime(state, albumId), at),
+    });
+  },
   { isProtected: true },
 );
 
