@@ -13,6 +13,7 @@ import {
   skipToPrevious,
   togglePlayback,
 } from '../../src/store/playback/thunks';
+import { replaceTables } from '../../src/store/storage/thunks';
 import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import { playbackRecords, setUpPlayback } from '../support/playback';
@@ -173,6 +174,22 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await changeTrack('Hallway', { sourceId: playbackRecords[4].sourceId });
     await player.finishTrack();
     player.expectPlayback('Hallway', 'playing');
+  });
+
+  it('plays no restored track until a scan has matched its file', async () => {
+    await changeTrack('First Frost', { sourceId: playbackRecords[3].sourceId });
+    await player.dispatch(replaceTables({ tables: store.getState().tables }));
+    jest
+      .spyOn(player.services.mediaLibrary, 'scan')
+      .mockRejectedValueOnce(new Error('provider failure'));
+
+    await expect(player.startAlbum()).rejects.toThrow('couldn’t be read');
+    expect(player.trackPlayer.getSnapshot().queue).toEqual([]);
+
+    await player.startAlbum();
+    expect(player.trackPlayer.getSnapshot().track.url).toBe(
+      playbackRecords[0].fileUri,
+    );
   });
 
   it('plays a playlist with repeated and missing tracks, and ends without the sheet', async () => {

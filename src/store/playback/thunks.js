@@ -4,6 +4,8 @@ import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
 import { getRow } from '../../lib/tables/table';
 import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
+import { selectAreSourceIdsInDoubt } from '../scan/scanSlice';
+import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
 import {
@@ -74,6 +76,10 @@ function selectIsCurrentItem(state, { albumId, playlist, trackId, index }) {
 const startQueue = selectQueue => async (dispatch, getState) => {
   if (!selectIsHydrated(getState())) {
     await dispatch(waitForHydration());
+  }
+  // Until a scan has matched it, a restored `sourceId` can name another song's file.
+  if (selectAreSourceIdsInDoubt(getState())) {
+    await dispatch(scanLibrary());
   }
   const state = getState();
   const { positionSec, ...queue } = selectQueue(state);
