@@ -273,6 +273,18 @@ describe('keychain at launch', () => {
     expect(getTableRows(restartedStore, 'notes')).toHaveLength(1);
   });
 
+  it('keeps a lockout across a restart while storage is unreadable', async () => {
+    const { services } = await createLockedStore();
+    services.keyValueStorage.delete(MANIFEST_KEY);
+    await enterWrongPins(createAppStore(services), 3);
+    await enterWrongPins(createAppStore(services), 2);
+
+    const store = createAppStore(services);
+
+    expect(await store.dispatch(unlockWithPin(PIN))).toBe(false);
+    expect(getLockoutSec(store)).toBe(60);
+  });
+
   it('stays locked when unreadable storage has lost the lock flag', async () => {
     const { services } = await createLockedStore();
     services.keyValueStorage.delete(MANIFEST_KEY);

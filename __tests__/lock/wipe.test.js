@@ -53,6 +53,7 @@ function applyEdits(store, transaction) {
     overrideAlbumId,
     overrideTitle: 'Typed title',
   });
+  updateRow('tracks', findTrack(store, 'Glass Road').id, { kind: 'interlude' });
   updateRow('artists', findArtist(store, 'Mara Venn').id, {
     overrideName: 'Typed name',
   });
@@ -108,7 +109,7 @@ it('counts the protected data, and returns the library to its scanned state', as
     ratingCount: 1,
     overrideCount: 1,
     timelineEventCount: 4,
-    metadataEditCount: 3,
+    metadataEditCount: 4,
   });
 
   await store.dispatch(wipeProtectedData());

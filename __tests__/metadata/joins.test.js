@@ -264,6 +264,18 @@ describe('a track given another album', () => {
     expect(getScores()).toEqual([6, 9, null]);
   });
 
+  it('keeps its new album’s notes reachable when that is joined and the target reverted', async () => {
+    await moveTrack('Demo', 'Sketches');
+    const albumId = findAlbum(app.store, 'Sketches').id;
+    await app.dispatch(saveNote({ albumId, body: 'On Sketches' }));
+    await joinToDusk(albumId);
+
+    await app.dispatch(revertAlbum(duskId));
+
+    expect(app.summarizeLibrary()).toEqual(originalLibrary);
+    expect(app.listAlbumNotes(bonusId)).toEqual(['On Bonus', 'On Sketches']);
+  });
+
   it('takes no later file of the album that it emptied', async () => {
     await moveTrack('Ember', 'Bonus');
     await app.scanRecords([

@@ -6,6 +6,7 @@ import {
 import { memoizeByIdentity } from '../utils/collections';
 import { backupSlice } from './backup/backupSlice';
 import { withLinkedTracks } from './link/withLinkedTracks';
+import { startAttemptStorage } from './lock/attemptStorage';
 import { lockSlice } from './lock/lockSlice';
 import { playbackSlice } from './playback/playbackSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
@@ -53,6 +54,7 @@ export function createAppStore(services) {
         serializableCheck: false,
       }).prepend(createListenerMiddleware({ extra: extraArgument }).middleware),
   });
+  store.dispatch(startAttemptStorage());
   store.subscribe(() => persistence.saveState(store));
   extraArgument.hydration = persistence.hydrateStore(store);
   return store;

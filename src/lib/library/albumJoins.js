@@ -4,6 +4,9 @@ import { getRow, getRows } from '../tables/table';
 import { getAlbumTracks, getTrackAlbum, resolveAlbum } from './overrides';
 import { applyOverride } from './ratings';
 
+export const isJoinedByUser = album =>
+  album.joinedAlbumId !== null && !album.joinedByScan;
+
 /** The album `albumId`, followed by each album that its joins lead through. */
 export function getJoinChain(tables, albumId) {
   const album = getRow(tables.albums, albumId);

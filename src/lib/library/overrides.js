@@ -1,6 +1,26 @@
 // The effective value of each field that the user can override.
 import { getRow } from '../tables/table';
 
+// The fields that metadata edits write, with their unedited values.
+export const NO_ALBUM_OVERRIDES = {
+  overrideArtistId: null,
+  overrideTitle: null,
+  overrideYear: null,
+};
+
+export const NO_TRACK_OVERRIDES = {
+  overrideAlbumId: null,
+  overrideArtistId: null,
+  overrideNumber: null,
+  overrideTitle: null,
+  kind: 'normal',
+};
+
+export const hasOverrides = (row, uneditedValues) =>
+  Object.keys(uneditedValues).some(
+    field => row[field] !== uneditedValues[field],
+  );
+
 export const getArtistName = artist => artist.overrideName ?? artist.name;
 
 export const getAlbumTitle = album => album.overrideTitle ?? album.title;

@@ -5,8 +5,7 @@ import {
   joinAlbumIfEmptied,
 } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
-import { getTrackAlbum } from '../library/overrides';
-import { NO_ALBUM_OVERRIDES } from '../metadata/albumEdits';
+import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
 import { getLatestTime, mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';

@@ -1,31 +1,31 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { isJoinedByUser } from '../library/albumJoins';
 import { deriveFields } from '../library/deriveFields';
-import { ROW_DEFAULTS } from '../tables/schema';
+import {
+  hasOverrides,
+  NO_ALBUM_OVERRIDES,
+  NO_TRACK_OVERRIDES,
+} from '../library/overrides';
 import { forEachRow, getRows } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
 
-const METADATA_FIELDS = {
-  artists: ['overrideName', 'joinedArtistId'],
-  albums: ['overrideArtistId', 'overrideTitle', 'overrideYear'],
-  tracks: [
-    'overrideAlbumId',
-    'overrideArtistId',
-    'overrideNumber',
-    'overrideTitle',
-  ],
+const UNEDITED_VALUES = {
+  artists: { overrideName: null, joinedArtistId: null },
+  albums: NO_ALBUM_OVERRIDES,
+  tracks: NO_TRACK_OVERRIDES,
 };
 
-const RATING_FIELDS = {
-  artists: [],
-  albums: ['manualScore', 'manualScoreCopied', 'manualScoreImported'],
-  tracks: ['rating', 'ratedAt'],
+const UNRATED_VALUES = {
+  albums: {
+    manualScore: null,
+    manualScoreCopied: false,
+    manualScoreImported: false,
+  },
+  tracks: { rating: null, ratedAt: null },
 };
-
-const isJoinedByUser = album =>
-  album.joinedAlbumId !== null && !album.joinedByScan;
 
 const isEdited = (tableName, row) =>
-  METADATA_FIELDS[tableName].some(field => row[field] !== null);
+  hasOverrides(row, UNEDITED_VALUES[tableName]);
 
 /** Counts what `eraseProtectedData` removes. An edited row counts once. */
 export function countProtectedData(tables) {
@@ -47,12 +47,10 @@ export function countProtectedData(tables) {
 }
 
 function resetProtectedFields(transaction, tableName) {
-  const defaults = Object.fromEntries(
-    [...METADATA_FIELDS[tableName], ...RATING_FIELDS[tableName]].map(field => [
-      field,
-      ROW_DEFAULTS[tableName][field],
-    ]),
-  );
+  const defaults = {
+    ...UNEDITED_VALUES[tableName],
+    ...UNRATED_VALUES[tableName],
+  };
   return forEachInBatches(getRows(transaction.tables[tableName]), row =>
     transaction.updateRow(tableName, row.id, defaults),
   );

@@ -8,6 +8,8 @@ import {
   getAlbumTitle,
   getAlbumTracks,
   getAlbumYear,
+  hasOverrides,
+  NO_ALBUM_OVERRIDES,
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
@@ -19,12 +21,6 @@ import {
   proposeJoin,
   returnTrack,
 } from './membership';
-
-export const NO_ALBUM_OVERRIDES = {
-  overrideArtistId: null,
-  overrideTitle: null,
-  overrideYear: null,
-};
 
 const getTexts = (tables, album) => ({
   title: getAlbumTitle(album),
@@ -61,7 +57,7 @@ export function describeAlbum(tables, albumId) {
     movedTrackCount,
     hasJoinTarget: findJoinTarget(tables, album) !== undefined,
     isEdited:
-      Object.keys(NO_ALBUM_OVERRIDES).some(field => album[field] !== null) ||
+      hasOverrides(album, NO_ALBUM_OVERRIDES) ||
       joinedAlbums.length + movedTrackCount > 0,
   };
 }
@@ -152,12 +148,12 @@ export function applyAlbumSeparation(transaction, joinedAlbumId, { at }) {
 export function clearAlbumEdits(transaction, albumId, { at }) {
   const { baseTables } = transaction;
   const album = resolveAlbum(baseTables, albumId);
-  getJoinedAlbums(baseTables, album).forEach(({ id }) =>
-    clearAlbumJoin(transaction, id, at),
-  );
+  const joinedAlbums = getJoinedAlbums(baseTables, album);
+  joinedAlbums.forEach(({ id }) => clearAlbumJoin(transaction, id, at));
   getMovedTracks(baseTables, album).forEach(track =>
     returnTrack(transaction, track, at),
   );
   transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
   followDepartedTracks(transaction, album);
+  joinedAlbums.forEach(row => followDepartedTracks(transaction, row));
 }

@@ -3,6 +3,7 @@ import { forEachInBatches } from '../../utils/tasks';
 import {
   clearAlbumJoin,
   getJoinChain,
+  isJoinedByUser,
   joinAlbumIfEmptied,
 } from '../library/albumJoins';
 import { hasRepeatedPositions } from '../library/albumOrder';
@@ -13,13 +14,13 @@ import {
 } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
 
-const isJoinedByUser = album =>
-  album.joinedAlbumId !== null && !album.joinedByScan;
+const getTrackJoinChain = (tables, track) =>
+  getJoinChain(tables, track.overrideAlbumId ?? track.albumId);
 
 /** The albums that the user joined to `album` and that add tracks to it. */
 export function getJoinedAlbums(tables, album) {
   const albums = getAlbumTracks(tables, album).flatMap(track =>
-    getJoinChain(tables, track.overrideAlbumId ?? track.albumId),
+    getTrackJoinChain(tables, track),
   );
   return Array.from(new Set(albums)).filter(isJoinedByUser);
 }
@@ -44,8 +45,15 @@ export function returnTrack(transaction, track, at) {
 
 /** If every track has left `album`, joins it to the first one's album. Returns whether it did. */
 export function followDepartedTracks(transaction, album) {
-  const { tables } = transaction;
-  const track = getRow(tables.tracks, album.trackIds[0]);
+  const { baseTables, tables } = transaction;
+  // The tracks of a joined album are listed on its target.
+  const formerTrack = getAlbumTracks(
+    baseTables,
+    resolveAlbum(baseTables, album.id),
+  ).find(row =>
+    getTrackJoinChain(baseTables, row).some(({ id }) => id === album.id),
+  );
+  const track = getRow(tables.tracks, formerTrack?.id);
   return (
     track !== null &&
     joinAlbumIfEmptied(transaction, album.id, getTrackAlbum(tables, track).id)

@@ -8,6 +8,8 @@ import {
   getTrackArtist,
   getTrackNumber,
   getTrackTitle,
+  hasOverrides,
+  NO_TRACK_OVERRIDES,
   resolveArtist,
 } from '../library/overrides';
 import { removeFeaturedArtists, VARIOUS_ARTISTS } from '../scan/names';
@@ -32,18 +34,7 @@ import {
   returnTrack,
 } from './membership';
 
-export const NO_TRACK_OVERRIDES = {
-  overrideAlbumId: null,
-  overrideArtistId: null,
-  overrideNumber: null,
-  overrideTitle: null,
-  kind: 'normal',
-};
-
-export const isTrackEdited = track =>
-  Object.entries(NO_TRACK_OVERRIDES).some(
-    ([field, value]) => track[field] !== value,
-  );
+export const isTrackEdited = track => hasOverrides(track, NO_TRACK_OVERRIDES);
 
 const getOriginalArtist = (tables, track) =>
   resolveArtist(tables, track.artistId) ??

@@ -9,11 +9,11 @@ export const readClocks = clock => ({
 // The wall clock only carries a lockout from one launch to the next, capped in
 // case it was set back. Within a launch the monotonic clock counts it down.
 const refreshLockout = now => (dispatch, getState) => {
-  const { lockout, persisted } = getState().lock;
+  const { lockout, attempts } = getState().lock;
   const monotonicEndTime =
     lockout?.monotonicEndTime ??
     now.monotonicTime +
-      Math.min(persisted.lockedUntil - now.time, LOCKOUT_DURATION_MS);
+      Math.min(attempts.lockedUntil - now.time, LOCKOUT_DURATION_MS);
   const remainingMs = monotonicEndTime - now.monotonicTime;
   const remainingSec = Math.ceil(remainingMs / 1000);
 
@@ -29,12 +29,12 @@ const refreshLockout = now => (dispatch, getState) => {
 export const refreshLock =
   () =>
   (dispatch, getState, { clock }) => {
-    const { unlockedAt, persisted } = getState().lock;
+    const { unlockedAt, attempts } = getState().lock;
     const now = readClocks(clock);
     if (unlockedAt !== null && isUnlockExpired(unlockedAt, now)) {
       dispatch(unlockEnded());
     }
-    if (persisted.lockedUntil !== null) {
+    if (attempts.lockedUntil !== null) {
       dispatch(refreshLockout(now));
     }
   };

@@ -9,10 +9,10 @@ const initialState = {
   lockout: null,
   // The keychain entry at its last read: 'present', 'absent' or 'unreadable'.
   pinStatus: 'present',
+  // Saved by `startAttemptStorage`.
+  attempts: { failedPinCount: 0, lockedUntil: null },
   persisted: {
     lockEnabled: false,
-    failedPinCount: 0,
-    lockedUntil: null,
     // A wipe was committed, and storage may still hold the earlier pages.
     isPurgePending: false,
   },
@@ -20,8 +20,8 @@ const initialState = {
 
 function resetAttempts(state) {
   state.lockout = null;
-  state.persisted.failedPinCount = 0;
-  state.persisted.lockedUntil = null;
+  state.attempts.failedPinCount = 0;
+  state.attempts.lockedUntil = null;
 }
 
 export const lockSlice = createSlice({
@@ -35,16 +35,19 @@ export const lockSlice = createSlice({
     pinStatusChanged(state, { payload: pinStatus }) {
       state.pinStatus = pinStatus;
     },
-    /** The last allowed attempt stores `lockedUntil` in the same commit. */
-    attemptCounted({ persisted }, { payload: { lockedUntil } }) {
-      persisted.failedPinCount += 1;
-      if (persisted.failedPinCount >= MAX_ATTEMPT_COUNT) {
-        persisted.lockedUntil = lockedUntil;
+    attemptsRestored(state, { payload: attempts }) {
+      state.attempts = attempts;
+    },
+    /** The last allowed attempt stores `lockedUntil` in the same write. */
+    attemptCounted({ attempts }, { payload: { lockedUntil } }) {
+      attempts.failedPinCount += 1;
+      if (attempts.failedPinCount >= MAX_ATTEMPT_COUNT) {
+        attempts.lockedUntil = lockedUntil;
       }
     },
     lockoutUpdated(state, { payload: { lockedUntil, ...lockout } }) {
       state.lockout = lockout;
-      state.persisted.lockedUntil = lockedUntil;
+      state.attempts.lockedUntil = lockedUntil;
     },
     lockoutEnded: resetAttempts,
     unlockStarted(state, { payload: unlockedAt }) {
@@ -74,17 +77,18 @@ export const lockSlice = createSlice({
       state.persisted.lockEnabled && state.unlockedAt === null,
     selectPinStatus: state => state.pinStatus,
     selectRemainingAttemptCount: state =>
-      MAX_ATTEMPT_COUNT - state.persisted.failedPinCount,
+      MAX_ATTEMPT_COUNT - state.attempts.failedPinCount,
     /** 0 while PIN entry is enabled. */
     selectLockoutRemainingSec: state => state.lockout?.remainingSec ?? 0,
     selectHasLockDeadline: state =>
-      state.unlockedAt !== null || state.persisted.lockedUntil !== null,
+      state.unlockedAt !== null || state.attempts.lockedUntil !== null,
     selectIsPurgePending: state => state.persisted.isPurgePending,
   },
 });
 
 export const {
   attemptCounted,
+  attemptsRestored,
   lockEnabledChanged,
   lockoutEnded,
   lockoutUpdated,
