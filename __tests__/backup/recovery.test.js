@@ -13,6 +13,9 @@ import {
   getTables,
   restoreText,
 } from './support/operations';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const CORRUPTIONS = {
   'a damaged page': storage =>

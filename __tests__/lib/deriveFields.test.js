@@ -3,7 +3,7 @@ import { deriveFields } from '../../src/lib/library/deriveFields';
 import { resolveAlbum } from '../../src/lib/library/overrides';
 import {
   createEmptyTables,
-  DERIVED_ROW_DEFAULTS,
+  ROW_DEFAULTS,
   SCORING_CONFIG_ID,
   TRACK_KINDS,
 } from '../../src/lib/tables/schema';
@@ -40,10 +40,12 @@ const rebuildTables = tables =>
     transaction =>
       ['albums', 'tracks'].forEach(name =>
         forEachRow(tables[name], row =>
-          transaction.insertRow(name, {
-            ...row,
-            ...DERIVED_ROW_DEFAULTS[name],
-          }),
+          transaction.insertRow(
+            name,
+            Object.fromEntries(
+              Object.keys(ROW_DEFAULTS[name]).map(field => [field, row[field]]),
+            ),
+          ),
         ),
       ),
   );

@@ -33,6 +33,9 @@ import {
   restartApp,
   WRONG_PIN,
 } from './support/lockedStore';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const getLockoutSec = store => selectLockoutRemainingSec(store.getState());
 const getAttemptCount = store => selectRemainingAttemptCount(store.getState());
@@ -292,6 +295,7 @@ describe('keychain at launch', () => {
 
     await store.dispatch(checkStoredPin());
 
+    expect(console.warn).toHaveBeenCalledWith(expect.objectContaining({ code: 'corrupt' }));
     expect(isLocked(store)).toBe(true);
     expect(await store.dispatch(unlockWithPin(PIN))).toBe(true);
   });

@@ -26,6 +26,9 @@ import {
   restartApp,
   WRONG_PIN,
 } from './support/lockedStore';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const SNAPSHOT_NAME = 'undo.json';
 

@@ -5,7 +5,7 @@ import { findLinkCandidates, linkFiles } from '../../src/store/link/thunks';
 import { editAlbum } from '../../src/store/metadata/thunks';
 import { selectTrackNotes } from '../../src/store/notes/selectors';
 import { saveNote } from '../../src/store/notes/thunks';
-import { recordPlayCompletion } from '../../src/store/playback/history';
+import { recordPlayCompletion } from '../../src/store/playback/playThunks';
 import { selectQueueTrackIds } from '../../src/store/playback/selectors';
 import { playAlbum, playPlaylist } from '../../src/store/playback/thunks';
 import {

@@ -17,6 +17,9 @@ import { replaceTables } from '../../src/store/storage/thunks';
 import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import { playbackRecords, setUpPlayback } from '../support/playback';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const updateTrack = createWriteThunk(
   'updateTrack',
@@ -139,6 +142,16 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(findTrack(store, 'Hallway').lastPlayedAt).toBeNull();
   });
 
+  it('logs an exception that stops playback', async () => {
+    const error = new TypeError('invalid track');
+    jest.spyOn(player.trackPlayer.default, 'add').mockRejectedValue(error);
+
+    await player.startAlbum();
+
+    player.expectPlayback('First Frost', 'failed');
+    expect(console.warn).toHaveBeenCalledWith(error);
+  });
+
   it('follows edits of titles and order without interrupting the track', async () => {
     await player.startAlbum();
     await player.advanceTime(20);
@@ -154,7 +167,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     player.expectPlayback('Glass Road', 'playing');
   });
 
-  it('shows the edited title of a queued track when its turn comes', async () => {
+  it('shows the edited title of a queued track when it becomes active', async () => {
     await player.startAlbum();
 
     await changeTrack('Hallway', { overrideTitle: 'Corridor' });
@@ -185,6 +198,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
 
     await expect(player.startAlbum()).rejects.toThrow('couldn’t be read');
     expect(player.trackPlayer.getSnapshot().queue).toEqual([]);
+    expect(console.warn).toHaveBeenCalledWith(new Error('provider failure'));
 
     await player.startAlbum();
     expect(player.trackPlayer.getSnapshot().track.url).toBe(

@@ -7,7 +7,7 @@ import { saveExport } from '../../src/store/export/thunks';
 import { linkFiles } from '../../src/store/link/thunks';
 import { setPin } from '../../src/store/lock/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
-import { recordPlayCompletion } from '../../src/store/playback/history';
+import { recordPlayCompletion } from '../../src/store/playback/playThunks';
 import {
   importClosed,
   selectAppliedCounts,

@@ -324,7 +324,7 @@ describe('re-tagged files', () => {
   });
 });
 
-describe('ids in doubt', () => {
+describe('untrusted ids', () => {
   const otherSongWithSameId = { ...THIRD, ...OTHER_SONG };
 
   it('finds a restored song under its new id', async () => {

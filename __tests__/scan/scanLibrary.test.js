@@ -2,7 +2,7 @@ import { UserError } from '../../src/lib/errors';
 import { MAX_TRACK_COUNT } from '../../src/lib/limits';
 import { rateTrack } from '../../src/store/ratings/thunks';
 import {
-  selectAreSourceIdsInDoubt,
+  selectAreSourceIdsUntrusted,
   selectScanError,
   selectScanProgress,
   selectSkippedCount,
@@ -15,6 +15,9 @@ import {
   NO_CHANGES,
   updateRecords,
 } from './support/scanHarness';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const RECORDS = createAlbumRecords();
 const RETAGGED_RECORDS = updateRecords(RECORDS, { album: 'Zinc' });
@@ -104,11 +107,11 @@ describe.each([0.5, 0.6, 0.72, 0.85])('at progress %d', threshold => {
     expect(getTables()).toBe(tables);
     expect(selectScanProgress(store.getState())).toBeNull();
     expect(selectScanError(store.getState())).toBeNull();
-    expect(selectAreSourceIdsInDoubt(store.getState())).toBe(true);
+    expect(selectAreSourceIdsUntrusted(store.getState())).toBe(true);
   });
 });
 
-it('doubts restored ids across a restart, until a scan has matched them', async () => {
+it('treats restored ids as untrusted across a restart, until a scan has matched them', async () => {
   const { services, restoreTables } = await createScanHarness(RECORDS);
   await restoreTables();
   services.mediaLibrary.setRecords([
@@ -120,7 +123,7 @@ it('doubts restored ids across a restart, until a scan has matched them', async 
     addedCount: 1,
     missingCount: 3,
   });
-  expect(selectAreSourceIdsInDoubt(store.getState())).toBe(false);
+  expect(selectAreSourceIdsUntrusted(store.getState())).toBe(false);
 });
 
 it.each([

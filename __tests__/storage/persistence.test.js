@@ -21,6 +21,9 @@ import {
   createTestStore,
   openStore,
 } from '../support/createTestStore';
+import { mockWarnings } from '../support/warnings';
+
+mockWarnings();
 
 const records = generateSourceRecords({ trackCount: 200, seed: 1 });
 const storedRecords = records.slice(0, 130);

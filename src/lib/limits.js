@@ -2,7 +2,8 @@ import { formatInteger } from '../utils/format';
 import { UserError } from './errors';
 
 export const MAX_TRACK_COUNT = 150_000;
-export const MAX_FILE_BYTE_COUNT = 256 * 1024 * 1024;
+export const MAX_FILE_SIZE_MB = 256;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 2 ** 20;
 export const MAX_NOTE_LENGTH = 20_000;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_RULE_COUNT = 20;
@@ -26,8 +27,14 @@ export function getNoteError(body) {
 
 export function assertFileSize(byteCount) {
   if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new UserError(`The file is over the ${MAX_FILE_SIZE_MB} MB limit.`);
+  }
+}
+
+export function assertTrackCount(trackCount) {
+  if (trackCount > MAX_TRACK_COUNT) {
     throw new UserError(
-      `The file is over the ${MAX_FILE_BYTE_COUNT / 2 ** 20} MB limit.`,
+      `Your library would have ${formatInteger(trackCount)} tracks, over the limit of ${formatInteger(MAX_TRACK_COUNT)}. Nothing was changed.`,
     );
   }
 }

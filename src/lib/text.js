@@ -70,6 +70,12 @@ export function createSortKey(text) {
   return significantText.replace(/0*(\d+)/g, encodeNumber);
 }
 
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
+/** The first `maxLength` code units of `text`, without half of a surrogate pair. */
+export const truncateText = (text, maxLength) =>
+  text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
+
 export function compareStrings(left, right) {
   if (left === right) {
     return 0;

@@ -99,7 +99,7 @@ export function createNativeQueue(player, mediaLibrary) {
       if (index === items.length) {
         const isFull =
           index >= MAX_QUEUE_LENGTH && item.album !== items.at(-1).album;
-        // An unavailable file ends the native queue, and fails when its turn comes.
+        // An unavailable file ends the native queue, and fails when it becomes active.
         const track = isFull ? null : await createTrack(item).catch(() => null);
         if (track === null) {
           return;

@@ -164,7 +164,8 @@ export function createReconciler({
       }
       target = handlers.getTarget();
       await applyTarget(target);
-    } catch {
+    } catch (error) {
+      console.warn(error);
       loadedPlayId = null;
       handlers.onTrackFailed(target?.playId);
       await queue.clearItems().catch(() => {});

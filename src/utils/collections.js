@@ -34,3 +34,52 @@ export function isShallowEqual(left, right) {
     keys.every(key => left[key] === right[key])
   );
 }
+
+/** Caches `compute(value)` for as long as the returned function is reachable. */
+export function memoizeByValue(compute) {
+  const results = new Map();
+  return value => {
+    let result = results.get(value);
+    if (result === undefined) {
+      result = compute(value);
+      results.set(value, result);
+    }
+    return result;
+  };
+}
+
+export function incrementCount(countsByValue, value, increment = 1) {
+  countsByValue.set(value, (countsByValue.get(value) ?? 0) + increment);
+}
+
+/** The value with the highest count, the smallest on a tie, or null without values. */
+export function findHighestCount(countsByValue) {
+  let mostFrequentValue = null;
+  let highestCount = 0;
+  countsByValue.forEach((count, value) => {
+    if (
+      count > highestCount ||
+      (count === highestCount && value < mostFrequentValue)
+    ) {
+      mostFrequentValue = value;
+      highestCount = count;
+    }
+  });
+  return mostFrequentValue;
+}
+
+export function hasSingleValue(items, getValue) {
+  const firstValue = getValue(items[0]);
+  return items.every(item => getValue(item) === firstValue);
+}
+
+/** The most frequent non-null value among non-empty `items`, whatever their order. */
+export function findMostFrequent(items, getValue) {
+  if (hasSingleValue(items, getValue)) {
+    return getValue(items[0]);
+  }
+  const countsByValue = new Map();
+  items.forEach(item => incrementCount(countsByValue, getValue(item)));
+  countsByValue.delete(null);
+  return findHighestCount(countsByValue);
+}

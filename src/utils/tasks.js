@@ -2,6 +2,7 @@
 // yielded number is its progress in [0, 1].
 const TIME_SLICE_MS = 12;
 const BATCH_SIZE = 128;
+const MIN_PROGRESS_STEP = 0.02;
 
 export const yieldToEventLoop = () =>
   new Promise(resolve => setTimeout(resolve, 0));
@@ -57,4 +58,39 @@ export function* scaleProgress(task, start, end) {
     step = task.next();
   }
   return step.value;
+}
+
+/** Like `groupItems`, as a task. Items with a null key are left out. */
+export function* groupInBatches(items, getKey) {
+  const itemsByKey = new Map();
+  let groupKey = null;
+  let group;
+  yield* forEachInBatches(items, item => {
+    const key = getKey(item);
+    if (key === null) {
+      return;
+    }
+    // Consecutive items usually share a key, which saves the lookup.
+    if (key !== groupKey) {
+      groupKey = key;
+      group = itemsByKey.get(key);
+      if (group === undefined) {
+        group = [];
+        itemsByKey.set(key, group);
+      }
+    }
+    group.push(item);
+  });
+  return itemsByKey;
+}
+
+/** Wraps `onProgress` so that it receives only advances of at least `MIN_PROGRESS_STEP`. */
+export function throttleProgress(onProgress) {
+  let reportedProgress = 0;
+  return progress => {
+    if (progress >= reportedProgress + MIN_PROGRESS_STEP) {
+      reportedProgress = progress;
+      onProgress(progress);
+    }
+  };
 }

@@ -1,6 +1,5 @@
-/** The later of two times, either of which can be null. */
-export const getLatestTime = (left, right) =>
-  left === null || right > left ? right : left;
+/** The later of two times, where null counts as 0. */
+export const getLatestTime = (left, right) => (right > left ? right : left);
 
 /** `currentTime`, or just after `previousTime` (nullable) if the clock was set back past it. */
 export const getTimeAfter = (previousTime, currentTime) =>

@@ -1,11 +1,12 @@
 import { formatInteger } from '../../utils/format';
 import { UserError } from '../errors';
+import { truncateText } from '../text';
 import { TABLE_FORMATS } from './backupFormat';
 
 const MAX_QUOTE_LENGTH = 40;
 
 export const quoteText = text =>
-  `“${text.slice(0, MAX_QUOTE_LENGTH)}${text.length > MAX_QUOTE_LENGTH ? '…' : ''}”`;
+  `“${truncateText(text, MAX_QUOTE_LENGTH)}${text.length > MAX_QUOTE_LENGTH ? '…' : ''}”`;
 
 /** Returns a UserError such as "Track 3 (“Hallway”) `problem`." `row` can be any JSON value. */
 export function createRowError(tableName, row, rowIndex, problem) {

@@ -14,8 +14,8 @@ import {
   getTrackTitle,
 } from '../library/overrides';
 import { getRows } from '../tables/table';
-import { formatCatalog } from './catalog';
 import { FORMULA_PATTERN, getFileId, RATING_HEADINGS } from './csvFormat';
+import { formatAlbums } from './formatAlbums';
 
 const RANKING_HEADINGS = [
   'Rank',
@@ -108,7 +108,7 @@ export function* exportTrackRatings(tables) {
       event.undated ? null : event.at,
     ]),
   );
-  const chunks = yield* formatCatalog(tables, item =>
+  const chunks = yield* formatAlbums(tables, item =>
     formatAlbumRatings(item, overrideTimes.get(item.album.id)),
   );
   return prependHeader(RATING_HEADINGS, chunks);

@@ -11,7 +11,7 @@ import {
   getTrackNumber,
   getTrackTitle,
 } from '../library/overrides';
-import { formatCatalog } from './catalog';
+import { formatAlbums } from './formatAlbums';
 
 const INLINE_MARKUP_PATTERN = /[\\`*_[\]<~|]|&(?=#?\w+;)|#(?=#*(?:\s|$))/g;
 
@@ -64,7 +64,7 @@ function formatAlbumHeading(album) {
 /** A task that returns the chunks of a Markdown file of all notes, or none without notes. */
 export function* exportNotes(tables) {
   let previousArtist = null;
-  const chunks = yield* formatCatalog(
+  const chunks = yield* formatAlbums(
     tables,
     ({ artist, artistName, album, notes, tracks }) => {
       const notedTracks = tracks.filter(item => item.notes.length > 0);

@@ -1,11 +1,14 @@
 // Tasks that rank copies of today's rows, holding the values of an earlier time.
 import { mergeInBatches, sortInBatches } from '../../utils/sortTasks';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
 import { hasTracks, isAlbumRanked } from '../library/albumStatus';
 import { summarizeTracks } from '../library/albumSummary';
 import { compareAlbumsByRank, compareTracksByRank } from '../library/order';
 import { getAlbumTracks } from '../library/overrides';
-import { groupInBatches } from '../scan/collections';
 import { getScoringConfig } from '../tables/schema';
 import { getRow, getRows, getRowsInBatches } from '../tables/table';
 import {

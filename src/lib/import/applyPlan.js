@@ -1,10 +1,14 @@
 import { groupItems } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
+import { getLatestTime } from '../../utils/times';
 import { updateAlbumSummary } from '../library/albumSummary';
 import { insertNote } from '../library/notes';
 import { getTrackAlbum, resolveAlbum } from '../library/overrides';
 import { applyOverride, writeTrackRating } from '../library/ratings';
-import { groupInBatches } from '../scan/collections';
 import { getRow, getRows } from '../tables/table';
 import { countChanges, getChanges, isValueImported } from './changes';
 import {
@@ -51,14 +55,12 @@ function getRatingsAfter(ratings, lastEventTime, importTime) {
 }
 
 function writePlays(transaction, track, album, { playCount, lastPlayedAt }) {
-  const getLatestTime = row =>
-    lastPlayedAt > row.lastPlayedAt ? lastPlayedAt : row.lastPlayedAt;
   transaction.updateRow('tracks', track.id, {
     playCount: Math.max(playCount, track.playCount),
-    lastPlayedAt: getLatestTime(track),
+    lastPlayedAt: getLatestTime(track.lastPlayedAt, lastPlayedAt),
   });
   transaction.updateRow('albums', album.id, {
-    lastPlayedAt: getLatestTime(album),
+    lastPlayedAt: getLatestTime(album.lastPlayedAt, lastPlayedAt),
   });
 }
 

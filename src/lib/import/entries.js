@@ -3,7 +3,7 @@ import { UserError } from '../errors';
 import { MAX_TRACK_COUNT } from '../limits';
 
 // An export has one row for each note, so it can have more rows than tracks.
-export const MAX_ENTRY_COUNT = MAX_TRACK_COUNT * 2;
+const MAX_ENTRY_COUNT = MAX_TRACK_COUNT * 2;
 
 /**
  * Appends an entry: what one record of a file says about a track or, when `title`

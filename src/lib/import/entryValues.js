@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
+import { memoizeByValue } from '../../utils/collections';
 import { getNoteError } from '../limits';
-import { memoizeByValue } from '../scan/collections';
 import { parseDate } from './dates';
 import { getEntryEntity } from './entries';
 import { parseRating } from './ratingValues';

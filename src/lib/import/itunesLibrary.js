@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../scan/collections';
+import { memoizeByValue } from '../../utils/collections';
 import {
   cleanText,
   UNKNOWN_ALBUM,

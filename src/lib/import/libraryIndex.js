@@ -1,5 +1,9 @@
-import { groupItems } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { groupItems, memoizeByValue } from '../../utils/collections';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
 import { getFileId } from '../export/csvFormat';
 import { hasTracks } from '../library/albumStatus';
 import {
@@ -7,7 +11,6 @@ import {
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
-import { groupInBatches, memoizeByValue } from '../scan/collections';
 import {
   createAlbumMatchKey,
   createArtistMatchKey,

@@ -46,7 +46,7 @@ function matchEntry(entry, rules) {
 }
 
 /**
- * A task that returns `{ entityId, candidateIds, doubt }` for each of `entries`.
+ * A task that returns `{ entityId, candidateIds, doubt, isExact }` for each entry.
  * `entityId` is null unless exactly one row fits. `doubt` is then null without
  * candidates, or else 'several', 'duration', 'position', 'year', 'renamed' or 'untagged'.
  */
@@ -66,14 +66,18 @@ export function* matchEntries(tables, entries) {
   };
   yield* scaleProgress(forEachInBatches(entries, addMatch), 0.2, 0.98);
 
-  // Beside an entry that fits a row exactly, one that differs is a namesake.
-  const rejectNamesake = (match, entryIndex) => {
+  // Beside an entry that fits a row exactly, one that differs names another row.
+  const rejectInexactDuplicate = (match, entryIndex) => {
     const entity = getEntryEntity(entries[entryIndex]);
     if (!match.isExact && exactIds[entity].has(match.entityId)) {
       match.entityId = null;
       match.doubt = entity === 'album' ? 'year' : 'position';
     }
   };
-  yield* scaleProgress(forEachInBatches(matches, rejectNamesake), 0.98, 1);
+  yield* scaleProgress(
+    forEachInBatches(matches, rejectInexactDuplicate),
+    0.98,
+    1,
+  );
   return matches;
 }

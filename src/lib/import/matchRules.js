@@ -13,24 +13,24 @@ import {
 // Encoders and players measure one recording differently by up to this much.
 const DURATION_TOLERANCE_SEC = 3;
 
-// Each comparison returns whether an entry and a row agree, or null when either
+// Each of these returns whether an entry and a row agree, or null when either
 // lacks the value.
-const compareYears = (entry, album) =>
+const matchYears = (entry, album) =>
   entry.year === null || getAlbumYear(album) === null
     ? null
     : entry.year === album.year || entry.year === album.overrideYear;
 
-const compareDurations = (entry, track) =>
+const matchDurations = (entry, track) =>
   entry.durationSec === 0 || track.durationSec === 0
     ? null
     : Math.abs(entry.durationSec - track.durationSec) <= DURATION_TOLERANCE_SEC;
 
-const compareNumbers = (entry, track) =>
+const matchNumbers = (entry, track) =>
   entry.number === 0 || getTrackNumber(track) === 0
     ? null
     : entry.number === track.number || entry.number === track.overrideNumber;
 
-function compareDiscs(entry, track) {
+function matchDiscs(entry, track) {
   const disc = Math.max(entry.disc, splitDiscLabel(entry.album).disc);
   return disc === 0 ? null : disc === track.disc;
 }
@@ -54,10 +54,10 @@ export const createMatchRules = (tables, index) => ({
       index.findFileTracks(entry).map(track => getTrackAlbum(tables, track)),
     isRenamed: (entry, album) =>
       index.hasAlbumTitle(album, entry) || index.hasArtist(album, entry),
-    isConsistent: (entry, album) => compareYears(entry, album) !== false,
+    isConsistent: (entry, album) => matchYears(entry, album) !== false,
     // A reissue has another year too, but an artist can have several self-titled albums.
     findDoubt: (entry, album) =>
-      compareYears(entry, album) === false &&
+      matchYears(entry, album) === false &&
       index.hasArtist(album, { artists: [entry.album] })
         ? 'year'
         : null,
@@ -67,18 +67,18 @@ export const createMatchRules = (tables, index) => ({
     findFileRows: entry =>
       index
         .findFileTracks(entry)
-        .filter(track => compareDurations(entry, track) !== false),
+        .filter(track => matchDurations(entry, track) !== false),
     isRenamed: (entry, track) =>
       track.durationSec > 0 &&
       track.durationSec === entry.durationSec &&
       (index.hasTrackTitle(track, entry) ||
         index.hasAlbumTitle(getTrackAlbum(tables, track), entry)),
     isConsistent: (entry, track) =>
-      compareDurations(entry, track) !== false &&
-      compareNumbers(entry, track) !== false &&
-      compareDiscs(entry, track) !== false,
+      matchDurations(entry, track) !== false &&
+      matchNumbers(entry, track) !== false &&
+      matchDiscs(entry, track) !== false,
     findDoubt(entry, track) {
-      const hasSameDuration = compareDurations(entry, track);
+      const hasSameDuration = matchDurations(entry, track);
       if (hasSameDuration === false) {
         return 'duration';
       }
@@ -87,8 +87,8 @@ export const createMatchRules = (tables, index) => ({
         return 'untagged';
       }
       const hasOtherPosition =
-        compareNumbers(entry, track) === false ||
-        compareDiscs(entry, track) === false;
+        matchNumbers(entry, track) === false ||
+        matchDiscs(entry, track) === false;
       return hasOtherPosition && (isGeneric || !hasSameDuration)
         ? 'position'
         : null;
@@ -96,7 +96,7 @@ export const createMatchRules = (tables, index) => ({
     // A track's year and artist can differ from its album's, so they only break ties.
     tieBreakers: [
       (entry, track) =>
-        compareYears(entry, getTrackAlbum(tables, track)) !== false,
+        matchYears(entry, getTrackAlbum(tables, track)) !== false,
       (entry, track) =>
         track.artistId === null || index.hasArtist(track, entry),
     ],

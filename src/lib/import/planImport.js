@@ -1,6 +1,11 @@
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { incrementCount } from '../../utils/collections';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
+import { getLatestTime } from '../../utils/times';
 import { resolveAlbum } from '../library/overrides';
-import { groupInBatches, incrementCount } from '../scan/collections';
 import { getRow, getRows } from '../tables/table';
 import { getEntryEntity } from './entries';
 import { createValueReader } from './entryValues';
@@ -61,9 +66,7 @@ function collectNewPlays(records, track) {
   let { playCount, lastPlayedAt } = track;
   records.forEach(({ entry }) => {
     playCount = Math.max(playCount, entry.playCount);
-    if (entry.lastPlayedAt > lastPlayedAt) {
-      lastPlayedAt = entry.lastPlayedAt;
-    }
+    lastPlayedAt = getLatestTime(lastPlayedAt, entry.lastPlayedAt);
   });
   return playCount === track.playCount && lastPlayedAt === track.lastPlayedAt
     ? null
@@ -86,7 +89,7 @@ function getListName({ oldValue, newValue, notes, plays }) {
  * - `additions`, `conflicts` and `unchanged` hold one change for each track or album:
  *   `{ id, entity, entityId, oldValue, newValue, ratings, notes, plays }`.
  * - `unmatched`, `ambiguous` and `invalid` hold one record for each entry:
- *   `{ id, entry, entity, rating, error, doubt, candidateIds }`.
+ *   `{ id, entry, entity, entityId, rating, ratedAt, notedAt, error, doubt, candidateIds }`.
  *
  * `options` is `{ scale, dateOrder, chosenIds }`; `chosenIds` maps an entry's id to
  * the candidate that the user chose.

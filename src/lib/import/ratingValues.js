@@ -1,5 +1,5 @@
+import { memoizeByValue } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
-import { memoizeByValue } from '../scan/collections';
 import {
   isValidOverride,
   isValidRating,

@@ -1,11 +1,14 @@
 import { isShallowEqual } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
 import {
   getRatingEventKind,
   updateAlbumSummary,
 } from '../library/albumSummary';
 import { getTrackAlbum } from '../library/overrides';
-import { groupInBatches } from '../scan/collections';
 import { diffTables, getRow } from '../tables/table';
 import { getEventTargetKey, getTargetKey, getTargetValue } from './targets';
 

@@ -1,5 +1,6 @@
 // A joined album keeps its row, and shows its tracks, notes and history under the
 // album that it is joined to. Every join goes through `joinAlbum`, which refuses cycles.
+import { isOverrideEvent } from '../history/replay';
 import { getRow, getRows } from '../tables/table';
 import { getAlbumTracks, getTrackAlbum, resolveAlbum } from './overrides';
 import { applyOverride } from './ratings';
@@ -77,7 +78,7 @@ export function joinAlbumIfEmptied(transaction, albumId, targetAlbumId) {
 const findLastOverrideEvent = (tables, albumId) =>
   getRows(
     tables.timelineEvents,
-    event => event.kind === 'overridden' && event.entityId === albumId,
+    event => isOverrideEvent(event) && event.entityId === albumId,
   ).at(-1);
 
 /** Undoes each copy of the album's override that the user has not changed since. */

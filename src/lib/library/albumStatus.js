@@ -14,3 +14,10 @@ export const isAlbumFullyRated = album =>
 
 export const isAlbumMissing = album =>
   album.missingTrackCount === album.trackIds.length;
+
+/** Whether an imported override hides the computed score of a fully rated album. */
+export const isComputedScoreOffered = album =>
+  album.manualScoreImported &&
+  album.manualScore !== null &&
+  album.computedScore !== null &&
+  isAlbumFullyRated(album);

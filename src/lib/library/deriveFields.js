@@ -12,7 +12,7 @@ import {
   resolveAlbum,
 } from './overrides';
 
-const getChanges = ({ baseTables, tables }, tableName) =>
+const getRowChanges = ({ baseTables, tables }, tableName) =>
   diffTables(baseTables[tableName], tables[tableName]);
 
 // A row with an outdated key is not committed yet, so it is updated without a copy.
@@ -87,9 +87,9 @@ function deriveTrackIds(transaction, album, tracks) {
  */
 export function* deriveFields(transaction, at) {
   const { baseTables, tables } = transaction;
-  const artistChanges = getChanges(transaction, 'artists');
-  const albumChanges = getChanges(transaction, 'albums');
-  const trackChanges = getChanges(transaction, 'tracks');
+  const artistChanges = getRowChanges(transaction, 'artists');
+  const albumChanges = getRowChanges(transaction, 'albums');
+  const trackChanges = getRowChanges(transaction, 'tracks');
 
   yield* scaleProgress(deriveSortKeys(artistChanges, getArtistName), 0, 0.05);
   yield* scaleProgress(deriveSortKeys(albumChanges, getAlbumTitle), 0.05, 0.1);

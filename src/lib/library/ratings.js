@@ -56,6 +56,21 @@ function updateValidatedRow(transaction, tableName, id, changes) {
   transaction.updateRow(tableName, id, changes);
 }
 
+export function insertRatingEvent(
+  transaction,
+  { trackId, oldValue, newValue, at, undated = false },
+) {
+  transaction.insertRow('timelineEvents', {
+    entity: 'track',
+    entityId: trackId,
+    kind: getRatingEventKind(oldValue),
+    oldValue,
+    newValue,
+    at,
+    undated,
+  });
+}
+
 /**
  * Sets or clears a track's rating and writes the track's event. Its album's score
  * and event are left to `updateAlbumSummary`.
@@ -73,10 +88,8 @@ export function writeTrackRating(
     rating,
     ratedAt: rating === null || undated ? null : at,
   });
-  transaction.insertRow('timelineEvents', {
-    entity: 'track',
-    entityId: trackId,
-    kind: getRatingEventKind(track.rating),
+  insertRatingEvent(transaction, {
+    trackId,
     oldValue: track.rating,
     newValue: rating,
     at,

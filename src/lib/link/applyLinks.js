@@ -1,3 +1,4 @@
+import { getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import {
   copyJoinedScore,
@@ -7,7 +8,7 @@ import {
 import { isAlbumMissing } from '../library/albumStatus';
 import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
-import { getLatestTime, mergeEdits, pickFields } from './mergeFields';
+import { mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
 
 const ALBUM_SOURCE_FIELDS = [
@@ -60,7 +61,7 @@ function readLinks(tables, pairs) {
 }
 
 /** Gives `album` the files of `newAlbum`, so that it keeps its id and history. */
-function takeOverAlbum(transaction, album, newAlbum) {
+function replaceAlbumFiles(transaction, album, newAlbum) {
   const getFiles = ({ id }) =>
     getRows(transaction.tables.tracks, track => track.albumId === id);
   // Files that the user moved to other albums still carry the album's tags.
@@ -132,7 +133,7 @@ export function applyLinks(transaction, { pairs, manualScore }, { at }) {
 
   const idsByNewId = mergeTracks(transaction, links, at);
   if (isReplacedBy(album, newAlbum, links.length)) {
-    takeOverAlbum(transaction, album, newAlbum);
+    replaceAlbumFiles(transaction, album, newAlbum);
   } else {
     joinAlbumIfEmptied(transaction, album.id, newAlbum.id);
   }

@@ -9,6 +9,3 @@ export const mergeEdits = (row, newRow, defaults) =>
       row[field] === defaultValue ? newRow[field] : row[field],
     ]),
   );
-
-export const getLatestTime = (left, right) =>
-  left === null || right > left ? right : left;

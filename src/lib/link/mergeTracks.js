@@ -1,12 +1,13 @@
 // Merges each new track into the missing track that takes over its file.
 import { groupItems } from '../../utils/collections';
+import { getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import { compareChronologically, isRatingEvent } from '../history/replay';
-import { getRatingEventKind } from '../library/albumSummary';
 import { getTrackTitle, NO_TRACK_OVERRIDES } from '../library/overrides';
+import { insertRatingEvent } from '../library/ratings';
 import { TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRows } from '../tables/table';
-import { getLatestTime, mergeEdits, pickFields } from './mergeFields';
+import { mergeEdits, pickFields } from './mergeFields';
 
 export const hasRatingConflict = (track, newTrack) =>
   track.rating !== null &&
@@ -85,14 +86,7 @@ function mergeEvents(transaction, idsByNewId, at) {
     const oldValue = ratingEvents.at(-1).newValue;
     const newValue = transaction.requireRow('tracks', trackId).rating;
     if (newValue !== oldValue) {
-      transaction.insertRow('timelineEvents', {
-        entity: 'track',
-        entityId: trackId,
-        kind: getRatingEventKind(oldValue),
-        oldValue,
-        newValue,
-        at,
-      });
+      insertRatingEvent(transaction, { trackId, oldValue, newValue, at });
     }
   });
 }

@@ -16,7 +16,7 @@ import {
 import { formatIntegerField, parseChanges, writeOverride } from './fields';
 import { findAlbums, findOrInsertArtist, getAlbumArtistName } from './lookup';
 import {
-  followDepartedTracks,
+  joinEmptiedAlbum,
   getJoinedAlbums,
   proposeJoin,
   returnTrack,
@@ -141,7 +141,7 @@ export function applyAlbumEdit(
 export function applyAlbumSeparation(transaction, joinedAlbumId, { at }) {
   const album = resolveAlbum(transaction.tables, joinedAlbumId);
   clearAlbumJoin(transaction, joinedAlbumId, at);
-  followDepartedTracks(transaction, album);
+  joinEmptiedAlbum(transaction, album);
 }
 
 /** Clears an album's overrides, separates its joined albums and returns the tracks moved to it. */
@@ -154,6 +154,6 @@ export function clearAlbumEdits(transaction, albumId, { at }) {
     returnTrack(transaction, track, at),
   );
   transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
-  followDepartedTracks(transaction, album);
-  joinedAlbums.forEach(row => followDepartedTracks(transaction, row));
+  joinEmptiedAlbum(transaction, album);
+  joinedAlbums.forEach(row => joinEmptiedAlbum(transaction, row));
 }

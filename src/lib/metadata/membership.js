@@ -44,7 +44,7 @@ export function returnTrack(transaction, track, at) {
 }
 
 /** If every track has left `album`, joins it to the first one's album. Returns whether it did. */
-export function followDepartedTracks(transaction, album) {
+export function joinEmptiedAlbum(transaction, album) {
   const { baseTables, tables } = transaction;
   // The tracks of a joined album are listed on its target.
   const formerTrack = getAlbumTracks(

@@ -28,7 +28,7 @@ import {
   isSameName,
 } from './lookup';
 import {
-  followDepartedTracks,
+  joinEmptiedAlbum,
   getOriginalAlbum,
   proposeJoin,
   returnTrack,
@@ -191,7 +191,7 @@ export function applyTrackEdit(
     transaction.updateRow('tracks', trackId, { overrideAlbumId: target.id });
   }
   if (
-    followDepartedTracks(transaction, album) &&
+    joinEmptiedAlbum(transaction, album) &&
     (existingTarget === null || decision?.usesOwnScore)
   ) {
     copyJoinedScore(transaction, album.id, at);
@@ -233,5 +233,5 @@ export function clearTrackEdits(transaction, trackId, { at }) {
   }
   returnTrack(transaction, track, at);
   transaction.updateRow('tracks', trackId, NO_TRACK_OVERRIDES);
-  followDepartedTracks(transaction, album);
+  joinEmptiedAlbum(transaction, album);
 }

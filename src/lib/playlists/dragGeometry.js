@@ -1,6 +1,8 @@
 // `geometry` describes a drag at its start, in points from the top of the list's
 // viewport: `{ fromIndex, itemCount, rowHeight, rowTop, maxRowTop, scrollOffset }`.
 // `maxRowTop` is the top of a row that just clears the tab bar.
+import { clampNumber } from '../../utils/numbers';
+
 const EDGE_HEIGHT = 56;
 
 // Points per millisecond. The speed rises while a row is held at an edge, so that
@@ -8,9 +10,6 @@ const EDGE_HEIGHT = 56;
 const START_SPEED = 0.4;
 const MAX_SPEED = 12;
 const SPEED_DOUBLING_MS = 800;
-
-const clampNumber = (value, minimum, maximum) =>
-  Math.max(minimum, Math.min(maximum, value));
 
 /** How deep the row is in an edge zone that it moved towards: from -1 (top) to 1 (bottom). */
 export function getEdgeDepth({ rowTop, maxRowTop }, translation) {

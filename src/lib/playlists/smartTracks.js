@@ -1,6 +1,5 @@
-import { memoizeByIdentity } from '../../utils/collections';
+import { memoizeByIdentity, memoizeByValue } from '../../utils/collections';
 import { getAlbumScore } from '../library/overrides';
-import { memoizeByValue } from '../scan/collections';
 import { MAX_RATING, RATING_STEP } from '../scoring';
 import { createColumnIndex } from '../tables/indexes';
 import { forEachRow, getNextId, PAGE_SIZE } from '../tables/table';

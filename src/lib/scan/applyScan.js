@@ -1,7 +1,7 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { assertTrackCount } from '../limits';
 import { updateEmptiedAlbums } from '../metadata/membership';
 import { matchFiles } from './matchFiles';
-import { assertTrackCount } from './trackLimit';
 import { upsertRow, writeGroups } from './writeGroups';
 
 /**
@@ -9,9 +9,9 @@ import { upsertRow, writeGroups } from './writeGroups';
  * result of `groupSourceRecords`, which it does not modify. It returns
  * `{ addedCount, missingCount, returnedCount }`, counting this scan's changes.
  */
-export function* applyScan(transaction, library, areSourceIdsInDoubt, at) {
+export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
   const matches = yield* scaleProgress(
-    matchFiles(transaction.baseTables, library.files, areSourceIdsInDoubt),
+    matchFiles(transaction.baseTables, library.files, areSourceIdsUntrusted),
     0,
     0.4,
   );

@@ -1,8 +1,11 @@
 // Decides which stored album or artist row each scanned one, a group, continues.
-import { groupItems } from '../../utils/collections';
+import {
+  groupItems,
+  incrementCount,
+  memoizeByValue,
+} from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { compareStrings } from '../text';
-import { incrementCount, memoizeByValue } from './collections';
 
 /** Counts, for each row id, its tracks in each group. The null group holds the missing ones. */
 export function createVoteCounter() {
@@ -48,7 +51,7 @@ function listClaims(row, votes, getKey, hasSameName) {
 }
 
 // A row whose tags did not change keeps its group, so that a merge can be undone.
-const compareRivalClaims = (left, right) =>
+const compareConflictingClaims = (left, right) =>
   right.isSameKey - left.isSameKey ||
   right.count - left.count ||
   left.row.id - right.row.id;
@@ -83,7 +86,7 @@ export function* assignRows({
   }
 
   const getClaims = memoizeByValue(() => ({ majority: [], minority: [] }));
-  const vacantRows = [];
+  const unusedRows = [];
   yield* forEachInBatches(rows, row => {
     const votes = getVotes(row.id);
     const claims = listClaims(row, votes, getKey, hasSameName);
@@ -91,16 +94,16 @@ export function* assignRows({
       getClaims(claim.group)[index === 0 ? 'majority' : 'minority'].push(claim),
     );
     if (isNameUnique ? claims.length === 0 : votes.size === 0) {
-      vacantRows.push(row);
+      unusedRows.push(row);
     }
   });
 
-  const vacantRowsByKey = groupItems(vacantRows, getKey);
+  const unusedRowsByKey = groupItems(unusedRows, getKey);
   const assignVacantRow = group =>
-    vacantRowsByKey.get(group.key)?.forEach(row => assignRow({ row, group }));
+    unusedRowsByKey.get(group.key)?.forEach(row => assignRow({ row, group }));
 
   yield* forEachInBatches(groups, group => {
-    const claims = getClaims(group).majority.sort(compareRivalClaims);
+    const claims = getClaims(group).majority.sort(compareConflictingClaims);
     const claim =
       claims.find(({ row }) => isOriginOf(row, claims[0].row)) ?? claims[0];
     if (claim !== undefined) {
@@ -111,17 +114,17 @@ export function* assignRows({
     }
   });
   // A row that lost its majority group follows another, its own name first.
-  const openGroups = groups.filter(group => !rowIdsByGroup.has(group));
-  const minorityClaims = openGroups
+  const unassignedGroups = groups.filter(group => !rowIdsByGroup.has(group));
+  const minorityClaims = unassignedGroups
     .flatMap(group => getClaims(group).minority)
     .sort(
       (left, right) =>
-        compareRivalClaims(left, right) ||
+        compareConflictingClaims(left, right) ||
         compareGroups(left.group, right.group),
     );
   minorityClaims.filter(claim => claim.isSameKey).forEach(assignRow);
-  openGroups
-    .filter(group => vacantRowsByKey.has(group.key))
+  unassignedGroups
+    .filter(group => unusedRowsByKey.has(group.key))
     .sort(compareGroups)
     .forEach(assignVacantRow);
   minorityClaims.forEach(assignRow);

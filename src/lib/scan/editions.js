@@ -1,8 +1,11 @@
 // Separates albums that share an artist and a title. A different directory or
 // year separates nothing unless the track numbers also repeat.
-import { groupItems } from '../../utils/collections';
+import {
+  findMostFrequent,
+  groupItems,
+  hasSingleValue,
+} from '../../utils/collections';
 import { compareStrings, foldText } from '../text';
-import { findCommonest, hasSingleValue } from './collections';
 import { getPosition } from './numbers';
 
 // Bounds the comparisons among thousands of directories of untagged files.
@@ -26,7 +29,7 @@ const createEdition = (key, files) =>
   addFiles(
     {
       key: String(key),
-      year: findCommonest(files, getFileYear),
+      year: findMostFrequent(files, getFileYear),
       hasFirstTrack: files.some(file => file.number === 1),
       files: [],
       filesByPosition: new Map(),

@@ -1,14 +1,17 @@
-import { groupItems } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
-import { getAlbumArtistKey, inferAlbumArtists } from './albumArtists';
 import {
-  findCommonest,
+  findMostFrequent,
   findHighestCount,
-  groupInBatches,
+  groupItems,
   hasSingleValue,
   incrementCount,
   memoizeByValue,
-} from './collections';
+} from '../../utils/collections';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
+import { getAlbumArtistKey, inferAlbumArtists } from './albumArtists';
 import { getFileYear, splitEditions } from './editions';
 import { joinKeys, UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from './names';
 import { normalizeRecords } from './normalizeRecords';
@@ -53,9 +56,9 @@ function createAlbum(files, getArtist) {
   const album = {
     key: joinKeys(artist.key, titleKey),
     titleKey,
-    title: findCommonest(files, file => file.tags.albumTitle),
+    title: findMostFrequent(files, file => file.tags.albumTitle),
     artist,
-    year: findCommonest(files, getFileYear),
+    year: findMostFrequent(files, getFileYear),
     artworkUri:
       files.find(file => file.artworkUri !== null)?.artworkUri ?? null,
     files,

@@ -1,5 +1,8 @@
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
-import { groupInBatches } from './collections';
+import {
+  forEachInBatches,
+  groupInBatches,
+  scaleProgress,
+} from '../../utils/tasks';
 import {
   createAlbumComparator,
   createCorrectedTitleRule,
@@ -55,7 +58,7 @@ function* detectReassignedIds(storedSongs, scannedSongs) {
   return isIdOnOtherSong || unrelatedExcess > 0;
 }
 
-function* applyRules(storedSongs, scannedSongs, tracks, areSourceIdsInDoubt) {
+function* applyRules(storedSongs, scannedSongs, tracks, areSourceIdsUntrusted) {
   function* pairByRules(rules) {
     for (const rule of rules) {
       yield* pairSongs(storedSongs, scannedSongs, rule);
@@ -73,12 +76,12 @@ function* applyRules(storedSongs, scannedSongs, tracks, areSourceIdsInDoubt) {
   yield* pairByRules(createSameSongRules(getAlbumSimilarity));
 
   if (hasUnmatchedPair(storedSongs, scannedSongs)) {
-    const isInDoubt =
-      areSourceIdsInDoubt ||
+    const hasUntrustedIds =
+      areSourceIdsUntrusted ||
       (yield* detectReassignedIds(storedSongs, scannedSongs));
     yield* pairByRules([
       createCorrectedTitleRule(getAlbumSimilarity),
-      ...createRetaggedRules(isInDoubt, getAlbumSimilarity),
+      ...createRetaggedRules(hasUntrustedIds, getAlbumSimilarity),
     ]);
   }
 }
@@ -87,7 +90,7 @@ function* applyRules(storedSongs, scannedSongs, tracks, areSourceIdsInDoubt) {
  * A task that matches scanned `files` to stored tracks, one to one. It returns
  * `{ storedLibrary, tracksByFile, unmatchedTracks }`.
  */
-export function* matchFiles(tables, files, areSourceIdsInDoubt) {
+export function* matchFiles(tables, files, areSourceIdsUntrusted) {
   const storedLibrary = createStoredLibrary(tables);
   const { tracks } = storedLibrary;
   const tracksByFile = new Map();
@@ -137,7 +140,7 @@ export function* matchFiles(tables, files, areSourceIdsInDoubt) {
     0.7,
   );
   yield* scaleProgress(
-    applyRules(storedSongs, scannedSongs, tracks, areSourceIdsInDoubt),
+    applyRules(storedSongs, scannedSongs, tracks, areSourceIdsUntrusted),
     0.8,
     0.8,
   );

@@ -1,7 +1,6 @@
 // The rules of docs/scanning.md, as `{ getKey, canPair }` for `pairSongs`.
-import { groupItems } from '../../utils/collections';
+import { groupItems, memoizeByValue } from '../../utils/collections';
 import { foldText } from '../text';
-import { memoizeByValue } from './collections';
 import { hasYearConflict } from './editions';
 import {
   joinKeys,
@@ -152,7 +151,7 @@ function hasUnchangedField(stored, scanned) {
   );
 }
 
-export function createRetaggedRules(areSourceIdsInDoubt, getAlbumSimilarity) {
+export function createRetaggedRules(areSourceIdsUntrusted, getAlbumSimilarity) {
   // A reassigned id can land on another album's "Intro" of similar length.
   const isCertainPair = (stored, scanned) =>
     stored.titleKey === scanned.titleKey &&
@@ -161,7 +160,7 @@ export function createRetaggedRules(areSourceIdsInDoubt, getAlbumSimilarity) {
       hasSamePath(stored, scanned) ||
       getAlbumSimilarity(stored, scanned) > 1);
   const isTrustedPair = (stored, scanned) =>
-    !areSourceIdsInDoubt &&
+    !areSourceIdsUntrusted &&
     !stored.source.missing &&
     hasSameTitleOrDuration(stored, scanned) &&
     hasUnchangedField(stored, scanned) &&

@@ -1,6 +1,6 @@
 // Clean-up of titles and artist credits, and the keys that compare them.
 import { MAX_NAME_LENGTH } from '../limits';
-import { foldText } from '../text';
+import { foldText, truncateText } from '../text';
 import { splitDiscLabel } from './discLabels';
 
 export const UNKNOWN_ARTIST = 'Unknown Artist';
@@ -17,7 +17,6 @@ const ABSENT_TAG = '<unknown>';
 const NON_PRINTABLE_ASCII_PATTERN = /[^ -~]/;
 // eslint-disable-next-line no-control-regex
 const BLANK_PATTERN = /[\s\u0000-\u001f\u007f-\u009f\u200b]+/g;
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 /**
  * Returns a raw tag as one trimmed NFC line of at most `MAX_NAME_LENGTH` code
@@ -32,10 +31,7 @@ export function cleanText(value) {
       ? value.normalize('NFC').replace(BLANK_PATTERN, ' ').trim()
       : value.trim();
   if (text.length > MAX_NAME_LENGTH) {
-    return text
-      .slice(0, MAX_NAME_LENGTH)
-      .replace(TRAILING_HIGH_SURROGATE_PATTERN, '')
-      .trim();
+    return truncateText(text, MAX_NAME_LENGTH).trim();
   }
   return text.length === ABSENT_TAG.length && text.toLowerCase() === ABSENT_TAG
     ? ''
@@ -65,7 +61,7 @@ export function removeFeaturedArtists(credit) {
 }
 
 /** "Long Winter (Disc 2)" becomes "Long Winter". A title that is only a label is kept. */
-export const removeDiscSuffix = albumTitle =>
+const removeDiscSuffix = albumTitle =>
   splitDiscLabel(albumTitle).text || albumTitle;
 
 /** Equal for spellings that differ in case, accents, spacing or Unicode form. */

@@ -1,6 +1,6 @@
+import { memoizeByValue } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { foldText } from '../text';
-import { memoizeByValue } from './collections';
 import { splitDiscLabel } from './discLabels';
 import {
   cleanText,

@@ -1,6 +1,5 @@
-import { forEachInBatches } from '../../utils/tasks';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { compareStrings } from '../text';
-import { groupInBatches } from './collections';
 import { countCommonSegments, getExtension } from './paths';
 
 // A larger bucket is partitioned by these keys, which avoids quadratic work.

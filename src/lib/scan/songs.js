@@ -1,8 +1,7 @@
 // A song is a stored track or a scanned file, in the one shape that matching compares.
 import { groupItems } from '../../utils/collections';
-import { forEachInBatches } from '../../utils/tasks';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { foldText } from '../text';
-import { groupInBatches } from './collections';
 import { createMatchKey, isGenericTitleKey, joinKeys } from './names';
 import { getPosition } from './numbers';
 import { getBaseName, getDirectory, splitDiscDirectory } from './paths';

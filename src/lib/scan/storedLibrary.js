@@ -1,5 +1,5 @@
+import { memoizeByValue } from '../../utils/collections';
 import { getRow, getRows } from '../tables/table';
-import { memoizeByValue } from './collections';
 import { createAlbumMatchKey, createMatchKey, joinKeys } from './names';
 
 /** A view of the source-side values in `tables`, before overrides and joins. */

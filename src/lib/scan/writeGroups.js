@@ -1,8 +1,8 @@
+import { findHighestCount } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
 import { getRows } from '../tables/table';
 import { assignRows } from './assignRows';
-import { findHighestCount } from './collections';
 import { countVotes } from './countVotes';
 import { UNKNOWN_ALBUM_KEY } from './names';
 

@@ -25,7 +25,7 @@ export const ROW_FACTORIES = {
     joinedAlbumId: null,
     // A scan set joinedAlbumId, because every track was re-tagged into that album.
     joinedByScan: false,
-    // That scan also copied manualScore to the joined album.
+    // The join copied manualScore to its target; separating undoes the copy.
     manualScoreCopied: false,
     manualScore: null,
     manualScoreImported: false,
@@ -109,7 +109,7 @@ export const ROW_FACTORIES = {
   }),
 };
 
-// `deriveFields` maintains these. No other code writes them.
+// Only `deriveFields` and `updateAlbumSummary` write these.
 const DERIVED_FIELDS = [
   'sortKey',
   'computedScore',
@@ -119,23 +119,17 @@ const DERIVED_FIELDS = [
   'trackIds',
 ];
 
-const pickDefaults = includeField =>
-  Object.fromEntries(
-    Object.entries(ROW_FACTORIES).map(([tableName, createRow]) => [
-      tableName,
-      Object.fromEntries(
-        Object.entries(createRow()).filter(([field]) => includeField(field)),
-      ),
-    ]),
-  );
+const isWritableField = field =>
+  field !== 'id' && !DERIVED_FIELDS.includes(field);
 
 /** The default values of each table, without `id` and the derived fields. */
-export const ROW_DEFAULTS = pickDefaults(
-  field => field !== 'id' && !DERIVED_FIELDS.includes(field),
-);
-
-export const DERIVED_ROW_DEFAULTS = pickDefaults(field =>
-  DERIVED_FIELDS.includes(field),
+export const ROW_DEFAULTS = Object.fromEntries(
+  Object.entries(ROW_FACTORIES).map(([tableName, createRow]) => [
+    tableName,
+    Object.fromEntries(
+      Object.entries(createRow()).filter(([field]) => isWritableField(field)),
+    ),
+  ]),
 );
 
 /** The fields of a track that describe its file. Only a scan or a link writes them. */

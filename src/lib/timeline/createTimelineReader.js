@@ -9,7 +9,7 @@ import {
   mergeEntry,
 } from './entries';
 
-function getLatestTime(page) {
+function getLatestEventTime(page) {
   let latestTime = Number.MIN_SAFE_INTEGER;
   for (let rowIndex = page.length - 1; rowIndex >= 0; rowIndex--) {
     const event = page[rowIndex];
@@ -35,7 +35,7 @@ export function createPageIndex() {
     summaryTable = events.map((page, id) =>
       summaryTable[id]?.[0].page === page
         ? summaryTable[id]
-        : [{ id, page, latestTime: getLatestTime(page) }],
+        : [{ id, page, latestTime: getLatestEventTime(page) }],
     );
     return sortSummaries(summaryTable);
   };

@@ -1,11 +1,12 @@
 import { deleteDocumentCopies, pickFile, saveFile } from './documents';
+import { formatFileUri } from './paths';
 import {
   deletePrivateFile,
   deletePrivateFiles,
   findPrivateFile,
   replacePrivateFile,
 } from './privateFiles';
-import { formatFileUri, readTextFile, writeTextFile } from './textFiles';
+import { readTextFile, writeTextFile } from './textFiles';
 import { downloadFile, uploadFile } from './transfers';
 
 export function createFileSystem() {

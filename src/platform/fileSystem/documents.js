@@ -4,12 +4,8 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import {
-  deletePath,
-  formatFileUri,
-  readTextFile,
-  writeTextFile,
-} from './textFiles';
+import { deletePath, formatFileUri } from './paths';
+import { readTextFile, writeTextFile } from './textFiles';
 
 const getExportDirectoryPath = () => `${RNFS.CachesDirectoryPath}/exports`;
 

@@ -7,7 +7,7 @@ import {
   createPrivateDirectory,
   getPrivateDirectoryPath,
 } from '../privateDirectory';
-import { deletePath } from './textFiles';
+import { deletePath } from './paths';
 
 const getDirectoryPath = () => getPrivateDirectoryPath('files');
 

@@ -52,14 +52,3 @@ export async function readTextFile(uri) {
   }
   return text.startsWith('\ufeff') ? text.slice(1) : text;
 }
-
-export function formatFileUri(path) {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-}
-
-/** Deletes a file, or a directory recursively. Succeeds when it is absent. */
-export async function deletePath(path) {
-  if (await RNFS.exists(path)) {
-    await RNFS.unlink(path);
-  }
-}

@@ -1,5 +1,5 @@
 import { CloudErrorCode } from '../../api/CloudError';
-import { MAX_FILE_BYTE_COUNT } from '../../lib/limits';
+import { MAX_FILE_SIZE_MB } from '../../lib/limits';
 
 /** The text that the user sees for each CloudErrorCode. */
 export const CLOUD_ERROR_MESSAGES = {
@@ -28,7 +28,7 @@ export const CLOUD_ERROR_MESSAGES = {
   [CloudErrorCode.CONFLICT]:
     'Another phone has just backed up to this account. Try again to compare the two.',
   [CloudErrorCode.NO_BACKUP]: 'This account has no backup yet.',
-  [CloudErrorCode.TOO_LARGE]: `The backup is over the ${MAX_FILE_BYTE_COUNT / 2 ** 20} MB limit.`,
+  [CloudErrorCode.TOO_LARGE]: `The backup is over the ${MAX_FILE_SIZE_MB} MB limit.`,
   [CloudErrorCode.FILE_ERROR]:
     'This phone’s storage may be full. Free some space and try again.',
 };

@@ -1,14 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
+import {
+  tablesChanged,
+  tablesReplaced,
+  WriteCause,
+} from '../tables/tablesSlice';
 
-export const REMINDER_DELAY_MS = 30 * 24 * 60 * 60 * 1000;
+const REMINDER_DELAY_MS = 30 * 24 * 60 * 60 * 1000;
 
 export const backupSlice = createSlice({
   name: 'backup',
   initialState: {
     // A copy of the session's `{ uid, email }`; `refreshAccount` updates it.
     account: null,
-    // `{ name, stepLabel, progress, isCancelled }` of the running backup or restore.
+    // `{ name, stepLabel, progress, isCanceled }` of the running backup or restore.
     operation: null,
     // `{ operationName, title, detail }` of the last operation, if it failed.
     failure: null,
@@ -39,7 +43,7 @@ export const backupSlice = createSlice({
         name,
         stepLabel: null,
         progress: 0,
-        isCancelled: false,
+        isCanceled: false,
       };
       state.failure = null;
     },
@@ -66,14 +70,14 @@ export const backupSlice = createSlice({
       state.account = null;
       state.persisted.snapshots = [];
       if (state.operation !== null) {
-        state.operation.isCancelled = true;
+        state.operation.isCanceled = true;
       }
     },
   },
   extraReducers: builder =>
     builder
       .addCase(tablesChanged, ({ persisted }, { payload: { cause, at } }) => {
-        if (cause !== 'scan') {
+        if (cause !== WriteCause.SCAN) {
           persisted.firstChangeAt ??= at;
         }
       })

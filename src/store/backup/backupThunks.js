@@ -1,19 +1,17 @@
 import dayjs from 'dayjs';
 import { createCloudClients } from '../../api/cloudClients';
 import { countUserData } from '../../lib/backup/countUserData';
+import { FILE_SAVE_MESSAGE, rethrowWithMessage } from '../../lib/errors';
 import { waitForHydration } from '../storage/thunks';
 import {
   backupFinished,
   selectAccount,
   selectIsKnownCloudBackup,
 } from './backupSlice';
-import {
-  createOperationThunk,
-  loadBackupFormat,
-  rethrowWithMessage,
-} from './createOperationThunk';
+import { createOperationThunk } from './createOperationThunk';
+import { loadBackupFormat } from './loadBackupFormat';
 
-const failureTitle = 'No backup was made';
+const FAILURE_TITLE = 'No backup was made';
 
 async function readTables({ dispatch, getState, clock }) {
   await dispatch(waitForHydration());
@@ -34,7 +32,7 @@ function recordBackup({ dispatch, getState }, { tables, createdAt }, changes) {
 
 /** Resolves to `{ createdAt }`, or to null when no file was saved. */
 export const saveBackupFile = createOperationThunk(
-  { name: 'saveBackupFile', failureTitle },
+  { name: 'saveBackupFile', failureTitle: FAILURE_TITLE },
   async context => {
     const source = await readTables(context);
     const chunks = await serializeTables(context, source);
@@ -46,11 +44,7 @@ export const saveBackupFile = createOperationThunk(
           mimeType: 'application/json',
           chunks,
         })
-        .catch(
-          rethrowWithMessage(
-            'The file couldn’t be saved. Free some space or choose another folder.',
-          ),
-        );
+        .catch(rethrowWithMessage(FILE_SAVE_MESSAGE));
     });
     return isSaved
       ? recordBackup(context, source, { lastFileBackupAt: source.createdAt })
@@ -64,7 +58,7 @@ export const saveBackupFile = createOperationThunk(
  * unknown to this install, or that holds more ratings or notes.
  */
 export const backUpToCloud = createOperationThunk(
-  { name: 'backUpToCloud', failureTitle },
+  { name: 'backUpToCloud', failureTitle: FAILURE_TITLE },
   async (context, { confirmOverwrite }) => {
     const { getInstance, getState, runStep } = context;
     const { backupClient } = getInstance(createCloudClients);

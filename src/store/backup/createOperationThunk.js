@@ -1,6 +1,10 @@
 import { CloudError, CloudErrorCode } from '../../api/CloudError';
-import { UserError } from '../../lib/errors';
-import { runInSlices, yieldToEventLoop } from '../../utils/tasks';
+import { getUserMessage, UserError } from '../../lib/errors';
+import {
+  runInSlices,
+  throttleProgress,
+  yieldToEventLoop,
+} from '../../utils/tasks';
 import { CLOUD_ERROR_MESSAGES } from '../account/cloudErrorMessages';
 import { refreshAccount } from '../account/thunks';
 import { assertUnlocked } from '../lock/guards';
@@ -26,8 +30,6 @@ const DATA_ERROR_CODES = [
   CloudErrorCode.TOO_LARGE,
 ];
 
-const MIN_PROGRESS_STEP = 0.02;
-
 function describeFailure(error, title) {
   if (error instanceof CloudError) {
     return {
@@ -35,11 +37,7 @@ function describeFailure(error, title) {
       detail: CLOUD_ERROR_MESSAGES[error.code],
     };
   }
-  if (error instanceof UserError) {
-    return { title, detail: error.message };
-  }
-  console.error(error);
-  return { title, detail: 'Something went wrong. Please try again.' };
+  return { title, detail: getUserMessage(error) };
 }
 
 function createStepRunner(dispatch, getState) {
@@ -51,24 +49,20 @@ function createStepRunner(dispatch, getState) {
   /** Throws once a wipe has started, so that no earlier data outlives it. */
   function assertActive() {
     assertTablesGeneration(getState(), generation);
-    if (selectOperation(getState()).isCancelled) {
+    if (selectOperation(getState()).isCanceled) {
       throw new UserError('Your data was erased meanwhile.');
     }
   }
 
   /** Shows `stepLabel` and the progress of `startStep(onProgress)` until it resolves. */
   async function runStep(stepLabel, startStep) {
-    let reportedProgress = 0;
     reportProgress(stepLabel, 0);
     // Lets the label render before a step that starts with a long native call.
     await yieldToEventLoop();
     assertActive();
-    const result = await startStep(progress => {
-      if (progress >= reportedProgress + MIN_PROGRESS_STEP) {
-        reportedProgress = progress;
-        reportProgress(stepLabel, progress);
-      }
-    });
+    const result = await startStep(
+      throttleProgress(progress => reportProgress(stepLabel, progress)),
+    );
     reportProgress(null, 0);
     assertActive();
     return result;
@@ -111,11 +105,3 @@ export function createOperationThunk({ name, failureTitle }, runOperation) {
     }
   };
 }
-
-/** Returns a rejection handler that rethrows its error as a UserError. */
-export const rethrowWithMessage = message => cause => {
-  throw new UserError(message, { cause });
-};
-
-// The format and its schemas are evaluated on first use, not at launch.
-export const loadBackupFormat = () => require('../../lib/backup/backupFile');

@@ -1,10 +1,9 @@
 import { countUserData } from '../../lib/backup/countUserData';
-import { UserError } from '../../lib/errors';
+import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { selectHasWriteError, selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { tablesReplaced } from '../tables/tablesSlice';
 import { selectBackupRecord, selectSnapshots } from './backupSlice';
-import { rethrowWithMessage } from './createOperationThunk';
 import {
   deleteSnapshotFile,
   getUnusedFileName,

@@ -1,17 +1,14 @@
 import { createCloudClients } from '../../api/cloudClients';
 import { countUserData } from '../../lib/backup/countUserData';
-import { UserError } from '../../lib/errors';
+import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { assertFileSize } from '../../lib/limits';
 import { createEmptyTables } from '../../lib/tables/schema';
 import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { selectAccount, selectSnapshots } from './backupSlice';
-import {
-  createOperationThunk,
-  loadBackupFormat,
-  rethrowWithMessage,
-} from './createOperationThunk';
+import { createOperationThunk } from './createOperationThunk';
+import { loadBackupFormat } from './loadBackupFormat';
 import { replaceUserData } from './replaceUserData';
 import { readSnapshotFile } from './snapshotFiles';
 

@@ -1,5 +1,9 @@
 import dayjs from 'dayjs';
-import { UserError } from '../../lib/errors';
+import {
+  FILE_SAVE_MESSAGE,
+  rethrowWithMessage,
+  UserError,
+} from '../../lib/errors';
 import { runInSlices } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import {
@@ -47,10 +51,7 @@ export const saveExport =
     }
     const date = dayjs(clock.getTime()).format('YYYY-MM-DD');
     const name = `verso-${exportName}-${date}.${extension}`;
-    return fileSystem.saveFile({ name, mimeType, chunks }).catch(cause => {
-      throw new UserError(
-        'The file couldn’t be saved. Free some space or choose another folder.',
-        { cause },
-      );
-    });
+    return fileSystem
+      .saveFile({ name, mimeType, chunks })
+      .catch(rethrowWithMessage(FILE_SAVE_MESSAGE));
   };

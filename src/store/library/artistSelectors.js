@@ -1,15 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { hasTracks, isAlbumMissing } from '../../lib/library/albumStatus';
+import { hasTracks } from '../../lib/library/albumStatus';
+import { createCatalogue } from '../../lib/library/artistSummary';
 import {
   compareAlbumsByRank,
   compareAlbumsByYear,
 } from '../../lib/library/order';
-import {
-  getAlbumArtist,
-  getAlbumScore,
-  resolveArtist,
-} from '../../lib/library/overrides';
-import { computeAverageScore } from '../../lib/scoring';
+import { getAlbumArtist, resolveArtist } from '../../lib/library/overrides';
 import { getRows } from '../../lib/tables/table';
 import {
   groupItems,
@@ -19,24 +15,6 @@ import {
 import { selectIsLocked } from '../lock/lockSlice';
 
 const NO_ALBUMS = Object.freeze([]);
-
-function createCatalogue(artist, albums) {
-  const scores = albums.map(getAlbumScore).filter(score => score !== null);
-  return {
-    id: artist.id,
-    sortKey: artist.sortKey,
-    albums,
-    artworkUri:
-      albums.find(album => album.artworkUri !== null)?.artworkUri ?? null,
-    averageScore: computeAverageScore(scores),
-    ratedAlbumCount: scores.length,
-    lastPlayedAt: albums.reduce(
-      (time, album) => Math.max(time, album.lastPlayedAt ?? 0),
-      0,
-    ),
-    missing: albums.every(isAlbumMissing),
-  };
-}
 
 const cataloguesByArtist = new WeakMap();
 

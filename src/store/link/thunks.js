@@ -6,8 +6,9 @@ import {
 import { runInSlices } from '../../utils/tasks';
 import { waitForHydration } from '../storage/thunks';
 import { createWriteThunk } from '../tables/createWriteThunk';
+import { WriteCause } from '../tables/tablesSlice';
 
-export const linkFiles = createWriteThunk('linkFiles', applyLinks, {
+export const linkFiles = createWriteThunk(WriteCause.LINK_FILES, applyLinks, {
   isProtected: true,
 });
 

@@ -1,5 +1,5 @@
 import { createNextState } from '@reduxjs/toolkit';
-import { tablesChanged } from '../tables/tablesSlice';
+import { tablesChanged, WriteCause } from '../tables/tablesSlice';
 
 const replaceTrackIds = createNextState((playback, idsByNewId) => {
   const getTrackId = trackId => idsByNewId.get(trackId) ?? trackId;
@@ -20,7 +20,8 @@ export const withLinkedTracks = ({ reducerPath, reducer }) => ({
   reducerPath,
   reducer(state, action) {
     const playback = reducer(state, action);
-    return tablesChanged.match(action) && action.payload.cause === 'linkFiles'
+    return tablesChanged.match(action) &&
+      action.payload.cause === WriteCause.LINK_FILES
       ? replaceTrackIds(playback, action.payload.result)
       : playback;
   },

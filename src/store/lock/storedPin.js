@@ -1,4 +1,4 @@
-import { UserError } from '../../lib/errors';
+import { rethrowWithMessage } from '../../lib/errors';
 import { createPinRecord } from '../../lib/lock/pinRecord';
 import {
   selectHasWriteError,
@@ -37,11 +37,9 @@ export const writeStoredPin =
   pin =>
   async (dispatch, _getState, { random, secureStorage }) => {
     const record = createPinRecord(pin, random);
-    try {
-      await secureStorage.setItem(PIN_KEY, JSON.stringify(record));
-    } catch (cause) {
-      throw new UserError('Your PIN couldn’t be saved. Try again.', { cause });
-    }
+    await secureStorage
+      .setItem(PIN_KEY, JSON.stringify(record))
+      .catch(rethrowWithMessage('Your PIN couldn’t be saved. Try again.'));
     dispatch(pinStatusChanged('present'));
   };
 

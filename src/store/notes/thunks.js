@@ -1,19 +1,18 @@
 import { insertNote, updateNote } from '../../lib/library/notes';
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
+import { truncateText } from '../../lib/text';
 import { createWriteThunk } from '../tables/createWriteThunk';
-
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** The start of `body` that fits one note. It ends between words where it can. */
 function truncateNoteBody(body) {
   if (body.length <= MAX_NOTE_LENGTH) {
     return body;
   }
-  const part = body.slice(0, MAX_NOTE_LENGTH);
+  const part = truncateText(body, MAX_NOTE_LENGTH);
   const breakIndex = Math.max(part.lastIndexOf(' '), part.lastIndexOf('\n'));
   return breakIndex > MAX_NOTE_LENGTH / 2
     ? part.slice(0, breakIndex + 1)
-    : part.replace(TRAILING_HIGH_SURROGATE, '');
+    : part;
 }
 
 /** Splits `body` into the non-blank bodies of one or more notes. */

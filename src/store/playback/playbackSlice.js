@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
+import {
+  tablesChanged,
+  tablesReplaced,
+  WriteCause,
+} from '../tables/tablesSlice';
 
 const initialState = {
   trackId: null,
@@ -108,7 +112,7 @@ export const playbackSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
-        if (cause === 'recordPlayStart') {
+        if (cause === WriteCause.RECORD_PLAY_START) {
           state.playEventId = result;
         }
       })

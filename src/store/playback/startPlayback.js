@@ -3,13 +3,13 @@ import { startPlaybackService } from '../../playback/startPlaybackService';
 import { selectPreference } from '../preferences/preferencesSlice';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { readCursor, writeCursor } from './cursorStorage';
-import { recordPlayCompletion, recordPlayStart } from './history';
 import {
   cursorRestored,
   playbackFailed,
   playbackPaused,
   playbackResumed,
 } from './playbackSlice';
+import { recordPlayCompletion, recordPlayStart } from './playThunks';
 import { selectIsTrackPlayable, selectPlayerTarget } from './selectors';
 import { getPlaybackSession } from './session';
 import { seekToPosition, skipToNext, skipToPrevious } from './thunks';

@@ -4,7 +4,7 @@ import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
 import { getRow } from '../../lib/tables/table';
 import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
-import { selectAreSourceIdsInDoubt } from '../scan/scanSlice';
+import { selectAreSourceIdsUntrusted } from '../scan/scanSlice';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
@@ -78,7 +78,7 @@ const startQueue = selectQueue => async (dispatch, getState) => {
     await dispatch(waitForHydration());
   }
   // Until a scan has matched it, a restored `sourceId` can name another song's file.
-  if (selectAreSourceIdsInDoubt(getState())) {
+  if (selectAreSourceIdsUntrusted(getState())) {
     await dispatch(scanLibrary());
   }
   const state = getState();

@@ -1,36 +1,20 @@
-import { UserError } from '../../lib/errors';
-import { getNameError, MAX_RULE_COUNT } from '../../lib/limits';
 import { POSITION_STEP, positionItem } from '../../lib/playlists/positions';
-import { isValidRule, SMART_ORDERS } from '../../lib/playlists/smartRules';
+import {
+  assertSmartCriteria,
+  parsePlaylistName,
+} from '../../lib/playlists/validation';
 import { getRow } from '../../lib/tables/table';
 import { createWriteThunk } from '../tables/createWriteThunk';
 import { selectAbsentTrackIds, selectPlaylistItems } from './selectors';
-
-function parseName(name) {
-  const message = getNameError(name);
-  if (message !== null) {
-    throw new UserError(message);
-  }
-  return name.trim();
-}
-
-function assertSmartCriteria(rules, order) {
-  if (rules.length > MAX_RULE_COUNT) {
-    throw new UserError(`A playlist can have at most ${MAX_RULE_COUNT} rules.`);
-  }
-  if (!rules.every(isValidRule) || !SMART_ORDERS.includes(order)) {
-    throw new RangeError(
-      `rules and order must be valid, received ${JSON.stringify({ rules, order })}`,
-    );
-  }
-}
 
 /** Resolves to the id of a new, empty manual playlist. */
 export const createPlaylist = createWriteThunk(
   'createPlaylist',
   (transaction, name, { at }) =>
-    transaction.insertRow('playlists', { name: parseName(name), createdAt: at })
-      .id,
+    transaction.insertRow('playlists', {
+      name: parsePlaylistName(name),
+      createdAt: at,
+    }).id,
 );
 
 /** Updates the smart playlist `playlistId`, or creates one. Resolves to its id. */
@@ -38,7 +22,12 @@ export const saveSmartPlaylist = createWriteThunk(
   'saveSmartPlaylist',
   (transaction, { playlistId = null, name, rules, order }, { at }) => {
     assertSmartCriteria(rules, order);
-    const fields = { type: 'smart', name: parseName(name), rules, order };
+    const fields = {
+      type: 'smart',
+      name: parsePlaylistName(name),
+      rules,
+      order,
+    };
     const playlist =
       playlistId === null
         ? transaction.insertRow('playlists', { ...fields, createdAt: at })
@@ -50,7 +39,9 @@ export const saveSmartPlaylist = createWriteThunk(
 export const renamePlaylist = createWriteThunk(
   'renamePlaylist',
   (transaction, { playlistId, name }) => {
-    transaction.updateRow('playlists', playlistId, { name: parseName(name) });
+    transaction.updateRow('playlists', playlistId, {
+      name: parsePlaylistName(name),
+    });
   },
 );
 

@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
+import {
+  tablesChanged,
+  tablesReplaced,
+  WriteCause,
+} from '../tables/tablesSlice';
 
 const CLOSED_STATE = {
   // `{ id, name, progress }` of the running step: 'read', 'plan' or 'apply'.
@@ -52,11 +56,11 @@ export const ratingImportSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(tablesChanged, (state, { payload }) => {
-        if (payload.cause === 'applyImport') {
+        if (payload.cause === WriteCause.APPLY_IMPORT) {
           const { fileName, oldTables } = payload.result;
           const newTables = payload.tables;
           state.undoData = Object.freeze({ fileName, oldTables, newTables });
-        } else if (payload.cause === 'undoImport') {
+        } else if (payload.cause === WriteCause.UNDO_IMPORT) {
           state.undoData = null;
           state.appliedCounts = null;
         }

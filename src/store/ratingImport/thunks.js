@@ -1,4 +1,4 @@
-import { UserError } from '../../lib/errors';
+import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { applyPlan } from '../../lib/import/applyPlan';
 import { revertImport } from '../../lib/import/revertImport';
 import { assertFileSize } from '../../lib/limits';
@@ -9,6 +9,7 @@ import {
   createSlicedWriteThunk,
   createWriteThunk,
 } from '../tables/createWriteThunk';
+import { WriteCause } from '../tables/tablesSlice';
 import {
   importApplied,
   importClosed,
@@ -25,12 +26,13 @@ const loadPreviewModule = () => require('../../lib/import/createPreview');
 
 async function readFileText(file) {
   assertFileSize(file.byteCount);
-  const text = await file.readText().catch(cause => {
-    throw new UserError(
-      'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
-      { cause },
+  const text = await file
+    .readText()
+    .catch(
+      rethrowWithMessage(
+        'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
+      ),
     );
-  });
   // An Android document provider can report a `byteCount` of 0.
   assertFileSize(text.length);
   return text;
@@ -95,7 +97,7 @@ export const chooseCandidate = (entryId, entityId) => (dispatch, getState) =>
   );
 
 const writeImport = createSlicedWriteThunk(
-  'applyImport',
+  WriteCause.APPLY_IMPORT,
   function* generateChanges(transaction, preview, { at }) {
     return {
       counts: yield* applyPlan(transaction, preview, at),
@@ -125,7 +127,7 @@ export const applyImport = () => async (dispatch, getState) => {
 };
 
 export const undoImport = createSlicedWriteThunk(
-  'undoImport',
+  WriteCause.UNDO_IMPORT,
   function* generateChanges(transaction, _argument, { state }) {
     const undoData = selectImportUndoData(state);
     if (undoData === null) {

@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
+import {
+  tablesChanged,
+  tablesReplaced,
+  WriteCause,
+} from '../tables/tablesSlice';
 
 // `lastStep` is the result of `applyRatingStep`, or null after any other rating.
 const initialState = { lastStep: null };
@@ -11,7 +15,7 @@ export const ratingsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
-        if (cause === 'rateTrack') {
+        if (cause === WriteCause.RATE_TRACK) {
           state.lastStep = result ?? null;
         }
       })

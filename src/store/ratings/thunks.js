@@ -12,10 +12,11 @@ import {
   createSlicedWriteThunk,
   createWriteThunk,
 } from '../tables/createWriteThunk';
+import { WriteCause } from '../tables/tablesSlice';
 
 /** `isStep` marks a key press or a screen-reader increment. */
 export const rateTrack = createWriteThunk(
-  'rateTrack',
+  WriteCause.RATE_TRACK,
   (transaction, { trackId, rating, isStep = false }, { at, state }) => {
     const change = { trackId, rating, at };
     return isStep

@@ -1,46 +1,46 @@
 import { UserError } from '../../lib/errors';
+import { assertTrackCount } from '../../lib/limits';
 import { applyScan } from '../../lib/scan/applyScan';
 import { groupSourceRecords } from '../../lib/scan/groupSourceRecords';
-import { assertTrackCount } from '../../lib/scan/trackLimit';
-import { runInSlices } from '../../utils/tasks';
+import { runInSlices, throttleProgress } from '../../utils/tasks';
 import { selectTablesGeneration } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
 import { createSlicedWriteThunk } from '../tables/createWriteThunk';
+import { WriteCause } from '../tables/tablesSlice';
 import {
   permissionChecked,
-  scanCancelled,
+  scanCanceled,
   scanFailed,
   scanFinished,
   scanProgressed,
   scanStarted,
-  selectAreSourceIdsInDoubt,
+  selectAreSourceIdsUntrusted,
   selectScanProgress,
-  selectSnapshot,
+  selectScanSnapshot,
 } from './scanSlice';
-import { matchesSnapshot, writeSnapshot } from './snapshot';
+import { matchesScanSnapshot, writeScanSnapshot } from './snapshot';
 
-const MIN_PROGRESS_STEP = 0.02;
 const NO_CHANGES = { addedCount: 0, missingCount: 0, returnedCount: 0 };
 
 const DENIED_MESSAGE = 'Verso needs music access to scan your library.';
 const FAILED_MESSAGE = 'Your music couldn’t be read. Nothing was changed.';
-const CANCELLED_MESSAGE = 'The scan stopped because your data was replaced.';
+const CANCELED_MESSAGE = 'The scan stopped because your data was replaced.';
 
 /**
  * Writes `library`, a result of `groupSourceRecords`. `persistedChanges` reaches
  * the scan slice in the same action, so that one commit stores both.
  */
 export const writeScan = createSlicedWriteThunk(
-  'scan',
+  WriteCause.SCAN,
   function* (
     transaction,
-    { library, persistedChanges = { snapshot: null } },
+    { library, persistedChanges },
     { at, state },
   ) {
     const counts = yield* applyScan(
       transaction,
       library,
-      selectAreSourceIdsInDoubt(state),
+      selectAreSourceIdsUntrusted(state),
       at,
     );
     return { counts, persistedChanges };
@@ -49,31 +49,29 @@ export const writeScan = createSlicedWriteThunk(
 
 function createScanMonitor(dispatch, getState) {
   const generation = selectTablesGeneration(getState());
-  const isCancelled = () => selectTablesGeneration(getState()) !== generation;
+  const isCanceled = () => selectTablesGeneration(getState()) !== generation;
+  const reportProgress = throttleProgress(progress => {
+    if (selectScanProgress(getState()) !== null) {
+      dispatch(scanProgressed(progress));
+    }
+  });
 
   function assertActive() {
-    if (isCancelled()) {
-      throw new UserError(CANCELLED_MESSAGE);
+    if (isCanceled()) {
+      throw new UserError(CANCELED_MESSAGE);
     }
   }
 
   /** Awaits `runStep(onProgress)`, shown from `start` to `end`; rejects once the tables are replaced. */
   async function runPhase(start, end, runStep) {
-    const result = await runStep(fraction => {
-      const progress = start + Math.min(fraction, 1) * (end - start);
-      const lastProgress = selectScanProgress(getState());
-      if (
-        lastProgress !== null &&
-        progress >= lastProgress + MIN_PROGRESS_STEP
-      ) {
-        dispatch(scanProgressed(progress));
-      }
-    });
+    const result = await runStep(fraction =>
+      reportProgress(start + Math.min(fraction, 1) * (end - start)),
+    );
     assertActive();
     return result;
   }
 
-  return { isCancelled, assertActive, runPhase };
+  return { isCanceled, assertActive, runPhase };
 }
 
 const readRecords =
@@ -104,11 +102,11 @@ const applyRecords =
     const countSkipped = trackCount =>
       unplayableCount + records.length - trackCount;
 
-    const snapshot = selectSnapshot(getState());
+    const snapshot = selectScanSnapshot(getState());
     const isUnchanged = await runTask(
       0.5,
       0.55,
-      matchesSnapshot(keyValueStorage, snapshot, records),
+      matchesScanSnapshot(keyValueStorage, snapshot, records),
     );
     if (isUnchanged) {
       return {
@@ -121,11 +119,11 @@ const applyRecords =
     const trackCount = library.files.length;
     const persistedChanges = {
       skippedCount: countSkipped(trackCount),
-      areSourceIdsInDoubt: false,
+      areSourceIdsUntrusted: false,
       snapshot: await runTask(
         0.65,
         0.7,
-        writeSnapshot(keyValueStorage, records, trackCount),
+        writeScanSnapshot(keyValueStorage, records, trackCount),
       ),
     };
     return runPhase(0.7, 1, onProgress =>
@@ -133,9 +131,17 @@ const applyRecords =
     );
   };
 
+function createScanError(cause) {
+  if (cause instanceof UserError) {
+    return cause;
+  }
+  console.warn(cause);
+  return new UserError(FAILED_MESSAGE, { cause });
+}
+
 /** One scan. `scanLibrary` ensures that only one runs at a time. */
 export const runScan = () => async (dispatch, getState) => {
-  const { isCancelled, assertActive, runPhase } = createScanMonitor(
+  const { isCanceled, assertActive, runPhase } = createScanMonitor(
     dispatch,
     getState,
   );
@@ -151,11 +157,8 @@ export const runScan = () => async (dispatch, getState) => {
     dispatch(scanFinished(persistedChanges));
     return { ...counts, skippedCount: persistedChanges.skippedCount };
   } catch (cause) {
-    const error =
-      cause instanceof UserError
-        ? cause
-        : new UserError(FAILED_MESSAGE, { cause });
-    dispatch(isCancelled() ? scanCancelled() : scanFailed(error.message));
+    const error = createScanError(cause);
+    dispatch(isCanceled() ? scanCanceled() : scanFailed(error.message));
     throw error;
   }
 };

@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { tablesChanged, tablesReplaced } from '../tables/tablesSlice';
+import {
+  tablesChanged,
+  tablesReplaced,
+  WriteCause,
+} from '../tables/tablesSlice';
 
 export const scanSlice = createSlice({
   name: 'scan',
@@ -9,7 +13,7 @@ export const scanSlice = createSlice({
     persisted: {
       permissionStatus: 'unknown',
       skippedCount: 0,
-      areSourceIdsInDoubt: false,
+      areSourceIdsUntrusted: false,
       snapshot: null,
     },
   },
@@ -40,22 +44,22 @@ export const scanSlice = createSlice({
       state.progress = null;
       state.errorMessage = errorMessage;
     },
-    scanCancelled(state) {
+    scanCanceled(state) {
       state.progress = null;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
-        if (cause === 'scan') {
+        if (cause === WriteCause.SCAN) {
           Object.assign(state.persisted, result.persistedChanges);
-        } else if (cause === 'linkFiles') {
+        } else if (cause === WriteCause.LINK_FILES) {
           state.persisted.snapshot = null;
         }
       })
       .addCase(tablesReplaced, state => {
         state.persisted.snapshot = null;
-        state.persisted.areSourceIdsInDoubt = true;
+        state.persisted.areSourceIdsUntrusted = true;
       }),
   selectors: {
     /** 'unknown' before the first check, then 'undetermined', 'denied' or 'granted'. */
@@ -66,8 +70,8 @@ export const scanSlice = createSlice({
     /** The number of items in the last scan that cannot be played. */
     selectSkippedCount: state => state.persisted.skippedCount,
     /** True from a restore until the next scan: a `sourceId` may name another song. */
-    selectAreSourceIdsInDoubt: state => state.persisted.areSourceIdsInDoubt,
-    selectSnapshot: state => state.persisted.snapshot,
+    selectAreSourceIdsUntrusted: state => state.persisted.areSourceIdsUntrusted,
+    selectScanSnapshot: state => state.persisted.snapshot,
   },
 });
 
@@ -77,7 +81,7 @@ export const {
   scanProgressed,
   scanFinished,
   scanFailed,
-  scanCancelled,
+  scanCanceled,
 } = scanSlice.actions;
 
 export const {
@@ -85,6 +89,6 @@ export const {
   selectScanProgress,
   selectScanError,
   selectSkippedCount,
-  selectAreSourceIdsInDoubt,
-  selectSnapshot,
+  selectAreSourceIdsUntrusted,
+  selectScanSnapshot,
 } = scanSlice.selectors;

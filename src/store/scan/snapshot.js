@@ -19,7 +19,7 @@ const readRevision = keyValueStorage =>
   Number(keyValueStorage.getString(REVISION_KEY)) || 0;
 
 /** A task that returns whether `records` equal those of `snapshot`, which may be null. */
-export function* matchesSnapshot(keyValueStorage, snapshot, records) {
+export function* matchesScanSnapshot(keyValueStorage, snapshot, records) {
   if (
     snapshot?.rulesVersion !== RULES_VERSION ||
     snapshot.recordCount !== records.length ||
@@ -44,7 +44,7 @@ export function* matchesSnapshot(keyValueStorage, snapshot, records) {
  * storage refuses a write. The revision changes first, so after an interruption
  * no saved descriptor refers to these chunks.
  */
-export function* writeSnapshot(keyValueStorage, records, trackCount) {
+export function* writeScanSnapshot(keyValueStorage, records, trackCount) {
   const revision = readRevision(keyValueStorage) + 1;
   try {
     keyValueStorage.set(REVISION_KEY, String(revision));

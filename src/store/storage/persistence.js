@@ -24,17 +24,20 @@ const DEFERRED_TABLE_NAMES = TABLE_NAMES.filter(
 // The `persisted` field of any slice is stored as a table of one page.
 const getPersistedSliceNames = state =>
   Object.keys(state).filter(name => 'persisted' in state[name]);
-const toSinglePageTable = memoizeByIdentity(page => [page]);
+const createSinglePageTable = memoizeByIdentity(page => [page]);
 
 function selectStoredTables(state) {
   const tables = selectIsHydrated(state) ? { ...state.tables } : {};
   getPersistedSliceNames(state).forEach(name => {
-    tables[name] = toSinglePageTable(state[name].persisted);
+    tables[name] = createSinglePageTable(state[name].persisted);
   });
   return tables;
 }
 
-const toFailureAction = error => hydrationFailed(error.code ?? 'corrupt');
+function createFailureAction(error) {
+  console.warn(error);
+  return hydrationFailed(error.code ?? 'corrupt');
+}
 
 /** Moves Redux state to and from `keyValueStorage`. */
 export function createPersistence(keyValueStorage) {
@@ -62,7 +65,7 @@ export function createPersistence(keyValueStorage) {
       );
       return reducer(state, tablesLoaded({ tables }));
     } catch (error) {
-      return reducer(state, toFailureAction(error));
+      return reducer(state, createFailureAction(error));
     }
   }
 
@@ -81,7 +84,7 @@ export function createPersistence(keyValueStorage) {
       }
       dispatch(hydrationFinished());
     } catch (error) {
-      dispatch(toFailureAction(error));
+      dispatch(createFailureAction(error));
     }
   }
 

@@ -1,6 +1,16 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createEmptyTables } from '../../lib/tables/schema';
 
+/** The values of `cause` that reducers match. */
+export const WriteCause = Object.freeze({
+  APPLY_IMPORT: 'applyImport',
+  LINK_FILES: 'linkFiles',
+  RATE_TRACK: 'rateTrack',
+  RECORD_PLAY_START: 'recordPlayStart',
+  SCAN: 'scan',
+  UNDO_IMPORT: 'undoImport',
+});
+
 /** Payload: `{ tables }`, the subset just read from storage. */
 export const tablesLoaded = createAction('tables/loaded');
 

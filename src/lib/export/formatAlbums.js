@@ -1,4 +1,4 @@
-import { scaleProgress } from '../../utils/tasks';
+import { groupInBatches, scaleProgress } from '../../utils/tasks';
 import { compareAlbumsByYear, compareAlphabetically } from '../library/order';
 import {
   getAlbumArtist,
@@ -6,7 +6,6 @@ import {
   getArtistName,
   resolveAlbum,
 } from '../library/overrides';
-import { groupInBatches } from '../scan/collections';
 import { getRows } from '../tables/table';
 
 const sortOldestFirst = (notes = []) =>
@@ -19,7 +18,7 @@ const sortOldestFirst = (notes = []) =>
  * album, notes, tracks })` for every album, by artist and year. `tracks` holds
  * `{ track, notes }` in play order, and notes are oldest first.
  */
-export function* formatCatalog(tables, formatAlbum) {
+export function* formatAlbums(tables, formatAlbum) {
   const groupRows = (rows, getKey) =>
     scaleProgress(groupInBatches(rows, getKey), 0, 0);
   const notes = getRows(tables.notes);

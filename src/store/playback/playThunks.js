@@ -1,0 +1,14 @@
+import { applyPlayCompletion, insertPlayEvent } from '../../lib/library/plays';
+import { createWriteThunk } from '../tables/createWriteThunk';
+import { WriteCause } from '../tables/tablesSlice';
+
+/** Resolves to the id of the new play event. */
+export const recordPlayStart = createWriteThunk(
+  WriteCause.RECORD_PLAY_START,
+  (transaction, trackId, { at }) => insertPlayEvent(transaction, trackId, at),
+);
+
+export const recordPlayCompletion = createWriteThunk(
+  'recordPlayCompletion',
+  applyPlayCompletion,
+);

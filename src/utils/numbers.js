@@ -1,0 +1,2 @@
+export const clampNumber = (value, minimum, maximum) =>
+  Math.max(minimum, Math.min(maximum, value));
