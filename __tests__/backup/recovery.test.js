@@ -6,6 +6,7 @@ import { waitForHydration } from '../../src/store/storage/thunks';
 import { readStoredText } from '../lock/support/lockedStore';
 import { openStore } from '../support/createTestStore';
 import { findTrack } from '../support/library';
+import { mockWarnings } from '../support/warnings';
 import {
   createRatedApp,
   exportText,
@@ -13,7 +14,6 @@ import {
   getTables,
   restoreText,
 } from './support/operations';
-import { mockWarnings } from '../support/warnings';
 
 mockWarnings();
 

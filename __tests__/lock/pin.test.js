@@ -25,6 +25,7 @@ import {
   openStore,
 } from '../support/createTestStore';
 import { getTableRows } from '../support/library';
+import { mockWarnings } from '../support/warnings';
 import {
   createLockedStore,
   isLocked,
@@ -33,7 +34,6 @@ import {
   restartApp,
   WRONG_PIN,
 } from './support/lockedStore';
-import { mockWarnings } from '../support/warnings';
 
 mockWarnings();
 
@@ -295,7 +295,9 @@ describe('keychain at launch', () => {
 
     await store.dispatch(checkStoredPin());
 
-    expect(console.warn).toHaveBeenCalledWith(expect.objectContaining({ code: 'corrupt' }));
+    expect(console.warn).toHaveBeenCalledWith(
+      expect.objectContaining({ code: 'corrupt' }),
+    );
     expect(isLocked(store)).toBe(true);
     expect(await store.dispatch(unlockWithPin(PIN))).toBe(true);
   });

@@ -17,6 +17,7 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
+import { mockWarnings } from '../support/warnings';
 import {
   createLockedStore,
   isLocked,
@@ -26,7 +27,6 @@ import {
   restartApp,
   WRONG_PIN,
 } from './support/lockedStore';
-import { mockWarnings } from '../support/warnings';
 
 mockWarnings();
 

@@ -10,12 +10,12 @@ import {
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { openStore } from '../support/createTestStore';
 import { createAlbumRecords } from '../support/library';
+import { mockWarnings } from '../support/warnings';
 import {
   createScanHarness,
   NO_CHANGES,
   updateRecords,
 } from './support/scanHarness';
-import { mockWarnings } from '../support/warnings';
 
 mockWarnings();
 

@@ -1,7 +1,6 @@
 import RNFS from 'react-native-fs';
 import { formatFileUri } from './paths';
 
-
 const DOWNLOAD_TIMEOUT_MS = 30000;
 const DOWNLOAD_PROGRESS_INTERVAL_MS = 100;
 
