@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useCallback, useMemo, useReducer, useState } from 'react';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
@@ -70,6 +71,11 @@ export function TimelinesScreen({ navigation }) {
   // "Today" can be another day when the app returns to the foreground.
   const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
   useAppStateChange(forceRender);
+  const todayStart = dayjs(clock.getTime()).startOf('day').valueOf();
+  const renderItem = useCallback(
+    ({ item }) => renderTimelineItem(item, todayStart),
+    [todayStart],
+  );
 
   function handleEntityChange(newEntity) {
     setEntity(newEntity);
@@ -97,7 +103,7 @@ export function TimelinesScreen({ navigation }) {
       ) : (
         <PageList
           data={isHydrated ? items : null}
-          renderItem={({ item }) => renderTimelineItem(item, clock.getTime())}
+          renderItem={renderItem}
           getItemType={getItemType}
           onEndReached={() =>
             timeline.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)
