@@ -1,6 +1,6 @@
 import { listLicenses } from '../scripts/listLicenses';
-import packageLicenses from '../src/screens/licenses/packages.json';
+import licenses from '../src/screens/licenses/licenses.json';
 
 it('lists the licence of each dependency (update with node scripts/listLicenses.js)', () => {
-  expect(packageLicenses).toEqual(listLicenses());
+  expect(licenses).toEqual(listLicenses());
 });

@@ -1,37 +1,28 @@
-import { Linking } from 'react-native';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { useOverlay } from '../components/overlay/OverlayContext';
 import { ListRow } from '../components/ui/ListRow';
-import packageLicenses from './licenses/packages.json';
-
-const FONT_LICENSE = {
-  name: 'Hanken Grotesk',
-  license: 'OFL-1.1',
-  copyright: 'Copyright 2021 The Hanken Grotesk Project Authors',
-};
+import licenses from './licenses/licenses.json';
+import { LicenseSheet } from './licenses/LicenseSheet';
 
 export function LicensesScreen() {
+  const { openSheet } = useOverlay();
   return (
     <DetailScreen title="Licences">
       <PageScrollView>
         <PageTitle
           title="Licences"
-          description="Verso is built on this open-source work. Tap an entry to read its licence online."
+          description="Verso is built on this open-source work. Tap an entry to read its licence."
         />
-        {[FONT_LICENSE, ...packageLicenses].map(
-          ({ name, license, copyright }) => (
-            <ListRow
-              key={name}
-              role="link"
-              title={name}
-              detail={copyright}
-              value={license}
-              onPress={() =>
-                Linking.openURL(`https://spdx.org/licenses/${license}.html`)
-              }
-            />
-          ),
-        )}
+        {licenses.packages.map(entry => (
+          <ListRow
+            key={entry.name}
+            title={entry.name}
+            detail={entry.copyright}
+            value={entry.licenseIds.join(', ')}
+            onPress={() => openSheet(LicenseSheet, entry)}
+          />
+        ))}
       </PageScrollView>
     </DetailScreen>
   );
