@@ -1,13 +1,10 @@
-import { hasTracks } from '../src/lib/library/albumStatus';
 import { SMART_TEMPLATES } from '../src/lib/playlists/templates';
-import { getRows } from '../src/lib/tables/table';
 import { selectPlaylists } from '../src/store/playlists/selectors';
 import {
   addPlaylistTracks,
   createPlaylist,
   saveSmartPlaylist,
 } from '../src/store/playlists/thunks';
-import { waitForHydration } from '../src/store/storage/thunks';
 
 // Each takes the track at `trackIndex` of the last `albumCount` albums.
 const MANUAL_PLAYLISTS = [
@@ -16,10 +13,8 @@ const MANUAL_PLAYLISTS = [
 ];
 
 /** Adds two manual playlists and a smart one to a library that has none. */
-export const loadSamplePlaylists = () => async (dispatch, getState) => {
-  await dispatch(waitForHydration());
-  const albums = getRows(getState().tables.albums, hasTracks);
-  if (albums.length === 0 || selectPlaylists(getState()).length > 0) {
+export const loadSamplePlaylists = albums => async (dispatch, getState) => {
+  if (selectPlaylists(getState()).length > 0) {
     return;
   }
   for (const { name, trackIndex, albumCount } of MANUAL_PLAYLISTS) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { TEST_LOGIN } from '../firebase/testLogin';
-import { loadSampleHistory } from '../sampleHistory';
-import { loadSamplePlaylists } from '../samplePlaylists';
+import { loadSampleData } from '../loadSampleData';
 
 const DROPPED_RECORD_COUNT = 3;
 const SLOW_SCAN_DELAY_MS = 8000;
@@ -23,9 +22,12 @@ function DevPanel({ store, services, storage }) {
   async function handleLoadHistory() {
     setStatusText('Loading sample listening…');
     try {
-      await store.dispatch(loadSampleHistory());
-      await store.dispatch(loadSamplePlaylists());
-      setStatusText('Sample listening loaded.');
+      const albumCount = await store.dispatch(loadSampleData());
+      setStatusText(
+        albumCount > 0
+          ? 'Sample listening loaded.'
+          : 'The library is empty. Allow music access and let the scan finish first.',
+      );
     } catch (error) {
       setStatusText(error.message);
     }

@@ -1,7 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { scanFinished } from '../../src/store/scan/scanSlice';
-import { loadSampleHistory } from '../sampleHistory';
-import { loadSamplePlaylists } from '../samplePlaylists';
+import { loadSampleData } from '../loadSampleData';
 
 const LOADED_KEY = 'isLoaded';
 
@@ -16,7 +15,6 @@ export async function loadSampleHistoryOnce({ store, storage }) {
       addListener({ actionCreator: scanFinished, effect: resolve }),
     ),
   );
-  await store.dispatch(loadSampleHistory());
-  await store.dispatch(loadSamplePlaylists());
+  await store.dispatch(loadSampleData());
   flags.set(LOADED_KEY, true);
 }
