@@ -142,7 +142,7 @@ test('restores on a phone where every source id names another song', async ({
   await openSettings(page);
   await pressButton(page, /^Account/);
   await submitLogin(page, 'Sign in', email);
-  await expect(getButton(page, 'Restore to this phone')).toBeVisible();
+  await expect(getButton(page, 'Restore this backup')).toBeVisible();
   await pressButton(page, 'Back up now');
   await pressButton(page, 'Restore it first');
   await confirmRestore(page);

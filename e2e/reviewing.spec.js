@@ -141,6 +141,9 @@ test('compares four of a hundred artists, and pages through the timeline', async
     await page.mouse.wheel(0, 3000);
     expect(await getScrolledDistance()).toBeGreaterThan(5000);
   }).toPass({ intervals: [100] });
+
+  await selectTab(page, 'Timelines');
+  await expect.poll(getScrolledDistance).toBeLessThan(0);
 });
 
 test('keeps an album note on the album and its timeline, which opens it', async ({
@@ -156,6 +159,6 @@ test('keeps an album note on the album and its timeline, which opens it', async 
   await expect(page.getByRole('button', { name: body })).toBeVisible();
 
   await selectTab(page, 'Timelines');
-  await pressButton(page, `Tin Orchard Note added ${body}`);
+  await pressButton(page, `Tin Orchard Mara Venn Note added ${body}`);
   await expect(editor).toHaveValue(body);
 });

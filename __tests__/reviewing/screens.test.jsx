@@ -90,7 +90,7 @@ it('opens an album from its timeline entry, with its history and its tracks’ e
   expect(screen.getByText('Today')).toBeOnTheScreen();
   expect(screen.getByText('3 December 2025')).toBeOnTheScreen();
 
-  await pressButton('Cold Lantern, Score changed, from 6.00 to 8.00');
+  await pressButton('Cold Lantern, Björna, Score changed, from 6.00 to 8.00');
   expect(screen.getByText('Up 2.00 since December 2025')).toBeOnTheScreen();
   expect(
     screen.getByLabelText(
@@ -106,7 +106,7 @@ it('opens an album from its timeline entry, with its history and its tracks’ e
 it('removes note text from Album and the covered timeline when the app locks', async () => {
   const { store } = await renderRatedApp();
   await pressByRole('tab', 'Timelines');
-  await pressButton(/Cold Lantern, First rated/);
+  await pressButton(/Cold Lantern, Björna, First rated/);
   const queryNotes = () =>
     screen.queryAllByText(NOTE_BODY, { includeHiddenElements: true });
   expect(queryNotes()).toHaveLength(2);

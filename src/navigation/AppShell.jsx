@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLockLifecycle } from '../components/lock/useLockLifecycle';
@@ -25,6 +25,7 @@ export function AppShell() {
   const hasAlbums = useSelector(selectHasAlbums);
   const permissionStatus = useSelector(selectPermissionStatus);
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
+  const tabEmitterRef = useRef(null);
 
   useLockLifecycle();
   useResetOnReplace();
@@ -51,8 +52,8 @@ export function AppShell() {
   return (
     <>
       <InertView isInert={isPlayerOpen} style={styles.screens}>
-        <RootNavigator />
-        <NavigatorTabBar />
+        <RootNavigator tabEmitterRef={tabEmitterRef} />
+        <NavigatorTabBar tabEmitterRef={tabEmitterRef} />
       </InertView>
       <PlayerOverlay />
     </>

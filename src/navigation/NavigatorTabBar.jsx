@@ -5,7 +5,7 @@ import { TabBarFade } from '../components/nav/TabBarFade';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 /** Connects the tab bar to the navigator, from outside it. */
-export function NavigatorTabBar() {
+export function NavigatorTabBar({ tabEmitterRef }) {
   const navigation = useNavigation();
   const [routes, setRoutes] = useState([]);
   useEffect(
@@ -15,6 +15,11 @@ export function NavigatorTabBar() {
       ),
     [navigation],
   );
+
+  function handleTabPress(screen) {
+    tabEmitterRef.current?.emitTabPress(screen);
+    navigation.navigate('Tabs', { screen }, { pop: true });
+  }
 
   const topRoute = STACK_ROUTES.find(
     ({ name }) => name === routes.at(-1)?.name,
@@ -26,9 +31,7 @@ export function NavigatorTabBar() {
         <TabBar
           tabs={TAB_ROUTES}
           activeTabName={TAB_ROUTES[routes[0]?.state?.index ?? 0].name}
-          onTabPress={screen =>
-            navigation.navigate('Tabs', { screen }, { pop: true })
-          }
+          onTabPress={handleTabPress}
         />
       </>
     )

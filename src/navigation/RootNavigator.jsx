@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo } from 'react';
+import { memo, useImperativeHandle } from 'react';
 import { useSelector } from 'react-redux';
 import { LockBoundary } from '../components/lock/LockBoundary';
 import { selectIsFocusMode } from '../store/playback/selectors';
@@ -14,16 +14,29 @@ const TAB_OPTIONS = { headerShown: false };
 // From iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-// AppShell draws the tab bar, so that it stays over pushed screens.
-const renderNothing = () => null;
-
 const renderLockBoundary = ({ children }) => (
   <LockBoundary>{children}</LockBoundary>
 );
 
-function TabNavigator() {
+// AppShell draws the tab bar, so that it stays over pushed screens. Only the
+// navigator's `tabBar` slot can emit the `tabPress` that `useScrollToTop` handles.
+function TabPressEmitter({ ref, navigation, state }) {
+  useImperativeHandle(ref, () => ({
+    emitTabPress: routeName =>
+      navigation.emit({
+        type: 'tabPress',
+        target: state.routes.find(({ name }) => name === routeName).key,
+      }),
+  }));
+  return null;
+}
+
+function TabNavigator({ emitterRef }) {
+  const renderTabBar = tabBarProps => (
+    <TabPressEmitter ref={emitterRef} {...tabBarProps} />
+  );
   return (
-    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderNothing}>
+    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
       {TAB_ROUTES.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
@@ -31,7 +44,7 @@ function TabNavigator() {
   );
 }
 
-export const RootNavigator = memo(function RootNavigator() {
+export const RootNavigator = memo(function RootNavigator({ tabEmitterRef }) {
   // The native screen beneath focus mode controls the system's bottom bar.
   const isFocusMode = useSelector(selectIsFocusMode);
   const screenOptions = {
@@ -41,7 +54,9 @@ export const RootNavigator = memo(function RootNavigator() {
   };
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs">
+        {() => <TabNavigator emitterRef={tabEmitterRef} />}
+      </Stack.Screen>
       {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
         <Stack.Screen
           key={name}

@@ -1,16 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PageList } from '../components/nav/PageScroll';
+import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { DetailScreen } from '../components/nav/Screen';
 import { Spinner } from '../components/ui/ProgressBar';
-import { Caption, Label } from '../components/ui/Text';
+import { Caption } from '../components/ui/Text';
 import {
   selectAlbum,
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
 import { sizes } from '../theme/tokens';
-import { groupItems } from '../utils/collections';
 import { formatCount, formatDuration, joinDetails } from '../utils/format';
 import { AlbumHeader, useArtworkSize } from './album/AlbumHeader';
 import { AlbumHistory } from './album/AlbumHistory';
@@ -18,27 +16,7 @@ import { AlbumMenuButton } from './album/AlbumMenuButton';
 import { AlbumNotes } from './album/AlbumNotes';
 import { AlbumTrackRow } from './album/AlbumTrackRow';
 
-function insertDiscHeadings(tracks) {
-  const tracksByDisc = groupItems(tracks, track => track.disc);
-  if (tracksByDisc.size < 2) {
-    return tracks;
-  }
-  return Array.from(tracksByDisc).flatMap(([disc, discTracks]) => [
-    { id: `disc ${disc}`, heading: `Disc ${disc}` },
-    ...discTracks,
-  ]);
-}
-
-const getItemType = item => (item.heading ? 'heading' : 'track');
-
-const renderItem = ({ item }) =>
-  item.heading ? (
-    <Label role="heading" style={styles.discHeading}>
-      {item.heading}
-    </Label>
-  ) : (
-    <AlbumTrackRow trackId={item.id} />
-  );
+const renderTrack = track => <AlbumTrackRow trackId={track.id} />;
 
 function AlbumFooter({ albumId, tracks }) {
   const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
@@ -61,7 +39,6 @@ export function AlbumScreen({ route }) {
   const tracks = useSelector(state =>
     selectAlbumTracks(state, route.params.albumId),
   );
-  const items = useMemo(() => insertDiscHeadings(tracks), [tracks]);
   const artworkSize = useArtworkSize();
   const isLoading = tracks.length < album.trackIds.length;
   return (
@@ -70,11 +47,10 @@ export function AlbumScreen({ route }) {
       titleOffset={artworkSize + sizes.header}
       toolbar={<AlbumMenuButton album={album} />}
     >
-      <PageList
+      <AlbumTrackList
         key={album.id}
-        data={items}
-        renderItem={renderItem}
-        getItemType={getItemType}
+        tracks={tracks}
+        renderTrack={renderTrack}
         ListHeaderComponent={<AlbumHeader album={album} />}
         ListFooterComponent={
           isLoading ? (
@@ -89,6 +65,5 @@ export function AlbumScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  discHeading: { paddingTop: 18, paddingBottom: 4 },
   length: { marginTop: 10 },
 });

@@ -38,7 +38,7 @@ function ArtistHeader({ artist, onCompare }) {
         <Label>
           {averageScore === null
             ? 'Not rated yet'
-            : `Average of ${catalogue.ratedAlbumCount}`}
+            : `Average of ${formatCount(catalogue.ratedAlbumCount, 'album')}`}
         </Label>
       </View>
       <ScoredTitle

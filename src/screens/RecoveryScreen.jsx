@@ -20,7 +20,7 @@ const TEXTS_BY_CODE = {
   corrupt: {
     title: 'Your data can’t be read',
     message:
-      'The copy on this phone is damaged, but not erased. Restore a backup to carry on.',
+      'The copy on this device is damaged, but not erased. Restore a backup to carry on.',
   },
   'newer-version': {
     title: 'Your data needs a newer Verso',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PageList, PageScrollView } from '../components/nav/PageScroll';
+import { AlbumTrackList } from '../components/library/AlbumTrackList';
+import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
 import { Section } from '../components/ui/Section';
@@ -21,13 +22,13 @@ import { WeightsSection } from './scoring/WeightsSection';
 function AlbumScoring({ album, tracks, config, children }) {
   const [expandedTrackId, setExpandedTrackId] = useState(null);
   return (
-    <PageList
-      data={tracks}
-      renderItem={({ item }) => (
+    <AlbumTrackList
+      tracks={tracks}
+      renderTrack={track => (
         <TrackWeightRow
-          track={item}
+          track={track}
           config={config}
-          isExpanded={item.id === expandedTrackId}
+          isExpanded={track.id === expandedTrackId}
           onExpand={setExpandedTrackId}
         />
       )}

@@ -21,18 +21,18 @@ export function SearchScreen() {
   const query = useMemo(() => parseQuery(queryText), [queryText]);
   const isFocused = useIsFocused();
 
-  useBackButton(
-    () => setExpandedGroup(null),
-    isFocused && expandedGroup !== null,
-  );
+  const isExpanded = expandedGroup !== null;
+  const collapseGroup = () => setExpandedGroup(null);
+  useBackButton(collapseGroup, isFocused && isExpanded);
 
   function handleChangeText(newText) {
     setText(newText);
-    setExpandedGroup(null);
+    collapseGroup();
   }
 
   return (
     <DetailScreen
+      onBack={isExpanded ? collapseGroup : undefined}
       toolbar={
         <SearchField
           autoFocus

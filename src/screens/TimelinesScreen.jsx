@@ -18,7 +18,11 @@ import {
 } from '../store/timeline/selectors';
 import { groupItems } from '../utils/collections';
 import { DayHeading } from './timelines/DayHeading';
-import { ChangeRow, ImportRow, NoteRow } from './timelines/TimelineRow';
+import {
+  TimelineChangeRow,
+  TimelineImportRow,
+  TimelineNoteRow,
+} from './timelines/TimelineRow';
 
 const EMPTY_MESSAGES = {
   album:
@@ -45,11 +49,15 @@ function renderTimelineItem(
     case 'day':
       return <DayHeading time={dayStart} currentTime={currentTime} />;
     case 'imported':
-      return <ImportRow entity={lastEvent.entity} eventCount={eventCount} />;
+      return (
+        <TimelineImportRow entity={lastEvent.entity} eventCount={eventCount} />
+      );
     case 'noted':
-      return <NoteRow noteId={lastEvent.noteId} />;
+      return <TimelineNoteRow noteId={lastEvent.noteId} />;
     default:
-      return <ChangeRow event={lastEvent} oldValue={firstEvent.oldValue} />;
+      return (
+        <TimelineChangeRow event={lastEvent} oldValue={firstEvent.oldValue} />
+      );
   }
 }
 

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectCatalogue } from '../../store/library/artistSelectors';
 import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
-import { formatCount, formatScore, joinDetails } from '../../utils/format';
+import {
+  formatCount,
+  formatRatedCount,
+  formatScore,
+  joinDetails,
+} from '../../utils/format';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Artwork } from './Artwork';
@@ -13,6 +18,7 @@ function Tile({
   title,
   detail,
   scoreText,
+  countText,
   isMissing,
   onPress,
   ...artworkProps
@@ -38,6 +44,7 @@ function Tile({
             {scoreText}
           </Text>
         )}
+        {countText && <Caption>{countText}</Caption>}
       </View>
       <Caption numberOfLines={1}>
         {joinDetails(isMissing && 'Missing', detail)}
@@ -46,9 +53,15 @@ function Tile({
   );
 }
 
-export const AlbumTile = memo(function AlbumTile({ id, size }) {
+/** With `showsRatedCount`, a partly rated album shows "7 of 12" in place of its score. */
+export const AlbumTile = memo(function AlbumTile({
+  id,
+  size,
+  showsRatedCount = false,
+}) {
   const navigation = useNavigation();
   const album = useSelector(state => selectAlbum(state, id));
+  const hasCount = showsRatedCount && album?.ratedTrackCount > 0;
   return (
     album && (
       <Tile
@@ -57,8 +70,11 @@ export const AlbumTile = memo(function AlbumTile({ id, size }) {
         title={album.title}
         detail={album.artistName}
         scoreText={
-          album.score !== null && formatScore(album.score, album.isOverridden)
+          !hasCount &&
+          album.score !== null &&
+          formatScore(album.score, album.isOverridden)
         }
+        countText={hasCount && formatRatedCount(album)}
         isMissing={album.missing}
         onPress={() => navigation.navigate('Album', { albumId: id })}
       />
@@ -90,6 +106,11 @@ export const ArtistTile = memo(function ArtistTile({ id, size }) {
 
 const styles = StyleSheet.create({
   tile: { alignSelf: 'center', marginBottom: 16 },
-  titleRow: { flexDirection: 'row', gap: 8, marginTop: 7 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 8,
+    marginTop: 7,
+  },
   title: { flex: 1 },
 });

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
@@ -35,10 +36,17 @@ export function PageScrollView({ contentStyle, ...scrollViewProps }) {
   );
 }
 
-/** A virtualised page. Takes FlashList's props; items are keyed by `id`. */
-export function PageList({ contentStyle, ...listProps }) {
+/**
+ * A virtualised page, which a press on its active tab scrolls to the top. Takes
+ * FlashList's props and an object `ref`; items are keyed by `id`.
+ */
+export function PageList({ ref, contentStyle, ...listProps }) {
+  const defaultRef = useRef(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       {...usePageScrollProps(contentStyle)}
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}

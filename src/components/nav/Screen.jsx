@@ -68,11 +68,13 @@ function ToolbarTitle({ title }) {
 /**
  * A pushed page with a Back button; `toolbar` fills the rest of that row.
  * `title` appears between them once the page has scrolled past `titleOffset`.
+ * `onBack` replaces the button's navigation.
  */
 export function DetailScreen({
   title,
   titleOffset = sizes.touchTarget,
   toolbar,
+  onBack,
   children,
 }) {
   const navigation = useNavigation();
@@ -83,13 +85,14 @@ export function DetailScreen({
       setIsTitleVisible(nativeEvent.contentOffset.y > titleOffset),
     [titleOffset],
   );
+  const navigateBack = () => navigation.isFocused() && navigation.goBack();
   return (
     <Screen>
       <View style={[styles.toolbar, { paddingHorizontal }]}>
         <IconButton
           icon="chevronLeft"
           label="Back"
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          onPress={onBack ?? navigateBack}
         />
         {isTitleVisible && Boolean(title) && <ToolbarTitle title={title} />}
         {toolbar}

@@ -72,7 +72,7 @@ export function CloudBackupSummary() {
     <Notice icon="cloud" title="A backup is waiting for you" detail={detail}>
       <Button
         variant="primary"
-        label="Restore to this phone"
+        label="Restore this backup"
         onPress={() => restoreFromCloud()}
       />
     </Notice>

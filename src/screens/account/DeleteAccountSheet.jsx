@@ -25,7 +25,7 @@ export function DeleteAccountSheet({ onClose }) {
       <View style={styles.form}>
         <Text color="textSecondary">
           This deletes the account and its cloud backups, and can’t be undone.
-          Your ratings and notes on this phone stay.
+          Your ratings and notes on this device stay.
         </Text>
         <PasswordField
           component={SheetTextInput}

@@ -9,46 +9,56 @@ import {
   selectPlaybackStatus,
   selectUnfinishedAlbumId,
 } from '../../store/playback/selectors';
-import { resumeAlbum } from '../../store/playback/thunks';
+import { resumeAlbum, togglePlayback } from '../../store/playback/thunks';
 import { formatPosition } from '../../utils/format';
 
-function BookmarkButton({ albumId, trackId, positionSec, style }) {
+function BookmarkButton({ albumId, trackId, positionSec, isPlaying, style }) {
   const runAction = useRunAction();
   const track = useSelector(state => selectTrack(state, trackId));
-  return (
-    track?.missing === false && (
-      <Button
-        // The time comes first, so that only a long title is truncated.
-        label={`Resume ${formatPosition(positionSec)} · ${track.title}`}
-        numberOfLines={1}
-        onPress={() => runAction(resumeAlbum(albumId))}
-        style={style}
-      />
-    )
+  if (track?.missing !== false) {
+    return null;
+  }
+  return isPlaying ? (
+    <Button
+      icon="pause"
+      label="Pause"
+      onPress={() => runAction(togglePlayback())}
+      style={style}
+    />
+  ) : (
+    <Button
+      // The time comes first, so that only a long title is truncated.
+      label={`Resume ${formatPosition(positionSec)} · ${track.title}`}
+      numberOfLines={1}
+      onPress={() => runAction(resumeAlbum(albumId))}
+      style={style}
+    />
   );
 }
 
 function CurrentAlbumButton(buttonProps) {
   const trackId = useSelector(selectCurrentTrackId);
+  const isPlaying = useSelector(selectPlaybackStatus) === 'playing';
   const { positionSec } = useProgress();
   return (
     <BookmarkButton
       {...buttonProps}
       trackId={trackId}
       positionSec={positionSec}
+      isPlaying={isPlaying}
     />
   );
 }
 
+/** Resumes an unfinished album, or pauses it while it plays. */
 export function ResumeButton(buttonProps) {
   const { albumId } = buttonProps;
   const bookmark = useSelector(state => selectBookmark(state, albumId));
   const isCurrentAlbum = useSelector(
     state => selectUnfinishedAlbumId(state) === albumId,
   );
-  const isPlaying = useSelector(selectPlaybackStatus) === 'playing';
   if (isCurrentAlbum) {
-    return !isPlaying && <CurrentAlbumButton {...buttonProps} />;
+    return <CurrentAlbumButton {...buttonProps} />;
   }
   return bookmark !== null && <BookmarkButton {...buttonProps} {...bookmark} />;
 }

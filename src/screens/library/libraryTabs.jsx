@@ -26,6 +26,9 @@ const ALL_MISSING_STATE = {
 
 const renderArtistTile = (id, size) => <ArtistTile id={id} size={size} />;
 const renderAlbumTile = (id, size) => <AlbumTile id={id} size={size} />;
+const renderUnratedTile = (id, size) => (
+  <AlbumTile id={id} size={size} showsRatedCount />
+);
 
 export const LIBRARY_TABS = [
   {
@@ -56,7 +59,7 @@ export const LIBRARY_TABS = [
       { value: 'shuffled', label: 'Shuffled' },
     ],
     selectItems: selectUnratedAlbumList,
-    renderTile: renderAlbumTile,
+    renderTile: renderUnratedTile,
     emptyState: {
       icon: 'check',
       title: 'Everything is rated',

@@ -19,7 +19,7 @@ export function useLibraryError() {
       icon: 'lock',
       title: 'Music access needed',
       message:
-        'Verso plays the music stored on this phone. Allow access in your phone’s settings, then come back.',
+        'Verso plays the music stored on this device. Allow access in its settings, then come back.',
       action: {
         label: 'Open Settings',
         onPress: () => mediaLibrary.openSettings(),

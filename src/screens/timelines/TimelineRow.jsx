@@ -12,7 +12,7 @@ import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectNote } from '../../store/notes/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { formatCount } from '../../utils/format';
+import { formatCount, joinDetails } from '../../utils/format';
 import { describeChange } from './describeChange';
 import { ValueChange } from './ValueChange';
 
@@ -22,6 +22,9 @@ const MAX_EXCERPT_LENGTH = 400;
 
 const createExcerpt = body =>
   body.trim().slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+
+const formatSubjectDetails = ({ artistName, albumTitle }) =>
+  joinDetails(artistName, albumTitle);
 
 function EntryRow({ subject, label, trailing, children, ...touchableProps }) {
   const isLargeText = useIsLargeText();
@@ -34,24 +37,29 @@ function EntryRow({ subject, label, trailing, children, ...touchableProps }) {
         isMissing={subject.missing}
       />
       <View style={styles.texts}>
-        <View style={!isLargeText && styles.titleLine}>
+        <View style={!isLargeText && styles.line}>
           <Text
             variant="rowTitle"
             numberOfLines={1}
-            style={!isLargeText && styles.title}
+            style={!isLargeText && styles.fill}
           >
             {subject.title}
           </Text>
           {trailing}
         </View>
-        <Caption>{label}</Caption>
+        <View style={!isLargeText && styles.line}>
+          <Caption numberOfLines={1} style={!isLargeText && styles.fill}>
+            {formatSubjectDetails(subject)}
+          </Caption>
+          <Caption>{label}</Caption>
+        </View>
         {children}
       </View>
     </TouchableRow>
   );
 }
 
-export const NoteRow = memo(function NoteRow({ noteId }) {
+export const TimelineNoteRow = memo(function TimelineNoteRow({ noteId }) {
   const navigation = useNavigation();
   // The note can be deleted or locked while this list is covered.
   const { trackId, albumId, body } =
@@ -76,7 +84,10 @@ export const NoteRow = memo(function NoteRow({ noteId }) {
 });
 
 /** `oldValue` is the value before the first of the merged events that end with `event`. */
-export const ChangeRow = memo(function ChangeRow({ event, oldValue }) {
+export const TimelineChangeRow = memo(function TimelineChangeRow({
+  event,
+  oldValue,
+}) {
   const navigation = useNavigation();
   const selectSubject = event.entity === 'album' ? selectAlbum : selectTrack;
   const subject = useSelector(state => selectSubject(state, event.entityId));
@@ -87,7 +98,7 @@ export const ChangeRow = memo(function ChangeRow({ event, oldValue }) {
   return (
     subject && (
       <EntryRow
-        aria-label={`${subject.title}, ${label}, ${spokenText}`}
+        aria-label={`${subject.title}, ${formatSubjectDetails(subject)}, ${label}, ${spokenText}`}
         subject={subject}
         label={label}
         trailing={<ValueChange oldText={oldText} newText={newText} />}
@@ -101,7 +112,7 @@ export const ChangeRow = memo(function ChangeRow({ event, oldValue }) {
   );
 });
 
-export function ImportRow({ entity, eventCount }) {
+export function TimelineImportRow({ entity, eventCount }) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -123,8 +134,8 @@ export function ImportRow({ entity, eventCount }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingVertical: 8 },
   texts: { flex: 1, gap: 1, paddingTop: 3 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  title: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
+  fill: { flex: 1 },
   excerpt: { marginTop: 2 },
   importTile: {
     width: ARTWORK_SIZE,
