@@ -32,11 +32,7 @@ const CANCELED_MESSAGE = 'The scan stopped because your data was replaced.';
  */
 export const writeScan = createSlicedWriteThunk(
   WriteCause.SCAN,
-  function* (
-    transaction,
-    { library, persistedChanges },
-    { at, state },
-  ) {
+  function* (transaction, { library, persistedChanges }, { at, state }) {
     const counts = yield* applyScan(
       transaction,
       library,
