@@ -14,9 +14,8 @@ import { selectComparison } from '../store/rankings/compareSelectors';
 import { ArtistSuggestions } from './compare/ArtistSuggestions';
 import { CatalogueItem, createCatalogueItems } from './compare/Catalogues';
 import { ComparisonSummary } from './compare/ComparisonSummary';
+import { MAX_ARTIST_COUNT, MIN_ARTIST_COUNT } from './compare/limits';
 
-const MIN_ARTIST_COUNT = 2;
-const MAX_ARTIST_COUNT = 4;
 const NO_ARTIST_IDS = [];
 
 const getItemType = item => item.type;

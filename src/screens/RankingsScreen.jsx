@@ -7,11 +7,12 @@ import { EntityTabs } from '../components/scoring/EntityTabs';
 import { Chip } from '../components/ui/Chip';
 import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
 import { Label } from '../components/ui/Text';
+import { TODAY } from '../lib/rankings/dateOptions';
 import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';
 import { LOCKED } from '../store/lock/guards';
 import { formatDate } from '../utils/format';
 import { EmptyRanking } from './rankings/EmptyRanking';
-import { RankingFilters, TODAY } from './rankings/RankingFilters';
+import { RankingFilters } from './rankings/RankingFilters';
 import { RankingRow } from './rankings/RankingRow';
 import { useRanking } from './rankings/useRanking';
 

@@ -7,10 +7,10 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Spinner } from '../components/ui/ProgressBar';
 import { SearchField } from '../components/ui/SearchField';
 import { useBackButton } from '../hooks/useBackButton';
+import { useSearchIndex } from '../hooks/useSearchIndex';
 import { MAX_NAME_LENGTH } from '../lib/limits';
 import { MIN_QUERY_LENGTH, parseQuery } from '../lib/search/query';
 import { SearchResults } from './search/SearchResults';
-import { useSearchIndex } from './search/useSearchIndex';
 
 export function SearchScreen() {
   const searchIndex = useSearchIndex();

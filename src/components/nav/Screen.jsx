@@ -7,7 +7,7 @@ import { usePageLayout } from '../../hooks/usePageLayout';
 import { durations } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { BAR_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { Heading, Text } from '../ui/Text';
 import { FloatingHeader } from './FloatingHeader';
@@ -102,6 +102,13 @@ export function DetailScreen({
   );
 }
 
+/** A screen's main action. In the toolbar, the keyboard never covers it. */
+export function ToolbarButton(buttonProps) {
+  return (
+    <Button variant="primary" {...buttonProps} style={styles.toolbarButton} />
+  );
+}
+
 export function PageTitle({ title, description, action }) {
   return (
     <View style={styles.pageTitle}>
@@ -124,6 +131,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   toolbarTitle: { flex: 1, marginRight: 8 },
+  toolbarButton: {
+    minWidth: 92,
+    flexShrink: 1,
+    marginRight: 16,
+  },
   pageTitle: { marginTop: 6, marginBottom: 6 },
   titleRow: {
     minHeight: sizes.touchTarget,

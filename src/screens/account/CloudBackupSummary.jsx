@@ -15,7 +15,7 @@ import { formatDateTime } from '../../utils/format';
 function useCloudBackupInfo() {
   const dispatch = useDispatch();
   const { knownCloudBackup } = useSelector(selectBackupRecord);
-  const [reloadCount, reload] = useReducer(count => count + 1, 0);
+  const [reloadCount, reloadInfo] = useReducer(count => count + 1, 0);
   const [result, setResult] = useState(null);
 
   useEffect(() => {
@@ -34,13 +34,13 @@ function useCloudBackupInfo() {
   const isStale =
     result?.knownCloudBackup !== knownCloudBackup ||
     result.reloadCount !== reloadCount;
-  return { result: isStale ? null : result, reload };
+  return { result: isStale ? null : result, reloadInfo };
 }
 
 /** What the account holds. A backup that is unknown to this install is offered for restore. */
 export function CloudBackupSummary() {
   const { restoreFromCloud } = useBackupActions();
-  const { result, reload } = useCloudBackupInfo();
+  const { result, reloadInfo } = useCloudBackupInfo();
   const info = result?.info;
   const isKnown = useSelector(
     state => Boolean(info) && selectIsKnownCloudBackup(state, info),
@@ -52,7 +52,7 @@ export function CloudBackupSummary() {
   if (result.error) {
     return (
       <Notice title="Couldn’t check your backup" detail={result.error.message}>
-        <Button label="Try again" onPress={() => reload()} />
+        <Button label="Try again" onPress={() => reloadInfo()} />
       </Notice>
     );
   }

@@ -45,7 +45,7 @@ export function EmailField(fieldProps) {
 }
 
 export function PasswordField({ isNew = false, ...fieldProps }) {
-  const validate = password =>
+  const validatePassword = password =>
     isNew
       ? password.length >= MIN_PASSWORD_LENGTH ||
         `Use at least ${MIN_PASSWORD_LENGTH} characters.`
@@ -54,7 +54,7 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
     <LoginField
       name="password"
       label="Password"
-      rules={{ validate }}
+      rules={{ validate: validatePassword }}
       placeholder={
         isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined
       }

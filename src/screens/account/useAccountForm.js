@@ -12,7 +12,7 @@ const FIELD_NAME_BY_CODE = {
 
 /**
  * A form that sends one request at a time. `sendRequest(createThunk, argument)`
- * resolves to whether it succeeded, and sets a refusal as the error of its field,
+ * resolves to whether it succeeded, and sets a `UserError` as the error of its field,
  * or else of `root`. `pendingThunk` is the `createThunk` in progress, or null.
  */
 export function useAccountForm(defaultValues) {
@@ -21,7 +21,7 @@ export function useAccountForm(defaultValues) {
   const isPendingRef = useRef(false);
   const [pendingThunk, setPendingThunk] = useState(null);
 
-  function setRefusal(error) {
+  function setRequestError(error) {
     if (!(error instanceof UserError)) {
       throw error;
     }
@@ -38,7 +38,7 @@ export function useAccountForm(defaultValues) {
     isPendingRef.current = true;
     setPendingThunk(() => createThunk);
     const { result } = await runAction(dispatch =>
-      dispatch(createThunk(argument)).then(() => true, setRefusal),
+      dispatch(createThunk(argument)).then(() => true, setRequestError),
     );
     isPendingRef.current = false;
     setPendingThunk(null);

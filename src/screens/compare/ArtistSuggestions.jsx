@@ -6,13 +6,14 @@ import { Icon } from '../../components/ui/Icon';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { selectArtistOptions } from '../../store/rankings/compareSelectors';
+import { MIN_ARTIST_COUNT } from './limits';
 
 const SUGGESTION_COUNT = 6;
 
 /** Offers the artists with the most rated albums, until two are chosen. */
 export function ArtistSuggestions({ selectedIds, onSelect }) {
   const artists = useSelector(selectArtistOptions);
-  if (artists.length < 2) {
+  if (artists.length < MIN_ARTIST_COUNT) {
     return (
       <EmptyState
         icon="ranking"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { PageList } from '../../components/nav/PageScroll';
-import { DetailScreen } from '../../components/nav/Screen';
+import { DetailScreen, ToolbarButton } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
@@ -9,7 +9,6 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { getTrackTitle } from '../../lib/library/overrides';
 import { linkFiles } from '../../store/link/thunks';
 import { formatCount } from '../../utils/format';
-import { ToolbarButton } from '../metadata/editorParts';
 import { NewTrackSheet } from './NewTrackSheet';
 import { PairRow } from './PairRow';
 import { ReviewHeader } from './ReviewHeader';
@@ -73,7 +72,7 @@ export function PairReview({ albumId, trackId, newId }) {
         <ToolbarButton
           icon="link"
           label={`Link ${countText}`}
-          disabled={pairs.length === 0 || draft.openChoiceCount > 0}
+          disabled={pairs.length === 0 || draft.unresolvedChoiceCount > 0}
           onPress={handleLinkPress}
         />
       }

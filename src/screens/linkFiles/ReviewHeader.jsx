@@ -34,7 +34,7 @@ function AlbumColumn({ label, albumId }) {
 }
 
 export function ReviewHeader({ draft }) {
-  const { missing, replacement, openChoiceCount } = draft;
+  const { missing, replacement, unresolvedChoiceCount } = draft;
   return (
     <>
       <PageTitle
@@ -44,10 +44,10 @@ export function ReviewHeader({ draft }) {
       {draft.hasChoices && (
         <Notice
           role="status"
-          icon={openChoiceCount > 0 ? 'warning' : 'check'}
+          icon={unresolvedChoiceCount > 0 ? 'warning' : 'check'}
           title={
-            openChoiceCount > 0
-              ? `${formatCount(openChoiceCount, 'choice')} to make`
+            unresolvedChoiceCount > 0
+              ? `${formatCount(unresolvedChoiceCount, 'choice')} to make`
               : 'Ready to link'
           }
           detail="Where you rated both versions, the rating you choose below is kept."

@@ -2,15 +2,14 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRunAction } from '../../hooks/useRunAction';
-import { isAlbumMissing } from '../../lib/library/albumStatus';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import {
+  listReplacements,
+  searchReplacements,
+} from '../../lib/link/listReplacements';
 import { parseQuery } from '../../lib/search/query';
-import { findMatches } from '../../lib/search/textPages';
-import { getRow } from '../../lib/tables/table';
 import { selectAlbumList } from '../../store/library/listSelectors';
 import { findLinkCandidates } from '../../store/link/thunks';
-import { useSearchIndex } from '../search/useSearchIndex';
-
-const MAX_MATCH_COUNT = 200;
 
 const selectTables = state => state.tables;
 
@@ -19,15 +18,15 @@ const createSection = (heading, ids) =>
     ? []
     : [{ id: heading, heading }, ...ids.map(id => ({ id }))];
 
-function useLikelyIds(tables, albumId, trackId) {
+function useCandidateIds(tables, albumId, trackId) {
   const runAction = useRunAction();
-  const [likelyIds, setLikelyIds] = useState(null);
+  const [candidateIds, setCandidateIds] = useState(null);
   useEffect(() => {
     runAction(findLinkCandidates({ albumId, trackId })).then(
-      ({ result = [] }) => setLikelyIds(result),
+      ({ result = [] }) => setCandidateIds(result),
     );
   }, [albumId, runAction, tables, trackId]);
-  return likelyIds;
+  return candidateIds;
 }
 
 /**
@@ -37,42 +36,37 @@ function useLikelyIds(tables, albumId, trackId) {
 export function useCandidateItems({ albumId, trackId, searchText }) {
   const tables = useFocusedSelector(selectTables);
   const albums = useSelector(state => selectAlbumList(state, 'alphabetical'));
-  const likelyIds = useLikelyIds(tables, albumId, trackId);
+  const candidateIds = useCandidateIds(tables, albumId, trackId);
   const searchIndex = useSearchIndex();
   const isAlbum = trackId === undefined;
 
   return useMemo(() => {
     const tableName = isAlbum ? 'albums' : 'tracks';
-    const isPlayable = id => {
-      const row = getRow(tables[tableName], id);
-      return row !== null && !(isAlbum ? isAlbumMissing(row) : row.missing);
-    };
     const query = parseQuery(searchText);
     if (query !== null) {
       return (
         searchIndex &&
         createSection(
           'Results',
-          findMatches(
-            searchIndex.textPages[tableName],
-            query,
-            MAX_MATCH_COUNT,
-          ).filter(isPlayable),
+          searchReplacements(tables, tableName, searchIndex, query),
         )
       );
     }
-    if (likelyIds === null) {
+    if (candidateIds === null) {
       return null;
     }
-    const otherIds = (isAlbum ? albums : [])
-      .map(({ id }) => id)
-      .filter(id => isPlayable(id) && !likelyIds.includes(id));
+    const { likelyIds, otherIds } = listReplacements(
+      tables,
+      tableName,
+      candidateIds,
+      isAlbum ? albums.map(({ id }) => id) : [],
+    );
     return [
-      ...createSection('Likely matches', likelyIds.filter(isPlayable)),
+      ...createSection('Likely matches', likelyIds),
       ...createSection(
         likelyIds.length > 0 ? 'Other albums' : 'Albums',
         otherIds,
       ),
     ];
-  }, [albums, isAlbum, likelyIds, searchIndex, searchText, tables]);
+  }, [albums, candidateIds, isAlbum, searchIndex, searchText, tables]);
 }

@@ -5,7 +5,7 @@ import { hasRatingConflict } from '../../lib/link/mergeTracks';
 import { proposePairs } from '../../lib/link/proposePairs';
 import { selectLinkSides } from '../../store/link/selectors';
 
-const isRatingOpen = ({ track, newTrack, rating }) =>
+const isRatingUnresolved = ({ track, newTrack, rating }) =>
   rating !== track.rating && rating !== newTrack.rating;
 
 /**
@@ -56,8 +56,8 @@ export function useLinkDraft(isAlbum, id, newId) {
     manualScore,
     setManualScore,
     hasChoices: hasScoreChoice || conflictRows.length > 0,
-    openChoiceCount:
-      conflictRows.filter(isRatingOpen).length +
+    unresolvedChoiceCount:
+      conflictRows.filter(isRatingUnresolved).length +
       (hasScoreChoice && manualScore === undefined ? 1 : 0),
     hasChangedPairs: newIdsByTrackId !== proposedIds,
     chooseRating: (trackId, rating) =>

@@ -21,7 +21,7 @@ import {
   separateAlbum,
 } from '../../store/metadata/thunks';
 import { joinDetails } from '../../utils/format';
-import { EditorForm, SaveButton } from './editorParts';
+import { EditorForm, SaveButton } from './EditorForm';
 import { JoinedRow } from './JoinedRow';
 import { MetadataField } from './MetadataField';
 import { useEditorScreen } from './useEditorScreen';

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { Caption, Label } from '../../components/ui/Text';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { editTrack, revertTrack } from '../../store/metadata/thunks';
-import { EditorForm, SaveButton } from './editorParts';
+import { EditorForm, SaveButton } from './EditorForm';
 import {
   FIELD_LABELS,
   formatOriginalHint,

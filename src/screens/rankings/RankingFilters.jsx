@@ -1,35 +1,12 @@
-import dayjs from 'dayjs';
 import { useStore, useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { ArtistPickerSheet } from '../../components/scoring/ArtistPickerSheet';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { useServices } from '../../hooks/useServices';
+import { createDateOptions, TODAY } from '../../lib/rankings/dateOptions';
 import { selectEarliestEventTime } from '../../store/history/selectors';
 import { selectArtist } from '../../store/library/entitySelectors';
 import { formatYears, YearPickerSheet } from './YearPickerSheet';
-
-export const TODAY = { label: 'Today', time: null };
-
-function createDateOptions(time, earliestEventTime) {
-  const today = dayjs(time);
-  const yearCount = Math.max(
-    1,
-    today.year() - dayjs(Math.min(time, earliestEventTime)).year(),
-  );
-  const createOption = (label, date) => ({
-    label,
-    time: date.endOf('day').valueOf(),
-  });
-  return [
-    TODAY,
-    createOption('A month ago', today.subtract(1, 'month')),
-    createOption('A year ago', today.subtract(1, 'year')),
-    ...Array.from({ length: yearCount }, (_item, index) => {
-      const yearEnd = today.subtract(index + 1, 'year').endOf('year');
-      return createOption(`End of ${yearEnd.year()}`, yearEnd);
-    }),
-  ];
-}
 
 /** `asOf` is the `{ label, time }` of the ranking's date. */
 export function RankingFilters({

@@ -28,7 +28,7 @@ const GROUP_TITLES = {
 };
 
 /** Plays the album from this track. */
-const SongResultRow = memo(function SongResultRow({ trackId }) {
+const TrackResultRow = memo(function TrackResultRow({ trackId }) {
   const runAction = useRunAction();
   function handlePlay({ albumId }) {
     Keyboard.dismiss();
@@ -39,7 +39,7 @@ const SongResultRow = memo(function SongResultRow({ trackId }) {
 
 const ROW_RENDERERS = {
   albums: id => <AlbumRow albumId={id} />,
-  tracks: id => <SongResultRow trackId={id} />,
+  tracks: id => <TrackResultRow trackId={id} />,
   notes: (id, query) => <NoteResultRow noteId={id} query={query} />,
   playlists: id => <PlaylistRow playlistId={id} />,
 };

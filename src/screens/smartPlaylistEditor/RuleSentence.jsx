@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   input: {
     width: 64,
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     marginRight: 4,
     borderRadius: radii.card,
     borderWidth: 1,

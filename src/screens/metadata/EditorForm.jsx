@@ -1,14 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../components/library/Artwork';
+import { ToolbarButton } from '../../components/nav/Screen';
 import { Button } from '../../components/ui/Button';
 import { Caption, Heading } from '../../components/ui/Text';
-
-/** A screen's main action. In the toolbar, the keyboard never covers it. */
-export function ToolbarButton(buttonProps) {
-  return (
-    <Button variant="primary" {...buttonProps} style={styles.toolbarButton} />
-  );
-}
 
 export function SaveButton({ editor }) {
   return (
@@ -48,11 +42,6 @@ export function EditorForm({
 }
 
 const styles = StyleSheet.create({
-  toolbarButton: {
-    minWidth: 92,
-    flexShrink: 1,
-    marginRight: 16,
-  },
   form: { gap: 18, paddingTop: 6, paddingBottom: 10 },
   header: {
     flexDirection: 'row',

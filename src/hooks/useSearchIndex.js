@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { useRunAction } from '../../hooks/useRunAction';
-import { loadSearchIndex } from '../../store/search/thunks';
+import { loadSearchIndex } from '../store/search/thunks';
+import { useFocusedSelector } from './useFocusedSelector';
+import { useRunAction } from './useRunAction';
 
 const selectTables = state => state.tables;
 
