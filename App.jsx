@@ -14,11 +14,16 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
 import { SaveErrorBanner } from './src/components/SaveErrorBanner';
+import { recordTouchStart } from './src/components/ui/doubleTap';
 import { usePreference } from './src/hooks/usePreference';
 import { ServicesContext } from './src/hooks/useServices';
 import { AppShell } from './src/navigation/AppShell';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
 import { CrashScreen } from './src/screens/CrashScreen';
+import {
+  albumEndAcknowledged,
+  playerMinimized,
+} from './src/store/playback/playbackSlice';
 import { ThemeProvider } from './src/theme/ThemeContext';
 import { palettes } from './src/theme/tokens';
 
@@ -36,6 +41,7 @@ function ThemedRoot({ children }) {
 
   return (
     <GestureHandlerRootView
+      onStartShouldSetResponderCapture={recordTouchStart}
       style={[styles.root, { backgroundColor: palettes[scheme].background }]}
     >
       <StatusBar
@@ -47,13 +53,22 @@ function ThemedRoot({ children }) {
 }
 
 export function App({ store, services }) {
+  // The store outlives a render error, and would reopen the overlay that threw.
+  function closePlayerOverlays() {
+    store.dispatch(playerMinimized());
+    store.dispatch(albumEndAcknowledged());
+  }
+
   return (
     <StoreProvider store={store}>
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemedRoot>
             <SaveErrorBanner />
-            <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onReset={closePlayerOverlays}
+            >
               <NavigationProvider>
                 <OverlayProvider>
                   <AppShell />

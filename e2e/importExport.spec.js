@@ -43,8 +43,12 @@ const selectOption = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
 
 async function applyImport(page, ...expectedCounts) {
+  const applyBox = await getButton(page, 'Apply import').boundingBox();
   await pressButton(page, 'Apply import');
   await page.getByRole('heading', { name: 'Import complete' }).waitFor();
+  // The second tap of a double tap on "Apply import" must miss "Undo import".
+  const undoBox = await getButton(page, 'Undo import').boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(applyBox.y);
   for (const count of expectedCounts) {
     await expectCount(page, count);
   }

@@ -28,8 +28,8 @@ export function TrackRating({ trackId, heading, ...sliderProps }) {
         )
       }
       value={track?.rating ?? null}
-      onChange={rating =>
-        runAction(rateTrack({ trackId: ratedTrackId, rating }))
+      onChange={(rating, { isStep } = {}) =>
+        runAction(rateTrack({ trackId: ratedTrackId, rating, isStep }))
       }
       onTouchChange={isTouched => setTouchedTrackId(isTouched ? trackId : null)}
     />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
-import { SliderBase } from '../ui/SliderBase';
+import { SliderBase, snapValue } from '../ui/SliderBase';
 import { Caption, Text } from '../ui/Text';
 
 const THUMB_WIDTH = 6;
@@ -53,13 +53,9 @@ export function StepSlider({
     onPreview?.(newValue);
   }
 
-  // toFixed removes binary rounding error, as in 0.2 + 0.1.
   const moveBySteps = stepCount =>
     onChange(
-      Math.min(
-        maximum,
-        Math.max(0, Number((value + stepCount * buttonStep).toFixed(1))),
-      ),
+      snapValue(value + stepCount * buttonStep, { maximum, step: buttonStep }),
     );
 
   return (

@@ -4,6 +4,7 @@ import { MAX_RATING, RATING_STEP } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { formatRating } from '../../utils/format';
+import { claimTouch } from './doubleTap';
 import { SliderBase } from './SliderBase';
 import { Caption, Label, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,14 +47,14 @@ export function RatingSlider({
   isCompact = false,
   value,
   onChange,
-  onPreview,
   ...sliderProps
 }) {
   const [previewValue, setPreviewValue] = useState(null);
 
-  function handlePreview(rating) {
-    setPreviewValue(rating);
-    onPreview?.(rating);
+  function handleClearPress() {
+    if (!sliderProps.ignoresTap && claimTouch()) {
+      onChange(null);
+    }
   }
 
   return (
@@ -63,7 +64,7 @@ export function RatingSlider({
         {value !== null && (
           <Touchable
             aria-label="Clear rating"
-            onPress={() => !sliderProps.ignoresTap && onChange(null)}
+            onPress={handleClearPress}
             style={styles.clearButton}
           >
             <Caption>Clear</Caption>
@@ -81,7 +82,7 @@ export function RatingSlider({
         step={RATING_STEP}
         formatValue={describeRating}
         onChange={onChange}
-        onPreview={handlePreview}
+        onPreview={setPreviewValue}
         style={styles.scale}
       >
         {rating => <Ticks rating={rating} />}

@@ -1,9 +1,11 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { claimTouch } from './doubleTap';
 
 const ACTIVATION_OFFSETS = [-4, 4];
-const FAILURE_OFFSETS = [-12, 12];
+const MAX_TAP_DISTANCE = 12;
+const FAILURE_OFFSETS = [-MAX_TAP_DISTANCE, MAX_TAP_DISTANCE];
 const MAX_TAP_DURATION_MS = 60_000;
 
 const STEP_COUNTS_BY_INPUT = {
@@ -29,20 +31,21 @@ export const SLIDER_ACCESSIBILITY_PROPS = {
 };
 
 // Native accessibility ranges hold integers only, so phones announce the text alone.
-const getRangeProps = (minimum, maximum, value) =>
+const getRangeProps = (maximum, value) =>
   Platform.select({
     default: {},
     web: {
-      'aria-valuemin': minimum,
+      'aria-valuemin': 0,
       'aria-valuemax': maximum,
       'aria-valuenow': value,
     },
   });
 
-function snapValue(value, { minimum = 0, maximum, step }) {
+/** Rounds `value` to a multiple of `step` from 0 to `maximum`. */
+export function snapValue(value, { maximum, step }) {
   const clampedValue = Math.min(
     maximum,
-    Math.max(minimum, Math.round(value / step) * step),
+    Math.max(0, Math.round(value / step) * step),
   );
   // Removes binary rounding error, as in 3 * 0.1.
   return Number(clampedValue.toFixed(6));
@@ -51,19 +54,19 @@ function snapValue(value, { minimum = 0, maximum, step }) {
 function createGesture(propsRef, widthRef, setDragValue) {
   // The worklets plugin copies captured variables, so shared state is an object.
   const touch = { initialProps: null };
-  const getValue = ({ x }) => {
-    const { minimum = 0, maximum } = touch.initialProps;
-    return snapValue(
-      minimum + (x / widthRef.current) * (maximum - minimum),
+  const getValue = ({ x }) =>
+    snapValue(
+      (x / widthRef.current) * touch.initialProps.maximum,
       touch.initialProps,
     );
-  };
   const previewValue = value => {
     setDragValue(value);
     propsRef.current.onPreview?.(value);
   };
   const commitValue = (event, isCompleted) => {
-    if (isCompleted) {
+    // A tap that slips sideways also activates the pan.
+    const isDrag = Math.abs(event.translationX ?? 0) > MAX_TAP_DISTANCE;
+    if (isCompleted && (claimTouch() || isDrag)) {
       touch.initialProps.onChange(getValue(event));
     }
   };
@@ -87,7 +90,7 @@ function createGesture(propsRef, widthRef, setDragValue) {
     });
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(FAILURE_OFFSETS[1])
+    .maxDistance(MAX_TAP_DISTANCE)
     .maxDuration(MAX_TAP_DURATION_MS)
     .onEnd((event, isCompleted) =>
       commitValue(event, isCompleted && !propsRef.current.ignoresTap),
@@ -100,17 +103,17 @@ function createGesture(propsRef, widthRef, setDragValue) {
  * `children(displayedValue)` draws it. A drag calls `onPreview(value)` as it moves,
  * then `onChange(value)` once on release, then `onPreview(null)`. A touch uses the
  * `onChange` that was current when it began, and is bracketed by
- * `onTouchChange(isTouched)`. `ignoresTap` is read on release.
+ * `onTouchChange(isTouched)`. `ignoresTap` is read on release. A key or a screen
+ * reader calls `onChange(value, { isStep: true })`.
  */
 export function SliderBase(props) {
   const {
     label,
     value,
-    minimum = 0,
     maximum,
     step,
     keyStep = step,
-    formatValue = String,
+    formatValue,
     onChange,
     style,
     children,
@@ -133,7 +136,9 @@ export function SliderBase(props) {
       ];
     if (stepCount !== undefined) {
       event.preventDefault?.();
-      onChange(snapValue((value ?? minimum) + stepCount * keyStep, props));
+      onChange(snapValue((value ?? 0) + stepCount * keyStep, props), {
+        isStep: true,
+      });
     }
   }
 
@@ -144,7 +149,7 @@ export function SliderBase(props) {
         {...SLIDER_ACCESSIBILITY_PROPS}
         tabIndex={0}
         aria-label={label}
-        {...getRangeProps(minimum, maximum, displayedValue ?? minimum)}
+        {...getRangeProps(maximum, displayedValue ?? 0)}
         aria-valuetext={formatValue(displayedValue)}
         onAccessibilityAction={handleStepInput}
         onKeyDown={handleStepInput}
