@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { memoizeByIdentity } from '../utils/collections';
 import { useServices } from './useServices';
@@ -12,6 +12,8 @@ const getUriCache = memoizeByIdentity(() => new Map());
 export function useArtworkUri(artworkUri, size) {
   const { mediaLibrary } = useServices();
   const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
+  // A failure is not cached, so the next mount retries.
+  const [failedKey, setFailedKey] = useState(null);
   const uriCache = getUriCache(mediaLibrary);
   const pixelSize =
     PIXEL_SIZES.find(candidate => candidate >= size * PixelRatio.get()) ??
@@ -23,13 +25,13 @@ export function useArtworkUri(artworkUri, size) {
     if (imageUri === undefined) {
       mediaLibrary
         .getArtworkUri(artworkUri, pixelSize)
-        .catch(() => null)
         .then(resolvedUri => {
           uriCache.set(cacheKey, resolvedUri);
           forceRender();
-        });
+        })
+        .catch(() => setFailedKey(cacheKey));
     }
   }, [artworkUri, cacheKey, imageUri, mediaLibrary, pixelSize, uriCache]);
 
-  return imageUri;
+  return imageUri === undefined && failedKey === cacheKey ? null : imageUri;
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   failureDismissed,
   selectFailure,
@@ -13,7 +12,6 @@ import { Caption } from '../ui/Text';
 
 function FailureNotice({ title, detail, children }) {
   const dispatch = useDispatch();
-  useAnnouncement(`${title}. ${detail}`);
   return (
     <Notice role="alert" title={title} detail={detail} style={styles.notice}>
       {children}

@@ -9,7 +9,10 @@ import {
   selectAlbumNotes,
   selectTrackNotes,
 } from '../../store/notes/selectors';
-import { selectIsHydrated } from '../../store/storage/storageSlice';
+import {
+  selectHasWriteError,
+  selectIsHydrated,
+} from '../../store/storage/storageSlice';
 import { sizes, typography } from '../../theme/tokens';
 import { formatDate, formatDateTime, joinDetails } from '../../utils/format';
 import { PinGate } from '../lock/PinGate';
@@ -21,17 +24,21 @@ import { ErrorText, Input } from '../ui/TextField';
 import { OtherNotes } from './OtherNotes';
 import { isBlank, useNoteDraft } from './useNoteDraft';
 
-function describeDraft({ body, savedBody }, note) {
+function describeDraft({ body, savedBody }, note, hasWriteError) {
   if (isBlank(body)) {
     return note ? 'An empty note is deleted' : 'Saves as you type';
   }
-  return body === savedBody && note
-    ? joinDetails('Saved', formatDateTime(note.updatedAt))
-    : 'Editing…';
+  if (body !== savedBody || !note) {
+    return 'Editing…';
+  }
+  return hasWriteError
+    ? 'Not saved yet'
+    : joinDetails('Saved', formatDateTime(note.updatedAt));
 }
 
 function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
   const { clock } = useServices();
+  const hasWriteError = useSelector(selectHasWriteError);
   const isFromToday = ({ createdAt }) =>
     dayjs(createdAt).isSame(clock.getTime(), 'day');
   const draft = useNoteDraft({
@@ -64,7 +71,7 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
       <View style={styles.footer}>
         <View style={styles.status}>
           {error === null ? (
-            <Caption>{describeDraft(draft, note)}</Caption>
+            <Caption>{describeDraft(draft, note, hasWriteError)}</Caption>
           ) : (
             <ErrorText>{`${error} The rest will become a new note.`}</ErrorText>
           )}

@@ -24,7 +24,8 @@ export function Notice({
   style,
   ...viewProps
 }) {
-  useAnnouncement(['alert', 'status'].includes(viewProps.role) && title);
+  const message = detail ? `${title}. ${detail}` : title;
+  useAnnouncement(['alert', 'status'].includes(viewProps.role) && message);
   return (
     <Card {...viewProps} style={[styles.notice, style]}>
       <Icon name={icon} size={20} />

@@ -1,16 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Notice } from '../../components/ui/Card';
 import { selectImportFailure } from '../../store/ratingImport/ratingImportSlice';
 
 export function ImportFailure() {
   const failure = useSelector(selectImportFailure);
-  useEffect(() => {
-    if (failure !== null) {
-      AccessibilityInfo.announceForAccessibility(failure);
-    }
-  }, [failure]);
   return (
     failure !== null && (
       <Notice

@@ -6,6 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow, SwitchRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreference } from '../../hooks/usePreference';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectSkippedCount } from '../../store/scan/scanSlice';
@@ -22,6 +23,8 @@ export function LibrarySection() {
   const [hidesMissingAlbums, setHidesMissingAlbums] =
     usePreference('hideMissingAlbums');
   const [scanCounts, setScanCounts] = useState(null);
+  const scanSummary = scanCounts && describeScan(scanCounts);
+  useAnnouncement(scanSummary);
 
   async function handleScanPress() {
     setScanCounts(null);
@@ -36,11 +39,7 @@ export function LibrarySection() {
         onPress={handleScanPress}
       />
       <ScanProgress />
-      {scanCounts && (
-        <Caption role="status" aria-live="polite">
-          {describeScan(scanCounts)}
-        </Caption>
-      )}
+      {scanSummary && <Caption role="status">{scanSummary}</Caption>}
       {skippedCount > 0 && (
         <ListRow
           title={`${formatCount(skippedCount, 'item')} can’t be played`}
