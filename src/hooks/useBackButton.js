@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button while `isEnabled`. The last hook enabled wins. */
-export function useBackButton(onBack, isEnabled = true) {
+export function useBackButton(onBack, isEnabled) {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {

@@ -47,7 +47,14 @@ function AlbumSummary({ album }) {
   );
 }
 
-function UnratedTrack({ track }) {
+function formatTrackNumber({ disc, number }, hasMultipleDiscs) {
+  if (!number) {
+    return '';
+  }
+  return hasMultipleDiscs ? `${disc}·${number}` : String(number);
+}
+
+function UnratedTrack({ track, hasMultipleDiscs }) {
   return (
     <View style={styles.track}>
       <TrackRating
@@ -56,7 +63,9 @@ function UnratedTrack({ track }) {
         label={`Rating for ${track.title}`}
         heading={
           <View style={styles.trackHeading}>
-            <Caption style={styles.number}>{track.number || ''}</Caption>
+            <Caption style={styles.number}>
+              {formatTrackNumber(track, hasMultipleDiscs)}
+            </Caption>
             <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
               {track.title}
             </Text>
@@ -67,8 +76,6 @@ function UnratedTrack({ track }) {
   );
 }
 
-const renderTrack = ({ item }) => <UnratedTrack track={item} />;
-
 export function AlbumEndSheet({ albumId, onClose }) {
   const dispatch = useDispatch();
   const store = useStore();
@@ -78,14 +85,14 @@ export function AlbumEndSheet({ albumId, onClose }) {
   const bottomOffset = useTabBarOffset();
   const album = useSelector(state => selectAlbum(state, albumId));
   // Read once, so that a slider stays in place after its first rating.
-  const [unratedTracks] = useState(() =>
-    selectAlbumTracks(store.getState(), albumId).filter(
-      track => track.rating === null && !track.excluded,
-    ),
-  );
+  const [tracks] = useState(() => selectAlbumTracks(store.getState(), albumId));
   if (album === null) {
     return null;
   }
+  const unratedTracks = tracks.filter(
+    track => track.rating === null && !track.excluded,
+  );
+  const hasMultipleDiscs = tracks.some(track => track.disc !== tracks[0].disc);
   const isFullHeight =
     unratedTracks.length > 1 &&
     FIXED_CONTENT_HEIGHT + unratedTracks.length * ROW_HEIGHT > height;
@@ -115,13 +122,13 @@ export function AlbumEndSheet({ albumId, onClose }) {
         </Label>
       )}
       <View style={[styles.list, isFullHeight && styles.fill]}>
-        {isFullHeight ? (
-          <SheetList data={unratedTracks} renderItem={renderTrack} />
-        ) : (
-          unratedTracks.map(track => (
-            <UnratedTrack key={track.id} track={track} />
-          ))
-        )}
+        <SheetList
+          isVirtualized={isFullHeight}
+          data={unratedTracks}
+          renderItem={({ item }) => (
+            <UnratedTrack track={item} hasMultipleDiscs={hasMultipleDiscs} />
+          )}
+        />
       </View>
       <View
         style={[
@@ -158,8 +165,8 @@ const styles = StyleSheet.create({
   // The gutter is inside the list, which would clip a thumb at 0 or 10.
   list: { marginHorizontal: -sizes.gutter },
   track: { paddingHorizontal: sizes.gutter },
-  trackHeading: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
-  number: { minWidth: 16 },
+  trackHeading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  number: { minWidth: 12 },
   buttons: { gap: 10, marginTop: 20 },
   buttonColumn: { gap: 10 },
   buttonRow: { flexDirection: 'row', gap: 10 },

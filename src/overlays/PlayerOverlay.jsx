@@ -16,8 +16,9 @@ import { startPlayback } from '../store/playback/startPlayback';
 import { ThemeProvider } from '../theme/ThemeContext';
 import { FocusMode } from './player/FocusMode';
 import { NowPlaying } from './player/NowPlaying';
+import { useAlbumEndSheet } from './player/useAlbumEndSheet';
 import { useExitDelay } from './player/useExitDelay';
-import { useAlbumEndSheet, useFailureToast } from './player/usePlaybackAlerts';
+import { useFailureToast } from './player/useFailureToast';
 
 /** The player, drawn over the navigator so that the screen beneath keeps its state. */
 export function PlayerOverlay() {

@@ -1,7 +1,10 @@
 import { useSelector } from 'react-redux';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { Sheet } from '../components/overlay/Sheet';
-import { SheetList } from '../components/overlay/SheetList';
+import {
+  MAX_FITTED_ROW_COUNT,
+  SheetList,
+} from '../components/overlay/SheetList';
 import { Mosaic } from '../components/playlists/Mosaic';
 import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
 import { Badge } from '../components/ui/Badge';
@@ -22,9 +25,6 @@ import { selectIsHydrated } from '../store/storage/storageSlice';
 import { formatCount } from '../utils/format';
 
 const MOSAIC_SIZE = 48;
-
-// More rows than this fill the screen, and are virtualised.
-const MAX_FITTED_ROW_COUNT = 10;
 
 function PickerRow({ playlist, trackIds, onSelect }) {
   const summary = useSelector(state => selectPlaylistSummary(state, playlist));
@@ -76,18 +76,8 @@ export function PlaylistPickerSheet({ trackIds, onClose }) {
     }
   }
 
-  const renderRow = playlist => (
-    <PickerRow
-      key={playlist.id}
-      playlist={playlist}
-      trackIds={trackIds}
-      onSelect={handleSelect}
-    />
-  );
-  const rows = isFullHeight ? (
-    <SheetList data={playlists} renderItem={({ item }) => renderRow(item)} />
-  ) : (
-    playlists.map(renderRow)
+  const renderRow = ({ item }) => (
+    <PickerRow playlist={item} trackIds={trackIds} onSelect={handleSelect} />
   );
 
   return (
@@ -97,7 +87,15 @@ export function PlaylistPickerSheet({ trackIds, onClose }) {
         title="New playlist"
         onPress={() => handleSelect(null)}
       />
-      {isHydrated ? rows : <Spinner />}
+      {isHydrated ? (
+        <SheetList
+          isVirtualized={isFullHeight}
+          data={playlists}
+          renderItem={renderRow}
+        />
+      ) : (
+        <Spinner />
+      )}
     </Sheet>
   );
 }

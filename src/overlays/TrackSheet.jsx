@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Thumbnail } from '../components/library/Artwork';
 import { TrackRating } from '../components/library/TrackRating';
 import { MenuRows } from '../components/overlay/MenuSheet';
@@ -11,19 +11,33 @@ import { TrackScoringControls } from '../components/scoring/TrackScoringControls
 import { Caption, Heading } from '../components/ui/Text';
 import { selectTrack } from '../store/library/entitySelectors';
 import { selectTrackHasNote } from '../store/notes/selectors';
-import { useTheme } from '../theme/ThemeContext';
+import { playerMinimized } from '../store/playback/playbackSlice';
 import { formatCount, formatPosition, joinDetails } from '../utils/format';
 import { PlaylistPickerSheet } from './PlaylistPickerSheet';
 
-/** Rates a track without playing it. `extraOptions` are appended to its menu. */
-export function TrackSheet({ trackId, extraOptions = [], onClose }) {
+/**
+ * Rates a track without playing it. `hasAlbumLinks` adds "Go to album" and
+ * "Go to artist" to its menu, and `extraOptions` follow them.
+ */
+export function TrackSheet({
+  trackId,
+  hasAlbumLinks = false,
+  extraOptions = [],
+  onClose,
+}) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { scheme } = useTheme();
   const { openSheet } = useOverlay();
   const track = useSelector(state => selectTrack(state, trackId));
   const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
   if (track === null) {
     return null;
+  }
+
+  // The route may already be the current one, beneath the player.
+  function showRoute(name, params) {
+    dispatch(playerMinimized());
+    navigation.navigate(name, params);
   }
 
   const options = [
@@ -35,8 +49,7 @@ export function TrackSheet({ trackId, extraOptions = [], onClose }) {
     {
       icon: 'listAdd',
       label: 'Add to playlist',
-      onPress: () =>
-        openSheet(PlaylistPickerSheet, { trackIds: [trackId], scheme }),
+      onPress: () => openSheet(PlaylistPickerSheet, { trackIds: [trackId] }),
     },
     {
       icon: 'edit',
@@ -47,6 +60,16 @@ export function TrackSheet({ trackId, extraOptions = [], onClose }) {
       icon: 'link',
       label: 'Link to other files',
       onPress: () => navigation.navigate('LinkFiles', { trackId }),
+    },
+    hasAlbumLinks && {
+      icon: 'album',
+      label: 'Go to album',
+      onPress: () => showRoute('Album', { albumId: track.albumId }),
+    },
+    hasAlbumLinks && {
+      icon: 'account',
+      label: 'Go to artist',
+      onPress: () => showRoute('Artist', { artistId: track.albumArtistId }),
     },
     ...extraOptions,
   ];

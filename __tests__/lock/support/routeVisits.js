@@ -3,7 +3,8 @@ import { AlbumEndSheet } from '../../../src/overlays/AlbumEndSheet';
 import { PlaylistPickerSheet } from '../../../src/overlays/PlaylistPickerSheet';
 import { QueueSheet } from '../../../src/overlays/QueueSheet';
 import { TrackSheet } from '../../../src/overlays/TrackSheet';
-import { playAlbum } from '../../../src/store/playback/thunks';
+import { playAlbum, playPlaylist } from '../../../src/store/playback/thunks';
+import { getTableRows } from '../../support/library';
 import { pressButton, pressByRole } from '../../support/renderApp';
 
 // Each function returns a step of a visit.
@@ -15,6 +16,21 @@ const enterQuery = text => async () => {
   fireEvent.changeText(screen.getByLabelText('Search'), text);
   await screen.findAllByText(/Album/);
 };
+
+// It starts at track 0, so that the player shows the same track in both libraries.
+function playRankedPlaylist(dispatch, getState) {
+  const trackIds = getTableRows({ getState }, 'tracks')
+    .sort((first, second) => second.rating - first.rating)
+    .map(track => track.id);
+  return dispatch(
+    playPlaylist({
+      playlistId: 1,
+      name: 'Smart',
+      trackIds,
+      startIndex: trackIds.indexOf(0),
+    }),
+  );
+}
 
 /**
  * The states of each route, where every id is a row of `createRankedApp`. `steps`
@@ -72,7 +88,10 @@ export const OVERLAY_VISITS = {
   TrackSheet: [{ sheet: [TrackSheet, { trackId: 0 }] }],
   PlaylistPickerSheet: [{ sheet: [PlaylistPickerSheet, { trackIds: [0] }] }],
   AlbumEndSheet: [{ sheet: [AlbumEndSheet, { albumId: 0 }] }],
-  QueueSheet: [{ action: playAlbum({ albumId: 0 }), sheet: [QueueSheet] }],
+  QueueSheet: [
+    { action: playAlbum({ albumId: 0 }), sheet: [QueueSheet] },
+    { action: playRankedPlaylist, sheet: [QueueSheet], reveals: ['order'] },
+  ],
   PlayerOverlay: [
     { action: playAlbum({ albumId: 0 }) },
     {

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../utils/format';
+import { SheetActions } from '../overlay/ConfirmationSheet';
 import { Sheet } from '../overlay/Sheet';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -23,7 +23,7 @@ export function OverwriteBackupSheet({ info, counts, isKnown, onClose }) {
           { label: 'Backup', counts: info },
         ]}
       />
-      <View style={styles.buttons}>
+      <SheetActions>
         {!isKnown && (
           <Button
             variant="primary"
@@ -33,11 +33,7 @@ export function OverwriteBackupSheet({ info, counts, isKnown, onClose }) {
         )}
         <Button label="Replace backup" onPress={() => onClose('overwrite')} />
         <Button label="Cancel" onPress={() => onClose()} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: 10, marginTop: 22 },
-});

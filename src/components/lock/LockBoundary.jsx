@@ -4,10 +4,8 @@ import { useSelector, useStore } from 'react-redux';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import { memoizeByIdentity } from '../../utils/collections';
 import { DetailScreen } from '../nav/Screen';
-import { ConfirmationSheet } from '../overlay/ConfirmationSheet';
-import { MenuSheet } from '../overlay/MenuSheet';
+import { createSheetShortcuts } from '../overlay/createSheetShortcuts';
 import { OverlayContext, useOverlay } from '../overlay/OverlayContext';
-import { TextPromptSheet } from '../overlay/TextPromptSheet';
 import { InertView } from '../ui/InertView';
 import { PinGate } from './PinGate';
 
@@ -26,16 +24,16 @@ const withLockCover = memoizeByIdentity(
 function createCoveredOverlay(overlay, store) {
   const openSheet = (SheetComponent, props) =>
     overlay.openSheet(withLockCover(SheetComponent), props);
+  const shortcuts = createSheetShortcuts(openSheet);
   return {
     ...overlay,
     openSheet,
-    showMenu: props => openSheet(MenuSheet, props),
-    requestText: props => openSheet(TextPromptSheet, props),
+    ...shortcuts,
     // A hidden form must still be able to ask before Back discards its changes.
-    requestConfirmation: async props =>
+    requestConfirmation: props =>
       selectIsLocked(store.getState())
         ? overlay.requestConfirmation(props)
-        : (await openSheet(ConfirmationSheet, props)) === true,
+        : shortcuts.requestConfirmation(props),
   };
 }
 

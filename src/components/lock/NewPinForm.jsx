@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../lib/lock/policy';
 import { PinEntry } from './PinEntry';
+
+export const PIN_LENGTH_HINT = `Use ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits.`;
 
 const CONFIRMATION_TITLE = 'Confirm your PIN';
 

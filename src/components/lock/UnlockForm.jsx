@@ -1,6 +1,7 @@
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
+import { UNLOCK_DURATION_MS } from '../../lib/lock/policy';
 import {
   selectLockoutRemainingSec,
   selectPinStatus,
@@ -8,14 +9,15 @@ import {
 } from '../../store/lock/lockSlice';
 import { checkStoredPin } from '../../store/lock/storedPin';
 import { replaceAbsentPin, unlockWithPin } from '../../store/lock/thunks';
-import { useTheme } from '../../theme/ThemeContext';
 import { formatCount } from '../../utils/format';
 import { useOverlay } from '../overlay/OverlayContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ForgotPinSheet } from './ForgotPinSheet';
-import { NewPinForm } from './NewPinForm';
+import { NewPinForm, PIN_LENGTH_HINT } from './NewPinForm';
 import { PinEntry } from './PinEntry';
+
+const UNLOCK_HINT = `Verso stays unlocked for ${formatCount(UNLOCK_DURATION_MS / 60_000, 'minute')}.`;
 
 function selectLockoutMessage(state) {
   const remainingSec = selectLockoutRemainingSec(state);
@@ -46,7 +48,7 @@ function CurrentPinEntry() {
   return (
     <PinEntry
       title="Enter your PIN"
-      hint="Verso stays unlocked for 5 minutes."
+      hint={UNLOCK_HINT}
       submitLabel="Unlock"
       disabledReason={lockoutMessage}
       onSubmit={handleSubmit}
@@ -56,7 +58,6 @@ function CurrentPinEntry() {
 
 /** The way to unlock that fits the state of the keychain entry. */
 export function UnlockForm() {
-  const { scheme } = useTheme();
   const { openSheet } = useOverlay();
   const runAction = useRunAction();
   const pinStatus = useSelector(selectPinStatus);
@@ -65,7 +66,7 @@ export function UnlockForm() {
     return (
       <NewPinForm
         title="Choose a new PIN"
-        hint="Your ratings and notes are here, but your PIN didn’t move with them. Use 4 to 6 digits."
+        hint={`Your ratings and notes are here, but your PIN didn’t move with them. ${PIN_LENGTH_HINT}`}
         onSubmit={pin => runAction(replaceAbsentPin(pin))}
       />
     );
@@ -90,7 +91,7 @@ export function UnlockForm() {
       <Button
         variant="plain"
         label="Forgot PIN"
-        onPress={() => openSheet(ForgotPinSheet, { scheme })}
+        onPress={() => openSheet(ForgotPinSheet)}
         style={styles.forgotButton}
       />
     </>

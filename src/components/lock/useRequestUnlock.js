@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 import { refreshLock } from '../../store/lock/deadlines';
 import { selectIsLocked } from '../../store/lock/lockSlice';
-import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { useOverlay } from '../overlay/OverlayContext';
 import { UnlockSheet } from './UnlockSheet';
 
@@ -13,11 +12,9 @@ export function useRequestUnlock() {
 
   return useCallback(async () => {
     store.dispatch(refreshLock());
-    const state = store.getState();
-    if (!selectIsLocked(state)) {
-      return true;
-    }
-    const scheme = selectIsPlayerOpen(state) ? 'dark' : undefined;
-    return (await openSheet(UnlockSheet, { scheme })) === true;
+    return (
+      !selectIsLocked(store.getState()) ||
+      (await openSheet(UnlockSheet)) === true
+    );
   }, [openSheet, store]);
 }

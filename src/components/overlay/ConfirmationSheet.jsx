@@ -3,6 +3,11 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
 
+/** The column of buttons that ends a sheet. */
+export function SheetActions({ children }) {
+  return <View style={styles.actions}>{children}</View>;
+}
+
 export function SheetButtons({
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -10,14 +15,14 @@ export function SheetButtons({
   onCancel,
 }) {
   return (
-    <View style={styles.buttons}>
+    <SheetActions>
       <Button
         variant="primary"
         label={confirmLabel}
         onPress={() => onConfirm()}
       />
       <Button label={cancelLabel} onPress={() => onCancel()} />
-    </View>
+    </SheetActions>
   );
 }
 
@@ -45,5 +50,5 @@ export function ConfirmationSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: 10, marginTop: 22 },
+  actions: { gap: 10, marginTop: 22 },
 });

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
-import { ConfirmationSheet } from './ConfirmationSheet';
-import { MenuSheet } from './MenuSheet';
+import { createSheetShortcuts } from './createSheetShortcuts';
 import { OverlayContext, SheetContext } from './OverlayContext';
-import { TextPromptSheet } from './TextPromptSheet';
 import { Toast } from './Toast';
 
-function createOverlayApi(setSheets, setToast) {
+function createOverlayApi(store, setSheets, setToast) {
   let currentSheets = [];
   let nextKey = 0;
 
@@ -32,7 +30,7 @@ function createOverlayApi(setSheets, setToast) {
     );
   }
 
-  function openSheet(Component, { scheme, ...props } = {}) {
+  function openSheet(Component, props) {
     // The second tap of a double tap opens nothing.
     if (
       currentSheets.some(sheet => sheet.isOpen && sheet.Component === Component)
@@ -40,6 +38,7 @@ function createOverlayApi(setSheets, setToast) {
       return Promise.resolve(undefined);
     }
     Keyboard.dismiss();
+    const scheme = selectIsPlayerOpen(store.getState()) ? 'dark' : undefined;
     return new Promise(resolve => {
       const key = nextKey++;
       const onClose = result => {
@@ -55,10 +54,7 @@ function createOverlayApi(setSheets, setToast) {
 
   return {
     openSheet,
-    showMenu: props => openSheet(MenuSheet, props),
-    requestConfirmation: async props =>
-      (await openSheet(ConfirmationSheet, props)) === true,
-    requestText: props => openSheet(TextPromptSheet, props),
+    ...createSheetShortcuts(openSheet),
     showToast: (message, action) =>
       setToast({ key: nextKey++, message, action }),
     dismissToast: () => setToast(null),
@@ -76,18 +72,21 @@ function createOverlayApi(setSheets, setToast) {
  *
  * - `openSheet(Component, props)`: `Component` renders a `Sheet` and receives
  *   `onClose(result)`. Resolves to that result, or undefined when dismissed.
- *   `props.scheme` fixes the colour scheme.
+ *   A sheet opened over the player is dark.
  * - `showMenu`, `requestConfirmation`, `requestText`: `openSheet` for `MenuSheet`,
  *   `ConfirmationSheet` and `TextPromptSheet`.
  * - `showToast(message, action)`, where the optional `action` is `{ label, onPress }`.
  * - `dismissToast()`, and `dismissAll()`, which unmounts everything at once.
  */
 export function OverlayProvider({ children }) {
+  const store = useStore();
   const theme = useTheme();
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
   const [sheets, setSheets] = useState([]);
   const [toast, setToast] = useState(null);
-  const [overlayApi] = useState(() => createOverlayApi(setSheets, setToast));
+  const [overlayApi] = useState(() =>
+    createOverlayApi(store, setSheets, setToast),
+  );
   const topSheet = sheets.findLast(sheet => sheet.isOpen);
 
   return (

@@ -1,20 +1,45 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
+import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../theme/tokens';
 
-/** A virtualised list inside a `Sheet` with `isFullHeight`. Takes FlashList's props. */
-export function SheetList(listProps) {
+/** More rows than this fill the screen. */
+export const MAX_FITTED_ROW_COUNT = 10;
+
+function VirtualizedList(listProps) {
   const insets = useSafeAreaInsets();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyExtractor={item => String(item.id)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom + sizes.gutter }}
       renderScrollComponent={renderScrollComponent}
       {...listProps}
     />
+  );
+}
+
+const getItemKey = item => String(item.id);
+
+/**
+ * The rows of a `Sheet`. Takes FlashList's props. `isVirtualized` must equal the
+ * sheet's `isFullHeight`.
+ */
+export function SheetList({
+  isVirtualized = true,
+  keyExtractor = getItemKey,
+  ...listProps
+}) {
+  const { data, renderItem } = listProps;
+  return isVirtualized ? (
+    <VirtualizedList {...listProps} keyExtractor={keyExtractor} />
+  ) : (
+    data.map((item, index) => (
+      <Fragment key={keyExtractor(item, index)}>
+        {renderItem({ item, index })}
+      </Fragment>
+    ))
   );
 }

@@ -49,7 +49,7 @@ export function NowPlayingButton() {
   return (
     track !== null && (
       <Touchable
-        aria-label="Open player"
+        aria-label="Open current track"
         accessibilityHint={`${track.title} by ${track.artistName}`}
         onPress={() => dispatch(playerOpened())}
         style={[styles.button, { backgroundColor: colors.background }]}

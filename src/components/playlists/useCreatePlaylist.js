@@ -1,18 +1,15 @@
 import { useRunAction } from '../../hooks/useRunAction';
 import { getNameError } from '../../lib/limits';
 import { createPlaylist } from '../../store/playlists/thunks';
-import { useTheme } from '../../theme/ThemeContext';
 import { useOverlay } from '../overlay/OverlayContext';
 
 /** Returns a function that asks for a name, and resolves to the new `{ id, name }` or null. */
 export function useCreatePlaylist() {
-  const { scheme } = useTheme();
   const { requestText } = useOverlay();
   const runAction = useRunAction();
 
   return async () => {
     const name = await requestText({
-      scheme,
       title: 'New playlist',
       label: 'Name',
       confirmLabel: 'Create',

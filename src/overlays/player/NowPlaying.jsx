@@ -9,15 +9,18 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TrackRating } from '../../components/library/TrackRating';
+import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import {
+  selectEndedAlbumId,
   selectIsInputActive,
   selectPlaybackStatus,
 } from '../../store/playback/selectors';
 import { sizes } from '../../theme/tokens';
 import { QueueSheet } from '../QueueSheet';
+import { TrackSheet } from '../TrackSheet';
 import { ArtworkCard } from './ArtworkCard';
 import { FullScreenDialog } from './FullScreenDialog';
 import { PlaybackFailure } from './PlaybackFailure';
@@ -36,21 +39,28 @@ export function NowPlaying({
   onFocusModePress,
 }) {
   const { openSheet } = useOverlay();
+  const requestUnlock = useRequestUnlock();
   const hasFailed = useSelector(
     state => selectPlaybackStatus(state) === 'failed',
   );
   const isInputActive = useSelector(selectIsInputActive);
+  const isAlbumEndPending = useSelector(selectEndedAlbumId) !== null;
   // The note keeps the track that it was opened on.
   const [note, setNote] = useState({ isOpen: false, trackId: null });
   const [isSeeking, setIsSeeking] = useState(false);
   const layout = usePlayerLayout(note.isOpen);
   const { dimStyle, ignoresTap, registerInput } = useDimming({
-    canDim: isOpen && !(isCovered || note.isOpen || hasFailed),
+    canDim:
+      isOpen && !(isCovered || note.isOpen || hasFailed || isAlbumEndPending),
     isTouched: isInputActive || isSeeking,
   });
   useAppStateChange(registerInput);
 
-  const openNote = () => setNote({ isOpen: true, trackId: track.id });
+  async function openNote() {
+    if (await requestUnlock()) {
+      setNote({ isOpen: true, trackId: track.id });
+    }
+  }
 
   function closeNote() {
     Keyboard.dismiss();
@@ -62,8 +72,11 @@ export function NowPlaying({
     callback();
   };
 
-  const openQueue = () =>
-    openSheet(QueueSheet, { scheme: 'dark' }).then(registerInput);
+  const openQueue = () => openSheet(QueueSheet).then(registerInput);
+  const openTrackOptions = () =>
+    openSheet(TrackSheet, { trackId: track.id, hasAlbumLinks: true }).then(
+      registerInput,
+    );
 
   function handleTouchStart() {
     registerInput();
@@ -108,7 +121,12 @@ export function NowPlaying({
           style={styles.fill}
         >
           <View onLayout={layout.handleControlsLayout} style={styles.controls}>
-            <TrackHeading track={track} width={layout.contentWidth} />
+            <TrackHeading
+              track={track}
+              width={layout.contentWidth}
+              dimStyle={dimStyle}
+              onOptionsPress={closeNoteBefore(openTrackOptions)}
+            />
             <Animated.View testID="player-controls" style={dimStyle}>
               {hasFailed ? (
                 <PlaybackFailure isMissing={track.missing} />

@@ -21,7 +21,7 @@ export function QueueRow({
   onPress,
   onRatingPress,
 }) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const { openSheet } = useOverlay();
   const track = useSelector(state => selectTrack(state, trackId));
   const isPlaylist = useSelector(selectQueuedPlaylist) !== null;
@@ -80,7 +80,9 @@ export function QueueRow({
           label={`Options for ${track.title}`}
           size={18}
           color="textSecondary"
-          onPress={() => openSheet(TrackSheet, { trackId, scheme })}
+          onPress={() =>
+            openSheet(TrackSheet, { trackId, hasAlbumLinks: true })
+          }
           style={styles.options}
         />
       </View>

@@ -1,29 +1,52 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { IconButton } from '../../components/ui/Button';
 import { Heading, Text } from '../../components/ui/Text';
+import { sizes } from '../../theme/tokens';
 
 // The average glyph width of `playerTitle`.
 const CHARACTER_WIDTH = 13.5;
+// Aligns the button's icon, rather than its touch target, with the gutter.
+const BUTTON_MARGIN = -13;
 
 /** A long title gets smaller type in the same height, so the controls stay still. */
-export function TrackHeading({ track, width }) {
-  const isLongTitle = track.title.length * CHARACTER_WIDTH > width;
+export function TrackHeading({ track, width, dimStyle, onOptionsPress }) {
+  const titleWidth = width - sizes.touchTarget - BUTTON_MARGIN;
+  const isLongTitle = track.title.length * CHARACTER_WIDTH > titleWidth;
   return (
     <View style={styles.heading}>
-      <Heading
-        variant="playerTitle"
-        numberOfLines={isLongTitle ? 2 : 1}
-        style={isLongTitle && styles.longTitle}
-      >
-        {track.title}
-      </Heading>
-      <Text color="textSecondary" numberOfLines={1}>
-        {track.artistName}
-      </Text>
+      <View style={styles.texts}>
+        <Heading
+          variant="playerTitle"
+          numberOfLines={isLongTitle ? 2 : 1}
+          style={isLongTitle && styles.longTitle}
+        >
+          {track.title}
+        </Heading>
+        <Text color="textSecondary" numberOfLines={1}>
+          {track.artistName}
+        </Text>
+      </View>
+      <Animated.View style={[styles.options, dimStyle]}>
+        <IconButton
+          icon="more"
+          label="Track options"
+          color="textSecondary"
+          onPress={onOptionsPress}
+        />
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: 76, justifyContent: 'flex-end', paddingTop: 10 },
+  heading: {
+    minHeight: 76,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingTop: 10,
+  },
+  texts: { flex: 1 },
+  options: { marginRight: BUTTON_MARGIN, marginBottom: 4 },
   longTitle: { fontSize: 19, lineHeight: 22, letterSpacing: -0.1 },
 });

@@ -2,10 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
 import { selectTrackHasNote } from '../../store/notes/selectors';
-import {
-  selectAdjacentIndex,
-  selectPlaybackStatus,
-} from '../../store/playback/selectors';
+import { selectPlaybackStatus } from '../../store/playback/selectors';
 import {
   skipToNext,
   skipToPrevious,
@@ -22,10 +19,8 @@ export function TransportControls({
 }) {
   const dispatch = useDispatch();
   const { colors } = useTheme();
-  const isPlaying = useSelector(selectPlaybackStatus) === 'playing';
-  const hasNextTrack = useSelector(
-    state => selectAdjacentIndex(state, 1) !== null,
-  );
+  const status = useSelector(selectPlaybackStatus);
+  const isPlaying = status === 'playing';
   const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
 
   return (
@@ -62,7 +57,7 @@ export function TransportControls({
         icon="next"
         label="Next track"
         size={26}
-        disabled={!hasNextTrack}
+        disabled={status === 'ended'}
         onPress={() => dispatch(skipToNext())}
       />
       <IconButton

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { NewPinForm } from '../../components/lock/NewPinForm';
+import { NewPinForm, PIN_LENGTH_HINT } from '../../components/lock/NewPinForm';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -31,7 +31,7 @@ function NewPinSheet({ title, successMessage, onClose }) {
     <Sheet label={title}>
       <NewPinForm
         title={title}
-        hint="Use 4 to 6 digits. Removing a forgotten PIN erases your ratings and notes."
+        hint={`${PIN_LENGTH_HINT} Removing a forgotten PIN erases your ratings and notes.`}
         onSubmit={handleSubmit}
       />
     </Sheet>

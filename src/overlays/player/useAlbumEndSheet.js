@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { albumEndAcknowledged } from '../../store/playback/playbackSlice';
+import {
+  selectEndedAlbumId,
+  selectIsInputActive,
+} from '../../store/playback/selectors';
+import { AlbumEndSheet } from '../AlbumEndSheet';
+
+/** Opens the End of album sheet once the app is visible and no input is in progress. */
+export function useAlbumEndSheet() {
+  const dispatch = useDispatch();
+  const { openSheet } = useOverlay();
+  const albumId = useSelector(selectEndedAlbumId);
+  const isInputActive = useSelector(selectIsInputActive);
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const [isAppActive, setIsAppActive] = useState(true);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useAppStateChange(setIsAppActive);
+
+  const showSheet = useEffectEvent(async () => {
+    setIsSheetOpen(true);
+    await openSheet(AlbumEndSheet, { albumId });
+    dispatch(albumEndAcknowledged());
+    setIsSheetOpen(false);
+  });
+  const isDeferred = isInputActive || isKeyboardVisible || !isAppActive;
+  const isDue = albumId !== null && !isDeferred && !isSheetOpen;
+  useEffect(() => {
+    if (isDue) {
+      showSheet();
+    }
+  }, [isDue]);
+}
