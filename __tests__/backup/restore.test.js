@@ -1,5 +1,5 @@
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
-import { selectSnapshots } from '../../src/store/backup/backupSlice';
+import { selectUndoSnapshots } from '../../src/store/backup/backupSlice';
 import * as backupThunks from '../../src/store/backup/backupThunks';
 import * as restoreThunks from '../../src/store/backup/restoreThunks';
 import { MAX_SNAPSHOT_COUNT } from '../../src/store/backup/snapshotFiles';
@@ -69,7 +69,7 @@ describe('restore', () => {
       expect(getFailure(app.store).detail).toContain('your data is as it was');
       expect(getTables(app.store)).toBe(tables);
       expect(getTables(reopenedStore)).toEqual(tables);
-      expect(selectSnapshots(app.store.getState())).toEqual([]);
+      expect(selectUndoSnapshots(app.store.getState())).toEqual([]);
     }
     expect(allowedWriteCount).toBeGreaterThan(9);
   });
@@ -115,7 +115,9 @@ describe('Undo restore', () => {
       currentCounts: BACKUP_COUNTS,
     });
     expect(getTables(store)).toEqual(initialTables);
-    expect(selectSnapshots(store.getState())).toMatchObject([{ isRedo: true }]);
+    expect(selectUndoSnapshots(store.getState())).toMatchObject([
+      { isRedo: true },
+    ]);
 
     await restoreSnapshot(store);
     expect(findTrack(store, 'Hallway').rating).toBe(9.5);

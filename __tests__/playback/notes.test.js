@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { splitNoteBody } from '../../src/lib/library/notes';
 import { MAX_NOTE_LENGTH } from '../../src/lib/limits';
 import {
   deleteNote,
   restoreNote,
   saveNote,
-  splitNoteBody,
 } from '../../src/store/notes/thunks';
 import {
   createTestStore,

@@ -23,7 +23,8 @@ const editRow = createWriteThunk('editRow', (transaction, parameters) =>
   transaction.updateRow(...parameters),
 );
 
-const getDoubts = plan => plan.ambiguous.map(record => record.doubt);
+const getAmbiguityReasons = plan =>
+  plan.ambiguous.map(record => record.ambiguityReason);
 
 const formatRatedTrack = (record, fields) =>
   formatItunesLibrary([
@@ -80,7 +81,7 @@ it('finds the files of an export whose edited names this library lacks', async (
   expect(getRatings(app)).toEqual([7, null, null]);
   expect(getColumn(app, 'albums', 'manualScore')).toEqual([9]);
   expect(plan.ambiguous).toMatchObject([
-    { doubt: 'renamed', candidateIds: [1] },
+    { ambiguityReason: 'renamed', candidateIds: [1] },
   ]);
 });
 
@@ -124,7 +125,7 @@ describe('tracks with one title', () => {
       app,
       formatRatedTrack(records[1], { 'Track Number': 1 }),
     );
-    expect(getDoubts(plan)).toEqual(['several']);
+    expect(getAmbiguityReasons(plan)).toEqual(['several']);
   });
 });
 
@@ -133,12 +134,12 @@ it.each([
   ['position', { tracks: ['Interlude'] }, { 'Track Number': 7 }],
   ['untagged', { album: '', tracks: ['Track 01'] }, {}],
 ])(
-  'lists the only namesake with the doubt %s',
-  async (doubt, album, fields) => {
+  'lists the only row with the same names for the reason %s',
+  async (ambiguityReason, album, fields) => {
     const records = createAlbumRecords(album);
     const app = await createApp(records);
     const plan = await importText(app, formatRatedTrack(records[0], fields));
-    expect(getDoubts(plan)).toEqual([doubt]);
+    expect(getAmbiguityReasons(plan)).toEqual([ambiguityReason]);
     expect(getRatings(app)).toEqual([null]);
   },
 );
@@ -149,7 +150,7 @@ it('lists rows that contradict each other, and takes the chosen one', async () =
     app,
     formatSheet('Hallway,8', 'Hallway,6', 'Glass Road,7,Hm', 'Glass Road,7,Hm'),
   );
-  expect(getDoubts(plan)).toEqual(['contradiction', 'contradiction']);
+  expect(getAmbiguityReasons(plan)).toEqual(['contradiction', 'contradiction']);
 
   await app.store.dispatch(chooseCandidate(plan.ambiguous[0].id, 1));
   await app.store.dispatch(applyImport());

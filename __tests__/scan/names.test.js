@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitDiscLabel } from '../../src/lib/scan/discLabels';
+import { splitDiscLabel } from '../../src/lib/tags/discLabels';
 import {
   cleanText,
   createAlbumMatchKey,
@@ -7,8 +7,8 @@ import {
   createMatchKey,
   isGenericTitleKey,
   removeFeaturedArtists,
-} from '../../src/lib/scan/names';
-import { parseYear } from '../../src/lib/scan/numbers';
+} from '../../src/lib/tags/names';
+import { parseYear } from '../../src/lib/tags/numbers';
 
 describe('removeFeaturedArtists', () => {
   it.each([

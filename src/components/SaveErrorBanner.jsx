@@ -5,7 +5,7 @@ import { selectHasWriteError } from '../store/storage/storageSlice';
 import { retrySave } from '../store/storage/thunks';
 import { sizes } from '../theme/tokens';
 import { Button } from './ui/Button';
-import { Notice } from './ui/Card';
+import { Notice } from './ui/Notice';
 
 /** Stays above every screen for as long as changes exist only in memory. */
 export function SaveErrorBanner() {

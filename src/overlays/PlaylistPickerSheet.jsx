@@ -9,7 +9,7 @@ import { Mosaic } from '../components/playlists/Mosaic';
 import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
 import { Badge } from '../components/ui/Badge';
 import { ListRow } from '../components/ui/ListRow';
-import { Spinner } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import { useRunAction } from '../hooks/useRunAction';
 import { describeSummary } from '../lib/playlists/summary';
 import {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { DetailScreen } from '../components/nav/Screen';
-import { Spinner } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import { Caption } from '../components/ui/Text';
 import {
   selectAlbum,

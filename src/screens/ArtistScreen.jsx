@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import {
+  CatalogChart,
+  isAlbumCharted,
+} from '../components/library/CatalogChart';
 import { AlbumRow } from '../components/library/MediaRows';
 import { RankNumber } from '../components/library/RankNumber';
 import { ScoredTitle } from '../components/library/ScoredTitle';
 import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
-import {
-  CatalogueChart,
-  isAlbumCharted,
-} from '../components/scoring/CatalogueChart';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Label } from '../components/ui/Text';
@@ -17,7 +17,7 @@ import { isAlbumRanked } from '../lib/library/albumStatus';
 import { getAlbumYear } from '../lib/library/overrides';
 import {
   selectArtistAlbums,
-  selectCatalogue,
+  selectCatalog,
   sortByYear,
 } from '../store/library/artistSelectors';
 import { selectArtist } from '../store/library/entitySelectors';
@@ -26,19 +26,17 @@ import { formatCount, formatScore, joinDetails } from '../utils/format';
 import { useRenameArtist } from './metadata/useRenameArtist';
 
 function ArtistHeader({ artist, onCompare }) {
-  const catalogue = useFocusedSelector(state =>
-    selectCatalogue(state, artist.id),
-  );
+  const catalog = useFocusedSelector(state => selectCatalog(state, artist.id));
   const renameArtist = useRenameArtist(artist.id);
-  const averageScore = catalogue?.averageScore ?? null;
+  const averageScore = catalog?.averageScore ?? null;
   return (
     <View style={styles.header}>
       <View style={styles.labels}>
-        <Label>{formatCount(catalogue?.albums.length ?? 0, 'album')}</Label>
+        <Label>{formatCount(catalog?.albums.length ?? 0, 'album')}</Label>
         <Label>
           {averageScore === null
             ? 'Not rated yet'
-            : `Average of ${formatCount(catalogue.ratedAlbumCount, 'album')}`}
+            : `Average of ${formatCount(catalog.ratedAlbumCount, 'album')}`}
         </Label>
       </View>
       <ScoredTitle
@@ -94,7 +92,7 @@ export function ArtistScreen({ navigation, route }) {
         }
         ListFooterComponent={
           hasRanks && albums.filter(isAlbumCharted).length > 1 ? (
-            <CatalogueChart
+            <CatalogChart
               artists={[{ id: artistId, albums: sortByYear(albums) }]}
             />
           ) : null

@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ArtistPickerSheet } from '../components/library/ArtistPickerSheet';
+import { CatalogChart } from '../components/library/CatalogChart';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { useOverlay } from '../components/overlay/OverlayContext';
-import { ArtistPickerSheet } from '../components/scoring/ArtistPickerSheet';
-import { CatalogueChart } from '../components/scoring/CatalogueChart';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { LOCKED } from '../store/lock/guards';
 import { selectComparison } from '../store/rankings/compareSelectors';
 import { ArtistSuggestions } from './compare/ArtistSuggestions';
-import { CatalogueItem, createCatalogueItems } from './compare/Catalogues';
+import { CatalogItem, createCatalogItems } from './compare/CatalogItem';
 import { ComparisonSummary } from './compare/ComparisonSummary';
 import { MAX_ARTIST_COUNT, MIN_ARTIST_COUNT } from './compare/limits';
 
@@ -20,13 +20,13 @@ const NO_ARTIST_IDS = [];
 
 const getItemType = item => item.type;
 
-const renderItem = ({ item }) => <CatalogueItem item={item} />;
+const renderItem = ({ item }) => <CatalogItem item={item} />;
 
 function ComparisonCharts({ artists }) {
   return artists.some(artist => artist.ratedAlbumCount > 0) ? (
     <>
       <ComparisonSummary artists={artists} />
-      <CatalogueChart artists={artists} />
+      <CatalogChart artists={artists} />
     </>
   ) : (
     <EmptyState
@@ -91,7 +91,7 @@ function Comparison({ artists, onChange }) {
 
   return (
     <PageList
-      data={isComparable ? createCatalogueItems(artists) : null}
+      data={isComparable ? createCatalogItems(artists) : null}
       renderItem={renderItem}
       getItemType={getItemType}
       ListHeaderComponent={header}

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { DetailScreen } from '../components/nav/Screen';
-import { Spinner } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import {
   selectAlbumMetadata,
   selectTrackMetadata,

@@ -15,7 +15,7 @@ export function OnboardingScreen() {
   return (
     <Screen>
       <PageScrollView contentStyle={{ ...styles.content, paddingBottom }}>
-        <Text variant="playerTitle">verso</Text>
+        <Text variant="title">verso</Text>
         <View style={styles.illustration}>
           <RecordIllustration />
         </View>

@@ -7,7 +7,7 @@ import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
 import { Button } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
-import { Spinner } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import { selectPlaylists } from '../store/playlists/selectors';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import { TemplateList } from './playlists/TemplateList';

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
-import { EntityTabs } from '../components/scoring/EntityTabs';
 import { Chip } from '../components/ui/Chip';
-import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
+import { ProgressBar } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import { Label } from '../components/ui/Text';
 import { TODAY } from '../lib/rankings/dateOptions';
 import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';

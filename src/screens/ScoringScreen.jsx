@@ -4,8 +4,9 @@ import { useSelector } from 'react-redux';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
-import { ProgressBar, Spinner } from '../components/ui/ProgressBar';
+import { ProgressBar } from '../components/ui/ProgressBar';
 import { Section } from '../components/ui/Section';
+import { Spinner } from '../components/ui/Spinner';
 import { Caption } from '../components/ui/Text';
 import {
   selectAlbum,

@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import { useCallback, useMemo, useReducer, useState } from 'react';
+import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
-import { EntityTabs } from '../components/scoring/EntityTabs';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
-import { Spinner } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
 import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useServices } from '../hooks/useServices';

@@ -38,7 +38,7 @@ const defineText = (fontFamily, fontSize, lineHeight, trackingEm = 0) => ({
 export const typography = {
   pageTitle: defineText(fonts.regular, 34, 40, -0.03),
   pageScore: defineText(fonts.semibold, 34, 40, -0.03),
-  playerTitle: defineText(fonts.semibold, 26, 32, -0.015),
+  title: defineText(fonts.semibold, 26, 32, -0.015),
   sectionTitle: defineText(fonts.semibold, 22, 28, -0.005),
   rowScore: defineText(fonts.semibold, 19, 24),
   note: defineText(fonts.regular, 19, 27),
@@ -71,14 +71,14 @@ export const sizes = {
   maxContentWidth: 640,
 };
 
-/** Text in the fixed-height floating bars scales only this far. */
-export const BAR_MAX_FONT_SCALE = 1.3;
+/** Text in a fixed-size control scales only this far. */
+export const CONTROL_MAX_FONT_SCALE = 1.3;
 
 /** These `typography` entries start large, and scale only this far. */
 export const maxFontScales = {
   pageTitle: 1.4,
   pageScore: 1.4,
-  playerTitle: 1.4,
+  title: 1.4,
   sectionTitle: 1.6,
   rowScore: 1.6,
 };

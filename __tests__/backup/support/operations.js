@@ -1,6 +1,6 @@
 import {
-  selectFailure,
-  selectSnapshots,
+  selectBackupFailure,
+  selectUndoSnapshots,
 } from '../../../src/store/backup/backupSlice';
 import { saveBackupFile } from '../../../src/store/backup/backupThunks';
 import {
@@ -16,7 +16,7 @@ const acceptConfirmation = async () => true;
 
 export const getTables = store => store.getState().tables;
 
-export const getFailure = store => selectFailure(store.getState());
+export const getFailure = store => selectBackupFailure(store.getState());
 
 export const rateByTitle = (store, title, rating) =>
   store.dispatch(rateTrack({ trackId: findTrack(store, title).id, rating }));
@@ -55,6 +55,6 @@ export function restoreSnapshot(
   store,
   { index = 0, confirmRestore = acceptConfirmation } = {},
 ) {
-  const { fileName } = selectSnapshots(store.getState())[index];
+  const { fileName } = selectUndoSnapshots(store.getState())[index];
   return store.dispatch(undoRestore({ fileName, confirmRestore }));
 }

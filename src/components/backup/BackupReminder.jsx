@@ -8,7 +8,7 @@ import {
 } from '../../store/backup/backupSlice';
 import { formatDate } from '../../utils/format';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { OperationStatus } from './OperationStatus';
 import { useAccount } from './useAccount';
 import { useBackupActions } from './useBackupActions';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectOperation } from '../../store/backup/backupSlice';
+import { selectBackupOperation } from '../../store/backup/backupSlice';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { OperationStatus } from './OperationStatus';
@@ -8,7 +8,7 @@ import { useBackupActions } from './useBackupActions';
 /** A row that starts the operation `name` of `useBackupActions` and shows its status. */
 export function OperationRow({ name, title, detail, icon, children }) {
   const actions = useBackupActions();
-  const runningName = useSelector(state => selectOperation(state)?.name);
+  const runningName = useSelector(state => selectBackupOperation(state)?.name);
   return (
     <>
       <ListRow

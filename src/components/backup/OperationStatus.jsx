@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   failureDismissed,
-  selectFailure,
-  selectOperation,
+  selectBackupFailure,
+  selectBackupOperation,
 } from '../../store/backup/backupSlice';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Caption } from '../ui/Text';
 
@@ -22,8 +22,8 @@ function FailureNotice({ title, detail, children }) {
 
 /** The progress or the failure of the operation `name`. `children` are buttons for a failure. */
 export function OperationStatus({ name, children }) {
-  const operation = useSelector(selectOperation);
-  const failure = useSelector(selectFailure);
+  const operation = useSelector(selectBackupOperation);
+  const failure = useSelector(selectBackupFailure);
 
   if (failure?.operationName === name) {
     return (

@@ -1,6 +1,6 @@
 import { formatDateTime } from '../../utils/format';
-import { SheetActions } from '../overlay/ConfirmationSheet';
 import { Sheet } from '../overlay/Sheet';
+import { SheetActions } from '../overlay/SheetButtons';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { CountComparison } from './CountComparison';

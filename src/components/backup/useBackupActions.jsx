@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { selectSnapshots } from '../../store/backup/backupSlice';
+import { selectUndoSnapshots } from '../../store/backup/backupSlice';
 import * as backupThunks from '../../store/backup/backupThunks';
 import * as restoreThunks from '../../store/backup/restoreThunks';
 import { formatDateTime } from '../../utils/format';
@@ -79,7 +79,7 @@ export function useBackupActions() {
     runRestore(restoreThunks.restoreFromCloud, BACKUP_TEXTS);
 
   function requestSnapshotFileName() {
-    const snapshots = selectSnapshots(store.getState());
+    const snapshots = selectUndoSnapshots(store.getState());
     if (snapshots.length <= 1) {
       return snapshots[0]?.fileName;
     }

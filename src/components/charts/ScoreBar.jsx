@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { MAX_RATING } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE, radii } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/tokens';
 import { formatScore } from '../../utils/format';
 import { Text } from '../ui/Text';
 
@@ -24,9 +24,9 @@ export function ScoreBar({ label, score, width, isHighlighted }) {
       style={[styles.bar, { width }]}
     >
       <Text
-        variant="playerTitle"
+        variant="title"
         color={score === null ? 'textSecondary' : 'textPrimary'}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

@@ -11,9 +11,7 @@ export function ScoredTitle({ title, scoreText }) {
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
       <Heading
-        variant={
-          title.length > MAX_LARGE_TITLE_LENGTH ? 'playerTitle' : 'pageTitle'
-        }
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'}
         style={[styles.title, !isLargeText && styles.fill]}
       >
         {title}

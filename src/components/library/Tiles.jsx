@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectCatalogue } from '../../store/library/artistSelectors';
+import { selectCatalog } from '../../store/library/artistSelectors';
 import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
 import {
   formatCount,
@@ -85,19 +85,19 @@ export const AlbumTile = memo(function AlbumTile({
 export const ArtistTile = memo(function ArtistTile({ id, size }) {
   const navigation = useNavigation();
   const artist = useSelector(state => selectArtist(state, id));
-  const catalogue = useSelector(state => selectCatalogue(state, id));
+  const catalog = useSelector(state => selectCatalog(state, id));
   return (
-    catalogue && (
+    catalog && (
       <Tile
-        artworkUri={catalogue.artworkUri}
+        artworkUri={catalog.artworkUri}
         size={size}
         radius={size / 2}
         title={artist.name}
-        detail={formatCount(catalogue.albums.length, 'album')}
+        detail={formatCount(catalog.albums.length, 'album')}
         scoreText={
-          catalogue.averageScore !== null && formatScore(catalogue.averageScore)
+          catalog.averageScore !== null && formatScore(catalog.averageScore)
         }
-        isMissing={catalogue.missing}
+        isMissing={catalog.missing}
         onPress={() => navigation.navigate('Artist', { artistId: id })}
       />
     )

@@ -10,10 +10,10 @@ import {
 import { selectReadErrorCode } from '../../store/storage/storageSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatDateTime, formatInteger } from '../../utils/format';
-import { SheetButtons } from '../overlay/ConfirmationSheet';
 import { useOverlay } from '../overlay/OverlayContext';
 import { Sheet } from '../overlay/Sheet';
-import { SheetTextInput } from '../overlay/TextPromptSheet';
+import { SheetButtons } from '../overlay/SheetButtons';
+import { SheetTextInput } from '../overlay/SheetTextInput';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Caption, Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';

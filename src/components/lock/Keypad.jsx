@@ -32,7 +32,7 @@ export function Keypad({
         { borderColor: colors.border },
       ]}
     >
-      <Text variant="playerTitle" style={styles.digit}>
+      <Text variant="title" style={styles.digit}>
         {digit}
       </Text>
     </Touchable>

@@ -23,11 +23,7 @@ export function FloatingHeader() {
         },
       ]}
     >
-      <Text
-        variant="playerTitle"
-        allowFontScaling={false}
-        style={styles.wordmark}
-      >
+      <Text variant="title" allowFontScaling={false} style={styles.wordmark}>
         verso
       </Text>
       <IconButton

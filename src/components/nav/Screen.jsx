@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { durations } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { Button, IconButton } from '../ui/Button';
 import { KeyboardSafeView } from '../ui/KeyboardSafeView';
 import { Heading, Text } from '../ui/Text';
@@ -56,7 +56,7 @@ function ToolbarTitle({ title }) {
     >
       <Text
         variant="rowTitle"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         numberOfLines={1}
       >
         {title}

@@ -18,7 +18,7 @@ import { formatDate, formatDateTime, joinDetails } from '../../utils/format';
 import { PinGate } from '../lock/PinGate';
 import { useActiveInput } from '../player/useActiveInput';
 import { IconButton } from '../ui/Button';
-import { Spinner } from '../ui/ProgressBar';
+import { Spinner } from '../ui/Spinner';
 import { Caption, Label } from '../ui/Text';
 import { ErrorText, Input } from '../ui/TextField';
 import { OtherNotes } from './OtherNotes';

@@ -2,14 +2,10 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useRunAction } from '../../hooks/useRunAction';
+import { splitNoteBody } from '../../lib/library/notes';
 import { getNoteError } from '../../lib/limits';
 import { selectIsLocked } from '../../store/lock/lockSlice';
-import {
-  deleteNote,
-  restoreNote,
-  saveNote,
-  splitNoteBody,
-} from '../../store/notes/thunks';
+import { deleteNote, restoreNote, saveNote } from '../../store/notes/thunks';
 import { useOverlay } from '../overlay/OverlayContext';
 
 const AUTOSAVE_DEBOUNCE_MS = 1000;

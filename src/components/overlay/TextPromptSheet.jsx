@@ -1,15 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { Platform, TextInput } from 'react-native';
 import { TextField } from '../ui/TextField';
-import { SheetButtons } from './ConfirmationSheet';
 import { Sheet } from './Sheet';
-
-/** Keeps its sheet above the on-screen keyboard, which only phones have. */
-export const SheetTextInput = Platform.select({
-  default: BottomSheetTextInput,
-  web: TextInput,
-});
+import { SheetButtons } from './SheetButtons';
+import { SheetTextInput } from './SheetTextInput';
 
 /** Closes with the trimmed text once `getError(text)` returns null. */
 export function TextPromptSheet({

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
-import { TRACK_KINDS } from '../../lib/tables/schema';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { updateTrackScoring } from '../../store/ratings/thunks';
 import { useRequestUnlock } from '../lock/useRequestUnlock';
@@ -9,17 +8,6 @@ import { ChipGroup } from '../ui/Chip';
 import { SwitchRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-
-export const TRACK_KIND_LABELS = {
-  normal: 'Normal',
-  interlude: 'Interlude',
-  hidden: 'Hidden',
-};
-
-export const TRACK_KIND_OPTIONS = TRACK_KINDS.map(value => ({
-  value,
-  label: TRACK_KIND_LABELS[value],
-}));
 
 export function TrackScoringFields({ trackId }) {
   const runAction = useRunAction();

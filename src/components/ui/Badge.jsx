@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE, radii } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/tokens';
 import { Text } from './Text';
 
 export function Badge({ label }) {
@@ -10,7 +10,7 @@ export function Badge({ label }) {
       <Text
         variant="footnote"
         color="textSecondary"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       >
         {label}
       </Text>

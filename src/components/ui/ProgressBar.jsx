@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 
@@ -26,19 +26,7 @@ export function ProgressBar({ label, progress, style }) {
   );
 }
 
-export function Spinner({ label = 'Loading' }) {
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      aria-label={label}
-      color={colors.control}
-      style={styles.spinner}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   track: { height: 3, borderRadius: radii.capsule, overflow: 'hidden' },
   fill: { height: '100%' },
-  spinner: { marginVertical: 48 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE, radii, sizes } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +29,7 @@ export function SegmentedTabs({ options, value, onChange }) {
               <Text
                 variant="button"
                 color={isSelected ? 'background' : 'textPrimary'}
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
                 numberOfLines={1}
               >
                 {option.label}

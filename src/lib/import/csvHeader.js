@@ -1,5 +1,5 @@
 import { UserError } from '../errors';
-import { createMatchKey } from '../scan/names';
+import { createMatchKey } from '../tags/names';
 import { readLeadingRows } from './csvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];

@@ -6,7 +6,7 @@ import {
   parseDuration,
   parseTrackNumber,
   parseYear,
-} from '../scan/numbers';
+} from '../tags/numbers';
 import { findHeader } from './csvHeader';
 import { readRows } from './csvRows';
 import { appendEntry } from './entries';

@@ -5,13 +5,13 @@ import {
   UNKNOWN_ARTIST,
   UNKNOWN_TITLE,
   VARIOUS_ARTISTS,
-} from '../scan/names';
+} from '../tags/names';
 import {
   parseDiscNumber,
   parseDuration,
   parseTrackNumber,
   parseYear,
-} from '../scan/numbers';
+} from '../tags/numbers';
 import { appendEntry } from './entries';
 import { readItunesTracks } from './itunesTracks';
 

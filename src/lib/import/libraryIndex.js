@@ -11,12 +11,12 @@ import {
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
+import { getRow, getRows } from '../tables/table';
 import {
   createAlbumMatchKey,
   createArtistMatchKey,
   createMatchKey,
-} from '../scan/names';
-import { getRow, getRows } from '../tables/table';
+} from '../tags/names';
 
 // Catalogues and tags disagree on "&" and on an artist's article.
 const replaceAmpersands = key => key.replace(/ & /g, ' and ');

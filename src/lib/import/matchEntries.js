@@ -6,15 +6,15 @@ import { createMatchRules } from './matchRules';
 // Thousands of untagged files can share their names.
 const MAX_CANDIDATE_COUNT = 20;
 
-const createMatch = (rows, doubt = null, isExact = true) => ({
-  entityId: doubt === null && rows.length === 1 ? rows[0].id : null,
+const createMatch = (rows, ambiguityReason = null, isExact = true) => ({
+  entityId: ambiguityReason === null && rows.length === 1 ? rows[0].id : null,
   candidateIds: rows.slice(0, MAX_CANDIDATE_COUNT).map(row => row.id),
-  doubt,
+  ambiguityReason,
   isExact,
 });
 
 function matchEntry(entry, rules) {
-  const { isConsistent, findDoubt, tieBreakers = [] } = rules;
+  const { isConsistent, findAmbiguityReason, tieBreakers = [] } = rules;
   const rows = rules.findRows(entry);
   const fileRows = entry.fileId === '' ? [] : rules.findFileRows(entry);
   if (fileRows.length === 1 && rows.includes(fileRows[0])) {
@@ -42,12 +42,12 @@ function matchEntry(entry, rules) {
     return createMatch(rows, 'several');
   }
   const row = consistentRows[0] ?? rows[0];
-  return createMatch([row], findDoubt(entry, row), isExact);
+  return createMatch([row], findAmbiguityReason(entry, row), isExact);
 }
 
 /**
- * A task that returns `{ entityId, candidateIds, doubt, isExact }` for each entry.
- * `entityId` is null unless exactly one row fits. `doubt` is then null without
+ * A task that returns `{ entityId, candidateIds, ambiguityReason, isExact }` for each entry.
+ * `entityId` is null unless exactly one row fits. `ambiguityReason` is then null without
  * candidates, or else 'several', 'duration', 'position', 'year', 'renamed' or 'untagged'.
  */
 export function* matchEntries(tables, entries) {
@@ -71,7 +71,7 @@ export function* matchEntries(tables, entries) {
     const entity = getEntryEntity(entries[entryIndex]);
     if (!match.isExact && exactIds[entity].has(match.entityId)) {
       match.entityId = null;
-      match.doubt = entity === 'album' ? 'year' : 'position';
+      match.ambiguityReason = entity === 'album' ? 'year' : 'position';
     }
   };
   yield* scaleProgress(

@@ -3,12 +3,12 @@ import {
   getTrackAlbum,
   getTrackNumber,
 } from '../library/overrides';
-import { splitDiscLabel } from '../scan/discLabels';
+import { splitDiscLabel } from '../tags/discLabels';
 import {
   createMatchKey,
   isGenericTitleKey,
   UNKNOWN_ALBUM_KEY,
-} from '../scan/names';
+} from '../tags/names';
 
 // Encoders and players measure one recording differently by up to this much.
 const DURATION_TOLERANCE_SEC = 3;
@@ -45,7 +45,7 @@ const hasUnknownAlbum = entry =>
  * - `findFileRows`: the rows with the file that a Verso export names.
  * - `isRenamed`: whether such a row has other names, but is recognisably the same.
  * - `isConsistent`: whether no other value of a row with its names differs.
- * - `findDoubt`: why the only row with its names may be another one, or null.
+ * - `findAmbiguityReason`: why the only row with its names may be another one, or null.
  */
 export const createMatchRules = (tables, index) => ({
   album: {
@@ -56,7 +56,7 @@ export const createMatchRules = (tables, index) => ({
       index.hasAlbumTitle(album, entry) || index.hasArtist(album, entry),
     isConsistent: (entry, album) => matchYears(entry, album) !== false,
     // A reissue has another year too, but an artist can have several self-titled albums.
-    findDoubt: (entry, album) =>
+    findAmbiguityReason: (entry, album) =>
       matchYears(entry, album) === false &&
       index.hasArtist(album, { artists: [entry.album] })
         ? 'year'
@@ -77,7 +77,7 @@ export const createMatchRules = (tables, index) => ({
       matchDurations(entry, track) !== false &&
       matchNumbers(entry, track) !== false &&
       matchDiscs(entry, track) !== false,
-    findDoubt(entry, track) {
+    findAmbiguityReason(entry, track) {
       const hasSameDuration = matchDurations(entry, track);
       if (hasSameDuration === false) {
         return 'duration';

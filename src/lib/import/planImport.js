@@ -89,7 +89,7 @@ function getListName({ oldValue, newValue, notes, plays }) {
  * - `additions`, `conflicts` and `unchanged` hold one change for each track or album:
  *   `{ id, entity, entityId, oldValue, newValue, ratings, notes, plays }`.
  * - `unmatched`, `ambiguous` and `invalid` hold one record for each entry:
- *   `{ id, entry, entity, entityId, rating, ratedAt, notedAt, error, doubt, candidateIds }`.
+ *   `{ id, entry, entity, entityId, rating, ratedAt, notedAt, error, ambiguityReason, candidateIds }`.
  *
  * `options` is `{ scale, dateOrder, chosenIds }`; `chosenIds` maps an entry's id to
  * the candidate that the user chose.
@@ -109,7 +109,7 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
 
   const matchedRecords = [];
   function addRecord(entry) {
-    const { entityId, candidateIds, doubt } = matches[entry.id];
+    const { entityId, candidateIds, ambiguityReason } = matches[entry.id];
     const { rating, ratedAt, notedAt, error } = readValues(entry);
     const record = {
       id: entry.id,
@@ -117,7 +117,7 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
       entity: getEntryEntity(entry),
       entityId: options.chosenIds[entry.id] ?? entityId,
       candidateIds,
-      doubt,
+      ambiguityReason,
       rating,
       ratedAt,
       notedAt,
@@ -126,7 +126,7 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
     if (error !== null) {
       plan.invalid.push(record);
     } else if (getTargetRow(record) === null) {
-      plan[doubt === null ? 'unmatched' : 'ambiguous'].push(record);
+      plan[ambiguityReason === null ? 'unmatched' : 'ambiguous'].push(record);
     } else {
       matchedRecords.push(record);
     }
@@ -157,7 +157,7 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
       records
         .filter(record => record.rating !== null)
         .forEach(record =>
-          plan.ambiguous.push({ ...record, doubt: 'contradiction' }),
+          plan.ambiguous.push({ ...record, ambiguityReason: 'contradiction' }),
         );
       records = records.filter(record => record.rating === null);
       ratings = [];

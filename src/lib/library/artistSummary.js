@@ -3,7 +3,7 @@ import { isAlbumMissing } from './albumStatus';
 import { getAlbumScore } from './overrides';
 
 /** An artist's album rows and their summary. */
-export function createCatalogue(artist, albums) {
+export function createCatalog(artist, albums) {
   const scores = albums.map(getAlbumScore).filter(score => score !== null);
   return {
     id: artist.id,

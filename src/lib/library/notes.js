@@ -1,11 +1,33 @@
 import { UserError } from '../errors';
-import { getNoteError } from '../limits';
+import { getNoteError, MAX_NOTE_LENGTH } from '../limits';
+import { truncateText } from '../text';
 
 function assertNoteLength(body) {
   const message = getNoteError(body);
   if (message !== null) {
     throw new UserError(message);
   }
+}
+
+/** The start of `body` that fits one note. It ends between words where it can. */
+function truncateNoteBody(body) {
+  if (body.length <= MAX_NOTE_LENGTH) {
+    return body;
+  }
+  const part = truncateText(body, MAX_NOTE_LENGTH);
+  const breakIndex = Math.max(part.lastIndexOf(' '), part.lastIndexOf('\n'));
+  return breakIndex > MAX_NOTE_LENGTH / 2
+    ? part.slice(0, breakIndex + 1)
+    : part;
+}
+
+/** Splits `body` into the non-blank bodies of one or more notes. */
+export function splitNoteBody(body) {
+  const parts = [];
+  for (let index = 0; index < body.length; index += parts.at(-1).length) {
+    parts.push(truncateNoteBody(body.slice(index)));
+  }
+  return parts.filter(part => part.trim() !== '');
 }
 
 /** Adds a note to a track or to an album, with its "noted" event. */

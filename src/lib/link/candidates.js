@@ -8,8 +8,8 @@ import {
   getTrackArtist,
   resolveAlbum,
 } from '../library/overrides';
-import { getPosition } from '../scan/numbers';
 import { getRow, getRows } from '../tables/table';
+import { getPosition } from '../tags/numbers';
 import { createTitleScorer, scoreDurations } from './similarity';
 
 const MAX_CANDIDATE_COUNT = 8;

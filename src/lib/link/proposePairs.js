@@ -1,5 +1,5 @@
 import { groupItems } from '../../utils/collections';
-import { getPosition } from '../scan/numbers';
+import { getPosition } from '../tags/numbers';
 import {
   createTitleScorer,
   scoreDurations,

@@ -1,6 +1,6 @@
 // Evidence that a file is another rip of a missing track. It only orders and
 // proposes: the user confirms every link.
-import { isGenericTitleKey } from '../scan/names';
+import { isGenericTitleKey } from '../tags/names';
 
 const SAME_DURATION_SEC = 2;
 export const SIMILAR_DURATION_SEC = 8;

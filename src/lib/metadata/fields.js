@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import { getNameError } from '../limits';
-import { cleanText } from '../scan/names';
 import { TRACK_KINDS } from '../tables/schema';
+import { cleanText } from '../tags/names';
 
 export class FieldError extends UserError {
   name = 'FieldError';

@@ -6,8 +6,8 @@ import {
   getArtistName,
   resolveArtist,
 } from '../library/overrides';
-import { createMatchKey } from '../scan/names';
 import { getRows } from '../tables/table';
+import { createMatchKey } from '../tags/names';
 import { createSortKey } from '../text';
 
 export const isSameName = (left, right) =>

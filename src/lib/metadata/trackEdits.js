@@ -12,8 +12,8 @@ import {
   NO_TRACK_OVERRIDES,
   resolveArtist,
 } from '../library/overrides';
-import { removeFeaturedArtists, VARIOUS_ARTISTS } from '../scan/names';
 import { getRow } from '../tables/table';
+import { removeFeaturedArtists, VARIOUS_ARTISTS } from '../tags/names';
 import { writeAlbumYear } from './albumEdits';
 import {
   FieldError,

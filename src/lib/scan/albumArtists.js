@@ -1,13 +1,13 @@
 // Infers `file.albumArtist` for files that share an album title and lack the tag.
 import { groupItems } from '../../utils/collections';
-import { compareStrings } from '../text';
 import {
   UNKNOWN_ALBUM_KEY,
   UNKNOWN_ARTIST_KEY,
   VARIOUS_ARTISTS,
-} from './names';
+} from '../tags/names';
+import { getPosition } from '../tags/numbers';
+import { compareStrings } from '../text';
 import { createCredit } from './normalizeRecords';
-import { getPosition } from './numbers';
 
 const VARIOUS_ARTISTS_CREDIT = createCredit(VARIOUS_ARTISTS);
 const COLLABORATION_SEPARATOR_PATTERN =

@@ -5,8 +5,8 @@ import {
   groupItems,
   hasSingleValue,
 } from '../../utils/collections';
+import { getPosition } from '../tags/numbers';
 import { compareStrings, foldText } from '../text';
-import { getPosition } from './numbers';
 
 // Bounds the comparisons among thousands of directories of untagged files.
 const MAX_COMPARED_EDITION_COUNT = 8;

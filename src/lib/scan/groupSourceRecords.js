@@ -11,9 +11,9 @@ import {
   groupInBatches,
   scaleProgress,
 } from '../../utils/tasks';
+import { joinKeys, UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from '../tags/names';
 import { getAlbumArtistKey, inferAlbumArtists } from './albumArtists';
 import { getFileYear, splitEditions } from './editions';
-import { joinKeys, UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from './names';
 import { normalizeRecords } from './normalizeRecords';
 
 /** A task that returns a function from an artist key to the count of each spelling. */

@@ -1,14 +1,14 @@
 // The rules of docs/scanning.md, as `{ getKey, canPair }` for `pairSongs`.
 import { groupItems, memoizeByValue } from '../../utils/collections';
-import { foldText } from '../text';
-import { hasYearConflict } from './editions';
 import {
   joinKeys,
   splitKeys,
   UNKNOWN_ALBUM_KEY,
   UNKNOWN_ARTIST_KEY,
-} from './names';
-import { getPosition } from './numbers';
+} from '../tags/names';
+import { getPosition } from '../tags/numbers';
+import { foldText } from '../text';
+import { hasYearConflict } from './editions';
 
 const DURATION_TOLERANCE_SEC = 2;
 

@@ -1,7 +1,6 @@
 import { memoizeByValue } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
-import { foldText } from '../text';
-import { splitDiscLabel } from './discLabels';
+import { splitDiscLabel } from '../tags/discLabels';
 import {
   cleanText,
   removeFeaturedArtists,
@@ -10,14 +9,15 @@ import {
   UNKNOWN_ARTIST_KEY,
   UNKNOWN_TITLE,
   VARIOUS_ARTISTS,
-} from './names';
+} from '../tags/names';
 import {
   parseDiscNumber,
   parseDuration,
   parseFileNamePosition,
   parseTrackNumber,
   parseYear,
-} from './numbers';
+} from '../tags/numbers';
+import { foldText } from '../text';
 import {
   getBaseName,
   getDirectory,

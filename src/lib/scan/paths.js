@@ -1,4 +1,4 @@
-import { splitDiscLabel } from './discLabels';
+import { splitDiscLabel } from '../tags/discLabels';
 
 const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{2,5}$/i;
 const SHARED_DIRECTORY_PATTERN =

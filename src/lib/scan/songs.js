@@ -1,9 +1,9 @@
 // A song is a stored track or a scanned file, in the one shape that matching compares.
 import { groupItems } from '../../utils/collections';
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
+import { createMatchKey, isGenericTitleKey, joinKeys } from '../tags/names';
+import { getPosition } from '../tags/numbers';
 import { foldText } from '../text';
-import { createMatchKey, isGenericTitleKey, joinKeys } from './names';
-import { getPosition } from './numbers';
 import { getBaseName, getDirectory, splitDiscDirectory } from './paths';
 
 const createSong = (source, titleKey, releaseKey, album) => ({

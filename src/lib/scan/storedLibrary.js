@@ -1,6 +1,6 @@
 import { memoizeByValue } from '../../utils/collections';
 import { getRow, getRows } from '../tables/table';
-import { createAlbumMatchKey, createMatchKey, joinKeys } from './names';
+import { createAlbumMatchKey, createMatchKey, joinKeys } from '../tags/names';
 
 /** A view of the source-side values in `tables`, before overrides and joins. */
 export function createStoredLibrary(tables) {

@@ -2,9 +2,9 @@ import { findHighestCount } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
 import { getRows } from '../tables/table';
+import { UNKNOWN_ALBUM_KEY } from '../tags/names';
 import { assignRows } from './assignRows';
 import { countVotes } from './countVotes';
-import { UNKNOWN_ALBUM_KEY } from './names';
 
 export const upsertRow = (transaction, tableName, id, fields) =>
   id === undefined

@@ -7,7 +7,7 @@ import {
   selectQueueName,
   selectQueueTrackIds,
 } from '../../store/playback/selectors';
-import { BAR_MAX_FONT_SCALE } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/tokens';
 import { formatInteger } from '../../utils/format';
 
 export function PlayerHeader({ onMinimizePress, onFocusModePress }) {
@@ -24,13 +24,16 @@ export function PlayerHeader({ onMinimizePress, onFocusModePress }) {
       />
       <View accessible style={styles.labels}>
         <Label
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           numberOfLines={1}
           style={styles.name}
         >
           {name}
         </Label>
-        <Label maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.count}>
+        <Label
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          style={styles.count}
+        >
           {` · ${formatInteger(index + 1)} of ${formatInteger(trackCount)}`}
         </Label>
       </View>

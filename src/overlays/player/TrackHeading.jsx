@@ -4,7 +4,7 @@ import { IconButton } from '../../components/ui/Button';
 import { Heading, Text } from '../../components/ui/Text';
 import { sizes } from '../../theme/tokens';
 
-// The average glyph width of `playerTitle`.
+// The average glyph width of `title`.
 const CHARACTER_WIDTH = 13.5;
 // Aligns the button's icon, rather than its touch target, with the gutter.
 const BUTTON_MARGIN = -13;
@@ -17,7 +17,7 @@ export function TrackHeading({ track, width, dimStyle, onOptionsPress }) {
     <View style={styles.heading}>
       <View style={styles.texts}>
         <Heading
-          variant="playerTitle"
+          variant="title"
           numberOfLines={isLongTitle ? 2 : 1}
           style={isLongTitle && styles.longTitle}
         >

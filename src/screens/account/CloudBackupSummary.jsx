@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { describeCounts } from '../../components/backup/CountComparison';
 import { useBackupActions } from '../../components/backup/useBackupActions';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { readCloudBackupInfo } from '../../store/account/thunks';
 import {
   selectBackupRecord,

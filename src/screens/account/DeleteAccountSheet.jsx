@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SheetTextInput } from '../../components/overlay/TextPromptSheet';
+import { SheetTextInput } from '../../components/overlay/SheetTextInput';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { deleteAccount } from '../../store/account/thunks';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { selectIsComputedScoreOffered } from '../../store/ratingImport/selectors';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ArtistOptionRow } from '../../components/scoring/ArtistPickerSheet';
+import { ArtistOptionRow } from '../../components/library/ArtistPickerSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
 import { Section } from '../../components/ui/Section';

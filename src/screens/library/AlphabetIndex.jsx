@@ -96,11 +96,7 @@ export function AlphabetIndex({ items, onSelect }) {
                 },
               ]}
             >
-              <Text
-                variant="playerTitle"
-                color="background"
-                allowFontScaling={false}
-              >
+              <Text variant="title" color="background" allowFontScaling={false}>
                 {sections[sectionIndex].label}
               </Text>
             </View>

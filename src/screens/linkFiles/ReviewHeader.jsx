@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
 import { PageTitle } from '../../components/nav/Screen';
-import { Notice } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { formatCount, joinDetails } from '../../utils/format';

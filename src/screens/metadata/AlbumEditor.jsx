@@ -6,8 +6,8 @@ import { DetailScreen } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 import {

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { TRACK_KIND_LABELS } from '../../components/scoring/TrackScoringControls';
+import { TRACK_KIND_LABELS } from '../../components/scoring/trackKinds';
 import { TextField } from '../../components/ui/TextField';
 import { getFieldError } from '../../lib/metadata/fields';
 

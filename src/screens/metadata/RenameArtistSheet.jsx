@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
-import { SheetButtons } from '../../components/overlay/ConfirmationSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SheetTextInput } from '../../components/overlay/TextPromptSheet';
+import { SheetButtons } from '../../components/overlay/SheetButtons';
+import { SheetTextInput } from '../../components/overlay/SheetTextInput';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';
 import { selectArtist } from '../../store/library/entitySelectors';

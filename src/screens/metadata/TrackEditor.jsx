@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageScrollView } from '../../components/nav/PageScroll';
 import { DetailScreen } from '../../components/nav/Screen';
-import { TRACK_KIND_OPTIONS } from '../../components/scoring/TrackScoringControls';
+import { TRACK_KIND_OPTIONS } from '../../components/scoring/trackKinds';
 import { ChipGroup } from '../../components/ui/Chip';
 import { Caption, Label } from '../../components/ui/Text';
 import { selectTrack } from '../../store/library/entitySelectors';

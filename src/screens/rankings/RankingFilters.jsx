@@ -1,6 +1,6 @@
 import { useStore, useSelector } from 'react-redux';
+import { ArtistPickerSheet } from '../../components/library/ArtistPickerSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
-import { ArtistPickerSheet } from '../../components/scoring/ArtistPickerSheet';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { useServices } from '../../hooks/useServices';
 import { createDateOptions, TODAY } from '../../lib/rankings/dateOptions';

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { AlbumRow, TrackRow } from '../../components/library/MediaRows';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Caption, Text } from '../../components/ui/Text';
-import { cleanText } from '../../lib/scan/names';
+import { cleanText } from '../../lib/tags/names';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import {
   formatCount,

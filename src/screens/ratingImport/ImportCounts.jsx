@@ -26,7 +26,7 @@ export function ImportCounts({ counts }) {
           aria-label={formatCount(counts[field], NOUNS[field])}
           style={styles.figure}
         >
-          <Text variant="playerTitle">{formatInteger(counts[field])}</Text>
+          <Text variant="title">{formatInteger(counts[field])}</Text>
           <Caption>{NOUNS[field] + (counts[field] === 1 ? '' : 's')}</Caption>
         </View>
       ))}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Notice } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { selectImportFailure } from '../../store/ratingImport/ratingImportSlice';
 
 export function ImportFailure() {

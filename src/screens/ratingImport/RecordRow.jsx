@@ -4,12 +4,12 @@ import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
-import { cleanText, UNKNOWN_TITLE } from '../../lib/scan/names';
+import { cleanText, UNKNOWN_TITLE } from '../../lib/tags/names';
 import { chooseCandidate } from '../../store/ratingImport/thunks';
 import { formatInteger, formatRating, joinDetails } from '../../utils/format';
 import { CandidateSheet } from './CandidateSheet';
 
-const DOUBT_MESSAGES = {
+const AMBIGUITY_MESSAGES = {
   several: 'Your library has this name more than once.',
   duration: 'The track in your library has another length.',
   position: 'The track in your library has another number.',
@@ -19,8 +19,8 @@ const DOUBT_MESSAGES = {
   contradiction: 'The file gives it different ratings.',
 };
 
-function RecordContent({ record: { entry, rating, error, doubt } }) {
-  const message = error ?? DOUBT_MESSAGES[doubt];
+function RecordContent({ record: { entry, rating, error, ambiguityReason } }) {
+  const message = error ?? AMBIGUITY_MESSAGES[ambiguityReason];
   return (
     <>
       <View style={styles.texts}>

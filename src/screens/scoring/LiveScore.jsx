@@ -17,9 +17,7 @@ export function LiveScore({ album, tracks, config }) {
         {album.title}
       </Text>
       {album.isOverridden && <Badge label="overridden" />}
-      <Text variant="playerTitle">
-        {formatScore(score, album.isOverridden)}
-      </Text>
+      <Text variant="title">{formatScore(score, album.isOverridden)}</Text>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
-import { SheetButtons } from '../../components/overlay/ConfirmationSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
+import { SheetButtons } from '../../components/overlay/SheetButtons';
 import { StepSlider } from '../../components/scoring/StepSlider';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';

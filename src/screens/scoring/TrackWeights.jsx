@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  TRACK_KIND_LABELS,
-  TrackScoringFields,
-} from '../../components/scoring/TrackScoringControls';
+import { TRACK_KIND_LABELS } from '../../components/scoring/trackKinds';
+import { TrackScoringFields } from '../../components/scoring/TrackScoringControls';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';

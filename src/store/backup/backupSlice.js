@@ -89,11 +89,11 @@ export const backupSlice = createSlice({
       }),
   selectors: {
     selectAccount: state => state.account,
-    selectOperation: state => state.operation,
+    selectBackupOperation: state => state.operation,
     selectIsOperationRunning: state => state.operation !== null,
-    selectFailure: state => state.failure,
+    selectBackupFailure: state => state.failure,
     selectBackupRecord: state => state.persisted,
-    selectSnapshots: state => state.persisted.snapshots,
+    selectUndoSnapshots: state => state.persisted.snapshots,
     /** The time of the last backup, to the cloud or to a file, or null. */
     selectLastBackupAt: ({ persisted }) =>
       Math.max(persisted.lastCloudBackupAt, persisted.lastFileBackupAt) || null,
@@ -118,11 +118,11 @@ export const {
 
 export const {
   selectAccount,
-  selectOperation,
+  selectBackupOperation,
   selectIsOperationRunning,
-  selectFailure,
+  selectBackupFailure,
   selectBackupRecord,
-  selectSnapshots,
+  selectUndoSnapshots,
   selectLastBackupAt,
   selectIsReminderDue,
 } = backupSlice.selectors;

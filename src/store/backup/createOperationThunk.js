@@ -17,7 +17,7 @@ import {
   operationProgressed,
   operationStarted,
   selectIsOperationRunning,
-  selectOperation,
+  selectBackupOperation,
 } from './backupSlice';
 
 const UNAVAILABLE_TITLE = 'Backup unavailable: signed out of cloud storage';
@@ -49,7 +49,7 @@ function createStepRunner(dispatch, getState) {
   /** Throws once a wipe has started, so that no earlier data outlives it. */
   function assertActive() {
     assertTablesGeneration(getState(), generation);
-    if (selectOperation(getState()).isCanceled) {
+    if (selectBackupOperation(getState()).isCanceled) {
       throw new UserError('Your data was erased meanwhile.');
     }
   }

@@ -3,7 +3,7 @@ import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { selectHasWriteError, selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { tablesReplaced } from '../tables/tablesSlice';
-import { selectBackupRecord, selectSnapshots } from './backupSlice';
+import { selectBackupRecord, selectUndoSnapshots } from './backupSlice';
 import {
   deleteSnapshotFile,
   getUnusedFileName,
@@ -60,7 +60,7 @@ async function replaceReadableData(
   { tables, backupChanges, sourceSnapshot },
 ) {
   const { clock, fileSystem, getState } = context;
-  const previousSnapshots = selectSnapshots(getState());
+  const previousSnapshots = selectUndoSnapshots(getState());
   const fileName = getUnusedFileName(previousSnapshots);
   try {
     await snapshotCurrentTables(context, fileName, currentTables => {
@@ -81,7 +81,7 @@ async function replaceReadableData(
       });
     });
   } finally {
-    const usedNames = selectSnapshots(getState()).map(
+    const usedNames = selectUndoSnapshots(getState()).map(
       snapshot => snapshot.fileName,
     );
     await Promise.all(

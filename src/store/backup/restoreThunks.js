@@ -6,7 +6,7 @@ import { createEmptyTables } from '../../lib/tables/schema';
 import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
-import { selectAccount, selectSnapshots } from './backupSlice';
+import { selectAccount, selectUndoSnapshots } from './backupSlice';
 import { createOperationThunk } from './createOperationThunk';
 import { loadBackupFormat } from './loadBackupFormat';
 import { replaceUserData } from './replaceUserData';
@@ -103,7 +103,7 @@ export const restoreFromCloud = createRestoreThunk(
 export const undoRestore = createRestoreThunk(
   'undoRestore',
   async ({ fileSystem, getState, runStep }, { fileName }) => {
-    const sourceSnapshot = selectSnapshots(getState()).find(
+    const sourceSnapshot = selectUndoSnapshots(getState()).find(
       snapshot => snapshot.fileName === fileName,
     );
     if (sourceSnapshot === undefined) {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasTracks } from '../../lib/library/albumStatus';
-import { createCatalogue } from '../../lib/library/artistSummary';
+import { createCatalog } from '../../lib/library/artistSummary';
 import {
   compareAlbumsByRank,
   compareAlbumsByYear,
@@ -16,34 +16,33 @@ import { selectIsLocked } from '../lock/lockSlice';
 
 const NO_ALBUMS = Object.freeze([]);
 
-const cataloguesByArtist = new WeakMap();
+const catalogsByArtist = new WeakMap();
 
-function getCatalogue(artist, albums) {
-  const catalogue = cataloguesByArtist.get(artist);
-  if (catalogue === undefined || !isShallowEqual(catalogue.albums, albums)) {
-    cataloguesByArtist.set(artist, createCatalogue(artist, albums));
+function getCatalog(artist, albums) {
+  const catalog = catalogsByArtist.get(artist);
+  if (catalog === undefined || !isShallowEqual(catalog.albums, albums)) {
+    catalogsByArtist.set(artist, createCatalog(artist, albums));
   }
-  return cataloguesByArtist.get(artist);
+  return catalogsByArtist.get(artist);
 }
 
 /** A Map from the id of each artist with albums to the album rows and their summary. */
-export const selectCatalogues = createSelector(
+export const selectCatalogs = createSelector(
   [state => state.tables.artists, state => state.tables.albums],
   (artists, albums) => {
-    const cataloguesById = new Map();
+    const catalogsById = new Map();
     const tables = { artists };
     groupItems(getRows(albums, hasTracks), album =>
       getAlbumArtist(tables, album),
     ).forEach((artistAlbums, artist) =>
-      cataloguesById.set(artist.id, getCatalogue(artist, artistAlbums)),
+      catalogsById.set(artist.id, getCatalog(artist, artistAlbums)),
     );
-    return cataloguesById;
+    return catalogsById;
   },
 );
 
-export const selectCatalogue = (state, artistId) =>
-  selectCatalogues(state).get(resolveArtist(state.tables, artistId)?.id) ??
-  null;
+export const selectCatalog = (state, artistId) =>
+  selectCatalogs(state).get(resolveArtist(state.tables, artistId)?.id) ?? null;
 
 const sortByRank = memoizeByIdentity(albums =>
   albums.slice().sort(compareAlbumsByRank),
@@ -55,6 +54,6 @@ export const sortByYear = memoizeByIdentity(albums =>
 
 /** The artist's album rows in ranked order, or by year while the app is locked. */
 export function selectArtistAlbums(state, artistId) {
-  const albums = selectCatalogue(state, artistId)?.albums ?? NO_ALBUMS;
+  const albums = selectCatalog(state, artistId)?.albums ?? NO_ALBUMS;
   return selectIsLocked(state) ? sortByYear(albums) : sortByRank(albums);
 }

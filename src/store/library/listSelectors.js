@@ -17,7 +17,7 @@ import { memoizeByIdentity } from '../../utils/collections';
 import { LOCKED } from '../lock/guards';
 import { selectIsLocked } from '../lock/lockSlice';
 import { selectPreference } from '../preferences/preferencesSlice';
-import { selectCatalogues, sortByYear } from './artistSelectors';
+import { selectCatalogs, sortByYear } from './artistSelectors';
 
 const ALBUM_INDEXES = {
   alphabetical: createSortedIndex(hasTracks, compareAlphabetically),
@@ -55,10 +55,10 @@ export const selectAlbumList = protectScoreSort((state, sort) => {
 /** `sort` is 'alphabetical', 'score' or 'lastPlayed'. */
 export const selectArtistList = protectScoreSort(
   createSelector(
-    [selectCatalogues, selectHidesMissing, (_state, sort) => sort],
-    (catalogues, hidesMissing, sort) =>
-      Array.from(catalogues.values())
-        .filter(catalogue => !(hidesMissing && catalogue.missing))
+    [selectCatalogs, selectHidesMissing, (_state, sort) => sort],
+    (catalogs, hidesMissing, sort) =>
+      Array.from(catalogs.values())
+        .filter(catalog => !(hidesMissing && catalog.missing))
         .sort(ARTIST_COMPARATORS[sort]),
   ),
 );
@@ -72,8 +72,8 @@ const UNRATED_SELECTORS = {
   alphabetical: selectUnratedAlphabetically,
   artist: createSelector(
     [state => selectArtistList(state, 'alphabetical'), selectHidesMissing],
-    (catalogues, hidesMissing) =>
-      catalogues.flatMap(({ albums, sortKey }) =>
+    (catalogs, hidesMissing) =>
+      catalogs.flatMap(({ albums, sortKey }) =>
         sortByYear(albums)
           .filter(
             album =>
@@ -101,7 +101,7 @@ export function* loadListIndexes(state) {
     yield* index.load(state.tables.albums);
   }
   yield;
-  selectCatalogues(state);
+  selectCatalogs(state);
   yield;
   selectArtistList(state, 'alphabetical');
 }

@@ -1,28 +1,5 @@
-import { insertNote, updateNote } from '../../lib/library/notes';
-import { MAX_NOTE_LENGTH } from '../../lib/limits';
-import { truncateText } from '../../lib/text';
+import { insertNote, splitNoteBody, updateNote } from '../../lib/library/notes';
 import { createWriteThunk } from '../tables/createWriteThunk';
-
-/** The start of `body` that fits one note. It ends between words where it can. */
-function truncateNoteBody(body) {
-  if (body.length <= MAX_NOTE_LENGTH) {
-    return body;
-  }
-  const part = truncateText(body, MAX_NOTE_LENGTH);
-  const breakIndex = Math.max(part.lastIndexOf(' '), part.lastIndexOf('\n'));
-  return breakIndex > MAX_NOTE_LENGTH / 2
-    ? part.slice(0, breakIndex + 1)
-    : part;
-}
-
-/** Splits `body` into the non-blank bodies of one or more notes. */
-export function splitNoteBody(body) {
-  const parts = [];
-  for (let index = 0; index < body.length; index += parts.at(-1).length) {
-    parts.push(truncateNoteBody(body.slice(index)));
-  }
-  return parts.filter(part => part.trim() !== '');
-}
 
 /**
  * Updates the note `noteId`, or without one adds a note to `trackId` or `albumId`.

@@ -6,48 +6,47 @@ import {
 } from '../../lib/library/order';
 import { getArtistName, resolveArtist } from '../../lib/library/overrides';
 import { foldText } from '../../lib/text';
-import { selectCatalogues, sortByYear } from '../library/artistSelectors';
+import { selectCatalogs, sortByYear } from '../library/artistSelectors';
 import { protectSelector } from '../lock/guards';
 
 const selectArtistTable = state => state.tables.artists;
 
-const getCatalogueName = (artists, catalogue) =>
-  getArtistName(resolveArtist({ artists }, catalogue.id));
+const getCatalogName = (artists, catalog) =>
+  getArtistName(resolveArtist({ artists }, catalog.id));
 
-/** Every catalogue from A to Z, with the artist's `name` and `foldedName`. */
+/** Every catalog from A to Z, with the artist's `name` and `foldedName`. */
 export const selectArtistOptions = createSelector(
-  [selectCatalogues, selectArtistTable],
-  (catalogues, artists) =>
-    Array.from(catalogues.values(), catalogue => {
-      const name = getCatalogueName(artists, catalogue);
-      return { ...catalogue, name, foldedName: foldText(name) };
+  [selectCatalogs, selectArtistTable],
+  (catalogs, artists) =>
+    Array.from(catalogs.values(), catalog => {
+      const name = getCatalogName(artists, catalog);
+      return { ...catalog, name, foldedName: foldText(name) };
     }).sort(compareAlphabetically),
 );
 
 /**
- * The catalogues of `artistIds`, each with its `name`, its `albums` by year and its
+ * The catalogs of `artistIds`, each with its `name`, its `albums` by year and its
  * `bestAlbum`. Joined artists appear once; those without albums are left out.
  */
 export const selectComparison = protectSelector(
   createSelector(
-    [selectCatalogues, selectArtistTable, (_state, artistIds) => artistIds],
-    (catalogues, artists, artistIds) =>
+    [selectCatalogs, selectArtistTable, (_state, artistIds) => artistIds],
+    (catalogs, artists, artistIds) =>
       Array.from(
         new Set(
           artistIds.map(artistId =>
-            catalogues.get(resolveArtist({ artists }, artistId)?.id),
+            catalogs.get(resolveArtist({ artists }, artistId)?.id),
           ),
         ),
       )
         .filter(Boolean)
-        .map(catalogue => ({
-          ...catalogue,
-          name: getCatalogueName(artists, catalogue),
-          albums: sortByYear(catalogue.albums),
+        .map(catalog => ({
+          ...catalog,
+          name: getCatalogName(artists, catalog),
+          albums: sortByYear(catalog.albums),
           bestAlbum:
-            catalogue.albums
-              .filter(isAlbumRanked)
-              .sort(compareAlbumsByRank)[0] ?? null,
+            catalog.albums.filter(isAlbumRanked).sort(compareAlbumsByRank)[0] ??
+            null,
         })),
   ),
 );

@@ -15,7 +15,7 @@ const createSeries = ({ id, name, albums }) => ({
 });
 
 /** Each of `artists` is `{ id, name, albums }`, with its albums in year order. */
-export function CatalogueChart({ artists }) {
+export function CatalogChart({ artists }) {
   const series = artists.map(createSeries);
   return (
     <>

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { foldText } from '../../lib/text';
 import { selectArtistOptions } from '../../store/rankings/compareSelectors';
 import { formatCount, joinDetails } from '../../utils/format';
-import { MediaRow } from '../library/MediaRows';
+import { MediaRow } from './MediaRows';
 import { Sheet } from '../overlay/Sheet';
 import { SheetList } from '../overlay/SheetList';
 import { EmptyState } from '../ui/EmptyState';

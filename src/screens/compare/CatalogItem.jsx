@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { SeriesKey } from '../../components/charts/SeriesChart';
+import { isAlbumCharted } from '../../components/library/CatalogChart';
 import { AlbumRow } from '../../components/library/MediaRows';
-import { isAlbumCharted } from '../../components/scoring/CatalogueChart';
 import { Label } from '../../components/ui/Text';
 import { getAlbumScore, getAlbumYear } from '../../lib/library/overrides';
 import { useTheme } from '../../theme/ThemeContext';
 import { joinDetails } from '../../utils/format';
 
 /** Returns the list items of every artist's heading and albums. */
-export const createCatalogueItems = artists =>
+export const createCatalogItems = artists =>
   artists.flatMap(({ id, name, albums }, seriesIndex) => [
     {
       id: `artist ${id}`,
@@ -20,7 +20,7 @@ export const createCatalogueItems = artists =>
     ...albums.map(album => ({ id: album.id, type: 'album', album })),
   ]);
 
-export function CatalogueItem({ item }) {
+export function CatalogItem({ item }) {
   const { colors } = useTheme();
   return item.type === 'heading' ? (
     <View style={[styles.heading, { borderColor: colors.border }]}>
