@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useOverlay } from '../components/overlay/OverlayContext';
-import { UserError } from '../lib/errors';
+import { getUserMessage } from '../lib/errors';
 import {
   assertTablesGeneration,
   selectTablesGeneration,
@@ -23,12 +23,7 @@ export function useRunAction() {
         assertTablesGeneration(store.getState(), tablesGeneration);
         return { isSuccess: true, result: await store.dispatch(action) };
       } catch (error) {
-        if (error instanceof UserError) {
-          showToast(error.message);
-        } else {
-          console.error(error);
-          showToast('That didn’t work. Please try again.');
-        }
+        showToast(getUserMessage(error));
         return { isSuccess: false };
       }
     },

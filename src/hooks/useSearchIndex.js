@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { loadSearchIndex } from '../store/search/thunks';
+import { selectTables } from '../store/tables/tablesSlice';
 import { useFocusedSelector } from './useFocusedSelector';
 import { useRunAction } from './useRunAction';
-
-const selectTables = state => state.tables;
 
 /** The search index, kept current while the screen is in view; null until it is built. */
 export function useSearchIndex() {

@@ -7,6 +7,7 @@ export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 2 ** 20;
 export const MAX_NOTE_LENGTH = 20_000;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_RULE_COUNT = 20;
+export const MAX_RULE_VALUE = 99_999;
 
 /** Returns the user-facing message for an invalid name or title, or null. */
 export function getNameError(name) {

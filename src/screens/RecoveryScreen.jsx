@@ -5,12 +5,12 @@ import { OperationStatus } from '../components/backup/OperationStatus';
 import { useAccount } from '../components/backup/useAccount';
 import { useBackupActions } from '../components/backup/useBackupActions';
 import { useRequestUnlock } from '../components/lock/useRequestUnlock';
+import { useRunProtectedAction } from '../components/lock/useRunProtectedAction';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { Screen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Section } from '../components/ui/Section';
-import { useRunAction } from '../hooks/useRunAction';
 import { signOut } from '../store/account/thunks';
 import { selectIsOperationRunning } from '../store/backup/backupSlice';
 import { selectReadErrorCode } from '../store/storage/storageSlice';
@@ -47,7 +47,7 @@ function OperationButton({ name, ...buttonProps }) {
 function CloudRecovery() {
   const { account, isCloudConfigured } = useAccount();
   const requestUnlock = useRequestUnlock();
-  const runAction = useRunAction();
+  const runProtectedAction = useRunProtectedAction();
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   if (account) {
@@ -57,7 +57,7 @@ function CloudRecovery() {
         <Button
           variant="plain"
           label="Sign out"
-          onPress={async () => (await requestUnlock()) && runAction(signOut())}
+          onPress={() => runProtectedAction(signOut())}
         />
       </>
     );

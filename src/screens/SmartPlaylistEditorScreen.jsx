@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
-import { ChipGroup } from '../components/ui/Chip';
-import { Label } from '../components/ui/Text';
+import { ChipField } from '../components/ui/Chip';
 import { TextField } from '../components/ui/TextField';
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { useRunAction } from '../hooks/useRunAction';
@@ -91,15 +90,12 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
           onChangeText={name.onChange}
         />
         <RuleList rules={rules.value} onChange={rules.onChange} />
-        <View>
-          <Label aria-hidden>Order by</Label>
-          <ChipGroup
-            label="Order by"
-            options={ORDER_OPTIONS}
-            value={order.value}
-            onChange={order.onChange}
-          />
-        </View>
+        <ChipField
+          label="Order by"
+          options={ORDER_OPTIONS}
+          value={order.value}
+          onChange={order.onChange}
+        />
       </PageScrollView>
       <SaveBar
         rules={rules.value}

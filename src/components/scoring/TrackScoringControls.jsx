@@ -1,24 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useRunAction } from '../../hooks/useRunAction';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { updateTrackScoring } from '../../store/ratings/thunks';
-import { useRequestUnlock } from '../lock/useRequestUnlock';
+import { useRunProtectedAction } from '../lock/useRunProtectedAction';
 import { ChipGroup } from '../ui/Chip';
 import { SwitchRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 export function TrackScoringFields({ trackId }) {
-  const runAction = useRunAction();
-  const requestUnlock = useRequestUnlock();
+  const runProtectedAction = useRunProtectedAction();
   const track = useSelector(state => selectTrack(state, trackId));
 
-  async function saveChanges(changes) {
-    if (await requestUnlock()) {
-      runAction(updateTrackScoring({ trackId, ...changes }));
-    }
-  }
+  const saveChanges = changes =>
+    runProtectedAction(updateTrackScoring({ trackId, ...changes }));
 
   return (
     track && (

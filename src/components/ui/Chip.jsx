@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
-import { Caption } from './Text';
+import { Caption, Label } from './Text';
 import { Touchable } from './Touchable';
 
 export function Chip({ label, icon, isSelected = false, ...touchableProps }) {
@@ -37,6 +37,19 @@ export function ChipGroup({ label, options, value, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
+    </View>
+  );
+}
+
+/** A `ChipGroup` under its visible label. `subject` completes its accessible name. */
+export function ChipField({ label, subject, style, ...groupProps }) {
+  return (
+    <View style={style}>
+      <Label aria-hidden>{label}</Label>
+      <ChipGroup
+        label={subject ? `${label} for ${subject}` : label}
+        {...groupProps}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clampNumber } from '../../utils/numbers';
 import { claimTouch } from './doubleTap';
 
 const ACTIVATION_OFFSETS = [-4, 4];
@@ -43,10 +44,7 @@ const getRangeProps = (maximum, value) =>
 
 /** Rounds `value` to a multiple of `step` from 0 to `maximum`. */
 export function snapValue(value, { maximum, step }) {
-  const clampedValue = Math.min(
-    maximum,
-    Math.max(0, Math.round(value / step) * step),
-  );
+  const clampedValue = clampNumber(Math.round(value / step) * step, 0, maximum);
   // Removes binary rounding error, as in 3 * 0.1.
   return Number(clampedValue.toFixed(6));
 }

@@ -1,11 +1,15 @@
 // A rule is `{ field, op, value }`, where `value` is a string.
+import { MAX_RULE_VALUE } from '../limits';
 import { isValidRating, MAX_RATING } from '../scoring';
 
 const COMPARISON_OPERATORS = ['gte', 'lte', 'eq'];
 
 const isDecimal = value => /^\d+(\.\d+)?$/.test(value);
 
-const isCount = value => /^\d{1,5}$/.test(value);
+const COUNT_PATTERN = new RegExp(`^\\d{1,${String(MAX_RULE_VALUE).length}}$`);
+
+const isCount = value =>
+  COUNT_PATTERN.test(value) && Number(value) <= MAX_RULE_VALUE;
 
 /** The operators and values that fit each field. */
 export const RULE_FIELDS = new Map([

@@ -2,6 +2,8 @@ import { UserError } from '../errors';
 import { getNameError, MAX_RULE_COUNT } from '../limits';
 import { isValidRule, SMART_ORDERS } from './smartRules';
 
+export const RULE_COUNT_MESSAGE = `A playlist can have at most ${MAX_RULE_COUNT} rules.`;
+
 export function parsePlaylistName(name) {
   const message = getNameError(name);
   if (message !== null) {
@@ -12,7 +14,7 @@ export function parsePlaylistName(name) {
 
 export function assertSmartCriteria(rules, order) {
   if (rules.length > MAX_RULE_COUNT) {
-    throw new UserError(`A playlist can have at most ${MAX_RULE_COUNT} rules.`);
+    throw new UserError(RULE_COUNT_MESSAGE);
   }
   if (!rules.every(isValidRule) || !SMART_ORDERS.includes(order)) {
     throw new RangeError(

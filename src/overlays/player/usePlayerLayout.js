@@ -4,6 +4,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { sizes } from '../../theme/tokens';
+import { clampNumber } from '../../utils/numbers';
 
 // The height at the default text size, used until the controls are measured.
 const DEFAULT_CONTROLS_HEIGHT = 311;
@@ -32,7 +33,7 @@ export function usePlayerLayout(isNoteOpen) {
     controlsHeight -
     paddingBottom;
   const artworkSize = Math.floor(
-    Math.min(contentWidth, Math.max(MIN_ARTWORK_SIZE, availableHeight)),
+    clampNumber(availableHeight, MIN_ARTWORK_SIZE, contentWidth),
   );
   const spareHeight = Math.max(0, availableHeight - artworkSize);
   const cardHeight = isNoteOpen ? contentWidth : artworkSize;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
+import { SheetActions } from '../../components/overlay/SheetButtons';
 import { SheetTextInput } from '../../components/overlay/SheetTextInput';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
@@ -33,25 +34,20 @@ export function DeleteAccountSheet({ onClose }) {
           enterKeyHint="done"
         />
         <FormError errors={form.formState.errors} />
-        <View style={styles.buttons}>
-          <Button
-            variant="primary"
-            label="Delete account and backups"
-            isBusy={isPending}
-            onPress={() => submitPassword()}
-          />
-          <Button
-            label="Cancel"
-            disabled={isPending}
-            onPress={() => onClose()}
-          />
-        </View>
       </View>
+      <SheetActions>
+        <Button
+          variant="primary"
+          label="Delete account and backups"
+          isBusy={isPending}
+          onPress={() => submitPassword()}
+        />
+        <Button label="Cancel" disabled={isPending} onPress={() => onClose()} />
+      </SheetActions>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: 16 },
-  buttons: { gap: 10, marginTop: 6 },
 });

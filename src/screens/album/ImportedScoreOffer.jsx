@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { useRunAction } from '../../hooks/useRunAction';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { selectIsComputedScoreOffered } from '../../store/ratingImport/selectors';
 import { keepImportedScore } from '../../store/ratingImport/thunks';
@@ -12,16 +11,9 @@ import { formatRating, formatScore } from '../../utils/format';
 
 function OfferNotice({ albumId }) {
   const album = useSelector(state => selectAlbum(state, albumId));
-  const requestUnlock = useRequestUnlock();
-  const runAction = useRunAction();
+  const runProtectedAction = useRunProtectedAction();
   const importedText = formatRating(album.score);
   const computedText = formatScore(album.computedScore);
-
-  async function runProtectedAction(action) {
-    if (await requestUnlock()) {
-      await runAction(action);
-    }
-  }
 
   return (
     <Notice

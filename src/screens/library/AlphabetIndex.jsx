@@ -7,6 +7,7 @@ import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { getAlphabetSections } from '../../lib/library/alphabet';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
+import { clampNumber } from '../../utils/numbers';
 
 const MAX_LETTER_HEIGHT = 20;
 const MIN_LETTER_HEIGHT = 12;
@@ -21,7 +22,7 @@ export function AlphabetIndex({ items, onSelect }) {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
 
-  const clampIndex = index => Math.max(0, Math.min(sections.length - 1, index));
+  const clampIndex = index => clampNumber(index, 0, sections.length - 1);
   const sectionIndex = clampIndex(selectedIndex);
   const letterHeight = Math.min(
     MAX_LETTER_HEIGHT,

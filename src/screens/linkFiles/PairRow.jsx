@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { ChipField } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { getTrackTitle } from '../../lib/library/overrides';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatRating } from '../../utils/format';
-import { ValueChoice } from '../metadata/ValueChoice';
 import { formatTrackDetails } from './formatTrackDetails';
 
 export const COLUMN_GAP = 12;
@@ -13,7 +13,7 @@ export const COLUMN_GAP = 12;
 /** A choice between the value of the missing music and that of the new files. */
 export function ConflictChoice({ oldValue, newValue, ...choiceProps }) {
   return (
-    <ValueChoice
+    <ChipField
       options={[
         { value: oldValue, label: `${formatRating(oldValue)} from missing` },
         { value: newValue, label: `${formatRating(newValue)} from new` },

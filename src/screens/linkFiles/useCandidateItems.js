@@ -10,8 +10,7 @@ import {
 import { parseQuery } from '../../lib/search/query';
 import { selectAlbumList } from '../../store/library/listSelectors';
 import { findLinkCandidates } from '../../store/link/thunks';
-
-const selectTables = state => state.tables;
+import { selectTables } from '../../store/tables/tablesSlice';
 
 const createSection = (heading, ids) =>
   ids.length === 0

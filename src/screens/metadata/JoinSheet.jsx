@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Thumbnail } from '../../components/library/Artwork';
 import { Sheet } from '../../components/overlay/Sheet';
+import { SheetActions } from '../../components/overlay/SheetButtons';
 import { Button } from '../../components/ui/Button';
+import { ChipField } from '../../components/ui/Chip';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { formatCount, formatRating, joinDetails } from '../../utils/format';
-import { ValueChoice } from './ValueChoice';
 
 const ALBUM_TEXTS = {
   message:
@@ -58,7 +59,7 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
         {hasNumberConflict && ` ${texts.numberWarning}`}
       </Text>
       {ownScore !== null && ownScore !== targetScore && (
-        <ValueChoice
+        <ChipField
           label="Album score to use"
           options={[
             {
@@ -78,7 +79,7 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
           style={styles.choice}
         />
       )}
-      <View style={styles.buttons}>
+      <SheetActions>
         <Button
           variant="primary"
           label={texts.confirmLabel}
@@ -95,13 +96,12 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
           label="Cancel"
           onPress={() => onClose()}
         />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   message: { marginTop: 8 },
-  buttons: { gap: 10, marginTop: 22 },
   choice: { marginTop: 18 },
 });

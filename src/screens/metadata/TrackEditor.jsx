@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { PageScrollView } from '../../components/nav/PageScroll';
 import { DetailScreen } from '../../components/nav/Screen';
 import { TRACK_KIND_OPTIONS } from '../../components/scoring/trackKinds';
-import { ChipGroup } from '../../components/ui/Chip';
-import { Caption, Label } from '../../components/ui/Text';
+import { ChipField } from '../../components/ui/Chip';
+import { Caption } from '../../components/ui/Text';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { editTrack, revertTrack } from '../../store/metadata/thunks';
 import { EditorForm, SaveButton } from './EditorForm';
@@ -21,8 +21,7 @@ function KindField({ editor: { form, metadata } }) {
   const hint = formatOriginalHint('kind', field.value, metadata.originals.kind);
   return (
     <View>
-      <Label aria-hidden>{FIELD_LABELS.kind}</Label>
-      <ChipGroup
+      <ChipField
         label={FIELD_LABELS.kind}
         options={TRACK_KIND_OPTIONS}
         value={field.value}

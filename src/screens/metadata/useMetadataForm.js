@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
-import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { FieldError } from '../../lib/metadata/fields';
 
 // A scan can change the stored values while the form is open.
@@ -18,11 +17,7 @@ export function useMetadataForm({
   onSaved,
 }) {
   const form = useForm({ values, resetOptions: RESET_OPTIONS });
-  const runAction = useRunAction();
-  const requestUnlock = useRequestUnlock();
-
-  const runEdit = async action =>
-    (await requestUnlock()) ? runAction(action) : { isSuccess: false };
+  const runEdit = useRunProtectedAction();
 
   function showFieldError(error) {
     if (!(error instanceof FieldError)) {

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ChipGroup } from '../../components/ui/Chip';
+import { ChipField } from '../../components/ui/Chip';
 import { SwitchRow } from '../../components/ui/ListRow';
-import { Label } from '../../components/ui/Text';
 import { conflictRuleChanged } from '../../store/ratingImport/ratingImportSlice';
 import { updateImportOptions } from '../../store/ratingImport/thunks';
 import { formatCount } from '../../utils/format';
@@ -17,34 +16,27 @@ const DATE_ORDER_OPTIONS = [
   { value: 'monthFirst', label: 'Month first' },
 ];
 
-function LabelledChips(chipGroupProps) {
-  return (
-    <View style={styles.chips}>
-      <Label aria-hidden>{chipGroupProps.label}</Label>
-      <ChipGroup {...chipGroupProps} />
-    </View>
-  );
-}
-
 export function ImportOptions({ preview, replacesConflicts }) {
   const dispatch = useDispatch();
   const { source, options, plan } = preview;
   return (
     <>
       {source.isScaleAdjustable && (
-        <LabelledChips
+        <ChipField
           label="Scale"
           options={SCALE_OPTIONS}
           value={options.scale}
           onChange={scale => dispatch(updateImportOptions({ scale }))}
+          style={styles.chips}
         />
       )}
       {source.hasAmbiguousDates && (
-        <LabelledChips
+        <ChipField
           label="Date order"
           options={DATE_ORDER_OPTIONS}
           value={options.dateOrder}
           onChange={dateOrder => dispatch(updateImportOptions({ dateOrder }))}
+          style={styles.chips}
         />
       )}
       {plan.conflicts.length > 0 && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SheetButtons } from '../../components/overlay/SheetButtons';
@@ -8,7 +8,6 @@ import { StepSlider } from '../../components/scoring/StepSlider';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
-import { useRunAction } from '../../hooks/useRunAction';
 import { MAX_RATING, OVERRIDE_STEP } from '../../lib/scoring';
 import { overrideAlbumScore } from '../../store/ratings/thunks';
 import { formatRating, formatScore } from '../../utils/format';
@@ -45,15 +44,16 @@ function OverrideSheet({ album, onClose }) {
 }
 
 export function OverrideSection({ album }) {
-  const runAction = useRunAction();
-  const requestUnlock = useRequestUnlock();
+  const runProtectedAction = useRunProtectedAction();
   const { openSheet, showToast } = useOverlay();
 
   // The unlock can expire while the sheet or the Undo toast is open.
   const saveOverride = async manualScore =>
-    (await requestUnlock()) &&
-    (await runAction(overrideAlbumScore({ albumId: album.id, manualScore })))
-      .isSuccess;
+    (
+      await runProtectedAction(
+        overrideAlbumScore({ albumId: album.id, manualScore }),
+      )
+    ).isSuccess;
 
   async function editOverride() {
     const manualScore = await openSheet(OverrideSheet, { album });

@@ -1,12 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { NewPinForm, PIN_LENGTH_HINT } from '../../components/lock/NewPinForm';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow, SwitchRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { useRunAction } from '../../hooks/useRunAction';
 import {
   selectIsLocked,
   selectIsLockEnabled,
@@ -16,12 +16,11 @@ import { disableLock, setPin } from '../../store/lock/thunks';
 
 function NewPinSheet({ title, successMessage, onClose }) {
   const { showToast } = useOverlay();
-  const requestUnlock = useRequestUnlock();
-  const runAction = useRunAction();
+  const runProtectedAction = useRunProtectedAction();
 
   async function handleSubmit(pin) {
     // The unlock can expire while this sheet is open.
-    if ((await requestUnlock()) && (await runAction(setPin(pin))).isSuccess) {
+    if ((await runProtectedAction(setPin(pin))).isSuccess) {
       onClose();
       showToast(successMessage);
     }
@@ -42,7 +41,7 @@ export function LockSection() {
   const dispatch = useDispatch();
   const { openSheet, showToast } = useOverlay();
   const requestUnlock = useRequestUnlock();
-  const runAction = useRunAction();
+  const runProtectedAction = useRunProtectedAction();
   const isLockEnabled = useSelector(selectIsLockEnabled);
   const isLocked = useSelector(selectIsLocked);
 
@@ -52,8 +51,8 @@ export function LockSection() {
         title: 'Choose a PIN',
         successMessage: 'PIN lock is on',
       });
-    } else if (await requestUnlock()) {
-      runAction(disableLock());
+    } else {
+      runProtectedAction(disableLock());
     }
   }
 

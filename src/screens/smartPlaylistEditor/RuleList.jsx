@@ -4,6 +4,7 @@ import { Button, IconButton } from '../../components/ui/Button';
 import { Caption, Label } from '../../components/ui/Text';
 import { MAX_RULE_COUNT } from '../../lib/limits';
 import { createRule } from '../../lib/playlists/smartRules';
+import { RULE_COUNT_MESSAGE } from '../../lib/playlists/validation';
 import { FIELD_OPTIONS } from './ruleOptions';
 import { RuleSentence } from './RuleSentence';
 
@@ -49,7 +50,7 @@ export function RuleList({ rules, onChange }) {
         {rules.length < MAX_RULE_COUNT ? (
           <Button icon="add" label="Add rule" onPress={addRule} />
         ) : (
-          <Caption>{`A playlist can have at most ${MAX_RULE_COUNT} rules.`}</Caption>
+          <Caption>{RULE_COUNT_MESSAGE}</Caption>
         )}
       </View>
     </View>

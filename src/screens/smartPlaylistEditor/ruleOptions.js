@@ -1,7 +1,8 @@
 // The words of a rule's sentence: subject, operator, value and unit.
+import { MAX_RULE_VALUE } from '../../lib/limits';
 import { RULE_FIELDS } from '../../lib/playlists/smartRules';
 import { MAX_RATING, RATING_STEP } from '../../lib/scoring';
-import { formatRating } from '../../utils/format';
+import { formatInteger, formatRating } from '../../utils/format';
 
 const RATING_OPTIONS = Array.from(
   { length: MAX_RATING / RATING_STEP + 1 },
@@ -27,14 +28,14 @@ export const FIELD_EDITORS = {
     label: 'Play count',
     subject: 'its play count',
     inputMode: 'numeric',
-    error: 'Enter a whole number from 0 to 99,999.',
+    error: `Enter a whole number from 0 to ${formatInteger(MAX_RULE_VALUE)}.`,
   },
   lastPlayedAt: {
     label: 'Last played',
     subject: 'it was',
     inputMode: 'numeric',
     unit: 'day',
-    error: 'Enter a number of days from 1 to 99,999.',
+    error: `Enter a number of days from 1 to ${formatInteger(MAX_RULE_VALUE)}.`,
   },
   albumScore: {
     label: 'Album score',

@@ -38,3 +38,5 @@ function reduceTables(tables = createEmptyTables(), action) {
 }
 
 export const tablesSlice = { reducerPath: 'tables', reducer: reduceTables };
+
+export const selectTables = state => state.tables;
