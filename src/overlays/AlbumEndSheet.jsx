@@ -18,7 +18,11 @@ import { playerMinimized } from '../store/playback/playbackSlice';
 import { playAlbum } from '../store/playback/thunks';
 import { preferencesChanged } from '../store/preferences/preferencesSlice';
 import { sizes } from '../theme/tokens';
-import { formatRatedCount, formatScore, joinDetails } from '../utils/format';
+import {
+  formatAlbumScore,
+  formatRatedCount,
+  joinDetails,
+} from '../utils/format';
 
 // Estimates that decide whether the sliders fit without scrolling.
 const FIXED_CONTENT_HEIGHT = 440;
@@ -39,9 +43,7 @@ function AlbumSummary({ album }) {
         </Caption>
       </View>
       {album.score !== null && (
-        <Text variant="pageTitle">
-          {formatScore(album.score, album.isOverridden)}
-        </Text>
+        <Text variant="pageTitle">{formatAlbumScore(album)}</Text>
       )}
     </View>
   );

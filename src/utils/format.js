@@ -6,12 +6,18 @@ const NO_VALUE = '–';
 export const formatRating = rating =>
   rating === null ? NO_VALUE : rating.toFixed(1);
 
+export const describeTrackRating = ({ rating }) =>
+  rating === null ? 'not rated' : `rated ${formatRating(rating)}`;
+
 /** A computed score has two decimals and an override has one. */
 export function formatScore(score, isOverridden = false) {
   return score === null || isOverridden
     ? formatRating(score)
     : score.toFixed(2);
 }
+
+export const formatAlbumScore = album =>
+  formatScore(album.score, album.isOverridden);
 
 export const formatInteger = value =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');

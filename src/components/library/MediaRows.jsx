@@ -5,9 +5,9 @@ import { useSelector } from 'react-redux';
 import { isAlbumUnrated } from '../../lib/library/albumStatus';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import {
+  formatAlbumScore,
   formatRatedCount,
   formatRating,
-  formatScore,
   joinDetails,
 } from '../../utils/format';
 import { Badge } from '../ui/Badge';
@@ -61,9 +61,7 @@ export function AlbumScore({ album }) {
   const isPartlyRated = album.ratedTrackCount > 0 && isAlbumUnrated(album);
   return (
     <View style={styles.score}>
-      <Text variant="rowScore">
-        {formatScore(album.score, album.isOverridden)}
-      </Text>
+      <Text variant="rowScore">{formatAlbumScore(album)}</Text>
       {album.isOverridden && <Badge label="overridden" />}
       {!album.isOverridden && isPartlyRated && (
         <Caption>{formatRatedCount(album)}</Caption>

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectCatalog } from '../../store/library/artistSelectors';
 import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
 import {
+  formatAlbumScore,
   formatCount,
   formatRatedCount,
   formatScore,
@@ -69,11 +70,7 @@ export const AlbumTile = memo(function AlbumTile({
         size={size}
         title={album.title}
         detail={album.artistName}
-        scoreText={
-          !hasCount &&
-          album.score !== null &&
-          formatScore(album.score, album.isOverridden)
-        }
+        scoreText={!hasCount && album.score !== null && formatAlbumScore(album)}
         countText={hasCount && formatRatedCount(album)}
         isMissing={album.missing}
         onPress={() => navigation.navigate('Album', { albumId: id })}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
 import { TrackRating } from '../../components/library/TrackRating';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { selectTrack } from '../../store/library/entitySelectors';
@@ -39,9 +39,7 @@ export function QueueRow({
           style={styles.main}
         >
           {isCurrent ? (
-            <View role="img" aria-label="Current track" style={styles.number}>
-              <Icon name="play" size={13} />
-            </View>
+            <CurrentTrackIcon style={styles.number} />
           ) : (
             <Caption style={styles.number}>{index + 1}</Caption>
           )}

@@ -10,7 +10,11 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
-import { formatRatedCount, formatScore, joinDetails } from '../../utils/format';
+import {
+  formatAlbumScore,
+  formatRatedCount,
+  joinDetails,
+} from '../../utils/format';
 import { ImportedScoreOffer } from './ImportedScoreOffer';
 import { ResumeButton } from './ResumeButton';
 
@@ -62,9 +66,7 @@ export function AlbumHeader({ album }) {
       </View>
       <ScoredTitle
         title={album.title}
-        scoreText={
-          album.score !== null && formatScore(album.score, album.isOverridden)
-        }
+        scoreText={album.score !== null && formatAlbumScore(album)}
       />
       <View style={styles.buttons}>
         {album.missing ? (

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
+import { TrackOptionsButton } from '../../components/library/TrackOptionsButton';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
@@ -14,7 +16,6 @@ import { selectTrackHasNote } from '../../store/notes/selectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
-import { formatRating } from '../../utils/format';
 
 /** A tap plays the album from this track; the rating opens the track's sheet. */
 export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
@@ -27,8 +28,6 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
   );
   const isLargeText = useIsLargeText();
   const color = track.missing ? 'textSecondary' : 'textPrimary';
-  const ratingDescription =
-    track.rating === null ? 'not rated' : `rated ${formatRating(track.rating)}`;
   const openTrackSheet = () => openSheet(TrackSheet, { trackId });
   const playFromTrack = () =>
     runAction(playAlbum({ albumId: track.albumId, trackId }));
@@ -47,9 +46,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
         style={styles.main}
       >
         {isCurrent ? (
-          <View role="img" aria-label="Current track" style={styles.number}>
-            <Icon name="play" size={13} />
-          </View>
+          <CurrentTrackIcon style={styles.number} />
         ) : (
           <Caption style={styles.number}>{track.number || ''}</Caption>
         )}
@@ -73,21 +70,13 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
         )}
         {!isLargeText && badges}
       </TouchableRow>
-      <TouchableRow
-        aria-label={`Options for ${track.title}, ${ratingDescription}`}
+      <TrackOptionsButton
+        track={track}
+        isDimmed={track.missing || track.excluded}
+        isRatingHidden={track.excluded && track.rating === null}
         onPress={openTrackSheet}
         style={styles.options}
-      >
-        {!(track.excluded && track.rating === null) && (
-          <Text
-            variant="rowValue"
-            color={track.excluded ? 'textSecondary' : color}
-          >
-            {formatRating(track.rating)}
-          </Text>
-        )}
-        <Icon name="more" size={18} color="textSecondary" />
-      </TouchableRow>
+      />
     </View>
   );
 });

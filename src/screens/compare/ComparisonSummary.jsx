@@ -10,7 +10,7 @@ import { usePageLayout } from '../../hooks/usePageLayout';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { formatCount, formatScore } from '../../utils/format';
+import { formatAlbumScore, formatCount, formatScore } from '../../utils/format';
 
 const COLUMN_GAP = 14;
 
@@ -33,7 +33,7 @@ function BestAlbum({ artist, size }) {
       </>
     );
   }
-  const scoreText = formatScore(album.score, album.isOverridden);
+  const scoreText = formatAlbumScore(album);
   return (
     <Touchable
       aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}`}

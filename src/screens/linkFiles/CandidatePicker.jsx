@@ -5,9 +5,10 @@ import { AlbumRow, TrackRow } from '../../components/library/MediaRows';
 import { PageList } from '../../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../../components/nav/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ListHeading } from '../../components/ui/ListHeading';
 import { SearchField } from '../../components/ui/SearchField';
 import { Spinner } from '../../components/ui/Spinner';
-import { Caption, Label } from '../../components/ui/Text';
+import { Caption } from '../../components/ui/Text';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { formatCount, formatPosition } from '../../utils/format';
 import { useCandidateItems } from './useCandidateItems';
@@ -52,9 +53,7 @@ export function CandidatePicker({ albumId, trackId, onPick }) {
 
   const renderItem = ({ item }) =>
     item.heading ? (
-      <Label role="heading" style={styles.heading}>
-        {item.heading}
-      </Label>
+      <ListHeading>{item.heading}</ListHeading>
     ) : (
       <Candidate id={item.id} onPress={() => onPick(item.id)} />
     );
@@ -101,5 +100,4 @@ export function CandidatePicker({ albumId, trackId, onPick }) {
 
 const styles = StyleSheet.create({
   searchField: { flex: 1, marginRight: 16 },
-  heading: { paddingTop: 18, paddingBottom: 4 },
 });

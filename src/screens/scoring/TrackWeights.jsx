@@ -13,7 +13,12 @@ import {
   isShortTrack,
   sumWeightedRatings,
 } from '../../lib/scoring';
-import { formatRating, formatScore, joinDetails } from '../../utils/format';
+import {
+  describeTrackRating,
+  formatRating,
+  formatScore,
+  joinDetails,
+} from '../../utils/format';
 
 /** Shows every decimal, and at least one: "1.0", "0.25". */
 const formatHundredths = hundredths =>
@@ -37,8 +42,7 @@ export const TrackWeightRow = memo(function TrackWeightRow({
     track.kind !== 'normal' && TRACK_KIND_LABELS[track.kind],
     isShortTrack(track, config) && 'Short',
   );
-  const ratingText =
-    track.rating === null ? 'not rated' : `rated ${formatRating(track.rating)}`;
+  const ratingText = describeTrackRating(track);
   return (
     <View>
       <ListRow

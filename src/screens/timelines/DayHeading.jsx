@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-import { StyleSheet } from 'react-native';
-import { Label } from '../../components/ui/Text';
+import { ListHeading } from '../../components/ui/ListHeading';
 
 function formatDay(time, currentTime) {
   const day = dayjs(time);
@@ -13,13 +12,5 @@ function formatDay(time, currentTime) {
 }
 
 export function DayHeading({ time, currentTime }) {
-  return (
-    <Label role="heading" style={styles.heading}>
-      {formatDay(time, currentTime)}
-    </Label>
-  );
+  return <ListHeading>{formatDay(time, currentTime)}</ListHeading>;
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: 18, paddingBottom: 6 },
-});
