@@ -80,7 +80,7 @@ test('saves, restores and undoes a backup file, signed out and without a network
   await pickBackupFile(page, JSON.stringify(minimalBackup));
   await expect(page.getByRole('dialog')).toContainText('2 Nov 2026, 09:30');
   await expect(
-    page.getByLabel('Ratings: This phone 1, Backup 3'),
+    page.getByLabel('Ratings: This device 1, Backup 3'),
   ).toBeVisible();
   await confirmRestore(page);
   await expectHallwayRating(page, '2.0');
@@ -89,7 +89,7 @@ test('saves, restores and undoes a backup file, signed out and without a network
   await pressButton(page, 'Settings');
   await pressButton(page, 'Undo restore');
   await expect(
-    page.getByLabel('Ratings: This phone 3, Earlier 1'),
+    page.getByLabel('Ratings: This device 3, Earlier 1'),
   ).toBeVisible();
   await confirmRestore(page);
   await expectHallwayRating(page, '9.5');

@@ -80,7 +80,7 @@ test('acceptance check 11: a deleted note returns with the cloud backup', async 
   await expect(
     page
       .getByRole('dialog', { name: 'Restore this backup?' })
-      .getByLabel('Notes: This phone 0, Backup 1'),
+      .getByLabel('Notes: This device 0, Backup 1'),
   ).toBeVisible();
   await confirmRestore(page);
 

@@ -84,7 +84,7 @@ test('acceptance check 9: "rating ≥ 8 and has note" lists only the noted track
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Save');
   await expect(
-    getVisibleText(page, 'Tracks rated at least 8 and with a note'),
+    getVisibleText(page, 'Tracks that are rated at least 8 and have a note'),
   ).toBeVisible();
   await expect.poll(() => getTrackTitles(page)).toEqual(['Wick']);
 

@@ -164,7 +164,7 @@ describe('Undo restore', () => {
 
     await restoreSnapshot(app.store);
 
-    expect(getFailure(app.store).detail).toContain('no longer on this phone');
+    expect(getFailure(app.store).detail).toContain('no longer on this device');
     expect(getTables(app.store)).toBe(tables);
   });
 });

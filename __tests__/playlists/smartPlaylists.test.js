@@ -85,7 +85,7 @@ it('lists the tracks that satisfy every rule, as the library changes', async () 
   );
   const playlist = selectPlaylist(store.getState(), playlistId);
   expect(describeRules(playlist.rules)).toBe(
-    'Tracks rated at least 8 and with a note',
+    'Tracks that are rated at least 8 and have a note',
   );
   expect(getTitles(store, playlist)).toEqual(['Noted']);
 

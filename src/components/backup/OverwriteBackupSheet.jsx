@@ -14,12 +14,12 @@ export function OverwriteBackupSheet({ info, counts, isKnown, onClose }) {
     >
       <Text color="textSecondary">
         {isKnown
-          ? `${subject} holds more ratings or notes than this phone. Backing up now replaces it.`
-          : `${subject} wasn’t made from the data now on this phone. On a new phone, restore it first: backing up now replaces it.`}
+          ? `${subject} holds more ratings or notes than this device. Backing up now replaces it.`
+          : `${subject} wasn’t made from the data now on this device. On a new phone, restore it first: backing up now replaces it.`}
       </Text>
       <CountComparison
         columns={[
-          { label: 'This phone', counts },
+          { label: 'This device', counts },
           { label: 'Backup', counts: info },
         ]}
       />

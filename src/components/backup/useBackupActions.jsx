@@ -33,7 +33,7 @@ function getConfirmationProps(texts, { createdAt, counts, currentCounts }) {
     details: (
       <CountComparison
         columns={[
-          { label: 'This phone', counts: currentCounts },
+          { label: 'This device', counts: currentCounts },
           { label: texts.columnLabel, counts },
         ]}
       />
@@ -67,7 +67,7 @@ export function useBackupActions() {
       showToast(
         result.isScanned
           ? texts.successMessage
-          : `${texts.successMessage}. Songs will be matched to this phone’s music at the next scan.`,
+          : `${texts.successMessage}. Songs will be matched to this device’s music at the next scan.`,
       );
     }
   }

@@ -67,7 +67,7 @@ function WipeSummary() {
       <View>
         <Text variant="rowTitle">
           {lastBackupAt === null
-            ? 'No backup was made from this phone'
+            ? 'No backup was made from this device'
             : `Last backup: ${formatDateTime(lastBackupAt)}`}
         </Text>
         <Caption>

@@ -77,7 +77,7 @@ export function UnlockForm() {
         <EmptyState
           icon="lock"
           title="Can’t check your PIN"
-          message="This phone’s secure storage didn’t answer. Your data is safe and stays locked."
+          message="This device’s secure storage didn’t answer. Your data is safe and stays locked."
         >
           <Button
             variant="primary"

@@ -30,5 +30,5 @@ export const CLOUD_ERROR_MESSAGES = {
   [CloudErrorCode.NO_BACKUP]: 'This account has no backup yet.',
   [CloudErrorCode.TOO_LARGE]: `The backup is over the ${MAX_FILE_SIZE_MB} MB limit.`,
   [CloudErrorCode.FILE_ERROR]:
-    'This phone’s storage may be full. Free some space and try again.',
+    'This device’s storage may be full. Free some space and try again.',
 };

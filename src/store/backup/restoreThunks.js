@@ -13,7 +13,7 @@ import { replaceUserData } from './replaceUserData';
 import { readSnapshotFile } from './snapshotFiles';
 
 const MISSING_SNAPSHOT_MESSAGE =
-  'The copy of your earlier data is no longer on this phone.';
+  'The copy of your earlier data is no longer on this device.';
 
 /**
  * `loadSource(context, argument)` resolves to the `createdAt` and the replacement
@@ -45,7 +45,7 @@ const createRestoreThunk = (name, loadSource) =>
       assertUnlocked(getState());
       await replaceUserData(context, source);
 
-      reportProgress('Matching the music on this phone', 1);
+      reportProgress('Matching the music on this device', 1);
       return dispatch(scanLibrary()).then(
         () => ({ isScanned: true }),
         () => ({ isScanned: false }),

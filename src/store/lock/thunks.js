@@ -44,7 +44,7 @@ export const setPin = pin => async (dispatch, getState) => {
   assertUnlocked(getState());
   // After a wipe that is not stored yet, the new PIN would open the earlier data.
   if (!dispatch(flushState())) {
-    throw new UserError('Free up some space on this phone, then try again.');
+    throw new UserError('Free up some space on this device, then try again.');
   }
   await dispatch(writeStoredPin(pin));
   if (!selectIsLockEnabled(getState())) {
@@ -52,7 +52,7 @@ export const setPin = pin => async (dispatch, getState) => {
   }
 };
 
-/** Sets a PIN and unlocks, when the data came to this phone without its keychain entry. */
+/** Sets a PIN and unlocks, when the data came to this device without its keychain entry. */
 export const replaceAbsentPin =
   pin =>
   async (dispatch, _getState, { clock }) => {

@@ -51,7 +51,7 @@ export const wipeProtectedData =
     await dispatch(replaceTables({ tables, isWipe: true }));
     if (!dispatch(flushState())) {
       throw new UserError(
-        'Erasing isn’t finished. Free up some space on this phone.',
+        'Erasing isn’t finished. Free up some space on this device.',
       );
     }
     await dispatch(cleanUpDisabledLock());
