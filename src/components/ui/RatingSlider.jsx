@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_RATING, RATING_STEP } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
@@ -20,7 +20,7 @@ const describeRating = rating =>
     ? 'Not rated'
     : `${formatRating(rating)} out of ${MAX_RATING}`;
 
-function Ticks({ rating }) {
+const Ticks = memo(function Ticks({ rating }) {
   const { colors } = useTheme();
   return TICK_VALUES.map(tickValue => {
     const isFilled = rating !== null && tickValue <= rating;
@@ -36,7 +36,7 @@ function Ticks({ rating }) {
       />
     );
   });
-}
+});
 
 /**
  * A rating in half steps, or null. `heading` is an element, and `isCompact` suits a

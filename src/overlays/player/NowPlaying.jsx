@@ -15,7 +15,6 @@ import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import {
   selectEndedAlbumId,
-  selectIsInputActive,
   selectPlaybackStatus,
 } from '../../store/playback/selectors';
 import { sizes } from '../../theme/tokens';
@@ -43,16 +42,15 @@ export function NowPlaying({
   const hasFailed = useSelector(
     state => selectPlaybackStatus(state) === 'failed',
   );
-  const isInputActive = useSelector(selectIsInputActive);
   const isAlbumEndPending = useSelector(selectEndedAlbumId) !== null;
   // The note keeps the track that it was opened on.
   const [note, setNote] = useState({ isOpen: false, trackId: null });
   const [isSeeking, setIsSeeking] = useState(false);
   const layout = usePlayerLayout(note.isOpen);
-  const { dimStyle, ignoresTap, registerInput } = useDimming({
+  const { dimStyle, idleTimer, ignoresTap, registerInput } = useDimming({
     canDim:
       isOpen && !(isCovered || note.isOpen || hasFailed || isAlbumEndPending),
-    isTouched: isInputActive || isSeeking,
+    isTouched: isSeeking,
   });
   useAppStateChange(registerInput);
 
@@ -94,6 +92,7 @@ export function NowPlaying({
       onKeyDown={registerInput}
       onStartShouldSetResponderCapture={handleTouchStart}
     >
+      {idleTimer}
       {isOpen && <StatusBar barStyle="light-content" />}
       <KeyboardSafeView
         style={[styles.page, { paddingTop: layout.paddingTop }]}

@@ -15,7 +15,10 @@ export function useAlbumEndSheet() {
   const dispatch = useDispatch();
   const { openSheet } = useOverlay();
   const albumId = useSelector(selectEndedAlbumId);
-  const isInputActive = useSelector(selectIsInputActive);
+  // Constant until an album ends, so that a touch does not render the player.
+  const isInputActive = useSelector(
+    state => albumId !== null && selectIsInputActive(state),
+  );
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isAppActive, setIsAppActive] = useState(true);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
