@@ -23,9 +23,6 @@ import { enableLock, enterPin, PIN } from './support/lock';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const records = createAlbumRecords({
-  artist: 'Mara Venn',
-  album: 'Tin Orchard',
-  year: 2019,
   tracks: [
     { title: 'First Frost', duration: 180 },
     { title: 'Hallway', duration: 187 },

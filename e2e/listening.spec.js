@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getPlayerStatus,
+  getSlider,
   openAlbum,
   pressButton,
   selectTab,
@@ -12,7 +13,6 @@ import {
   waitForScan,
 } from './support';
 import {
-  createPlayerRecords,
   dragSlider,
   expectAudio,
   expectPlayback,
@@ -21,7 +21,6 @@ import {
   getAlbumEndSheet,
   getPlayer,
   getPosition,
-  getSlider,
   setVisibility,
   startAlbum,
 } from './support/player';
@@ -37,11 +36,13 @@ test('plays an album of tagged files through, rates it and ranks it after a relo
   musicServer,
 }) => {
   await musicServer.writeFiles(
-    createPlayerRecords([
-      { title: 'First Frost', duration: 60 },
-      { title: 'Hallway', duration: 1 },
-      { title: 'Glass Road', duration: 1 },
-    ]),
+    createAlbumRecords({
+      tracks: [
+        { title: 'First Frost', duration: 60 },
+        { title: 'Hallway', duration: 1 },
+        { title: 'Glass Road', duration: 1 },
+      ],
+    }),
   );
   await startAlbum(page, { url: musicServer.url });
 
@@ -73,7 +74,9 @@ test('acceptance check 6: nothing plays after the last track until the user choo
   page,
 }) => {
   const sheet = getAlbumEndSheet(page);
-  await startAlbum(page, { records: createPlayerRecords(['First Frost']) });
+  await startAlbum(page, {
+    records: createAlbumRecords({ tracks: ['First Frost'] }),
+  });
 
   await test.step('a connection resumes only with the setting on', async () => {
     await pressButton(page, 'Pause');
@@ -118,7 +121,7 @@ test('acceptance check 12: pause, a restart and another album all keep the posit
   const seekBar = getSlider(player, 'Position');
   await startAlbum(page, {
     records: [
-      ...createPlayerRecords(),
+      ...createAlbumRecords(),
       ...createAlbumRecords({
         artist: 'Grey Kiln',
         album: 'Afterglaze',
@@ -196,12 +199,14 @@ test('leaves out a missing track, and stops on a broken file until Skip', async 
   page,
   allowConsoleError,
 }) => {
-  const records = createPlayerRecords([
-    'First Frost',
-    'Hallway',
-    { title: 'Glass Road', fileUri: '/broken.wav' },
-    'Yew',
-  ]);
+  const records = createAlbumRecords({
+    tracks: [
+      'First Frost',
+      'Hallway',
+      { title: 'Glass Road', fileUri: '/broken.wav' },
+      'Yew',
+    ],
+  });
   // The web track player leaves shaka-player's error, which has a minified name, unhandled.
   allowConsoleError(/^\w{1,2}$/);
   await page.route('**/broken.wav', route =>
@@ -232,7 +237,7 @@ test('fifty rapid taps leave audio and screen in agreement', async ({
     (_item, index) => `Part ${index + 1}`,
   );
   await startAlbum(page, {
-    records: createPlayerRecords(['First Frost', ...titles]),
+    records: createAlbumRecords({ tracks: ['First Frost', ...titles] }),
   });
   await pressButton(page, 'Next track');
 

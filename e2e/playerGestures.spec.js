@@ -1,16 +1,17 @@
 import {
+  createAlbumRecords,
   dragTouch,
   dragTouchBy,
   expect,
   getButton,
   getPoint,
+  getSlider,
   openTrackSheet,
   pressButton,
   startTouch,
   test,
 } from './support';
 import {
-  createPlayerRecords,
   dragSlider,
   expectPlayback,
   expectTrackData,
@@ -18,7 +19,6 @@ import {
   getAlbumEndSheet,
   getPlayer,
   getPosition,
-  getSlider,
   startAlbum,
   startSliderDrag,
 } from './support/player';
@@ -60,7 +60,7 @@ test('a rating drag stays with its track through a track change and the album en
   page,
 }) => {
   await startAlbum(page, {
-    records: createPlayerRecords(['First Frost', 'Hallway']),
+    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
 
   const playerTouch = await startSliderDrag(getSlider(page, 'Rating'), 0.9);
@@ -153,7 +153,7 @@ test('swipes leave focus mode, then minimise to the same scroll position', async
   const focusMode = page.getByRole('dialog', { name: 'Focus mode' });
   const trackRow = page.getByRole('button', { name: /Part 12\b/ }).first();
   await startAlbum(page, {
-    records: createPlayerRecords(['First Frost', ...titles]),
+    records: createAlbumRecords({ tracks: ['First Frost', ...titles] }),
   });
   await pressButton(page, 'Minimise player');
   await page.getByRole('heading', { name: 'Tin Orchard' }).hover();

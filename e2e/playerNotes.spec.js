@@ -1,6 +1,11 @@
-import { expect, getButton, pressButton, test } from './support';
 import {
-  createPlayerRecords,
+  createAlbumRecords,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from './support';
+import {
   expectPlayback,
   expectTrackData,
   finishTrack,
@@ -15,7 +20,7 @@ test('a note stays with its track through a track change and the album end', asy
   page,
 }) => {
   await startAlbum(page, {
-    records: createPlayerRecords(['First Frost', 'Hallway']),
+    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
   await getButton(page, 'Flip artwork').tap();
   await expect(getNoteField(page)).toBeFocused();

@@ -4,23 +4,20 @@ import {
   getButton,
   getPlayerStatus,
   getPoint,
+  getRowButton,
   getVisibleText,
   openAlbum,
   openApp,
   openTrackSheet,
   pressButton,
+  pressRow,
   selectTab,
   setRecords,
   startTouch,
   test,
 } from './support';
 import { restartApp } from './support/device';
-import {
-  getRow,
-  getTrackTitles,
-  openLongPlaylist,
-  pressRow,
-} from './support/playlists';
+import { getTrackTitles, openLongPlaylist } from './support/playlists';
 
 const ROW_HEIGHT = 64;
 
@@ -51,8 +48,6 @@ test('builds, reorders, renames, plays and deletes a playlist', async ({
   page,
 }) => {
   const records = createAlbumRecords({
-    artist: 'Mara Venn',
-    album: 'Tin Orchard',
     tracks: ['Ash', 'Birch', 'Cedar', 'Yew'].map(title => ({
       title,
       duration: 1,
@@ -111,7 +106,7 @@ test('builds, reorders, renames, plays and deletes a playlist', async ({
     await selectTab(page, 'Playlists');
     await pressRow(page, 'Woodland');
     await expectTitles(page, ['Cedar', 'Ash', 'Birch', 'Yew']);
-    await expect(getRow(page, 'Birch Missing')).toBeVisible();
+    await expect(getRowButton(page, 'Birch Missing')).toBeVisible();
 
     await page.evaluate(() => {
       const { default: player, Event } = window.verso.services.trackPlayer;
@@ -151,7 +146,7 @@ test('reorders 2,000 tracks with auto-scroll, and returns there from the player'
   const dropPoint = { x: startPoint.x, y: 400 };
   await dropRow(page, touch, dropPoint);
 
-  const handle = getRow(page, `Reorder ${title},`);
+  const handle = getRowButton(page, `Reorder ${title},`);
   const { y: rowTop } = await handle.boundingBox();
   expect(Math.abs(rowTop + ROW_HEIGHT / 2 - dropPoint.y)).toBeLessThan(
     ROW_HEIGHT,

@@ -17,9 +17,6 @@ import {
 } from './support';
 
 const records = createAlbumRecords({
-  artist: 'Mara Venn',
-  album: 'Tin Orchard',
-  year: 2019,
   tracks: [
     { title: 'First Frost' },
     { title: 'Glass Road' },

@@ -3,18 +3,20 @@ import {
   expect,
   getButton,
   getPlayerStatus,
+  getRowButton,
   getVisibleText,
   openAlbum,
   openApp,
   openTrackSheet,
   pressButton,
+  pressRow,
   rateTracks,
   selectTab,
   tapRating,
   test,
 } from './support';
 import { enableLock, enterPin, PIN } from './support/lock';
-import { getRow, getTrackTitles, pressRow } from './support/playlists';
+import { getTrackTitles } from './support/playlists';
 
 const NOTE_TEXT = 'The cello enters under the last verse.';
 
@@ -43,7 +45,7 @@ test('acceptance check 7: a note written behind the artwork appears in Search an
   await pressButton(page, 'Search');
   const searchField = page.getByRole('searchbox');
   await searchField.pressSequentially('BJORNA');
-  await expect(getRow(page, 'Cold Lantern')).toBeVisible();
+  await expect(getRowButton(page, 'Cold Lantern')).toBeVisible();
   await expect.poll(() => getTrackTitles(page)).toHaveLength(3);
   await pressButton(page, 'Show all songs');
   await expect.poll(() => getTrackTitles(page)).toHaveLength(4);
@@ -92,8 +94,8 @@ test('acceptance check 9: "rating ≥ 8 and has note" lists only the noted track
   await pressButton(page, 'Settings');
   await enableLock(page);
   await selectTab(page, 'Playlists');
-  await expect(getRow(page, 'Keepers')).toHaveText('KeepersLockedSmart');
-  await expect(getRow(page, 'Keepers').locator('img')).toHaveCount(0);
+  await expect(getRowButton(page, 'Keepers')).toHaveText('KeepersLockedSmart');
+  await expect(getRowButton(page, 'Keepers').locator('img')).toHaveCount(0);
 
   await pressRow(page, 'Best tracks');
   await expect(getButton(page, 'Unlock to count matches')).toBeVisible();

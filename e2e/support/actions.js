@@ -7,6 +7,15 @@ export const getButton = (scope, name) =>
 
 export const pressButton = (scope, name) => getButton(scope, name).click();
 
+/** A button whose name starts with `title`. */
+export const getRowButton = (scope, title) =>
+  scope.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export const pressRow = (scope, title) => getRowButton(scope, title).click();
+
+export const getSlider = (scope, name) =>
+  scope.getByRole('slider', { name, exact: true });
+
 export const selectTab = (page, name) =>
   page.getByRole('tab', { name, exact: true }).click();
 

@@ -4,26 +4,11 @@ import { getPlayerStatus, openApp } from './app';
 import { createAlbumRecords } from './records';
 import { getPoint, startTouch } from './touch';
 
-export const createPlayerRecords = (
-  tracks = ['First Frost', 'Hallway', 'Glass Road'],
-) =>
-  createAlbumRecords({
-    artist: 'Mara Venn',
-    album: 'Tin Orchard',
-    year: 2019,
-    tracks: tracks.map(track =>
-      typeof track === 'string' ? { title: track } : track,
-    ),
-  });
-
 export const getPlayer = page =>
   page.getByRole('dialog', { name: 'Now Playing' });
 
 export const getAlbumEndSheet = page =>
   page.getByRole('dialog', { name: 'End of album' });
-
-export const getSlider = (scope, name) =>
-  scope.getByRole('slider', { name, exact: true });
 
 /** Drags to `fraction` of the slider's width and returns the held touch. */
 export async function startSliderDrag(slider, fraction) {
@@ -66,7 +51,7 @@ export async function expectPlayback(page, title, state = 'playing') {
 /** Opens a fresh install and plays Tin Orchard. Takes the options of `openApp`. */
 export async function startAlbum(
   page,
-  options = { records: createPlayerRecords() },
+  options = { records: createAlbumRecords() },
 ) {
   await openApp(page, options);
   await openAlbum(page, 'Tin Orchard');
@@ -96,7 +81,7 @@ export const setVisibility = (page, visibilityState) =>
   }, visibilityState);
 
 /** Returns `{ rating, playCount, notes, eventKinds }` by track title. */
-export const getTrackData = page =>
+const getTrackData = page =>
   page.evaluate(() => {
     const { tables } = window.verso.store.getState();
     const getRows = name => tables[name].flat().filter(Boolean);

@@ -1,6 +1,6 @@
 import { POSITION_STEP } from '../../src/lib/playlists/positions';
 import { createTransaction } from '../../src/lib/tables/transaction';
-import { selectTab } from './actions';
+import { pressRow, selectTab } from './actions';
 
 /** Stores a playlist of the first `trackCount` tracks, in a library without one, and opens it. */
 export async function openLongPlaylist(page, trackCount) {
@@ -23,12 +23,6 @@ export async function openLongPlaylist(page, trackCount) {
   await selectTab(page, 'Playlists');
   await pressRow(page, playlist.name);
 }
-
-/** A button whose name starts with `title`. */
-export const getRow = (scope, title) =>
-  scope.getByRole('button', { name: new RegExp(`^${title}`) });
-
-export const pressRow = (scope, title) => getRow(scope, title).click();
 
 /** From top to bottom; the DOM order of recycled rows is arbitrary. */
 export const getTrackTitles = page =>

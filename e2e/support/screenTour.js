@@ -6,12 +6,12 @@ import {
   openTrackSheet,
   pickFile,
   pressButton,
+  pressRow,
   selectTab,
 } from './actions';
 import { waitForScan } from './app';
 import { enableLock } from './lock';
 import { expectAudio, finishTrack, getAlbumEndSheet } from './player';
-import { pressRow } from './playlists';
 
 const RATINGS_CSV = `Artist,Album,Track,Rating
 Björna,Cold Lantern,Wick,9.5
@@ -19,10 +19,10 @@ Björna,Cold Lantern,Halo,7.3
 Oslo Kid,...Fables,,8
 Nobody,Nothing,,6`;
 
-const press = name => page => pressButton(page, name);
-const pressPrefix = title => page => pressRow(page, title);
-const select = name => page => selectTab(page, name);
-const scrollTo = name => page =>
+const createPressStep = name => page => pressButton(page, name);
+const createRowStep = title => page => pressRow(page, title);
+const createTabStep = name => page => selectTab(page, name);
+const createScrollStep = name => page =>
   getButton(page, name).evaluate(button => button.scrollIntoView());
 
 async function playToAlbumEnd(page) {
@@ -51,39 +51,52 @@ async function linkMissingAlbum(page) {
  */
 const ACTIONS_BY_SCREEN = {
   onboarding: [page => getButton(page, 'Allow music access').waitFor()],
-  library: [press('Allow music access'), waitForScan],
-  artists: [select('Artists')],
-  album: [select('Albums'), page => openAlbum(page, 'Cold Lantern')],
+  library: [createPressStep('Allow music access'), waitForScan],
+  artists: [createTabStep('Artists')],
+  album: [createTabStep('Albums'), page => openAlbum(page, 'Cold Lantern')],
   trackSheet: [page => openTrackSheet(page, 'Norrsken')],
-  playlistPicker: [press('Add to playlist')],
-  scoring: [closeSheet, press('Scoring')],
-  metadataEditor: [press('Back'), press('Edit metadata')],
-  albumHistory: [press('Back'), scrollTo('Write about this album')],
-  albumNote: [press('Write about this album')],
-  nowPlaying: [press('Done'), pressPrefix('2 Norrsken')],
-  trackNote: [press('Flip artwork')],
-  focusMode: [press('Done'), press('Focus mode')],
-  trackList: [page => page.keyboard.press('Escape'), press('Track list')],
+  playlistPicker: [createPressStep('Add to playlist')],
+  scoring: [closeSheet, createPressStep('Scoring')],
+  metadataEditor: [createPressStep('Back'), createPressStep('Edit metadata')],
+  albumHistory: [
+    createPressStep('Back'),
+    createScrollStep('Write about this album'),
+  ],
+  albumNote: [createPressStep('Write about this album')],
+  nowPlaying: [createPressStep('Done'), createRowStep('2 Norrsken')],
+  trackNote: [createPressStep('Flip artwork')],
+  focusMode: [createPressStep('Done'), createPressStep('Focus mode')],
+  trackList: [
+    page => page.keyboard.press('Escape'),
+    createPressStep('Track list'),
+  ],
   albumEnd: [playToAlbumEnd],
-  artist: [press('Go to artist')],
-  compare: [press('Compare'), pressPrefix('Grey Kiln')],
-  rankings: [select('Rankings')],
-  artistPicker: [press('All artists')],
-  timelines: [closeSheet, select('Timelines')],
-  playlists: [select('Playlists')],
-  playlist: [pressPrefix('Night train')],
-  smartPlaylistEditor: [press('Back'), pressPrefix('Loved but not heard')],
+  artist: [createPressStep('Go to artist')],
+  compare: [createPressStep('Compare'), createRowStep('Grey Kiln')],
+  rankings: [createTabStep('Rankings')],
+  artistPicker: [createPressStep('All artists')],
+  timelines: [closeSheet, createTabStep('Timelines')],
+  playlists: [createTabStep('Playlists')],
+  playlist: [createRowStep('Night train')],
+  smartPlaylistEditor: [
+    createPressStep('Back'),
+    createRowStep('Loved but not heard'),
+  ],
   search: [
-    press('Back'),
-    press('Search'),
+    createPressStep('Back'),
+    createPressStep('Search'),
     page => page.getByRole('searchbox').fill('night'),
   ],
   linkFiles: [linkMissingAlbum],
-  settings: [press('Back'), select('Library'), press('Settings')],
-  account: [pressPrefix('Account')],
-  licenses: [press('Back'), press('Licences')],
+  settings: [
+    createPressStep('Back'),
+    createTabStep('Library'),
+    createPressStep('Settings'),
+  ],
+  account: [createRowStep('Account')],
+  licenses: [createPressStep('Back'), createPressStep('Licences')],
   restore: [
-    press('Back'),
+    createPressStep('Back'),
     async page =>
       pickFile(page, 'Restore from file', {
         name: 'backup.json',
@@ -100,8 +113,8 @@ const ACTIONS_BY_SCREEN = {
       }),
     page => getButton(page, 'Apply import').waitFor(),
   ],
-  pinGate: [press('Back'), enableLock, select('Rankings')],
-  forgotPin: [pressPrefix('Forgot PIN')],
+  pinGate: [createPressStep('Back'), enableLock, createTabStep('Rankings')],
+  forgotPin: [createRowStep('Forgot PIN')],
 };
 
 /** Calls `inspectScreen(name)` on each screen. */
