@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 import { foldText } from '../../lib/text';
 import { selectArtistOptions } from '../../store/rankings/compareSelectors';
 import { formatCount, joinDetails } from '../../utils/format';
-import { MediaRow } from './MediaRows';
 import { Sheet } from '../overlay/Sheet';
 import { SheetList } from '../overlay/SheetList';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
+import { MediaRow } from './MediaRows';
 
 /** `artist` is an item of `selectArtistOptions`. */
 export function ArtistOptionRow({ artist, ...rowProps }) {

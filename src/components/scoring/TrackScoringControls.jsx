@@ -7,6 +7,7 @@ import { ChipGroup } from '../ui/Chip';
 import { SwitchRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { TRACK_KIND_OPTIONS } from './trackKinds';
 
 export function TrackScoringFields({ trackId }) {
   const runProtectedAction = useRunProtectedAction();

@@ -1,7 +1,7 @@
 // Clean-up of titles and artist credits, and the keys that compare them.
 import { MAX_NAME_LENGTH } from '../limits';
-import { splitDiscLabel } from './discLabels';
 import { foldText, truncateText } from '../text';
+import { splitDiscLabel } from './discLabels';
 
 export const UNKNOWN_ARTIST = 'Unknown Artist';
 export const UNKNOWN_ALBUM = 'Unknown Album';
