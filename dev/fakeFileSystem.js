@@ -21,14 +21,14 @@ function createPickedFile({ name, text, byteCount }) {
 export function createFakeFileSystem(privateFiles = new Map()) {
   const pickedFileQueue = [];
   const savedFiles = [];
-  let isNextSaveCancelled = false;
+  let isNextSaveCanceled = false;
 
   return {
     pickFile: async () => pickedFileQueue.shift() ?? null,
 
     async saveFile({ name, mimeType, chunks }) {
-      if (isNextSaveCancelled) {
-        isNextSaveCancelled = false;
+      if (isNextSaveCanceled) {
+        isNextSaveCanceled = false;
         return false;
       }
       savedFiles.push({ name, mimeType, text: chunks.join('') });
@@ -91,7 +91,7 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     },
 
     cancelNextSave() {
-      isNextSaveCancelled = true;
+      isNextSaveCanceled = true;
     },
 
     /** Returns `{ name, mimeType, text }` for each save, oldest first. */
