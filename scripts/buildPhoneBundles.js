@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { runMain } = require('../dev/server/runMain');
+const { runMain } = require('./runMain');
 const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
 
 const PLATFORMS = ['android', 'ios'];

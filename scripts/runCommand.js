@@ -1,7 +1,7 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const path = require('node:path');
-const { killProcessTree } = require('../dev/firebase/killProcessTree');
+const { killProcessTree } = require('./killProcessTree');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const BINARY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/.bin');

@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { startDevBackend } = require('../dev/firebase/startDevBackend');
-const { runMain } = require('../dev/server/runMain');
+const { runMain } = require('./runMain');
 const { findChromium, findExecutable } = require('./findExecutable');
 const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
 

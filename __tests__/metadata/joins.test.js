@@ -210,7 +210,7 @@ it.each([
 );
 
 describe('a track given another album', () => {
-  it('joins a compilation under its own artist, and returns without a question', async () => {
+  it('joins a compilation under its own artist, and returns without a confirmation', async () => {
     expect(await moveTrack('Demo', 'Harbour')).toMatchObject({
       targetId: harbourId,
     });
@@ -247,7 +247,7 @@ describe('a track given another album', () => {
     ]);
   });
 
-  it('takes along the notes and override of the album that it empties', async () => {
+  it('moves the notes and override of the album that it empties', async () => {
     const trackId = findTrack(app.store, 'Ember').id;
     await setScore(duskId, 9);
     await setScore(bonusId, 6);
@@ -287,7 +287,7 @@ describe('a track given another album', () => {
     expect(app.listTracks(bonusId)).toHaveLength(3);
   });
 
-  it('keeps its former album’s notes in reach when a scan takes the other tracks', async () => {
+  it('keeps its former album’s notes reachable when a scan takes the other tracks', async () => {
     await moveTrack('Demo', 'Harbour');
     await app.scanRecords(
       updateRecords(

@@ -220,7 +220,7 @@ function expectUserDataIntact(model) {
   ).toHaveLength(model.albumNoteCount);
 }
 
-it('keeps every rating and note in reach and on its song, through edits, joins, reverts, links and scans', () =>
+it('keeps every rating and note reachable and on its song, through edits, joins, reverts, links and scans', () =>
   fc.assert(
     fc.asyncProperty(
       createStepsArbitrary([

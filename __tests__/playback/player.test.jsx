@@ -144,7 +144,7 @@ describe('note editor', () => {
     expect(findTrack(store, 'First Frost').rating).toBeNull();
   });
 
-  it('gives up the height that the keyboard covers', async () => {
+  it('shrinks by the height that the keyboard covers', async () => {
     await pressButton('Flip artwork');
     const page = screen
       .UNSAFE_getByType(NowPlaying)

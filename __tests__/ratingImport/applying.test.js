@@ -97,7 +97,7 @@ describe('over existing opinions', () => {
     });
   });
 
-  it('is undone without a trace, also after a repeated import', async () => {
+  it('restores the previous tables on Undo, also after a repeated import', async () => {
     const rows = getAllRows(app.store);
     await importText(app, text, { replacesConflicts: true });
     await importText(app, text, { replacesConflicts: true });

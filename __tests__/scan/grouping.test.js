@@ -197,7 +197,7 @@ describe('editions', () => {
     },
   );
 
-  it('makes no album of one stray copy of a song', async () => {
+  it('creates no album for one duplicate file of a song', async () => {
     const records = createRecords(TIN_ORCHARD, [
       { trackNumber: 1 },
       { trackNumber: 2 },

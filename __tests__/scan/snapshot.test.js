@@ -41,7 +41,7 @@ it('serialises every field that grouping reads', () => {
   expect(Array.from(readFields).filter(isIgnored)).toEqual([]);
 });
 
-it('sees one changed letter in the last record', async () => {
+it('detects one changed character in the last record', async () => {
   const records = generateSourceRecords({ trackCount: 600 });
   const { scanRecords, getTrack } = await createScanHarness(records);
   const title = `#${records.at(-1).title.slice(1)}`;
@@ -79,7 +79,7 @@ it.each(['between scans', 'during a scan'])(
   },
 );
 
-it('hides no change after storage fails at any write', async () => {
+it('detects a change after storage fails at any write', async () => {
   const retaggedRecords = updateRecords(RECORDS, { album: 'Zinc' });
   for (let writeLimit = 0; writeLimit < 12; writeLimit++) {
     for (const finalRecords of [RECORDS, retaggedRecords]) {
@@ -106,7 +106,7 @@ it('hides no change after storage fails at any write', async () => {
   }
 });
 
-it('hides no change when the snapshot was saved and the tables were not', async () => {
+it('detects a change when the snapshot was saved and the tables were not', async () => {
   const { services, scanRecords } = await createScanHarness(RECORDS);
   const setValue = services.keyValueStorage.set;
   const setSpy = jest

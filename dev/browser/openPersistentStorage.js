@@ -65,7 +65,7 @@ export async function openPersistentStorage(databaseName) {
     openBatch.set(key, value);
   }
 
-  function close() {
+  function closeStorage() {
     isClosed = true;
     return lastCommit;
   }
@@ -106,10 +106,10 @@ export async function openPersistentStorage(databaseName) {
     flush: () => lastCommit,
 
     /** Ignores later writes, and resolves like `flush`. */
-    close,
+    close: closeStorage,
 
     async destroy() {
-      await close();
+      await closeStorage();
       await clear(withObjectStore);
     },
   };

@@ -112,12 +112,12 @@ function startDevBackend({ log = console.log } = {}) {
     .catch(error => abortStartup(error.message))
     .finally(() => clearTimeout(startupTimer));
 
-  async function stop() {
+  async function stopBackend() {
     controller.abort();
     await ready;
   }
 
-  return { ready, stop };
+  return { ready, stop: stopBackend };
 }
 
 module.exports = { startDevBackend };

@@ -5,7 +5,7 @@ const path = require('node:path');
 const readline = require('node:readline');
 const { promisify, stripVTControlCharacters } = require('node:util');
 const { PROJECT_ID } = require('./backendConfig');
-const { killProcessTree } = require('./killProcessTree');
+const { killProcessTree } = require('../../scripts/killProcessTree');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const LOG_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/firebase');
@@ -106,17 +106,17 @@ function startEmulators({ privateKey }) {
   );
 
   // The emulators hold no data to save, so they need no graceful shutdown.
-  function stop() {
-    process.off('exit', stop);
+  function stopEmulators() {
+    process.off('exit', stopEmulators);
     const { pid, exitCode, signalCode } = cliProcess;
     if (pid && exitCode === null && signalCode === null) {
       killProcessTree(pid);
     }
     fs.rmSync(temporaryDirectory, { recursive: true, force: true });
   }
-  process.on('exit', stop);
+  process.on('exit', stopEmulators);
 
-  return { ready: waitUntilReady(cliProcess), stop };
+  return { ready: waitUntilReady(cliProcess), stop: stopEmulators };
 }
 
 module.exports = {

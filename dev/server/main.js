@@ -1,9 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
+const { runMain } = require('../../scripts/runMain');
 const { startDevBackend } = require('../firebase/startDevBackend');
 const { createDevBundleRoute } = require('./bundler');
-const { runMain } = require('./runMain');
 const { startAppServer } = require('./startAppServer');
 
 const DEFAULT_PORT = 8090;
