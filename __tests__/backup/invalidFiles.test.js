@@ -1,8 +1,8 @@
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { MAX_FILE_BYTE_COUNT, MAX_TRACK_COUNT } from '../../src/lib/limits';
 import { saveBackupFile } from '../../src/store/backup/backupThunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { readStoredText } from '../lock/support/lockedStore';
+import { editRow } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
 import {
   createRatedApp,
@@ -104,10 +104,7 @@ it.each([
 
 it('saves no file that it would refuse', async () => {
   const { store, services } = await createRatedApp();
-  const writeInvalidRating = createWriteThunk('test', transaction =>
-    transaction.updateRow('tracks', 0, { rating: 7.3 }),
-  );
-  await store.dispatch(writeInvalidRating());
+  await store.dispatch(editRow('tracks', 0, { rating: 7.3 }));
 
   expect(await store.dispatch(saveBackupFile())).toBeNull();
 

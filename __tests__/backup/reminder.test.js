@@ -5,11 +5,11 @@ import {
 } from '../../src/store/backup/backupSlice';
 import { saveBackupFile } from '../../src/store/backup/backupThunks';
 import { DAY_MS, openStore } from '../support/createTestStore';
+import { rateByTitle } from '../support/writes';
 import {
   createRatedApp,
   createUnratedApp,
   exportText,
-  rateByTitle,
   restoreText,
 } from './support/operations';
 

@@ -7,12 +7,12 @@ import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { createLockedStore } from '../lock/support/lockedStore';
 import { openStore, START_TIME } from '../support/createTestStore';
 import { findTrack, getTableRows } from '../support/library';
+import { rateByTitle } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
 import {
   createRatedApp,
   getFailure,
   getTables,
-  rateByTitle,
   restoreSnapshot,
   restoreText,
 } from './support/operations';

@@ -20,11 +20,11 @@ import {
   exportText,
   getFailure,
   getTables,
-  rateByTitle,
   restoreSnapshot,
   restoreText,
 } from '../backup/support/operations';
 import { openStore, START_TIME } from '../support/createTestStore';
+import { rateByTitle } from '../support/writes';
 import { createLogin } from './support/devices';
 import { disconnectNetwork, mockNextResponse } from './support/interceptFetch';
 

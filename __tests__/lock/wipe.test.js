@@ -8,7 +8,6 @@ import {
   selectProtectedCounts,
   wipeProtectedData,
 } from '../../src/store/lock/wipe';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { createTestStore } from '../support/createTestStore';
 import {
   createAlbumRecords,
@@ -18,6 +17,7 @@ import {
   getTableRows,
 } from '../support/library';
 import { mockWarnings } from '../support/warnings';
+import { runTransaction } from '../support/writes';
 import {
   createLockedStore,
   isLocked,
@@ -42,7 +42,7 @@ const records = [
 ];
 
 const writeRows = (store, applyChanges) =>
-  store.dispatch(createWriteThunk('test', applyChanges)());
+  store.dispatch(runTransaction(applyChanges));
 
 function applyEdits(store, transaction) {
   const { insertRow, updateRow } = transaction;

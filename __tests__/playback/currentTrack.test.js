@@ -12,10 +12,10 @@ import {
   skipToNext,
   togglePlayback,
 } from '../../src/store/playback/thunks';
-import { runTransaction } from '../reviewing/support';
 import { openStore } from '../support/createTestStore';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import { setUpPlayback } from '../support/playback';
+import { runTransaction } from '../support/writes';
 
 let player;
 let store;

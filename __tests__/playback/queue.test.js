@@ -14,25 +14,19 @@ import {
   togglePlayback,
 } from '../../src/store/playback/thunks';
 import { replaceTables } from '../../src/store/storage/thunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import { playbackRecords, setUpPlayback } from '../support/playback';
 import { mockWarnings } from '../support/warnings';
+import { editRow } from '../support/writes';
 
 mockWarnings();
-
-const updateTrack = createWriteThunk(
-  'updateTrack',
-  (transaction, { id, ...changes }) =>
-    transaction.updateRow('tracks', id, changes),
-);
 
 describe.each(['android', 'ios'])('on %s', platform => {
   let player;
   let store;
   const getTrackId = title => findTrack(store, title).id;
   const changeTrack = (title, changes) =>
-    player.dispatch(updateTrack({ id: getTrackId(title), ...changes }));
+    player.dispatch(editRow('tracks', getTrackId(title), changes));
   const startPlaylist = (trackIds, startIndex) =>
     player.dispatch(
       playPlaylist({ playlistId: 0, name: 'Mix', trackIds, startIndex }),

@@ -14,7 +14,6 @@ import {
 } from '../../src/store/playlists/selectors';
 import { saveSmartPlaylist } from '../../src/store/playlists/thunks';
 import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { createLockedStore, PIN } from '../lock/support/lockedStore';
 import {
   createTestStore,
@@ -27,6 +26,7 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
+import { editRow } from '../support/writes';
 
 function parseRule(text) {
   const [field, op, value] = text.split(' ');
@@ -40,12 +40,6 @@ const createDraft = (ruleTexts, order = 'album') => ({
   order,
 });
 
-const setPlays = createWriteThunk(
-  'setPlays',
-  (transaction, { trackId, ...fields }) =>
-    transaction.updateRow('tracks', trackId, fields),
-);
-
 async function writeHistory(
   store,
   title,
@@ -54,7 +48,7 @@ async function writeHistory(
   const trackId = findTrack(store, title).id;
   const lastPlayedAt = playCount > 0 ? START_TIME - ageDays * DAY_MS : null;
   await store.dispatch(rateTrack({ trackId, rating }));
-  await store.dispatch(setPlays({ trackId, playCount, lastPlayedAt }));
+  await store.dispatch(editRow('tracks', trackId, { playCount, lastPlayedAt }));
   if (hasNote) {
     await store.dispatch(saveNote({ trackId, body: 'A note' }));
   }

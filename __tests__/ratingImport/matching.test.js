@@ -6,8 +6,8 @@ import {
   applyImport,
   chooseCandidate,
 } from '../../src/store/ratingImport/thunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { createAlbumRecords } from '../support/library';
+import { editRow } from '../support/writes';
 import {
   createApp,
   createEditionRecords,
@@ -18,10 +18,6 @@ import {
   importText,
   previewText,
 } from './support/importHarness';
-
-const editRow = createWriteThunk('editRow', (transaction, parameters) =>
-  transaction.updateRow(...parameters),
-);
 
 const getAmbiguityReasons = plan =>
   plan.ambiguous.map(record => record.ambiguityReason);
@@ -53,12 +49,10 @@ Grey Kiln;Salt & Wire;Ember;9`,
 
 it('matches both edited and source names', async () => {
   const app = await createApp();
-  await app.store.dispatch(
-    editRow(['artists', 0, { overrideName: 'M. Venn' }]),
-  );
-  await app.store.dispatch(editRow(['albums', 0, { overrideTitle: 'Tin' }]));
-  await app.store.dispatch(editRow(['tracks', 0, { overrideTitle: 'Frost' }]));
-  await app.store.dispatch(editRow(['tracks', 1, { overrideTitle: 'Hall' }]));
+  await app.store.dispatch(editRow('artists', 0, { overrideName: 'M. Venn' }));
+  await app.store.dispatch(editRow('albums', 0, { overrideTitle: 'Tin' }));
+  await app.store.dispatch(editRow('tracks', 0, { overrideTitle: 'Frost' }));
+  await app.store.dispatch(editRow('tracks', 1, { overrideTitle: 'Hall' }));
   await importText(app, `${formatSheet('Hallway,6')}\nM. Venn,Tin,Frost,7`);
   expect(getRatings(app)).toEqual([7, 6, null]);
 });
@@ -67,10 +61,10 @@ it('finds the files of an export whose edited names this library lacks', async (
   const sourceApp = await createApp();
   await importText(sourceApp, formatSheet('First Frost,7', 'Hallway,6', ',9'));
   await sourceApp.store.dispatch(
-    editRow(['albums', 0, { overrideTitle: 'Tin' }]),
+    editRow('albums', 0, { overrideTitle: 'Tin' }),
   );
   await sourceApp.store.dispatch(
-    editRow(['tracks', 1, { overrideTitle: 'Hall' }]),
+    editRow('tracks', 1, { overrideTitle: 'Hall' }),
   );
 
   const app = await createApp();
@@ -90,7 +84,7 @@ it('follows a join from the names of the joined album', async () => {
     ...createAlbumRecords(),
     ...createAlbumRecords({ album: 'Extras', tracks: ['Demo'] }),
   ]);
-  await app.store.dispatch(editRow(['albums', 1, { joinedAlbumId: 0 }]));
+  await app.store.dispatch(editRow('albums', 1, { joinedAlbumId: 0 }));
   await importText(app, `${formatSheet('Demo,6')}\nMara Venn,Extras,,7`);
   expect(getRatings(app)).toEqual([null, null, null, 6]);
   expect(getColumn(app, 'albums', 'manualScore')).toEqual([7, null]);

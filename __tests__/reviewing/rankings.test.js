@@ -20,7 +20,8 @@ import {
   findArtist,
   getTableRows,
 } from '../support/library';
-import { createReviewApp, getDayTime, runTransaction } from './support';
+import { runTransaction } from '../support/writes';
+import { createReviewApp, getDayTime } from './support';
 
 async function createRatedApp() {
   const app = await createReviewApp();

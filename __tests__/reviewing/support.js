@@ -1,11 +1,11 @@
 import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
-import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import {
   createTestStore,
   DAY_MS,
   START_TIME,
 } from '../support/createTestStore';
 import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
+import { runTransaction } from '../support/writes';
 
 export const records = [
   ...createAlbumRecords(),
@@ -29,11 +29,6 @@ export const records = [
 ];
 
 export const getDayTime = dayOffset => START_TIME + dayOffset * DAY_MS;
-
-export const runTransaction = createWriteThunk(
-  'test',
-  (transaction, applyChanges) => applyChanges(transaction),
-);
 
 /** A store with four albums by three artists, and writers that take titles. */
 export async function createReviewApp() {

@@ -67,7 +67,7 @@ it('reports rising progress, then null', async () => {
   expect(values).toEqual([...values].sort((left, right) => left - right));
 });
 
-it('answers calls made during a scan with one later scan', async () => {
+it('coalesces calls made during a scan into one later scan', async () => {
   const { services, scanRecords } = await createScanHarness([]);
   const scanSpy = jest.spyOn(services.mediaLibrary, 'scan');
   let laterScans;

@@ -19,6 +19,7 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
+import { rateByTitle } from '../support/writes';
 
 const records = [
   ...createAlbumRecords({
@@ -39,9 +40,6 @@ const records = [
     tracks: ['Fox'],
   }),
 ];
-
-const rateByTitle = (store, title, rating) =>
-  store.dispatch(rateTrack({ trackId: findTrack(store, title).id, rating }));
 
 const getTitles = (state, albums) =>
   albums.map(({ id }) => selectAlbum(state, id).title);

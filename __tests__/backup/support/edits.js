@@ -19,8 +19,8 @@ import {
   updateScoringConfig,
   updateTrackScoring,
 } from '../../../src/store/ratings/thunks';
-import { createWriteThunk } from '../../../src/store/tables/createWriteThunk';
 import { createAlbumRecords } from '../../support/library';
+import { runTransaction } from '../../support/writes';
 
 export const RECORDS = [
   ...createAlbumRecords(),
@@ -36,11 +36,6 @@ export const RECORDS = [
   }),
 ];
 
-const writeTables = createWriteThunk(
-  'test',
-  (transaction, applyChanges, { at }) => applyChanges(transaction, at),
-);
-
 /** Runs a metadata edit, and accepts the join that it may propose. */
 const editAndJoin = (createThunk, edit) => async dispatch => {
   const proposal = await dispatch(createThunk(edit));
@@ -53,7 +48,7 @@ const editAndJoin = (createThunk, edit) => async dispatch => {
 const defineNote =
   (tableName, field) =>
   ({ pickId, text }) =>
-    writeTables((transaction, at) =>
+    runTransaction((transaction, at) =>
       insertNote(transaction, { [field]: pickId(tableName), body: text, at }),
     );
 
@@ -65,7 +60,7 @@ const defineDeletion =
 
 const EDITS = {
   rateTrack: ({ pickId, seed }) =>
-    writeTables((transaction, at) =>
+    runTransaction((transaction, at) =>
       applyRating(transaction, {
         trackId: pickId('tracks'),
         rating: seed % 22 === 21 ? null : (seed % 22) / 2,
@@ -74,7 +69,7 @@ const EDITS = {
       }),
     ),
   overrideScore: ({ pickId, seed }) =>
-    writeTables((transaction, at) =>
+    runTransaction((transaction, at) =>
       applyOverride(transaction, {
         albumId: resolveAlbum(transaction.tables, pickId('albums')).id,
         manualScore: (seed % 101) / 10,
@@ -94,7 +89,7 @@ const EDITS = {
       shortThresholdSec: seed % 200,
     }),
   playTrack: ({ pickId, seed }) =>
-    writeTables(({ insertRow, updateRow }, at) => {
+    runTransaction(({ insertRow, updateRow }, at) => {
       const changes = { playCount: seed, lastPlayedAt: at };
       const { id, albumId } = updateRow('tracks', pickId('tracks'), changes);
       updateRow('albums', albumId, { lastPlayedAt: at });
@@ -161,7 +156,7 @@ export function applyEdit({ store, services }, { name, seed, text }) {
 
 /** Leaves a tombstone at id 0 of each library table, so that a restore changes every id. */
 export const insertTombstones = () =>
-  writeTables(({ deleteRow, insertRow }) =>
+  runTransaction(({ deleteRow, insertRow }) =>
     ['artists', 'albums', 'tracks'].forEach(tableName =>
       deleteRow(tableName, insertRow(tableName, {}).id),
     ),

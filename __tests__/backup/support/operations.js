@@ -18,9 +18,6 @@ export const getTables = store => store.getState().tables;
 
 export const getFailure = store => selectBackupFailure(store.getState());
 
-export const rateByTitle = (store, title, rating) =>
-  store.dispatch(rateTrack({ trackId: findTrack(store, title).id, rating }));
-
 /** Returns `{ store, services }` with one unrated album of three tracks. */
 export const createUnratedApp = options =>
   createTestStore({ records: createAlbumRecords(), ...options });

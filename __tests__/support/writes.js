@@ -1,0 +1,15 @@
+import { rateTrack } from '../../src/store/ratings/thunks';
+import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
+import { findTrack } from './library';
+
+/** A thunk that commits `applyChanges(transaction, at)` without validation. */
+export const runTransaction = createWriteThunk(
+  'test',
+  (transaction, applyChanges, { at }) => applyChanges(transaction, at),
+);
+
+export const editRow = (tableName, id, changes) =>
+  runTransaction(({ updateRow }) => updateRow(tableName, id, changes));
+
+export const rateByTitle = (store, title, rating) =>
+  store.dispatch(rateTrack({ trackId: findTrack(store, title).id, rating }));
