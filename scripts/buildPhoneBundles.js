@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { runMain } = require('./runMain');
 const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
+const { runMain } = require('./runMain');
 
 const PLATFORMS = ['android', 'ios'];
 const ENTRY_PATH = path.join(PROJECT_DIRECTORY, 'index.js');

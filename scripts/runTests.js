@@ -2,9 +2,9 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { startDevBackend } = require('../dev/firebase/startDevBackend');
-const { runMain } = require('./runMain');
 const { findChromium, findExecutable } = require('./findExecutable');
 const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
+const { runMain } = require('./runMain');
 
 const REPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/test-reports');
 const JEST_WORKER_COUNT = Math.min(os.availableParallelism(), 4);

@@ -4,8 +4,8 @@ const os = require('node:os');
 const path = require('node:path');
 const readline = require('node:readline');
 const { promisify, stripVTControlCharacters } = require('node:util');
-const { PROJECT_ID } = require('./backendConfig');
 const { killProcessTree } = require('../../scripts/killProcessTree');
+const { PROJECT_ID } = require('./backendConfig');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const LOG_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/firebase');
