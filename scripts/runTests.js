@@ -76,8 +76,8 @@ async function runPlaywright() {
     reportPath,
     isSuccess,
     countTests: ({ stats }) => ({
-      passed: stats.expected,
-      failed: stats.unexpected + stats.flaky,
+      passed: stats.expected + stats.flaky,
+      failed: stats.unexpected,
       skipped: stats.skipped,
     }),
   });
