@@ -5,6 +5,7 @@ import { selectReadErrorCode } from '../../src/store/storage/storageSlice';
 import { waitForHydration } from '../../src/store/storage/thunks';
 import { readStoredText } from '../lock/support/lockedStore';
 import { openStore } from '../support/createTestStore';
+import { injectFailures } from '../support/failures';
 import { findTrack } from '../support/library';
 import { mockWarnings } from '../support/warnings';
 import {
@@ -62,9 +63,7 @@ it.each(Object.keys(CORRUPTIONS))(
 it('leaves unreadable data in place when it cannot be quarantined', async () => {
   const app = await createUnreadableApp();
   const storedText = readStoredText(app.services);
-  app.services.keyValueStorage.set = () => {
-    throw new Error('ENOSPC');
-  };
+  injectFailures([[app.services.keyValueStorage, 'set']]);
 
   await restoreText(app, app.backupText);
 

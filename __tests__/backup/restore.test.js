@@ -6,6 +6,7 @@ import { MAX_SNAPSHOT_COUNT } from '../../src/store/backup/snapshotFiles';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { createLockedStore } from '../lock/support/lockedStore';
 import { openStore, START_TIME } from '../support/createTestStore';
+import { injectFailures } from '../support/failures';
 import { findTrack, getTableRows } from '../support/library';
 import { rateByTitle } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
@@ -49,15 +50,10 @@ describe('restore', () => {
     for (; ; allowedWriteCount++) {
       const app = await createRatedApp();
       const tables = getTables(app.store);
-      const { keyValueStorage } = app.services;
-      const { set } = keyValueStorage;
-      let remainingCount = allowedWriteCount;
-      keyValueStorage.set = (key, value) => {
-        if (remainingCount-- <= 0) {
-          throw new Error('ENOSPC');
-        }
-        set(key, value);
-      };
+      injectFailures(
+        [[app.services.keyValueStorage, 'set']],
+        writeIndex => writeIndex >= allowedWriteCount,
+      );
 
       const result = await restoreText(app, BACKUP_TEXT);
 

@@ -9,6 +9,7 @@ import {
   wipeProtectedData,
 } from '../../src/store/lock/wipe';
 import { createTestStore } from '../support/createTestStore';
+import { injectFailures } from '../support/failures';
 import {
   createAlbumRecords,
   findAlbum,
@@ -82,26 +83,18 @@ async function expectErased(services) {
 }
 
 /** Makes each write throw for which `shouldFail(writeIndex)` is true. */
-function injectWriteFailures(services, shouldFail) {
-  const counter = { writeCount: 0 };
-  [
-    [services.keyValueStorage, 'set'],
-    [services.keyValueStorage, 'delete'],
-    [services.keyValueStorage, 'trim'],
-    [services.cloud.sessionStorage, 'delete'],
-    [services.fileSystem, 'deleteAllPrivateFiles'],
-    [services.secureStorage, 'removeItem'],
-  ].forEach(([service, methodName]) => {
-    const method = service[methodName];
-    jest.spyOn(service, methodName).mockImplementation((...parameters) => {
-      if (shouldFail(counter.writeCount++)) {
-        throw new Error(`injected failure of ${methodName}`);
-      }
-      return method(...parameters);
-    });
-  });
-  return counter;
-}
+const injectWriteFailures = (services, shouldFail) =>
+  injectFailures(
+    [
+      [services.keyValueStorage, 'set'],
+      [services.keyValueStorage, 'delete'],
+      [services.keyValueStorage, 'trim'],
+      [services.cloud.sessionStorage, 'delete'],
+      [services.fileSystem, 'deleteAllPrivateFiles'],
+      [services.secureStorage, 'removeItem'],
+    ],
+    shouldFail,
+  );
 
 it('counts the protected data, and returns the library to its scanned state', async () => {
   const { store: expectedStore } = await createTestStore({ records });
@@ -179,12 +172,12 @@ it.each([
     const lockStates = new Set();
     for (let failureIndex = 0, hasFailed = true; hasFailed; failureIndex++) {
       const { store, services } = await createSignedInStore();
-      const counter = injectWriteFailures(services, writeIndex =>
+      const failures = injectWriteFailures(services, writeIndex =>
         shouldFail(writeIndex, failureIndex),
       );
       await store.dispatch(wipeProtectedData()).catch(() => {});
-      hasFailed = counter.writeCount > failureIndex;
-      jest.restoreAllMocks();
+      hasFailed = failures.hasFailed();
+      failures.restoreMethods();
 
       const restartedStore = await restartApp(services);
       lockStates.add(isLocked(restartedStore));
@@ -201,11 +194,7 @@ it.each([
 
 it('takes no new PIN while storage still holds the data of a wipe', async () => {
   const { store, services } = await createLockedStore();
-  const setSpy = jest
-    .spyOn(services.keyValueStorage, 'set')
-    .mockImplementation(() => {
-      throw new Error('disk full');
-    });
+  const failures = injectFailures([[services.keyValueStorage, 'set']]);
 
   await expect(store.dispatch(wipeProtectedData())).rejects.toThrow(
     'isn’t finished',
@@ -214,7 +203,7 @@ it('takes no new PIN while storage still holds the data of a wipe', async () => 
     'Free up some space',
   );
 
-  setSpy.mockRestore();
+  failures.restoreMethods();
   const restartedStore = await restartApp(services);
   expect(await restartedStore.dispatch(unlockWithPin(WRONG_PIN))).toBe(false);
   expect(isLocked(restartedStore)).toBe(true);

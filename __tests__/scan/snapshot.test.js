@@ -4,6 +4,7 @@ import { serializeRecords } from '../../src/lib/scan/serializeRecords';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { runToCompletion } from '../../src/utils/tasks';
 import { openStore } from '../support/createTestStore';
+import { injectFailures } from '../support/failures';
 import { createAlbumRecords, getTableRows } from '../support/library';
 import {
   createScanHarness,
@@ -85,17 +86,13 @@ it('detects a change after storage fails at any write', async () => {
     for (const finalRecords of [RECORDS, retaggedRecords]) {
       const { services, scanRecords } = await createScanHarness(RECORDS);
       const { keyValueStorage, mediaLibrary } = services;
-      const setValue = keyValueStorage.set;
-      let writeCount = 0;
-      keyValueStorage.set = (key, value) => {
-        if (writeCount++ >= writeLimit) {
-          throw new Error('disk full');
-        }
-        setValue(key, value);
-      };
+      const failures = injectFailures(
+        [[keyValueStorage, 'set']],
+        writeIndex => writeIndex >= writeLimit,
+      );
       await scanRecords(retaggedRecords);
 
-      keyValueStorage.set = setValue;
+      failures.restoreMethods();
       mediaLibrary.setRecords(finalRecords);
       const store = await openStore(services);
       await store.dispatch(scanLibrary());
@@ -108,17 +105,12 @@ it('detects a change after storage fails at any write', async () => {
 
 it('detects a change when the snapshot was saved and the tables were not', async () => {
   const { services, scanRecords } = await createScanHarness(RECORDS);
-  const setValue = services.keyValueStorage.set;
-  const setSpy = jest
-    .spyOn(services.keyValueStorage, 'set')
-    .mockImplementation((key, value) => {
-      if (!key.startsWith('scanSnapshot/')) {
-        throw new Error('disk full');
-      }
-      setValue(key, value);
-    });
+  const failures = injectFailures(
+    [[services.keyValueStorage, 'set']],
+    (_writeIndex, key) => !key.startsWith('scanSnapshot/'),
+  );
   await scanRecords(updateRecords(RECORDS, { album: 'Zinc' }));
-  setSpy.mockRestore();
+  failures.restoreMethods();
 
   const store = await openStore(services);
   await store.dispatch(scanLibrary());

@@ -21,6 +21,7 @@ import {
   createTestStore,
   openStore,
 } from '../support/createTestStore';
+import { injectFailures } from '../support/failures';
 import { mockWarnings } from '../support/warnings';
 
 mockWarnings();
@@ -49,22 +50,14 @@ const readStoredTables = async entries =>
   (await openStore(createServices(new Map(entries)))).getState().tables;
 
 /** Makes every `set` and `delete` throw after the first `allowedCount`. */
-function injectWriteFailures(keyValueStorage, allowedCount) {
-  const originalMethods = { ...keyValueStorage };
-  let callCount = 0;
-  ['set', 'delete'].forEach(methodName => {
-    keyValueStorage[methodName] = (...parameters) => {
-      if (callCount++ >= allowedCount) {
-        throw new Error(`injected failure of write ${callCount}`);
-      }
-      originalMethods[methodName](...parameters);
-    };
-  });
-  return {
-    hasFailed: () => callCount > allowedCount,
-    restoreWrites: () => Object.assign(keyValueStorage, originalMethods),
-  };
-}
+const injectWriteFailures = (keyValueStorage, allowedCount) =>
+  injectFailures(
+    [
+      [keyValueStorage, 'set'],
+      [keyValueStorage, 'delete'],
+    ],
+    writeIndex => writeIndex >= allowedCount,
+  );
 
 describe.each([
   ['a rating', () => rateTrack({ trackId: 70, rating: 7.5 })],
@@ -91,7 +84,7 @@ describe.each([
         hasWriteError ? oldTables : store.getState().tables,
       );
 
-      failures.restoreWrites();
+      failures.restoreMethods();
       await store.dispatch(rateTrack({ trackId: 1, rating: 2 }));
       expect(selectHasWriteError(store.getState())).toBe(false);
       expect(await readStoredTables(entries)).toEqual(store.getState().tables);
