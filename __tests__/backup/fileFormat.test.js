@@ -2,6 +2,7 @@ import { createDevCloud } from '../../dev/firebase/createDevCloud';
 import { unlockWithPin } from '../../src/store/lock/thunks';
 import { selectPlaylistItems } from '../../src/store/playlists/selectors';
 import { createLockedStore, NOTE_TEXT, PIN } from '../lock/support/lockedStore';
+import { createUnratedApp } from '../support/apps';
 import {
   createTestServices,
   createTestStore,
@@ -14,11 +15,7 @@ import {
 } from '../support/library';
 import minimalBackup from './fixtures/minimal.json';
 import version1Backup from './fixtures/version1.json';
-import {
-  createUnratedApp,
-  exportText,
-  restoreText,
-} from './support/operations';
+import { restoreText, saveBackupText } from './support/operations';
 
 it('restores a file with only the core fields, and matches it to the device files', async () => {
   const app = await createUnratedApp();
@@ -65,7 +62,7 @@ it('restores every value of a version 1 file', async () => {
     isScanned: false,
   });
 
-  expect(JSON.parse(await exportText(app)).tables).toMatchObject(
+  expect(JSON.parse(await saveBackupText(app)).tables).toMatchObject(
     version1Backup.tables,
   );
 });
@@ -79,7 +76,7 @@ it('writes no PIN, lock state or token', async () => {
   await app.store.dispatch(unlockWithPin(PIN));
   const { salt, hash } = JSON.parse(setItem.mock.lastCall[1]);
 
-  const text = await exportText(app);
+  const text = await saveBackupText(app);
 
   expect(text).toContain(NOTE_TEXT);
   expect(text).not.toMatch(

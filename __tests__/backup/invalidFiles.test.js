@@ -2,14 +2,11 @@ import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { MAX_FILE_BYTE_COUNT, MAX_TRACK_COUNT } from '../../src/lib/limits';
 import { saveBackupFile } from '../../src/store/backup/backupThunks';
 import { readStoredText } from '../lock/support/lockedStore';
+import { createRatedApp } from '../support/apps';
+import { getTables } from '../support/library';
 import { editRow } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
-import {
-  createRatedApp,
-  getFailure,
-  getTables,
-  restoreText,
-} from './support/operations';
+import { getFailure, restoreText } from './support/operations';
 
 const VALID_TEXT = JSON.stringify(minimalBackup);
 

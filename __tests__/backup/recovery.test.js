@@ -4,17 +4,12 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { selectReadErrorCode } from '../../src/store/storage/storageSlice';
 import { waitForHydration } from '../../src/store/storage/thunks';
 import { readStoredText } from '../lock/support/lockedStore';
+import { createRatedApp } from '../support/apps';
 import { openStore } from '../support/createTestStore';
 import { injectFailures } from '../support/failures';
-import { findTrack } from '../support/library';
+import { findTrack, getTables } from '../support/library';
 import { mockWarnings } from '../support/warnings';
-import {
-  createRatedApp,
-  exportText,
-  getFailure,
-  getTables,
-  restoreText,
-} from './support/operations';
+import { getFailure, restoreText, saveBackupText } from './support/operations';
 
 mockWarnings();
 
@@ -31,7 +26,7 @@ const CORRUPTIONS = {
 
 async function createUnreadableApp(corruptionName = 'a damaged page') {
   const { store: readableStore, services } = await createRatedApp();
-  const backupText = await exportText({ store: readableStore, services });
+  const backupText = await saveBackupText({ store: readableStore, services });
   CORRUPTIONS[corruptionName](services.keyValueStorage);
   const store = createAppStore(services);
   await expect(store.dispatch(waitForHydration())).rejects.toThrow();

@@ -4,14 +4,10 @@ import {
   selectLastBackupAt,
 } from '../../src/store/backup/backupSlice';
 import { saveBackupFile } from '../../src/store/backup/backupThunks';
+import { createRatedApp, createUnratedApp } from '../support/apps';
 import { DAY_MS, openStore } from '../support/createTestStore';
 import { rateByTitle } from '../support/writes';
-import {
-  createRatedApp,
-  createUnratedApp,
-  exportText,
-  restoreText,
-} from './support/operations';
+import { restoreText, saveBackupText } from './support/operations';
 
 /** Advances the clock by `dayCount` days and restarts the app. */
 async function isDueAfter(app, dayCount) {
@@ -36,7 +32,7 @@ it('is due 30 days after the first change, until a backup is saved', async () =>
   expect(await isDueAfter(app, 0)).toBe(true);
   expect(selectLastBackupAt(app.store.getState())).toBeNull();
 
-  await exportText(app);
+  await saveBackupText(app);
   expect(selectLastBackupAt(app.store.getState())).toBe(
     app.services.clock.getTime(),
   );
@@ -54,10 +50,10 @@ it('counts a change made while the backup was being saved', async () => {
 });
 
 it.each([
-  ['backup', exportText],
+  ['backup', saveBackupText],
   [
     'restore',
-    async app => restoreText(app, await exportText(await createRatedApp())),
+    async app => restoreText(app, await saveBackupText(await createRatedApp())),
   ],
 ])('stays dismissed until the next %s', async (_name, runOperation) => {
   const app = await createRatedApp();

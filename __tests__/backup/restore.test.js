@@ -5,18 +5,13 @@ import * as restoreThunks from '../../src/store/backup/restoreThunks';
 import { MAX_SNAPSHOT_COUNT } from '../../src/store/backup/snapshotFiles';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { createLockedStore } from '../lock/support/lockedStore';
+import { createRatedApp } from '../support/apps';
 import { openStore, START_TIME } from '../support/createTestStore';
 import { injectFailures } from '../support/failures';
-import { findTrack, getTableRows } from '../support/library';
+import { findTrack, getTableRows, getTables } from '../support/library';
 import { rateByTitle } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
-import {
-  createRatedApp,
-  getFailure,
-  getTables,
-  restoreSnapshot,
-  restoreText,
-} from './support/operations';
+import { getFailure, restoreSnapshot, restoreText } from './support/operations';
 
 const BACKUP_TEXT = JSON.stringify(minimalBackup);
 

@@ -10,14 +10,18 @@ import {
   createTestStore,
   openStore,
 } from '../support/createTestStore';
-import { createAlbumRecords, getTableRows } from '../support/library';
+import {
+  createAlbumRecords,
+  getTableRows,
+  getTables,
+} from '../support/library';
 import {
   applyEdit,
   EDIT_NAMES,
   insertTombstones,
   RECORDS,
 } from './support/edits';
-import { exportText, getTables, restoreText } from './support/operations';
+import { restoreText, saveBackupText } from './support/operations';
 
 const editsArbitrary = fc.array(
   fc.record({
@@ -92,13 +96,13 @@ it('restores the exported data, stores it, and exports it again', () =>
       await source.store.dispatch(scanLibrary());
       const target = await createTestStore({ records });
 
-      await restoreText(target, await exportText(source));
+      await restoreText(target, await saveBackupText(source));
       const restoredTables = getTables(target.store);
       expect(normalizeIds(restoredTables)).toEqual(
         normalizeIds(getTables(source.store)),
       );
 
-      await restoreText(target, await exportText(target));
+      await restoreText(target, await saveBackupText(target));
       expect(getTables(target.store)).not.toBe(restoredTables);
       expect(getTables(await openStore(target.services))).toEqual(
         restoredTables,
@@ -118,7 +122,7 @@ it('keeps all data on its song when each source id names another song', () =>
       })).reverse();
       const target = await createTestStore({ records });
 
-      await restoreText(target, await exportText(source));
+      await restoreText(target, await saveBackupText(source));
 
       const expectedTables = normalizeIds(getTables(source.store));
       expectedTables.tracks.forEach(track => {
@@ -152,7 +156,7 @@ it('restores a track that was linked to another file', () =>
       await source.store.dispatch(scanLibrary());
       const target = await createTestStore({ records });
 
-      await restoreText(target, await exportText(source));
+      await restoreText(target, await saveBackupText(source));
 
       expect(normalizeIds(getTables(target.store))).toEqual(
         normalizeIds(getTables(source.store)),

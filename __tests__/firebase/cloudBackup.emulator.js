@@ -15,15 +15,14 @@ import { restoreFromCloud } from '../../src/store/backup/restoreThunks';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { deleteNote } from '../../src/store/notes/thunks';
 import {
-  createRatedApp,
-  createUnratedApp,
-  exportText,
   getFailure,
-  getTables,
   restoreSnapshot,
   restoreText,
+  saveBackupText,
 } from '../backup/support/operations';
+import { createRatedApp, createUnratedApp } from '../support/apps';
 import { openStore, START_TIME } from '../support/createTestStore';
+import { getTables } from '../support/library';
 import { rateByTitle } from '../support/writes';
 import { createLogin } from './support/devices';
 import { disconnectNetwork, mockNextResponse } from './support/interceptFetch';
@@ -101,7 +100,10 @@ describe('overwrite confirmation', () => {
   });
 
   it.each([
-    ['a file restore', async app => restoreText(app, await exportText(app))],
+    [
+      'a file restore',
+      async app => restoreText(app, await saveBackupText(app)),
+    ],
     [
       'Undo restore',
       ({ store }) => runRestore(store).then(() => restoreSnapshot(store)),

@@ -7,9 +7,9 @@ import { createAlbumRecords, getTableRows } from '../support/library';
 import {
   createApp,
   createEditionRecords,
-  exportText,
   getColumn,
   importText,
+  saveExportText,
 } from './support/importHarness';
 
 const parseCells = text => Papa.parse(text.trimEnd(), { delimiter: ',' }).data;
@@ -112,7 +112,7 @@ it('imports its own track ratings back unchanged', async () => {
         );
         const sourceApp = await createApp(records);
         await writeOpinions(sourceApp, library, records);
-        const text = await exportText(sourceApp, 'track-ratings');
+        const text = await saveExportText(sourceApp, 'track-ratings');
 
         const targetApp = await createApp(records);
         await importText(targetApp, text);
@@ -148,7 +148,7 @@ describe('with two rated albums', () => {
   });
 
   it('ranks them, and imports only the override back', async () => {
-    const text = await exportText(app, 'album-rankings');
+    const text = await saveExportText(app, 'album-rankings');
     expect(parseCells(text).map(String)).toEqual([
       'Rank,Artist,Album,Year,Score,Computed Score,Manual Score,Rated Tracks,Tracks',
       "1,'@home,'=Sum*,2019,9.1,,9.1,0,3",
@@ -161,7 +161,7 @@ describe('with two rated albums', () => {
   });
 
   it('writes a byte order mark and no cell that a spreadsheet evaluates', async () => {
-    const text = await exportText(app, 'track-ratings');
+    const text = await saveExportText(app, 'track-ratings');
     const cells = parseCells(text).flat();
     expect(text[0]).toBe('\ufeff');
     expect(cells).toContainEqual(expect.stringMatching(/^'=A1\n/));
@@ -169,7 +169,7 @@ describe('with two rated albums', () => {
   });
 
   it('writes notes as Markdown in which their text stays text', async () => {
-    expect((await exportText(app, 'notes')).split('\n\n')).toEqual([
+    expect((await saveExportText(app, 'notes')).split('\n\n')).toEqual([
       '# Notes',
       '## @home',
       '### =Sum\\* · 2019 · score 9.1',

@@ -11,12 +11,12 @@ import { editRow } from '../support/writes';
 import {
   createApp,
   createEditionRecords,
-  exportText,
   formatSheet,
   getColumn,
   getRatings,
   importText,
   previewText,
+  saveExportText,
 } from './support/importHarness';
 
 const getAmbiguityReasons = plan =>
@@ -70,7 +70,7 @@ it('finds the files of an export whose edited names this library lacks', async (
   const app = await createApp();
   const plan = await importText(
     app,
-    await exportText(sourceApp, 'track-ratings'),
+    await saveExportText(sourceApp, 'track-ratings'),
   );
   expect(getRatings(app)).toEqual([7, null, null]);
   expect(getColumn(app, 'albums', 'manualScore')).toEqual([9]);

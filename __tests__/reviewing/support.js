@@ -1,11 +1,11 @@
-import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
+import { overrideAlbumScore } from '../../src/store/ratings/thunks';
 import {
   createTestStore,
   DAY_MS,
   START_TIME,
 } from '../support/createTestStore';
-import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
-import { runTransaction } from '../support/writes';
+import { createAlbumRecords, findAlbum } from '../support/library';
+import { rateByTitle, runTransaction } from '../support/writes';
 
 export const records = [
   ...createAlbumRecords(),
@@ -40,9 +40,7 @@ export async function createReviewApp() {
     async rateTracks(ratingsByTitle) {
       for (const [title, rating] of Object.entries(ratingsByTitle)) {
         services.clock.advanceTime(1000);
-        await store.dispatch(
-          rateTrack({ trackId: findTrack(store, title).id, rating }),
-        );
+        await rateByTitle(store, title, rating);
       }
     },
     overrideScore: (title, manualScore) =>

@@ -1,6 +1,6 @@
 import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import version1Backup from '../backup/fixtures/version1.json';
-import { exportText } from '../backup/support/operations';
+import { saveBackupText } from '../backup/support/operations';
 import { createTestServices, openStore } from '../support/createTestStore';
 import version1Entries from './fixtures/version1.json';
 
@@ -13,6 +13,6 @@ it('opens every field of the data stored in format version 1', async () => {
 
   const store = await openStore(services);
 
-  const { tables } = JSON.parse(await exportText({ store, services }));
+  const { tables } = JSON.parse(await saveBackupText({ store, services }));
   expect(tables).toMatchObject(version1Backup.tables);
 });

@@ -31,9 +31,11 @@ export function createAlbumRecords({
   });
 }
 
+export const getTables = store => store.getState().tables;
+
 const createRowFinder = (tableName, getText) => (store, text) => {
   const rows = getRows(
-    store.getState().tables[tableName],
+    getTables(store)[tableName],
     row => getText(row) === text,
   );
   if (rows.length !== 1) {
@@ -49,4 +51,4 @@ export const findAlbum = createRowFinder('albums', getAlbumTitle);
 export const findTrack = createRowFinder('tracks', getTrackTitle);
 
 export const getTableRows = (store, tableName) =>
-  getRows(store.getState().tables[tableName]);
+  getRows(getTables(store)[tableName]);

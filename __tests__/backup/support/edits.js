@@ -20,7 +20,7 @@ import {
   updateTrackScoring,
 } from '../../../src/store/ratings/thunks';
 import { createAlbumRecords } from '../../support/library';
-import { runTransaction } from '../../support/writes';
+import { editAndJoin, runTransaction } from '../../support/writes';
 
 export const RECORDS = [
   ...createAlbumRecords(),
@@ -35,15 +35,6 @@ export const RECORDS = [
     tracks: ['Oak'],
   }),
 ];
-
-/** Runs a metadata edit, and accepts the join that it may propose. */
-const editAndJoin = (createThunk, edit) => async dispatch => {
-  const proposal = await dispatch(createThunk(edit));
-  if (proposal !== null) {
-    const decision = { targetId: proposal.targetId };
-    await dispatch(createThunk({ ...edit, decision }));
-  }
-};
 
 const defineNote =
   (tableName, field) =>

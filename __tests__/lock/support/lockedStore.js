@@ -2,10 +2,8 @@ import { refreshLock } from '../../../src/store/lock/deadlines';
 import { selectIsLocked } from '../../../src/store/lock/lockSlice';
 import { checkStoredPin } from '../../../src/store/lock/storedPin';
 import { setPin } from '../../../src/store/lock/thunks';
-import { saveNote } from '../../../src/store/notes/thunks';
-import { rateTrack } from '../../../src/store/ratings/thunks';
-import { createTestStore, openStore } from '../../support/createTestStore';
-import { createAlbumRecords, findTrack } from '../../support/library';
+import { createRatedApp } from '../../support/apps';
+import { openStore } from '../../support/createTestStore';
 
 export const PIN = '482913';
 export const WRONG_PIN = '1111';
@@ -15,13 +13,7 @@ export const isLocked = store => selectIsLocked(store.getState());
 
 /** Returns `{ store, services }` with one rating and one note, locked with `PIN`. */
 export async function createLockedStore(options) {
-  const app = await createTestStore({
-    records: createAlbumRecords(),
-    ...options,
-  });
-  const trackId = findTrack(app.store, 'First Frost').id;
-  await app.store.dispatch(rateTrack({ trackId, rating: 8 }));
-  await app.store.dispatch(saveNote({ trackId, body: NOTE_TEXT }));
+  const app = await createRatedApp({ noteBody: NOTE_TEXT, ...options });
   await app.store.dispatch(setPin(PIN));
   return app;
 }

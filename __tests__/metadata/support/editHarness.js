@@ -11,6 +11,7 @@ import { selectAlbumNotes } from '../../../src/store/notes/selectors';
 import { runToCompletion } from '../../../src/utils/tasks';
 import { createScanHarness } from '../../scan/support/scanHarness';
 import { START_TIME } from '../../support/createTestStore';
+import { editAndJoin } from '../../support/writes';
 
 /** `createScanHarness`, with shortcuts for editing and for reading what the user sees. */
 export async function createEditHarness(records) {
@@ -41,15 +42,8 @@ export async function createEditHarness(records) {
         return `${artistName} / ${title}: ${trackTitles.join(', ')}`;
       }),
 
-    /** Dispatches an edit, and confirms the join that it proposes with `choices`. */
-    async saveEdit(createThunk, argument, choices) {
-      const proposal = await dispatch(createThunk(argument));
-      if (proposal !== null) {
-        const decision = { targetId: proposal.targetId, ...choices };
-        await dispatch(createThunk({ ...argument, decision }));
-      }
-      return proposal;
-    },
+    saveEdit: (createThunk, edit, choices) =>
+      dispatch(editAndJoin(createThunk, edit, choices)),
 
     restoreOwnBackup() {
       const chunks = runToCompletion(

@@ -11,7 +11,7 @@ import {
 import { createTestStore } from '../../support/createTestStore';
 import { createAlbumRecords, getTableRows } from '../../support/library';
 
-export const TRACK_HEADER = 'Artist,Album,Track,Rating,Note,Date';
+const TRACK_HEADER = 'Artist,Album,Track,Rating,Note,Date';
 
 export const createApp = (records = createAlbumRecords()) =>
   createTestStore({ records });
@@ -44,7 +44,7 @@ export async function importText(
   return plan;
 }
 
-export async function exportText({ store, services }, exportName) {
+export async function saveExportText({ store, services }, exportName) {
   await store.dispatch(saveExport(exportName));
   return services.fileSystem.getSavedFiles().at(-1).text;
 }

@@ -14,6 +14,7 @@ import { replaceTables } from '../../../src/store/storage/thunks';
 import { createWriteThunk } from '../../../src/store/tables/createWriteThunk';
 import { createTestStore } from '../../support/createTestStore';
 import { getTableRows } from '../../support/library';
+import { editRow } from '../../support/writes';
 
 export const NO_CHANGES = {
   addedCount: 0,
@@ -86,7 +87,7 @@ export async function createScanHarness(records, serviceOverrides) {
     getRatings: currentRecords =>
       currentRecords.map(({ sourceId }) => getTrack(sourceId).rating),
     updateRow: (tableName, id, changes) =>
-      writeRows(transaction => transaction.updateRow(tableName, id, changes)),
+      store.dispatch(editRow(tableName, id, changes)),
     restoreTables: (tables = getTables()) =>
       store.dispatch(replaceTables({ tables })),
 
