@@ -8,7 +8,7 @@ import { replayRanking } from '../../src/store/rankings/thunks';
 import { updateTrackScoring } from '../../src/store/ratings/thunks';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { findAlbum, findTrack } from '../support/library';
-import { createReviewApp, getDayTime, records } from './support';
+import { createReviewApp, getDayTime, RECORDS } from './support/reviewApp';
 
 let app;
 
@@ -171,7 +171,7 @@ it('keeps the date of an override that a scan moves to another album', async () 
   app.setDay(10);
   await app.overrideScore('Live at Dusk', 9.5);
   app.services.mediaLibrary.setRecords(
-    records.map(record =>
+    RECORDS.map(record =>
       record.title === 'Encore'
         ? {
             ...record,

@@ -21,7 +21,7 @@ import {
   getTableRows,
 } from '../support/library';
 import { runTransaction } from '../support/writes';
-import { createReviewApp, getDayTime } from './support';
+import { createReviewApp, getDayTime } from './support/reviewApp';
 
 async function createRatedApp() {
   const app = await createReviewApp();

@@ -1,6 +1,6 @@
 import { rateTrack } from '../../src/store/ratings/thunks';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
-import { createReviewApp } from './support';
+import { createReviewApp } from './support/reviewApp';
 
 let app;
 

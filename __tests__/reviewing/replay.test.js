@@ -8,7 +8,7 @@ import { replayRanking } from '../../src/store/rankings/thunks';
 import { selectTimeline } from '../../src/store/timeline/selectors';
 import { groupItems } from '../../src/utils/collections';
 import { getTableRows } from '../support/library';
-import { createReviewApp, getDayTime } from './support';
+import { createReviewApp, getDayTime } from './support/reviewApp';
 
 const TRACK_COUNT = 7;
 const entityArbitrary = fc.constantFrom('album', 'track');

@@ -11,7 +11,7 @@ import {
   updateTrackScoring,
 } from '../../src/store/ratings/thunks';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
-import { createReviewApp } from './support';
+import { createReviewApp } from './support/reviewApp';
 
 const createTrack = (rating, fields) => ({
   ...ROW_DEFAULTS.tracks,

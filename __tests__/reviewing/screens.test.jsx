@@ -4,7 +4,7 @@ import { saveNote } from '../../src/store/notes/thunks';
 import { selectScoringConfig } from '../../src/store/ratings/selectors';
 import { findAlbum, getTableRows } from '../support/library';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
-import { createReviewApp } from './support';
+import { createReviewApp } from './support/reviewApp';
 
 const NOTE_BODY = 'A winter record.';
 

@@ -8,7 +8,7 @@ import {
 } from '../../src/store/notes/thunks';
 import { selectTimeline } from '../../src/store/timeline/selectors';
 import { findAlbum } from '../support/library';
-import { createReviewApp, getDayTime } from './support';
+import { createReviewApp, getDayTime } from './support/reviewApp';
 
 /** Returns `[kind, oldValue, newValue]` for each entry. */
 const getEntries = (store, entity) =>

@@ -1,13 +1,13 @@
-import { overrideAlbumScore } from '../../src/store/ratings/thunks';
+import { overrideAlbumScore } from '../../../src/store/ratings/thunks';
 import {
   createTestStore,
   DAY_MS,
   START_TIME,
-} from '../support/createTestStore';
-import { createAlbumRecords, findAlbum } from '../support/library';
-import { rateByTitle, runTransaction } from '../support/writes';
+} from '../../support/createTestStore';
+import { createAlbumRecords, findAlbum } from '../../support/library';
+import { rateByTitle, runTransaction } from '../../support/writes';
 
-export const records = [
+export const RECORDS = [
   ...createAlbumRecords(),
   ...createAlbumRecords({
     album: 'Live at Dusk',
@@ -32,7 +32,7 @@ export const getDayTime = dayOffset => START_TIME + dayOffset * DAY_MS;
 
 /** A store with four albums by three artists, and writers that take titles. */
 export async function createReviewApp() {
-  const { store, services } = await createTestStore({ records });
+  const { store, services } = await createTestStore({ records: RECORDS });
   return {
     store,
     services,
