@@ -1,5 +1,14 @@
 import { saveNote } from '../../src/store/notes/thunks';
 import {
+  FIRST,
+  getRatingsAfterScan,
+  OTHER_SONG,
+  RECORDS,
+  SECOND,
+  THIRD,
+  TIN_ORCHARD,
+} from './support/matching';
+import {
   createRecords,
   createScanHarness,
   NO_CHANGES,
@@ -7,41 +16,7 @@ import {
   updateRecords,
 } from './support/scanHarness';
 
-const TIN_ORCHARD = { artist: 'Mara Venn', album: 'Tin Orchard' };
-const RECORDS = createRecords(
-  TIN_ORCHARD,
-  ['First Frost', 'Hallway', 'Glas Road'].map((title, index) => ({
-    sourceId: String(39 + index),
-    title,
-    trackNumber: index + 1,
-    path: `Music/Tin/${title}.mp3`,
-  })),
-);
-const [FIRST, SECOND, THIRD] = RECORDS;
-const OTHER_SONG = {
-  artist: 'Grey Kiln',
-  album: 'Brine',
-  title: 'Pylons',
-  path: 'Music/Brine/Pylons.mp3',
-};
-
 const removePaths = records => updateRecords(records, { path: undefined });
-
-/** Rates `records` 1, 2, 3…, scans `nextRecords` and returns their ratings. */
-async function getRatingsAfterScan(
-  records,
-  nextRecords,
-  { isRestored = false } = {},
-) {
-  const { rateAll, restoreTables, scanRecords, getRatings } =
-    await createScanHarness(records);
-  await rateAll();
-  if (isRestored) {
-    await restoreTables();
-  }
-  await scanRecords(nextRecords);
-  return getRatings(nextRecords);
-}
 
 describe('the same song', () => {
   it('keeps its row and all that refers to it under a new id', async () => {
@@ -321,186 +296,5 @@ describe('re-tagged files', () => {
       null,
       null,
     ]);
-  });
-});
-
-describe('untrusted ids', () => {
-  const otherSongWithSameId = { ...THIRD, ...OTHER_SONG };
-
-  it('finds a restored song under its new id', async () => {
-    expect(
-      await getRatingsAfterScan(
-        [THIRD],
-        [otherSongWithSameId, { ...THIRD, sourceId: '12' }],
-        { isRestored: true },
-      ),
-    ).toEqual([null, 1]);
-  });
-
-  it('needs title and duration after a restore', async () => {
-    const nextRecords = [{ ...FIRST, album: 'Zinc' }, otherSongWithSameId];
-    expect(
-      await getRatingsAfterScan(RECORDS, nextRecords, { isRestored: true }),
-    ).toEqual([1, null]);
-  });
-
-  it('needs title and duration once an id is seen on another song', async () => {
-    expect(
-      await getRatingsAfterScan(RECORDS, [
-        { ...FIRST, sourceId: SECOND.sourceId },
-        otherSongWithSameId,
-      ]),
-    ).toEqual([1, null]);
-  });
-
-  it('needs title and duration when another library takes over the ids', async () => {
-    const nextRecords = shiftSourceIds(
-      createRecords(
-        { album: 'Brine' },
-        [400, 500, THIRD.duration].map(duration => ({ duration })),
-      ),
-      38,
-    );
-    expect(await getRatingsAfterScan(RECORDS, nextRecords)).toEqual([
-      null,
-      null,
-      null,
-    ]);
-  });
-
-  it('needs title and duration for a missing track', async () => {
-    const { scanRecords } = await createScanHarness([THIRD]);
-    await scanRecords([]);
-    expect(await scanRecords([otherSongWithSameId])).toEqual({
-      ...NO_CHANGES,
-      addedCount: 1,
-    });
-  });
-
-  it('matches restored rows that have only the required backup fields', async () => {
-    const { writeRows, restoreTables, scanRecords, describeAlbums } =
-      await createScanHarness([]);
-    await writeRows(({ insertRow }) => {
-      const artistId = insertRow('artists', { name: 'Various Artists' }).id;
-      const albumId = insertRow('albums', {
-        sourceId: 'a1',
-        artistId,
-        title: 'Harbour Nights (Disc 1)',
-      }).id;
-      [1, 2].forEach(number =>
-        insertRow('tracks', {
-          sourceId: String(3 - number),
-          albumId,
-          number,
-          title: `Song ${number}`,
-          durationSec: 200,
-          rating: number,
-        }),
-      );
-    });
-    await restoreTables();
-    await scanRecords(
-      createRecords(
-        { album: 'Harbour Nights', duration: 201 },
-        ['Dune', 'Zinc'].map(artist => ({
-          artist,
-          path: `Harbour/${artist}.mp3`,
-        })),
-      ),
-    );
-    expect(describeAlbums()).toMatchObject([
-      {
-        tracks: [
-          { artist: 'Dune', rating: 1 },
-          { artist: 'Zinc', rating: 2 },
-        ],
-      },
-    ]);
-  });
-});
-
-describe('generic titles', () => {
-  const createRip = (directory, durations) =>
-    createRecords(
-      { title: undefined },
-      durations.map((duration, index) => ({
-        duration,
-        path: `${directory}/Track 0${index + 1}.wav`,
-      })),
-    );
-  const rip = createRip('Rip A', [200, 250, 300]);
-
-  it('follows an untagged rip into a renamed directory', async () => {
-    expect(
-      await getRatingsAfterScan(
-        rip,
-        shiftSourceIds(createRip('Tin Orchard', [200, 250, 300])),
-      ),
-    ).toEqual([1, 2, 3]);
-  });
-
-  it.each([0, 10])(
-    'does not match another rip with one equal duration and ids shifted by %d',
-    async offset => {
-      expect(
-        await getRatingsAfterScan(
-          rip,
-          shiftSourceIds(createRip('Rip B', [200, 111, 444]), offset),
-        ),
-      ).toEqual([null, null, null]);
-    },
-  );
-
-  it('does not match another rip written over the same files', async () => {
-    expect(
-      await getRatingsAfterScan(rip, createRip('Rip A', [120, 130, 140])),
-    ).toEqual([null, null, null]);
-  });
-
-  it('keeps ratings when an untagged rip is tagged', async () => {
-    const nextRecords = updateRecords(rip, (_record, index) => ({
-      ...TIN_ORCHARD,
-      title: RECORDS[index].title,
-    }));
-    expect(await getRatingsAfterScan(rip, nextRecords)).toEqual([1, 2, 3]);
-  });
-
-  it('does not match the "Intro" of another album under a restored id', async () => {
-    const record = { ...FIRST, title: 'Intro' };
-    expect(
-      await getRatingsAfterScan(
-        [record],
-        [{ ...record, ...OTHER_SONG, title: 'Intro' }],
-        { isRestored: true },
-      ),
-    ).toEqual([null]);
-  });
-
-  it('does not match the "Intro" of another self-titled album', async () => {
-    const createEdition = (year, durations) =>
-      createRecords(
-        { ...TIN_ORCHARD, year },
-        durations.map((duration, index) => ({
-          duration,
-          trackNumber: index + 1,
-          title: index ? `Song ${duration}` : 'Intro',
-        })),
-      );
-    expect(
-      await getRatingsAfterScan(
-        createEdition(1994, [60, 200, 300]),
-        shiftSourceIds(createEdition(2008, [61, 250, 350]), 10),
-      ),
-    ).toEqual([null, null, null]);
-  });
-
-  it('does not guess between identical untagged files without paths', async () => {
-    const records = createRecords(
-      { title: 'Track 01' },
-      [200, 200, 300].map(duration => ({ duration })),
-    );
-    expect(
-      await getRatingsAfterScan(records, shiftSourceIds(records, 10)),
-    ).toEqual([null, null, 3]);
   });
 });
