@@ -2,15 +2,15 @@ const { deleteAllBackupVersions } = require('./backupObjects');
 const { RequestError } = require('./RequestError');
 const { deleteUploadQuota } = require('./uploadQuota');
 
-const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
+const MAX_SIGN_IN_AGE_SEC = 5 * 60;
 
 /** Serves deleteAccount: every backup version, the quota and the Auth user. */
 async function handleDeleteAccount(clients, token) {
-  const signInAgeSeconds = clients.clock.getTime() / 1000 - token.auth_time;
-  if (signInAgeSeconds > MAX_SIGN_IN_AGE_SECONDS) {
+  const signInAgeSec = clients.clock.getTime() / 1000 - token.auth_time;
+  if (signInAgeSec > MAX_SIGN_IN_AGE_SEC) {
     throw new RequestError(
       'recent-sign-in-required',
-      `auth_time must be within the last ${MAX_SIGN_IN_AGE_SECONDS} seconds`,
+      `auth_time must be within the last ${MAX_SIGN_IN_AGE_SEC} seconds`,
     );
   }
   await deleteAllBackupVersions(clients, token.uid);

@@ -24,7 +24,7 @@ const BACKUP_COUNTS = {
 const INITIAL_COUNTS = { ...BACKUP_COUNTS, ratingCount: 1, playlistCount: 0 };
 
 describe('restore', () => {
-  it('asks with the date and both counts, and changes nothing when declined', async () => {
+  it('requests confirmation with the date and both counts, and changes nothing when declined', async () => {
     const app = await createRatedApp();
     const tables = getTables(app.store);
     const confirmRestore = jest.fn(async () => false);

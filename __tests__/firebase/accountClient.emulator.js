@@ -13,7 +13,7 @@ import {
   createUpload,
   expectErrorCode,
 } from './support/devices';
-import { disconnectNetwork, holdNextFetch } from './support/interceptFetch';
+import { deferNextFetch, disconnectNetwork } from './support/interceptFetch';
 
 async function completePasswordReset(email, newPassword) {
   const response = await fetch(
@@ -90,7 +90,7 @@ describe('signing in', () => {
 
   it('times out, and discards a response that arrives later', async () => {
     const { accountClient, sessionStorage } = createDevice();
-    const request = holdNextFetch();
+    const request = deferNextFetch();
     jest.useFakeTimers();
 
     const result = accountClient.signIn(TEST_LOGIN);
@@ -120,7 +120,7 @@ describe('signing out', () => {
   it('is not undone by a pending start-up request', async () => {
     const { sessionStorage } = await createSignedInDevice();
     const { accountClient, backupClient } = createDevice({ sessionStorage });
-    const request = holdNextFetch();
+    const request = deferNextFetch();
     const result = backupClient.readBackupInfo();
     await request.started;
 

@@ -8,8 +8,8 @@ import {
   expectErrorCode,
 } from './support/devices';
 import {
+  deferNextFetch,
   disconnectNetwork,
-  holdNextFetch,
   mockNextResponse,
 } from './support/interceptFetch';
 
@@ -59,7 +59,7 @@ it('transfers non-ASCII text and its counts to another device', async () => {
   expect(onProgress.mock.calls.flat()).toEqual([0, 1, 0, 1]);
 });
 
-it('replaces the expected generation and leaves no file behind', async () => {
+it('replaces the expected generation and deletes its temporary file', async () => {
   const expectedGeneration = await backupClient.uploadBackup(createUpload());
   await backupClient.uploadBackup(
     createUpload({ chunks: ['[2]'], expectedGeneration }),
@@ -155,7 +155,7 @@ describe('function failures', () => {
   });
 
   it('times out', async () => {
-    const request = holdNextFetch();
+    const request = deferNextFetch();
     jest.useFakeTimers();
 
     const result = backupClient.readBackupInfo();

@@ -71,7 +71,7 @@ describe('overwrite confirmation', () => {
   it.each([
     ['ratingCount', store => rateByTitle(store, 'First Frost', null)],
     ['noteCount', store => store.dispatch(deleteNote(0))],
-  ])('is required when %s would fall', async (countName, removeData) => {
+  ])('is required when %s would decrease', async (countName, removeData) => {
     const { store } = await createBackedUpApp();
     await removeData(store);
 

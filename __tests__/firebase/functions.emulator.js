@@ -132,7 +132,7 @@ describe('createBackupUpload', () => {
     expect(await getStatus(MAX_FILE_BYTE_COUNT + 1)).toBe(413);
   });
 
-  it('spends quota on signed uploads only', async () => {
+  it('consumes quota on signed uploads only', async () => {
     const user = await createUser();
     await uploadObject(user);
 
@@ -185,7 +185,7 @@ describe('consumeUploadQuota', () => {
 });
 
 describe('deleteAccount', () => {
-  it("deletes every version, the quota and the user, and nobody else's", async () => {
+  it("deletes every version, the quota and the user, and no other user's data", async () => {
     const [user, otherUser] = await Promise.all([createUser(), createUser()]);
     await uploadObject(user, await uploadObject(user));
     await uploadObject(otherUser);

@@ -56,7 +56,7 @@ it('leaves base tables untouched and keeps every index equal to a full rebuild, 
           const serializedBase = JSON.stringify(baseTables);
           const tables = applyOperations(baseTables, operations);
           const rows = getRows(tables.playlistItems);
-          const finishers = [getSortedRows, getPositions].map(index =>
+          const resolvers = [getSortedRows, getPositions].map(index =>
             startTask(index.load(baseTables.playlistItems)),
           );
 
@@ -71,7 +71,7 @@ it('leaves base tables untouched and keeps every index equal to a full rebuild, 
             rows.filter(row => row.playlistId === 0),
           );
           getPositions(tables.playlistItems);
-          const [baseRows] = finishers.map(finishTask => finishTask());
+          const [baseRows] = resolvers.map(finishTask => finishTask());
           expect(baseRows).toEqual(
             getRows(baseTables.playlistItems, includeRow).sort(compareRows),
           );

@@ -247,7 +247,7 @@ describe('keychain at launch', () => {
     expect(await secureStorage.getItem('pin')).toBeNull();
   });
 
-  it('stays locked on a read error, without counting attempts or taking a new PIN', async () => {
+  it('stays locked on a read error, without counting attempts or accepting a new PIN', async () => {
     const { services } = await createLockedStore();
     jest
       .spyOn(services.secureStorage, 'getItem')
@@ -263,7 +263,7 @@ describe('keychain at launch', () => {
     expect(getAttemptCount(store)).toBe(5);
   });
 
-  it('takes a new PIN and keeps the data when the entry is absent', async () => {
+  it('accepts a new PIN and keeps the data when the entry is absent', async () => {
     const { keyValueStorage } = (await createLockedStore()).services;
     const services = createTestServices({ keyValueStorage });
     const store = await restartApp(services);

@@ -192,7 +192,7 @@ it.each([
   },
 );
 
-it('takes no new PIN while storage still holds the data of a wipe', async () => {
+it('rejects a new PIN while storage still holds the data of a wipe', async () => {
   const { store, services } = await createLockedStore();
   const failures = injectFailures([[services.keyValueStorage, 'set']]);
 

@@ -152,7 +152,7 @@ describe('an album', () => {
 });
 
 describe('a track', () => {
-  it('takes every field, and reverts to its original row', async () => {
+  it('accepts an edit of every field, and reverts to its original row', async () => {
     await app.dispatch(rateTrack({ trackId, rating: 2 }));
     await app.dispatch(updateScoringConfig({ interludeWeight: 0 }));
     const { albums, tracks } = app.getTables();

@@ -287,7 +287,7 @@ describe('a track given another album', () => {
     expect(app.listTracks(bonusId)).toHaveLength(3);
   });
 
-  it('keeps its former album’s notes reachable when a scan takes the other tracks', async () => {
+  it('keeps its former album’s notes reachable when a scan moves the other tracks', async () => {
     await moveTrack('Demo', 'Harbour');
     await app.scanRecords(
       updateRecords(

@@ -42,7 +42,7 @@ describe('linkFiles', () => {
 
   beforeEach(async () => {
     app = await createEditHarness([...OLD_RECORDS, ...OTHER_RECORDS]);
-    await app.rateAll();
+    await app.rateAllTracks();
     await app.scanRecords(CURRENT_RECORDS);
     album = findAlbum(app.store, 'Tin Orchard');
     newAlbum = findAlbum(app.store, '果樹園');
@@ -57,10 +57,10 @@ describe('linkFiles', () => {
     expect(
       await app.dispatch(findLinkCandidates({ albumId: album.id })),
     ).toEqual([newAlbum.id]);
-    const [likeliestTrackId] = await app.dispatch(
+    const [topCandidateTrackId] = await app.dispatch(
       findLinkCandidates({ trackId }),
     );
-    expect(likeliestTrackId).toBe(newTrackId);
+    expect(topCandidateTrackId).toBe(newTrackId);
   });
 
   it('keeps the ids, ratings, edits and notes of the album, also after the next scan', async () => {
@@ -210,7 +210,7 @@ describe('linkFiles', () => {
           trackIds: newAlbum.trackIds,
         }),
     ],
-  ])('keeps a playing %s going', async (_caseName, createAction) => {
+  ])('continues playback of a playing %s', async (_caseName, createAction) => {
     const player = await createPlaybackDriver(app);
     await player.dispatch(createAction());
     const { playId } = app.getState().playback;

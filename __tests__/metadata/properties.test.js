@@ -55,7 +55,7 @@ async function createModel() {
     trackNoteCount: 0,
     albumNoteCount: 0,
   };
-  await app.rateAll();
+  await app.rateAllTracks();
   for (const [index, { id: albumId }] of app.listAlbums().entries()) {
     await app.dispatch(
       overrideAlbumScore({ albumId, manualScore: index || null }),

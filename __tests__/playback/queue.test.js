@@ -234,7 +234,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     }
   });
 
-  it('keeps audio and state in agreement after 50 overlapping commands', async () => {
+  it('keeps audio and state consistent after 50 overlapping commands', async () => {
     const commands = [
       skipToNext,
       skipToPrevious,

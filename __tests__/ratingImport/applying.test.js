@@ -50,7 +50,7 @@ const getEvents = entity =>
 const getAllRows = store =>
   TABLE_NAMES.map(tableName => getTableRows(store, tableName));
 
-describe('over existing opinions', () => {
+describe('over existing ratings and notes', () => {
   const text = formatSheet(
     'First Frost,9,New,2020-05-01',
     'Hallway,7',

@@ -63,7 +63,7 @@ const albums = fc.record({
   ),
 });
 
-function getOpinions({ store }) {
+function getUserData({ store }) {
   const getNotes = (field, id) =>
     getTableRows(store, 'notes')
       .filter(note => note[field] === id)
@@ -81,7 +81,7 @@ function getOpinions({ store }) {
   ];
 }
 
-async function writeOpinions({ store, services }, library, records) {
+async function writeUserData({ store, services }, library, records) {
   const saveNotes = (owner, bodies) =>
     Promise.all(
       bodies.map(body => store.dispatch(saveNote({ ...owner, body }))),
@@ -111,12 +111,12 @@ it('imports its own track ratings back unchanged', async () => {
           createEditionRecords(index, album),
         );
         const sourceApp = await createApp(records);
-        await writeOpinions(sourceApp, library, records);
+        await writeUserData(sourceApp, library, records);
         const text = await saveExportText(sourceApp, 'track-ratings');
 
         const targetApp = await createApp(records);
         await importText(targetApp, text);
-        expect(getOpinions(targetApp)).toEqual(getOpinions(sourceApp));
+        expect(getUserData(targetApp)).toEqual(getUserData(sourceApp));
 
         const { tables } = sourceApp.store.getState();
         await importText(sourceApp, text, { replacesConflicts: true });

@@ -120,7 +120,7 @@ it('reads an Album of the Year export', async () => {
   ]);
 });
 
-describe('a wrong or damaged file', () => {
+describe('an unsupported or corrupt file', () => {
   const library = formatLibrary({ Rating: 80 });
   const appendToName = text => library.replace('Frost</string>', `$&${text}`);
   const fieldLines = '<key>Size</key><integer>1</integer>\n'.repeat(10000);
@@ -168,7 +168,7 @@ it('reads any tags of an iTunes library, and refuses every truncation', () => {
   );
   const parseText = text => runToCompletion(parseRatingFile(text));
   fc.assert(
-    fc.property(tracks, fc.nat(), (expectedTracks, cutIndex) => {
+    fc.property(tracks, fc.nat(), (expectedTracks, truncationIndex) => {
       const text = formatItunesLibrary(expectedTracks).trimEnd();
       expect(
         parseText(text).entries.map(entry => ({
@@ -176,9 +176,9 @@ it('reads any tags of an iTunes library, and refuses every truncation', () => {
           Rating: Number(entry.ratingText),
         })),
       ).toEqual(expectedTracks);
-      expect(() => parseText(text.slice(0, cutIndex % text.length))).toThrow(
-        UserError,
-      );
+      expect(() =>
+        parseText(text.slice(0, truncationIndex % text.length)),
+      ).toThrow(UserError);
     }),
     { seed: 9, numRuns: 40 },
   );

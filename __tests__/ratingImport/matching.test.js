@@ -104,7 +104,7 @@ describe('tracks with one title', () => {
     expect(getRatings(app)).toEqual([null, 8]);
   });
 
-  it('are told apart by duration', async () => {
+  it('are distinguished by duration', async () => {
     const app = await createApp(records);
     await importText(
       app,
@@ -138,7 +138,7 @@ it.each([
   },
 );
 
-it('lists rows that contradict each other, and takes the chosen one', async () => {
+it('lists conflicting rows, and applies the chosen one', async () => {
   const app = await createApp();
   const { plan } = await previewText(
     app,

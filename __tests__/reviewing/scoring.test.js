@@ -22,15 +22,15 @@ const createTrack = (rating, fields) => ({
 
 /** The specified formula over BigInt: weights in tenths, ratings in halves. */
 function computeExactScore(tracks, config) {
-  const toTenths = weight => BigInt(weight.toFixed(1).replace('.', ''));
+  const convertToTenths = weight => BigInt(weight.toFixed(1).replace('.', ''));
   let numerator = 0n;
   let denominator = 0n;
   for (const { rating, excluded, kind, durationSec } of tracks) {
     if (rating !== null && !excluded) {
       const weight =
-        toTenths(kind === 'hidden' ? config.hiddenWeight : 1) *
-        toTenths(kind === 'interlude' ? config.interludeWeight : 1) *
-        toTenths(
+        convertToTenths(kind === 'hidden' ? config.hiddenWeight : 1) *
+        convertToTenths(kind === 'interlude' ? config.interludeWeight : 1) *
+        convertToTenths(
           durationSec < config.shortThresholdSec ? config.shortWeight : 1,
         );
       numerator += weight * BigInt(rating * 2);

@@ -55,14 +55,14 @@ describe('a re-tagged album', () => {
   it('keeps its id, overrides, note and history', async () => {
     const {
       store,
-      rateAll,
+      rateAllTracks,
       updateAlbum,
       getAlbum,
       getTables,
       scanRecords,
       getNotes,
     } = await createNotedHarness(TIN);
-    await rateAll();
+    await rateAllTracks();
     await updateAlbum(TIN, { overrideTitle: 'Orchard', manualScore: 9.5 });
     const album = getAlbum(TIN);
     const { timelineEvents } = getTables();
@@ -75,7 +75,7 @@ describe('a re-tagged album', () => {
     expect(getTables().timelineEvents).toBe(timelineEvents);
   });
 
-  it('follows the majority of its tracks, there and back', async () => {
+  it('follows the majority of its tracks, also when the tags are reverted', async () => {
     const { getAlbum, scanRecords, describeAlbums } =
       await createNotedHarness(TIN);
     const album = getAlbum(TIN);
@@ -134,7 +134,7 @@ describe('an album re-tagged into another', () => {
     ['larger', ZINC, TIN],
     ['smaller', TIN, ZINC],
   ])(
-    'brings its note and score to a %s one, until the tags change back',
+    'moves its note and score to a %s one, until the tags change back',
     async (_caseName, source, target) => {
       const { updateAlbum, getTables, scanRecords, describeAlbums, getNotes } =
         await createNotedHarness(source, target);

@@ -109,7 +109,7 @@ describe('album artists', () => {
     });
   });
 
-  it('spreads an album artist tag that only some tracks have', async () => {
+  it('propagates an album artist tag that only some tracks have', async () => {
     const records = addPaths(
       createArtistRecords('Harbour Nights', artists),
       () => 'Harbour',
@@ -212,7 +212,7 @@ describe('editions', () => {
 });
 
 describe('spellings', () => {
-  it('shows an album in its commonest spelling', async () => {
+  it('shows an album in its most frequent spelling', async () => {
     const records = createRecords(
       { artist: 'Grey Kiln' },
       ['salt and wire ', 'Salt And Wire', 'Salt And Wire', 'SALT AND WIRE'].map(

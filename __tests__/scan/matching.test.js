@@ -22,7 +22,7 @@ describe('the same song', () => {
   it('keeps its row and all that refers to it under a new id', async () => {
     const {
       store,
-      rateAll,
+      rateAllTracks,
       writeRows,
       getTrack,
       getTracks,
@@ -30,7 +30,7 @@ describe('the same song', () => {
       scanRecords,
     } = await createScanHarness(RECORDS);
     const trackId = getTrack('41').id;
-    await rateAll();
+    await rateAllTracks();
     await store.dispatch(saveNote({ trackId, body: 'The bridge.' }));
     await writeRows(({ insertRow, updateRow }) => {
       insertRow('playEvents', { trackId });
@@ -93,9 +93,9 @@ describe('the same song', () => {
   );
 
   it('is missing, then playable, over scans of 3, 0 and 3 records', async () => {
-    const { rateAll, scanRecords, getTracks, getTables } =
+    const { rateAllTracks, scanRecords, getTracks, getTables } =
       await createScanHarness(RECORDS);
-    await rateAll();
+    await rateAllTracks();
     const tables = getTables();
 
     expect(await scanRecords([])).toEqual({ ...NO_CHANGES, missingCount: 3 });
@@ -115,13 +115,13 @@ describe('the same song', () => {
   ])(
     'returns with its %s tags after its album was re-tagged',
     async (_caseName, tags) => {
-      const { rateAll, scanRecords, getTrack } =
+      const { rateAllTracks, scanRecords, getTrack } =
         await createScanHarness(RECORDS);
       const retaggedRecords = updateRecords([FIRST, SECOND], {
         album: 'Zinc',
         artist: 'Dune',
       });
-      await rateAll();
+      await rateAllTracks();
       await scanRecords(retaggedRecords);
       await scanRecords([
         ...retaggedRecords,
@@ -160,7 +160,7 @@ describe('duplicates', () => {
     },
   );
 
-  it('tells duplicates without paths apart by id', async () => {
+  it('distinguishes duplicates without paths by id', async () => {
     const nextRecords = updateRecords(removePaths(records), {
       title: 'YEW',
     }).reverse();

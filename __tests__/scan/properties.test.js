@@ -27,7 +27,7 @@ const assignSourceIds = (records, sourceIds = INDEXES) =>
   }));
 
 // Few distinct values, so that titles, numbers and durations collide.
-const messyRecordsArbitrary = createArrayArbitrary(
+const inconsistentRecordsArbitrary = createArrayArbitrary(
   fc.record({
     title: fc.constantFrom('Oak', 'oak', 'Yew', 'Intro', 'Track 01', undefined),
     artist: fc.constantFrom(
@@ -63,14 +63,14 @@ const messyRecordsArbitrary = createArrayArbitrary(
   }),
 ).map(records => assignSourceIds(records));
 
-const messyScansArbitrary = fc.array(messyRecordsArbitrary, {
+const inconsistentScansArbitrary = fc.array(inconsistentRecordsArbitrary, {
   minLength: 1,
   maxLength: 4,
 });
 
 it('gives the same library for any record order', () =>
   assertProperty(
-    messyScansArbitrary,
+    inconsistentScansArbitrary,
     permutationArbitrary,
     async ([finalRecords, ...earlierScans], permutation) => {
       const harness = await createScanHarness([]);
@@ -107,7 +107,7 @@ it('gives the same library for any record order', () =>
   ));
 
 it('writes nothing in a repeated scan, and no row when only the order differs', () =>
-  assertProperty(messyScansArbitrary, async scans => {
+  assertProperty(inconsistentScansArbitrary, async scans => {
     const { services, scanRecords, getTables } = await createScanHarness([]);
     const setSpy = jest.spyOn(services.keyValueStorage, 'set');
     for (const records of scans) {
@@ -123,7 +123,7 @@ it('writes nothing in a repeated scan, and no row when only the order differs', 
   }));
 
 it('lists every record once and keeps every album reachable', () =>
-  assertProperty(messyScansArbitrary, async scans => {
+  assertProperty(inconsistentScansArbitrary, async scans => {
     const { store, scanRecords, getTables, getTracks, describeAlbums } =
       await createScanHarness([]);
     let expectedTrackCount = 0;
@@ -197,9 +197,14 @@ it.each([
             songs.map(song => createRecord(song, volume)),
             sourceIds,
           );
-        const { rateAll, restoreTables, scanRecords, getRatings, getTracks } =
-          await createScanHarness(createDeviceRecords('Phone'));
-        await rateAll(0.5);
+        const {
+          rateAllTracks,
+          restoreTables,
+          scanRecords,
+          getRatings,
+          getTracks,
+        } = await createScanHarness(createDeviceRecords('Phone'));
+        await rateAllTracks(0.5);
 
         for (const { sourceIds, presentIndexes, volume, isRestored } of [
           ...deviceStates,

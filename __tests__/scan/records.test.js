@@ -109,7 +109,7 @@ describe('absent tags', () => {
     ['0', ''],
     ['Download', '/Download'],
   ])(
-    'does not take directory name "%s" for an album',
+    'does not use directory name "%s" as an album title',
     async (album, subdirectory) => {
       const { describeAlbums } = await createScanHarness([
         {
@@ -200,10 +200,9 @@ describe('malformed records', () => {
         album: value,
       };
       const name = String(value);
-      const { describeAlbums, rateAll, scanRecords } = await createScanHarness([
-        { ...record, sourceId: '1' },
-      ]);
-      await rateAll();
+      const { describeAlbums, rateAllTracks, scanRecords } =
+        await createScanHarness([{ ...record, sourceId: '1' }]);
+      await rateAllTracks();
       await scanRecords([record]);
       expect(describeAlbums()).toMatchObject([
         {

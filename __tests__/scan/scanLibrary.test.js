@@ -54,7 +54,7 @@ it('counts added, missing, returned and skipped tracks', async () => {
   expect(selectSkippedCount(store.getState())).toBe(4);
 });
 
-it('reports rising progress, then null', async () => {
+it('reports increasing progress, then null', async () => {
   const { store, services, scanRecords } = await createScanHarness(RECORDS);
   const values = [];
   store.subscribe(() => values.push(selectScanProgress(store.getState())));

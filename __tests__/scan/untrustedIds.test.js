@@ -42,7 +42,7 @@ describe('untrusted ids', () => {
     ).toEqual([1, null]);
   });
 
-  it('needs title and duration when another library takes over the ids', async () => {
+  it('needs title and duration when another library reuses the ids', async () => {
     const nextRecords = shiftSourceIds(
       createRecords(
         { album: 'Brine' },

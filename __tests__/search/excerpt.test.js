@@ -18,7 +18,7 @@ it.each([
   expect(formatExcerpt(body, queryText)).toBe(expectedText);
 });
 
-it('cuts a long note at a word shortly before the match', () => {
+it('truncates a long note at a word shortly before the match', () => {
   const padding = 'and so on '.repeat(900);
   const excerpt = formatExcerpt(`${padding}the bridge ${padding}`, 'bridge');
   expect(excerpt).toMatch(/^…so on and so on the \[bridge\] and so.*…$/);

@@ -131,9 +131,9 @@ const findKey = (entries, prefix) =>
   Array.from(entries.keys()).find(key => key.startsWith(prefix));
 
 describe.each([
-  ['a lost manifest', 'corrupt', entries => entries.delete('manifest')],
+  ['a missing manifest', 'corrupt', entries => entries.delete('manifest')],
   [
-    'a damaged manifest',
+    'a corrupt manifest',
     'corrupt',
     entries => entries.set('manifest', '{"version":1}'),
   ],
@@ -143,7 +143,7 @@ describe.each([
     entries => entries.set('manifest', '{"version":2}'),
   ],
   [
-    'a lost album page',
+    'a missing album page',
     'corrupt',
     entries => entries.delete(findKey(entries, 'albums/')),
   ],
@@ -152,32 +152,32 @@ describe.each([
     'corrupt',
     entries => entries.set(findKey(entries, 'tracks/'), '[{"id'),
   ],
-])('stored data with %s', (_name, expectedCode, damageEntries) => {
-  async function openDamagedStore() {
+])('stored data with %s', (_name, expectedCode, corruptEntries) => {
+  async function openCorruptedStore() {
     const entries = await createStoredEntries();
-    damageEntries(entries);
-    const damagedEntries = new Map(entries);
+    corruptEntries(entries);
+    const corruptedEntries = new Map(entries);
     const store = createAppStore(createServices(entries));
     await expect(store.dispatch(waitForHydration())).rejects.toThrow(
       'can’t be read',
     );
-    return { store, entries, damagedEntries };
+    return { store, entries, corruptedEntries };
   }
 
   it('is reported and never overwritten', async () => {
-    const { store, entries, damagedEntries } = await openDamagedStore();
+    const { store, entries, corruptedEntries } = await openCorruptedStore();
 
     await expect(store.dispatch(scanLibrary())).rejects.toThrow();
     store.dispatch(preferencesChanged({ appearance: 'dark' }));
 
     expect(selectReadErrorCode(store.getState())).toBe(expectedCode);
-    expect(entries).toEqual(damagedEntries);
+    expect(entries).toEqual(corruptedEntries);
   });
 
   it('is quarantined by a restore until storage is purged', async () => {
-    const { store, entries, damagedEntries } = await openDamagedStore();
-    const eventPage = damagedEntries.get(
-      findKey(damagedEntries, 'timelineEvents/'),
+    const { store, entries, corruptedEntries } = await openCorruptedStore();
+    const eventPage = corruptedEntries.get(
+      findKey(corruptedEntries, 'timelineEvents/'),
     );
 
     await store.dispatch(replaceTables({ tables: createEmptyTables() }));

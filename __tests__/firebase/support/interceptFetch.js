@@ -10,7 +10,7 @@ const spyOnFetch = () => jest.spyOn(network, 'fetch');
  * Holds the next fetch until `release` is called. `started` resolves when that
  * fetch is called.
  */
-export function holdNextFetch() {
+export function deferNextFetch() {
   let release;
   const released = new Promise(resolve => {
     release = resolve;

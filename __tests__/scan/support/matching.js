@@ -24,9 +24,9 @@ export async function getRatingsAfterScan(
   nextRecords,
   { isRestored = false } = {},
 ) {
-  const { rateAll, restoreTables, scanRecords, getRatings } =
+  const { rateAllTracks, restoreTables, scanRecords, getRatings } =
     await createScanHarness(records);
-  await rateAll();
+  await rateAllTracks();
   if (isRestored) {
     await restoreTables();
   }

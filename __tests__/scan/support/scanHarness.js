@@ -101,7 +101,7 @@ export async function createScanHarness(records, serviceOverrides) {
         ),
 
     /** Rates the initial records 1, 2, 3 and so on, times `step`. */
-    rateAll: (step = 1) =>
+    rateAllTracks: (step = 1) =>
       Promise.all(
         records.map(({ sourceId }, index) =>
           store.dispatch(

@@ -2,10 +2,10 @@ const { createIntegerGenerator } = require('../../createIntegerGenerator');
 
 const SAMPLE_RATE = 16000;
 const BYTES_PER_SAMPLE = 2;
-const MAX_DURATION_SECONDS = 2 * 60 * 60;
-const NOTE_SECONDS = 2.5;
-const ATTACK_SECONDS = 0.01;
-const FADE_OUT_SECONDS = 3;
+const MAX_DURATION_SEC = 2 * 60 * 60;
+const NOTE_SEC = 2.5;
+const ATTACK_SEC = 0.01;
+const FADE_OUT_SEC = 3;
 const STEPS_PER_CHORD = 8;
 
 // Chords are semitone offsets from the tonic.
@@ -25,7 +25,7 @@ const PROGRESSIONS = [
 function mixNote(loop, { startIndex, midiNote, amplitude }) {
   const frequency = 440 * 2 ** ((midiNote - 69) / 12);
   const phaseStep = (2 * Math.PI * frequency) / SAMPLE_RATE;
-  const sampleCount = NOTE_SECONDS * SAMPLE_RATE;
+  const sampleCount = NOTE_SEC * SAMPLE_RATE;
   const decay = 0.002 ** (1 / sampleCount);
   // A two-pole resonator avoids a call to Math.sin for each sample.
   const feedback = 2 * decay * Math.cos(phaseStep);
@@ -33,7 +33,7 @@ function mixNote(loop, { startIndex, midiNote, amplitude }) {
   let current = amplitude * Math.sin(phaseStep);
 
   for (let index = 0; index < sampleCount; index += 1) {
-    const attackGain = Math.min(1, index / (ATTACK_SECONDS * SAMPLE_RATE));
+    const attackGain = Math.min(1, index / (ATTACK_SEC * SAMPLE_RATE));
     loop[(startIndex + index) % loop.length] += current * attackGain;
     const next = feedback * current - decay * decay * previous;
     previous = current;
@@ -74,12 +74,9 @@ function synthesizeLoop(seed) {
 function applyFades(pcm) {
   const sampleCount = pcm.length / BYTES_PER_SAMPLE;
   const samples = new Int16Array(pcm.buffer, pcm.byteOffset, sampleCount);
-  const fadeOutCount = Math.min(
-    FADE_OUT_SECONDS * SAMPLE_RATE,
-    sampleCount / 4,
-  );
+  const fadeOutCount = Math.min(FADE_OUT_SEC * SAMPLE_RATE, sampleCount / 4);
   for (let index = 0; index < fadeOutCount; index += 1) {
-    samples[index] *= Math.min(1, index / (ATTACK_SECONDS * SAMPLE_RATE));
+    samples[index] *= Math.min(1, index / (ATTACK_SEC * SAMPLE_RATE));
     samples[sampleCount - 1 - index] *= index / fadeOutCount;
   }
 }
@@ -105,9 +102,9 @@ function encodeFormatChunk() {
 
 /** Returns a WAV file of `duration` seconds, followed by RIFF `tagChunks`. */
 function synthesizeWav({ seed, duration, tagChunks = [] }) {
-  if (!(duration > 0 && duration <= MAX_DURATION_SECONDS)) {
+  if (!(duration > 0 && duration <= MAX_DURATION_SEC)) {
     throw new RangeError(
-      `duration must be in (0, ${MAX_DURATION_SECONDS}] seconds, received ${duration}`,
+      `duration must be in (0, ${MAX_DURATION_SEC}] seconds, received ${duration}`,
     );
   }
   const byteCount = Math.round(duration * SAMPLE_RATE) * BYTES_PER_SAMPLE;
