@@ -1,3 +1,4 @@
+// iTunes writes decimal character references: `&#38;`, not `&amp;`.
 const escapeXml = text =>
   text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
 

@@ -1,3 +1,4 @@
+// .ci/run loads this module before `npm ci`, so it can require no package.
 const fs = require('node:fs');
 const path = require('node:path');
 

@@ -5,9 +5,9 @@ const path = require('node:path');
 const readline = require('node:readline');
 const { promisify, stripVTControlCharacters } = require('node:util');
 const { killProcessTree } = require('../../scripts/killProcessTree');
+const { PROJECT_DIRECTORY } = require('../../scripts/runCommand');
 const { PROJECT_ID } = require('./backendConfig');
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const LOG_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/firebase');
 
 /** Whether `firebase setup:emulators:storage` has run on this machine. */
