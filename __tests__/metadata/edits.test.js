@@ -139,6 +139,13 @@ describe('an album', () => {
     },
   );
 
+  it('stores a year that its files lack', async () => {
+    const duskId = findAlbum(app.store, 'Dusk').id;
+    await app.dispatch(editAlbum({ albumId: duskId, texts: { year: '1999' } }));
+
+    expect(app.readAlbum(duskId).year).toBe(1999);
+  });
+
   it('can lose a year only if its files have none', async () => {
     const duskId = findAlbum(app.store, 'Dusk').id;
     await app.dispatch(editAlbum({ albumId: duskId, texts: { year: '1999' } }));

@@ -282,4 +282,13 @@ describe('proposePairs', () => {
       ),
     ).toEqual(expectedPairs);
   });
+
+  it('pairs equal generic titles only when their durations agree', () => {
+    expect(
+      proposePairs(
+        createTracks({ 'Track 01': 100, 'Track 02': 200 }),
+        createTracks({ 'Track 01': 100, 'Track 02': 350 }),
+      ),
+    ).toEqual({ 'Track 01': 'Track 01' });
+  });
 });

@@ -79,6 +79,18 @@ it('finds the files of an export whose edited names this library lacks', async (
   ]);
 });
 
+it('finds the file of an exported track whose title alone was edited', async () => {
+  const sourceApp = await createApp();
+  await importText(sourceApp, formatSheet('Hallway,6'));
+  await sourceApp.store.dispatch(
+    editRow('tracks', 1, { overrideTitle: 'Hall' }),
+  );
+
+  const app = await createApp();
+  await importText(app, await saveExportText(sourceApp, 'track-ratings'));
+  expect(getRatings(app)).toEqual([null, 6, null]);
+});
+
 it('follows a join from the names of the joined album', async () => {
   const app = await createApp([
     ...createAlbumRecords(),

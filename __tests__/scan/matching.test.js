@@ -92,6 +92,17 @@ describe('the same song', () => {
     },
   );
 
+  it('keeps its rating under a new id and path when one duration is unknown', async () => {
+    const record = {
+      ...FIRST,
+      sourceId: '9',
+      path: 'a.flac',
+      duration: undefined,
+    };
+    expect(await getRatingsAfterScan([FIRST], [record])).toEqual([1]);
+    expect(await getRatingsAfterScan([record], [FIRST])).toEqual([1]);
+  });
+
   it('is missing, then playable, over scans of 3, 0 and 3 records', async () => {
     const { rateAllTracks, scanRecords, getTracks, getTables } =
       await createScanHarness(RECORDS);
