@@ -80,7 +80,7 @@ const hermesRules = {
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', 'plugin:react-hooks/recommended'],
   plugins: ['import'],
   env: { es2022: true },
   globals: {

@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The worklets plugin must be the last entry of `plugins`.
-  plugins: ['react-native-worklets/plugin'],
+  // The compiler must be the first entry of `plugins`, and worklets the last.
+  plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
 };

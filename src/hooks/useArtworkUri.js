@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { memoizeByIdentity } from '../utils/collections';
 import { useServices } from './useServices';
@@ -11,15 +11,15 @@ const getUriCache = memoizeByIdentity(() => new Map());
 /** Returns the image URI for `size` points: undefined while loading, null without artwork. */
 export function useArtworkUri(artworkUri, size) {
   const { mediaLibrary } = useServices();
-  const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
   // A failure is not cached, so the next mount retries.
-  const [failedKey, setFailedKey] = useState(null);
+  const [result, setResult] = useState(null);
   const uriCache = getUriCache(mediaLibrary);
   const pixelSize =
     PIXEL_SIZES.find(candidate => candidate >= size * PixelRatio.get()) ??
     PIXEL_SIZES.at(-1);
   const cacheKey = `${pixelSize} ${artworkUri}`;
-  const imageUri = artworkUri ? uriCache.get(cacheKey) : null;
+  const cachedUri = artworkUri ? uriCache.get(cacheKey) : null;
+  const imageUri = result?.cacheKey === cacheKey ? result.imageUri : cachedUri;
 
   useEffect(() => {
     if (imageUri === undefined) {
@@ -27,11 +27,11 @@ export function useArtworkUri(artworkUri, size) {
         .getArtworkUri(artworkUri, pixelSize)
         .then(resolvedUri => {
           uriCache.set(cacheKey, resolvedUri);
-          forceRender();
+          setResult({ cacheKey, imageUri: resolvedUri });
         })
-        .catch(() => setFailedKey(cacheKey));
+        .catch(() => setResult({ cacheKey, imageUri: null }));
     }
   }, [artworkUri, cacheKey, imageUri, mediaLibrary, pixelSize, uriCache]);
 
-  return imageUri === undefined && failedKey === cacheKey ? null : imageUri;
+  return imageUri;
 }
