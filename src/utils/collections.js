@@ -13,6 +13,12 @@ export function groupItems(items, getKey) {
   return itemsByKey;
 }
 
+/** Returns an object with the keys of `object` and the values `mapValue(value, key)`. */
+export const mapValues = (object, mapValue) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
+  );
+
 /** Caches `compute(object)` for as long as `object` is reachable. */
 export function memoizeByIdentity(compute) {
   const results = new WeakMap();

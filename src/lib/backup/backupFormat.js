@@ -4,8 +4,7 @@ import {
   BOOLEAN,
   COUNT,
   defineEnum,
-  defineReference,
-  ENTITY_REFERENCE,
+  ID,
   INTEGER,
   NAME,
   NOTE_BODY,
@@ -30,13 +29,13 @@ export const BACKUP_VERSION = 1;
 export const TABLE_FORMATS = {
   artists: {
     rowLabel: 'Artist',
-    required: { id: TEXT, name: NAME },
+    required: { id: ID, name: NAME },
     optional: { overrideName: NAME },
-    sparse: { joinedArtistId: defineReference('artists') },
+    sparse: { joinedArtistId: ID },
   },
   albums: {
     rowLabel: 'Album',
-    required: { id: TEXT, artistId: defineReference('artists'), title: NAME },
+    required: { id: ID, artistId: ID, title: NAME },
     optional: {
       sourceId: TEXT,
       year: INTEGER,
@@ -47,8 +46,8 @@ export const TABLE_FORMATS = {
       lastPlayedAt: TIME,
     },
     sparse: {
-      overrideArtistId: defineReference('artists'),
-      joinedAlbumId: defineReference('albums'),
+      overrideArtistId: ID,
+      joinedAlbumId: ID,
       joinedByScan: BOOLEAN,
       manualScoreCopied: BOOLEAN,
       manualScoreImported: BOOLEAN,
@@ -56,7 +55,7 @@ export const TABLE_FORMATS = {
   },
   tracks: {
     rowLabel: 'Track',
-    required: { id: TEXT, albumId: defineReference('albums'), title: NAME },
+    required: { id: ID, albumId: ID, title: NAME },
     optional: {
       sourceId: TEXT,
       disc: INTEGER,
@@ -72,24 +71,24 @@ export const TABLE_FORMATS = {
       missing: BOOLEAN,
     },
     sparse: {
-      artistId: defineReference('artists'),
+      artistId: ID,
       path: TEXT,
       lastSeenKey: TEXT,
-      overrideAlbumId: defineReference('albums'),
-      overrideArtistId: defineReference('artists'),
+      overrideAlbumId: ID,
+      overrideArtistId: ID,
       overrideNumber: INTEGER,
     },
   },
   notes: {
     rowLabel: 'Note',
-    required: { id: TEXT, body: NOTE_BODY, createdAt: TIME, updatedAt: TIME },
-    optional: { trackId: defineReference('tracks') },
-    sparse: { albumId: defineReference('albums') },
+    required: { id: ID, body: NOTE_BODY, createdAt: TIME, updatedAt: TIME },
+    optional: { trackId: ID },
+    sparse: { albumId: ID },
   },
   playlists: {
     rowLabel: 'Playlist',
     required: {
-      id: TEXT,
+      id: ID,
       name: NAME,
       type: defineEnum(['manual', 'smart']),
       createdAt: TIME,
@@ -100,26 +99,26 @@ export const TABLE_FORMATS = {
   playlistItems: {
     rowLabel: 'Playlist entry',
     required: {
-      playlistId: defineReference('playlists'),
-      trackId: defineReference('tracks'),
+      playlistId: ID,
+      trackId: ID,
       position: INTEGER,
     },
   },
   timelineEvents: {
     rowLabel: 'Timeline entry',
     required: {
-      id: TEXT,
+      id: ID,
       entity: defineEnum(['album', 'track']),
-      entityId: ENTITY_REFERENCE,
+      entityId: ID,
       kind: defineEnum(['rated', 'rerated', 'noted', 'overridden']),
       at: TIME,
     },
     optional: { oldValue: SCORE, newValue: SCORE },
-    sparse: { noteId: defineReference('notes'), undated: BOOLEAN },
+    sparse: { noteId: ID, undated: BOOLEAN },
   },
   playEvents: {
     rowLabel: 'Play',
-    required: { trackId: defineReference('tracks'), startedAt: TIME },
+    required: { trackId: ID, startedAt: TIME },
     optional: { completed: BOOLEAN },
   },
   scoringConfig: {

@@ -1,5 +1,6 @@
+import { getReferencesFrom, isDangling } from '../tables/references';
 import { ROW_DEFAULTS } from '../tables/schema';
-import { getRow, getRows } from '../tables/table';
+import { getRows } from '../tables/table';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -9,32 +10,30 @@ import {
 import { TIME } from './fieldTypes';
 import { mapTables } from './mapTables';
 
-// For Undo, rows of these tables outlive the note or playlist that they refer to.
-const DEPENDENT_TABLE_NAMES = ['playlistItems', 'timelineEvents'];
-
 /** Returns a function from a stored row to a file row, or to null for a row that is left out. */
 function createRowEncoder(tables, tableName) {
-  const isDependent = DEPENDENT_TABLE_NAMES.includes(tableName);
+  const weakReferences = getReferencesFrom(tableName).filter(
+    reference => reference.isWeak,
+  );
   const fields = getFields(tableName).map(field => ({
     name: field.name,
     omittedValue:
       field.presence === 'sparse'
         ? ROW_DEFAULTS[tableName][field.name]
         : undefined,
-    getTargetName: isDependent ? field.getTargetName : undefined,
-    encode: field.name === 'id' || field.getTargetName ? String : field.encode,
+    encode: field.encode,
   }));
 
   return row => {
+    if (weakReferences.some(reference => isDangling(tables, reference, row))) {
+      return null;
+    }
     const fileRow = {};
     for (let fieldIndex = 0; fieldIndex < fields.length; fieldIndex++) {
-      const { name, omittedValue, getTargetName, encode } = fields[fieldIndex];
+      const { name, omittedValue, encode } = fields[fieldIndex];
       const value = row[name];
       if (value === omittedValue) {
         continue;
-      }
-      if (getTargetName && getRow(tables[getTargetName(row)], value) === null) {
-        return null;
       }
       fileRow[name] = encode && value !== null ? encode(value) : value;
     }

@@ -1,6 +1,5 @@
-// A field type is `{ schema, encode?, decode?, getTargetName? }`. `schema` validates
-// a decoded value of the file, and its messages complete "It must be …".
-// `getTargetName(row)` names the table that a reference points to.
+// A field type is `{ schema, encode?, decode? }`. `schema` validates a decoded
+// value of the file, and its messages complete "It must be …".
 import * as v from 'valibot';
 import { formatInteger } from '../../utils/format';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RULE_COUNT } from '../limits';
@@ -78,12 +77,5 @@ export const RULES = {
   ),
 };
 
-export const defineReference = tableName => ({
-  ...TEXT,
-  getTargetName: () => tableName,
-});
-
-export const ENTITY_REFERENCE = {
-  ...TEXT,
-  getTargetName: event => (event.entity === 'album' ? 'albums' : 'tracks'),
-};
+/** A row's own id, or one of the `references` of its table definition. */
+export const ID = { ...TEXT, encode: String };

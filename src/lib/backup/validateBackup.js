@@ -3,6 +3,7 @@ import { formatInteger } from '../../utils/format';
 import { scaleProgress } from '../../utils/tasks';
 import { UserError } from '../errors';
 import { MAX_TRACK_COUNT } from '../limits';
+import { getReferencesFrom, getTargetId } from '../tables/references';
 import { ROW_FACTORIES } from '../tables/schema';
 import { getFields, TABLE_FORMATS } from './backupFormat';
 import { createRowError, quoteText } from './createRowError';
@@ -89,20 +90,20 @@ function createRowParser(tableName, indexesById) {
 
 /** Returns a mapper that replaces, in place, each reference with its target's index. */
 function createReferenceResolver(tableName, indexesByTable) {
-  const fields = getFields(tableName).filter(field => field.getTargetName);
+  const references = getReferencesFrom(tableName);
   return row => {
-    fields.forEach(({ name, getTargetName }) => {
-      if (row[name] === null) {
+    references.forEach(reference => {
+      const { field, targetName } = reference;
+      if (getTargetId(reference, row) === null) {
         return;
       }
-      const targetName = getTargetName(row);
-      const targetIndex = indexesByTable[targetName].get(row[name]);
+      const targetIndex = indexesByTable[targetName].get(row[field]);
       if (targetIndex === undefined) {
         const targetLabel = TABLE_FORMATS[targetName].rowLabel.toLowerCase();
-        const problem = `refers to ${targetLabel} ${quoteText(row[name])}, which is missing from the backup`;
+        const problem = `refers to ${targetLabel} ${quoteText(row[field])}, which is missing from the backup`;
         throw createRowError(tableName, row, row.id, problem);
       }
-      row[name] = targetIndex;
+      row[field] = targetIndex;
     });
     return row;
   };

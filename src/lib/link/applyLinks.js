@@ -7,6 +7,7 @@ import {
 } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
 import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
+import { moveDependentRows } from '../tables/references';
 import { getRow, getRows } from '../tables/table';
 import { mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
@@ -80,19 +81,6 @@ function replaceAlbumFiles(transaction, album, newAlbum) {
   joinAlbum(transaction, newAlbum.id, album.id, true);
 }
 
-function moveAlbumNotes({ tables, updateRow }, albumId, targetAlbumId) {
-  getRows(tables.notes, note => note.albumId === albumId).forEach(({ id }) =>
-    updateRow('notes', id, { albumId: targetAlbumId }),
-  );
-  getRows(
-    tables.timelineEvents,
-    ({ entity, entityId, kind }) =>
-      entityId === albumId && entity === 'album' && kind === 'noted',
-  ).forEach(({ id }) =>
-    updateRow('timelineEvents', id, { entityId: targetAlbumId }),
-  );
-}
-
 /**
  * If one of the two `albums` is now joined to the other, moves its notes and
  * override there. A scan may later reuse the joined row for other files.
@@ -116,7 +104,11 @@ function mergeAlbums(transaction, albums, manualScore, at) {
     manualScoreCopied: false,
     manualScoreImported: false,
   });
-  moveAlbumNotes(transaction, joinedAlbum.id, joinedAlbum.joinedAlbumId);
+  moveDependentRows(
+    transaction,
+    'albums',
+    new Map([[joinedAlbum.id, joinedAlbum.joinedAlbumId]]),
+  );
 }
 
 /**

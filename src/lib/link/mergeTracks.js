@@ -5,6 +5,7 @@ import { UserError } from '../errors';
 import { compareChronologically, isRatingEvent } from '../history/replay';
 import { getTrackTitle, NO_TRACK_OVERRIDES } from '../library/overrides';
 import { insertRatingEvent } from '../library/ratings';
+import { moveDependentRows } from '../tables/references';
 import { TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRows } from '../tables/table';
 import { mergeEdits, pickFields } from './mergeFields';
@@ -43,41 +44,11 @@ function mergeRows(transaction, { track, newTrack, rating }) {
   transaction.deleteRow('tracks', newTrack.id);
 }
 
-function moveRows(transaction, tableName, idsByNewId) {
-  getRows(transaction.tables[tableName], row =>
-    idsByNewId.has(row.trackId),
-  ).forEach(({ id, trackId }) =>
-    transaction.updateRow(tableName, id, { trackId: idsByNewId.get(trackId) }),
-  );
-}
-
-/** A playlist that holds both tracks keeps the entry of the missing one. */
-function deleteDuplicateItems(transaction, idsByNewId) {
-  const { playlistItems } = transaction.tables;
-  const trackIds = new Set(idsByNewId.values());
-  const entryKeys = new Set(
-    getRows(playlistItems, item => trackIds.has(item.trackId)).map(
-      item => `${item.playlistId} ${item.trackId}`,
-    ),
-  );
-  getRows(
-    playlistItems,
-    ({ playlistId, trackId }) =>
-      idsByNewId.has(trackId) &&
-      entryKeys.has(`${playlistId} ${idsByNewId.get(trackId)}`),
-  ).forEach(item => transaction.deleteRow('playlistItems', item.id));
-}
-
-/** Merges the two histories, and ends each with the rating that the track has now. */
-function mergeEvents(transaction, idsByNewId, at) {
-  const trackIds = new Set(Array.from(idsByNewId).flat());
+/** Ends each merged history with the rating that its track has now. */
+function closeRatingHistories(transaction, trackIds, at) {
   const events = getRows(
     transaction.tables.timelineEvents,
     event => event.entity === 'track' && trackIds.has(event.entityId),
-  ).map(({ id, entityId }) =>
-    transaction.updateRow('timelineEvents', id, {
-      entityId: idsByNewId.get(entityId) ?? entityId,
-    }),
   );
   groupItems(
     events.filter(isRatingEvent).sort(compareChronologically),
@@ -97,10 +68,7 @@ export function mergeTracks(transaction, links, at) {
     links.map(({ track, newTrack }) => [newTrack.id, track.id]),
   );
   links.forEach(link => mergeRows(transaction, link));
-  deleteDuplicateItems(transaction, idsByNewId);
-  ['notes', 'playEvents', 'playlistItems'].forEach(tableName =>
-    moveRows(transaction, tableName, idsByNewId),
-  );
-  mergeEvents(transaction, idsByNewId, at);
+  moveDependentRows(transaction, 'tracks', idsByNewId);
+  closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
   return idsByNewId;
 }

@@ -1,3 +1,4 @@
+import { mapValues } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { isJoinedByUser } from '../library/albumJoins';
 import { deriveFields } from '../library/deriveFields';
@@ -6,22 +7,15 @@ import {
   NO_ALBUM_OVERRIDES,
   NO_TRACK_OVERRIDES,
 } from '../library/overrides';
-import { forEachRow, getRows } from '../tables/table';
+import { collectReferencedIds } from '../tables/references';
+import { ROW_DEFAULTS, TABLE_DEFINITIONS } from '../tables/schema';
+import { getRows } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
 
 const UNEDITED_VALUES = {
   artists: { overrideName: null, joinedArtistId: null },
   albums: NO_ALBUM_OVERRIDES,
   tracks: NO_TRACK_OVERRIDES,
-};
-
-const UNRATED_VALUES = {
-  albums: {
-    manualScore: null,
-    manualScoreCopied: false,
-    manualScoreImported: false,
-  },
-  tracks: { rating: null, ratedAt: null },
 };
 
 const isEdited = (tableName, row) =>
@@ -46,54 +40,51 @@ export function countProtectedData(tables) {
   };
 }
 
-function resetProtectedFields(transaction, tableName) {
-  const defaults = {
-    ...UNEDITED_VALUES[tableName],
-    ...UNRATED_VALUES[tableName],
-  };
+function resetFields(transaction, tableName, fields) {
+  const defaults = Object.fromEntries(
+    fields.map(field => [field, ROW_DEFAULTS[tableName][field]]),
+  );
   return forEachInBatches(getRows(transaction.tables[tableName]), row =>
     transaction.updateRow(tableName, row.id, defaults),
   );
 }
 
-// An album or artist that only an edit referred to still holds the typed name.
-function deleteUnreferencedRows({ tables, deleteRow }) {
-  const albumIds = new Set();
-  const artistIds = new Set();
-  const deleteOtherRows = (tableName, ids) =>
-    getRows(tables[tableName], row => !ids.has(row.id)).forEach(row =>
-      deleteRow(tableName, row.id),
-    );
-
-  forEachRow(tables.tracks, track => {
-    albumIds.add(track.albumId);
-    artistIds.add(track.artistId);
-  });
-  getRows(tables.albums, album => album.joinedAlbumId !== null).forEach(album =>
-    albumIds.add(album.id).add(album.joinedAlbumId),
-  );
-  deleteOtherRows('albums', albumIds);
-  forEachRow(tables.albums, album => artistIds.add(album.artistId));
-  deleteOtherRows('artists', artistIds);
+function deleteUnreferencedRows({ tables, deleteRow }, tableName, isDeletable) {
+  const referencedIds = collectReferencedIds(tables, tableName);
+  getRows(tables[tableName], isDeletable)
+    .filter(row => !referencedIds.has(row.id))
+    .forEach(row => deleteRow(tableName, row.id));
 }
 
 /**
- * A task that returns `tables` without notes, ratings, overrides, timelines and
- * metadata edits. Tracks keep their ids, so plays and playlists stay valid.
+ * A task that returns `tables` after the `onWipe` of each definition. Tracks keep
+ * their ids, so plays and playlists stay valid.
  */
 export function* eraseProtectedData(tables) {
-  const transaction = createTransaction({
-    ...tables,
-    notes: [],
-    timelineEvents: [],
-  });
+  const transaction = createTransaction(
+    mapValues(TABLE_DEFINITIONS, ({ onWipe }, tableName) =>
+      onWipe?.deleteRows ? [] : tables[tableName],
+    ),
+  );
   getRows(tables.albums, isJoinedByUser).forEach(album =>
     transaction.updateRow('albums', album.id, { joinedAlbumId: null }),
   );
-  yield* scaleProgress(resetProtectedFields(transaction, 'artists'), 0, 0.05);
-  yield* scaleProgress(resetProtectedFields(transaction, 'albums'), 0.05, 0.1);
-  yield* scaleProgress(resetProtectedFields(transaction, 'tracks'), 0.1, 0.5);
-  deleteUnreferencedRows(transaction);
-  yield* scaleProgress(deriveFields(transaction, null), 0.5, 1);
+  for (const [tableName, { onWipe }] of Object.entries(TABLE_DEFINITIONS)) {
+    if (onWipe?.resetFields) {
+      yield* scaleProgress(
+        resetFields(transaction, tableName, onWipe.resetFields),
+        0,
+        0,
+      );
+    }
+  }
+  // An album or artist that only an edit referred to still holds the typed name.
+  deleteUnreferencedRows(
+    transaction,
+    'albums',
+    album => album.joinedAlbumId === null,
+  );
+  deleteUnreferencedRows(transaction, 'artists');
+  yield* deriveFields(transaction, null);
   return transaction.tables;
 }

@@ -1,0 +1,16 @@
+export const notes = {
+  // Exactly one of trackId and albumId is set.
+  createRow: () => ({
+    id: 0,
+    trackId: null,
+    albumId: null,
+    body: '',
+    createdAt: 0,
+    updatedAt: 0,
+  }),
+  references: [
+    { field: 'trackId', targetName: 'tracks', onMerge: 'move' },
+    { field: 'albumId', targetName: 'albums', onMerge: 'move' },
+  ],
+  onWipe: { deleteRows: true },
+};

@@ -1,0 +1,62 @@
+export const TRACK_KINDS = ['normal', 'interlude', 'hidden'];
+
+/** The fields of a track that describe its file. Only a scan or a link writes them. */
+export const TRACK_SOURCE_FIELDS = [
+  'sourceId',
+  'albumId',
+  'artistId',
+  'disc',
+  'number',
+  'title',
+  'durationSec',
+  'path',
+  'missing',
+  'lastSeenKey',
+];
+
+export const tracks = {
+  createRow: () => ({
+    id: 0,
+    sourceId: '',
+    albumId: null,
+    // null when the track's artist is its album's artist.
+    artistId: null,
+    disc: 1,
+    number: 0,
+    title: '',
+    durationSec: 0,
+    path: null,
+    missing: false,
+    // While missing: the match key of the artist and album that the file last had.
+    lastSeenKey: null,
+    overrideAlbumId: null,
+    overrideArtistId: null,
+    overrideNumber: null,
+    overrideTitle: null,
+    kind: 'normal',
+    excluded: false,
+    rating: null,
+    ratedAt: null,
+    playCount: 0,
+    lastPlayedAt: null,
+    sortKey: '',
+  }),
+  derivedFields: ['sortKey'],
+  references: [
+    { field: 'albumId', targetName: 'albums' },
+    { field: 'artistId', targetName: 'artists' },
+    { field: 'overrideAlbumId', targetName: 'albums' },
+    { field: 'overrideArtistId', targetName: 'artists' },
+  ],
+  onWipe: {
+    resetFields: [
+      'overrideAlbumId',
+      'overrideArtistId',
+      'overrideNumber',
+      'overrideTitle',
+      'kind',
+      'rating',
+      'ratedAt',
+    ],
+  },
+};
