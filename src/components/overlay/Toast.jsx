@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
@@ -34,6 +38,15 @@ function useToastPosition(isSheetOpen, isPlayerOpen) {
     : { bottom };
 }
 
+// Reanimated's `entering` crashes Android when its view unmounts mid-animation.
+function useFadeInStyle() {
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: durations.fade }));
+  }, [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}
+
 export function Toast({
   message,
   action,
@@ -43,6 +56,7 @@ export function Toast({
 }) {
   const { colors, scheme } = useTheme();
   const position = useToastPosition(isSheetOpen, isPlayerOpen);
+  const fadeStyle = useFadeInStyle();
 
   useAnnouncement(message);
   useEffect(() => {
@@ -62,13 +76,13 @@ export function Toast({
     <View style={[styles.frame, position]}>
       <Animated.View
         role="status"
-        entering={FadeIn.duration(durations.fade)}
         style={[
           styles.toast,
           {
             backgroundColor: colors.textPrimary,
             borderColor: colors.textSecondary,
           },
+          fadeStyle,
         ]}
       >
         <ThemeProvider scheme={scheme === 'dark' ? 'light' : 'dark'}>
