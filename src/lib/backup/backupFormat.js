@@ -72,6 +72,7 @@ export const TABLE_FORMATS = {
     },
     sparse: {
       artistId: ID,
+      durationMs: COUNT,
       path: TEXT,
       lastSeenKey: TEXT,
       overrideAlbumId: ID,

@@ -99,6 +99,7 @@ function createFile(record, sourceId, path, tags) {
     hasNumberTag || path === null
       ? taggedPosition
       : parseFileNamePosition(getFileStem(path));
+  const durationSec = parseDuration(record.duration);
   return {
     sourceId,
     path,
@@ -109,7 +110,8 @@ function createFile(record, sourceId, path, tags) {
     disc: getDisc(tags, position),
     number: position.number,
     hasNumberTag,
-    durationSec: parseDuration(record.duration),
+    durationSec,
+    durationMs: durationSec && Math.round(record.duration * 1000),
     artworkUri: getString(record.artworkUri),
     tags,
     // Grouping settles the remaining fields.

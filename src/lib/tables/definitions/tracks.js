@@ -9,6 +9,7 @@ export const TRACK_SOURCE_FIELDS = [
   'number',
   'title',
   'durationSec',
+  'durationMs',
   'path',
   'missing',
   'lastSeenKey',
@@ -25,6 +26,8 @@ export const tracks = {
     number: 0,
     title: '',
     durationSec: 0,
+    // 0 until a scan has seen the file: format 1 did not store it.
+    durationMs: 0,
     path: null,
     missing: false,
     // While missing: the match key of the artist and album that the file last had.
