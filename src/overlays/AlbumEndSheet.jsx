@@ -19,8 +19,8 @@ import { playAlbum } from '../store/playback/thunks';
 import { preferencesChanged } from '../store/preferences/preferencesSlice';
 import { sizes } from '../theme/tokens';
 import {
+  describeRatedCount,
   formatAlbumScore,
-  formatRatedCount,
   joinDetails,
 } from '../utils/format';
 
@@ -37,7 +37,7 @@ function AlbumSummary({ album }) {
         <Heading numberOfLines={2}>{album.title}</Heading>
         <Caption>
           {joinDetails(
-            `${formatRatedCount(album)} rated`,
+            describeRatedCount(album),
             album.isOverridden && 'overridden',
           )}
         </Caption>

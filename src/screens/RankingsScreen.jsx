@@ -8,6 +8,7 @@ import { Chip } from '../components/ui/Chip';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Spinner } from '../components/ui/Spinner';
 import { Label } from '../components/ui/Text';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { TODAY } from '../lib/rankings/dateOptions';
 import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';
 import { LOCKED } from '../store/lock/guards';
@@ -51,11 +52,8 @@ export function RankingsScreen({ navigation }) {
   const [entity, setEntity] = useState('album');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [asOf, setAsOf] = useState(TODAY);
-  const { rows, currentRows, progress } = useRanking(
-    entity,
-    filters,
-    asOf.time,
-  );
+  const asOfTime = asOf.getTime(useCurrentTime('day'));
+  const { rows, currentRows, progress } = useRanking(entity, filters, asOfTime);
   if (currentRows === LOCKED || rows === LOCKED) {
     return (
       <TabScreen>
@@ -87,7 +85,7 @@ export function RankingsScreen({ navigation }) {
       </View>
       {isPast && rows?.length > 0 && (
         <View style={styles.columnLabels}>
-          <Label>{`As of ${formatDate(asOf.time)}`}</Label>
+          <Label>{`As of ${formatDate(asOfTime)}`}</Label>
           <Label>Moved since</Label>
         </View>
       )}

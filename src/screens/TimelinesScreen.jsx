@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-import { useCallback, useMemo, useReducer, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
@@ -7,9 +6,8 @@ import { PageTitle, TabScreen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Spinner } from '../components/ui/Spinner';
-import { useAppStateChange } from '../hooks/useAppStateChange';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import { useServices } from '../hooks/useServices';
 import { LOCKED } from '../store/lock/guards';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import {
@@ -62,7 +60,6 @@ function renderTimelineItem(
 }
 
 export function TimelinesScreen({ navigation }) {
-  const { clock } = useServices();
   const [entity, setEntity] = useState('album');
   const [entryCount, setEntryCount] = useState(TIMELINE_PAGE_SIZE);
   const isHydrated = useFocusedSelector(selectIsHydrated);
@@ -76,10 +73,7 @@ export function TimelinesScreen({ navigation }) {
     () => insertDayHeadings(timeline.entries ?? []),
     [timeline],
   );
-  // "Today" can be another day when the app returns to the foreground.
-  const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
-  useAppStateChange(forceRender);
-  const todayStart = dayjs(clock.getTime()).startOf('day').valueOf();
+  const todayStart = useCurrentTime('day');
   const renderItem = useCallback(
     ({ item }) => renderTimelineItem(item, todayStart),
     [todayStart],

@@ -55,3 +55,9 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 /** "7 of 12": rated tracks among those not excluded. */
 export const formatRatedCount = album =>
   `${album.ratedTrackCount} of ${album.includedTrackCount}`;
+
+/** "7 of 12 rated", or that no track counts. */
+export const describeRatedCount = album =>
+  album.includedTrackCount === 0
+    ? 'No tracks to rate'
+    : `${formatRatedCount(album)} rated`;

@@ -14,12 +14,14 @@ import {
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Artwork } from './Artwork';
+import { OverrideMark } from './OverrideMark';
 
 function Tile({
   title,
   detail,
   scoreText,
   countText,
+  isOverridden = false,
   isMissing,
   onPress,
   ...artworkProps
@@ -47,9 +49,12 @@ function Tile({
         )}
         {countText && <Caption>{countText}</Caption>}
       </View>
-      <Caption numberOfLines={1}>
-        {joinDetails(isMissing && 'Missing', detail)}
-      </Caption>
+      <View style={styles.detailRow}>
+        <Caption numberOfLines={1} style={styles.title}>
+          {joinDetails(isMissing && 'Missing', detail)}
+        </Caption>
+        {isOverridden && <OverrideMark />}
+      </View>
     </Touchable>
   );
 }
@@ -72,6 +77,7 @@ export const AlbumTile = memo(function AlbumTile({
         detail={album.artistName}
         scoreText={!hasCount && album.score !== null && formatAlbumScore(album)}
         countText={hasCount && formatRatedCount(album)}
+        isOverridden={!hasCount && album.isOverridden}
         isMissing={album.missing}
         onPress={() => navigation.navigate('Album', { albumId: id })}
       />
@@ -109,5 +115,6 @@ const styles = StyleSheet.create({
     gap: 8,
     marginTop: 7,
   },
+  detailRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   title: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getNoteError } from '../../lib/limits';
 import { LOCKED } from '../../store/lock/guards';
 import {
@@ -37,10 +37,10 @@ function describeDraft({ body, savedBody }, note, hasWriteError) {
 }
 
 function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
-  const { clock } = useServices();
+  const todayStart = useCurrentTime('day');
   const hasWriteError = useSelector(selectHasWriteError);
   const isFromToday = ({ createdAt }) =>
-    dayjs(createdAt).isSame(clock.getTime(), 'day');
+    dayjs(createdAt).isSame(todayStart, 'day');
   const draft = useNoteDraft({
     owner,
     initialNote:

@@ -1,25 +1,31 @@
+// A date option is `{ label, getTime(currentTime) }`; today's time is null.
 import dayjs from 'dayjs';
 
-export const TODAY = { label: 'Today', time: null };
+export const TODAY = { label: 'Today', getTime: () => null };
 
-/** The `{ label, time }` of each date that a ranking can be shown for. */
+const createRelativeOption = unit => ({
+  label: `A ${unit} ago`,
+  getTime: currentTime =>
+    dayjs(currentTime).subtract(1, unit).endOf('day').valueOf(),
+});
+
+/** The options for each date that a ranking can be shown for. */
 export function createDateOptions(time, earliestEventTime) {
   const today = dayjs(time);
   const yearCount = Math.max(
     1,
     today.year() - dayjs(Math.min(time, earliestEventTime)).year(),
   );
-  const createOption = (label, date) => ({
-    label,
-    time: date.endOf('day').valueOf(),
-  });
   return [
     TODAY,
-    createOption('A month ago', today.subtract(1, 'month')),
-    createOption('A year ago', today.subtract(1, 'year')),
+    createRelativeOption('month'),
+    createRelativeOption('year'),
     ...Array.from({ length: yearCount }, (_item, index) => {
       const yearEnd = today.subtract(index + 1, 'year').endOf('year');
-      return createOption(`End of ${yearEnd.year()}`, yearEnd);
+      return {
+        label: `End of ${yearEnd.year()}`,
+        getTime: () => yearEnd.valueOf(),
+      };
     }),
   ];
 }

@@ -11,8 +11,8 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
 import {
+  describeRatedCount,
   formatAlbumScore,
-  formatRatedCount,
   joinDetails,
 } from '../../utils/format';
 import { ImportedScoreOffer } from './ImportedScoreOffer';
@@ -61,7 +61,7 @@ export function AlbumHeader({ album }) {
         {album.isOverridden ? (
           <Badge label="overridden" />
         ) : (
-          <Label>{`${formatRatedCount(album)} rated`}</Label>
+          <Label>{describeRatedCount(album)}</Label>
         )}
       </View>
       <ScoredTitle

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { StepChart } from '../../components/charts/StepChart';
 import { Caption, Heading } from '../../components/ui/Text';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { useServices } from '../../hooks/useServices';
 import {
   selectPlayThroughCount,
   selectScoreHistory,
@@ -55,7 +55,7 @@ const describePlayThroughs = count =>
   `played through ${count === 1 ? 'once' : `${formatInteger(count)} times`}`;
 
 export function AlbumHistory({ albumId }) {
-  const currentTime = useServices().clock.getTime();
+  const currentTime = useCurrentTime('day');
   const points = useFocusedSelector(
     useCallback(
       state =>

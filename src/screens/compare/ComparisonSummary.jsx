@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScoreBar } from '../../components/charts/ScoreBar';
 import { Artwork } from '../../components/library/Artwork';
+import { OverrideMark } from '../../components/library/OverrideMark';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -36,7 +37,7 @@ function BestAlbum({ artist, size }) {
   const scoreText = formatAlbumScore(album);
   return (
     <Touchable
-      aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}`}
+      aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}${album.isOverridden ? ', overridden' : ''}`}
       onPress={() => navigation.navigate('Album', { albumId: album.id })}
       style={styles.fill}
     >
@@ -50,6 +51,7 @@ function BestAlbum({ artist, size }) {
         {album.title}
       </Text>
       <Text variant="rowValue">{scoreText}</Text>
+      {album.isOverridden && <OverrideMark />}
     </Touchable>
   );
 }

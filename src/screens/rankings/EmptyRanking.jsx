@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 
+/** `isPast` means that the date is the cause: today the same filters have matches. */
 export function EmptyRanking({
   entity,
   isFiltered,
@@ -11,7 +12,7 @@ export function EmptyRanking({
 }) {
   const navigation = useNavigation();
   const noun = entity === 'album' ? 'albums' : 'songs';
-  if (isFiltered) {
+  if (isFiltered && !isPast) {
     return (
       <EmptyState
         icon="filter"
@@ -27,7 +28,7 @@ export function EmptyRanking({
       <EmptyState
         icon="clock"
         title="Nothing rated by then"
-        message="Your ratings start later. Choose a more recent date."
+        message={`${isFiltered ? `The ${noun} that fit these filters were rated` : 'Your ratings start'} later. Choose a more recent date.`}
       >
         <Button label="Back to today" onPress={onShowToday} />
       </EmptyState>

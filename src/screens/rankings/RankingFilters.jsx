@@ -2,13 +2,13 @@ import { useStore, useSelector } from 'react-redux';
 import { ArtistPickerSheet } from '../../components/library/ArtistPickerSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Chip, ChipBar } from '../../components/ui/Chip';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { createDateOptions, TODAY } from '../../lib/rankings/dateOptions';
 import { selectEarliestEventTime } from '../../store/history/selectors';
 import { selectArtist } from '../../store/library/entitySelectors';
 import { formatYears, YearPickerSheet } from './YearPickerSheet';
 
-/** `asOf` is the `{ label, time }` of the ranking's date. */
+/** `asOf` is the ranking's date option. */
 export function RankingFilters({
   entity,
   filters,
@@ -17,7 +17,7 @@ export function RankingFilters({
   onAsOfChange,
 }) {
   const store = useStore();
-  const { clock } = useServices();
+  const todayStart = useCurrentTime('day');
   const { openSheet, showMenu } = useOverlay();
   const artist = useSelector(state => selectArtist(state, filters.artistId));
 
@@ -33,7 +33,7 @@ export function RankingFilters({
       title: 'Rankings as of',
       selectedValue: asOf.label,
       options: createDateOptions(
-        clock.getTime(),
+        todayStart,
         selectEarliestEventTime(store.getState()),
       ).map(option => ({
         label: option.label,
