@@ -60,7 +60,8 @@ it('refuses an oversized file', () =>
 const RULE = { field: 'rating', op: 'gte', value: '8' };
 
 it.each([
-  ['from a newer version', 'version', 2],
+  ['from a newer version', 'version', 3],
+  ['no valid version number', 'version', 0],
   ['no valid version number', 'version', '1'],
   ['no valid date', 'createdAt', '2/11/2026'],
   ['“artists” table is missing', 'tables', null],

@@ -19,7 +19,6 @@ import {
 } from './fieldTypes';
 
 export const BACKUP_FORMAT = 'verso-backup';
-export const BACKUP_VERSION = 1;
 
 /**
  * The rows of a backup file, as docs/backup.md describes them. A file must hold

@@ -1,14 +1,10 @@
 import { getReferencesFrom, isDangling } from '../tables/references';
 import { ROW_DEFAULTS } from '../tables/schema';
 import { getRows } from '../tables/table';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  getFields,
-  TABLE_FORMATS,
-} from './backupFormat';
+import { BACKUP_FORMAT, getFields, TABLE_FORMATS } from './backupFormat';
 import { TIME } from './fieldTypes';
 import { mapTables } from './mapTables';
+import { BACKUP_VERSION } from './migrations';
 
 /** Returns a function from a stored row to a file row, or to null for a row that is left out. */
 function createRowEncoder(tables, tableName) {

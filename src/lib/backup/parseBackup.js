@@ -1,6 +1,7 @@
 import { UserError } from '../errors';
 import { assertFileSize } from '../limits';
-import { BACKUP_FORMAT, BACKUP_VERSION } from './backupFormat';
+import { BACKUP_FORMAT } from './backupFormat';
+import { BACKUP_VERSION } from './migrations';
 
 const FOREIGN_FILE_MESSAGE = 'This file isn’t a Verso backup.';
 
@@ -28,7 +29,11 @@ export function parseBackup(text) {
   if (backup?.format !== BACKUP_FORMAT) {
     throw new UserError(FOREIGN_FILE_MESSAGE);
   }
-  if (backup.version !== BACKUP_VERSION) {
+  if (
+    !Number.isInteger(backup.version) ||
+    backup.version < 1 ||
+    backup.version > BACKUP_VERSION
+  ) {
     throw new UserError(
       typeof backup.version === 'number' && backup.version > BACKUP_VERSION
         ? 'This backup is from a newer version of Verso. Update the app to restore it.'

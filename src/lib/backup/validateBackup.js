@@ -9,13 +9,18 @@ import { getFields, TABLE_FORMATS } from './backupFormat';
 import { createRowError, quoteText } from './createRowError';
 import { TIME } from './fieldTypes';
 import { mapTables } from './mapTables';
+import { getRowConverters, isTableRequired } from './migrations';
 
 // Joins are resolved by recursion, so a longer chain could overflow the stack.
 const MAX_JOIN_DEPTH = 500;
 
 function getFileRows(backup, tableName) {
   const value = backup.tables?.[tableName];
-  const rows = TABLE_FORMATS[tableName].isSingleRow && value ? [value] : value;
+  const { isSingleRow } = TABLE_FORMATS[tableName];
+  if (value === undefined && !isTableRequired(backup.version, tableName)) {
+    return isSingleRow ? [{}] : [];
+  }
+  const rows = isSingleRow && value ? [value] : value;
   if (!Array.isArray(rows)) {
     throw new UserError(
       `This backup is incomplete: its “${tableName}” table is missing.`,
@@ -45,7 +50,8 @@ function describeInvalidValue({ name, schema, decode }, fileValue) {
  * Returns a mapper from a file row to a validated row. It checks field by field, because
  * most values are absent or repeat the previous row's, and `v.object` would check them all.
  */
-function createRowParser(tableName, indexesById) {
+function createRowParser(tableName, fileVersion, indexesById) {
+  const converters = getRowConverters(fileVersion, tableName);
   const createRow = ROW_FACTORIES[tableName];
   const fields = getFields(tableName);
   const names = fields.map(field => field.name);
@@ -57,6 +63,9 @@ function createRowParser(tableName, indexesById) {
   return (fileRow, rowIndex) => {
     if (typeof fileRow !== 'object' || fileRow === null) {
       throw createRowError(tableName, fileRow, rowIndex, 'is damaged');
+    }
+    for (let index = 0; index < converters.length; index++) {
+      fileRow = converters[index](fileRow);
     }
     const row = createRow();
     for (let index = 0; index < names.length; index++) {
@@ -152,7 +161,7 @@ export function* validateBackup(backup) {
 
   const parsedRowsByTable = yield* scaleProgress(
     mapTables(fileRowsByTable, tableName =>
-      createRowParser(tableName, indexesByTable[tableName]),
+      createRowParser(tableName, backup.version, indexesByTable[tableName]),
     ),
     0,
     0.85,
