@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { memoizeByIdentity } from '../utils/collections';
 import { useServices } from './useServices';
@@ -10,6 +10,8 @@ const getUriCache = memoizeByIdentity(() => new Map());
 
 /** Returns the image URI for `size` points: undefined while loading, null without artwork. */
 export function useArtworkUri(artworkUri, size) {
+  // Each render must read the mutable cache.
+  'use no memo';
   const { mediaLibrary } = useServices();
   // A failure is not cached, so the next mount retries.
   const [result, setResult] = useState(null);
@@ -22,15 +24,25 @@ export function useArtworkUri(artworkUri, size) {
   const imageUri = result?.cacheKey === cacheKey ? result.imageUri : cachedUri;
 
   useEffect(() => {
-    if (imageUri === undefined) {
-      mediaLibrary
-        .getArtworkUri(artworkUri, pixelSize)
-        .then(resolvedUri => {
-          uriCache.set(cacheKey, resolvedUri);
-          setResult({ cacheKey, imageUri: resolvedUri });
-        })
-        .catch(() => setResult({ cacheKey, imageUri: null }));
+    if (imageUri !== undefined) {
+      return undefined;
     }
+    // A recycled row can request another cover before this one resolves.
+    let isCurrent = true;
+    // Transitions batch the covers of one list into one commit.
+    const publishUri = uri =>
+      isCurrent &&
+      startTransition(() => setResult({ cacheKey, imageUri: uri }));
+    mediaLibrary.getArtworkUri(artworkUri, pixelSize).then(
+      resolvedUri => {
+        uriCache.set(cacheKey, resolvedUri);
+        publishUri(resolvedUri);
+      },
+      () => publishUri(null),
+    );
+    return () => {
+      isCurrent = false;
+    };
   }, [artworkUri, cacheKey, imageUri, mediaLibrary, pixelSize, uriCache]);
 
   return imageUri;

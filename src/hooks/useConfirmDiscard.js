@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useOverlay } from '../components/overlay/OverlayContext';
+import { useOverlay } from './useOverlay';
 
 /** While `hasChanges` is true, leaving the screen needs confirmation. */
 export function useConfirmDiscard(hasChanges, message) {

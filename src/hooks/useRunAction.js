@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useOverlay } from '../components/overlay/OverlayContext';
 import { getUserMessage } from '../lib/errors';
 import {
   assertTablesGeneration,
   selectTablesGeneration,
 } from '../store/storage/storageSlice';
+import { useOverlay } from './useOverlay';
 
 /**
  * Returns a `dispatch` for user actions that resolves to `{ isSuccess, result }`

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageScrollView } from '../components/nav/PageScroll';
@@ -37,6 +37,27 @@ const ORDER_OPTIONS = SMART_ORDERS.map(value => ({
 
 const getFormValues = ({ name, rules, order }) => ({ name, rules, order });
 
+function NameField({ control }) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
+    control,
+    name: 'name',
+    rules: { validate: name => getNameError(name) ?? true },
+  });
+  return (
+    <TextField
+      ref={ref}
+      label="Name"
+      enterKeyHint="done"
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+    />
+  );
+}
+
 /** Edits the smart playlist `playlistId`, or creates one from an optional `template`. */
 export function SmartPlaylistEditorScreen({ navigation, route }) {
   const { playlistId = null, template = BLANK_TEMPLATE } = route.params ?? {};
@@ -44,14 +65,10 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
   const playlist = useSelector(state => selectPlaylist(state, playlistId));
   const [savedId, setSavedId] = useState(null);
 
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm({
     defaultValues: getFormValues(playlist ?? template),
   });
-  const { field: name } = useController({
-    control,
-    name: 'name',
-    rules: { validate: value => getNameError(value) ?? true },
-  });
+  const { isDirty, isSubmitting } = useFormState({ control });
   const { field: rules } = useController({
     control,
     name: 'rules',
@@ -60,7 +77,7 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
   const { field: order } = useController({ control, name: 'order' });
 
   useConfirmDiscard(
-    formState.isDirty && savedId === null,
+    isDirty && savedId === null,
     'Your changes to this playlist haven’t been saved.',
   );
 
@@ -81,14 +98,7 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
     <DetailScreen title="Smart playlist">
       <PageScrollView contentStyle={styles.content}>
         <PageTitle title="Smart playlist" />
-        <TextField
-          ref={name.ref}
-          label="Name"
-          enterKeyHint="done"
-          value={name.value}
-          error={formState.errors.name?.message}
-          onChangeText={name.onChange}
-        />
+        <NameField control={control} />
         <RuleList rules={rules.value} onChange={rules.onChange} />
         <ChipField
           label="Order by"
@@ -100,7 +110,7 @@ export function SmartPlaylistEditorScreen({ navigation, route }) {
       <SaveBar
         rules={rules.value}
         order={order.value}
-        isSaving={formState.isSubmitting || savedId !== null}
+        isSaving={isSubmitting || savedId !== null}
         onSave={handleSave}
       />
     </DetailScreen>

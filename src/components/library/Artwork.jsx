@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkUri } from '../../hooks/useArtworkUri';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -9,17 +9,19 @@ import { Text } from '../ui/Text';
 
 const MAX_THUMBNAIL_SIZE = 120;
 
+const getDefaultRadius = size =>
+  size > MAX_THUMBNAIL_SIZE ? radii.artwork : radii.thumbnail;
+
 /** A square cover, or a grey tile with the initials of `title`. */
 export function Artwork({
   artworkUri,
   title,
   size,
-  radius = size > MAX_THUMBNAIL_SIZE ? radii.artwork : radii.thumbnail,
+  radius,
   isMissing = false,
 }) {
   const imageUri = useArtworkUri(artworkUri, size);
   const [failedUri, setFailedUri] = useState(null);
-  const handleError = useCallback(() => setFailedUri(imageUri), [imageUri]);
   const hasNoImage = imageUri === null || imageUri === failedUri;
   const { colors } = useTheme();
   return (
@@ -31,7 +33,7 @@ export function Artwork({
         {
           width: size,
           height: size,
-          borderRadius: radius,
+          borderRadius: radius ?? getDefaultRadius(size),
           backgroundColor: colors.border,
         },
       ]}
@@ -51,7 +53,7 @@ export function Artwork({
           source={{ uri: imageUri }}
           fadeDuration={0}
           accessibilityIgnoresInvertColors
-          onError={handleError}
+          onError={() => setFailedUri(imageUri)}
           style={[StyleSheet.absoluteFill, isMissing && styles.missing]}
         />
       )}

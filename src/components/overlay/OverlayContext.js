@@ -1,9 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
-export const OverlayContext = createContext(null);
-
-/** Returns the functions that `OverlayProvider` documents. Its identity is stable. */
-export const useOverlay = () => useContext(OverlayContext);
+export { OverlayContext, useOverlay } from '../../hooks/useOverlay';
 
 /** `{ isOpen, onClose }` of the sheet being rendered. */
 export const SheetContext = createContext(null);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
@@ -21,19 +21,19 @@ export function useAlbumEndSheet() {
   );
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isAppActive, setIsAppActive] = useState(true);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isSheetOpenRef = useRef(false);
   useAppStateChange(setIsAppActive);
 
   const showSheet = useEffectEvent(async () => {
-    setIsSheetOpen(true);
+    isSheetOpenRef.current = true;
     await openSheet(AlbumEndSheet, { albumId });
     dispatch(albumEndAcknowledged());
-    setIsSheetOpen(false);
+    isSheetOpenRef.current = false;
   });
   const isDeferred = isInputActive || isKeyboardVisible || !isAppActive;
-  const isDue = albumId !== null && !isDeferred && !isSheetOpen;
+  const isDue = albumId !== null && !isDeferred;
   useEffect(() => {
-    if (isDue) {
+    if (isDue && !isSheetOpenRef.current) {
       showSheet();
     }
   }, [isDue]);

@@ -33,7 +33,7 @@ export function DeleteAccountSheet({ onClose }) {
           control={form.control}
           enterKeyHint="done"
         />
-        <FormError errors={form.formState.errors} />
+        <FormError control={form.control} />
       </View>
       <SheetActions>
         <Button

@@ -64,7 +64,7 @@ export function SignInForm({ canCreateAccount = true }) {
         isNew={mode.value === 'create'}
         onSubmitEditing={() => submitLogin()}
       />
-      <FormError errors={form.formState.errors} />
+      <FormError control={form.control} />
       {resetEmail !== null && (
         <Notice
           role="status"

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { CloudErrorCode } from '../../api/CloudError';
 import { ErrorText, TextField } from '../../components/ui/TextField';
 import { CLOUD_ERROR_MESSAGES } from '../../store/account/cloudErrorMessages';
@@ -15,17 +15,20 @@ const EMAIL_RULES = {
 };
 
 function LoginField({ control, name, rules, ...fieldProps }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, value, onBlur, onChange },
+    fieldState,
+  } = useController({ control, name, rules });
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
       {...fieldProps}
-      ref={field.ref}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={fieldState.error?.message}
-      onBlur={field.onBlur}
-      onChangeText={field.onChange}
+      onBlur={onBlur}
+      onChangeText={onChange}
     />
   );
 }
@@ -66,6 +69,8 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
   );
 }
 
-export function FormError({ errors }) {
-  return Boolean(errors.root) && <ErrorText>{errors.root.message}</ErrorText>;
+export function FormError({ control }) {
+  // `errors` is mutated in place, so it cannot be a prop of a memoised element.
+  const message = useFormState({ control }).errors.root?.message;
+  return Boolean(message) && <ErrorText>{message}</ErrorText>;
 }

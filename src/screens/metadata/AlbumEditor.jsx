@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageList } from '../../components/nav/PageScroll';
@@ -81,7 +82,7 @@ export function AlbumEditor({ albumId, metadata }) {
     createEditAction: edit => editAlbum({ albumId, ...edit }),
     revertAction: revertAlbum(albumId),
   });
-  const { dirtyFields } = editor.form.formState;
+  const { dirtyFields } = useFormState({ control: editor.form.control });
 
   const header = (
     <>

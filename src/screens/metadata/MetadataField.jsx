@@ -27,7 +27,10 @@ export function MetadataField({
   ...fieldProps
 }) {
   const originalText = metadata.originals[name];
-  const { field, fieldState } = useController({
+  const {
+    field: { ref, value, onBlur, onChange },
+    fieldState,
+  } = useController({
     control: form.control,
     name,
     rules: {
@@ -45,14 +48,14 @@ export function MetadataField({
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={() => nextName && form.setFocus(nextName)}
       {...fieldProps}
-      ref={field.ref}
-      value={field.value}
-      hint={[formatOriginalHint(name, field.value, originalText), hint]
+      ref={ref}
+      value={value}
+      hint={[formatOriginalHint(name, value, originalText), hint]
         .filter(Boolean)
         .join('\n')}
       error={fieldState.error?.message}
-      onBlur={field.onBlur}
-      onChangeText={field.onChange}
+      onBlur={onBlur}
+      onChangeText={onChange}
     />
   );
 }

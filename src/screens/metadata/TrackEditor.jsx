@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageScrollView } from '../../components/nav/PageScroll';
@@ -40,7 +40,7 @@ export function TrackEditor({ trackId, metadata }) {
     createEditAction: edit => editTrack({ trackId, ...edit }),
     revertAction: revertTrack(trackId),
   });
-  const { dirtyFields } = editor.form.formState;
+  const { dirtyFields } = useFormState({ control: editor.form.control });
 
   return (
     <DetailScreen title="Edit track" toolbar={<SaveButton editor={editor} />}>

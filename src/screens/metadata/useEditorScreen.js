@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { JoinSheet } from './JoinSheet';
@@ -23,7 +24,7 @@ export function useEditorScreen({
     onSaved: () => setResultMessage('Changes saved'),
   });
   const { form, runEdit } = metadataForm;
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control: form.control });
   const isOpen = resultMessage === null;
 
   useConfirmDiscard(isDirty && isOpen, 'Your edits haven’t been saved.');

@@ -86,6 +86,9 @@ export const SearchResults = memo(function SearchResults({
   const listRef = useRef(null);
   const [expandedLimit, setExpandedLimit] = useState(FIRST_PAGE_ROW_COUNT);
   const isExpanded = expandedGroup !== null;
+  if (!isExpanded && expandedLimit !== FIRST_PAGE_ROW_COUNT) {
+    setExpandedLimit(FIRST_PAGE_ROW_COUNT);
+  }
   const results = useSelector(state =>
     selectSearchResults(
       state,
@@ -102,7 +105,6 @@ export const SearchResults = memo(function SearchResults({
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setExpandedLimit(FIRST_PAGE_ROW_COUNT);
   }, [expandedGroup, query]);
 
   function handleEndReached() {
