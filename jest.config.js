@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   'standard-navigation',
+  '@exodus/bytes',
   '@gorhom',
   '@shopify/flash-list',
   '@reduxjs',

@@ -1,18 +1,4 @@
-function createPickedFile({ name, text, byteCount }) {
-  let isRead = false;
-
-  return {
-    name,
-    byteCount: byteCount ?? new TextEncoder().encode(text).length,
-    async readText() {
-      if (isRead) {
-        throw new Error(`readText was already called for '${name}'`);
-      }
-      isRead = true;
-      return text;
-    },
-  };
-}
+import { createFakeFile } from './createFakeFile';
 
 /**
  * Implements the `fileSystem` service in memory. `privateFiles` maps a file
@@ -38,6 +24,11 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     async writePrivateFile(name, chunks) {
       privateFiles.set(name, chunks.join(''));
     },
+
+    openPrivateFile: async name =>
+      privateFiles.has(name)
+        ? createFakeFile({ name, text: privateFiles.get(name) })
+        : null,
 
     readPrivateFile: async name => privateFiles.get(name) ?? null,
 
@@ -83,11 +74,11 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     // The remaining members are controls for tests.
 
     /**
-     * Queues `{ name, text, byteCount? }` for `pickFile`, which reports a
+     * Queues the argument of `createFakeFile` for `pickFile`, which reports a
      * cancellation while the queue is empty.
      */
     queuePickedFile(file) {
-      pickedFileQueue.push(createPickedFile(file));
+      pickedFileQueue.push(createFakeFile(file));
     },
 
     cancelNextSave() {

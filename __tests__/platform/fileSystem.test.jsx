@@ -2,10 +2,15 @@ import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
 import { NativeModules } from 'react-native';
-import { installFileModule, mockFileFetch } from './support/fakeFileModule';
+import { readBytes, readText } from '../../src/lib/files/readFile';
+import { installFileModule } from './support/fakeFileModule';
 
 const { nativeModule, listFiles } = installFileModule();
-const picker = { pick: jest.fn(), writeDocuments: jest.fn() };
+const picker = {
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  writeDocuments: jest.fn(),
+};
 NativeModules.RNDocumentPicker = picker;
 const {
   createFileSystem,
@@ -23,7 +28,14 @@ function queuePickedFile(name, text) {
 }
 
 beforeEach(() => {
-  mockFileFetch();
+  picker.keepLocalCopy.mockImplementation(async ({ files: [file] }) => {
+    const directory = fs.mkdtempSync(
+      `${nativeModule.RNFSCachesDirectoryPath}/`,
+    );
+    const localUrl = pathToFileURL(`${directory}/${file.fileName}`);
+    fs.renameSync(new URL(file.uri), localUrl);
+    return [{ status: 'success', localUri: localUrl.href }];
+  });
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -115,17 +127,44 @@ describe('pickFile', () => {
     const file = await fileSystem.pickFile();
 
     expect(file).toMatchObject({ name: 'my ratings.csv', byteCount: 7 });
-    expect(await file.readText()).toBe('Zoë');
+    expect(await readText(file)).toBe('Zoë');
     expect(listFiles()).toEqual([]);
   });
 
-  it('rejects when iOS cannot decode the file', async () => {
+  it.each([
+    ['Latin-1 text', Buffer.from('Très bien', 'latin1')],
+    ['a truncated character', Buffer.from('Zoë').subarray(0, -1)],
+  ])('refuses %s and deletes the copy', async (_description, bytes) => {
+    queuePickedFile('a.csv', bytes);
+
+    await expect(readText(await fileSystem.pickFile())).rejects.toThrow(
+      'isn’t UTF-8',
+    );
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('reads the bytes of a file of several blocks', async () => {
+    const bytes = Buffer.from(
+      Array.from({ length: 150_000 }, (_, index) => index % 251),
+    );
+    queuePickedFile('a.xlsx', bytes);
+
+    expect(bytes.equals(await readBytes(await fileSystem.pickFile()))).toBe(
+      true,
+    );
+  });
+
+  it('tells an empty file on Android from a failed copy', async () => {
     queuePickedFile('a.csv', '');
-    mockFileFetch().mockResolvedValue({ text: async () => undefined });
+    const readAfterError = async copyError => {
+      picker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError }]);
+      return readText(await fileSystem.pickFile());
+    };
 
-    const file = await fileSystem.pickFile();
-
-    await expect(file.readText()).rejects.toThrow('not valid UTF-8');
+    expect(
+      await readAfterError('No data was copied to the destination file'),
+    ).toBe('');
+    await expect(readAfterError('ENOSPC')).rejects.toThrow('ENOSPC');
   });
 
   it('returns null on cancellation and rejects on another error', async () => {

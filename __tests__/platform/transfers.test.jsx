@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import { installFileModule, mockFileFetch } from './support/fakeFileModule';
+import { installFileModule } from './support/fakeFileModule';
 
 const { nativeModule, listFiles } = installFileModule();
 NativeModules.RNDocumentPicker = {};
@@ -22,7 +22,6 @@ const headers = {
 const fileSystem = createFileSystem();
 
 beforeEach(async () => {
-  mockFileFetch();
   await fileSystem.writePrivateFile(name, ['old']);
 });
 afterEach(() => jest.restoreAllMocks());

@@ -1,6 +1,14 @@
+import { READ_BLOCK_BYTE_COUNT } from '../../src/lib/limits';
 import { createFakeFileSystem } from '../fakeFileSystem';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60000;
+
+async function readBlocks(file, onBlock) {
+  for (let offset = 0; offset < file.size; offset += READ_BLOCK_BYTE_COUNT) {
+    const block = file.slice(offset, offset + READ_BLOCK_BYTE_COUNT);
+    await onBlock(new Uint8Array(await block.arrayBuffer()));
+  }
+}
 
 async function pickFile() {
   const input = document.createElement('input');
@@ -16,7 +24,11 @@ async function pickFile() {
 
   const [file] = input.files;
   return file
-    ? { name: file.name, byteCount: file.size, readText: () => file.text() }
+    ? {
+        name: file.name,
+        byteCount: file.size,
+        readBlocks: onBlock => readBlocks(file, onBlock),
+      }
     : null;
 }
 

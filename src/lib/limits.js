@@ -4,6 +4,8 @@ import { UserError } from './errors';
 export const MAX_TRACK_COUNT = 150_000;
 export const MAX_FILE_SIZE_MB = 256;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 2 ** 20;
+// Decoding and parsing one block of a file fits a time slice.
+export const READ_BLOCK_BYTE_COUNT = 64 * 1024;
 export const MAX_NOTE_LENGTH = 20_000;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_RULE_COUNT = 20;

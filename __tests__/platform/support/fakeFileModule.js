@@ -34,6 +34,14 @@ export function installFileModule() {
       fs.writeFileSync(filePath, content, 'base64'),
     appendFile: async (filePath, content) =>
       fs.appendFileSync(filePath, content, 'base64'),
+    stat: async filePath => ({ size: fs.statSync(filePath).size }),
+    async read(filePath, length, position) {
+      const bytes = fs.readFileSync(filePath);
+      if (position >= bytes.length) {
+        throw new Error(`position ${position} is past the last byte`);
+      }
+      return bytes.toString('base64', position, position + length);
+    },
     async moveFile(sourcePath, destinationPath) {
       fs.copyFileSync(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL);
       fs.rmSync(sourcePath);
@@ -56,11 +64,4 @@ export function installFileModule() {
         .readdirSync(rootDirectory, { recursive: true })
         .filter(name => fs.statSync(path.join(rootDirectory, name)).isFile()),
   };
-}
-
-/** Makes `fetch` read file: URIs, as React Native's does. */
-export function mockFileFetch() {
-  return jest.spyOn(global, 'fetch').mockImplementation(async uri => ({
-    text: async () => fs.readFileSync(new URL(uri), 'utf8'),
-  }));
 }

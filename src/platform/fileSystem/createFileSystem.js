@@ -1,26 +1,39 @@
+import { readText } from '../../lib/files/readFile';
 import { deleteDocumentCopies, pickFile, saveFile } from './documents';
-import { formatFileUri } from './paths';
 import {
   deletePrivateFile,
   deletePrivateFiles,
   findPrivateFile,
   replacePrivateFile,
 } from './privateFiles';
-import { readTextFile, writeTextFile } from './textFiles';
+import { getByteCount, readBlocks } from './readBlocks';
+import { writeTextFile } from './textFiles';
 import { downloadFile, uploadFile } from './transfers';
+
+async function openPrivateFile(name) {
+  const path = await findPrivateFile(name);
+  return path === null
+    ? null
+    : {
+        name,
+        byteCount: await getByteCount(path),
+        readBlocks: onBlock => readBlocks(path, onBlock),
+      };
+}
 
 export function createFileSystem() {
   return {
     pickFile,
     saveFile,
+    openPrivateFile,
     deletePrivateFile,
 
     writePrivateFile: (name, chunks) =>
       replacePrivateFile(name, path => writeTextFile(path, chunks)),
 
     async readPrivateFile(name) {
-      const path = await findPrivateFile(name);
-      return path === null ? null : readTextFile(formatFileUri(path));
+      const file = await openPrivateFile(name);
+      return file === null ? null : readText(file);
     },
 
     async deleteAllPrivateFiles() {

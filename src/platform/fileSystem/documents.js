@@ -1,11 +1,16 @@
 import {
   errorCodes,
+  keepLocalCopy,
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import { deletePath, formatFileUri } from './paths';
-import { readTextFile, writeTextFile } from './textFiles';
+import { deletePath, formatFileUri, parseFileUri } from './paths';
+import { readBlocks } from './readBlocks';
+import { writeTextFile } from './textFiles';
+
+const PICKED_COPY_NAME = 'picked-document';
+const ANDROID_EMPTY_FILE_ERROR = 'No data was copied';
 
 const getExportDirectoryPath = () => `${RNFS.CachesDirectoryPath}/exports`;
 
@@ -21,14 +26,34 @@ async function getFirstDocument(pickerPromise) {
   }
 }
 
-// iOS copies a picked file to tmp/<bundle id>-Inbox. Android makes no copy.
+// iOS copies a picked file to tmp/<bundle id>-Inbox, and `keepLocalCopy` creates
+// a directory with a random name in the caches.
 async function deletePickedCopies() {
-  const entries = await RNFS.readDir(RNFS.TemporaryDirectoryPath);
-  await Promise.all(
-    entries
-      .filter(entry => entry.name.endsWith('-Inbox'))
-      .map(entry => deletePath(entry.path)),
-  );
+  for (const { name, path } of await RNFS.readDir(
+    RNFS.TemporaryDirectoryPath,
+  )) {
+    if (name.endsWith('-Inbox')) {
+      await deletePath(path);
+    }
+  }
+  for (const { path } of await RNFS.readDir(RNFS.CachesDirectoryPath)) {
+    if (await RNFS.exists(`${path}/${PICKED_COPY_NAME}`)) {
+      await deletePath(path);
+    }
+  }
+}
+
+// An Android content: URI can be a pipe, which has neither a size nor offsets.
+async function readDocument(uri, onBlock) {
+  const [{ status, localUri, copyError }] = await keepLocalCopy({
+    files: [{ uri, fileName: PICKED_COPY_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (status === 'success') {
+    await readBlocks(parseFileUri(localUri), onBlock);
+  } else if (!copyError.startsWith(ANDROID_EMPTY_FILE_ERROR)) {
+    throw new Error(`copying '${uri}' failed: ${copyError}`);
+  }
 }
 
 export async function pickFile() {
@@ -40,8 +65,8 @@ export async function pickFile() {
     // An Android document provider can omit the name and the size.
     name: pickedDocument.name ?? '',
     byteCount: pickedDocument.size ?? 0,
-    readText: () =>
-      readTextFile(pickedDocument.uri).finally(deletePickedCopies),
+    readBlocks: onBlock =>
+      readDocument(pickedDocument.uri, onBlock).finally(deletePickedCopies),
   };
 }
 

@@ -1,6 +1,7 @@
 import { createCloudClients } from '../../api/cloudClients';
 import { countUserData } from '../../lib/backup/countUserData';
 import { rethrowWithMessage, UserError } from '../../lib/errors';
+import { readText } from '../../lib/files/readFile';
 import { assertFileSize } from '../../lib/limits';
 import { createEmptyTables } from '../../lib/tables/schema';
 import { assertUnlocked } from '../lock/guards';
@@ -68,7 +69,7 @@ export const restoreFromFile = createRestoreThunk(
     }
     assertFileSize(file.byteCount);
     const text = await context.runStep('Reading backup', () =>
-      file.readText().catch(rethrowReadError),
+      readText(file).catch(rethrowReadError),
     );
     return {
       ...(await deserializeText(context, text)),

@@ -1,4 +1,5 @@
 import { rethrowWithMessage, UserError } from '../../lib/errors';
+import { readText } from '../../lib/files/readFile';
 import { applyPlan } from '../../lib/import/applyPlan';
 import { revertImport } from '../../lib/import/revertImport';
 import { assertFileSize } from '../../lib/limits';
@@ -26,13 +27,11 @@ const loadPreviewModule = () => require('../../lib/import/createPreview');
 
 async function readFileText(file) {
   assertFileSize(file.byteCount);
-  const text = await file
-    .readText()
-    .catch(
-      rethrowWithMessage(
-        'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
-      ),
-    );
+  const text = await readText(file).catch(
+    rethrowWithMessage(
+      'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
+    ),
+  );
   // An Android document provider can report a `byteCount` of 0.
   assertFileSize(text.length);
   return text;
