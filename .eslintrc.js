@@ -104,6 +104,15 @@ module.exports = {
       'error',
       { alphabetize: { order: 'asc', caseInsensitive: true } },
     ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'JSXAttribute[name.name=/^(entering|exiting)$/], Property[key.name=/^(entering|exiting)$/]',
+        message:
+          'Removing a view before its layout animation starts aborts the process on Android. Animate a shared value.',
+      },
+    ],
   },
   overrides: [
     { files: ['*.jsx', '*.mjs'], parserOptions: { ecmaVersion: 'latest' } },

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import {
   Appearance,
@@ -15,11 +15,13 @@ import { Provider as StoreProvider } from 'react-redux';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
 import { SaveErrorBanner } from './src/components/SaveErrorBanner';
 import { recordTouchStart } from './src/components/ui/doubleTap';
+import { subscribeWhileActive } from './src/hooks/subscribeWhileActive';
 import { usePreference } from './src/hooks/usePreference';
 import { ServicesContext } from './src/hooks/useServices';
 import { AppShell } from './src/navigation/AppShell';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
 import { CrashScreen } from './src/screens/CrashScreen';
+import { logError } from './src/store/errorLog/errorLog';
 import {
   albumEndAcknowledged,
   playerMinimized,
@@ -53,6 +55,11 @@ function ThemedRoot({ children }) {
 }
 
 export function App({ store, services }) {
+  const viewStore = useMemo(
+    () => ({ ...store, subscribe: subscribeWhileActive(store.subscribe) }),
+    [store],
+  );
+
   // The store outlives a render error, and would reopen the overlay that threw.
   function closePlayerOverlays() {
     store.dispatch(playerMinimized());
@@ -60,13 +67,14 @@ export function App({ store, services }) {
   }
 
   return (
-    <StoreProvider store={store}>
+    <StoreProvider store={viewStore}>
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemedRoot>
             <SaveErrorBanner />
             <ErrorBoundary
               FallbackComponent={CrashScreen}
+              onError={error => logError(services, 'render', error)}
               onReset={closePlayerOverlays}
             >
               <NavigationProvider>

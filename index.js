@@ -3,6 +3,7 @@ import * as trackPlayer from 'react-native-track-player';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { firebaseConfig } from './firebase.config';
+import { addUncaughtErrorListener } from './src/platform/addUncaughtErrorListener';
 import { createAudioRoute } from './src/platform/createAudioRoute';
 import { createClock } from './src/platform/createClock';
 import { createCloud } from './src/platform/createCloud';
@@ -12,6 +13,7 @@ import { createSecureStorage } from './src/platform/createSecureStorage';
 import { createFileSystem } from './src/platform/fileSystem/createFileSystem';
 import { createMediaLibrary } from './src/platform/mediaLibrary/createMediaLibrary';
 import { createAppStore } from './src/store/createAppStore';
+import { logError } from './src/store/errorLog/errorLog';
 import { startPlayback } from './src/store/playback/startPlayback';
 
 const services = {
@@ -25,6 +27,7 @@ const services = {
   secureStorage: createSecureStorage(),
   trackPlayer,
 };
+addUncaughtErrorListener(error => logError(services, 'uncaught', error));
 const store = createAppStore(services);
 
 async function runPlaybackService() {

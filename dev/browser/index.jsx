@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { createAppStore } from '../../src/store/createAppStore';
+import { logError } from '../../src/store/errorLog/errorLog';
 import { startPlayback } from '../../src/store/playback/startPlayback';
 import {
   selectPermissionStatus,
@@ -54,6 +55,11 @@ async function startApp() {
     source,
     parameters,
   });
+  ['error', 'unhandledrejection'].forEach(type =>
+    window.addEventListener(type, ({ error, reason, message }) =>
+      logError(services, 'uncaught', error ?? reason ?? message),
+    ),
+  );
   const store = createAppStore(services);
   store.dispatch(startPlayback());
 

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { getUserMessage } from '../lib/errors';
+import { getUserMessage, UserError } from '../lib/errors';
+import { recordError } from '../store/errorLog/errorLog';
 import {
   assertTablesGeneration,
   selectTablesGeneration,
@@ -23,6 +24,9 @@ export function useRunAction() {
         assertTablesGeneration(store.getState(), tablesGeneration);
         return { isSuccess: true, result: await store.dispatch(action) };
       } catch (error) {
+        if (!(error instanceof UserError) || error.cause) {
+          store.dispatch(recordError('action', error));
+        }
         showToast(getUserMessage(error));
         return { isSuccess: false };
       }

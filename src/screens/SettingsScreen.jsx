@@ -6,6 +6,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { Section } from '../components/ui/Section';
 import { usePreference } from '../hooks/usePreference';
 import { BackupSection } from './settings/BackupSection';
+import { ErrorLogRow } from './settings/ErrorLogRow';
 import { ImportExportSection } from './settings/ImportExportSection';
 import { LibrarySection } from './settings/LibrarySection';
 import { LockSection } from './settings/LockSection';
@@ -38,6 +39,7 @@ export function SettingsScreen({ navigation }) {
         <ImportExportSection />
         <Section title="About">
           <ListRow title="Version" value={version} />
+          <ErrorLogRow />
           <ListRow
             title="Licences"
             hasChevron

@@ -1,4 +1,5 @@
 export const MANIFEST_KEY = 'manifest';
+export const ERROR_LOG_KEY = 'errorLog';
 
 const PAGE_KEY_PATTERN = /^\w+\/\d+\/[01]$/;
 const QUARANTINE_PREFIX = 'quarantine/';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFadeInStyle } from '../../hooks/useFadeInStyle';
 import { usePageLayout } from '../../hooks/usePageLayout';
-import { durations } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { CONTROL_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { Button, IconButton } from '../ui/Button';
@@ -48,12 +48,9 @@ export function TabScreen({ children }) {
 
 // It repeats the page's heading, so screen readers skip it.
 function ToolbarTitle({ title }) {
+  const fadeStyle = useFadeInStyle();
   return (
-    <Animated.View
-      aria-hidden
-      entering={FadeIn.duration(durations.fade)}
-      style={styles.toolbarTitle}
-    >
+    <Animated.View aria-hidden style={[styles.toolbarTitle, fadeStyle]}>
       <Text
         variant="rowTitle"
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}

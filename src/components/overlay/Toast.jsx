@@ -1,18 +1,14 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useBottomClearance,
   useTabBarOffset,
 } from '../../hooks/useBottomClearance';
+import { useFadeInStyle } from '../../hooks/useFadeInStyle';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -36,15 +32,6 @@ function useToastPosition(isSheetOpen, isPlayerOpen) {
   return isPlayerOpen
     ? { top, paddingHorizontal: sizes.touchTarget }
     : { bottom };
-}
-
-// Reanimated's `entering` crashes Android when its view unmounts mid-animation.
-function useFadeInStyle() {
-  const opacity = useSharedValue(0);
-  useEffect(() => {
-    opacity.set(withTiming(1, { duration: durations.fade }));
-  }, [opacity]);
-  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
 export function Toast({

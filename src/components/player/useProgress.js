@@ -1,5 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { subscribeWhileActive } from '../../hooks/subscribeWhileActive';
 import {
   selectCurrentTrack,
   selectPlaybackStatus,
@@ -8,13 +9,14 @@ import { getPlaybackSession } from '../../store/playback/session';
 
 function useProgressValue(selectValue) {
   const dispatch = useDispatch();
-  const { progressStore } = useMemo(
-    () => dispatch(getPlaybackSession()),
-    [dispatch],
-  );
-  return useSyncExternalStore(progressStore.subscribe, () =>
-    selectValue(progressStore.getProgress()),
-  );
+  const { subscribe, getProgress } = useMemo(() => {
+    const { progressStore } = dispatch(getPlaybackSession());
+    return {
+      ...progressStore,
+      subscribe: subscribeWhileActive(progressStore.subscribe),
+    };
+  }, [dispatch]);
+  return useSyncExternalStore(subscribe, () => selectValue(getProgress()));
 }
 
 /** The current track's `{ positionSec, durationSec }`. The caller renders once a second. */

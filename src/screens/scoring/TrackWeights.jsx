@@ -105,7 +105,7 @@ export function ScoreFormula({ tracks, config }) {
       style={[styles.formula, isLargeText && styles.stackedFormula]}
     >
       {weightSum === 0 ? (
-        <Caption>
+        <Caption style={styles.explanation}>
           No score yet. It takes one rated track with a weight above 0.
         </Caption>
       ) : (
@@ -147,5 +147,6 @@ const styles = StyleSheet.create({
     marginBottom: 8,
   },
   stackedFormula: { flexDirection: 'column', alignItems: 'center' },
+  explanation: { flexShrink: 1 },
   term: { flexShrink: 1, alignItems: 'center' },
 });

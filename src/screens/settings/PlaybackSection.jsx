@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 import { usePreference } from '../../hooks/usePreference';
 import { RESUME_GRACE_PERIOD_SEC } from '../../playback/createPlayerSetup';
 
-const SYSTEM_LIMITS = `On Android this works while Verso is on screen, and for ${RESUME_GRACE_PERIOD_SEC / 60} minutes after you pause. On iPhone it works only while Verso is on screen.`;
+const describeSystemLimit = () =>
+  Platform.OS === 'android'
+    ? `This works while Verso is on screen, and for ${RESUME_GRACE_PERIOD_SEC / 60} minutes after you pause.`
+    : 'This works only while Verso is on screen.';
 
 export function PlaybackSection() {
   const [resumeOnConnect, setResumeOnConnect] =
@@ -17,7 +21,7 @@ export function PlaybackSection() {
         value={resumeOnConnect}
         onChange={setResumeOnConnect}
       />
-      <Caption>{SYSTEM_LIMITS}</Caption>
+      <Caption>{describeSystemLimit()}</Caption>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import {
 import { createEmptyTables } from '../../lib/tables/schema';
 import { runInSlices, scaleProgress } from '../../utils/tasks';
 import { discardBackupAccess } from '../backup/discardBackupAccess';
+import { clearErrorLog } from '../errorLog/errorLog';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { cleanUpDisabledLock, flushState } from './storedPin';
@@ -47,6 +48,7 @@ export const wipeProtectedData =
   async (dispatch, getState, { hydration }) => {
     await hydration;
     await dispatch(discardBackupAccess());
+    dispatch(clearErrorLog());
     const tables = await computeWipedTables(dispatch, getState, onProgress);
     await dispatch(replaceTables({ tables, isWipe: true }));
     if (!dispatch(flushState())) {

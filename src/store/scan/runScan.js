@@ -3,6 +3,7 @@ import { assertTrackCount } from '../../lib/limits';
 import { applyScan } from '../../lib/scan/applyScan';
 import { groupSourceRecords } from '../../lib/scan/groupSourceRecords';
 import { runInSlices, throttleProgress } from '../../utils/tasks';
+import { recordError } from '../errorLog/errorLog';
 import { selectTablesGeneration } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
 import { createSlicedWriteThunk } from '../tables/createWriteThunk';
@@ -154,7 +155,12 @@ export const runScan = () => async (dispatch, getState) => {
     return { ...counts, skippedCount: persistedChanges.skippedCount };
   } catch (cause) {
     const error = createScanError(cause);
-    dispatch(isCanceled() ? scanCanceled() : scanFailed(error.message));
+    if (isCanceled()) {
+      dispatch(scanCanceled());
+    } else {
+      dispatch(recordError('scan', cause));
+      dispatch(scanFailed(error.message));
+    }
     throw error;
   }
 };
