@@ -15,7 +15,12 @@ import { unlockEnded } from '../../src/store/lock/lockSlice';
 import { unlockWithPin } from '../../src/store/lock/thunks';
 import { pressButton, pressByRole } from '../support/renderApp';
 import { enterPin } from './support/keypad';
-import { createLockedStore, isLocked, PIN } from './support/lockedStore';
+import {
+  createKeychainOnlyStore,
+  createLockedStore,
+  isLocked,
+  PIN,
+} from './support/lockedStore';
 
 const NEW_PIN = '2580';
 
@@ -117,7 +122,7 @@ describe('LockBoundary', () => {
   });
 
   it('offers a retry after a keychain read error', async () => {
-    const { store, services } = await createLockedStore();
+    const { store, services } = await createKeychainOnlyStore();
     jest
       .spyOn(services.secureStorage, 'getItem')
       .mockRejectedValueOnce(new Error('keystore failure'));
@@ -129,8 +134,8 @@ describe('LockBoundary', () => {
     expect(screen.getByText('Enter your PIN')).toBeVisible();
   });
 
-  it('asks for a new PIN twice when the keychain entry is absent', async () => {
-    const { store, services } = await createLockedStore();
+  it('asks for a new PIN twice when no record exists', async () => {
+    const { store, services } = await createKeychainOnlyStore();
     await services.secureStorage.removeItem('pin');
     await renderBoundary(store);
 

@@ -1,5 +1,8 @@
 import { refreshLock } from '../../../src/store/lock/deadlines';
-import { selectIsLocked } from '../../../src/store/lock/lockSlice';
+import {
+  pinRecordChanged,
+  selectIsLocked,
+} from '../../../src/store/lock/lockSlice';
 import { checkStoredPin } from '../../../src/store/lock/storedPin';
 import { setPin } from '../../../src/store/lock/thunks';
 import { createRatedApp } from '../../support/apps';
@@ -15,6 +18,13 @@ export const isLocked = store => selectIsLocked(store.getState());
 export async function createLockedStore(options) {
   const app = await createRatedApp({ noteBody: NOTE_TEXT, ...options });
   await app.store.dispatch(setPin(PIN));
+  return app;
+}
+
+/** Like `createLockedStore`, with the PIN record in the keychain alone, as in storage format 1. */
+export async function createKeychainOnlyStore() {
+  const app = await createLockedStore();
+  app.store.dispatch(pinRecordChanged(null));
   return app;
 }
 

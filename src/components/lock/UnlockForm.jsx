@@ -3,6 +3,7 @@ import { useSelector, useStore } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
 import { UNLOCK_DURATION_MS } from '../../lib/lock/policy';
 import {
+  selectIsStorageLockout,
   selectLockoutRemainingSec,
   selectPinStatus,
   selectRemainingAttemptCount,
@@ -21,9 +22,10 @@ const UNLOCK_HINT = `Verso stays unlocked for ${formatCount(UNLOCK_DURATION_MS /
 
 function selectLockoutMessage(state) {
   const remainingSec = selectLockoutRemainingSec(state);
-  return remainingSec > 0
-    ? `Too many attempts. Try again in ${remainingSec} s.`
-    : null;
+  const cause = selectIsStorageLockout(state)
+    ? 'Storage is full'
+    : 'Too many attempts';
+  return remainingSec > 0 ? `${cause}. Try again in ${remainingSec} s.` : null;
 }
 
 function CurrentPinEntry() {
@@ -56,7 +58,7 @@ function CurrentPinEntry() {
   );
 }
 
-/** The way to unlock that fits the state of the keychain entry. */
+/** The way to unlock that fits the state of the PIN record. */
 export function UnlockForm() {
   const { openSheet } = useOverlay();
   const runAction = useRunAction();

@@ -1,35 +1,84 @@
 // The attempts have a key of their own, because no `persisted` field is saved while
 // the stored data is unreadable, and the PIN still guards the recovery screen.
 import { addListener } from '@reduxjs/toolkit';
-import { attemptsRestored } from './lockSlice';
+import { LOCKOUT_DURATION_MS } from '../../lib/lock/policy';
+import { attemptsRestored, attemptStorageFailed } from './lockSlice';
 
 const ATTEMPTS_KEY = 'pinAttempts';
 
-function readAttempts(keyValueStorage) {
-  try {
-    return JSON.parse(keyValueStorage.getString(ATTEMPTS_KEY));
-  } catch {
-    return null;
-  }
-}
+/**
+ * The keychain holds the attempts only while `keyValueStorage` refuses writes, so
+ * an entry there is the newer value.
+ */
+function createAttemptStorage({ keyValueStorage, secureStorage }) {
+  let hasKeychainEntry = false;
+  let lastWrite = Promise.resolve(true);
 
-function writeAttempts(keyValueStorage, attempts) {
-  try {
-    if (attempts.failedPinCount === 0) {
-      keyValueStorage.delete(ATTEMPTS_KEY);
-    } else {
-      keyValueStorage.set(ATTEMPTS_KEY, JSON.stringify(attempts));
+  async function writeKeychainEntry(text) {
+    hasKeychainEntry = true;
+    try {
+      await secureStorage.setItem(ATTEMPTS_KEY, text);
+      return true;
+    } catch {
+      return false;
     }
-  } catch {
-    // With full storage the PIN must still unlock the app, for a backup.
   }
+
+  async function removeKeychainEntry() {
+    try {
+      if (hasKeychainEntry) {
+        await secureStorage.removeItem(ATTEMPTS_KEY);
+        hasKeychainEntry = false;
+      }
+    } catch {
+      // The next write retries.
+    }
+    return true;
+  }
+
+  return {
+    /** The result of `loadAttempts`, once it has run. */
+    loadPromise: null,
+
+    readAttempts() {
+      try {
+        return JSON.parse(keyValueStorage.getString(ATTEMPTS_KEY));
+      } catch {
+        return null;
+      }
+    },
+
+    async readKeychainAttempts() {
+      try {
+        const text = await secureStorage.getItem(ATTEMPTS_KEY);
+        hasKeychainEntry ||= text !== null;
+        return JSON.parse(text);
+      } catch {
+        return null;
+      }
+    },
+
+    writeAttempts(attempts) {
+      const text = JSON.stringify(attempts);
+      try {
+        keyValueStorage.set(ATTEMPTS_KEY, text);
+        lastWrite = lastWrite.then(removeKeychainEntry);
+      } catch {
+        lastWrite = lastWrite.then(() => writeKeychainEntry(text));
+      }
+    },
+
+    /** Resolves to whether either storage accepted the last write. */
+    waitForWrite: () => lastWrite,
+  };
 }
 
-/** Restores the failed PIN attempts, and saves each change synchronously. */
+/** Restores the failed PIN attempts from `keyValueStorage`, and saves each change. */
 export const startAttemptStorage =
   () =>
-  (dispatch, getState, { keyValueStorage }) => {
-    const storedAttempts = readAttempts(keyValueStorage);
+  (dispatch, getState, { getInstance }) => {
+    const storage = getInstance(createAttemptStorage);
+    const storedAttempts = storage.readAttempts();
     if (storedAttempts !== null) {
       dispatch(attemptsRestored(storedAttempts));
     }
@@ -37,7 +86,38 @@ export const startAttemptStorage =
       addListener({
         predicate: (_action, state, previousState) =>
           state.lock.attempts !== previousState.lock.attempts,
-        effect: () => writeAttempts(keyValueStorage, getState().lock.attempts),
+        effect: () => storage.writeAttempts(getState().lock.attempts),
       }),
     );
   };
+
+/**
+ * Once per launch, restores attempts that were made while storage was full. If
+ * neither storage is writable, the last launch may have lost a lockout, so one starts.
+ */
+export const loadAttempts =
+  () =>
+  (dispatch, getState, { clock, getInstance }) => {
+    const storage = getInstance(createAttemptStorage);
+
+    async function restoreAttempts() {
+      const attempts = await storage.readKeychainAttempts();
+      if (attempts === null) {
+        storage.writeAttempts(getState().lock.attempts);
+      } else {
+        dispatch(attemptsRestored(attempts));
+      }
+      if (!(await storage.waitForWrite())) {
+        const lockedUntil = clock.getTime() + LOCKOUT_DURATION_MS;
+        dispatch(attemptStorageFailed({ lockedUntil }));
+      }
+    }
+
+    storage.loadPromise ??= restoreAttempts();
+    return storage.loadPromise;
+  };
+
+export const waitForAttemptWrite =
+  () =>
+  (_dispatch, _getState, { getInstance }) =>
+    getInstance(createAttemptStorage).waitForWrite();

@@ -7,12 +7,16 @@ const initialState = {
   unlockedAt: null,
   // `{ monotonicEndTime, remainingSec }` while PIN entry is disabled.
   lockout: null,
-  // The keychain entry at its last read: 'present', 'absent' or 'unreadable'.
+  // The lockout was started because attempts cannot be stored.
+  isStorageLockout: false,
+  // The PIN record at its last read: 'present', 'absent' or 'unreadable'.
   pinStatus: 'present',
   // Saved by `startAttemptStorage`.
   attempts: { failedPinCount: 0, lockedUntil: null },
   persisted: {
     lockEnabled: false,
+    // A copy of the keychain's record, which stays with the data wherever it goes.
+    pinRecord: null,
     // A wipe was committed, and storage may still hold the earlier pages.
     isPurgePending: false,
   },
@@ -20,6 +24,7 @@ const initialState = {
 
 function resetAttempts(state) {
   state.lockout = null;
+  state.isStorageLockout = false;
   state.attempts.failedPinCount = 0;
   state.attempts.lockedUntil = null;
 }
@@ -31,9 +36,22 @@ export const lockSlice = createSlice({
     lockEnabledChanged(state, { payload: lockEnabled }) {
       state.persisted.lockEnabled = lockEnabled;
       state.unlockedAt = null;
+      if (!lockEnabled) {
+        state.persisted.pinRecord = null;
+      }
     },
     pinStatusChanged(state, { payload: pinStatus }) {
       state.pinStatus = pinStatus;
+    },
+    /** Enables the lock in the same commit, so that no stored lock lacks its record. */
+    pinRecordChanged(state, { payload: pinRecord }) {
+      state.pinStatus = 'present';
+      state.persisted.pinRecord = pinRecord;
+      state.persisted.lockEnabled = true;
+    },
+    attemptStorageFailed(state, { payload: { lockedUntil } }) {
+      state.isStorageLockout = true;
+      state.attempts.lockedUntil = lockedUntil;
     },
     attemptsRestored(state, { payload: attempts }) {
       state.attempts = attempts;
@@ -76,6 +94,8 @@ export const lockSlice = createSlice({
     selectIsLocked: state =>
       state.persisted.lockEnabled && state.unlockedAt === null,
     selectPinStatus: state => state.pinStatus,
+    selectPinRecord: state => state.persisted.pinRecord,
+    selectIsStorageLockout: state => state.isStorageLockout,
     selectRemainingAttemptCount: state =>
       MAX_ATTEMPT_COUNT - state.attempts.failedPinCount,
     /** 0 while PIN entry is enabled. */
@@ -89,9 +109,11 @@ export const lockSlice = createSlice({
 export const {
   attemptCounted,
   attemptsRestored,
+  attemptStorageFailed,
   lockEnabledChanged,
   lockoutEnded,
   lockoutUpdated,
+  pinRecordChanged,
   pinStatusChanged,
   purgeFinished,
   unlockEnded,
@@ -103,7 +125,9 @@ export const {
   selectIsLocked,
   selectIsLockEnabled,
   selectIsPurgePending,
+  selectIsStorageLockout,
   selectLockoutRemainingSec,
+  selectPinRecord,
   selectPinStatus,
   selectRemainingAttemptCount,
 } = lockSlice.selectors;

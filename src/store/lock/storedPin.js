@@ -5,42 +5,79 @@ import {
   selectReadErrorCode,
 } from '../storage/storageSlice';
 import { purgeStorage, retrySave } from '../storage/thunks';
+import { loadAttempts } from './attemptStorage';
+import { refreshLock } from './deadlines';
 import {
   lockEnabledChanged,
+  pinRecordChanged,
   pinStatusChanged,
   purgeFinished,
   selectIsLockEnabled,
   selectIsPurgePending,
+  selectPinRecord,
 } from './lockSlice';
 
 const PIN_KEY = 'pin';
 
-/** Resolves to `{ status, record }`; `record` is set when `status` is 'present'. */
+// A change of PIN keeps `lockId`, which is the salt of the lock's first record.
+const getLockId = record => record.lockId ?? record.salt;
+
+async function readKeychainRecord(secureStorage) {
+  try {
+    const record = JSON.parse(await secureStorage.getItem(PIN_KEY));
+    return { status: record === null ? 'absent' : 'present', record };
+  } catch {
+    return { status: 'unreadable', record: null };
+  }
+}
+
+// The keychain is written first, so for one lock its record is never the older.
+// The record of another lock, as left by an earlier install, must not open this data.
+function chooseRecord(keychainRecord, persistedRecord) {
+  if (keychainRecord === null || persistedRecord === null) {
+    return keychainRecord ?? persistedRecord;
+  }
+  return getLockId(keychainRecord) === getLockId(persistedRecord)
+    ? keychainRecord
+    : persistedRecord;
+}
+
+/**
+ * Resolves to `{ status, record }`; `record` is set when `status` is 'present'.
+ * While the lock is on, it repairs the keychain's or the state's copy from the other.
+ */
 export const readStoredPin =
   () =>
-  async (dispatch, _getState, { secureStorage }) => {
-    let result;
-    try {
-      const text = await secureStorage.getItem(PIN_KEY);
-      result =
-        text === null
-          ? { status: 'absent' }
-          : { status: 'present', record: JSON.parse(text) };
-    } catch {
-      result = { status: 'unreadable' };
+  async (dispatch, getState, { secureStorage }) => {
+    const entry = await readKeychainRecord(secureStorage);
+    const persistedRecord = selectPinRecord(getState());
+    const record = chooseRecord(entry.record, persistedRecord);
+    const status = record === null ? entry.status : 'present';
+    dispatch(pinStatusChanged(status));
+
+    if (record !== null && selectIsLockEnabled(getState())) {
+      if (record.hash !== persistedRecord?.hash) {
+        dispatch(pinRecordChanged(record));
+      } else if (record !== entry.record && entry.status !== 'unreadable') {
+        // After a failure the state's copy still verifies, and the next read retries.
+        await secureStorage
+          .setItem(PIN_KEY, JSON.stringify(record))
+          .catch(() => {});
+      }
     }
-    dispatch(pinStatusChanged(result.status));
-    return result;
+    return { status, record };
   };
 
+/** Stores `pin` in the keychain and the state, and enables the lock. */
 export const writeStoredPin =
   pin =>
-  async (dispatch, _getState, { random, secureStorage }) => {
+  async (dispatch, getState, { random, secureStorage }) => {
     const record = createPinRecord(pin, random);
+    record.lockId = getLockId(selectPinRecord(getState()) ?? record);
     await secureStorage
       .setItem(PIN_KEY, JSON.stringify(record))
       .catch(rethrowWithMessage('Your PIN couldn’t be saved. Try again.'));
-    dispatch(pinStatusChanged('present'));
+    dispatch(pinRecordChanged(record));
   };
 
 /** Retries a failed save, and returns whether storage now matches the state. */
@@ -51,8 +88,8 @@ export const flushState = () => (dispatch, getState) => {
 
 /**
  * Once the lock is off, removes the pages that a wipe replaced and then the
- * keychain entry. Stored data that is still locked keeps its entry, because
- * without one the next launch would accept a new PIN.
+ * keychain entry. Stored data that is still locked keeps its entry, which
+ * guards it if it becomes unreadable.
  */
 export const cleanUpDisabledLock =
   () =>
@@ -80,5 +117,9 @@ export const checkStoredPin = () => async (dispatch, getState) => {
   } else if ((await dispatch(readStoredPin())).status !== 'absent') {
     // The flag was lost with the unreadable data; a restore still needs the PIN.
     dispatch(lockEnabledChanged(true));
+  }
+  if (selectIsLockEnabled(getState())) {
+    await dispatch(loadAttempts());
+    dispatch(refreshLock());
   }
 };

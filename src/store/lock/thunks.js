@@ -1,12 +1,12 @@
 import { UserError } from '../../lib/errors';
 import { verifyPin } from '../../lib/lock/pinRecord';
 import { LOCKOUT_DURATION_MS } from '../../lib/lock/policy';
+import { loadAttempts, waitForAttemptWrite } from './attemptStorage';
 import { readClocks, refreshLock } from './deadlines';
 import { assertUnlocked, LockedError } from './guards';
 import {
   attemptCounted,
   lockEnabledChanged,
-  selectIsLockEnabled,
   selectLockoutRemainingSec,
   unlockStarted,
 } from './lockSlice';
@@ -19,12 +19,13 @@ import {
 
 /**
  * Resolves to whether `pin` unlocked the app. During a lockout, or without a
- * readable keychain entry, it is neither verified nor counted.
+ * readable PIN record, it is neither verified nor counted.
  */
 export const unlockWithPin =
   pin =>
   async (dispatch, getState, { clock }) => {
     const { status, record } = await dispatch(readStoredPin());
+    await dispatch(loadAttempts());
     dispatch(refreshLock());
     if (status !== 'present' || selectLockoutRemainingSec(getState()) > 0) {
       return false;
@@ -33,6 +34,7 @@ export const unlockWithPin =
     dispatch(
       attemptCounted({ lockedUntil: clock.getTime() + LOCKOUT_DURATION_MS }),
     );
+    await dispatch(waitForAttemptWrite());
     const isCorrect = verifyPin(pin, record);
     dispatch(isCorrect ? unlockStarted(readClocks(clock)) : refreshLock());
     return isCorrect;
@@ -47,12 +49,9 @@ export const setPin = pin => async (dispatch, getState) => {
     throw new UserError('Free up some space on this device, then try again.');
   }
   await dispatch(writeStoredPin(pin));
-  if (!selectIsLockEnabled(getState())) {
-    dispatch(lockEnabledChanged(true));
-  }
 };
 
-/** Sets a PIN and unlocks, when the data came to this device without its keychain entry. */
+/** Sets a PIN and unlocks, when data of storage format 1 came without its keychain entry. */
 export const replaceAbsentPin =
   pin =>
   async (dispatch, _getState, { clock }) => {
