@@ -1,5 +1,6 @@
 // Two libraries differ only in their ratings, which rank in opposite orders. A
-// screen reveals the ranked order when it lists their names or covers differently.
+// screen reveals the ranked order when it lists their names or covers differently,
+// and scores when it shows other decimals. Only a view of one album may show those.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -167,7 +168,7 @@ it('has a visit for every route and every overlay', () => {
   );
 });
 
-describe('note text and ranked order', () => {
+describe('note text, ranked order and scores', () => {
   let recordings;
 
   beforeAll(async () => {
@@ -177,27 +178,29 @@ describe('note text and ranked order', () => {
     ];
   }, 300_000);
 
-  function listRevealedData(label, lockState) {
+  function listRevealedData({ label, params, isSingleAlbum }, lockState) {
     const contents = recordings.map(
       recording => recording.get(label)[lockState],
     );
-    const [firstNames, secondNames] = contents.map(content =>
-      String(content.match(new RegExp(NAME_PATTERN, 'g'))),
-    );
+    function hasDifferentMatches(pattern) {
+      const [first, second] = contents.map(content =>
+        String(content.match(new RegExp(pattern, 'g'))),
+      );
+      return first !== second;
+    }
+    const spansAlbums = !isSingleAlbum && params?.albumId === undefined;
     return [
       contents.some(content => content.includes(NOTE_MARKER)) && 'notes',
-      firstNames !== secondNames && 'order',
+      hasDifferentMatches(NAME_PATTERN) && 'order',
+      spansAlbums && hasDifferentMatches(/\d\.\d+/) && 'scores',
     ].filter(Boolean);
   }
 
-  it.each(VISITS)(
-    'are hidden in $label unless unlocked',
-    ({ label, reveals = [] }) => {
-      expect(listRevealedData(label, 'locked')).toEqual([]);
-      expect(listRevealedData(label, 'expired')).toEqual([]);
-      expect(listRevealedData(label, 'unlocked')).toEqual(
-        expect.arrayContaining(reveals),
-      );
-    },
-  );
+  it.each(VISITS)('are hidden in $label unless unlocked', visit => {
+    expect(listRevealedData(visit, 'locked')).toEqual([]);
+    expect(listRevealedData(visit, 'expired')).toEqual([]);
+    expect(listRevealedData(visit, 'unlocked')).toEqual(
+      expect.arrayContaining(visit.reveals ?? []),
+    );
+  });
 });

@@ -28,14 +28,16 @@ import { useRenameArtist } from './metadata/useRenameArtist';
 function ArtistHeader({ artist, onCompare }) {
   const catalog = useFocusedSelector(state => selectCatalog(state, artist.id));
   const renameArtist = useRenameArtist(artist.id);
-  const averageScore = catalog?.averageScore ?? null;
+  const isLocked = useSelector(selectIsLocked);
+  const averageScore = isLocked ? null : (catalog?.averageScore ?? null);
+  const noScoreLabel = isLocked ? 'Scores are locked' : 'Not rated yet';
   return (
     <View style={styles.header}>
       <View style={styles.labels}>
         <Label>{formatCount(catalog?.albums.length ?? 0, 'album')}</Label>
         <Label>
           {averageScore === null
-            ? 'Not rated yet'
+            ? noScoreLabel
             : `Average of ${formatCount(catalog.ratedAlbumCount, 'album')}`}
         </Label>
       </View>

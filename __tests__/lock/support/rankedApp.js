@@ -42,6 +42,8 @@ export async function createRankedApp(ratingOrder) {
     const rating = ratingOrder === 'ascending' ? trackId + 1 : 8 - trackId;
     await dispatch(rateTrack({ trackId, rating }));
   }
+  // The player shows this track's rating, so it is equal in both libraries.
+  await dispatch(rateTrack({ trackId: 0, rating: 4.5 }));
   const body = `This album note is ${NOTE_MARKER}.`;
   await dispatch(saveNote({ trackId: 0, body }));
   await dispatch(saveNote({ albumId: 0, body }));

@@ -35,14 +35,15 @@ function playRankedPlaylist(dispatch, getState) {
 /**
  * The states of each route, where every id is a row of `createRankedApp`. `steps`
  * run while locked, and `unlockedSteps` after the unlock. `reveals` lists what the
- * unlocked state shows ('notes', 'order'), which proves that a leak would be found.
+ * unlocked state shows ('notes', 'order', 'scores'), which proves that a leak would
+ * be found. A visit with `params.albumId` or `isSingleAlbum` may show scores.
  */
 export const ROUTE_VISITS = {
   Library: [
     { steps: [selectTab('Unrated')] },
-    { steps: [selectTab('Albums')] },
+    { steps: [selectTab('Albums')], reveals: ['scores'] },
     { steps: [selectTab('Albums'), selectOption('Score')], reveals: ['order'] },
-    { steps: [selectTab('Artists')] },
+    { steps: [selectTab('Artists')], reveals: ['scores'] },
     {
       steps: [selectTab('Artists'), selectOption('Score')],
       reveals: ['order'],
@@ -68,7 +69,7 @@ export const ROUTE_VISITS = {
   MetadataEditor: [{ params: { albumId: 0 } }, { params: { trackId: 0 } }],
   LinkFiles: [{ params: { albumId: 0 } }],
   Playlist: [
-    { params: { playlistId: 0 } },
+    { params: { playlistId: 0 }, reveals: ['scores'] },
     { params: { playlistId: 1 }, reveals: ['order'] },
     { params: { playlistId: 2 }, reveals: ['order'] },
   ],
@@ -76,7 +77,10 @@ export const ROUTE_VISITS = {
     { params: { playlistId: 1 } },
     { params: { playlistId: 2 } },
   ],
-  Search: [{ steps: [enterQuery('album')], reveals: ['notes'] }],
+  Search: [
+    { steps: [enterQuery('album')], reveals: ['notes', 'scores'] },
+    { steps: [enterQuery('song')], reveals: ['scores'] },
+  ],
   Settings: [{}],
   Account: [{}],
   ImportRatings: [{}],
@@ -85,21 +89,33 @@ export const ROUTE_VISITS = {
 
 /** The same for each file of src/overlays. `sheet` holds the arguments of `openSheet`. */
 export const OVERLAY_VISITS = {
-  TrackSheet: [{ sheet: [TrackSheet, { trackId: 0 }] }],
+  TrackSheet: [{ sheet: [TrackSheet, { trackId: 0 }], isSingleAlbum: true }],
   PlaylistPickerSheet: [{ sheet: [PlaylistPickerSheet, { trackIds: [0] }] }],
-  AlbumEndSheet: [{ sheet: [AlbumEndSheet, { albumId: 0 }] }],
-  QueueSheet: [
-    { action: playAlbum({ albumId: 0 }), sheet: [QueueSheet] },
-    { action: playRankedPlaylist, sheet: [QueueSheet], reveals: ['order'] },
+  AlbumEndSheet: [
+    { sheet: [AlbumEndSheet, { albumId: 0 }], isSingleAlbum: true },
   ],
-  PlayerOverlay: [
-    { action: playAlbum({ albumId: 0 }) },
+  QueueSheet: [
     {
       action: playAlbum({ albumId: 0 }),
+      isSingleAlbum: true,
+      sheet: [QueueSheet],
+    },
+    {
+      action: playRankedPlaylist,
+      sheet: [QueueSheet],
+      reveals: ['order', 'scores'],
+    },
+  ],
+  PlayerOverlay: [
+    { action: playAlbum({ albumId: 0 }), isSingleAlbum: true },
+    {
+      action: playAlbum({ albumId: 0 }),
+      isSingleAlbum: true,
       steps: [pressNamedButton('Focus mode')],
     },
     {
       action: playAlbum({ albumId: 0 }),
+      isSingleAlbum: true,
       steps: [pressNamedButton('Flip artwork')],
       reveals: ['notes'],
     },

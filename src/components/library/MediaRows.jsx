@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isAlbumUnrated } from '../../lib/library/albumStatus';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
+import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
   formatAlbumScore,
   formatRatedCount,
@@ -56,9 +57,12 @@ export function MediaRow({
   );
 }
 
-/** The score of `album`, over its "overridden" badge or its rated count. */
+/** The score of `album`, over its "overridden" badge or its rated count. The lock hides it. */
 export function AlbumScore({ album }) {
   const isPartlyRated = album.ratedTrackCount > 0 && isAlbumUnrated(album);
+  if (useSelector(selectIsLocked)) {
+    return null;
+  }
   return (
     <View style={styles.score}>
       <Text variant="rowScore">{formatAlbumScore(album)}</Text>
@@ -95,6 +99,7 @@ export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
 export const TrackRow = memo(function TrackRow({ trackId, ...rowProps }) {
   const navigation = useNavigation();
   const track = useSelector(state => selectTrack(state, trackId));
+  const isLocked = useSelector(selectIsLocked);
   return (
     track && (
       <MediaRow
@@ -103,7 +108,11 @@ export const TrackRow = memo(function TrackRow({ trackId, ...rowProps }) {
         title={track.title}
         detail={joinDetails(track.artistName, track.albumTitle)}
         isMissing={track.missing}
-        trailing={<Text variant="rowScore">{formatRating(track.rating)}</Text>}
+        trailing={
+          !isLocked && (
+            <Text variant="rowScore">{formatRating(track.rating)}</Text>
+          )
+        }
         onPress={() => navigation.navigate('Album', { albumId: track.albumId })}
         {...rowProps}
       />

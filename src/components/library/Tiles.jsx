@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectCatalog } from '../../store/library/artistSelectors';
 import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
+import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
   formatAlbumScore,
   formatCount,
@@ -26,6 +27,7 @@ function Tile({
   onPress,
   ...artworkProps
 }) {
+  const isLocked = useSelector(selectIsLocked);
   const color = isMissing ? 'textSecondary' : 'textPrimary';
   return (
     <Touchable
@@ -42,7 +44,7 @@ function Tile({
         >
           {title}
         </Text>
-        {scoreText && (
+        {scoreText && !isLocked && (
           <Text variant="rowValue" color={color}>
             {scoreText}
           </Text>

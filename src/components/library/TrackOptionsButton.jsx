@@ -3,19 +3,20 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
 
-/** The rating and menu icon that end a track's row. */
+/** The rating and menu icon that end a track's row. `isRatingLocked` also omits the rating from its label. */
 export function TrackOptionsButton({
   track,
   isDimmed,
   isRatingHidden = false,
+  isRatingLocked = false,
   ...touchableProps
 }) {
   return (
     <TouchableRow
       {...touchableProps}
-      aria-label={`Options for ${track.title}, ${describeTrackRating(track)}`}
+      aria-label={`Options for ${track.title}, ${isRatingLocked ? 'rating locked' : describeTrackRating(track)}`}
     >
-      {!isRatingHidden && (
+      {!isRatingHidden && !isRatingLocked && (
         <Text
           variant="rowValue"
           color={isDimmed ? 'textSecondary' : 'textPrimary'}

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/ui/Button';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { selectTrack } from '../../store/library/entitySelectors';
+import { selectIsLocked } from '../../store/lock/lockSlice';
 import { selectQueuedPlaylist } from '../../store/playback/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
@@ -25,10 +26,12 @@ export function QueueRow({
   const { openSheet } = useOverlay();
   const track = useSelector(state => selectTrack(state, trackId));
   const isPlaylist = useSelector(selectQueuedPlaylist) !== null;
+  const isRatingLocked = useSelector(selectIsLocked) && isPlaylist;
   if (track === null) {
     return null;
   }
-  const ratingText = track.rating === null ? null : formatRating(track.rating);
+  const ratingText =
+    track.rating === null || isRatingLocked ? null : formatRating(track.rating);
 
   return (
     <View>
@@ -57,7 +60,7 @@ export function QueueRow({
         </TouchableRow>
         <TouchableRow
           aria-expanded={isExpanded}
-          aria-label={`Rate ${track.title}, ${ratingText ?? 'not rated'}`}
+          aria-label={`Rate ${track.title}, ${isRatingLocked ? 'rating locked' : (ratingText ?? 'not rated')}`}
           onPress={onRatingPress}
         >
           <View

@@ -6,6 +6,7 @@ import { TrackOptionsButton } from '../../components/library/TrackOptionsButton'
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { TrackSheet } from '../../overlays/TrackSheet';
 import { selectTrack } from '../../store/library/entitySelectors';
+import { selectIsLocked } from '../../store/lock/lockSlice';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { sizes } from '../../theme/tokens';
 
@@ -24,6 +25,7 @@ export function PlayableTrackRow({
   const isCurrent = useSelector(
     state => selectCurrentTrackId(state) === trackId,
   );
+  const isLocked = useSelector(selectIsLocked);
   if (track === null) {
     return null;
   }
@@ -44,6 +46,7 @@ export function PlayableTrackRow({
       <TrackOptionsButton
         track={track}
         isDimmed={track.missing}
+        isRatingLocked={isLocked}
         onPress={openTrackSheet}
         style={styles.options}
       />
