@@ -15,6 +15,7 @@ async function readBackupInfo({ bucket }, uid) {
       byteCount: Number(object.size),
       ratingCount: Number(object.metadata?.['rating-count'] ?? 0),
       noteCount: Number(object.metadata?.['note-count'] ?? 0),
+      uploadId: object.metadata?.['upload-id'],
     };
   } catch (error) {
     if (error.code === 404) {
@@ -44,6 +45,7 @@ async function signUpload(clients, uid, upload) {
     'x-goog-if-generation-match': upload.expectedGeneration ?? '0',
     'x-goog-meta-note-count': String(upload.noteCount),
     'x-goog-meta-rating-count': String(upload.ratingCount),
+    ...(upload.uploadId && { 'x-goog-meta-upload-id': upload.uploadId }),
   };
   const url = await signUrl(clients, uid, {
     action: 'write',

@@ -5,6 +5,8 @@ const MAX_BACKUP_BYTE_COUNT = 256 * 1024 * 1024;
 // A generation is an int64, so it travels as a decimal string.
 const GENERATION_PATTERN = /^[1-9]\d{0,18}$/;
 
+const UPLOAD_ID_PATTERN = /^[0-9a-f]{32}$/;
+
 function parseInteger(body, name, minimum) {
   if (!Number.isSafeInteger(body[name]) || body[name] < minimum) {
     throw new RequestError(
@@ -28,6 +30,19 @@ function parseExpectedGeneration({ expectedGeneration: value }) {
   );
 }
 
+function parseUploadId({ uploadId: value }) {
+  if (
+    value === undefined ||
+    (typeof value === 'string' && UPLOAD_ID_PATTERN.test(value))
+  ) {
+    return value;
+  }
+  throw new RequestError(
+    'invalid-request',
+    'uploadId must be absent or 32 lower-case hexadecimal digits',
+  );
+}
+
 /** Validates every value that becomes a signed header. */
 function parseUploadRequest(body) {
   const byteCount = parseInteger(body, 'byteCount', 1);
@@ -42,6 +57,7 @@ function parseUploadRequest(body) {
     expectedGeneration: parseExpectedGeneration(body),
     ratingCount: parseInteger(body, 'ratingCount', 0),
     noteCount: parseInteger(body, 'noteCount', 0),
+    uploadId: parseUploadId(body),
   };
 }
 

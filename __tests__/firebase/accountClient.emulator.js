@@ -13,7 +13,11 @@ import {
   createUpload,
   expectErrorCode,
 } from './support/devices';
-import { deferNextFetch, disconnectNetwork } from './support/interceptFetch';
+import {
+  deferNextFetch,
+  disconnectNetwork,
+  mockNextResponse,
+} from './support/interceptFetch';
 
 async function completePasswordReset(email, newPassword) {
   const response = await fetch(
@@ -87,6 +91,19 @@ describe('signing in', () => {
       expect(sessionStorage.getAllKeys()).toEqual([]);
     },
   );
+
+  it.each([
+    '',
+    '<html>Failed to fetch from the network</html>',
+    '{}',
+    '{"error":{"code":503,"message":"The service is currently unavailable."}}',
+  ])('reports status 503 with body %j as a server error', async body => {
+    mockNextResponse(503, body);
+    await expectErrorCode(
+      createDevice().accountClient.signIn(TEST_LOGIN),
+      'server-error',
+    );
+  });
 
   it('times out, and discards a response that arrives later', async () => {
     const { accountClient, sessionStorage } = createDevice();
@@ -200,7 +217,7 @@ describe('deleteAccount', () => {
     await expectErrorCode(accountClient.signIn(login), 'wrong-credentials');
     await expectErrorCode(
       otherDevice.backupClient.readBackupInfo(),
-      'signed-out',
+      'session-ended',
     );
     expect(otherDevice.sessionStorage.getAllKeys()).toEqual([]);
   });

@@ -114,6 +114,8 @@ describe('createBackupUpload', () => {
     ['expectedGeneration', '1\nx-goog-acl:public-read'],
     ['ratingCount', -1],
     ['noteCount', 1.5],
+    ['uploadId', 7],
+    ['uploadId', `${'a'.repeat(32)}\n`],
   ])('names %s when its value is %j', async (field, value) => {
     const result = await callFunction(await createUser(), {
       ...UPLOAD_REQUEST,

@@ -1,6 +1,8 @@
 export const CloudErrorCode = Object.freeze({
   NOT_CONFIGURED: 'not-configured',
   SIGNED_OUT: 'signed-out',
+  SESSION_ENDED: 'session-ended',
+  CANCELED: 'canceled',
   OFFLINE: 'offline',
   TIMEOUT: 'timeout',
   REFUSED: 'refused',
@@ -30,6 +32,12 @@ export class CloudError extends Error {
     this.cause = cause;
   }
 }
+
+/** Whether `error` means that the server no longer accepts the session. */
+export const isSessionEndingError = error =>
+  [CloudErrorCode.SESSION_ENDED, CloudErrorCode.ACCOUNT_DISABLED].includes(
+    error.code,
+  );
 
 /** Returns a rejection handler that rethrows its error as a CloudError. */
 export const rethrowWithCode = code => error => {

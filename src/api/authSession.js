@@ -1,16 +1,11 @@
 import { convertAuthError } from './authErrors';
-import { CloudError, CloudErrorCode } from './CloudError';
+import { CloudError, CloudErrorCode, isSessionEndingError } from './CloudError';
 import { runWithTimeout } from './runWithTimeout';
 
 // Below Firebase Auth's own 30 s timeout, which it reports as a network failure.
 export const REQUEST_TIMEOUT_MS = 25_000;
 
 const ACCOUNT_KEY = 'account';
-
-const SESSION_ENDING_CODES = [
-  CloudErrorCode.SIGNED_OUT,
-  CloudErrorCode.ACCOUNT_DISABLED,
-];
 
 const createSignedOutError = () =>
   new CloudError(CloudErrorCode.SIGNED_OUT, 'the account is not signed in');
@@ -78,15 +73,16 @@ export function createAuthSession(cloud) {
     }
   }
 
-  /** Runs `operation({ sdk, auth, signal })` under the request timeout. */
-  async function runWithAuth(operation) {
+  /** Runs `operation({ sdk, auth, signal })` until the request timeout or `cancelSignal`. */
+  async function runWithAuth(operation, cancelSignal) {
     const { sdk, auth } = loadFirebase();
     try {
-      return await runWithTimeout(REQUEST_TIMEOUT_MS, ({ signal }) =>
-        operation({ sdk, auth, signal }),
+      return await runWithTimeout(
+        { timeoutMs: REQUEST_TIMEOUT_MS, cancelSignal },
+        ({ signal }) => operation({ sdk, auth, signal }),
       );
     } catch (error) {
-      throw convertAuthError(error);
+      throw convertAuthError(error, sdk);
     }
   }
 
@@ -114,7 +110,7 @@ export function createAuthSession(cloud) {
    * Runs `operation({ sdk, user, signal })` as the signed-in user, and signs
    * out when the server has ended the session.
    */
-  async function runWithUser(operation) {
+  async function runWithUser(operation, cancelSignal) {
     const { uid } = requireAccount();
     const initialSignOutCount = signOutCount;
     try {
@@ -122,15 +118,15 @@ export function createAuthSession(cloud) {
         await auth.authStateReady();
         requireAccount(uid);
         if (auth.currentUser?.uid !== uid) {
-          throw createSignedOutError();
+          throw new CloudError(
+            CloudErrorCode.SESSION_ENDED,
+            'Firebase discarded the stored user',
+          );
         }
         return operation({ sdk, user: auth.currentUser, signal });
-      });
+      }, cancelSignal);
     } catch (error) {
-      if (
-        SESSION_ENDING_CODES.includes(error.code) &&
-        signOutCount === initialSignOutCount
-      ) {
+      if (isSessionEndingError(error) && signOutCount === initialSignOutCount) {
         signOut();
       }
       throw error;

@@ -19,6 +19,7 @@ const backupInfoSchema = v.object({
   byteCount: v.number(),
   ratingCount: v.number(),
   noteCount: v.number(),
+  uploadId: v.optional(v.string()),
 });
 
 const RESULT_SCHEMA_BY_ACTION = {
@@ -50,18 +51,21 @@ function assertTransferStatus(status, codeByStatus) {
   }
 }
 
+/** Each call takes an optional `signal`, and rejects with CANCELED when it aborts. */
 export function createBackupClient({ cloud, fileSystem, session }) {
   let transferCount = 0;
 
-  const callBackupFunction = body =>
-    session.runWithUser(({ user, signal }) =>
-      callCloudFunction({
-        url: `${cloud.functionsUrl}/createBackupUpload`,
-        user,
-        body,
-        resultSchema: RESULT_SCHEMA_BY_ACTION[body.action],
-        signal,
-      }),
+  const callBackupFunction = (body, cancelSignal) =>
+    session.runWithUser(
+      ({ user, signal }) =>
+        callCloudFunction({
+          url: `${cloud.functionsUrl}/createBackupUpload`,
+          user,
+          body,
+          resultSchema: RESULT_SCHEMA_BY_ACTION[body.action],
+          signal,
+        }),
+      cancelSignal,
     );
 
   async function runWithTemporaryFile(operation) {
@@ -76,38 +80,43 @@ export function createBackupClient({ cloud, fileSystem, session }) {
   }
 
   // A transfer may take any time as long as it makes progress.
-  const runTransfer = (startTransfer, onProgress) =>
-    runWithTimeout(STALL_TIMEOUT_MS, ({ signal, restartTimeout }) =>
-      startTransfer({
-        signal,
-        onProgress(fraction) {
-          if (!signal.aborted) {
-            restartTimeout();
-            onProgress?.(fraction);
-          }
-        },
-      }).catch(rethrowWithCode(CloudErrorCode.OFFLINE)),
+  const runTransfer = (startTransfer, onProgress, cancelSignal) =>
+    runWithTimeout(
+      { timeoutMs: STALL_TIMEOUT_MS, cancelSignal },
+      ({ signal, restartTimeout }) =>
+        startTransfer({
+          signal,
+          onProgress(fraction) {
+            if (!signal.aborted) {
+              restartTimeout();
+              onProgress?.(fraction);
+            }
+          },
+        }).catch(rethrowWithCode(CloudErrorCode.OFFLINE)),
     );
 
   /**
-   * Resolves to `{ generation, createdAt, byteCount, ratingCount, noteCount }`,
+   * Resolves to `{ generation, createdAt, byteCount, ratingCount, noteCount, uploadId }`,
    * or null without a backup. `createdAt` is in epoch milliseconds.
    */
-  async function readBackupInfo() {
-    return (await callBackupFunction({ action: 'info' })).backup;
+  async function readBackupInfo({ signal } = {}) {
+    return (await callBackupFunction({ action: 'info' }, signal)).backup;
   }
 
   /**
    * Uploads the strings `chunks` as one file and resolves to its generation.
    * Fails with CONFLICT unless the current backup has `expectedGeneration`,
-   * where null means that none exists.
+   * where null means that none exists. `readBackupInfo` returns the optional
+   * `uploadId`, which identifies an upload whose response was lost.
    */
   async function uploadBackup({
     chunks,
     expectedGeneration,
     ratingCount,
     noteCount,
+    uploadId,
     onProgress,
+    signal,
   }) {
     const { uid } = session.requireAccount();
     const byteCount = await runInSlices(countUtf8Bytes(chunks));
@@ -116,17 +125,22 @@ export function createBackupClient({ cloud, fileSystem, session }) {
     return runWithTemporaryFile(async name => {
       await fileSystem.writePrivateFile(name, chunks).catch(rethrowFileError);
       session.requireAccount(uid);
-      const { url, headers } = await callBackupFunction({
-        action: 'upload',
-        byteCount,
-        expectedGeneration,
-        ratingCount,
-        noteCount,
-      });
+      const { url, headers } = await callBackupFunction(
+        {
+          action: 'upload',
+          byteCount,
+          expectedGeneration,
+          ratingCount,
+          noteCount,
+          uploadId,
+        },
+        signal,
+      );
       const response = await runTransfer(
         options =>
           fileSystem.uploadPrivateFile({ name, url, headers, ...options }),
         onProgress,
+        signal,
       );
       assertTransferStatus(response.status, { 412: CloudErrorCode.CONFLICT });
       const generation = response.headers['x-goog-generation'];
@@ -141,15 +155,19 @@ export function createBackupClient({ cloud, fileSystem, session }) {
   }
 
   /** Resolves to the `text` of the backup and its `info`, as readBackupInfo. */
-  async function downloadBackup({ onProgress } = {}) {
+  async function downloadBackup({ signal, onProgress } = {}) {
     const { uid } = session.requireAccount();
-    const { url, backup } = await callBackupFunction({ action: 'download' });
+    const { url, backup } = await callBackupFunction(
+      { action: 'download' },
+      signal,
+    );
     assertBackupSize(backup.byteCount);
 
     const text = await runWithTemporaryFile(async name => {
       const { status } = await runTransfer(
         options => fileSystem.downloadPrivateFile({ name, url, ...options }),
         onProgress,
+        signal,
       );
       assertTransferStatus(status, { 404: CloudErrorCode.NO_BACKUP });
       return fileSystem.readPrivateFile(name).catch(rethrowFileError);

@@ -6,13 +6,14 @@ import {
   rethrowWithCode,
 } from './CloudError';
 
-// The server uses the same strings for these.
-const FORWARDED_CODES = [
-  CloudErrorCode.CONFLICT,
-  CloudErrorCode.NO_BACKUP,
-  CloudErrorCode.QUOTA_EXCEEDED,
-  CloudErrorCode.TOO_LARGE,
-];
+const CODE_BY_SERVER_CODE = new Map([
+  ['conflict', CloudErrorCode.CONFLICT],
+  ['no-backup', CloudErrorCode.NO_BACKUP],
+  ['quota-exceeded', CloudErrorCode.QUOTA_EXCEEDED],
+  ['too-large', CloudErrorCode.TOO_LARGE],
+  // A refreshed token was refused too, as after a password reset.
+  ['unauthenticated', CloudErrorCode.SESSION_ENDED],
+]);
 
 async function parseResponse(response, resultSchema) {
   // A proxy or the hosting platform can answer with HTML.
@@ -20,9 +21,7 @@ async function parseResponse(response, resultSchema) {
   if (!response.ok) {
     const { code, message = 'no message' } = body?.error ?? {};
     throw new CloudError(
-      FORWARDED_CODES.includes(code)
-        ? code
-        : getStatusErrorCode(response.status),
+      CODE_BY_SERVER_CODE.get(code) ?? getStatusErrorCode(response.status),
       `function returned status ${response.status}: ${message}`,
     );
   }

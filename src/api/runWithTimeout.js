@@ -2,19 +2,24 @@ import { CloudError, CloudErrorCode } from './CloudError';
 
 /**
  * Runs `operation({ signal, restartTimeout })`. After `timeoutMs` without a
- * restart it rejects and aborts `signal`, whether or not `operation` stops.
+ * restart, or when the optional `cancelSignal` aborts, it rejects and aborts
+ * `signal`, whether or not `operation` stops.
  */
-export async function runWithTimeout(timeoutMs, operation) {
+export async function runWithTimeout({ timeoutMs, cancelSignal }, operation) {
   const controller = new AbortController();
   let timer;
+  let handleCancel;
   let isSettled = false;
 
   try {
     return await new Promise((resolve, reject) => {
+      function abortOperation(code, message) {
+        reject(new CloudError(code, message));
+        controller.abort();
+      }
       function handleTimeout() {
         const message = `no response within ${timeoutMs} ms`;
-        reject(new CloudError(CloudErrorCode.TIMEOUT, message));
-        controller.abort();
+        abortOperation(CloudErrorCode.TIMEOUT, message);
       }
       function restartTimeout() {
         clearTimeout(timer);
@@ -22,6 +27,14 @@ export async function runWithTimeout(timeoutMs, operation) {
           timer = setTimeout(handleTimeout, timeoutMs);
         }
       }
+      handleCancel = () =>
+        abortOperation(CloudErrorCode.CANCELED, 'cancelSignal was aborted');
+
+      if (cancelSignal?.aborted) {
+        handleCancel();
+        return;
+      }
+      cancelSignal?.addEventListener('abort', handleCancel);
       restartTimeout();
       const { signal } = controller;
       operation({ signal, restartTimeout }).then(resolve, reject);
@@ -29,5 +42,6 @@ export async function runWithTimeout(timeoutMs, operation) {
   } finally {
     isSettled = true;
     clearTimeout(timer);
+    cancelSignal?.removeEventListener('abort', handleCancel);
   }
 }

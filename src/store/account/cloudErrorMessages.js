@@ -6,6 +6,9 @@ export const CLOUD_ERROR_MESSAGES = {
   [CloudErrorCode.NOT_CONFIGURED]:
     'Cloud backup isn’t set up in this version of Verso. Save a backup file instead.',
   [CloudErrorCode.SIGNED_OUT]: 'You aren’t signed in to an account.',
+  [CloudErrorCode.SESSION_ENDED]:
+    'You were signed out, perhaps because the password was changed or the account was deleted. Sign in again.',
+  [CloudErrorCode.CANCELED]: 'This was cancelled.',
   [CloudErrorCode.OFFLINE]:
     'There’s no connection. Check that you’re online and try again.',
   [CloudErrorCode.TIMEOUT]: 'The server took too long to answer. Try again.',
