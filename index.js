@@ -8,6 +8,7 @@ import { createAudioRoute } from './src/platform/createAudioRoute';
 import { createClock } from './src/platform/createClock';
 import { createCloud } from './src/platform/createCloud';
 import { createKeyValueStorage } from './src/platform/createKeyValueStorage';
+import { createNetwork } from './src/platform/createNetwork';
 import { createRandom } from './src/platform/createRandom';
 import { createSecureStorage } from './src/platform/createSecureStorage';
 import { createFileSystem } from './src/platform/fileSystem/createFileSystem';
@@ -23,6 +24,7 @@ const services = {
   fileSystem: createFileSystem(),
   keyValueStorage: createKeyValueStorage(),
   mediaLibrary: createMediaLibrary(),
+  network: createNetwork(),
   random: createRandom(),
   secureStorage: createSecureStorage(),
   trackPlayer,

@@ -53,6 +53,7 @@ it('keeps only the Android permissions in use after the manifest merge', () => {
   expect(
     [...isKeptByName.keys()].filter(name => isKeptByName.get(name)).sort(),
   ).toEqual([
+    'ACCESS_NETWORK_STATE',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',

@@ -3,6 +3,7 @@ import { createFakeAudioRoute } from '../../dev/fakeAudioRoute';
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
+import { createFakeNetwork } from '../../dev/fakeNetwork';
 import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
 import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
 import { createAppStore } from '../../src/store/createAppStore';
@@ -42,6 +43,7 @@ export function createTestServices({
     fileSystem: createFakeFileSystem(),
     keyValueStorage: createFakeKeyValueStorage(),
     mediaLibrary: createFakeMediaLibrary({ records, permission }),
+    network: createFakeNetwork(),
     random: {
       getRandomBytes: byteCount => Uint8Array.from(randomBytes(byteCount)),
     },

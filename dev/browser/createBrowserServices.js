@@ -1,6 +1,7 @@
 import * as trackPlayer from 'react-native-track-player';
 import { createFakeAudioRoute } from '../fakeAudioRoute';
 import { createFakeKeyValueStorage } from '../fakeKeyValueStorage';
+import { createFakeNetwork } from '../fakeNetwork';
 import { createFakeSecureStorage } from '../fakeSecureStorage';
 import { createDevCloud } from '../firebase/createDevCloud';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
@@ -28,6 +29,7 @@ export function createBrowserServices({ storage, source, parameters }) {
         : createDevCloud({
             sessionStorage: openKeyValueStorage('cloudSession'),
           }),
+    network: createFakeNetwork(),
     clock: {
       getTime: () => Date.now(),
       getMonotonicTime: () => performance.now(),

@@ -39,6 +39,7 @@ export function describeBoot({ os, version, createRow }) {
     ],
   });
   Object.assign(NativeModules, {
+    RNCNetInfo: createNativeModule(),
     RNDocumentPicker: createNativeModule(),
     RNKeychainManager: createNativeModule(),
     TrackPlayerModule: createNativeModule(),

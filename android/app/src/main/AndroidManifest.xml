@@ -10,9 +10,12 @@
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         android:maxSdkVersion="32" />
 
-    <!-- react-native-fs and react-native-keychain declare these for features that are not used. -->
+    <!-- Libraries declare these for features that are not used. -->
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
+        tools:node="remove" />
+    <uses-permission
+        android:name="android.permission.ACCESS_WIFI_STATE"
         tools:node="remove" />
     <uses-permission
         android:name="android.permission.USE_BIOMETRIC"
