@@ -14,3 +14,9 @@ export const getQuarantineKey = (key, time) =>
   `${QUARANTINE_PREFIX}${time}/${key}`;
 
 export const isQuarantineKey = key => key.startsWith(QUARANTINE_PREFIX);
+
+/** In the keychain. */
+export const PIN_KEY = 'pin';
+
+/** In `keyValueStorage`, or in the keychain while that is full. */
+export const PIN_ATTEMPTS_KEY = 'pinAttempts';

@@ -2,9 +2,8 @@
 // the stored data is unreadable, and the PIN still guards the recovery screen.
 import { addListener } from '@reduxjs/toolkit';
 import { LOCKOUT_DURATION_MS } from '../../lib/lock/policy';
+import { PIN_ATTEMPTS_KEY } from '../../storage/keys';
 import { attemptsRestored, attemptStorageFailed } from './lockSlice';
-
-const ATTEMPTS_KEY = 'pinAttempts';
 
 /**
  * The keychain holds the attempts only while `keyValueStorage` refuses writes, so
@@ -17,7 +16,7 @@ function createAttemptStorage({ keyValueStorage, secureStorage }) {
   async function writeKeychainEntry(text) {
     hasKeychainEntry = true;
     try {
-      await secureStorage.setItem(ATTEMPTS_KEY, text);
+      await secureStorage.setItem(PIN_ATTEMPTS_KEY, text);
       return true;
     } catch {
       return false;
@@ -27,7 +26,7 @@ function createAttemptStorage({ keyValueStorage, secureStorage }) {
   async function removeKeychainEntry() {
     try {
       if (hasKeychainEntry) {
-        await secureStorage.removeItem(ATTEMPTS_KEY);
+        await secureStorage.removeItem(PIN_ATTEMPTS_KEY);
         hasKeychainEntry = false;
       }
     } catch {
@@ -42,7 +41,7 @@ function createAttemptStorage({ keyValueStorage, secureStorage }) {
 
     readAttempts() {
       try {
-        return JSON.parse(keyValueStorage.getString(ATTEMPTS_KEY));
+        return JSON.parse(keyValueStorage.getString(PIN_ATTEMPTS_KEY));
       } catch {
         return null;
       }
@@ -50,7 +49,7 @@ function createAttemptStorage({ keyValueStorage, secureStorage }) {
 
     async readKeychainAttempts() {
       try {
-        const text = await secureStorage.getItem(ATTEMPTS_KEY);
+        const text = await secureStorage.getItem(PIN_ATTEMPTS_KEY);
         hasKeychainEntry ||= text !== null;
         return JSON.parse(text);
       } catch {
@@ -61,7 +60,7 @@ function createAttemptStorage({ keyValueStorage, secureStorage }) {
     writeAttempts(attempts) {
       const text = JSON.stringify(attempts);
       try {
-        keyValueStorage.set(ATTEMPTS_KEY, text);
+        keyValueStorage.set(PIN_ATTEMPTS_KEY, text);
         lastWrite = lastWrite.then(removeKeychainEntry);
       } catch {
         lastWrite = lastWrite.then(() => writeKeychainEntry(text));

@@ -1,5 +1,6 @@
 import { rethrowWithMessage } from '../../lib/errors';
 import { createPinRecord } from '../../lib/lock/pinRecord';
+import { PIN_KEY } from '../../storage/keys';
 import {
   selectHasWriteError,
   selectReadErrorCode,
@@ -16,8 +17,6 @@ import {
   selectIsPurgePending,
   selectPinRecord,
 } from './lockSlice';
-
-const PIN_KEY = 'pin';
 
 // A change of PIN keeps `lockId`, which is the salt of the lock's first record.
 const getLockId = record => record.lockId ?? record.salt;
@@ -109,17 +108,21 @@ export const cleanUpDisabledLock =
   };
 
 /** Reconciles the keychain with the lock flag, which can outlive each other. */
-export const checkStoredPin = () => async (dispatch, getState) => {
-  if (selectIsLockEnabled(getState())) {
-    await dispatch(readStoredPin());
-  } else if (selectReadErrorCode(getState()) === null) {
-    await dispatch(cleanUpDisabledLock());
-  } else if ((await dispatch(readStoredPin())).status !== 'absent') {
-    // The flag was lost with the unreadable data; a restore still needs the PIN.
-    dispatch(lockEnabledChanged(true));
-  }
-  if (selectIsLockEnabled(getState())) {
-    await dispatch(loadAttempts());
-    dispatch(refreshLock());
-  }
-};
+export const checkStoredPin =
+  () =>
+  async (dispatch, getState, { hydration }) => {
+    // Data that proves unreadable while it loads still needs the keychain entry.
+    await hydration;
+    if (selectIsLockEnabled(getState())) {
+      await dispatch(readStoredPin());
+    } else if (selectReadErrorCode(getState()) === null) {
+      await dispatch(cleanUpDisabledLock());
+    } else if ((await dispatch(readStoredPin())).status !== 'absent') {
+      // The flag was lost with the unreadable data; a restore still needs the PIN.
+      dispatch(lockEnabledChanged(true));
+    }
+    if (selectIsLockEnabled(getState())) {
+      await dispatch(loadAttempts());
+      dispatch(refreshLock());
+    }
+  };
