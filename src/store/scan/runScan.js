@@ -17,9 +17,9 @@ import {
   scanStarted,
   selectAreSourceIdsUntrusted,
   selectScanProgress,
-  selectScanSnapshot,
+  selectScanCache,
 } from './scanSlice';
-import { matchesScanSnapshot, writeScanSnapshot } from './snapshot';
+import { matchesScanCache, writeScanCache } from './scanCache';
 
 const NO_CHANGES = { addedCount: 0, missingCount: 0, returnedCount: 0 };
 
@@ -99,16 +99,16 @@ const applyRecords =
     const countSkipped = trackCount =>
       unplayableCount + records.length - trackCount;
 
-    const snapshot = selectScanSnapshot(getState());
+    const cache = selectScanCache(getState());
     const isUnchanged = await runTask(
       0.5,
       0.55,
-      matchesScanSnapshot(keyValueStorage, snapshot, records),
+      matchesScanCache(keyValueStorage, cache, records),
     );
     if (isUnchanged) {
       return {
         counts: NO_CHANGES,
-        persistedChanges: { skippedCount: countSkipped(snapshot.trackCount) },
+        persistedChanges: { skippedCount: countSkipped(cache.trackCount) },
       };
     }
 
@@ -117,10 +117,10 @@ const applyRecords =
     const persistedChanges = {
       skippedCount: countSkipped(trackCount),
       areSourceIdsUntrusted: false,
-      snapshot: await runTask(
+      cache: await runTask(
         0.65,
         0.7,
-        writeScanSnapshot(keyValueStorage, records, trackCount),
+        writeScanCache(keyValueStorage, records, trackCount),
       ),
     };
     return runPhase(0.7, 1, onProgress =>

@@ -14,7 +14,7 @@ export const scanSlice = createSlice({
       permissionStatus: 'unknown',
       skippedCount: 0,
       areSourceIdsUntrusted: false,
-      snapshot: null,
+      cache: null,
     },
   },
   reducers: {
@@ -54,11 +54,11 @@ export const scanSlice = createSlice({
         if (cause === WriteCause.SCAN) {
           Object.assign(state.persisted, result.persistedChanges);
         } else if (cause === WriteCause.LINK_FILES) {
-          state.persisted.snapshot = null;
+          state.persisted.cache = null;
         }
       })
       .addCase(tablesReplaced, state => {
-        state.persisted.snapshot = null;
+        state.persisted.cache = null;
         state.persisted.areSourceIdsUntrusted = true;
       }),
   selectors: {
@@ -71,7 +71,7 @@ export const scanSlice = createSlice({
     selectSkippedCount: state => state.persisted.skippedCount,
     /** True from a restore until the next scan: a `sourceId` may name another song. */
     selectAreSourceIdsUntrusted: state => state.persisted.areSourceIdsUntrusted,
-    selectScanSnapshot: state => state.persisted.snapshot,
+    selectScanCache: state => state.persisted.cache,
   },
 });
 
@@ -90,5 +90,5 @@ export const {
   selectScanError,
   selectSkippedCount,
   selectAreSourceIdsUntrusted,
-  selectScanSnapshot,
+  selectScanCache,
 } = scanSlice.selectors;

@@ -1,14 +1,14 @@
-// The snapshot is a copy of the raw records of the last applied scan. Comparing
+// The scan cache is a copy of the raw records of the last applied scan. Comparing
 // strings is native on Hermes, several times faster than hashing, and exact.
 import { serializeRecords } from '../../lib/scan/serializeRecords';
 
 // Increment when src/lib/scan/ gives another result for the same records.
-const RULES_VERSION = 2;
+const RULES_VERSION = 3;
 const CHUNK_RECORD_COUNT = 256;
 
-const REVISION_KEY = 'scanSnapshot/revision';
+const REVISION_KEY = 'scanCache/revision';
 const getChunkKey = recordIndex =>
-  `scanSnapshot/${recordIndex / CHUNK_RECORD_COUNT}`;
+  `scanCache/${recordIndex / CHUNK_RECORD_COUNT}`;
 
 const serializeChunk = (records, recordIndex) =>
   serializeRecords(
@@ -18,12 +18,12 @@ const serializeChunk = (records, recordIndex) =>
 const readRevision = keyValueStorage =>
   Number(keyValueStorage.getString(REVISION_KEY)) || 0;
 
-/** A task that returns whether `records` equal those of `snapshot`, which may be null. */
-export function* matchesScanSnapshot(keyValueStorage, snapshot, records) {
+/** A task that returns whether `records` equal those of `cache`, which may be null. */
+export function* matchesScanCache(keyValueStorage, cache, records) {
   if (
-    snapshot?.rulesVersion !== RULES_VERSION ||
-    snapshot.recordCount !== records.length ||
-    snapshot.revision !== readRevision(keyValueStorage)
+    cache?.rulesVersion !== RULES_VERSION ||
+    cache.recordCount !== records.length ||
+    cache.revision !== readRevision(keyValueStorage)
   ) {
     return false;
   }
@@ -40,11 +40,11 @@ export function* matchesScanSnapshot(keyValueStorage, snapshot, records) {
 }
 
 /**
- * A task that stores `records` and returns the snapshot's descriptor, or null when
+ * A task that stores `records` and returns the cache's descriptor, or null when
  * storage refuses a write. The revision changes first, so after an interruption
  * no saved descriptor refers to these chunks.
  */
-export function* writeScanSnapshot(keyValueStorage, records, trackCount) {
+export function* writeScanCache(keyValueStorage, records, trackCount) {
   const revision = readRevision(keyValueStorage) + 1;
   try {
     keyValueStorage.set(REVISION_KEY, String(revision));

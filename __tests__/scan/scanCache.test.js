@@ -58,7 +58,7 @@ it('deletes the chunks of a library that shrank', async () => {
   expect(
     services.keyValueStorage
       .getAllKeys()
-      .filter(key => /^scanSnapshot\/\d/.test(key)),
+      .filter(key => /^scanCache\/\d/.test(key)),
   ).toHaveLength(1);
 });
 
@@ -103,11 +103,11 @@ it('detects a change after storage fails at any write', async () => {
   }
 });
 
-it('detects a change when the snapshot was saved and the tables were not', async () => {
+it('detects a change when the cache was saved and the tables were not', async () => {
   const { services, scanRecords } = await createScanHarness(RECORDS);
   const failures = injectFailures(
     [[services.keyValueStorage, 'set']],
-    (_writeIndex, key) => !key.startsWith('scanSnapshot/'),
+    (_writeIndex, key) => !key.startsWith('scanCache/'),
   );
   await scanRecords(updateRecords(RECORDS, { album: 'Zinc' }));
   failures.restoreMethods();
