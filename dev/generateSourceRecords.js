@@ -35,6 +35,26 @@ const INTERNATIONAL_VOCABULARIES = [
   'Θάλασσα Φως Νύχτα Όνειρο Δρόμος Άνεμος Νησί Βροχή Ηχώ Κύμα',
 ].map(splitWords);
 
+const GENRES = [
+  'Rock',
+  'Folk',
+  'Electronic',
+  'Jazz',
+  'Hip-Hop',
+  'Folk; Rock',
+  'Pop',
+  'Classical',
+  'Ambient',
+  'hip hop',
+  'R&B/Soul',
+  'Metal',
+  undefined,
+];
+
+const FIRST_ADDED_TIME = Date.UTC(2016, 0, 1, 12);
+const ADDED_DAY_COUNT = 3650;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const MIN_ALBUM_TRACK_COUNT = 7;
 const MAX_ALBUM_TRACK_COUNT = 15;
 const MAX_ARTIST_ALBUM_COUNT = 8;
@@ -94,6 +114,8 @@ function createNameGenerator(getInteger) {
 function generateSourceRecords({ trackCount, seed = 1 }) {
   const getInteger = createIntegerGenerator(seed);
   const { createTitle, createArtistName } = createNameGenerator(getInteger);
+  // A second sequence keeps names and durations independent of these tags.
+  const getTagInteger = createIntegerGenerator(seed + 1);
   const records = [];
   let albumCount = 0;
 
@@ -105,6 +127,9 @@ function generateSourceRecords({ trackCount, seed = 1 }) {
       MIN_ALBUM_TRACK_COUNT,
       MAX_ALBUM_TRACK_COUNT,
     );
+    const genre = GENRES[getTagInteger(0, GENRES.length - 1)];
+    const dateAdded =
+      FIRST_ADDED_TIME + getTagInteger(0, ADDED_DAY_COUNT) * DAY_MS;
     albumCount += 1;
 
     for (
@@ -127,6 +152,8 @@ function generateSourceRecords({ trackCount, seed = 1 }) {
         year,
         duration,
         compilation: false,
+        genre,
+        dateAdded,
         path: `Music/${artist}/${album}/${trackNumber} ${title}.wav`,
         artworkUri,
         fileUri: getAudioUri({ seed: recordNumber, duration }),

@@ -6,7 +6,7 @@ const SOURCE_IDS_PER_DISC = 100;
 
 // A track in sampleAlbums.json is [title, duration in seconds, optional artist].
 function expandAlbum(sampleAlbum, albumIndex) {
-  const { album, artist, year, discs } = sampleAlbum;
+  const { album, artist, year, genre, added, discs } = sampleAlbum;
   const { compilation = false, hasCover = true } = sampleAlbum;
 
   return discs.flatMap((tracks, discIndex) =>
@@ -28,6 +28,8 @@ function expandAlbum(sampleAlbum, albumIndex) {
         year,
         duration,
         compilation,
+        genre,
+        dateAdded: Date.parse(`${added}T12:00:00Z`),
         path: `Music/${artist}/${album}/${discNumber}-${trackNumber} ${title}.wav`,
         artworkUri: hasCover ? getCoverUri(albumIndex) : undefined,
         fileUri: getAudioUri({ seed, duration }),

@@ -91,7 +91,7 @@ describe('absent tags', () => {
       ]);
       expect(describeAlbums()).toMatchObject([
         {
-          title: 'Unknown Album',
+          title: 'Inbox',
           artist: 'Unknown Artist',
           tracks: [
             {

@@ -51,6 +51,37 @@ const IGNORED_PREFIX_PATTERN = new RegExp(
 // Most titles match this, and one test costs far less than two replacements.
 const UNCHANGED_KEY_PATTERN = /^(?!the )[a-z]\D*$/;
 
+// Cyrillic letters whose code point, or whose form without its mark, is out of
+// alphabetical order. Each sorts after every word that has the preceding letter there.
+const CYRILLIC_SORT_KEYS = {
+  ґ: 'г\uffee',
+  ђ: 'д\uffee',
+  є: 'е\uffee',
+  і: 'и\uffeb',
+  ї: 'и\uffec',
+  й: 'и\uffed',
+  ј: 'и\uffee',
+  љ: 'л\uffee',
+  њ: 'н\uffee',
+  ћ: 'т\uffee',
+  ў: 'у\uffee',
+  џ: 'ч\uffee',
+};
+const CYRILLIC_LETTER_PATTERN = new RegExp(
+  `([${Object.keys(CYRILLIC_SORT_KEYS).join('')}])`,
+);
+const CYRILLIC_PATTERN = /[\u0400-\u04ff]/;
+
+const foldCyrillicText = text =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .split(CYRILLIC_LETTER_PATTERN)
+    .map((part, index) =>
+      index % 2 ? CYRILLIC_SORT_KEYS[part] : foldText(part),
+    )
+    .join('');
+
 // A length prefix makes digit strings compare by value.
 function encodeNumber(_match, digits) {
   return String(digits.length).padStart(2, '0') + digits;
@@ -65,8 +96,11 @@ export function createSortKey(text) {
   if (UNCHANGED_KEY_PATTERN.test(foldedText)) {
     return foldedText;
   }
+  const sortText = CYRILLIC_PATTERN.test(text)
+    ? foldCyrillicText(text)
+    : foldedText;
   const significantText =
-    foldedText.replace(IGNORED_PREFIX_PATTERN, '') || foldedText;
+    sortText.replace(IGNORED_PREFIX_PATTERN, '') || sortText;
   return significantText.replace(/0*(\d+)/g, encodeNumber);
 }
 

@@ -38,7 +38,12 @@ async function findCoverFile(musicDirectory, audioPath) {
 }
 
 /** Returns the source record of an audio file. Rejects when it has no audio. */
-async function readSourceRecord({ musicDirectory, relativePath, realPath }) {
+async function readSourceRecord({
+  musicDirectory,
+  relativePath,
+  realPath,
+  stats,
+}) {
   const { common, format, native } = await parseFile(realPath, {
     duration: true,
   });
@@ -60,6 +65,11 @@ async function readSourceRecord({ musicDirectory, relativePath, realPath }) {
     year: common.year,
     duration: format.duration,
     compilation: common.compilation,
+    genre: common.genre
+      ?.map(name => decodeInfoText(name, native.exif))
+      .join(';'),
+    // A file system without creation times reports 0.
+    dateAdded: Math.round(stats.birthtimeMs || stats.mtimeMs),
     path: relativePath,
     artworkUri: hasCover ? getMusicCoverUri(relativePath) : undefined,
     fileUri: getMusicFileUri(relativePath),

@@ -1,10 +1,11 @@
 import { groupItems } from '../../utils/collections';
 import { compareTracksByPlayOrder } from './order';
-import { getTrackNumber } from './overrides';
+import { getTrackDisc, getTrackNumber } from './overrides';
 
 const getPartId = track => track.overrideAlbumId ?? track.albumId;
 
-const getPositionKey = track => `${track.disc} ${getTrackNumber(track)}`;
+const getPositionKey = track =>
+  `${getTrackDisc(track)} ${getTrackNumber(track)}`;
 
 /** Whether most of `tracks` have the disc and number of one of `otherTracks`. */
 export function hasRepeatedPositions(tracks, otherTracks) {
@@ -40,7 +41,7 @@ export function sortAlbumTracks(albumId, tracks) {
   const getPartIndex = track => appendedPartIds.indexOf(getPartId(track));
   return tracks.sort(
     (left, right) =>
-      left.disc - right.disc ||
+      getTrackDisc(left) - getTrackDisc(right) ||
       getPartIndex(left) - getPartIndex(right) ||
       compareTracksByPlayOrder(left, right),
   );

@@ -1,8 +1,14 @@
 // Comparators over rows. Each ends with the id, so none ties. Those that sort
 // whole tables avoid helper calls, which Hermes does not inline.
-import { getAlbumScore, getAlbumYear, getTrackNumber } from './overrides';
+import {
+  getAlbumScore,
+  getAlbumYear,
+  getTrackDisc,
+  getTrackNumber,
+} from './overrides';
 
 const UNKNOWN_YEAR = Number.MAX_SAFE_INTEGER;
+const UNKNOWN_NUMBER = Number.MAX_SAFE_INTEGER;
 
 /** Orders non-negative numbers from high to low, with null last. */
 export const compareDescending = (left, right) => (right ?? -1) - (left ?? -1);
@@ -31,9 +37,12 @@ export const compareTracksByRank = (left, right) =>
   (right.rating ?? -1) - (left.rating ?? -1) ||
   compareAlphabetically(left, right);
 
+const getSortNumber = track =>
+  getTrackNumber(track) || (track.numberedZero ? 0 : UNKNOWN_NUMBER);
+
 export const compareTracksByPlayOrder = (left, right) =>
-  left.disc - right.disc ||
-  getTrackNumber(left) - getTrackNumber(right) ||
+  getTrackDisc(left) - getTrackDisc(right) ||
+  getSortNumber(left) - getSortNumber(right) ||
   compareAlphabetically(left, right);
 
 /**

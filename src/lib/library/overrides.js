@@ -6,11 +6,13 @@ export const NO_ALBUM_OVERRIDES = {
   overrideArtistId: null,
   overrideTitle: null,
   overrideYear: null,
+  overrideGenre: null,
 };
 
 export const NO_TRACK_OVERRIDES = {
   overrideAlbumId: null,
   overrideArtistId: null,
+  overrideDisc: null,
   overrideNumber: null,
   overrideTitle: null,
   kind: 'normal',
@@ -27,9 +29,14 @@ export const getAlbumTitle = album => album.overrideTitle ?? album.title;
 
 export const getAlbumYear = album => album.overrideYear ?? album.year;
 
+export const getAlbumGenreText = album =>
+  album.overrideGenre ?? album.genre ?? '';
+
 export const getAlbumScore = album => album.manualScore ?? album.computedScore;
 
 export const getTrackTitle = track => track.overrideTitle ?? track.title;
+
+export const getTrackDisc = track => track.overrideDisc ?? track.disc;
 
 export const getTrackNumber = track => track.overrideNumber ?? track.number;
 

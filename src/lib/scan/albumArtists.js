@@ -1,13 +1,11 @@
-// Infers `file.albumArtist` for files that share an album title and lack the tag.
-import { groupItems } from '../../utils/collections';
-import {
-  UNKNOWN_ALBUM_KEY,
-  UNKNOWN_ARTIST_KEY,
-  VARIOUS_ARTISTS,
-} from '../tags/names';
+// Infers `file.albumArtist` for files that share an album title and differ in artist.
+import { groupItems, hasSingleValue } from '../../utils/collections';
+import { UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from '../tags/names';
 import { getPosition } from '../tags/numbers';
-import { compareStrings } from '../text';
+import { compareStrings, foldText } from '../text';
+import { getFileYear } from './editions';
 import { createCredit } from './normalizeRecords';
+import { getBaseName, getDirectory, isSharedDirectory } from './paths';
 
 const VARIOUS_ARTISTS_CREDIT = createCredit(VARIOUS_ARTISTS);
 const COLLABORATION_SEPARATOR_PATTERN =
@@ -16,6 +14,22 @@ const COLLABORATION_SEPARATOR_PATTERN =
 export const getAlbumArtistKey = file => file.albumArtist.key;
 
 const hasAlbumArtistTag = file => file.tags.albumArtist !== null;
+
+const getAlbumDirectory = file => file.tags.albumDirectory;
+
+const countValues = (files, getValue) => new Set(files.map(getValue)).size;
+
+const hasOneYear = files =>
+  getFileYear(files[0]) !== null && hasSingleValue(files, getFileYear);
+
+const getMaxNumber = files =>
+  files.reduce((number, file) => Math.max(number, file.number), 0);
+
+/** Calls `visitGroup(groupFiles, key)` for the files of each non-null key. */
+const forEachGroup = (files, getKey, visitGroup) =>
+  groupItems(files, getKey).forEach(
+    (groupFiles, key) => key !== null && visitGroup(groupFiles, key),
+  );
 
 const getPositions = files =>
   files.filter(file => file.number > 0).map(getPosition);
@@ -35,7 +49,7 @@ function hasCompetingNumbers([largestGroup, ...otherGroups]) {
 }
 
 /** Gives `files` one album artist, unless their tags or numbers show several albums. */
-function unifyAlbumArtist(files, chooseCredit) {
+function unifyAlbumArtist(files, chooseCredit, ignoresTags = false) {
   const artistGroups = Array.from(
     groupItems(files, getAlbumArtistKey).values(),
   ).sort(
@@ -43,10 +57,10 @@ function unifyAlbumArtist(files, chooseCredit) {
       right.length - left.length ||
       compareStrings(getAlbumArtistKey(left[0]), getAlbumArtistKey(right[0])),
   );
-  const taggedFiles = files.filter(hasAlbumArtistTag);
+  const taggedFiles = ignoresTags ? [] : files.filter(hasAlbumArtistTag);
   if (
     artistGroups.length < 2 ||
-    new Set(taggedFiles.map(getAlbumArtistKey)).size > 1 ||
+    countValues(taggedFiles, getAlbumArtistKey) > 1 ||
     hasCompetingNumbers(artistGroups)
   ) {
     return;
@@ -76,7 +90,7 @@ const getCollaboratorKeys = artistKey =>
   );
 
 // "A & B" may be a band, so it counts as A only beside tracks by A alone.
-function unifyCollaborations(files) {
+function unifyCollaborations(files, ignoresTags) {
   const filesByArtistKey = groupItems(files, getAlbumArtistKey);
   Array.from(filesByArtistKey.keys())
     .sort()
@@ -88,6 +102,7 @@ function unifyCollaborations(files) {
         unifyAlbumArtist(
           leadFiles.concat(filesByArtistKey.get(artistKey)),
           () => leadFiles[0].albumArtist,
+          ignoresTags,
         );
       }
     });
@@ -97,18 +112,79 @@ const isCompilationFile = file =>
   file.tags.isCompilation ||
   getAlbumArtistKey(file) === VARIOUS_ARTISTS_CREDIT.key;
 
-export function inferAlbumArtists(files) {
-  if (files[0].tags.albumTitleKey === UNKNOWN_ALBUM_KEY) {
-    return;
-  }
-  unifyCollaborations(files);
-  groupItems(files, file => file.tags.albumDirectory).forEach(
-    (directoryFiles, directory) => {
-      if (directory !== null) {
-        unifyAlbumArtist(directoryFiles, chooseMajorityCredit);
-      }
-    },
+// Some taggers copy each track's artist into its album artist.
+function unifySelfCreditedCompilation(files) {
+  const compilationFiles = files.filter(
+    ({ tags }) =>
+      tags.isCompilation && tags.albumArtist?.key === tags.leadArtist.key,
   );
+  unifyAlbumArtist(compilationFiles, () => VARIOUS_ARTISTS_CREDIT, true);
+}
+
+/** Whether the files of several artists look like downloads that share a title by chance. */
+function areUnrelatedFiles(files, directory) {
+  const isNamedAfterAlbum = foldText(getBaseName(directory)).includes(
+    files[0].tags.albumTitleKey,
+  );
+  return (
+    !isNamedAfterAlbum &&
+    !hasOneYear(files) &&
+    (getMaxNumber(files) > files.length * 2 ||
+      (isSharedDirectory(directory) &&
+        countValues(files, getAlbumArtistKey) === 2))
+  );
+}
+
+function unifyDirectory(files, directory) {
+  unifyCollaborations(files, true);
+  unifySelfCreditedCompilation(files);
+  if (!areUnrelatedFiles(files, directory)) {
+    unifyAlbumArtist(files, chooseMajorityCredit);
+  }
+}
+
+const getParentDirectory = ({ tags }) =>
+  tags.albumDirectory && getDirectory(tags.albumDirectory);
+
+/** A box set has sibling directories, and no disc number in two of them. */
+function unifyBoxSet(files, parentDirectory) {
+  const discs = Array.from(groupItems(files, file => file.disc).values());
+  if (
+    !isSharedDirectory(parentDirectory) &&
+    !hasSingleValue(files, getAlbumDirectory) &&
+    discs.every(discFiles => hasSingleValue(discFiles, getAlbumDirectory))
+  ) {
+    unifyAlbumArtist(files, chooseMajorityCredit);
+  }
+}
+
+/** The files of each artist who has no album artist tag, and only one year. */
+const listSingleYearFiles = files =>
+  Array.from(groupItems(files, getAlbumArtistKey).values())
+    .filter(group => hasOneYear(group) && !group.some(hasAlbumArtistTag))
+    .flat();
+
+/** A compilation that was filed by artist has one year, and no track number twice. */
+function unifyYear(files) {
+  const hasDistinctNumbers = new Set(getPositions(files)).size === files.length;
+  if (
+    hasDistinctNumbers &&
+    (countValues(files, getAlbumArtistKey) > 2 ||
+      getMaxNumber(files) === files.length)
+  ) {
+    unifyAlbumArtist(files, chooseMajorityCredit);
+  }
+}
+
+export function inferAlbumArtists(files) {
+  unifyCollaborations(
+    files,
+    files.every(file => file.path === null),
+  );
+  forEachGroup(files, getAlbumDirectory, unifyDirectory);
+  unifySelfCreditedCompilation(files);
+  forEachGroup(files, getParentDirectory, unifyBoxSet);
+  forEachGroup(listSingleYearFiles(files), getFileYear, unifyYear);
   unifyAlbumArtist(
     files.filter(isCompilationFile),
     () => VARIOUS_ARTISTS_CREDIT,

@@ -41,6 +41,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
           : artistIdsByKey.get(file.artist.key),
       disc: file.disc,
       number: file.number,
+      numberedZero: file.numberedZero,
       title: file.title,
       durationSec: file.durationSec,
       path: file.path,

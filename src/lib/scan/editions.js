@@ -1,5 +1,5 @@
-// Separates albums that share an artist and a title. A different directory or
-// year separates nothing unless the track numbers also repeat.
+// Separates albums that share an artist and a title. A different directory, file
+// type or year separates nothing unless the tracks also repeat.
 import {
   findMostFrequent,
   groupItems,
@@ -7,11 +7,16 @@ import {
 } from '../../utils/collections';
 import { getPosition } from '../tags/numbers';
 import { compareStrings, foldText } from '../text';
+import { getFormat } from './paths';
 
 // Bounds the comparisons among thousands of directories of untagged files.
 const MAX_COMPARED_EDITION_COUNT = 8;
 
 export const getFileYear = file => file.tags.year;
+
+export const getFileFormat = file => getFormat(file.path);
+
+const isExcluded = file => file.tags.inExcludedDirectory;
 
 const getAlbumDirectory = file => file.tags.albumDirectory;
 
@@ -74,6 +79,13 @@ const areSeparateYears = (left, right) =>
   right.hasFirstTrack &&
   findRepeatedPositions(left, right).length > 1;
 
+// Files of two types can also be the two halves of one album.
+function areSeparateFormats(left, right) {
+  const getSongKey = file => `${getPosition(file)} ${foldText(file.title)}`;
+  const songKeys = new Set(left.files.map(getSongKey));
+  return right.files.some(file => songKeys.has(getSongKey(file)));
+}
+
 function splitFiles(files, getKey, areSeparate) {
   if (hasSingleValue(files, getKey)) {
     return [files];
@@ -116,12 +128,26 @@ function sortFiles(files) {
   return isSorted ? files : files.sort(compareFiles);
 }
 
-/** Returns the files of each album among `files`, in an order independent of the input's. */
-export const splitEditions = files =>
-  splitFiles(
-    sortFiles(files),
-    getAlbumDirectory,
-    areSeparateDirectories,
-  ).flatMap(directoryFiles =>
-    splitFiles(directoryFiles, getFileYear, areSeparateYears),
+const hasRepeatedPosition = sortedFiles =>
+  sortedFiles.some(
+    (file, index) =>
+      index > 0 &&
+      file.number === sortedFiles[index - 1].number &&
+      file.disc === sortedFiles[index - 1].disc,
   );
+
+// Excluded files form albums of their own, so that an album is hidden as a whole.
+const splitExcludedFiles = files => splitFiles(files, isExcluded, () => true);
+
+/** Returns the files of each album among `files`, in an order independent of the input's. */
+export function splitEditions(files) {
+  const parts = splitExcludedFiles(sortFiles(files));
+  return hasRepeatedPosition(files)
+    ? parts
+        .flatMap(part =>
+          splitFiles(part, getAlbumDirectory, areSeparateDirectories),
+        )
+        .flatMap(part => splitFiles(part, getFileFormat, areSeparateFormats))
+        .flatMap(part => splitFiles(part, getFileYear, areSeparateYears))
+    : parts;
+}

@@ -11,10 +11,23 @@ import {
   groupInBatches,
   scaleProgress,
 } from '../../utils/tasks';
-import { joinKeys, UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from '../tags/names';
+import { getEarliestTime } from '../../utils/times';
+import { normalizeGenreText } from '../tags/genres';
+import {
+  joinKeys,
+  UNKNOWN_ALBUM_KEY,
+  UNKNOWN_ARTIST_KEY,
+  VARIOUS_ARTISTS,
+} from '../tags/names';
 import { getAlbumArtistKey, inferAlbumArtists } from './albumArtists';
-import { getFileYear, splitEditions } from './editions';
+import { getFileFormat, getFileYear, splitEditions } from './editions';
 import { normalizeRecords } from './normalizeRecords';
+import { decodeHighNumbers, moveUnnumberedFilesLast } from './positions';
+import {
+  getDirectoryTitle,
+  inferAlbumTags,
+  splitByNamingDirectory,
+} from './untaggedFiles';
 
 /** A task that returns a function from an artist key to the count of each spelling. */
 function* countArtistSpellings(files) {
@@ -40,29 +53,60 @@ function* countArtistSpellings(files) {
   return getSpellingCounts;
 }
 
-function splitAlbums(titleFiles) {
+const groupByArtist = files =>
+  Array.from(groupItems(files, getAlbumArtistKey).values());
+
+function splitByArtist(titleFiles) {
+  if (titleFiles[0].tags.albumTitleKey === UNKNOWN_ALBUM_KEY) {
+    return groupByArtist(titleFiles).flatMap(splitByNamingDirectory);
+  }
   if (hasSingleValue(titleFiles, getAlbumArtistKey)) {
-    return splitEditions(titleFiles);
+    return [titleFiles];
   }
   inferAlbumArtists(titleFiles);
-  return Array.from(groupItems(titleFiles, getAlbumArtistKey).values()).flatMap(
-    splitEditions,
-  );
+  return groupByArtist(titleFiles);
 }
 
-function createAlbum(files, getArtist) {
+const getFileGenre = file => file.tags.genre;
+
+const collectGenreTags = files =>
+  hasSingleValue(files, getFileGenre)
+    ? getFileGenre(files[0])
+    : Array.from(new Set(files.map(getFileGenre))).join(';');
+
+/** Sets `format` on `editions`, which share an artist and a title, if their file types differ. */
+function labelFormats(editions) {
+  const formats = editions.map(({ files }) =>
+    findMostFrequent(files, getFileFormat),
+  );
+  if (new Set(formats).size > 1) {
+    editions.forEach((album, index) => {
+      album.format = formats[index];
+    });
+  }
+}
+
+function createAlbum(files, getArtist, getGenreText) {
   const artist = getArtist(files[0].albumArtist.key);
   const titleKey = files[0].tags.albumTitleKey;
+  const directoryTitle = getDirectoryTitle(files[0]);
   const album = {
     key: joinKeys(artist.key, titleKey),
     titleKey,
-    title: findMostFrequent(files, file => file.tags.albumTitle),
+    title:
+      directoryTitle || findMostFrequent(files, file => file.tags.albumTitle),
+    namedAfterDirectory: directoryTitle !== '',
     artist,
     year: findMostFrequent(files, getFileYear),
     artworkUri:
       files.find(file => file.artworkUri !== null)?.artworkUri ?? null,
+    genre: getGenreText(collectGenreTags(files)) || null,
+    addedAt: null,
+    format: null,
+    inExcludedDirectory: files[0].tags.inExcludedDirectory,
     files,
   };
+  moveUnnumberedFilesLast(files);
   files.forEach(file => {
     const { key } = file.tags.artist;
     const isByAlbumArtist =
@@ -70,6 +114,7 @@ function createAlbum(files, getArtist) {
       (key === UNKNOWN_ARTIST_KEY &&
         artist.name !== VARIOUS_ARTISTS &&
         file.tags.albumArtist !== null);
+    album.addedAt = getEarliestTime(album.addedAt, file.addedAt);
     file.album = album;
     file.artist = isByAlbumArtist ? artist : getArtist(key);
   });
@@ -81,11 +126,13 @@ function createAlbum(files, getArtist) {
  * the tables. It returns `{ artists, albums, files }`:
  *
  * - artist: `{ key, name }`
- * - album: `{ key, titleKey, title, artist, year, artworkUri, files }`
+ * - album: `{ key, titleKey, artist, files }` and the source fields of its row. One
+ *   that is `namedAfterDirectory` has the keys of Unknown Album.
  * - file: `{ sourceId, path, title, artist, album, disc, number, durationSec }`
  */
 export function* groupSourceRecords(records) {
   const files = yield* scaleProgress(normalizeRecords(records), 0, 0.6);
+  yield* inferAlbumTags(files);
   const getSpellingCounts = yield* scaleProgress(
     countArtistSpellings(files),
     0.6,
@@ -107,11 +154,21 @@ export function* groupSourceRecords(records) {
     library.artists.push(artist);
     return artist;
   });
-  const addAlbums = titleFiles =>
-    splitAlbums(titleFiles).forEach(albumFiles => {
-      library.albums.push(createAlbum(albumFiles, getArtist));
-      albumFiles.forEach(file => library.files.push(file));
+  const getGenreText = memoizeByValue(normalizeGenreText);
+  function addEditions(artistFiles) {
+    const editions = splitEditions(decodeHighNumbers(artistFiles)).map(
+      albumFiles => createAlbum(albumFiles, getArtist, getGenreText),
+    );
+    if (editions.length > 1) {
+      labelFormats(editions);
+    }
+    editions.forEach(album => {
+      library.albums.push(album);
+      album.files.forEach(file => library.files.push(file));
     });
+  }
+  const addAlbums = titleFiles =>
+    splitByArtist(titleFiles).forEach(addEditions);
   yield* scaleProgress(
     forEachInBatches(Array.from(filesByTitle.values()), addAlbums),
     0.75,

@@ -3,6 +3,7 @@ import { forEachInBatches } from '../../utils/tasks';
 import { splitDiscLabel } from '../tags/discLabels';
 import {
   cleanText,
+  isVariousArtists,
   removeFeaturedArtists,
   UNKNOWN_ALBUM,
   UNKNOWN_ARTIST,
@@ -11,8 +12,10 @@ import {
   VARIOUS_ARTISTS,
 } from '../tags/names';
 import {
+  isFileNumberedZero,
   parseDiscNumber,
   parseDuration,
+  parseFileNameDisc,
   parseFileNamePosition,
   parseTrackNumber,
   parseYear,
@@ -26,13 +29,13 @@ import {
   splitDiscDirectory,
 } from './paths';
 
-const VARIOUS_ARTISTS_PATTERN = /^(?:various(?: artists?)?|v[./]?a\.?)$/i;
+const MAX_TIME = Date.UTC(3000, 0);
 
 export const createCredit = name => ({ name, key: foldText(name) });
 
 function parseArtistTag(value) {
   const text = cleanText(value) || UNKNOWN_ARTIST;
-  const name = VARIOUS_ARTISTS_PATTERN.test(text) ? VARIOUS_ARTISTS : text;
+  const name = isVariousArtists(text) ? VARIOUS_ARTISTS : text;
   return {
     fullCredit: createCredit(name),
     leadCredit: createCredit(removeFeaturedArtists(name)),
@@ -58,7 +61,9 @@ export const hasSameSharedTags = (left, right) =>
   left.albumArtist === right.albumArtist &&
   left.discNumber === right.discNumber &&
   left.year === right.year &&
-  left.compilation === right.compilation;
+  left.compilation === right.compilation &&
+  left.genre === right.genre &&
+  left.inExcludedDirectory === right.inExcludedDirectory;
 
 function parseSharedTags(record, directory, parseArtist) {
   const artist = parseArtist(record.artist);
@@ -79,8 +84,11 @@ function parseSharedTags(record, directory, parseArtist) {
     albumTitleKey: foldText(album.title),
     albumDirectory: location?.albumDirectory ?? null,
     disc: discs.find(disc => disc > 1) ?? 1,
+    hasDisc: discs.some(disc => disc > 0),
     year: parseYear(record.year),
     isCompilation: [true, 1, '1', 'true'].includes(record.compilation),
+    genre: getString(record.genre),
+    inExcludedDirectory: record.inExcludedDirectory === true,
   };
 }
 
@@ -92,13 +100,35 @@ function getDisc(tags, { disc, side }) {
   return tags.disc > 1 ? tags.disc : disc || 1;
 }
 
+/** Takes from the file name what the track number tag lacks. */
+function completePosition(position, path) {
+  if (path === null || position.side > 0) {
+    return position;
+  }
+  if (position.number === 0) {
+    const namedPosition = parseFileNamePosition(getFileStem(path));
+    return { ...namedPosition, disc: position.disc || namedPosition.disc };
+  }
+  const disc =
+    position.disc > 1
+      ? 0
+      : parseFileNameDisc(getBaseName(path), position.number);
+  return disc > 1 ? { ...position, disc } : position;
+}
+
+// Beside a disc tag, 2000 is MediaStore's value for a track of disc 2 without a number.
+const isNumberedZero = (position, path, tags) =>
+  (position.disc > 0 && !tags.hasDisc) ||
+  (path !== null && isFileNumberedZero(getFileStem(path)));
+
+const parseTime = value =>
+  typeof value === 'number' && value > 0 && value < MAX_TIME
+    ? Math.round(value)
+    : null;
+
 function createFile(record, sourceId, path, tags) {
   const taggedPosition = parseTrackNumber(record.trackNumber);
-  const hasNumberTag = taggedPosition.number > 0;
-  const position =
-    hasNumberTag || path === null
-      ? taggedPosition
-      : parseFileNamePosition(getFileStem(path));
+  const position = completePosition(taggedPosition, path);
   const durationSec = parseDuration(record.duration);
   return {
     sourceId,
@@ -109,10 +139,13 @@ function createFile(record, sourceId, path, tags) {
       UNKNOWN_TITLE,
     disc: getDisc(tags, position),
     number: position.number,
-    hasNumberTag,
+    numberedZero: position.number === 0 && isNumberedZero(position, path, tags),
+    hasNumberTag: taggedPosition.number > 0,
+    numberTagDisc: taggedPosition.disc,
     durationSec,
     durationMs: durationSec && Math.round(record.duration * 1000),
     artworkUri: getString(record.artworkUri),
+    addedAt: parseTime(record.dateAdded),
     tags,
     // Grouping settles the remaining fields.
     albumArtist: tags.albumArtist ?? tags.leadArtist,

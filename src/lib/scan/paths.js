@@ -2,7 +2,8 @@ import { splitDiscLabel } from '../tags/discLabels';
 
 const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{2,5}$/i;
 const SHARED_DIRECTORY_PATTERN =
-  /^(?:\/storage\/(?:emulated\/\d+|[\dA-F-]+)|\/sdcard)?\/?(?:Music|Download)?$/;
+  /^(?:\/storage\/(?:emulated\/\d+|[\dA-F-]+)|\/sdcard)?\/?(?:Music|Downloads?)?$/i;
+const INTERNAL_STORAGE_PATTERN = /^\/(?:storage\/emulated\/\d+|sdcard)(?:\/|$)/;
 
 export const getBaseName = path => path.slice(path.lastIndexOf('/') + 1);
 
@@ -13,6 +14,16 @@ export const getFileStem = path =>
 
 export const getExtension = path =>
   EXTENSION_PATTERN.exec(path)?.[0].toLowerCase() ?? '';
+
+/** The file type as users know it: "FLAC". Null without a path or an extension. */
+export const getFormat = path =>
+  getExtension(path ?? '')
+    .slice(1)
+    .toUpperCase() || null;
+
+/** `directory` without the mount point of Android's internal storage. */
+export const formatDirectory = directory =>
+  directory.replace(INTERNAL_STORAGE_PATTERN, '') || 'Phone storage';
 
 /** Whether `directory` is an Android volume, or its Music or Download directory. */
 export const isSharedDirectory = directory =>

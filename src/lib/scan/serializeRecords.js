@@ -4,7 +4,8 @@ const EMPTY_RECORD = {};
 
 /**
  * Returns a string that differs whenever a field that a scan reads differs. Values
- * repeated from the previous record are left out, which halves its size and time.
+ * repeated from the previous record are left out, which halves its size and time. So is
+ * `dateAdded`, because only a file's first one counts.
  */
 export function serializeRecords(records) {
   const values = [];
@@ -19,6 +20,8 @@ export function serializeRecords(records) {
         record.discNumber,
         record.year,
         record.compilation,
+        record.genre,
+        record.inExcludedDirectory,
       ]);
     }
     if (record.artworkUri !== previousRecord.artworkUri) {

@@ -1,6 +1,11 @@
 import { memoizeByValue } from '../../utils/collections';
 import { getRow, getRows } from '../tables/table';
-import { createAlbumMatchKey, createMatchKey, joinKeys } from '../tags/names';
+import {
+  createAlbumMatchKey,
+  createMatchKey,
+  joinKeys,
+  UNKNOWN_ALBUM_KEY,
+} from '../tags/names';
 
 /** A view of the source-side values in `tables`, before overrides and joins. */
 export function createStoredLibrary(tables) {
@@ -9,9 +14,12 @@ export function createStoredLibrary(tables) {
     createMatchKey(getRow(tables.artists, artistId).name),
   );
   const getAlbumTags = memoizeByValue(albumId => {
-    const { sourceId, artistId, title, year } = getAlbum(albumId);
+    const album = getAlbum(albumId);
+    const { sourceId, artistId, title, year } = album;
     const artistKey = getArtistKey(artistId);
-    const titleKey = createAlbumMatchKey(title);
+    const titleKey = album.namedAfterDirectory
+      ? UNKNOWN_ALBUM_KEY
+      : createAlbumMatchKey(title);
     return {
       key: joinKeys(artistKey, titleKey),
       sourceId,

@@ -1,10 +1,12 @@
 import { findHighestCount } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
+import { getEarliestTime } from '../../utils/times';
 import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
-import { getRows } from '../tables/table';
+import { getRow, getRows } from '../tables/table';
 import { UNKNOWN_ALBUM_KEY } from '../tags/names';
 import { assignRows } from './assignRows';
 import { countVotes } from './countVotes';
+import { SCAN_VERSION, keepRegroupedEdits } from './regrouping';
 
 export const upsertRow = (transaction, tableName, id, fields) =>
   id === undefined
@@ -52,6 +54,19 @@ function getNewSourceId({ storedLibrary, tracksByFile }, album) {
     : album.key;
 }
 
+// A move or a new phone gives files a later date, so the stored albums' dates count too.
+function getFirstAddedTime(tables, { tracksByFile }, { addedAt, files }) {
+  let previousAlbumId;
+  return files.reduce((time, file) => {
+    const albumId = tracksByFile.get(file)?.albumId ?? previousAlbumId;
+    if (albumId === previousAlbumId) {
+      return time;
+    }
+    previousAlbumId = albumId;
+    return getEarliestTime(time, getRow(tables.albums, albumId).addedAt);
+  }, addedAt);
+}
+
 function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
   const { getAlbumTags } = matches.storedLibrary;
   const rowIdsByAlbum = yield* assignRows({
@@ -74,6 +89,12 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
       title: album.title,
       year: album.year,
       artworkUri: album.artworkUri,
+      genre: album.genre,
+      addedAt: getFirstAddedTime(transaction.baseTables, matches, album),
+      format: album.format,
+      namedAfterDirectory: album.namedAfterDirectory,
+      inExcludedDirectory: album.inExcludedDirectory,
+      scanVersion: SCAN_VERSION,
     });
     rowIdsByAlbum.set(album, row.id);
   });
@@ -101,6 +122,12 @@ export function* writeGroups(transaction, { artists, albums }, matches, at) {
     getAlbumVotes,
     artistIdsByKey,
   );
+  const separateAlbumIds = yield* keepRegroupedEdits(
+    transaction,
+    matches,
+    getAlbumVotes,
+    rowIdsByAlbum,
+  );
   const remapArtistId = artistId =>
     artistIdsByKey.get(storedLibrary.getArtistKey(artistId)) ?? artistId;
 
@@ -117,7 +144,7 @@ export function* writeGroups(transaction, { artists, albums }, matches, at) {
   yield* forEachInBatches(unscannedAlbums, ({ id, artistId }) => {
     const votes = getAlbumVotes(id);
     transaction.updateRow('albums', id, { artistId: remapArtistId(artistId) });
-    if (!votes.has(null)) {
+    if (!votes.has(null) && !separateAlbumIds.has(id)) {
       const countsByAlbumId = new Map(
         Array.from(votes, ([album, count]) => [
           rowIdsByAlbum.get(album),

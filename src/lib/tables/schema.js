@@ -1,6 +1,7 @@
 import { mapValues } from '../../utils/collections';
 import { albums } from './definitions/albums';
 import { artists } from './definitions/artists';
+import { excludedDirectories } from './definitions/excludedDirectories';
 import { notes } from './definitions/notes';
 import { playEvents } from './definitions/playEvents';
 import { playlistItems, playlists } from './definitions/playlists';
@@ -35,6 +36,7 @@ export const TABLE_DEFINITIONS = {
   timelineEvents,
   playEvents,
   scoringConfig,
+  excludedDirectories,
 };
 
 export const TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);

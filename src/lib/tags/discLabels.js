@@ -14,6 +14,8 @@ const OPENING_BRACKET = '[(\\[{（【]';
 const CLOSING_BRACKET = '[)\\]}）】]';
 const SUBTITLE = '(?:\\s*[:：,.–—-](?!\\d)[^()\\[\\]{}（）【】]*)?';
 const LABEL_END = `${SUBTITLE}(?=\\s*(?:$|${OPENING_BRACKET}|${CLOSING_BRACKET}))`;
+// Without punctuation before the subtitle, only a short number in digits is a disc.
+const SPACED_LABEL = `(?:${DISC_WORD})[\\s._]*(\\d{1,2})[\\s_]+[^()\\[\\]{}\\d][^()\\[\\]{}]*`;
 
 const DISC_WORD_PATTERN = new RegExp(ANY_DISC_WORD, 'i');
 const LABEL_PATTERNS = [
@@ -23,6 +25,10 @@ const LABEL_PATTERNS = [
   `(?:^|\\s*[,:;/–—]\\s*|\\s+-\\s*)(?:${ANY_DISC_WORD})${DISC_NUMBER}${LABEL_END}`,
   // "Title CD2"
   `(?:[\\s._-]+(?:${DISC_WORD})|\\s*(?:${CJK_DISC_WORD}))${DISC_NUMBER}${LABEL_END}`,
+  // "Title (Disc 2 Twilight)"
+  `\\s*${OPENING_BRACKET}${SPACED_LABEL}${CLOSING_BRACKET}`,
+  // "Disc 2 Twilight"
+  `^${SPACED_LABEL}$`,
 ].map(source => new RegExp(source, 'i'));
 
 function parseLabelNumber(numberText) {

@@ -11,6 +11,10 @@ export const VARIOUS_ARTISTS = 'Various Artists';
 export const UNKNOWN_ARTIST_KEY = foldText(UNKNOWN_ARTIST);
 export const UNKNOWN_ALBUM_KEY = foldText(UNKNOWN_ALBUM);
 
+const VARIOUS_ARTISTS_PATTERN = /^(?:various(?: artists?)?|v[./]?a\.?)$/i;
+
+export const isVariousArtists = name => VARIOUS_ARTISTS_PATTERN.test(name);
+
 // MediaStore's value for an absent tag.
 const ABSENT_TAG = '<unknown>';
 

@@ -1,7 +1,8 @@
 // Parsers of numeric tags. An absent or invalid disc, number or duration is 0.
 
 // MediaStore encodes TRACK as discNumber * 1000 + trackNumber.
-const DISC_MULTIPLIER = 1000;
+export const DISC_MULTIPLIER = 1000;
+const TRACK_NUMBER_LIMIT = DISC_MULTIPLIER * DISC_MULTIPLIER;
 const MAX_DURATION_SEC = 1_000_000;
 
 const LEADING_INTEGER_PATTERN = /^\D*?(-?\d+)/;
@@ -11,6 +12,10 @@ const VINYL_FILE_NAME_PATTERN = /^([A-H])(\d{1,2})(?:[\s._-]|$)/;
 // "03 Yew", "Track 03" or "Mara Venn - 03 - Yew".
 const FILE_NAME_NUMBER_PATTERN =
   /^(?:track[\s_-]*|[([])?(\d{1,3})(?![\da-z])|[\s_]-[\s_](\d{2})[\s_.]/i;
+// "2-03 Yew", "CD2_03 Yew" or "203 Yew".
+const FILE_NAME_DISC_PATTERN =
+  /^(?:cd ?|dis[ck] ?)?(\d{1,2}(?=[-._]\d)|\d(?=\d\d))[-._]?(\d{1,2})(?![-.]?\d)/i;
+const FILE_NAME_ZERO_PATTERN = /^(?:\d{1,2}[-.])?00?(?:[\s._-]|$)/;
 
 const NO_POSITION = { disc: 0, side: 0, number: 0 };
 
@@ -44,7 +49,7 @@ export function parseTrackNumber(value) {
   if (position) {
     return position;
   }
-  const integer = parseInteger(value, DISC_MULTIPLIER * DISC_MULTIPLIER);
+  const integer = parseInteger(value, TRACK_NUMBER_LIMIT);
   const number = integer % DISC_MULTIPLIER;
   return { disc: (integer - number) / DISC_MULTIPLIER, side: 0, number };
 }
@@ -59,6 +64,16 @@ export function parseFileNamePosition(fileStem) {
       : NO_POSITION)
   );
 }
+
+/** The disc in `fileName`, provided that the file's tagged `number` follows it, or else 0. */
+export function parseFileNameDisc(fileName, number) {
+  const match = FILE_NAME_DISC_PATTERN.exec(fileName);
+  return match !== null && Number(match[2]) === number ? Number(match[1]) : 0;
+}
+
+/** Whether a file name such as "00 Prelude" numbers its track 0. */
+export const isFileNumberedZero = fileStem =>
+  FILE_NAME_ZERO_PATTERN.test(fileStem);
 
 /** Returns the year of 2001, "2001-05-14" or "14/05/2001", or null. */
 export function parseYear(value) {
@@ -78,4 +93,4 @@ export function parseDuration(value) {
 
 /** One integer for the `disc` and `number` of a track, in play order. */
 export const getPosition = ({ disc, number }) =>
-  disc * DISC_MULTIPLIER + number;
+  disc * TRACK_NUMBER_LIMIT + number;

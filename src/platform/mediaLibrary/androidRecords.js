@@ -21,6 +21,8 @@ function convertRow(row) {
     year: Number(row.year) || undefined,
     duration: Number(row.durationMs) / 1000 || undefined,
     compilation: row.compilation === '1',
+    genre: row.genre,
+    dateAdded: Number(row.addedTime) * 1000 || undefined,
     path: row.path,
     artworkUri: formatArtworkUri(`${row.sourceId}-${row.modifiedTime ?? 0}`),
     fileUri: row.fileUri,

@@ -19,6 +19,8 @@ function convertRow(row) {
     year: row.year || getReleaseYear(row),
     duration: row.duration || undefined,
     compilation: row.compilation,
+    genre: row.genre,
+    dateAdded: row.addedTime * 1000 || undefined,
     artworkUri: row.albumId === '0' ? undefined : formatArtworkUri(row.albumId),
     fileUri: row.fileUri,
   };

@@ -7,9 +7,23 @@ export const albums = {
     title: '',
     year: null,
     artworkUri: null,
+    // Genre names, as `joinGenres` writes them.
+    genre: null,
+    // The earliest time at which a device reported one of the files as added.
+    addedAt: null,
+    // The file type, such as "FLAC", where the same album also exists in another.
+    format: null,
+    // The files have no album tag, and `title` is the name of their directory.
+    namedAfterDirectory: false,
+    inExcludedDirectory: false,
+    // The SCAN_VERSION of the last scan that found files of this album.
+    scanVersion: 1,
+    hidden: false,
     overrideArtistId: null,
     overrideTitle: null,
     overrideYear: null,
+    // '' removes the genres of the files.
+    overrideGenre: null,
     joinedAlbumId: null,
     // A scan set joinedAlbumId, because every track was re-tagged into that album.
     joinedByScan: false,
@@ -44,6 +58,7 @@ export const albums = {
       'overrideArtistId',
       'overrideTitle',
       'overrideYear',
+      'overrideGenre',
       'manualScore',
       'manualScoreCopied',
       'manualScoreImported',

@@ -7,6 +7,7 @@ export const TRACK_SOURCE_FIELDS = [
   'artistId',
   'disc',
   'number',
+  'numberedZero',
   'title',
   'durationSec',
   'durationMs',
@@ -24,6 +25,8 @@ export const tracks = {
     artistId: null,
     disc: 1,
     number: 0,
+    // A `number` of 0 is absent, unless this marks the track before track 1.
+    numberedZero: false,
     title: '',
     durationSec: 0,
     // 0 until a scan has seen the file: format 1 did not store it.
@@ -34,6 +37,7 @@ export const tracks = {
     lastSeenKey: null,
     overrideAlbumId: null,
     overrideArtistId: null,
+    overrideDisc: null,
     overrideNumber: null,
     overrideTitle: null,
     kind: 'normal',
@@ -55,6 +59,7 @@ export const tracks = {
     resetFields: [
       'overrideAlbumId',
       'overrideArtistId',
+      'overrideDisc',
       'overrideNumber',
       'overrideTitle',
       'kind',
