@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import {
   Appearance,
@@ -14,10 +14,11 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
 import { SaveErrorBanner } from './src/components/SaveErrorBanner';
-import { recordTouchStart } from './src/components/ui/doubleTap';
+import { TapGuardContext } from './src/components/ui/TapGuardContext';
 import { subscribeWhileActive } from './src/hooks/subscribeWhileActive';
 import { usePreference } from './src/hooks/usePreference';
 import { ServicesContext } from './src/hooks/useServices';
+import { createTapGuard } from './src/lib/touches';
 import { AppShell } from './src/navigation/AppShell';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
 import { CrashScreen } from './src/screens/CrashScreen';
@@ -33,6 +34,7 @@ function ThemedRoot({ children }) {
   const [appearance] = usePreference('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const [tapGuard] = useState(createTapGuard);
 
   useEffect(() => {
     // Native menus and system bars follow this. Browsers have no such setting.
@@ -43,13 +45,13 @@ function ThemedRoot({ children }) {
 
   return (
     <GestureHandlerRootView
-      onStartShouldSetResponderCapture={recordTouchStart}
+      onStartShouldSetResponderCapture={tapGuard.recordTouchStart}
       style={[styles.root, { backgroundColor: palettes[scheme].background }]}
     >
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
+      <TapGuardContext value={tapGuard}><ThemeProvider scheme={scheme}>{children}</ThemeProvider></TapGuardContext>
     </GestureHandlerRootView>
   );
 }

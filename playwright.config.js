@@ -7,8 +7,6 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 1,
-  // A page can stop receiving animation frames. The report lists a retried test as flaky.
-  retries: 1,
   reporter: 'list',
   timeout: 90000,
   expect: { timeout: 15000 },

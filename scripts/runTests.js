@@ -76,7 +76,7 @@ async function runPlaywright() {
     reportPath,
     isSuccess,
     countTests: ({ stats }) => ({
-      passed: stats.expected + stats.flaky,
+      passed: stats.expected,
       failed: stats.unexpected,
       skipped: stats.skipped,
     }),

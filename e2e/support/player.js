@@ -4,11 +4,21 @@ import { getPlayerStatus, openApp } from './app';
 import { createAlbumRecords } from './records';
 import { getPoint, startTouch } from './touch';
 
+const IDLE_TIMEOUT_MS = 4000;
+
 export const getPlayer = page =>
   page.getByRole('dialog', { name: 'Now Playing' });
 
 export const getAlbumEndSheet = page =>
   page.getByRole('dialog', { name: 'End of album' });
+
+export const getPlayerControls = page => page.getByTestId('player-controls');
+
+/** Needs `page.clock.install()`. */
+export async function waitUntilDimmed(page) {
+  await page.clock.fastForward(IDLE_TIMEOUT_MS);
+  await expect(getPlayerControls(page)).toHaveCSS('opacity', '0.2');
+}
 
 /** Drags to `fraction` of the slider's width and returns the held touch. */
 export async function startSliderDrag(slider, fraction) {

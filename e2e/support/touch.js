@@ -5,6 +5,9 @@ const DEFAULT_STEP_COUNT = 12;
 // Chromium treats a touch that ends in motion as a fling, and suppresses the next tap.
 const RELEASE_DELAY_MS = 150;
 
+// Long enough for the effect of a tap to show, where a test expects none.
+const SETTLE_DELAY_MS = 300;
+
 function waitForFrame(page) {
   return page.evaluate(() => new Promise(requestAnimationFrame));
 }
@@ -43,6 +46,24 @@ export async function startTouch(page, startPoint) {
       await waitForFrame(page);
     },
   };
+}
+
+/**
+ * Taps twice with event times 250 ms apart. The second tap is delivered once
+ * `revealedLocator` is at rest, so the machine's speed does not decide what it hits.
+ */
+export async function doubleTap(page, point, revealedLocator) {
+  const session = await page.context().newCDPSession(page);
+  const startSec = Date.now() / 1000;
+  async function dispatchTap(touchPoint, timestamp) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [touchPoint], timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 });
+    await setTimeout(SETTLE_DELAY_MS);
+    await waitForFrame(page);
+  }
+  await dispatchTap(point, startSec);
+  await revealedLocator.scrollIntoViewIfNeeded();
+  await dispatchTap({ x: point.x + 3, y: point.y }, startSec + 0.25);
 }
 
 export async function dragTouch(page, { from, to, stepCount }) {

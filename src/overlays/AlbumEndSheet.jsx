@@ -9,11 +9,13 @@ import { SheetList } from '../components/overlay/SheetList';
 import { Button } from '../components/ui/Button';
 import { Caption, Heading, Label, Text } from '../components/ui/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
+import { useOverlay } from '../hooks/useOverlay';
 import { useRunAction } from '../hooks/useRunAction';
 import {
   selectAlbum,
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
+import { selectAbbreviatedTitle } from '../store/library/titleSelectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
 import { playAlbum } from '../store/playback/thunks';
 import { preferencesChanged } from '../store/preferences/preferencesSlice';
@@ -57,6 +59,7 @@ function formatTrackNumber({ disc, number }, hasMultipleDiscs) {
 }
 
 function UnratedTrack({ track, hasMultipleDiscs }) {
+  const title = useSelector(state => selectAbbreviatedTitle(state, track.id));
   return (
     <View style={styles.track}>
       <TrackRating
@@ -68,8 +71,8 @@ function UnratedTrack({ track, hasMultipleDiscs }) {
             <Caption style={styles.number}>
               {formatTrackNumber(track, hasMultipleDiscs)}
             </Caption>
-            <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
-              {track.title}
+            <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
+              {title}
             </Text>
           </View>
         }
@@ -78,11 +81,13 @@ function UnratedTrack({ track, hasMultipleDiscs }) {
   );
 }
 
-export function AlbumEndSheet({ albumId, onClose }) {
+export function AlbumEndSheet({ albumId }) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
   const runAction = useRunAction();
+  // This sheet can open above others, which would cover the destination.
+  const { closeSheets } = useOverlay();
   const { height } = useWindowDimensions();
   const bottomOffset = useTabBarOffset();
   const album = useSelector(state => selectAlbum(state, albumId));
@@ -100,7 +105,7 @@ export function AlbumEndSheet({ albumId, onClose }) {
     FIXED_CONTENT_HEIGHT + unratedTracks.length * ROW_HEIGHT > height;
 
   function navigateTo(...route) {
-    onClose();
+    closeSheets();
     dispatch(playerMinimized());
     navigation.navigate(...route);
   }
@@ -111,7 +116,7 @@ export function AlbumEndSheet({ albumId, onClose }) {
   }
 
   function handleReplayPress() {
-    onClose();
+    closeSheets();
     runAction(playAlbum({ albumId }));
   }
 

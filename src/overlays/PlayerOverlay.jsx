@@ -53,7 +53,6 @@ export function PlayerOverlay() {
       <ThemeProvider scheme="dark">
         {isPlayerMounted && (
           <NowPlaying
-            track={track}
             isOpen={isOpen}
             isCovered={isFocusMode}
             onClose={() => dispatch(playerMinimized())}

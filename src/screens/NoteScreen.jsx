@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Thumbnail } from '../components/library/Artwork';
 import { DetailScreen } from '../components/nav/Screen';
 import { NoteEditor } from '../components/notes/NoteEditor';
+import { useReturnToPlayer } from '../components/player/useReturnToPlayer';
 import { Button } from '../components/ui/Button';
 import { Caption, Heading } from '../components/ui/Text';
 import { selectAlbum, selectTrack } from '../store/library/entitySelectors';
@@ -17,6 +18,7 @@ export function NoteScreen({ navigation, route }) {
   const owner = useSelector(
     state => selectTrack(state, trackId) ?? selectAlbum(state, albumId),
   );
+  useReturnToPlayer();
   if (owner === null) {
     return <DetailScreen />;
   }

@@ -1,37 +1,77 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { selectTrack } from '../../store/library/entitySelectors';
-import { rateTrack } from '../../store/ratings/thunks';
+import { selectCurrentTrackId } from '../../store/playback/selectors';
+import { getHeardTrackId } from '../../store/ratings/thunks';
 import { useActiveInput } from '../player/useActiveInput';
 import { RatingSlider } from '../ui/RatingSlider';
 import { Label } from '../ui/Text';
+import { useRateTrack } from './useRateTrack';
+
+function TouchedTrackLabel({ trackId }) {
+  const title = useSelector(state => selectTrack(state, trackId)?.title);
+  return <Label numberOfLines={1}>{`Rating ${title}`}</Label>;
+}
 
 /**
  * A `RatingSlider` bound to a stored track. For the length of a touch it keeps the
- * track that the touch began on, and defers the End of album sheet.
+ * track that the touch began on, and defers the End of album sheet. With
+ * `followsPlayback`, a touch just after a track has finished rates that track.
  */
-export function TrackRating({ trackId, heading, ...sliderProps }) {
-  const runAction = useRunAction();
+export function TrackRating({
+  trackId,
+  followsPlayback = false,
+  heading,
+  onTouchChange,
+  ...sliderProps
+}) {
+  const store = useStore();
+  const rateTrack = useRateTrack();
   const [touchedTrackId, setTouchedTrackId] = useState(null);
-  const ratedTrackId = touchedTrackId ?? trackId;
-  const track = useSelector(state => selectTrack(state, ratedTrackId));
+  // A quick tap is released before `touchedTrackId` has rendered.
+  const lastTouchedIdRef = useRef(trackId);
+  const displayedTrackId = touchedTrackId ?? trackId;
+  const displayedRating = useSelector(
+    state => selectTrack(state, displayedTrackId)?.rating ?? null,
+  );
   useActiveInput(touchedTrackId !== null);
+
+  const getTargetId = () =>
+    followsPlayback ? store.dispatch(getHeardTrackId()) : trackId;
+
+  const rateTarget = (targetId, rating) =>
+    rateTrack({
+      trackId: targetId,
+      rating,
+      namesTrack:
+        followsPlayback && targetId !== selectCurrentTrackId(store.getState()),
+    });
+
+  function handleTouchChange(isTouched) {
+    if (isTouched) {
+      lastTouchedIdRef.current = getTargetId();
+    }
+    setTouchedTrackId(isTouched ? lastTouchedIdRef.current : null);
+    onTouchChange?.(isTouched);
+  }
+
   return (
     <RatingSlider
       {...sliderProps}
       heading={
-        ratedTrackId === trackId ? (
+        displayedTrackId === trackId ? (
           heading
         ) : (
-          <Label numberOfLines={1}>{`Rating ${track?.title}`}</Label>
+          <TouchedTrackLabel trackId={displayedTrackId} />
         )
       }
-      value={track?.rating ?? null}
-      onChange={(rating, { isStep } = {}) =>
-        runAction(rateTrack({ trackId: ratedTrackId, rating, isStep }))
+      value={displayedRating}
+      onChange={rating => rateTarget(lastTouchedIdRef.current, rating)}
+      onClear={() => rateTarget(getTargetId(), null)}
+      onStep={rating =>
+        rateTrack({ trackId: displayedTrackId, rating, isStep: true })
       }
-      onTouchChange={isTouched => setTouchedTrackId(isTouched ? trackId : null)}
+      onTouchChange={handleTouchChange}
     />
   );
 }

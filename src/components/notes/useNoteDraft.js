@@ -5,10 +5,13 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { splitNoteBody } from '../../lib/library/notes';
 import { getNoteError } from '../../lib/limits';
 import { selectIsLocked } from '../../store/lock/lockSlice';
+import { selectIsNoteStored } from '../../store/notes/selectors';
 import { deleteNote, restoreNote, saveNote } from '../../store/notes/thunks';
 import { useOverlay } from '../overlay/OverlayContext';
 
 const AUTOSAVE_DEBOUNCE_MS = 1000;
+// From the first unsaved keystroke, so steady typing is saved at least every 5 s.
+const AUTOSAVE_MAX_DELAY_MS = 4000;
 
 export const isBlank = body => body.trim() === '';
 
@@ -17,7 +20,9 @@ function createDraftActions(
   { owner, store, runAction, showToast, onDraftChange, onRestore },
 ) {
   let draft = initialDraft;
-  let timeoutId;
+  let debounceTimeoutId;
+  let maxDelayTimeoutId = null;
+  let emptiedNote = null;
   let lastWrite = Promise.resolve();
 
   function updateDraft(changes) {
@@ -27,11 +32,25 @@ function createDraftActions(
 
   // Each write waits for the previous one, which may assign the note's id.
   function enqueueWrite(write) {
-    clearTimeout(timeoutId);
+    clearTimeout(debounceTimeoutId);
+    clearTimeout(maxDelayTimeoutId);
+    maxDelayTimeoutId = null;
     lastWrite = lastWrite.then(write);
   }
 
+  // Text typed after a return from the background continues the note and keeps its date.
+  async function restoreEmptiedNote() {
+    const note = emptiedNote;
+    emptiedNote = null;
+    if ((await runAction(restoreNote(note))).isSuccess) {
+      updateDraft({ noteId: note.id, savedBody: note.body });
+    }
+  }
+
   async function writeBody() {
+    if (emptiedNote && !isBlank(draft.body)) {
+      await restoreEmptiedNote();
+    }
     const { noteId, body, savedBody } = draft;
     if (body === savedBody || isBlank(body)) {
       return;
@@ -54,7 +73,7 @@ function createDraftActions(
   async function deleteWithUndo() {
     await writeValidBody();
     if (draft.noteId === null || selectIsLocked(store.getState())) {
-      return;
+      return null;
     }
     const { result: note } = await runAction(deleteNote(draft.noteId));
     if (note) {
@@ -63,7 +82,17 @@ function createDraftActions(
         label: 'Undo',
         onPress: async () =>
           (await runAction(restoreNote(note))).isSuccess && onRestore(note.id),
+        selectValue: state => selectIsNoteStored(state, note.id),
       });
+    }
+    return note;
+  }
+
+  async function writeOrDelete() {
+    if (!isBlank(draft.body)) {
+      await writeBody();
+    } else if (draft.noteId !== null) {
+      emptiedNote = await deleteWithUndo();
     }
   }
 
@@ -73,19 +102,18 @@ function createDraftActions(
     saveDraft,
     changeBody(body) {
       updateDraft({ body });
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(saveDraft, AUTOSAVE_DEBOUNCE_MS);
+      clearTimeout(debounceTimeoutId);
+      debounceTimeoutId = setTimeout(saveDraft, AUTOSAVE_DEBOUNCE_MS);
+      maxDelayTimeoutId ??= setTimeout(saveDraft, AUTOSAVE_MAX_DELAY_MS);
     },
-    /** Also saves text over the limit, because there may be no later chance. */
-    flushDraft: () => enqueueWrite(writeBody),
+    /** Also saves text over the limit and deletes an emptied note: there may be no later chance. */
+    flushDraft: () => enqueueWrite(writeOrDelete),
     deleteDraft: () => enqueueWrite(deleteWithUndo),
-    closeDraft: () =>
-      enqueueWrite(isBlank(draft.body) ? deleteWithUndo : writeBody),
   };
 }
 
 /**
- * Holds the text being edited and saves it when idle, in the background and on
+ * Holds the text being edited and saves it during typing, in the background and on
  * unmount. The arguments are read once, so the text cannot change owner. `owner` is
  * `{ trackId }` or `{ albumId }`; without `initialNote` the first save adds a note.
  */
@@ -109,7 +137,7 @@ export function useNoteDraft({ owner, initialNote, onRestore }) {
     }),
   );
 
-  useEffect(() => actions.closeDraft, [actions]);
+  useEffect(() => actions.flushDraft, [actions]);
   useAppStateChange(isActive => !isActive && actions.flushDraft());
 
   return { ...draft, ...actions };

@@ -30,7 +30,7 @@ function createOverlayApi(store, setSheets, setToast) {
     );
   }
 
-  function openSheet(Component, props) {
+  function openSheet(Component, props, { isUnasked = false } = {}) {
     // The second tap of a double tap opens nothing.
     if (
       currentSheets.some(sheet => sheet.isOpen && sheet.Component === Component)
@@ -47,7 +47,7 @@ function createOverlayApi(store, setSheets, setToast) {
       };
       updateSheets(sheets => [
         ...sheets,
-        { key, Component, props, scheme, isOpen: true, onClose },
+        { key, Component, props, scheme, isOpen: true, isUnasked, onClose },
       ]);
     });
   }
@@ -55,8 +55,14 @@ function createOverlayApi(store, setSheets, setToast) {
   return {
     openSheet,
     ...createSheetShortcuts(openSheet),
+    closeSheets: () => currentSheets.forEach(sheet => sheet.onClose()),
     showToast: (message, action) =>
-      setToast({ key: nextKey++, message, action }),
+      setToast({
+        key: nextKey++,
+        message,
+        action,
+        initialValue: action?.selectValue?.(store.getState()),
+      }),
     dismissToast: () => setToast(null),
     dismissAll() {
       const sheets = currentSheets;
@@ -70,13 +76,16 @@ function createOverlayApi(store, setSheets, setToast) {
 /**
  * Owns every sheet, confirmation and toast. `useOverlay()` returns:
  *
- * - `openSheet(Component, props)`: `Component` renders a `Sheet` and receives
- *   `onClose(result)`. Resolves to that result, or undefined when dismissed.
- *   A sheet opened over the player is dark.
+ * - `openSheet(Component, props, { isUnasked })`: `Component` renders a `Sheet` and
+ *   receives `onClose(result)`. Resolves to that result, or undefined when dismissed.
+ *   A sheet opened over the player is dark. `isUnasked` marks one that no input opened.
  * - `showMenu`, `requestConfirmation`, `requestText`: `openSheet` for `MenuSheet`,
  *   `ConfirmationSheet` and `TextPromptSheet`.
- * - `showToast(message, action)`, where the optional `action` is `{ label, onPress }`.
- * - `dismissToast()`, and `dismissAll()`, which unmounts everything at once.
+ * - `showToast(message, action)`, where the optional `action` is
+ *   `{ label, onPress, selectValue }`. The toast is dismissed when the result of the
+ *   optional `selectValue(state)` changes, so an Undo cannot overwrite a newer value.
+ * - `closeSheets()`, `dismissToast()`, and `dismissAll()`, which unmounts everything
+ *   at once.
  */
 export function OverlayProvider({ children }) {
   const store = useStore();
@@ -87,6 +96,12 @@ export function OverlayProvider({ children }) {
   const [overlayApi] = useState(() =>
     createOverlayApi(store, setSheets, setToast),
   );
+  const hasToastLapsed = useSelector(
+    state => toast?.action?.selectValue?.(state) !== toast?.initialValue,
+  );
+  if (hasToastLapsed) {
+    setToast(null);
+  }
   const topSheet = sheets.findLast(sheet => sheet.isOpen);
 
   return (

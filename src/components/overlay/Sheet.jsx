@@ -9,13 +9,24 @@ import { durations, springs } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Heading } from '../ui/Text';
+import { useGuardedPress } from '../ui/Touchable';
 import { SheetContext } from './OverlayContext';
+import { useSheetTouchStyle } from './useSheetTouchStyle';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+function TouchGate({ style, children }) {
+  const touchStyle = useSheetTouchStyle();
+  return <Animated.View style={[style, touchStyle]}>{children}</Animated.View>;
+}
 
 function Backdrop({ animatedIndex }) {
   const { colors } = useTheme();
   const { onClose } = useContext(SheetContext);
+  // The backdrop mounts before its sheet is measured and starts to move.
+  const handlePress = useGuardedPress(
+    () => animatedIndex.get() > -0.1 && onClose(),
+  );
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() + 1),
   }));
@@ -27,13 +38,14 @@ function Backdrop({ animatedIndex }) {
         fadeStyle,
       ]}
     >
-      <Pressable
-        role="button"
-        aria-label="Close"
-        // The second tap of a double tap arrives while the sheet is still rising.
-        onPress={() => animatedIndex.get() > -0.1 && onClose()}
-        style={styles.fill}
-      />
+      <TouchGate style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={handlePress}
+          style={styles.fill}
+        />
+      </TouchGate>
     </Animated.View>
   );
 }
@@ -121,10 +133,10 @@ export function Sheet({
       style={{ marginHorizontal: gutter - sizes.gutter }}
     >
       {isFullHeight ? (
-        content
+        <TouchGate style={styles.fill}>{content}</TouchGate>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {content}
+          <TouchGate>{content}</TouchGate>
         </BottomSheetScrollView>
       )}
     </BottomSheet>

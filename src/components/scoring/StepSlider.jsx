@@ -1,31 +1,30 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
-import { SliderBase, snapValue } from '../ui/SliderBase';
+import { SliderBase } from '../ui/SliderBase';
+import { SliderText, useFillStyle } from '../ui/SliderParts';
 import { Caption, Text } from '../ui/Text';
+import { snapValue } from '../ui/useSliderGesture';
 
 const THUMB_WIDTH = 6;
 
-function Track({ fraction }) {
+function Track({ dragValue, value, maximum }) {
   const { colors } = useTheme();
+  const fillStyle = useFillStyle({ dragValue, value, maximum });
+  const fillColor = { backgroundColor: colors.textPrimary };
   return (
     <>
-      <View
-        style={[
-          styles.line,
-          { flex: fraction, backgroundColor: colors.textPrimary },
-        ]}
-      />
-      <View style={[styles.thumb, { backgroundColor: colors.textPrimary }]} />
-      <View
-        style={[
-          styles.line,
-          styles.remainder,
-          { flex: 1 - fraction, backgroundColor: colors.control },
-        ]}
-      />
+      <View style={styles.line}>
+        <View style={[styles.remainder, { backgroundColor: colors.control }]} />
+        <Animated.View
+          style={[StyleSheet.absoluteFill, fillColor, fillStyle]}
+        />
+      </View>
+      <Animated.View style={[styles.thumbLayer, fillStyle]}>
+        <View style={[styles.thumb, fillColor]} />
+      </Animated.View>
     </>
   );
 }
@@ -34,24 +33,11 @@ function Track({ fraction }) {
 export function StepSlider({
   detail,
   valueVariant = 'rowScore',
-  onPreview,
   ...sliderProps
 }) {
-  const {
-    label,
-    value,
-    maximum,
-    step,
-    buttonStep = step,
-    formatValue,
-    onChange,
-  } = sliderProps;
-  const [previewValue, setPreviewValue] = useState(null);
-
-  function handlePreview(newValue) {
-    setPreviewValue(newValue);
-    onPreview?.(newValue);
-  }
+  const { label, value, maximum, step, formatValue, onChange } = sliderProps;
+  const buttonStep = sliderProps.buttonStep ?? step;
+  const dragValue = useSharedValue(null);
 
   const moveBySteps = stepCount =>
     onChange(
@@ -65,9 +51,13 @@ export function StepSlider({
           <Text variant="rowTitle">{label}</Text>
           {Boolean(detail) && <Caption>{detail}</Caption>}
         </View>
-        <Text variant={valueVariant} aria-hidden>
-          {formatValue(previewValue ?? value)}
-        </Text>
+        <SliderText
+          aria-hidden
+          variant={valueVariant}
+          dragValue={dragValue}
+          value={value}
+          formatValue={formatValue}
+        />
       </View>
       <View style={styles.controls}>
         <IconButton
@@ -80,12 +70,10 @@ export function StepSlider({
         <View style={styles.fill}>
           <SliderBase
             {...sliderProps}
-            onPreview={handlePreview}
+            dragValue={dragValue}
             style={styles.slider}
           >
-            {displayedValue => (
-              <Track fraction={Math.min(1, displayedValue / maximum)} />
-            )}
+            <Track dragValue={dragValue} value={value} maximum={maximum} />
           </SliderBase>
         </View>
         <IconButton
@@ -106,18 +94,19 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   // The icons, rather than their touch targets, align with the page gutter.
   controls: { flexDirection: 'row', marginHorizontal: -16 },
-  slider: {
-    height: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  line: { height: 3 },
+  slider: { height: sizes.touchTarget, justifyContent: 'center' },
+  line: { height: 3, justifyContent: 'center', overflow: 'hidden' },
   remainder: { height: 1 },
+  thumbLayer: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   thumb: {
     width: THUMB_WIDTH,
     height: 26,
-    marginHorizontal: -THUMB_WIDTH / 2,
+    marginRight: -THUMB_WIDTH / 2,
     borderRadius: radii.capsule,
-    zIndex: 1,
   },
 });

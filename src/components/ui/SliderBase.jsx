@@ -1,13 +1,6 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clampNumber } from '../../utils/numbers';
-import { claimTouch } from './doubleTap';
-
-const ACTIVATION_OFFSETS = [-4, 4];
-const MAX_TAP_DISTANCE = 12;
-const FAILURE_OFFSETS = [-MAX_TAP_DISTANCE, MAX_TAP_DISTANCE];
-const MAX_TAP_DURATION_MS = 60_000;
+import { GestureDetector } from 'react-native-gesture-handler';
+import { snapValue, useSliderGesture } from './useSliderGesture';
 
 const STEP_COUNTS_BY_INPUT = {
   ArrowRight: 1,
@@ -42,67 +35,15 @@ const getRangeProps = (maximum, value) =>
     },
   });
 
-/** Rounds `value` to a multiple of `step` from 0 to `maximum`. */
-export function snapValue(value, { maximum, step }) {
-  const clampedValue = clampNumber(Math.round(value / step) * step, 0, maximum);
-  // Removes binary rounding error, as in 3 * 0.1.
-  return Number(clampedValue.toFixed(6));
-}
-
-function createGesture(propsRef, widthRef, setDragValue) {
-  // The worklets plugin copies captured variables, so shared state is an object.
-  const touch = { initialProps: null };
-  const getValue = ({ x }) =>
-    snapValue(
-      (x / widthRef.current) * touch.initialProps.maximum,
-      touch.initialProps,
-    );
-  const previewValue = value => {
-    setDragValue(value);
-    propsRef.current.onPreview?.(value);
-  };
-  const commitValue = (event, isCompleted) => {
-    // A tap that slips sideways also activates the pan.
-    const isDrag = Math.abs(event.translationX ?? 0) > MAX_TAP_DISTANCE;
-    if (isCompleted && (claimTouch() || isDrag)) {
-      touch.initialProps.onChange(getValue(event));
-    }
-  };
-
-  // A mostly vertical drag scrolls the page and changes nothing.
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .activeOffsetX(ACTIVATION_OFFSETS)
-    .failOffsetY(FAILURE_OFFSETS)
-    .onBegin(() => {
-      touch.initialProps = propsRef.current;
-      propsRef.current.onTouchChange?.(true);
-    })
-    .onStart(event => previewValue(getValue(event)))
-    .onUpdate(event => previewValue(getValue(event)))
-    .onEnd(commitValue)
-    .onFinalize(() => {
-      previewValue(null);
-      propsRef.current.onTouchChange?.(false);
-    });
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .maxDuration(MAX_TAP_DURATION_MS)
-    .onEnd((event, isCompleted) =>
-      commitValue(event, isCompleted && !propsRef.current.ignoresTap),
-    );
-  return Gesture.Race(pan, tap);
-}
-
 /**
  * The input of a horizontal slider: tap, drag, arrow keys and screen reader.
- * `children(displayedValue)` draws it. A drag calls `onPreview(value)` as it moves,
- * then `onChange(value)` once on release, then `onPreview(null)`. A touch uses the
- * `onChange` that was current when it began, and is bracketed by
- * `onTouchChange(isTouched)`. `ignoresTap` is read on release. A key or a screen
- * reader calls `onChange(value, { isStep: true })`.
+ *
+ * - A drag writes to the shared value `dragValue`, from which `children` draw, and
+ *   calls `onPreview(value)`. Both receive null when it ends.
+ * - A tap or drag calls, on release, the `onChange(value)` that was current when it
+ *   began. A tap first asks `shouldIgnoreTap()`. A vertical swipe changes nothing.
+ * - `onTouchChange(isTouched)` reports every touch.
+ * - A key or a screen reader calls `onStep(value)`, or else `onChange(value)`.
  */
 export function SliderBase(props) {
   const {
@@ -110,22 +51,14 @@ export function SliderBase(props) {
     value,
     maximum,
     step,
-    keyStep = step,
+    keyStep,
     formatValue,
     onChange,
+    onStep,
     style,
     children,
   } = props;
-  const [dragValue, setDragValue] = useState(null);
-  const propsRef = useRef(props);
-  const widthRef = useRef(1);
-  useLayoutEffect(() => {
-    propsRef.current = props;
-  });
-  const gesture = useMemo(
-    () => createGesture(propsRef, widthRef, setDragValue),
-    [],
-  );
+  const { gesture, handleLayout } = useSliderGesture(props);
 
   function handleStepInput(event) {
     const stepCount =
@@ -134,29 +67,25 @@ export function SliderBase(props) {
       ];
     if (stepCount !== undefined) {
       event.preventDefault?.();
-      onChange(snapValue((value ?? 0) + stepCount * keyStep, props), {
-        isStep: true,
-      });
+      const newValue = (value ?? 0) + stepCount * (keyStep ?? step);
+      (onStep ?? onChange)(snapValue(newValue, { maximum, step }));
     }
   }
 
-  const displayedValue = dragValue ?? value;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         {...SLIDER_ACCESSIBILITY_PROPS}
         tabIndex={0}
         aria-label={label}
-        {...getRangeProps(maximum, displayedValue ?? 0)}
-        aria-valuetext={formatValue(displayedValue)}
+        {...getRangeProps(maximum, value ?? 0)}
+        aria-valuetext={formatValue(value)}
         onAccessibilityAction={handleStepInput}
         onKeyDown={handleStepInput}
-        onLayout={event => {
-          widthRef.current = event.nativeEvent.layout.width || 1;
-        }}
+        onLayout={handleLayout}
         style={style}
       >
-        {children(displayedValue)}
+        {children}
       </View>
     </GestureDetector>
   );

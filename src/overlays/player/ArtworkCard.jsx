@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -11,7 +10,9 @@ import { NoteEditor } from '../../components/notes/NoteEditor';
 import { Button } from '../../components/ui/Button';
 import { InertView } from '../../components/ui/InertView';
 import { Label } from '../../components/ui/Text';
+import { useGuardedPress } from '../../components/ui/Touchable';
 import { selectTrack } from '../../store/library/entitySelectors';
+import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider } from '../../theme/ThemeContext';
 import { palettes, radii } from '../../theme/tokens';
@@ -20,7 +21,6 @@ import { useExitDelay } from './useExitDelay';
 // The note faces away after half of this, which is when it unmounts.
 const FLIP_DURATION_MS = 2 * durations.exit;
 const PERSPECTIVE = 1100;
-const MAX_TAP_DISTANCE = 12;
 
 function CardFace({ angle, angleOffset, isActive, children }) {
   const rotationStyle = useAnimatedStyle(() => {
@@ -43,12 +43,12 @@ function CardFace({ angle, angleOffset, isActive, children }) {
 }
 
 function NoteCard({ trackId, onClose }) {
-  const title = useSelector(state => selectTrack(state, trackId)?.title);
+  const title = useSelector(state => selectAbbreviatedTitle(state, trackId));
   return (
     <ThemeProvider scheme="light">
       <View style={styles.note}>
         <View style={styles.noteHeader}>
-          <Label role="heading" numberOfLines={1} style={styles.fill}>
+          <Label role="heading" numberOfLines={3} style={styles.fill}>
             {title}
           </Label>
           <Button
@@ -64,9 +64,9 @@ function NoteCard({ trackId, onClose }) {
   );
 }
 
-/** The cover of `track`, which flips to the note editor of `noteTrackId`. Fills its parent. */
+/** The cover of `trackId`, which flips to the note editor of `noteTrackId`. Fills its parent. */
 export function ArtworkCard({
-  track,
+  trackId,
   artworkSize,
   noteTrackId,
   isNoteOpen,
@@ -74,18 +74,16 @@ export function ArtworkCard({
   onNoteClose,
 }) {
   const isNoteMounted = useExitDelay(isNoteOpen);
-  const pressStartYRef = useRef(undefined);
+  const artworkUri = useSelector(
+    state => selectTrack(state, trackId)?.artworkUri,
+  );
+  const albumTitle = useSelector(
+    state => selectTrack(state, trackId)?.albumTitle ?? '',
+  );
+  const handlePress = useGuardedPress(onNoteOpen);
   const angle = useDerivedValue(() =>
     withTiming(isNoteOpen ? 180 : 0, { duration: FLIP_DURATION_MS }),
   );
-
-  // The cover follows a swipe, so a mouse release still lands on it as a click.
-  function handlePress(event) {
-    const distance = event?.nativeEvent.pageY - pressStartYRef.current || 0;
-    if (distance <= MAX_TAP_DISTANCE) {
-      onNoteOpen();
-    }
-  }
 
   return (
     <>
@@ -94,15 +92,12 @@ export function ArtworkCard({
           role="button"
           aria-label="Flip artwork"
           accessibilityHint="Opens your note for this track"
-          onPressIn={({ nativeEvent }) => {
-            pressStartYRef.current = nativeEvent.pageY;
-          }}
           onPress={handlePress}
           style={styles.artwork}
         >
           <Artwork
-            artworkUri={track.artworkUri}
-            title={track.albumTitle}
+            artworkUri={artworkUri}
+            title={albumTitle}
             size={artworkSize}
           />
         </Pressable>

@@ -14,6 +14,7 @@ import { useOverlay } from '../../components/overlay/OverlayContext';
 import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import {
+  selectCurrentTrackId,
   selectEndedAlbumId,
   selectPlaybackStatus,
 } from '../../store/playback/selectors';
@@ -30,33 +31,30 @@ import { TransportControls } from './TransportControls';
 import { useDimming } from './useDimming';
 import { CARD_MARGIN, usePlayerLayout } from './usePlayerLayout';
 
-export function NowPlaying({
-  track,
-  isOpen,
-  isCovered,
-  onClose,
-  onFocusModePress,
-}) {
+/** Each part selects its own data, so a rating renders only the rating slider. */
+export function NowPlaying({ isOpen, isCovered, onClose, onFocusModePress }) {
   const { openSheet } = useOverlay();
   const requestUnlock = useRequestUnlock();
+  const trackId = useSelector(selectCurrentTrackId);
   const hasFailed = useSelector(
     state => selectPlaybackStatus(state) === 'failed',
   );
   const isAlbumEndPending = useSelector(selectEndedAlbumId) !== null;
   // The note keeps the track that it was opened on.
   const [note, setNote] = useState({ isOpen: false, trackId: null });
-  const [isSeeking, setIsSeeking] = useState(false);
+  if (note.isOpen && !isOpen) {
+    setNote({ ...note, isOpen: false });
+  }
   const layout = usePlayerLayout(note.isOpen);
-  const { dimStyle, idleTimer, ignoresTap, registerInput } = useDimming({
-    canDim:
-      isOpen && !(isCovered || note.isOpen || hasFailed || isAlbumEndPending),
-    isTouched: isSeeking,
-  });
+  const { dimmer, dimStyle } = useDimming(
+    isOpen && !(isCovered || note.isOpen || hasFailed || isAlbumEndPending),
+  );
+  const { registerInput, setIsTouched, shouldIgnoreTap } = dimmer;
   useAppStateChange(registerInput);
 
   async function openNote() {
     if (await requestUnlock()) {
-      setNote({ isOpen: true, trackId: track.id });
+      setNote({ isOpen: true, trackId });
     }
   }
 
@@ -72,9 +70,7 @@ export function NowPlaying({
 
   const openQueue = () => openSheet(QueueSheet).then(registerInput);
   const openTrackOptions = () =>
-    openSheet(TrackSheet, { trackId: track.id, hasAlbumLinks: true }).then(
-      registerInput,
-    );
+    openSheet(TrackSheet, { trackId, hasAlbumLinks: true }).then(registerInput);
 
   function handleTouchStart() {
     registerInput();
@@ -92,7 +88,6 @@ export function NowPlaying({
       onKeyDown={registerInput}
       onStartShouldSetResponderCapture={handleTouchStart}
     >
-      {idleTimer}
       {isOpen && <StatusBar barStyle="light-content" />}
       <KeyboardSafeView
         style={[styles.page, { paddingTop: layout.paddingTop }]}
@@ -105,7 +100,7 @@ export function NowPlaying({
         </Animated.View>
         <View style={[styles.card, { height: layout.cardHeight }]}>
           <ArtworkCard
-            track={track}
+            trackId={trackId}
             artworkSize={layout.artworkSize}
             noteTrackId={note.trackId}
             isNoteOpen={note.isOpen}
@@ -121,29 +116,34 @@ export function NowPlaying({
         >
           <View onLayout={layout.handleControlsLayout} style={styles.controls}>
             <TrackHeading
-              track={track}
+              trackId={trackId}
               width={layout.contentWidth}
               dimStyle={dimStyle}
               onOptionsPress={closeNoteBefore(openTrackOptions)}
             />
             <Animated.View testID="player-controls" style={dimStyle}>
               {hasFailed ? (
-                <PlaybackFailure isMissing={track.missing} />
+                <PlaybackFailure />
               ) : (
                 <SeekBar
-                  trackId={track.id}
-                  ignoresTap={ignoresTap}
-                  onTouchChange={setIsSeeking}
+                  trackId={trackId}
+                  shouldIgnoreTap={shouldIgnoreTap}
+                  onTouchChange={setIsTouched}
                 />
               )}
               <TransportControls
-                trackId={track.id}
+                trackId={trackId}
                 isNoteOpen={note.isOpen}
                 onNotePress={note.isOpen ? closeNote : openNote}
                 onQueuePress={closeNoteBefore(openQueue)}
               />
               <View style={styles.rating}>
-                <TrackRating trackId={track.id} ignoresTap={ignoresTap} />
+                <TrackRating
+                  trackId={trackId}
+                  followsPlayback
+                  shouldIgnoreTap={shouldIgnoreTap}
+                  onTouchChange={setIsTouched}
+                />
               </View>
             </Animated.View>
           </View>

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/TextField';
+import { selectCurrentTrack } from '../../store/playback/selectors';
 import { skipFailedTrack } from '../../store/playback/thunks';
 
-export function PlaybackFailure({ isMissing }) {
+export function PlaybackFailure() {
   const dispatch = useDispatch();
+  const isMissing = useSelector(state => selectCurrentTrack(state)?.missing);
   return (
     <View style={styles.row}>
       <View style={styles.message}>

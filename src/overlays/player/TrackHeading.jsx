@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
 import { Heading, Text } from '../../components/ui/Text';
+import { selectTrack } from '../../store/library/entitySelectors';
 import { sizes } from '../../theme/tokens';
 
 // The average glyph width of `title`.
@@ -10,9 +12,13 @@ const CHARACTER_WIDTH = 13.5;
 const BUTTON_MARGIN = -13;
 
 /** A long title gets smaller type in the same height, so the controls stay still. */
-export function TrackHeading({ track, width, dimStyle, onOptionsPress }) {
+export function TrackHeading({ trackId, width, dimStyle, onOptionsPress }) {
+  const title = useSelector(state => selectTrack(state, trackId)?.title ?? '');
+  const artistName = useSelector(
+    state => selectTrack(state, trackId)?.artistName,
+  );
   const titleWidth = width - sizes.touchTarget - BUTTON_MARGIN;
-  const isLongTitle = track.title.length * CHARACTER_WIDTH > titleWidth;
+  const isLongTitle = title.length * CHARACTER_WIDTH > titleWidth;
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
@@ -21,10 +27,10 @@ export function TrackHeading({ track, width, dimStyle, onOptionsPress }) {
           numberOfLines={isLongTitle ? 2 : 1}
           style={isLongTitle && styles.longTitle}
         >
-          {track.title}
+          {title}
         </Heading>
         <Text color="textSecondary" numberOfLines={1}>
-          {track.artistName}
+          {artistName}
         </Text>
       </View>
       <Animated.View style={[styles.options, dimStyle]}>

@@ -26,7 +26,7 @@ export function useAlbumEndSheet() {
 
   const showSheet = useEffectEvent(async () => {
     isSheetOpenRef.current = true;
-    await openSheet(AlbumEndSheet, { albumId });
+    await openSheet(AlbumEndSheet, { albumId }, { isUnasked: true });
     dispatch(albumEndAcknowledged());
     isSheetOpenRef.current = false;
   });

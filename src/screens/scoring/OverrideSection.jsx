@@ -9,7 +9,8 @@ import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 import { MAX_RATING, OVERRIDE_STEP } from '../../lib/scoring';
-import { overrideAlbumScore } from '../../store/ratings/thunks';
+import { selectIsChangeCurrent } from '../../store/ratings/selectors';
+import { overrideAlbumScore, undoOverride } from '../../store/ratings/thunks';
 import { formatRating, formatScore } from '../../utils/format';
 
 const describeComputedScore = ({ computedScore }) =>
@@ -48,12 +49,8 @@ export function OverrideSection({ album }) {
   const { openSheet, showToast } = useOverlay();
 
   // The unlock can expire while the sheet or the Undo toast is open.
-  const saveOverride = async manualScore =>
-    (
-      await runProtectedAction(
-        overrideAlbumScore({ albumId: album.id, manualScore }),
-      )
-    ).isSuccess;
+  const saveOverride = manualScore =>
+    runProtectedAction(overrideAlbumScore({ albumId: album.id, manualScore }));
 
   async function editOverride() {
     const manualScore = await openSheet(OverrideSheet, { album });
@@ -63,10 +60,12 @@ export function OverrideSection({ album }) {
   }
 
   async function clearOverride() {
-    if (await saveOverride(null)) {
+    const { isSuccess, result: change } = await saveOverride(null);
+    if (isSuccess) {
       showToast('Override cleared', {
         label: 'Undo',
-        onPress: () => saveOverride(album.score),
+        onPress: () => runProtectedAction(undoOverride(change)),
+        selectValue: state => selectIsChangeCurrent(state, change),
       });
     }
   }

@@ -20,6 +20,9 @@ const sortNewestFirst = memoizeByIdentity(notes =>
 export const selectTrackHasNote = (state, trackId) =>
   getNoteGroup(state.tables.notes, trackId).length > 0;
 
+export const selectIsNoteStored = (state, noteId) =>
+  getRow(state.tables.notes, noteId) !== null;
+
 export const selectNote = protectSelector((state, noteId) =>
   getRow(state.tables.notes, noteId),
 );

@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import { startPlaybackService } from '../../playback/startPlaybackService';
 import { selectPreference } from '../preferences/preferencesSlice';
+import { trackFinished } from '../ratings/ratingsSlice';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { readCursor, writeCursor } from './cursorStorage';
 import {
@@ -16,7 +17,7 @@ import { seekToPosition, skipToNext, skipToPrevious } from './thunks';
 
 const OBSERVED_SLICE_NAMES = ['playback', 'preferences', 'storage', 'tables'];
 
-function createHandlers(dispatch, getState) {
+function createHandlers(dispatch, getState, clock) {
   // After the queue ends, only a choice on screen starts playback.
   const handleUnlessEnded = createAction => argument => {
     const { trackId, status } = getState().playback;
@@ -42,8 +43,12 @@ function createHandlers(dispatch, getState) {
       }
     },
     onTrackFinished() {
-      dispatch(recordPlayCompletion(getState().playback));
+      const { playback } = getState();
+      dispatch(recordPlayCompletion(playback));
       dispatch(skipToNext());
+      dispatch(
+        trackFinished({ trackId: playback.trackId, at: clock.getTime() }),
+      );
     },
   };
 }
@@ -65,7 +70,7 @@ const startSession = session => (dispatch, getState, services) => {
     mediaLibrary,
     trackPlayer,
     progressStore,
-    handlers: createHandlers(dispatch, getState),
+    handlers: createHandlers(dispatch, getState, clock),
   });
 
   function saveCursor() {

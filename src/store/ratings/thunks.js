@@ -1,43 +1,70 @@
 import { resolveAlbum } from '../../lib/library/overrides';
 import {
-  applyLiveRating,
   applyOverride,
   applyScoringConfig,
   applyTrackScoring,
 } from '../../lib/library/ratings';
-import { applyRatingStep } from '../../lib/library/ratingSteps';
+import {
+  recordChange,
+  revertChange,
+} from '../../lib/library/reversibleChanges';
+import { applyReversibleRating } from '../../lib/library/reversibleRatings';
 import { getTimeAfter } from '../../utils/times';
 import { selectLastAlbumEventTime } from '../history/selectors';
+import { selectCurrentTrackId } from '../playback/selectors';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
 } from '../tables/createWriteThunk';
 import { WriteCause } from '../tables/tablesSlice';
 
-/** `isStep` marks a key press or a screen-reader increment. */
+const REACTION_TIME_MS = 1000;
+
+/** Returns the track that finished within `REACTION_TIME_MS`, or else the current one. */
+export const getHeardTrackId =
+  () =>
+  (_dispatch, getState, { clock }) => {
+    const { finishedTrack } = getState().ratings;
+    const isRecent =
+      finishedTrack !== null &&
+      Math.abs(clock.getTime() - finishedTrack.at) <= REACTION_TIME_MS;
+    return isRecent ? finishedTrack.trackId : selectCurrentTrackId(getState());
+  };
+
+/** `isStep` marks a key press or a screen-reader increment. Resolves to the argument of `undoRating`. */
 export const rateTrack = createWriteThunk(
   WriteCause.RATE_TRACK,
-  (transaction, { trackId, rating, isStep = false }, { at, state }) => {
-    const change = { trackId, rating, at };
-    return isStep
-      ? applyRatingStep(transaction, change, state.ratings.lastStep)
-      : applyLiveRating(transaction, change);
-  },
+  (transaction, { trackId, rating, isStep = false }, { at, state }) =>
+    applyReversibleRating(
+      transaction,
+      { trackId, rating, isStep, at },
+      state.ratings.lastChange,
+    ),
 );
 
-/** A `manualScore` of null clears the override. */
+/** Leaves no event of the rating. It does nothing once the track is rated again. */
+export const undoRating = createWriteThunk('undoRating', revertChange);
+
+/** A `manualScore` of null clears the override. Resolves to the argument of `undoOverride`. */
 export const overrideAlbumScore = createWriteThunk(
   'overrideAlbumScore',
   (transaction, { albumId, manualScore }, { at, state }) => {
     transaction.requireRow('albums', albumId);
-    applyOverride(transaction, {
-      albumId: resolveAlbum(transaction.tables, albumId).id,
-      manualScore,
-      at: getTimeAfter(selectLastAlbumEventTime(state, albumId), at),
-    });
+    const { id } = resolveAlbum(transaction.tables, albumId);
+    return recordChange(transaction, { tableName: 'albums', id }, () =>
+      applyOverride(transaction, {
+        albumId: id,
+        manualScore,
+        at: getTimeAfter(selectLastAlbumEventTime(state, albumId), at),
+      }),
+    );
   },
   { isProtected: true },
 );
+
+export const undoOverride = createWriteThunk('undoOverride', revertChange, {
+  isProtected: true,
+});
 
 /** Takes `{ trackId }` with `excluded`, `kind` or both. */
 export const updateTrackScoring = createWriteThunk(
