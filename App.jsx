@@ -51,7 +51,9 @@ function ThemedRoot({ children }) {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <TapGuardContext value={tapGuard}><ThemeProvider scheme={scheme}>{children}</ThemeProvider></TapGuardContext>
+      <TapGuardContext value={tapGuard}>
+        <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
+      </TapGuardContext>
     </GestureHandlerRootView>
   );
 }

@@ -44,7 +44,9 @@ async function setOverride(page, score) {
   await pressButton(page, 'Override score');
   await tapRating(getSlider(page, 'Your score'), score);
   await pressButton(page, 'Save override');
-  await expect(page.getByRole('dialog', { includeHidden: true, name: 'Tin Orchard' })).toHaveCount(0);
+  await expect(
+    page.getByRole('dialog', { includeHidden: true, name: 'Tin Orchard' }),
+  ).toHaveCount(0);
 }
 
 async function openOverriddenAlbum(page) {
@@ -54,7 +56,9 @@ async function openOverriddenAlbum(page) {
   await setOverride(page, 9);
 }
 
-test('a slipped tap only restores dimmed controls, and a second tap 300 ms later rates', async ({ page }) => {
+test('a slipped tap only restores dimmed controls, and a second tap 300 ms later rates', async ({
+  page,
+}) => {
   const slider = getSlider(page, 'Rating');
   await page.clock.install();
   await startAlbum(page);
@@ -68,12 +72,18 @@ test('a slipped tap only restores dimmed controls, and a second tap 300 ms later
   ]) {
     await waitUntilDimmed(page);
     const from = await getPoint(control, { x });
-    await dragTouch(page, { from, to: { ...from, x: from.x + slip }, stepCount: 3 });
+    await dragTouch(page, {
+      from,
+      to: { ...from, x: from.x + slip },
+      stepCount: 3,
+    });
     await expect(getPlayerControls(page)).toHaveCSS('opacity', '1');
   }
   await waitUntilDimmed(page);
   expect(await getPosition(page)).toBeLessThan(150);
-  await expectTrackData(page, { 'First Frost': { rating: 8, eventKinds: ['rated'] } });
+  await expectTrackData(page, {
+    'First Frost': { rating: 8, eventKinds: ['rated'] },
+  });
 
   const point = await getPoint(slider, { x: 0.3 });
   await pauseClock(page);
@@ -83,22 +93,33 @@ test('a slipped tap only restores dimmed controls, and a second tap 300 ms later
   await expectTrackData(page, { 'First Frost': { rating: 3 } });
 });
 
-test('a swipe from the scale, 22° off vertical, minimises the player and rates nothing', async ({ page }) => {
+test('a swipe from the scale, 22° off vertical, minimises the player and rates nothing', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 390, height: 1000 });
   await startAlbum(page);
   await dragSlider(getSlider(page, 'Rating'), 0.9);
 
   const from = await getPoint(getSlider(page, 'Rating'), { x: 0.1 });
-  const to = { x: from.x + 200 * Math.tan((22 * Math.PI) / 180), y: from.y + 200 };
+  const to = {
+    x: from.x + 200 * Math.tan((22 * Math.PI) / 180),
+    y: from.y + 200,
+  };
   await dragTouch(page, { from, to, stepCount: 18 });
 
   await expect(getPlayer(page)).toBeHidden();
-  await expectTrackData(page, { 'First Frost': { rating: 9, eventKinds: ['rated'] } });
+  await expectTrackData(page, {
+    'First Frost': { rating: 9, eventKinds: ['rated'] },
+  });
 });
 
-test('the End of album sheet takes no tap in its first half second', async ({ page }) => {
+test('the End of album sheet takes no tap in its first half second', async ({
+  page,
+}) => {
   await page.clock.install();
-  await startAlbum(page, { records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }) });
+  await startAlbum(page, {
+    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
+  });
   await pressButton(page, 'Next track');
   await expectPlayback(page, 'Hallway');
   const point = await getPoint(getSlider(page, 'Rating'), { x: 0.8 });
@@ -124,7 +145,9 @@ test('the End of album sheet takes no tap in its first half second', async ({ pa
   });
 });
 
-test('a tap within a second of a track’s end rates that track, and names it', async ({ page }) => {
+test('a tap within a second of a track’s end rates that track, and names it', async ({
+  page,
+}) => {
   await page.clock.install();
   await startAlbum(page);
   await waitUntilDimmed(page);
@@ -136,31 +159,54 @@ test('a tap within a second of a track’s end rates that track, and names it', 
   await page.clock.runFor(600);
   await expectPlayback(page, 'Hallway');
   await tapPoint(page, point);
-  await expect(page.getByRole('status')).toContainText('“First Frost” rated 8.0');
-  await expectTrackData(page, { 'First Frost': { rating: 8 }, Hallway: { rating: null } });
+  await expect(page.getByRole('status')).toContainText(
+    '“First Frost” rated 8.0',
+  );
+  await expectTrackData(page, {
+    'First Frost': { rating: 8 },
+    Hallway: { rating: null },
+  });
 
   await page.clock.runFor(1100);
   await tapPoint(page, point);
   await expectTrackData(page, { Hallway: { rating: 8 } });
 });
 
-test('in a list of scales, a slanted scroll rates nothing and quick taps each count', async ({ page }) => {
-  const titles = ['First Frost', ...Array.from('234567', digit => `Part ${digit}`)];
+test('in a list of scales, a slanted scroll rates nothing and quick taps each count', async ({
+  page,
+}) => {
+  const titles = [
+    'First Frost',
+    ...Array.from('234567', digit => `Part ${digit}`),
+  ];
   const getScale = title => getSlider(page, `Rating for ${title}`);
   await finishAlbum(page, titles);
 
-  const points = await Promise.all(titles.slice(0, 3).map(title => getPoint(getScale(title), { x: 0.7 })));
+  const points = await Promise.all(
+    titles.slice(0, 3).map(title => getPoint(getScale(title), { x: 0.7 })),
+  );
   for (const point of points) {
     await tapPoint(page, point);
   }
   const from = await getPoint(getScale('Part 4'));
-  await dragTouch(page, { from, to: { x: from.x + 100, y: from.y - 250 }, stepCount: 24 });
+  await dragTouch(page, {
+    from,
+    to: { x: from.x + 100, y: from.y - 250 },
+    stepCount: 24,
+  });
 
   await expect(getScale('Part 7')).toBeInViewport();
-  await expectTrackData(page, Object.fromEntries(titles.map((title, index) => [title, { rating: index < 3 ? 7 : null }])));
+  await expectTrackData(
+    page,
+    Object.fromEntries(
+      titles.map((title, index) => [title, { rating: index < 3 ? 7 : null }]),
+    ),
+  );
 });
 
-test('the Undo of a cleared override lapses when a new one is set', async ({ page }) => {
+test('the Undo of a cleared override lapses when a new one is set', async ({
+  page,
+}) => {
   await page.clock.install();
   await openOverriddenAlbum(page);
   // The toast's own timeout must not end it.
@@ -190,7 +236,9 @@ test.describe('a double tap acts once', () => {
     await doubleTap(page, point, deleteButton);
 
     await expect(noteField).toHaveValue('Cold and clear');
-    await expectTrackData(page, { 'First Frost': { notes: ['Cold and clear'] } });
+    await expectTrackData(page, {
+      'First Frost': { notes: ['Cold and clear'] },
+    });
   });
 
   test('on a row above the scale', async ({ page }) => {
@@ -202,7 +250,11 @@ test.describe('a double tap acts once', () => {
     await doubleTap(page, point, getSlider(page, 'Rating'));
 
     const unrated = { rating: null };
-    await expectTrackData(page, { 'First Frost': unrated, Hallway: unrated, 'Glass Road': unrated });
+    await expectTrackData(page, {
+      'First Frost': unrated,
+      Hallway: unrated,
+      'Glass Road': unrated,
+    });
   });
 
   test('on Pick album', async ({ page }) => {
@@ -214,7 +266,11 @@ test.describe('a double tap acts once', () => {
     await pressButton(page, 'Next track');
     await getButton(page, 'Pick album').click({ trial: true });
 
-    await doubleTap(page, await getPoint(getButton(page, 'Pick album'), { x: 0.25, y: 0.2 }), albumsTab);
+    await doubleTap(
+      page,
+      await getPoint(getButton(page, 'Pick album'), { x: 0.25, y: 0.2 }),
+      albumsTab,
+    );
 
     await expect(albumsTab).toBeVisible();
   });
@@ -222,7 +278,11 @@ test.describe('a double tap acts once', () => {
   test('on Clear override', async ({ page }) => {
     await openOverriddenAlbum(page);
 
-    await doubleTap(page, await getPoint(getButton(page, 'Clear override')), getButton(page, 'Override score'));
+    await doubleTap(
+      page,
+      await getPoint(getButton(page, 'Clear override')),
+      getButton(page, 'Override score'),
+    );
 
     await expect(page.getByRole('dialog')).toBeHidden();
   });
@@ -240,14 +300,20 @@ test.describe('a double tap acts once', () => {
 
   test('on a chip in Compare', async ({ page }) => {
     const chips = getButton(page, /^Remove /);
-    const records = ['Aster', 'Birch'].flatMap(artist => createAlbumRecords({ artist }));
+    const records = ['Aster', 'Birch'].flatMap(artist =>
+      createAlbumRecords({ artist }),
+    );
     await openApp(page, { records });
     await selectTab(page, 'Rankings');
     await pressRow(page, 'Compare');
     await pressButton(page, /Aster/);
     await pressButton(page, /Birch/);
 
-    await doubleTap(page, await getPoint(chips.first()), page.getByText('Suggestions'));
+    await doubleTap(
+      page,
+      await getPoint(chips.first()),
+      page.getByText('Suggestions'),
+    );
 
     await expect(chips).toHaveText(['Birch']);
   });

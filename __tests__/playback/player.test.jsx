@@ -87,6 +87,32 @@ describe('note editor', () => {
     expect(getNoteBodies()).toEqual(['Minimised']);
   });
 
+  it('saves steady typing at least every 5 s', async () => {
+    await typeNote('0');
+
+    for (let elapsedMs = 500; elapsedMs <= 12_000; elapsedMs += 500) {
+      await advanceTimers(500);
+      fireEvent.changeText(screen.getByLabelText('Note'), String(elapsedMs));
+      expect(elapsedMs - (getNoteBodies()[0] ?? 0)).toBeLessThanOrEqual(5000);
+    }
+  });
+
+  it('deletes an emptied note in the background, and continues it after a return', async () => {
+    await typeNote('Dull');
+    await advanceTimers(1000);
+    const [{ id, createdAt }] = getTableRows(store, 'notes');
+
+    fireEvent.changeText(screen.getByLabelText('Note'), '');
+    await enterBackground();
+    expect(getNoteBodies()).toEqual([]);
+
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Lovely');
+    await advanceTimers(1000);
+    expect(getTableRows(store, 'notes')).toMatchObject([
+      { id, createdAt, body: 'Lovely' },
+    ]);
+  });
+
   it('names the limit for a long paste, and keeps all of it on leaving', async () => {
     const body = `a${'🎻'.repeat(12_000)}`;
     await typeNote(body);

@@ -80,6 +80,28 @@ it('ends the album with Next on the last track, and numbers its tracks by disc',
   ).toEqual(['1·1', '1·2', '2·1']);
 });
 
+it('closes a track sheet beneath the End of album sheet with Pick album', async () => {
+  await act(() => player.startAlbum('Tin Orchard', 'Glass Road'));
+  await pressButton('Track options');
+  await act(() => player.finishTrack());
+
+  await pressButton('Pick album');
+
+  expect(screen.queryByText('Edit metadata')).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Albums' })).toBeOnTheScreen();
+});
+
+it('returns to the player with Done on a note opened from it', async () => {
+  await act(() => player.startAlbum());
+  await pressButton('Track options');
+  await pressButton('Write a note');
+  expect(selectIsPlayerOpen(store.getState())).toBe(false);
+
+  await pressButton('Done');
+
+  expect(selectIsPlayerOpen(store.getState())).toBe(true);
+});
+
 it('restores dimmed controls when the End of album sheet closes', async () => {
   const advanceTimers = durationMs =>
     act(() => jest.advanceTimersByTimeAsync(durationMs));

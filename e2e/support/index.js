@@ -3,5 +3,11 @@ export { expectAccessible } from './accessibility';
 export { getPlayerStatus, openApp, setRecords, waitForScan } from './app';
 export { createAlbumRecords } from './records';
 export { test } from './test';
-export { doubleTap, dragTouch, dragTouchBy, getPoint, startTouch } from './touch';
+export {
+  doubleTap,
+  dragTouch,
+  dragTouchBy,
+  getPoint,
+  startTouch,
+} from './touch';
 export * from './actions';

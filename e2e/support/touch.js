@@ -56,8 +56,16 @@ export async function doubleTap(page, point, revealedLocator) {
   const session = await page.context().newCDPSession(page);
   const startSec = Date.now() / 1000;
   async function dispatchTap(touchPoint, timestamp) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [touchPoint], timestamp });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [touchPoint],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.05,
+    });
     await setTimeout(SETTLE_DELAY_MS);
     await waitForFrame(page);
   }
