@@ -226,9 +226,9 @@ describe('re-tagged files', () => {
   });
 
   it.each([
-    [{ artist: THIRD.artist }, 3],
-    [{ album: THIRD.album }, 3],
-    [{ path: THIRD.path }, 3],
+    [{ artist: THIRD.artist, title: 'Glass Road' }, 3],
+    [{ album: THIRD.album, title: 'Glass Road' }, 3],
+    [{ artist: THIRD.artist, album: THIRD.album, path: THIRD.path }, null],
     [{}, null],
   ])(
     'gives a file with the same id, a duration 1 s longer and %j the rating %p',

@@ -126,9 +126,10 @@ it('lists every record once and keeps every album reachable', () =>
   assertProperty(inconsistentScansArbitrary, async scans => {
     const { store, scanRecords, getTables, getTracks, describeAlbums } =
       await createScanHarness([]);
-    let expectedTrackCount = 0;
+    let expectedTrackCount = RECORD_COUNT;
     for (const records of scans) {
-      expectedTrackCount += (await scanRecords(records)).addedCount;
+      const { missingCount, returnedCount } = await scanRecords(records);
+      expectedTrackCount += missingCount - returnedCount;
       const listedTracks = describeAlbums().flatMap(album => album.tracks);
       expect(getTracks()).toHaveLength(expectedTrackCount);
       expect(listedTracks).toHaveLength(expectedTrackCount);

@@ -38,7 +38,7 @@ it('serialises every field that grouping reads', () => {
   const isIgnored = field =>
     serializeRecords(RECORDS.with(1, { ...RECORDS[1], [field]: 'changed' })) ===
     serializeRecords(RECORDS);
-  expect(readFields.size).toBe(12);
+  expect(readFields.size).toBe(15);
   expect(Array.from(readFields).filter(isIgnored)).toEqual([]);
 });
 

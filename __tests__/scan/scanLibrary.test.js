@@ -115,7 +115,7 @@ it('treats restored ids as untrusted across a restart, until a scan has matched 
   const { services, restoreTables } = await createScanHarness(RECORDS);
   await restoreTables();
   services.mediaLibrary.setRecords([
-    { ...RECORDS[0], title: 'Pylons', album: 'Brine' },
+    { ...RECORDS[0], title: 'Pylons', album: 'Brine', path: 'Pylons.mp3' },
   ]);
   const store = await openStore(services);
   expect(await store.dispatch(scanLibrary())).toEqual({

@@ -82,6 +82,7 @@ export const TABLE_FORMATS = {
       durationMs: COUNT,
       path: TEXT,
       lastSeenKey: TEXT,
+      formerAlbumId: ID,
       overrideAlbumId: ID,
       overrideArtistId: ID,
       numberedZero: BOOLEAN,

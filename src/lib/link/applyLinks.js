@@ -1,3 +1,4 @@
+import { runToCompletion } from '../../utils/tasks';
 import { getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import {
@@ -8,6 +9,7 @@ import {
 import { isAlbumMissing } from '../library/albumStatus';
 import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
 import { moveDependentRows } from '../tables/references';
+import { TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRow, getRows } from '../tables/table';
 import { mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
@@ -115,7 +117,7 @@ function mergeAlbums(transaction, albums, manualScore, at) {
  * Makes missing tracks of one album take over the files of tracks on another, or on
  * the same one. Each of `pairs` is `{ trackId, newTrackId, rating }`. `rating` and
  * `manualScore` name the value to keep, and are required only where two conflict.
- * Returns the result of `mergeTracks`.
+ * Returns `{ replacedTrackIds }`, the result of `mergeTracks`.
  */
 export function applyLinks(transaction, { pairs, manualScore }, { at }) {
   const { baseTables } = transaction;
@@ -123,12 +125,19 @@ export function applyLinks(transaction, { pairs, manualScore }, { at }) {
   const album = getTrackAlbum(baseTables, links[0].track);
   const newAlbum = getTrackAlbum(baseTables, links[0].newTrack);
 
-  const idsByNewId = mergeTracks(transaction, links, at);
+  const replacedTrackIds = runToCompletion(mergeTracks(transaction, links, at));
+  links.forEach(({ track, newTrack }) =>
+    transaction.updateRow('tracks', track.id, {
+      ...pickFields(newTrack, TRACK_SOURCE_FIELDS),
+      // The track appears wherever its new file does.
+      overrideAlbumId: newTrack.overrideAlbumId,
+    }),
+  );
   if (isReplacedBy(album, newAlbum, links.length)) {
     replaceAlbumFiles(transaction, album, newAlbum);
   } else {
     joinAlbumIfEmptied(transaction, album.id, newAlbum.id);
   }
   mergeAlbums(transaction, [album, newAlbum], manualScore, at);
-  return idsByNewId;
+  return { replacedTrackIds };
 }

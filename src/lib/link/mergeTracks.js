@@ -1,12 +1,12 @@
-// Merges each new track into the missing track that takes over its file.
+// Merges the user data of each new track into the track that takes over its file.
 import { groupItems } from '../../utils/collections';
+import { forEachInBatches } from '../../utils/tasks';
 import { getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import { compareChronologically, isRatingEvent } from '../history/replay';
 import { getTrackTitle, NO_TRACK_OVERRIDES } from '../library/overrides';
 import { insertRatingEvent } from '../library/ratings';
 import { moveDependentRows } from '../tables/references';
-import { TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRows } from '../tables/table';
 import { mergeEdits, pickFields } from './mergeFields';
 
@@ -30,14 +30,11 @@ function chooseRatedTrack(track, newTrack, rating) {
 
 function mergeRows(transaction, { track, newTrack, rating }) {
   transaction.updateRow('tracks', track.id, {
-    ...pickFields(newTrack, TRACK_SOURCE_FIELDS),
     ...pickFields(chooseRatedTrack(track, newTrack, rating), [
       'rating',
       'ratedAt',
     ]),
     ...mergeEdits(track, newTrack, { ...NO_TRACK_OVERRIDES, excluded: false }),
-    // The track appears wherever its new file does.
-    overrideAlbumId: newTrack.overrideAlbumId,
     playCount: track.playCount + newTrack.playCount,
     lastPlayedAt: getLatestTime(track.lastPlayedAt, newTrack.lastPlayedAt),
   });
@@ -45,7 +42,7 @@ function mergeRows(transaction, { track, newTrack, rating }) {
 }
 
 /** Ends each merged history with the rating that its track has now. */
-function closeRatingHistories(transaction, trackIds, at) {
+export function closeRatingHistories(transaction, trackIds, at) {
   const events = getRows(
     transaction.tables.timelineEvents,
     event => event.entity === 'track' && trackIds.has(event.entityId),
@@ -62,13 +59,20 @@ function closeRatingHistories(transaction, trackIds, at) {
   });
 }
 
-/** Returns a Map from the id of each deleted new track to the id that replaces it. */
-export function mergeTracks(transaction, links, at) {
+/**
+ * A task over `{ track, newTrack, rating }` items. It returns a Map from the id of
+ * each deleted new track to the id that replaces it.
+ */
+export function* mergeTracks(transaction, merges, at) {
   const idsByNewId = new Map(
-    links.map(({ track, newTrack }) => [newTrack.id, track.id]),
+    merges.map(({ track, newTrack }) => [newTrack.id, track.id]),
   );
-  links.forEach(link => mergeRows(transaction, link));
-  moveDependentRows(transaction, 'tracks', idsByNewId);
-  closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
+  if (merges.length > 0) {
+    yield* forEachInBatches(merges, merge => mergeRows(transaction, merge));
+    yield;
+    moveDependentRows(transaction, 'tracks', idsByNewId);
+    yield;
+    closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
+  }
   return idsByNewId;
 }

@@ -1,5 +1,6 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { assertTrackCount } from '../limits';
+import { mergeTracks } from '../link/mergeTracks';
 import { updateEmptiedAlbums } from '../metadata/membership';
 import { matchFiles } from './matchFiles';
 import { upsertRow, writeGroups } from './writeGroups';
@@ -7,15 +8,16 @@ import { upsertRow, writeGroups } from './writeGroups';
 /**
  * A task that brings the source fields of `transaction` in line with `library`, a
  * result of `groupSourceRecords`, which it does not modify. It returns
- * `{ addedCount, missingCount, returnedCount }`, counting this scan's changes.
+ * `counts`, this scan's `{ addedCount, missingCount, returnedCount }`, and
+ * `replacedTrackIds`, the result of `mergeTracks`.
  */
 export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
   const matches = yield* scaleProgress(
-    matchFiles(transaction.baseTables, library.files, areSourceIdsUntrusted),
+    matchFiles(transaction.baseTables, library, areSourceIdsUntrusted),
     0,
     0.4,
   );
-  const { storedLibrary, tracksByFile, unmatchedTracks } = matches;
+  const { storedLibrary, tracksByFile, unmatchedTracks, merges } = matches;
   // Missing tracks count too: a backup of more rows could not be restored.
   assertTrackCount(library.files.length + unmatchedTracks.length);
   const { artistIdsByKey, rowIdsByAlbum, remapArtistId } = yield* scaleProgress(
@@ -26,8 +28,17 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
   const counts = {
     addedCount: library.files.length - tracksByFile.size,
     missingCount: 0,
-    returnedCount: 0,
+    returnedCount: merges.filter(({ newTrack }) => newTrack.missing).length,
   };
+  const replacedTrackIds = yield* mergeTracks(transaction, merges, at);
+  const scannedAlbumIds = new Set(rowIdsByAlbum.values());
+
+  function getFormerAlbumId({ formerAlbumId, albumId }) {
+    if (formerAlbumId !== null && !scannedAlbumIds.has(formerAlbumId)) {
+      return formerAlbumId;
+    }
+    return scannedAlbumIds.has(albumId) ? null : albumId;
+  }
 
   function writeFile(file) {
     const track = tracksByFile.get(file);
@@ -44,9 +55,11 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
       numberedZero: file.numberedZero,
       title: file.title,
       durationSec: file.durationSec,
+      durationMs: file.durationMs,
       path: file.path,
       missing: false,
       lastSeenKey: null,
+      formerAlbumId: track === undefined ? null : getFormerAlbumId(track),
     });
   }
 
@@ -65,5 +78,5 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
   yield* scaleProgress(forEachInBatches(library.files, writeFile), 0.5, 0.95);
   yield* scaleProgress(forEachInBatches(unmatchedTracks, markMissing), 0.95, 1);
   yield* scaleProgress(updateEmptiedAlbums(transaction, at), 1, 1);
-  return counts;
+  return { counts, replacedTrackIds };
 }

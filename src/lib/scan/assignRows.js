@@ -23,20 +23,19 @@ const compareGroups = (left, right) =>
   compareStrings(left.files[0].sourceId, right.files[0].sourceId);
 
 /** The groups that `row` may follow, preferred first. */
-function listClaims(row, votes, getKey, hasSameName) {
+function listClaims(row, votes, getKey, isContinuedBy) {
   const missingCount = votes.get(null) ?? 0;
   const claims = [];
   votes.forEach((count, group) => {
     if (group === null) {
       return;
     }
-    // Missing tracks vote for the name that the row has.
-    const isSameName = hasSameName(row, group);
-    if (isSameName || count >= missingCount) {
+    const hasMissingVotes = missingCount > 0 && isContinuedBy(row, group);
+    if (hasMissingVotes || count >= missingCount) {
       claims.push({
         row,
         group,
-        count: isSameName ? count + missingCount : count,
+        count: hasMissingVotes ? count + missingCount : count,
         isSameKey: getKey(row) === group.key,
         isUnanimous: votes.size === 1,
       });
@@ -60,8 +59,9 @@ const compareConflictingClaims = (left, right) =>
  * A task that returns a Map from group to row id; a group without an entry needs
  * a new row.
  *
- * Artists are `isNameUnique`: a group takes any unused row of its name. An album
- * takes only a row without tracks, because a missing album may be another edition.
+ * The missing tracks of a row vote for a group that it `isContinuedBy(row, group)`.
+ * A group takes an unused row of its key if it `canReuse(row, group)`. Artists are
+ * `isNameUnique`: they prefer that row to a renamed one.
  * A row that `isOriginOf(row, otherRow)` takes precedence over that other row.
  */
 export function* assignRows({
@@ -69,8 +69,9 @@ export function* assignRows({
   groups,
   getVotes,
   getKey,
-  hasSameName,
+  isContinuedBy,
   isNameUnique,
+  canReuse = () => true,
   isOriginOf = () => false,
 }) {
   const rowIdsByGroup = new Map();
@@ -89,18 +90,21 @@ export function* assignRows({
   const unusedRows = [];
   yield* forEachInBatches(rows, row => {
     const votes = getVotes(row.id);
-    const claims = listClaims(row, votes, getKey, hasSameName);
+    const claims = listClaims(row, votes, getKey, isContinuedBy);
     claims.forEach((claim, index) =>
       getClaims(claim.group)[index === 0 ? 'majority' : 'minority'].push(claim),
     );
-    if (isNameUnique ? claims.length === 0 : votes.size === 0) {
+    if (claims.length === 0) {
       unusedRows.push(row);
     }
   });
 
   const unusedRowsByKey = groupItems(unusedRows, getKey);
-  const assignVacantRow = group =>
-    unusedRowsByKey.get(group.key)?.forEach(row => assignRow({ row, group }));
+  const assignUnusedRow = group =>
+    unusedRowsByKey
+      .get(group.key)
+      ?.filter(row => canReuse(row, group))
+      .forEach(row => assignRow({ row, group }));
 
   yield* forEachInBatches(groups, group => {
     const claims = getClaims(group).majority.sort(compareConflictingClaims);
@@ -108,7 +112,7 @@ export function* assignRows({
       claims.find(({ row }) => isOriginOf(row, claims[0].row)) ?? claims[0];
     if (claim !== undefined) {
       if (!claim.isSameKey && (isNameUnique || !claim.isUnanimous)) {
-        assignVacantRow(group);
+        assignUnusedRow(group);
       }
       assignRow(claim);
     }
@@ -126,7 +130,7 @@ export function* assignRows({
   unassignedGroups
     .filter(group => unusedRowsByKey.has(group.key))
     .sort(compareGroups)
-    .forEach(assignVacantRow);
+    .forEach(assignUnusedRow);
   minorityClaims.forEach(assignRow);
   return rowIdsByGroup;
 }

@@ -27,7 +27,7 @@ function forEachRun(files, tracksByFile, visitRun) {
 /** A task that counts where the tracks of each stored artist and album went. */
 export function* countVotes(
   albums,
-  { storedLibrary, tracksByFile, unmatchedTracks },
+  { storedLibrary, tracksByFile, unmatchedTracks, merges },
 ) {
   const artistVotes = createVoteCounter();
   const albumVotes = createVoteCounter();
@@ -56,6 +56,9 @@ export function* countVotes(
       forEachRun(album.files, tracksByFile, addTrackVotes),
     );
   }
+  yield* forEachInBatches(merges, ({ newTrack, file }) =>
+    addTrackVotes(newTrack, file, 1),
+  );
   yield* forEachInBatches(unmatchedTracks, track =>
     addTrackVotes(track, null, 1),
   );

@@ -1,108 +1,139 @@
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
+import { getDurationDifferenceSec } from '../tags/durations';
 import { compareStrings } from '../text';
 import { countCommonSegments, getExtension } from './paths';
+import { isUnmatched, setMatch } from './songs';
 
 // A larger bucket is partitioned by these keys, which avoids quadratic work.
 const MAX_CANDIDATE_COUNT = 400;
 const PARTITION_KEY_GETTERS = [
   song => song.path,
   song => song.path?.split('/').slice(-2).join('/') ?? null,
-  song => song.context?.signature ?? null,
+  song => (song.path && song.directory?.totalDurationSec) ?? null,
   song => song.position,
   song => song.durationSec,
   song => song.sourceId,
 ];
 
-export const isUnmatched = song => song.match === null;
-
-export const hasUnmatchedPair = (storedSongs, scannedSongs) =>
+export const hasUnmatchedPair = ({ storedSongs, scannedSongs }) =>
   storedSongs.some(isUnmatched) && scannedSongs.some(isUnmatched);
 
-/** Evidence that two duplicates are one file, strongest first. */
-function listEvidence(stored, scanned) {
+/** Evidence that tells duplicates apart, strongest first. */
+function computeMatchScores(stored, scanned) {
   const hasPaths = stored.path !== null && scanned.path !== null;
+  const hasEqualDuration = getDurationDifferenceSec(stored, scanned) === 0;
   return [
+    // A whole number of seconds may have been rounded.
+    hasEqualDuration && stored.durationMs % 1000 > 0,
     stored.position === scanned.position,
     hasPaths && stored.path === scanned.path,
     hasPaths && countCommonSegments(stored.path, scanned.path),
     hasPaths && getExtension(stored.path) === getExtension(scanned.path),
     stored.year === scanned.year,
     stored.albumKey === scanned.albumKey,
-    stored.durationSec === scanned.durationSec,
+    hasEqualDuration,
     stored.sourceId === scanned.sourceId,
     !stored.source.missing,
-    -Math.abs(stored.durationSec - scanned.durationSec),
   ].map(Number);
 }
 
-function compareCandidates(left, right) {
-  const index = left.evidence.findIndex(
-    (value, valueIndex) => value !== right.evidence[valueIndex],
+function compareScores(left, right) {
+  const index = left.scores.findIndex(
+    (score, scoreIndex) => score !== right.scores[scoreIndex],
   );
-  return index >= 0
-    ? right.evidence[index] - left.evidence[index]
-    : left.stored.source.id - right.stored.source.id ||
-        compareStrings(left.scanned.path ?? '', right.scanned.path ?? '') ||
-        compareStrings(left.scanned.sourceId, right.scanned.sourceId);
+  return index < 0 ? 0 : right.scores[index] - left.scores[index];
 }
 
-function pairBucket(storedSongs, scannedSongs, canPair) {
+const compareCandidates = (left, right) =>
+  compareScores(left, right) ||
+  left.stored.source.id - right.stored.source.id ||
+  compareStrings(left.scanned.path ?? '', right.scanned.path ?? '') ||
+  compareStrings(left.scanned.sourceId, right.scanned.sourceId);
+
+/** Pairs the best candidates. A tie that would decide where a rating or note goes pairs nothing. */
+function pairDuplicates(candidates, hasRatingOrNote) {
+  const tiedSongs = new Set();
+  const isOpen = ({ stored, scanned }) =>
+    [stored, scanned].every(song => isUnmatched(song) && !tiedSongs.has(song));
+  candidates.forEach(candidate => {
+    candidate.scores = computeMatchScores(candidate.stored, candidate.scanned);
+  });
+  candidates.sort(compareCandidates).forEach(candidate => {
+    if (!isOpen(candidate)) {
+      return;
+    }
+    const ties = candidates.filter(
+      other =>
+        (other.stored === candidate.stored ||
+          other.scanned === candidate.scanned) &&
+        compareScores(other, candidate) === 0 &&
+        isOpen(other),
+    );
+    if (
+      ties.length > 1 &&
+      ties.some(({ stored }) => hasRatingOrNote(stored.source))
+    ) {
+      ties.forEach(({ stored, scanned }) => tiedSongs.add(stored).add(scanned));
+    } else {
+      setMatch(candidate.stored, candidate.scanned);
+    }
+  });
+}
+
+function pairBucket(storedSongs, scannedSongs, canPair, hasRatingOrNote) {
   const candidates = [];
   storedSongs.forEach(stored =>
     scannedSongs.forEach(scanned => {
       if (canPair(stored, scanned)) {
-        candidates.push({ stored, scanned, evidence: null });
+        candidates.push({ stored, scanned, scores: null });
       }
     }),
   );
-  if (candidates.length > 1) {
-    candidates.forEach(candidate => {
-      candidate.evidence = listEvidence(candidate.stored, candidate.scanned);
-    });
-    candidates.sort(compareCandidates);
+  if (candidates.length === 1) {
+    setMatch(candidates[0].stored, candidates[0].scanned);
+  } else if (candidates.length > 1) {
+    pairDuplicates(candidates, hasRatingOrNote);
   }
-  candidates.forEach(({ stored, scanned }) => {
-    if (isUnmatched(stored) && isUnmatched(scanned)) {
-      stored.match = scanned;
-      scanned.match = stored;
-    }
-  });
 }
 
 const groupUnmatched = (songs, getKey) =>
   groupInBatches(songs, song => (song.match === null ? getKey(song) : null));
 
 /**
- * A task that pairs unmatched songs one to one by setting their `match`. A pair
- * needs the same non-null `getKey(song)` and `canPair(stored, scanned)`.
+ * A task that pairs the unmatched songs of `matching` one to one by setting their
+ * `match`. A pair needs the same non-null `getKey(song)` and `canPair(stored, scanned)`.
  */
 export function* pairSongs(
-  storedSongs,
-  scannedSongs,
+  matching,
   { getKey, canPair },
   partitionKeyGetters = PARTITION_KEY_GETTERS,
 ) {
-  if (!hasUnmatchedPair(storedSongs, scannedSongs)) {
+  if (!hasUnmatchedPair(matching)) {
     return;
   }
-  const storedByKey = yield* groupUnmatched(storedSongs, getKey);
-  const scannedByKey = yield* groupUnmatched(scannedSongs, getKey);
-  const largeBucketKeys = [];
+  const { storedLibrary } = matching;
+  const storedByKey = yield* groupUnmatched(matching.storedSongs, getKey);
+  const scannedByKey = yield* groupUnmatched(matching.scannedSongs, getKey);
+  const largeBuckets = [];
   yield* forEachInBatches(Array.from(scannedByKey.keys()), key => {
-    const storedBucket = storedByKey.get(key) ?? [];
-    const scannedBucket = scannedByKey.get(key);
-    if (storedBucket.length * scannedBucket.length > MAX_CANDIDATE_COUNT) {
-      largeBucketKeys.push(key);
+    const storedSongs = storedByKey.get(key) ?? [];
+    const scannedSongs = scannedByKey.get(key);
+    if (storedSongs.length * scannedSongs.length > MAX_CANDIDATE_COUNT) {
+      largeBuckets.push({ storedSongs, scannedSongs, storedLibrary });
     } else {
-      pairBucket(storedBucket, scannedBucket, canPair);
+      pairBucket(
+        storedSongs,
+        scannedSongs,
+        canPair,
+        storedLibrary.hasRatingOrNote,
+      );
     }
   });
 
-  for (const key of largeBucketKeys) {
+  for (const bucket of largeBuckets) {
     for (const [index, getPartitionKey] of partitionKeyGetters.entries()) {
       yield* pairSongs(
-        storedByKey.get(key),
-        scannedByKey.get(key),
+        bucket,
         { getKey: getPartitionKey, canPair },
         partitionKeyGetters.slice(index + 1),
       );

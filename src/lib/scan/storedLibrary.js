@@ -1,4 +1,5 @@
 import { memoizeByValue } from '../../utils/collections';
+import { getTrackAlbum } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
 import {
   createAlbumMatchKey,
@@ -31,12 +32,20 @@ export function createStoredLibrary(tables) {
   });
   const getTrackArtistId = track =>
     track.artistId ?? getAlbumTags(track.albumId).artistId;
+  let notedTrackIds;
 
   return {
     tracks: getRows(tables.tracks),
     getArtistKey,
     getAlbumTags,
     getTrackArtistId,
+    getListedAlbum: track => getTrackAlbum(tables, track),
+    hasRatingOrNote(track) {
+      notedTrackIds ??= new Set(
+        getRows(tables.notes).map(note => note.trackId),
+      );
+      return track.rating !== null || notedTrackIds.has(track.id);
+    },
     /** The joined match keys of a track's artist and album title. */
     getReleaseKey: track =>
       joinKeys(

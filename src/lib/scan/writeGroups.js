@@ -2,6 +2,7 @@ import { findHighestCount } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { getEarliestTime } from '../../utils/times';
 import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
+import { isAlbumMissing } from '../library/albumStatus';
 import { getRow, getRows } from '../tables/table';
 import { UNKNOWN_ALBUM_KEY } from '../tags/names';
 import { assignRows } from './assignRows';
@@ -19,7 +20,7 @@ function* writeArtists(transaction, storedLibrary, artists, getVotes) {
     groups: artists,
     getVotes,
     getKey: row => storedLibrary.getArtistKey(row.id),
-    hasSameName: (row, artist) =>
+    isContinuedBy: (row, artist) =>
       storedLibrary.getArtistKey(row.id) === artist.key,
     isNameUnique: true,
   });
@@ -45,6 +46,25 @@ const isOriginOf = (album, otherAlbum) =>
   album.sourceId === otherAlbum.sourceId &&
   album.id < otherAlbum.id &&
   !hasEdits(otherAlbum);
+
+// Two compilations of one name can share a song and be different albums.
+function isAlbumContinued({ storedLibrary, tracksByFile }, row, album) {
+  const ownFiles = album.files.filter(
+    file => tracksByFile.get(file)?.albumId === row.id,
+  );
+  return (
+    storedLibrary.getAlbumTags(row.id).titleKey === album.titleKey &&
+    (ownFiles.length * 2 >= album.files.length ||
+      ownFiles.some(file => tracksByFile.get(file).sourceId === file.sourceId))
+  );
+}
+
+// A row without files keeps its notes, override and history, so a name alone never
+// gets it. It must hold tracks that the user moved to it, or get its own tracks back.
+const isTypedAlbum = (row, votes) => votes.size === 0 && !isAlbumMissing(row);
+
+const hasReturningTrack = ({ tracksByFile }, row, album) =>
+  album.files.some(file => tracksByFile.get(file)?.formerAlbumId === row.id);
 
 function getNewSourceId({ storedLibrary, tracksByFile }, album) {
   const track = tracksByFile.get(album.files[0]);
@@ -74,8 +94,10 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
     groups: albums,
     getVotes,
     getKey: row => getAlbumTags(row.id).key,
-    hasSameName: (row, album) =>
-      getAlbumTags(row.id).titleKey === album.titleKey,
+    isContinuedBy: (row, album) => isAlbumContinued(matches, row, album),
+    canReuse: (row, album) =>
+      isTypedAlbum(row, getVotes(row.id)) ||
+      hasReturningTrack(matches, row, album),
     isNameUnique: false,
     isOriginOf,
   });

@@ -1,5 +1,5 @@
 import { createNextState } from '@reduxjs/toolkit';
-import { tablesChanged, WriteCause } from '../tables/tablesSlice';
+import { tablesChanged } from '../tables/tablesSlice';
 
 const replaceTrackIds = createNextState((playback, idsByNewId) => {
   const getTrackId = trackId => idsByNewId.get(trackId) ?? trackId;
@@ -13,16 +13,17 @@ const replaceTrackIds = createNextState((playback, idsByNewId) => {
 });
 
 /**
- * Extends the playback slice, so that the queue follows linked tracks in the same
- * action that deletes their rows, and the audio continues.
+ * Extends the playback slice, so that the queue follows the `replacedTrackIds` of a
+ * link, its Undo or a scan in the same action, and the audio continues.
  */
 export const withLinkedTracks = ({ reducerPath, reducer }) => ({
   reducerPath,
   reducer(state, action) {
     const playback = reducer(state, action);
-    return tablesChanged.match(action) &&
-      action.payload.cause === WriteCause.LINK_FILES
-      ? replaceTrackIds(playback, action.payload.result)
+    const replacedTrackIds =
+      tablesChanged.match(action) && action.payload.result?.replacedTrackIds;
+    return replacedTrackIds?.size > 0
+      ? replaceTrackIds(playback, replacedTrackIds)
       : playback;
   },
 });

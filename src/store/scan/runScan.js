@@ -8,6 +8,7 @@ import { selectTablesGeneration } from '../storage/storageSlice';
 import { waitForHydration } from '../storage/thunks';
 import { createSlicedWriteThunk } from '../tables/createWriteThunk';
 import { WriteCause } from '../tables/tablesSlice';
+import { matchesScanCache, writeScanCache } from './scanCache';
 import {
   permissionChecked,
   scanCanceled,
@@ -19,7 +20,6 @@ import {
   selectScanProgress,
   selectScanCache,
 } from './scanSlice';
-import { matchesScanCache, writeScanCache } from './scanCache';
 
 const NO_CHANGES = { addedCount: 0, missingCount: 0, returnedCount: 0 };
 
@@ -34,13 +34,13 @@ const CANCELED_MESSAGE = 'The scan stopped because your data was replaced.';
 export const writeScan = createSlicedWriteThunk(
   WriteCause.SCAN,
   function* (transaction, { library, persistedChanges }, { at, state }) {
-    const counts = yield* applyScan(
+    const { counts, replacedTrackIds } = yield* applyScan(
       transaction,
       library,
       selectAreSourceIdsUntrusted(state),
       at,
     );
-    return { counts, persistedChanges };
+    return { counts, replacedTrackIds, persistedChanges };
   },
 );
 

@@ -14,6 +14,7 @@ export const TRACK_SOURCE_FIELDS = [
   'path',
   'missing',
   'lastSeenKey',
+  'formerAlbumId',
 ];
 
 export const tracks = {
@@ -35,6 +36,8 @@ export const tracks = {
     missing: false,
     // While missing: the match key of the artist and album that the file last had.
     lastSeenKey: null,
+    // The album row that re-tagging left without files. Only such tracks get it back.
+    formerAlbumId: null,
     overrideAlbumId: null,
     overrideArtistId: null,
     overrideDisc: null,
@@ -52,6 +55,7 @@ export const tracks = {
   references: [
     { field: 'albumId', targetName: 'albums' },
     { field: 'artistId', targetName: 'artists' },
+    { field: 'formerAlbumId', targetName: 'albums' },
     { field: 'overrideAlbumId', targetName: 'albums' },
     { field: 'overrideArtistId', targetName: 'artists' },
   ],

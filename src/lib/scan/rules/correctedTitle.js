@@ -1,0 +1,12 @@
+// Rule 4: artist, album, position and duration agree, and the title is similar.
+import { hasSameDuration } from '../../tags/durations';
+import { joinKeys } from '../../tags/names';
+import { pairSongs } from '../pairSongs';
+import { getLastSeenKey, hasSimilarTitle } from '../songs';
+
+export const matchCorrectedTitles = matching =>
+  pairSongs(matching, {
+    getKey: song => joinKeys(getLastSeenKey(song), song.position),
+    canPair: (stored, scanned) =>
+      hasSameDuration(stored, scanned) && hasSimilarTitle(stored, scanned),
+  });
