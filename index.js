@@ -1,5 +1,4 @@
 import { AppRegistry } from 'react-native';
-import * as trackPlayer from 'react-native-track-player';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { firebaseConfig } from './firebase.config';
@@ -11,6 +10,7 @@ import { createKeyValueStorage } from './src/platform/createKeyValueStorage';
 import { createNetwork } from './src/platform/createNetwork';
 import { createRandom } from './src/platform/createRandom';
 import { createSecureStorage } from './src/platform/createSecureStorage';
+import { createTrackPlayer } from './src/platform/createTrackPlayer';
 import { createFileSystem } from './src/platform/fileSystem/createFileSystem';
 import { createMediaLibrary } from './src/platform/mediaLibrary/createMediaLibrary';
 import { createAppStore } from './src/store/createAppStore';
@@ -27,23 +27,16 @@ const services = {
   network: createNetwork(),
   random: createRandom(),
   secureStorage: createSecureStorage(),
-  trackPlayer,
+  trackPlayer: createTrackPlayer(),
 };
 addUncaughtErrorListener(error => logError(services, 'uncaught', error));
 const store = createAppStore(services);
-
-async function runPlaybackService() {
-  store.dispatch(startPlayback());
-  // Android runs background timers only while this headless task is pending.
-  await new Promise(() => {});
-}
 
 function Root() {
   return <App store={store} services={services} />;
 }
 
-trackPlayer.default.registerPlaybackService(() => runPlaybackService);
 AppRegistry.registerComponent(appName, () => Root);
 
-// Android runs the playback service only after the player has been set up.
+// These listeners replace a playback service: the patched player starts no headless task.
 store.dispatch(startPlayback());

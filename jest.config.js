@@ -26,21 +26,33 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
+const projects = [
+  {
+    ...sharedConfig,
+    displayName: 'node',
+    testEnvironment: 'node',
+    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  },
+  {
+    ...sharedConfig,
+    displayName: 'react-native',
+    preset: 'react-native',
+    testMatch: ['<rootDir>/__tests__/**/*.test.jsx'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupReactNative.js'],
+  },
+];
+
+// The fake track player behaves as Android by default.
+const createIosProject = project => ({
+  ...project,
+  displayName: `${project.displayName}-ios`,
+  globals: { PLAYER_PLATFORM: 'ios' },
+  testMatch: project.testMatch.map(pattern =>
+    pattern.replace('**', 'playback'),
+  ),
+});
+
 module.exports = {
   testTimeout: 60000,
-  projects: [
-    {
-      ...sharedConfig,
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
-    },
-    {
-      ...sharedConfig,
-      displayName: 'react-native',
-      preset: 'react-native',
-      testMatch: ['<rootDir>/__tests__/**/*.test.jsx'],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupReactNative.js'],
-    },
-  ],
+  projects: [...projects, ...projects.map(createIosProject)],
 };

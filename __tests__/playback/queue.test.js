@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
+import { getErrorLog } from '../../src/store/errorLog/errorLog';
 import {
   selectCurrentTrack,
   selectEndedAlbumId,
@@ -13,6 +13,7 @@ import {
   skipToPrevious,
   togglePlayback,
 } from '../../src/store/playback/thunks';
+import { scanLibrary } from '../../src/store/scan/thunks';
 import { replaceTables } from '../../src/store/storage/thunks';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import { playbackRecords, setUpPlayback } from '../support/playback';
@@ -21,7 +22,7 @@ import { editRow } from '../support/writes';
 
 mockWarnings();
 
-describe.each(['android', 'ios'])('on %s', platform => {
+describe('queue', () => {
   let player;
   let store;
   const getTrackId = title => findTrack(store, title).id;
@@ -33,9 +34,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     );
 
   beforeEach(async () => {
-    player = await setUpPlayback({
-      trackPlayer: createFakeTrackPlayer({ platform }),
-    });
+    player = await setUpPlayback();
     store = player.store;
   });
 
@@ -127,6 +126,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   ])('stops on a %s file until it is skipped', async (_name, breakFile) => {
     breakFile();
     await player.startAlbum();
+    await player.setBackground(true);
 
     await player.finishTrack();
     player.expectPlayback('Hallway', 'failed');
@@ -136,6 +136,37 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(findTrack(store, 'Hallway').lastPlayedAt).toBeNull();
   });
 
+  it.each([
+    [
+      'missing',
+      isBroken =>
+        player.services.mediaLibrary.setRecords(
+          playbackRecords.slice(isBroken ? 1 : 0),
+        ),
+    ],
+    [
+      'corrupt',
+      isBroken =>
+        player.trackPlayer.corruptUrls[isBroken ? 'add' : 'delete'](
+          playbackRecords[0].fileUri,
+        ),
+    ],
+  ])(
+    'clears the failure of a %s file at the scan after it returns',
+    async (_name, setBroken) => {
+      await player.startAlbum();
+      setBroken(true);
+      await player.startAlbum();
+      await player.dispatch(scanLibrary());
+      player.expectPlayback('First Frost', 'failed');
+
+      setBroken(false);
+      await player.dispatch(scanLibrary());
+
+      player.expectPlayback('First Frost', 'paused');
+    },
+  );
+
   it('logs an exception that stops playback', async () => {
     const error = new TypeError('invalid track');
     jest.spyOn(player.trackPlayer.default, 'add').mockRejectedValue(error);
@@ -144,6 +175,9 @@ describe.each(['android', 'ios'])('on %s', platform => {
 
     player.expectPlayback('First Frost', 'failed');
     expect(console.warn).toHaveBeenCalledWith(error);
+    expect(getErrorLog(player.services.keyValueStorage)).toMatchObject([
+      { source: 'playback', causes: [{ message: 'invalid track' }] },
+    ]);
   });
 
   it('follows edits of titles and order without interrupting the track', async () => {
@@ -219,7 +253,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(selectEndedAlbumId(store.getState())).toBeNull();
   });
 
-  it('keeps the native queue short through a playlist of 50,000 tracks', async () => {
+  it('plays a playlist of 50,000 tracks in the background, with a short queue on Android', async () => {
     const titles = ['Slip', 'Hallway'];
     const trackIds = titles.map(getTrackId);
     await startPlaylist(
@@ -227,9 +261,13 @@ describe.each(['android', 'ios'])('on %s', platform => {
       0,
     );
 
+    await player.setBackground(true);
+    const maxLength = player.trackPlayer.platform === 'android' ? 40 : 90;
     for (let index = 0; index < 80; index++) {
       player.expectPlayback(titles[index % 2], 'playing');
-      expect(player.trackPlayer.getSnapshot().queue.length).toBeLessThan(40);
+      expect(player.trackPlayer.getSnapshot().queue.length).toBeLessThan(
+        maxLength,
+      );
       await player.finishTrack();
     }
   });

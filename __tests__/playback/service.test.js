@@ -1,4 +1,3 @@
-import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
 import {
   selectCurrentTrackId,
   selectEndedAlbumId,
@@ -12,13 +11,13 @@ import {
 } from '../../src/store/playback/thunks';
 import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
 import { replaceTables } from '../../src/store/storage/thunks';
-import { openStore } from '../support/createTestStore';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 import {
-  createPlaybackDriver,
   playbackRecords,
+  relaunchPlayback,
   setUpPlayback,
 } from '../support/playback';
+import { editRow } from '../support/writes';
 
 let player;
 
@@ -27,11 +26,7 @@ beforeEach(async () => {
 });
 
 async function relaunchApp() {
-  const services = { ...player.services, trackPlayer: createFakeTrackPlayer() };
-  player = await createPlaybackDriver({
-    services,
-    store: await openStore(services),
-  });
+  player = await relaunchPlayback(player);
 }
 
 const enableResumeOnConnect = () =>
@@ -46,17 +41,32 @@ describe('set-up', () => {
     expect(player.trackPlayer.getSnapshot().listenerCount).toBe(listenerCount);
   });
 
-  it('is retried after Android refuses it in the background', async () => {
-    const trackPlayer = createFakeTrackPlayer();
-    trackPlayer.setBackground(true);
-    player = await setUpPlayback({ trackPlayer });
+  it('waits for the first play, or for resume on connect to have a track', async () => {
+    const isSetUp = () => player.trackPlayer.getSnapshot().isSetUp;
+    await enableResumeOnConnect();
+    expect(isSetUp()).toBe(false);
+
     await player.startAlbum();
-    expect(trackPlayer.getSnapshot().options).toBeNull();
+    await relaunchApp();
+    expect(isSetUp()).toBe(true);
 
-    trackPlayer.setBackground(false);
-    await player.dispatch(startPlayback());
+    await player.dispatch(preferencesChanged({ resumeOnConnect: false }));
+    await relaunchApp();
+    expect(isSetUp()).toBe(false);
+  });
 
-    player.expectPlayback('First Frost', 'paused');
+  it('is retried after Android refuses it in the background', async () => {
+    await player.setBackground(true);
+    await player.startAlbum();
+    player.expectPlayback(
+      'First Frost',
+      player.trackPlayer.platform === 'android' ? 'paused' : 'playing',
+    );
+
+    await player.setBackground(false);
+    await player.startAlbum();
+
+    player.expectPlayback('First Frost', 'playing');
   });
 
   it('plays an album without artwork', async () => {
@@ -90,26 +100,55 @@ describe('system controls', () => {
   });
 
   it('resumes after an interruption that paused it', async () => {
-    await player.runSystemCommand('pause');
-    await player.emitEvent('RemoteDuck', { paused: true });
-    player.expectPlayback('First Frost', 'paused');
+    await player.setInterrupted(true);
+    expect(player.trackPlayer.getSnapshot().state).toBe('paused');
 
-    await player.runSystemCommand('play');
+    await player.setInterrupted(false);
 
     player.expectPlayback('First Frost', 'playing');
   });
 
+  it('pauses when audio focus is denied, so that the headset button plays afterwards', async () => {
+    await player.pressHeadsetButton();
+    await player.setInterrupted(true);
+
+    await player.dispatch(togglePlayback());
+    player.expectPlayback('First Frost', 'paused');
+
+    await player.setInterrupted(false);
+    await player.pressHeadsetButton();
+    player.expectPlayback('First Frost', 'playing');
+  });
+
+  it('does not update the notification for progress or a rating', async () => {
+    const spies = [
+      'add',
+      'remove',
+      'updateMetadataForTrack',
+      'updateOptions',
+    ].map(name => jest.spyOn(player.trackPlayer.default, name));
+
+    await player.playFor(5);
+    await player.dispatch(
+      editRow('tracks', findTrack(player.store, 'First Frost').id, {
+        rating: 8,
+      }),
+    );
+
+    spies.forEach(spy => expect(spy).not.toHaveBeenCalled());
+  });
+
   it.each([
     ['the user', () => player.dispatch(togglePlayback())],
-    ['unplugging', () => player.runSystemCommand('pause')],
+    ['unplugging', () => player.unplugHeadset()],
   ])(
     'stays paused by %s through a later interruption',
     async (_name, pausePlayback) => {
       await pausePlayback();
       player.services.clock.advanceTime(60_000);
 
-      await player.emitEvent('RemoteDuck', { paused: true });
-      await player.runSystemCommand('play');
+      await player.setInterrupted(true);
+      await player.setInterrupted(false);
 
       player.expectPlayback('First Frost', 'paused');
     },
@@ -119,7 +158,7 @@ describe('system controls', () => {
     const getGracePeriod = () =>
       player.trackPlayer.getSnapshot().options.android
         .stopForegroundGracePeriod;
-    await player.runSystemCommand('pause');
+    await player.unplugHeadset();
 
     await player.emitConnect();
     player.expectPlayback('First Frost', 'paused');
@@ -159,8 +198,8 @@ describe('position', () => {
     await relaunchApp();
 
     player.expectPlayback('Hallway', 'paused');
-    expect(player.trackPlayer.getSnapshot().position).toBe(94);
     await player.dispatch(togglePlayback());
+    expect(player.trackPlayer.getSnapshot().position).toBe(94);
     await player.finishTrack();
     expect(getTableRows(player.store, 'playEvents')).toMatchObject([
       { completed: true },
@@ -203,6 +242,14 @@ describe('position', () => {
     player.expectPlayback('Hallway', 'playing');
     expect(player.trackPlayer.getSnapshot().position).toBe(94);
     expect(selectBookmark(player.store.getState(), albumId)).toBeNull();
+  });
+
+  it('is kept when the bookmarked track is chosen', async () => {
+    await player.startAlbum('Afterglaze');
+
+    await player.startAlbum('Tin Orchard', 'Hallway');
+
+    expect(player.trackPlayer.getSnapshot().position).toBe(94);
   });
 
   it('is dropped, and playback stops, when the tables are replaced', async () => {

@@ -30,6 +30,10 @@ function createFakeClock() {
   };
 }
 
+/** jest.config.js runs the playback tests once for each `PLAYER_PLATFORM`. */
+export const createTestTrackPlayer = () =>
+  createFakeTrackPlayer({ platform: global.PLAYER_PLATFORM });
+
 /** `records` defaults to the sample library; other options replace services. */
 export function createTestServices({
   records,
@@ -48,7 +52,7 @@ export function createTestServices({
       getRandomBytes: byteCount => Uint8Array.from(randomBytes(byteCount)),
     },
     secureStorage: createFakeSecureStorage(),
-    trackPlayer: createFakeTrackPlayer(),
+    trackPlayer: createTestTrackPlayer(),
     ...overrides,
   };
 }

@@ -45,6 +45,10 @@ export function getPlayerStatus(page) {
   return page.evaluate(async () => {
     const player = window.verso.services.trackPlayer.default;
     const { state } = await player.getPlaybackState();
+    // The player is set up at the first play.
+    if (state === 'none') {
+      return { state };
+    }
     const { position } = await player.getProgress();
     const track = await player.getActiveTrack();
     return { state, position, title: track?.title };

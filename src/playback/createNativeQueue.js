@@ -4,7 +4,7 @@ const ARTWORK_PIXEL_SIZE = 512;
 
 // Android retains the artwork of every queued item. Past this length the queue
 // grows only within an album, and is rebuilt at the next load.
-const MAX_QUEUE_LENGTH = 32;
+const MAX_ANDROID_QUEUE_LENGTH = 32;
 
 const hasSameSource = (left, right) =>
   left !== undefined && left.sourceId === right?.sourceId;
@@ -17,7 +17,10 @@ const hasSameSource = (left, right) =>
  * An item is `{ sourceId, title, artist, album, artworkUri, duration }`. Calls must
  * not overlap.
  */
-export function createNativeQueue(player, mediaLibrary) {
+export function createNativeQueue(trackPlayer, mediaLibrary) {
+  const { default: player, platform, isAppActive } = trackPlayer;
+  const maxLength =
+    platform === 'android' ? MAX_ANDROID_QUEUE_LENGTH : Infinity;
   let items = [];
   let activeIndex = -1;
 
@@ -62,7 +65,11 @@ export function createNativeQueue(player, mediaLibrary) {
   }
 
   async function clearItems() {
-    if (items.length > 0) {
+    if (platform === 'ios' && !isAppActive()) {
+      // A reset deactivates the audio session and the remote commands, which a
+      // locked iPhone does not get back.
+      await removeUpcomingItems();
+    } else if (items.length > 0) {
       items = [];
       activeIndex = -1;
       await player.reset();
@@ -71,7 +78,7 @@ export function createNativeQueue(player, mediaLibrary) {
 
   /** Makes `item` active, at its start. Rejects when its file is unavailable. */
   async function loadItem(item) {
-    if (items.length >= MAX_QUEUE_LENGTH) {
+    if (items.length >= maxLength) {
       await clearItems();
     }
     if (!hasSameSource(item, items[activeIndex + 1])) {
@@ -97,8 +104,7 @@ export function createNativeQueue(player, mediaLibrary) {
     for (const [offset, item] of targetItems.entries()) {
       const index = activeIndex + offset;
       if (index === items.length) {
-        const isFull =
-          index >= MAX_QUEUE_LENGTH && item.album !== items.at(-1).album;
+        const isFull = index >= maxLength && item.album !== items.at(-1).album;
         // An unavailable file ends the native queue, and fails when it becomes active.
         const track = isFull ? null : await createTrack(item).catch(() => null);
         if (track === null) {

@@ -1,3 +1,5 @@
+import { isShallowEqual } from '../utils/collections';
+
 const PROGRESS_INTERVAL_SEC = 0.5;
 const DEFAULT_GRACE_PERIOD_SEC = 5;
 
@@ -7,7 +9,7 @@ const DEFAULT_GRACE_PERIOD_SEC = 5;
  */
 export const RESUME_GRACE_PERIOD_SEC = 30 * 60;
 
-function createOptions({ Capability }, resumeOnConnect) {
+function createOptions({ Capability }, { isPlaying, resumeOnConnect }) {
   const compactCapabilities = [
     Capability.Play,
     Capability.Pause,
@@ -17,7 +19,8 @@ function createOptions({ Capability }, resumeOnConnect) {
   return {
     compactCapabilities,
     capabilities: [...compactCapabilities, Capability.SeekTo],
-    progressUpdateEventInterval: PROGRESS_INTERVAL_SEC,
+    // Android's progress timer would otherwise keep polling a paused player.
+    progressUpdateEventInterval: isPlaying ? PROGRESS_INTERVAL_SEC : 0,
     android: {
       stopForegroundGracePeriod: resumeOnConnect
         ? RESUME_GRACE_PERIOD_SEC
@@ -26,26 +29,50 @@ function createOptions({ Capability }, resumeOnConnect) {
   };
 }
 
-/**
- * Returns `setUpPlayer(resumeOnConnect)`, which resolves to whether the player is
- * ready. Android refuses set-up in the background, so each call retries it.
- */
-export function createPlayerSetup(trackPlayer) {
+export function createPlayerSetup(trackPlayer, handlers) {
   const player = trackPlayer.default;
   let isSetUp = false;
-  let appliedResumeOnConnect = null;
+  let appliedSettings = {};
 
-  return async function setUpPlayer(resumeOnConnect) {
-    isSetUp ||= await player
-      .setupPlayer({ autoHandleInterruptions: true })
-      .then(
-        () => true,
-        error => error.code === 'player_already_initialized',
-      );
-    if (isSetUp && resumeOnConnect !== appliedResumeOnConnect) {
-      await player.updateOptions(createOptions(trackPlayer, resumeOnConnect));
-      appliedResumeOnConnect = resumeOnConnect;
+  async function applyOptions() {
+    const settings = {
+      isPlaying: handlers.getTarget()?.isPlaying ?? false,
+      resumeOnConnect: handlers.getResumeOnConnect(),
+    };
+    if (!isShallowEqual(settings, appliedSettings)) {
+      await player.updateOptions(createOptions(trackPlayer, settings));
+      appliedSettings = settings;
     }
-    return isSetUp;
-  };
+  }
+
+  function isPlayerNeeded() {
+    const target = handlers.getTarget();
+    return (
+      target !== null && (target.isPlaying || handlers.getResumeOnConnect())
+    );
+  }
+
+  /**
+   * Sets the player up once it has something to play or resume, and resolves to
+   * whether it is set up. Android refuses in the background, so each call retries.
+   */
+  async function setUpPlayer() {
+    if (isSetUp || !isPlayerNeeded()) {
+      return isSetUp;
+    }
+    try {
+      await player.setupPlayer({ autoHandleInterruptions: true });
+    } catch (error) {
+      if (error.code !== 'player_already_initialized') {
+        handlers.onError(error);
+        handlers.onPause();
+        return false;
+      }
+    }
+    isSetUp = true;
+    await applyOptions();
+    return true;
+  }
+
+  return { setUpPlayer, applyOptions };
 }

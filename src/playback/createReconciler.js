@@ -1,17 +1,17 @@
 import { createNativeQueue } from './createNativeQueue';
 import { createPlayerSetup } from './createPlayerSetup';
-
-// iOS reports an interruption and the pause that it causes in either order.
-const INTERRUPTION_TOLERANCE_MS = 1000;
+import { createTransport } from './createTransport';
 
 /**
- * Keeps the track player equal to `handlers.getTarget()`: null for silence, or
- * `{ playId, isPlaying, items }`, where `playId` changes with each start of a track
- * and `items` holds the current track and those after it.
+ * Keeps the track player equal to `handlers.getTarget()`: null when no item is
+ * active, or `{ playId, isPlaying, items, range }`. `playId` changes with each start
+ * of a track, and `items` holds the current track and those after it. The optional
+ * `range`, `{ startSec, endSec }`, plays an excerpt and leaves `progressStore` alone.
  *
  * Passes never overlap, and each reads the latest target, so rapid commands
  * coalesce. A pass queries the player rather than trusting event payloads, which
- * differ between platforms and can be stale.
+ * differ between platforms and can be stale. It uses no timer, because timers stop
+ * in the background.
  */
 export function createReconciler({
   trackPlayer,
@@ -21,14 +21,15 @@ export function createReconciler({
   handlers,
 }) {
   const { default: player, State } = trackPlayer;
-  const setUpPlayer = createPlayerSetup(trackPlayer);
-  const queue = createNativeQueue(player, mediaLibrary);
+  const { setUpPlayer, applyOptions } = createPlayerSetup(
+    trackPlayer,
+    handlers,
+  );
+  const queue = createNativeQueue(trackPlayer, mediaLibrary);
+  const transport = createTransport({ player, clock, handlers });
   let loadedPlayId = null;
-  let playWhenReady = false;
   let isSeekPending = false;
   let endedIndex = null;
-  let systemPauseTime = -Infinity;
-  let isInterrupted = false;
   let lastPass = Promise.resolve();
   let isPassScheduled = false;
 
@@ -57,82 +58,71 @@ export function createReconciler({
     }
   }
 
-  // The system pauses on unplug and on an interruption. iOS resumes after every
-  // interruption, which stands only if that interruption caused the pause.
-  function readSystemPause(nativePlayWhenReady) {
-    if (nativePlayWhenReady === playWhenReady) {
-      return;
-    }
-    playWhenReady = nativePlayWhenReady;
-    if (!playWhenReady) {
-      systemPauseTime = clock.getMonotonicTime();
-      handlers.onPause();
-    } else if (isInterrupted) {
-      isInterrupted = false;
-      handlers.onPlay();
-    }
-  }
-
   async function readPlayer() {
-    const [nativeIndex, { state }, nativePlayWhenReady] = await Promise.all([
+    const [nativeIndex, { state, error }, playWhenReady] = await Promise.all([
       player.getActiveTrackIndex(),
       player.getPlaybackState(),
       player.getPlayWhenReady(),
     ]);
     readTrackChanges(nativeIndex);
     if (!isTargetLoaded()) {
-      playWhenReady = nativePlayWhenReady;
+      await transport.refreshPlayWhenReady();
     } else if (state === State.Error) {
-      handlers.onTrackFailed(loadedPlayId);
+      handlers.onTrackFailed(loadedPlayId, error);
     } else {
-      readSystemPause(nativePlayWhenReady);
-      if (state === State.Playing && handlers.getTarget().isPlaying) {
+      transport.readSystemChange(playWhenReady);
+      if (state === State.Playing && handlers.getTarget()?.isPlaying) {
         handlers.onTrackPlaying();
       }
     }
   }
 
-  async function setPlayWhenReady(isPlaying) {
-    if (isPlaying !== playWhenReady) {
-      playWhenReady = isPlaying;
-      isInterrupted = false;
-      await (isPlaying ? player.play() : player.pause());
-    }
-  }
-
-  async function loadTarget({ playId, isPlaying, items }) {
+  async function loadTarget({ playId, isPlaying, items, range }) {
     loadedPlayId = null;
-    isSeekPending = progressStore.getProgress().positionSec > 0;
-    if (!isPlaying || isSeekPending) {
-      await setPlayWhenReady(false);
+    isSeekPending = !range && progressStore.getProgress().positionSec > 0;
+    if (!isPlaying || isSeekPending || range) {
+      await transport.pauseAudio();
     }
     await queue.loadItem(items[0]);
-    // A skip on iOS clears playWhenReady unless audio was running.
-    playWhenReady = await player.getPlayWhenReady();
+    if (range) {
+      await player.seekTo(range.startSec);
+    }
+    // A reset clears playWhenReady, as does a skip on iOS unless audio was running.
+    await transport.refreshPlayWhenReady();
     endedIndex = null;
     loadedPlayId = playId;
   }
 
   function reportProgress({ track, position, duration }) {
     if (
-      track === queue.getActiveIndex() &&
-      !isSeekPending &&
-      isTargetLoaded()
+      track !== queue.getActiveIndex() ||
+      isSeekPending ||
+      !isTargetLoaded()
     ) {
+      return;
+    }
+    const { range } = handlers.getTarget();
+    if (!range) {
       progressStore.updateProgress({
         positionSec: position,
         durationSec: duration,
       });
+    } else if (position >= range.endSec) {
+      finishLoadedTrack();
+    }
+    handlers.onProgress();
+    if (handlers.getVolume() < 1) {
+      schedulePass();
     }
   }
 
+  async function unloadTrack() {
+    loadedPlayId = null;
+    await transport.pauseAudio();
+    await queue.clearItems();
+  }
+
   async function applyTarget(target) {
-    if (target === null) {
-      loadedPlayId = null;
-      await setPlayWhenReady(false);
-      await queue.clearItems();
-      return;
-    }
     if (
       target.playId !== loadedPlayId ||
       !queue.isActiveItem(target.items[0])
@@ -147,7 +137,13 @@ export function createReconciler({
       await player.seekTo(progress.positionSec);
       isSeekPending = progress !== progressStore.getProgress();
     }
-    await setPlayWhenReady(target.isPlaying);
+    if (!target.isPlaying) {
+      await transport.pauseAudio();
+    }
+    await transport.setVolume(handlers.getVolume());
+    if (target.isPlaying) {
+      await transport.startAudio(!target.range);
+    }
     await queue.updateItems(target.items);
   }
 
@@ -155,20 +151,19 @@ export function createReconciler({
     isPassScheduled = false;
     let target = handlers.getTarget();
     try {
-      if (!(await setUpPlayer(handlers.getResumeOnConnect()))) {
-        handlers.onPause();
+      if (!(await setUpPlayer())) {
         return;
       }
       if (queue.getActiveIndex() >= 0) {
         await readPlayer();
       }
       target = handlers.getTarget();
-      await applyTarget(target);
+      await (target === null ? unloadTrack() : applyTarget(target));
+      await applyOptions();
     } catch (error) {
       console.warn(error);
-      loadedPlayId = null;
-      handlers.onTrackFailed(target?.playId);
-      await queue.clearItems().catch(() => {});
+      handlers.onTrackFailed(target?.playId, error);
+      await unloadTrack().catch(handlers.onError);
     }
   }
 
@@ -184,17 +179,10 @@ export function createReconciler({
   return {
     schedulePass,
     reportProgress,
+    reportInterruption: transport.reportInterruption,
     reportQueueEnd({ track }) {
       endedIndex = track;
       schedulePass();
-    },
-    reportInterruption({ paused, permanent }) {
-      if (paused) {
-        const elapsedMs = clock.getMonotonicTime() - systemPauseTime;
-        isInterrupted =
-          !permanent &&
-          (playWhenReady || elapsedMs < INTERRUPTION_TOLERANCE_MS);
-      }
     },
     seekTo(positionSec) {
       isSeekPending = true;

@@ -28,6 +28,10 @@ export function startPlaybackService({ audioRoute, ...dependencies }) {
     [Event.RemoteNext]: handlers.onNext,
     [Event.RemotePrevious]: handlers.onPrevious,
     [Event.RemoteSeek]: ({ position }) => handlers.onSeek(position),
+    // A refused foreground service. iOS rejects a listener for this event.
+    ...(trackPlayer.platform === 'android' && {
+      [Event.PlayerError]: handlers.onError,
+    }),
   };
   Object.entries(listenersByEvent).forEach(([event, listener]) =>
     player.addEventListener(event, listener),

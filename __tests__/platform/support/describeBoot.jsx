@@ -18,11 +18,6 @@ function createNativeModule(members = {}) {
   });
 }
 
-export function expectOnePlaybackService() {
-  expect(NativeModules.TrackPlayerModule.setupPlayer).toHaveBeenCalledTimes(1);
-  expect(NativeModules.VersoAudioRoute.addListener).toHaveBeenCalledTimes(1);
-}
-
 /** Runs index.js and the libraries' own JavaScript over stand-in native modules. */
 export function describeBoot({ os, version, createRow }) {
   setPlatform(os, version);
@@ -65,7 +60,8 @@ export function describeBoot({ os, version, createRow }) {
       await screen.findAllByText('Mara Venn', {}, { timeout: 30000 }),
     ).not.toHaveLength(0);
     expect(mediaModule.getArtworkFileUri).toHaveBeenCalled();
-    expectOnePlaybackService();
+    expect(NativeModules.TrackPlayerModule.setupPlayer).not.toHaveBeenCalled();
+    expect(NativeModules.VersoAudioRoute.addListener).toHaveBeenCalledTimes(1);
     expect(consoleError).not.toHaveBeenCalled();
   });
 }

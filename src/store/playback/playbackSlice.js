@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import {
   tablesChanged,
   tablesReplaced,
@@ -14,6 +14,13 @@ const initialState = {
   // Increments each time that a track has to be loaded.
   playId: 0,
   playEventId: null,
+  // `{ trackId, playId }` of an excerpt that plays in place of the queue.
+  preview: null,
+  previewCount: 0,
+  failedPreviewTrackId: null,
+  // `{ deadline, endTime, origin }`: monotonic and epoch milliseconds, both null for
+  // the end of the track, and the `{ trackId, index, positionSec }` where it was set.
+  sleepTimer: null,
   isAlbumEndPending: false,
   isPlayerOpen: false,
   isFocusMode: false,
@@ -27,13 +34,27 @@ const initialState = {
     playlist: null,
     // `{ trackId, positionSec }` for each album that was left unfinished.
     bookmarksByAlbumId: {},
+    // The `origin` of an expired sleep timer, until playback continues.
+    sleepOrigin: null,
   },
 };
+
+function setStatus(state, status) {
+  state.status = status;
+  state.preview = null;
+  if (status === 'playing') {
+    state.persisted.sleepOrigin = null;
+  }
+}
+
+function pausePlayback(state) {
+  setStatus(state, state.status === 'playing' ? 'paused' : state.status);
+}
 
 function startTrack(state, { trackId, index, status }) {
   state.trackId = trackId;
   state.playlistIndex = index;
-  state.status = status;
+  setStatus(state, status);
   state.playId += 1;
   state.playEventId = null;
   state.isAlbumEndPending = false;
@@ -49,6 +70,7 @@ export const playbackSlice = createSlice({
         albumId,
         trackId,
         index = 0,
+        positionSec = 0,
         bookmark,
       } = payload;
       const { persisted } = state;
@@ -61,31 +83,64 @@ export const playbackSlice = createSlice({
       persisted.queueRevision += 1;
       startTrack(state, { trackId, index, status: 'playing' });
       state.isPlayerOpen = true;
+      if (state.sleepTimer !== null) {
+        state.sleepTimer.origin = { trackId, index, positionSec };
+      }
+    },
+    queuedPlaylistChanged(state, { payload }) {
+      const { index = state.playlistIndex, ...changes } = payload;
+      state.playlistIndex = index;
+      state.persisted.playlist = Object.freeze({
+        ...original(state.persisted.playlist),
+        ...changes,
+      });
     },
     trackChanged: (state, { payload }) => startTrack(state, payload),
     cursorRestored: (state, { payload: cursor }) => ({ ...state, ...cursor }),
-    playbackPaused(state) {
-      if (state.status === 'playing') {
-        state.status = 'paused';
-      }
-    },
+    playbackPaused: pausePlayback,
     playbackResumed(state) {
       if (state.status === 'paused' && state.trackId !== null) {
-        state.status = 'playing';
+        setStatus(state, 'playing');
       }
     },
     playbackFailed(state, { payload: playId }) {
-      if (playId === state.playId && state.status !== 'ended') {
+      if (state.preview !== null && playId === state.preview.playId) {
+        state.failedPreviewTrackId = state.preview.trackId;
+        state.preview = null;
+      } else if (playId === state.playId && state.status !== 'ended') {
         state.status = 'failed';
         state.isFocusMode = false;
       }
     },
-    playbackRetried(state) {
-      state.status = 'playing';
+    playbackRetried(state, { payload: status }) {
+      setStatus(state, status);
       state.playId += 1;
     },
+    previewStarted(state, { payload: trackId }) {
+      state.previewCount += 1;
+      state.preview = { trackId, playId: `preview ${state.previewCount}` };
+      state.failedPreviewTrackId = null;
+    },
+    previewEnded(state) {
+      state.preview = null;
+    },
+    sleepTimerStarted(state, { payload: sleepTimer }) {
+      state.sleepTimer = sleepTimer;
+    },
+    sleepTimerCanceled(state) {
+      state.sleepTimer = null;
+    },
+    sleepTimerExpired(state) {
+      pausePlayback(state);
+      state.persisted.sleepOrigin = state.sleepTimer.origin;
+      state.sleepTimer = null;
+    },
+    sleepOriginDiscarded(state) {
+      state.persisted.sleepOrigin = null;
+    },
     queueEnded(state) {
-      state.status = 'ended';
+      setStatus(state, 'ended');
+      state.sleepTimer = null;
       state.playEventId = null;
       state.isAlbumEndPending = state.persisted.playlist === null;
     },
@@ -139,7 +194,14 @@ export const {
   playbackRetried,
   playerMinimized,
   playerOpened,
+  previewEnded,
+  previewStarted,
+  queuedPlaylistChanged,
   queueEnded,
   queueStarted,
+  sleepOriginDiscarded,
+  sleepTimerCanceled,
+  sleepTimerExpired,
+  sleepTimerStarted,
   trackChanged,
 } = playbackSlice.actions;

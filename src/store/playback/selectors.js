@@ -4,11 +4,13 @@ import { selectAlbumTracks, selectTrack } from '../library/entitySelectors';
 import { LOCKED } from '../lock/guards';
 import { selectIsLocked } from '../lock/lockSlice';
 
-// Enough for gapless playback across very short tracks.
-const UPCOMING_ITEM_COUNT = 2;
-
 export const selectIsTrackPlayable = (state, trackId) =>
   getRow(state.tables.tracks, trackId)?.missing === false;
+
+export const selectPlayableSourceId = (state, trackId) =>
+  selectIsTrackPlayable(state, trackId)
+    ? getRow(state.tables.tracks, trackId).sourceId
+    : null;
 
 export const selectCurrentTrack = state =>
   selectTrack(state, state.playback.trackId);
@@ -48,7 +50,7 @@ const selectAlbumQueue = createSelector(
       .map(track => track.id),
 );
 
-/** An album's queue follows edits and scans; a playlist's is a snapshot. */
+/** An album's queue follows edits and scans; a playlist's is a copy, which `syncQueuedPlaylist` updates. */
 export const selectQueueTrackIds = state =>
   selectQueuedPlaylist(state)?.trackIds ?? selectAlbumQueue(state);
 
@@ -88,36 +90,10 @@ export const selectUnfinishedAlbumId = state =>
 export function selectBookmark(state, albumId) {
   const bookmark = state.playback.persisted.bookmarksByAlbumId[albumId];
   const track = selectTrack(state, bookmark?.trackId);
-  return track?.albumId === albumId && !track.missing ? bookmark : null;
+  return track?.missing === false && track.albumId === albumId
+    ? bookmark
+    : null;
 }
 
-function selectQueueItem(state, trackId) {
-  const track = selectTrack(state, trackId);
-  return {
-    sourceId: getRow(state.tables.tracks, trackId).sourceId,
-    title: track.title,
-    artist: track.artistName,
-    album: track.albumTitle,
-    artworkUri: track.artworkUri,
-    duration: track.durationSec,
-  };
-}
-
-/** What the track player should hold, as `createReconciler` describes it. */
-export function selectPlayerTarget(state) {
-  const { trackId, status, playId } = state.playback;
-  const isPlaying = status === 'playing';
-  if (
-    !(isPlaying || status === 'paused') ||
-    !selectIsTrackPlayable(state, trackId)
-  ) {
-    return null;
-  }
-  const items = [selectQueueItem(state, trackId)];
-  let index = selectAdjacentIndex(state, 1);
-  while (index !== null && items.length <= UPCOMING_ITEM_COUNT) {
-    items.push(selectQueueItem(state, selectQueueTrackIds(state)[index]));
-    index = selectAdjacentIndex(state, 1, index);
-  }
-  return { playId, isPlaying, items };
-}
+export const selectStopsAtTrackEnd = state =>
+  state.playback.sleepTimer?.deadline === null;

@@ -10,3 +10,9 @@ export const getPlaybackSession =
   () =>
   (_dispatch, _getState, { getInstance }) =>
     getInstance(createSession);
+
+export const getPositionSec = dispatch =>
+  dispatch(getPlaybackSession()).progressStore.getProgress().positionSec;
+
+export const waitForPlayer = dispatch =>
+  dispatch(getPlaybackSession()).reconciler?.schedulePass();

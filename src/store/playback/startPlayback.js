@@ -1,57 +1,40 @@
 import { addListener } from '@reduxjs/toolkit';
 import { startPlaybackService } from '../../playback/startPlaybackService';
-import { selectPreference } from '../preferences/preferencesSlice';
-import { trackFinished } from '../ratings/ratingsSlice';
+import { scanFinished } from '../scan/scanSlice';
 import { selectIsHydrated } from '../storage/storageSlice';
+import { createHandlers } from './createHandlers';
 import { readCursor, writeCursor } from './cursorStorage';
 import {
   cursorRestored,
   playbackFailed,
-  playbackPaused,
-  playbackResumed,
+  playbackRetried,
 } from './playbackSlice';
-import { recordPlayCompletion, recordPlayStart } from './playThunks';
-import { selectIsTrackPlayable, selectPlayerTarget } from './selectors';
+import { selectIsTrackPlayable, selectPlayableSourceId } from './selectors';
 import { getPlaybackSession } from './session';
-import { seekToPosition, skipToNext, skipToPrevious } from './thunks';
+import { checkSleepDeadline, refreshSleepTimer } from './sleepTimer';
+import { syncQueuedPlaylist } from './syncQueuedPlaylist';
 
 const OBSERVED_SLICE_NAMES = ['playback', 'preferences', 'storage', 'tables'];
 
-function createHandlers(dispatch, getState, clock) {
-  // After the queue ends, only a choice on screen starts playback.
-  const handleUnlessEnded = createAction => argument => {
-    const { trackId, status } = getState().playback;
-    if (trackId !== null && status !== 'ended') {
-      dispatch(createAction(argument));
-    }
-  };
-
-  return {
-    getTarget: () =>
-      selectIsHydrated(getState()) ? selectPlayerTarget(getState()) : null,
-    getResumeOnConnect: () => selectPreference(getState(), 'resumeOnConnect'),
-    onPlay: () => dispatch(playbackResumed()),
-    onPause: () => dispatch(playbackPaused()),
-    onNext: handleUnlessEnded(skipToNext),
-    onPrevious: handleUnlessEnded(skipToPrevious),
-    onSeek: handleUnlessEnded(seekToPosition),
-    onTrackFailed: playId => dispatch(playbackFailed(playId)),
-    onTrackPlaying() {
-      const { trackId, playEventId } = getState().playback;
-      if (playEventId === null) {
-        dispatch(recordPlayStart(trackId));
-      }
-    },
-    onTrackFinished() {
-      const { playback } = getState();
-      dispatch(recordPlayCompletion(playback));
-      dispatch(skipToNext());
-      dispatch(
-        trackFinished({ trackId: playback.trackId, at: clock.getTime() }),
-      );
-    },
-  };
-}
+/** Fails a track whose file is gone, and pauses a failed one whose file may be back. */
+const checkFiles = (action, previousState) => (dispatch, getState) => {
+  const state = getState();
+  const { trackId, status, playId, preview } = state.playback;
+  if (preview !== null && !selectIsTrackPlayable(state, preview.trackId)) {
+    dispatch(playbackFailed(preview.playId));
+  }
+  const sourceId = selectPlayableSourceId(state, trackId);
+  if (status === 'playing' && sourceId === null) {
+    dispatch(playbackFailed(playId));
+  } else if (
+    status === 'failed' &&
+    sourceId !== null &&
+    (scanFinished.match(action) ||
+      sourceId !== selectPlayableSourceId(previousState, trackId))
+  ) {
+    dispatch(playbackRetried('paused'));
+  }
+};
 
 const startSession = session => (dispatch, getState, services) => {
   const { audioRoute, clock, keyValueStorage, mediaLibrary, trackPlayer } =
@@ -70,7 +53,7 @@ const startSession = session => (dispatch, getState, services) => {
     mediaLibrary,
     trackPlayer,
     progressStore,
-    handlers: createHandlers(dispatch, getState, clock),
+    handlers: createHandlers(dispatch, getState),
   });
 
   function saveCursor() {
@@ -80,15 +63,13 @@ const startSession = session => (dispatch, getState, services) => {
     }
   }
 
-  function handleStateChange() {
-    const { trackId, status, playId } = getState().playback;
-    if (
-      status === 'playing' &&
-      selectIsHydrated(getState()) &&
-      !selectIsTrackPlayable(getState(), trackId)
-    ) {
-      dispatch(playbackFailed(playId));
+  function handleStateChange(action, { getOriginalState }) {
+    const previousState = getOriginalState();
+    if (selectIsHydrated(getState())) {
+      dispatch(checkFiles(action, previousState));
+      dispatch(syncQueuedPlaylist(previousState));
     }
+    dispatch(checkSleepDeadline(previousState.playback.status === 'playing'));
     saveCursor();
     session.reconciler.schedulePass();
   }
@@ -96,7 +77,8 @@ const startSession = session => (dispatch, getState, services) => {
   progressStore.subscribe(saveCursor);
   dispatch(
     addListener({
-      predicate: (_action, state, previousState) =>
+      predicate: (action, state, previousState) =>
+        scanFinished.match(action) ||
         OBSERVED_SLICE_NAMES.some(name => state[name] !== previousState[name]),
       effect: handleStateChange,
     }),
@@ -105,12 +87,13 @@ const startSession = session => (dispatch, getState, services) => {
 
 /**
  * Restores the last track, paused, and connects the store to the track player. A
- * repeated call adds no listeners; it retries a set-up that Android refused.
+ * repeated call adds no listeners; it completes what the background deferred.
  */
 export const startPlayback = () => dispatch => {
   const session = dispatch(getPlaybackSession());
   if (session.reconciler === null) {
     dispatch(startSession(session));
   }
+  dispatch(refreshSleepTimer());
   return session.reconciler.schedulePass();
 };

@@ -4,15 +4,12 @@ import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
 import { getRow } from '../../lib/tables/table';
 import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
-import { selectAreSourceIdsUntrusted } from '../scan/scanSlice';
-import { scanLibrary } from '../scan/thunks';
-import { selectIsHydrated } from '../storage/storageSlice';
-import { waitForHydration } from '../storage/thunks';
 import {
   playbackPaused,
   playbackResumed,
   playbackRetried,
   playerOpened,
+  previewEnded,
   queueEnded,
   queueStarted,
   trackChanged,
@@ -28,15 +25,10 @@ import {
   selectQueueTrackIds,
   selectUnfinishedAlbumId,
 } from './selectors';
-import { getPlaybackSession } from './session';
+import { getPlaybackSession, getPositionSec, waitForPlayer } from './session';
+import { withTrustedSources } from './withTrustedSources';
 
 const RESTART_THRESHOLD_SEC = 3;
-
-const getPositionSec = dispatch =>
-  dispatch(getPlaybackSession()).progressStore.getProgress().positionSec;
-
-const waitForPlayer = dispatch =>
-  dispatch(getPlaybackSession()).reconciler?.schedulePass();
 
 function changeTrack(dispatch, action, positionSec = 0) {
   dispatch(action);
@@ -47,7 +39,7 @@ function changeTrack(dispatch, action, positionSec = 0) {
   return waitForPlayer(dispatch);
 }
 
-const resumeCurrentTrack = () => async (dispatch, getState) => {
+export const resumeCurrentTrack = () => async (dispatch, getState) => {
   dispatch(playerOpened());
   if (selectPlaybackStatus(getState()) !== 'playing') {
     await dispatch(togglePlayback());
@@ -73,40 +65,34 @@ function selectIsCurrentItem(state, { albumId, playlist, trackId, index }) {
  * `selectQueue(state)` returns the payload of `queueStarted`, with an optional
  * `positionSec`. Without one, the current track of the current queue only resumes.
  */
-const startQueue = selectQueue => async (dispatch, getState) => {
-  if (!selectIsHydrated(getState())) {
-    await dispatch(waitForHydration());
-  }
-  // Until a scan has matched it, a restored `sourceId` can name another song's file.
-  if (selectAreSourceIdsUntrusted(getState())) {
-    await dispatch(scanLibrary());
-  }
-  const state = getState();
-  const { positionSec, ...queue } = selectQueue(state);
-  if (queue.trackId === undefined) {
-    throw new UserError('These songs are no longer on this device.');
-  }
-  if (positionSec === undefined && selectIsCurrentItem(state, queue)) {
-    await dispatch(resumeCurrentTrack());
-    return;
-  }
-  const albumId = selectUnfinishedAlbumId(state);
-  const bookmark =
-    albumId === null
-      ? null
-      : {
-          albumId,
-          trackId: selectCurrentTrackId(state),
-          positionSec: getPositionSec(dispatch),
-        };
-  await changeTrack(
-    dispatch,
-    queueStarted({ ...queue, bookmark }),
-    positionSec,
-  );
-};
+const startQueue = selectQueue =>
+  withTrustedSources(async (dispatch, getState) => {
+    const state = getState();
+    const { positionSec, ...queue } = selectQueue(state);
+    if (queue.trackId === undefined) {
+      throw new UserError('These songs are no longer on this device.');
+    }
+    if (positionSec === undefined && selectIsCurrentItem(state, queue)) {
+      await dispatch(resumeCurrentTrack());
+      return;
+    }
+    const albumId = selectUnfinishedAlbumId(state);
+    const bookmark =
+      albumId === null
+        ? null
+        : {
+            albumId,
+            trackId: selectCurrentTrackId(state),
+            positionSec: getPositionSec(dispatch),
+          };
+    await changeTrack(
+      dispatch,
+      queueStarted({ ...queue, bookmark }),
+      positionSec,
+    );
+  });
 
-/** Plays an album from its start, or from `trackId`. */
+/** Plays an album from its start, or from `trackId`, which continues at its bookmark. */
 export const playAlbum = ({ albumId, trackId, positionSec }) =>
   startQueue(state => {
     const tracks = selectAlbumTracks(state, albumId) ?? [];
@@ -114,12 +100,33 @@ export const playAlbum = ({ albumId, trackId, positionSec }) =>
     const track = tracks.find(
       ({ missing }, index) => index >= startIndex && !missing,
     );
+    const bookmark = selectBookmark(state, track?.albumId);
+    const bookmarkedSec =
+      bookmark?.trackId === trackId ? bookmark?.positionSec : undefined;
     return {
       albumId: track?.albumId,
       trackId: track?.id,
-      positionSec: trackId === undefined ? 0 : positionSec,
+      positionSec: trackId === undefined ? 0 : (positionSec ?? bookmarkedSec),
     };
   });
+
+/** Plays an album from its start. Resolves to the `playAlbum` argument that undoes it, or null. */
+export const restartAlbum = albumId => async (dispatch, getState) => {
+  const state = getState();
+  const location =
+    selectUnfinishedAlbumId(state) === albumId
+      ? {
+          trackId: selectCurrentTrackId(state),
+          positionSec: getPositionSec(dispatch),
+        }
+      : selectBookmark(state, albumId);
+  await dispatch(playAlbum({ albumId }));
+  const isDiscarded =
+    location !== null &&
+    (location.trackId !== selectCurrentTrackId(getState()) ||
+      location.positionSec > RESTART_THRESHOLD_SEC);
+  return isDiscarded ? { albumId, ...location } : null;
+};
 
 /** Plays a snapshot of `trackIds`, without its missing tracks. */
 export const playPlaylist = ({ playlistId, name, trackIds, startIndex = 0 }) =>
@@ -153,6 +160,11 @@ const loadIndex =
     );
   };
 
+export const playFromIndex = (index, positionSec) => dispatch => {
+  dispatch(playerOpened());
+  return dispatch(loadIndex(index, { positionSec }));
+};
+
 /** Plays the track at `index` of the queue. The current track only resumes. */
 export const jumpToIndex = index => (dispatch, getState) =>
   dispatch(
@@ -183,6 +195,7 @@ export const skipFailedTrack = () => async (dispatch, getState) => {
 };
 
 export const seekToPosition = positionSec => (dispatch, getState) => {
+  dispatch(previewEnded());
   const state = getState();
   return selectPlaybackStatus(state) === 'ended'
     ? dispatch(
@@ -205,7 +218,7 @@ export const togglePlayback = () => (dispatch, getState) => {
   const createActionByStatus = {
     playing: playbackPaused,
     paused: playbackResumed,
-    failed: playbackRetried,
+    failed: () => playbackRetried('playing'),
     ended: () => loadIndex(selectAdjacentIndex(getState(), 1, -1) ?? 0),
   };
   dispatch(createActionByStatus[selectPlaybackStatus(getState())]());
