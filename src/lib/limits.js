@@ -37,7 +37,7 @@ export function assertFileSize(byteCount) {
 export function assertTrackCount(trackCount) {
   if (trackCount > MAX_TRACK_COUNT) {
     throw new UserError(
-      `Your library would have ${formatInteger(trackCount)} tracks, over the limit of ${formatInteger(MAX_TRACK_COUNT)}. Nothing was changed.`,
+      `Your library would have ${formatInteger(trackCount)} tracks, over the limit of ${formatInteger(MAX_TRACK_COUNT)}. Missing tracks count too, until you remove them for good. Nothing was changed.`,
     );
   }
 }

@@ -85,7 +85,7 @@ export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
         artworkSize={58}
         title={album.title}
         titleLineCount={2}
-        detail={joinDetails(album.artistName, album.year)}
+        detail={joinDetails(album.format, album.artistName, album.year)}
         isMissing={album.missing}
         trailing={<AlbumScore album={album} />}
         onPress={() => navigation.navigate('Album', { albumId })}

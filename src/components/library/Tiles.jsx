@@ -76,7 +76,7 @@ export const AlbumTile = memo(function AlbumTile({
         artworkUri={album.artworkUri}
         size={size}
         title={album.title}
-        detail={album.artistName}
+        detail={joinDetails(album.format, album.artistName)}
         scoreText={!hasCount && album.score !== null && formatAlbumScore(album)}
         countText={hasCount && formatRatedCount(album)}
         isOverridden={!hasCount && album.isOverridden}

@@ -25,6 +25,7 @@ const STROKED_PATHS = {
   file: 'M6 3h8l5 5v13H6zM14 3v5h5',
   focus: 'M4 9V4h5M15 4h5v5M20 15v5h-5M9 20H4v-5',
   grid: 'M4 4h6.5v6.5H4zM13.5 4H20v6.5h-6.5zM4 13.5h6.5V20H4zM13.5 13.5H20V20h-6.5z',
+  hide: `M3 12c2-4 5-6 9-6s7 2 9 6c-2 4-5 6-9 6s-7-2-9-6zM4.5 20l15-16${drawCircle(12, 12, 2.5)}`,
   link: 'M9.5 14.5l5-5M11 6.5l1.5-1.5a4.6 4.6 0 0 1 6.5 6.5L17.5 13M13 17.5L11.5 19A4.6 4.6 0 0 1 5 12.5L6.5 11',
   list: 'M4 6h16M4 12h16M4 18h10',
   listAdd: 'M4 6h16M4 12h9M4 18h9M18 12v7M14.5 15.5h7',

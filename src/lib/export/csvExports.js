@@ -10,6 +10,7 @@ import {
   getAlbumTitle,
   getAlbumYear,
   getArtistName,
+  getTrackDisc,
   getTrackNumber,
   getTrackTitle,
 } from '../library/overrides';
@@ -86,7 +87,7 @@ function formatAlbumRatings(
       rowNotes[index]?.body,
       formatTime(rowNotes[index]?.createdAt),
       getAlbumYear(album),
-      track?.disc,
+      track && getTrackDisc(track),
       (track && getTrackNumber(track)) || null,
       track?.durationSec || null,
       fileTrack && getFileId(fileTrack),

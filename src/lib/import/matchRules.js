@@ -32,7 +32,7 @@ const matchNumbers = (entry, track) =>
 
 function matchDiscs(entry, track) {
   const disc = Math.max(entry.disc, splitDiscLabel(entry.album).disc);
-  return disc === 0 ? null : disc === track.disc;
+  return disc === 0 ? null : disc === track.disc || disc === track.overrideDisc;
 }
 
 const hasUnknownAlbum = entry =>

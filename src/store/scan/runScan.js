@@ -1,4 +1,5 @@
 import { UserError } from '../../lib/errors';
+import { markExcludedRecords } from '../../lib/library/excludedDirectories';
 import { assertTrackCount } from '../../lib/limits';
 import { applyScan } from '../../lib/scan/applyScan';
 import { groupSourceRecords } from '../../lib/scan/groupSourceRecords';
@@ -73,7 +74,7 @@ function createScanMonitor(dispatch, getState) {
 
 const readRecords =
   onProgress =>
-  async (dispatch, _getState, { mediaLibrary }) => {
+  async (dispatch, getState, { mediaLibrary }) => {
     const status = await mediaLibrary.getPermissionStatus();
     dispatch(permissionChecked(status));
     if (status !== 'granted') {
@@ -88,7 +89,10 @@ const readRecords =
     });
     assertTrackCount(records.length);
     await dispatch(waitForHydration());
-    return { records, unplayableCount };
+    return {
+      records: markExcludedRecords(getState().tables, records),
+      unplayableCount,
+    };
   };
 
 const applyRecords =
