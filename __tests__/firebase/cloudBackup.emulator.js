@@ -1,4 +1,4 @@
-import { createDevCloud } from '../../dev/firebase/createDevCloud';
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   createAccount,
   deleteAccount,
@@ -8,10 +8,15 @@ import {
 } from '../../src/store/account/thunks';
 import {
   selectAccount,
+  selectBackupRecord,
   selectLastBackupAt,
 } from '../../src/store/backup/backupSlice';
 import { backUpToCloud } from '../../src/store/backup/backupThunks';
-import { restoreFromCloud } from '../../src/store/backup/restoreThunks';
+import { cancelOperation } from '../../src/store/backup/operationQueue';
+import {
+  selectIsReminderDue,
+  selectIsSessionEnded,
+} from '../../src/store/backup/statusSelectors';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { deleteNote } from '../../src/store/notes/thunks';
 import {
@@ -20,44 +25,30 @@ import {
   restoreText,
   saveBackupText,
 } from '../backup/support/operations';
-import { createRatedApp, createUnratedApp } from '../support/apps';
-import { openStore, START_TIME } from '../support/createTestStore';
+import { DAY_MS, openStore, START_TIME } from '../support/createTestStore';
 import { getTables } from '../support/library';
 import { rateByTitle } from '../support/writes';
+import { createAdminClients } from './support/adminClients';
+import {
+  createBackedUpApp,
+  createSecondStore,
+  dropNextUploadResponse,
+  readRatingCount,
+  runBackup,
+  runRestore,
+} from './support/cloudApps';
 import { createLogin } from './support/devices';
-import { disconnectNetwork, mockNextResponse } from './support/interceptFetch';
+import {
+  deferNextFetch,
+  disconnectNetwork,
+  mockNextResponse,
+} from './support/interceptFetch';
 
 const UNAVAILABLE_TITLE = 'Backup unavailable: signed out of cloud storage';
 
+const { auth } = createAdminClients();
+
 afterEach(() => jest.restoreAllMocks());
-
-/** Returns the argument of `confirmOverwrite`, or undefined when it was not called. */
-async function runBackup(store, isConfirmed = false) {
-  const confirmOverwrite = jest.fn(async () => isConfirmed);
-  await store.dispatch(backUpToCloud({ confirmOverwrite }));
-  return confirmOverwrite.mock.lastCall?.[0];
-}
-
-const runRestore = store =>
-  store.dispatch(restoreFromCloud({ confirmRestore: async () => true }));
-
-async function createBackedUpApp() {
-  const app = await createRatedApp({ cloud: createDevCloud() });
-  const login = createLogin();
-  await app.store.dispatch(createAccount(login));
-  expect(await runBackup(app.store)).toBeUndefined();
-  expect(selectLastBackupAt(app.store.getState())).toBe(START_TIME);
-  return { ...app, login };
-}
-
-async function createSecondStore(login) {
-  const { store } = await createUnratedApp({ cloud: createDevCloud() });
-  await store.dispatch(signIn(login));
-  return store;
-}
-
-const readRatingCount = async store =>
-  (await store.dispatch(readCloudBackupInfo())).ratingCount;
 
 describe('overwrite confirmation', () => {
   it('is skipped for the backup that this install wrote, also after a restart', async () => {
@@ -140,6 +131,7 @@ it.each([
 ])('reports "%s" and changes nothing', async (expectedDetail, causeFailure) => {
   const { store, services } = await createBackedUpApp();
   const tables = getTables(store);
+  const record = selectBackupRecord(store.getState());
   services.clock.advanceTime(1000);
 
   for (const runOperation of [runBackup, runRestore]) {
@@ -151,14 +143,106 @@ it.each([
     });
   }
   expect(getTables(store)).toBe(tables);
-  expect(selectLastBackupAt(store.getState())).toBe(START_TIME);
+  expect(selectBackupRecord(store.getState())).toBe(record);
 });
 
-it('clears the last backup time when the account is deleted', async () => {
-  const { store, login } = await createBackedUpApp();
+it('recognises an upload whose response was lost, also after a restart', async () => {
+  const app = await createBackedUpApp();
+  dropNextUploadResponse(app.services);
+  await runBackup(app.store);
+  expect(getFailure(app.store).title).toBe(UNAVAILABLE_TITLE);
 
-  await store.dispatch(deleteAccount(login.password));
+  const store = await openStore(app.services);
+  await rateByTitle(store, 'Hallway', 5);
 
-  expect(selectAccount(store.getState())).toBeNull();
-  expect(selectLastBackupAt(store.getState())).toBeNull();
+  expect(await runBackup(store)).toBeUndefined();
+  expect(await readRatingCount(store)).toBe(2);
+});
+
+it('does not take another phone’s upload for its own lost one', async () => {
+  const { store, services, login } = await createBackedUpApp();
+  dropNextUploadResponse(services);
+  await runBackup(store);
+
+  await runBackup(await createSecondStore(login), true);
+
+  expect(await runBackup(store)).toMatchObject({ isKnown: false });
+});
+
+it.each([
+  ['backUpToCloud', runBackup],
+  ['restoreFromCloud', runRestore],
+])(
+  'cancels a hanging %s, and then runs the next operation',
+  async (name, runOperation) => {
+    const app = await createBackedUpApp();
+    const request = deferNextFetch();
+    runOperation(app.store);
+    await request.started;
+    const backupText = saveBackupText(app);
+
+    app.store.dispatch(cancelOperation(name));
+
+    expect(await backupText).toContain('First Frost');
+  },
+);
+
+describe('status', () => {
+  const getLastBackupAt = store => selectLastBackupAt(store.getState());
+  const isReminderDue = store =>
+    selectIsReminderDue(store.getState(), START_TIME + 30 * DAY_MS);
+
+  it('belongs to the signed-in account', async () => {
+    const { store, login } = await createBackedUpApp();
+
+    await store.dispatch(signOut());
+    await store.dispatch(createAccount(createLogin()));
+    expect(getLastBackupAt(store)).toBeNull();
+    await runBackup(store);
+    await store.dispatch(signOut());
+    await store.dispatch(signIn(login));
+
+    expect(getLastBackupAt(store)).toBe(START_TIME);
+    expect(await runBackup(store)).toBeUndefined();
+  });
+
+  it.each([
+    ['this phone', async ({ store }) => store],
+    ['another phone', ({ login }) => createSecondStore(login)],
+  ])(
+    'has no backup after the account is deleted on %s',
+    async (_name, getDeletingStore) => {
+      const app = await createBackedUpApp();
+      const { store, login } = app;
+      expect(isReminderDue(store)).toBe(false);
+
+      await (
+        await getDeletingStore(app)
+      ).dispatch(deleteAccount(login.password));
+      await expect(store.dispatch(readCloudBackupInfo())).rejects.toThrow(
+        'signed',
+      );
+
+      expect(selectAccount(store.getState())).toBeNull();
+      expect(getLastBackupAt(store)).toBeNull();
+      expect(isReminderDue(store)).toBe(true);
+    },
+  );
+
+  it('asks for a sign-in after the password is changed elsewhere', async () => {
+    const { store, login } = await createBackedUpApp();
+    // Tokens are revoked with a resolution of one second.
+    await delay(1100);
+    const password = 'new-password';
+    await auth.updateUser(selectAccount(store.getState()).uid, { password });
+
+    await runBackup(store);
+    expect(getFailure(store).detail).toContain('Sign in again');
+    expect(selectIsSessionEnded(store.getState())).toBe(true);
+
+    await store.dispatch(signIn({ ...login, password }));
+    expect(selectIsSessionEnded(store.getState())).toBe(false);
+    expect(await runBackup(store)).toBeUndefined();
+    expect(getFailure(store)).toBeNull();
+  });
 });

@@ -5,8 +5,9 @@ export function createAccountClient({ cloud, session }) {
   return {
     isConfigured: Boolean(cloud),
 
-    // Both are synchronous, and neither loads Firebase nor uses the network.
+    // These are synchronous, and none loads Firebase or uses the network.
     getAccount: session.getAccount,
+    requireAccount: session.requireAccount,
     signOut: session.signOut,
 
     /** Creates the account, signs in and resolves to `{ uid, email }`. */

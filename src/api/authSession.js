@@ -1,11 +1,10 @@
 import { convertAuthError } from './authErrors';
 import { CloudError, CloudErrorCode, isSessionEndingError } from './CloudError';
 import { runWithTimeout } from './runWithTimeout';
+import { ACCOUNT_KEY, readStoredAccount } from './storedAccount';
 
 // Below Firebase Auth's own 30 s timeout, which it reports as a network failure.
 export const REQUEST_TIMEOUT_MS = 25_000;
-
-const ACCOUNT_KEY = 'account';
 
 const createSignedOutError = () =>
   new CloudError(CloudErrorCode.SIGNED_OUT, 'the account is not signed in');
@@ -20,9 +19,7 @@ export function createAuthSession(cloud) {
   let firebase = null;
   let signOutCount = 0;
 
-  /** Returns `{ uid, email }`, or null when signed out. */
-  const getAccount = () =>
-    JSON.parse(cloud?.sessionStorage.getString(ACCOUNT_KEY) ?? 'null');
+  const getAccount = () => readStoredAccount(cloud);
 
   function assertConfigured() {
     if (!cloud) {

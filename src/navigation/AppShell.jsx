@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAutomaticBackup } from '../components/backup/useAutomaticBackup';
 import { useLockLifecycle } from '../components/lock/useLockLifecycle';
 import { InertView } from '../components/ui/InertView';
 import { useAppStateChange } from '../hooks/useAppStateChange';
@@ -27,6 +28,7 @@ export function AppShell() {
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
   const tabEmitterRef = useRef(null);
 
+  useAutomaticBackup();
   useLockLifecycle();
   useResetOnReplace();
   useEffect(() => dispatch(startLibrarySync()), [dispatch]);

@@ -1,15 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CloudErrorCode } from '../api/CloudError';
 import { CloudOperationRows } from '../components/backup/OperationRow';
 import { useAccount } from '../components/backup/useAccount';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { ListRow } from '../components/ui/ListRow';
+import { Notice } from '../components/ui/Notice';
 import { Section } from '../components/ui/Section';
 import { useRunAction } from '../hooks/useRunAction';
+import { CLOUD_ERROR_MESSAGES } from '../store/account/cloudErrorMessages';
 import { signOut } from '../store/account/thunks';
 import { selectIsOperationRunning } from '../store/backup/backupSlice';
+import { UNAVAILABLE_TITLE } from '../store/backup/describeFailure';
+import { selectIsSessionEnded } from '../store/backup/statusSelectors';
 import { CloudBackupSummary } from './account/CloudBackupSummary';
 import { DeleteAccountSheet } from './account/DeleteAccountSheet';
 import { SignInForm } from './account/SignInForm';
@@ -45,6 +50,7 @@ function AccountDetails() {
 
 export function AccountScreen() {
   const { account } = useAccount();
+  const isSessionEnded = useSelector(selectIsSessionEnded);
   return (
     <DetailScreen title="Account">
       <PageScrollView>
@@ -55,6 +61,14 @@ export function AccountScreen() {
             'Sign in to back up your ratings and notes to the cloud. The rest of Verso works without an account.'
           }
         />
+        {isSessionEnded && (
+          <Notice
+            role="status"
+            title={UNAVAILABLE_TITLE}
+            detail={CLOUD_ERROR_MESSAGES[CloudErrorCode.SESSION_ENDED]}
+            style={styles.summary}
+          />
+        )}
         {account ? <AccountDetails /> : <SignInForm />}
       </PageScrollView>
     </DetailScreen>

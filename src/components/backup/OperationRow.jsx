@@ -15,7 +15,6 @@ export function OperationRow({ name, title, detail, icon, children }) {
         aria-label={title}
         accessibilityHint={detail}
         aria-busy={runningName === name}
-        disabled={runningName !== undefined && runningName !== name}
         title={title}
         detail={detail}
         trailing={<Icon name={icon} size={18} color="textSecondary" />}

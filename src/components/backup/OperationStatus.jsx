@@ -4,7 +4,9 @@ import {
   failureDismissed,
   selectBackupFailure,
   selectBackupOperation,
+  selectIsOperationWaiting,
 } from '../../store/backup/backupSlice';
+import { cancelOperation } from '../../store/backup/operationQueue';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -20,10 +22,29 @@ function FailureNotice({ title, detail, children }) {
   );
 }
 
+function StepProgress({ name, stepLabel, progress, isCancelable }) {
+  const dispatch = useDispatch();
+  return (
+    <View style={styles.step}>
+      <View style={styles.progress}>
+        <ProgressBar label={stepLabel} progress={progress} />
+        <Caption aria-hidden>{stepLabel}…</Caption>
+      </View>
+      {isCancelable && (
+        <Button
+          label="Cancel"
+          onPress={() => dispatch(cancelOperation(name))}
+        />
+      )}
+    </View>
+  );
+}
+
 /** The progress or the failure of the operation `name`. `children` are buttons for a failure. */
 export function OperationStatus({ name, children }) {
   const operation = useSelector(selectBackupOperation);
   const failure = useSelector(selectBackupFailure);
+  const isWaiting = useSelector(state => selectIsOperationWaiting(state, name));
 
   if (failure?.operationName === name) {
     return (
@@ -32,21 +53,29 @@ export function OperationStatus({ name, children }) {
       </FailureNotice>
     );
   }
+  if (isWaiting) {
+    return (
+      <StepProgress
+        isCancelable
+        name={name}
+        stepLabel="Waiting for its turn"
+        progress={0}
+      />
+    );
+  }
   return (
     operation?.name === name &&
-    operation.stepLabel !== null && (
-      <View style={styles.progress}>
-        <ProgressBar
-          label={operation.stepLabel}
-          progress={operation.progress}
-        />
-        <Caption aria-hidden>{operation.stepLabel}…</Caption>
-      </View>
-    )
+    operation.stepLabel !== null && <StepProgress {...operation} />
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginBottom: 8 },
-  progress: { gap: 6, marginBottom: 8 },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    marginBottom: 8,
+  },
+  progress: { flex: 1, gap: 6 },
 });

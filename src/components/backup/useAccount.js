@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
-import { refreshAccount } from '../../store/account/thunks';
 import { selectAccount } from '../../store/backup/backupSlice';
+import { refreshAccount } from '../../store/backup/session';
 
 /** `account` is `{ uid, email }`, or null when signed out. */
 export function useAccount() {

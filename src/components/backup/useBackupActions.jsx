@@ -6,7 +6,9 @@ import { formatDateTime } from '../../utils/format';
 import { useRequestUnlock } from '../lock/useRequestUnlock';
 import { useOverlay } from '../overlay/OverlayContext';
 import { CountComparison, describeCounts } from './CountComparison';
+import { LastEditComparison } from './LastEditComparison';
 import { OverwriteBackupSheet } from './OverwriteBackupSheet';
+import { useFailureToast } from './useFailureToast';
 
 const BACKUP_TEXTS = {
   title: 'Restore this backup?',
@@ -22,7 +24,18 @@ const SNAPSHOT_TEXTS = {
   successMessage: 'Earlier data restored',
 };
 
-function getConfirmationProps(texts, { createdAt, counts, currentCounts }) {
+function getConfirmationProps(
+  texts,
+  { createdAt, counts, currentCounts, lastEditAt, currentLastEditAt },
+) {
+  const columns = [
+    {
+      label: 'This device',
+      counts: currentCounts,
+      lastEditAt: currentLastEditAt,
+    },
+    { label: texts.columnLabel, counts, lastEditAt },
+  ];
   const consequence =
     currentCounts === null
       ? 'The unreadable data is set aside, not erased.'
@@ -31,12 +44,10 @@ function getConfirmationProps(texts, { createdAt, counts, currentCounts }) {
     title: texts.title,
     message: `${texts.datePrefix} ${formatDateTime(createdAt)}. ${consequence}`,
     details: (
-      <CountComparison
-        columns={[
-          { label: 'This device', counts: currentCounts },
-          { label: texts.columnLabel, counts },
-        ]}
-      />
+      <>
+        <CountComparison columns={columns} />
+        <LastEditComparison columns={columns} />
+      </>
     ),
     confirmLabel: 'Replace my data',
   };
@@ -45,6 +56,7 @@ function getConfirmationProps(texts, { createdAt, counts, currentCounts }) {
 /** Returns a function for each backup operation, with its PIN request, questions and toast. */
 export function useBackupActions() {
   const store = useStore();
+  const showFailureToast = useFailureToast();
   const requestUnlock = useRequestUnlock();
   const { dismissToast, openSheet, requestConfirmation, showMenu, showToast } =
     useOverlay();
@@ -52,7 +64,14 @@ export function useBackupActions() {
   async function runProtected(action) {
     // An earlier success must not read as the result of this operation.
     dismissToast();
-    return (await requestUnlock()) ? store.dispatch(action) : null;
+    if (!(await requestUnlock())) {
+      return null;
+    }
+    const result = await store.dispatch(action);
+    if (result === null) {
+      showFailureToast();
+    }
+    return result;
   }
 
   async function runRestore(createThunk, texts, argument) {

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
-import { selectLastBackupAt } from '../../store/backup/backupSlice';
 import {
   selectProtectedCounts,
   wipeProtectedData,
 } from '../../store/lock/wipe';
 import { selectReadErrorCode } from '../../store/storage/storageSlice';
 import { useTheme } from '../../theme/ThemeContext';
-import { formatDateTime, formatInteger } from '../../utils/format';
+import { formatInteger } from '../../utils/format';
 import { useOverlay } from '../overlay/OverlayContext';
 import { Sheet } from '../overlay/Sheet';
 import { SheetButtons } from '../overlay/SheetButtons';
@@ -17,6 +16,7 @@ import { SheetTextInput } from '../overlay/SheetTextInput';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Caption, Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { RecoverableBackups } from './RecoverableBackups';
 
 const CONFIRMATION_WORD = 'ERASE';
 
@@ -46,7 +46,6 @@ function SummaryRow({ label, value }) {
 function WipeSummary() {
   const hasReadError = useSelector(selectReadErrorCode) !== null;
   const counts = useSelector(selectProtectedCounts);
-  const lastBackupAt = useSelector(selectLastBackupAt);
   return (
     <View style={styles.summary}>
       <Text color="textSecondary">
@@ -64,20 +63,13 @@ function WipeSummary() {
           ))}
         </View>
       )}
-      <View>
-        <Text variant="rowTitle">
-          {lastBackupAt === null
-            ? 'No backup was made from this device'
-            : `Last backup: ${formatDateTime(lastBackupAt)}`}
-        </Text>
-        <Caption>
-          {hasReadError
-            ? 'Your saved data can’t be read, so all of it is erased.'
-            : 'Your music, playlists and play counts stay.'}{' '}
-          You’ll be signed out. Your cloud backup and the files you saved are
-          left alone.
-        </Caption>
-      </View>
+      <RecoverableBackups />
+      <Caption>
+        {hasReadError
+          ? 'Your saved data can’t be read, so all of it is erased.'
+          : 'Your music, playlists and play counts stay.'}{' '}
+        You’ll be signed out. No cloud backup or saved file is deleted.
+      </Caption>
     </View>
   );
 }

@@ -1,41 +1,11 @@
-import { useEffect, useReducer, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { describeCounts } from '../../components/backup/CountComparison';
 import { useBackupActions } from '../../components/backup/useBackupActions';
+import { useCloudBackupInfo } from '../../components/backup/useCloudBackupInfo';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { readCloudBackupInfo } from '../../store/account/thunks';
-import {
-  selectBackupRecord,
-  selectIsKnownCloudBackup,
-} from '../../store/backup/backupSlice';
+import { selectIsKnownCloudBackup } from '../../store/backup/statusSelectors';
 import { formatDateTime } from '../../utils/format';
-
-/** `result` is null while loading, then `{ info }` or `{ error }`. It reloads after a backup. */
-function useCloudBackupInfo() {
-  const dispatch = useDispatch();
-  const { knownCloudBackup } = useSelector(selectBackupRecord);
-  const [reloadCount, reloadInfo] = useReducer(count => count + 1, 0);
-  const [result, setResult] = useState(null);
-
-  useEffect(() => {
-    let isCurrent = true;
-    const storeResult = fields =>
-      isCurrent && setResult({ ...fields, knownCloudBackup, reloadCount });
-    dispatch(readCloudBackupInfo()).then(
-      info => storeResult({ info }),
-      error => storeResult({ error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, knownCloudBackup, reloadCount]);
-
-  const isStale =
-    result?.knownCloudBackup !== knownCloudBackup ||
-    result.reloadCount !== reloadCount;
-  return { result: isStale ? null : result, reloadInfo };
-}
 
 /** What the account holds. A backup that is unknown to this install is offered for restore. */
 export function CloudBackupSummary() {
@@ -61,7 +31,7 @@ export function CloudBackupSummary() {
       <Notice
         icon="cloud"
         title="No backup yet"
-        detail="Verso backs up only when you ask it to."
+        detail="After your first backup, Verso can keep it up to date by itself."
       />
     );
   }

@@ -8,27 +8,10 @@ import { useAccount } from '../../components/backup/useAccount';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import {
-  selectBackupRecord,
-  selectLastBackupAt,
-} from '../../store/backup/backupSlice';
+import { selectBackupRecord } from '../../store/backup/backupSlice';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import { formatDateTime } from '../../utils/format';
-
-function LastBackupRow() {
-  const lastBackupAt = useSelector(selectLastBackupAt);
-  const { lastCloudBackupAt } = useSelector(selectBackupRecord);
-  if (lastBackupAt === null) {
-    return <ListRow title="Last backup" value="Never" />;
-  }
-  return (
-    <ListRow
-      title="Last backup"
-      detail={lastBackupAt === lastCloudBackupAt ? 'To the cloud' : 'To a file'}
-      value={formatDateTime(lastBackupAt)}
-    />
-  );
-}
+import { AutomaticBackupRow, LastBackupRow } from './BackupStatusRows';
 
 export function BackupSection() {
   const navigation = useNavigation();
@@ -49,6 +32,7 @@ export function BackupSection() {
             hasChevron
             onPress={openAccount}
           />
+          {account && <AutomaticBackupRow />}
           <CloudOperationRows>
             {!account && (
               <Button variant="primary" label="Sign in" onPress={openAccount} />

@@ -1,34 +1,35 @@
 import { createCloudClients } from '../../api/cloudClients';
 import { CloudError } from '../../api/CloudError';
 import { UserError } from '../../lib/errors';
+import { checkCloudBackup } from '../backup/backupCore';
+import { accountDeleted, failureDismissed } from '../backup/backupSlice';
 import {
-  accountDeleted,
-  accountRead,
-  failureDismissed,
-} from '../backup/backupSlice';
+  cancelBackgroundOperations,
+  enqueueOperation,
+} from '../backup/operationQueue';
+import { recordFailure, refreshAccount } from '../backup/session';
 import { assertUnlocked } from '../lock/guards';
 import { CLOUD_ERROR_MESSAGES } from './cloudErrorMessages';
 
-/** Copies the stored session's account to the state, without loading Firebase. */
-export const refreshAccount =
-  () =>
-  (dispatch, _getState, { getInstance }) => {
-    const { accountClient } = getInstance(createCloudClients);
-    dispatch(accountRead(accountClient.getAccount()));
-  };
-
 /** The thunk rejects with a UserError whose `code` is a CloudErrorCode. */
 const createAccountThunk =
-  callClient =>
+  (callClient, { isProtected = true } = {}) =>
   argument =>
   async (dispatch, getState, { getInstance }) => {
-    assertUnlocked(getState());
+    if (isProtected) {
+      assertUnlocked(getState());
+    }
+    dispatch(refreshAccount());
     try {
-      return await callClient(
-        { ...getInstance(createCloudClients), dispatch },
+      const { accountClient } = getInstance(createCloudClients);
+      const result = await callClient(
+        { accountClient, dispatch, getInstance, getState },
         argument,
       );
+      dispatch(refreshAccount());
+      return result;
     } catch (error) {
+      dispatch(recordFailure(error));
       if (!(error instanceof CloudError)) {
         throw error;
       }
@@ -37,9 +38,6 @@ const createAccountThunk =
         new UserError(CLOUD_ERROR_MESSAGES[code], { cause: error }),
         { code },
       );
-    } finally {
-      // A failure can end the session too.
-      dispatch(refreshAccount());
     }
   };
 
@@ -53,22 +51,28 @@ const createSignInThunk = methodName =>
 export const createAccount = createSignInThunk('createAccount');
 export const signIn = createSignInThunk('signIn');
 
-export const signOut = createAccountThunk(({ accountClient }) =>
-  accountClient.signOut(),
-);
+export const signOut = createAccountThunk(({ accountClient, dispatch }) => {
+  dispatch(cancelBackgroundOperations());
+  accountClient.signOut();
+});
 
 export const sendPasswordReset = createAccountThunk(
   ({ accountClient }, email) => accountClient.sendPasswordReset(email),
 );
 
+// Queued, so that no upload runs meanwhile and outlives the account.
 export const deleteAccount = createAccountThunk(
-  async ({ accountClient, dispatch }, password) => {
-    await accountClient.deleteAccount(password);
-    dispatch(accountDeleted());
-  },
+  ({ accountClient, dispatch }, password) =>
+    dispatch(
+      enqueueOperation({ name: 'deleteAccount' }, async () => {
+        const { uid } = accountClient.requireAccount();
+        await accountClient.deleteAccount(password);
+        dispatch(accountDeleted(uid));
+      }),
+    ),
 );
 
-/** Resolves to the date and counts of the account's backup, or null. */
-export const readCloudBackupInfo = createAccountThunk(({ backupClient }) =>
-  backupClient.readBackupInfo(),
-);
+/** Resolves to the date and counts of the account's backup, or null. "Forgot PIN" needs it while locked. */
+export const readCloudBackupInfo = createAccountThunk(checkCloudBackup, {
+  isProtected: false,
+});

@@ -1,5 +1,6 @@
 import { createCloudClients } from '../../api/cloudClients';
 import { backupAccessDiscarded } from './backupSlice';
+import { cancelAllOperations } from './operationQueue';
 
 /**
  * Signs out and deletes the Undo snapshots and every cached backup, so that none
@@ -9,6 +10,7 @@ import { backupAccessDiscarded } from './backupSlice';
 export const discardBackupAccess =
   () =>
   async (dispatch, _getState, { fileSystem, getInstance }) => {
+    dispatch(cancelAllOperations());
     getInstance(createCloudClients).accountClient.signOut();
     dispatch(backupAccessDiscarded());
     await fileSystem.deleteAllPrivateFiles();

@@ -2,12 +2,14 @@ import { createCloudClients } from '../../api/cloudClients';
 import { countUserData } from '../../lib/backup/countUserData';
 import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { readText } from '../../lib/files/readFile';
+import { findLastEditTime } from '../../lib/library/findLastEditTime';
 import { assertFileSize } from '../../lib/limits';
 import { createEmptyTables } from '../../lib/tables/schema';
 import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { selectAccount, selectUndoSnapshots } from './backupSlice';
+import { createSyncedStatus } from './cloudStatus';
 import { createOperationThunk } from './createOperationThunk';
 import { loadBackupFormat } from './loadBackupFormat';
 import { replaceUserData } from './replaceUserData';
@@ -20,8 +22,9 @@ const MISSING_SNAPSHOT_MESSAGE =
  * `loadSource(context, argument)` resolves to the `createdAt` and the replacement
  * for `replaceUserData`, or to null when the user cancels.
  *
- * The thunk awaits `argument.confirmRestore({ createdAt, counts, currentCounts })`,
- * where `currentCounts` is null for unreadable data. It resolves to `{ isScanned }`,
+ * The thunk awaits `argument.confirmRestore({ createdAt, counts, currentCounts,
+ * lastEditAt, currentLastEditAt })`, where the current values are null for
+ * unreadable data. It resolves to `{ isScanned }`,
  * or to null when nothing was restored.
  */
 const createRestoreThunk = (name, loadSource) =>
@@ -37,6 +40,10 @@ const createRestoreThunk = (name, loadSource) =>
           counts: countUserData(source.tables),
           currentCounts: selectIsHydrated(getState())
             ? countUserData(getState().tables)
+            : null,
+          lastEditAt: findLastEditTime(source.tables),
+          currentLastEditAt: selectIsHydrated(getState())
+            ? findLastEditTime(getState().tables)
             : null,
         }));
       if (!isConfirmed) {
@@ -85,16 +92,22 @@ export const restoreFromCloud = createRestoreThunk(
     const account = selectAccount(context.getState());
     const { text, info } = await context.runStep(
       'Downloading backup',
-      onProgress => backupClient.downloadBackup({ onProgress }),
+      onProgress =>
+        backupClient.downloadBackup({ signal: context.signal, onProgress }),
     );
     const { createdAt, tables } = await deserializeText(context, text);
     return {
       createdAt,
       tables,
       backupChanges: {
-        firstChangeAt: null,
-        lastCloudBackupAt: createdAt,
-        knownCloudBackup: { uid: account.uid, generation: info.generation },
+        // No file is known to hold this data.
+        firstChangeAt: createdAt,
+        cloudStatusByUid: {
+          [account.uid]: createSyncedStatus({
+            createdAt,
+            generation: info.generation,
+          }),
+        },
       },
     };
   },

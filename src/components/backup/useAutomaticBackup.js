@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useServices } from '../../hooks/useServices';
+import {
+  backupCheckRequested,
+  startAutomaticBackup,
+} from '../../store/backup/automaticBackup';
+
+export function useAutomaticBackup() {
+  const dispatch = useDispatch();
+  const { cloud } = useServices();
+
+  useEffect(
+    () => (cloud ? dispatch(startAutomaticBackup()) : undefined),
+    [cloud, dispatch],
+  );
+  useAppStateChange(isActive => isActive && dispatch(backupCheckRequested()));
+}
