@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { OBJECT_STORE_URL } from '../dev/firebase/backendConfig';
 import { createSampleRecords } from '../dev/sampleRecords';
 import {
@@ -17,39 +16,18 @@ import {
   restoreBackupFile,
   saveBackupFile,
 } from './support/backup';
+import {
+  backUpToCloud,
+  createAccount,
+  openSettings,
+  PASSWORD,
+  submitLogin,
+} from './support/cloud';
 import { restartApp } from './support/device';
 
 const NOTE_TEXT = 'The second guitar enters under the last verse.';
-const PASSWORD = 'correct-password';
 
 test.beforeEach(({ cloudBackend }) => cloudBackend.ready);
-
-async function openSettings(page) {
-  await selectTab(page, 'Library');
-  await pressButton(page, 'Settings');
-}
-
-async function submitLogin(page, mode, email) {
-  await selectTab(page, mode);
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, mode);
-}
-
-/** Returns the email of a new account, and stays on the Account screen. */
-async function createAccount(page) {
-  const email = `${randomUUID()}@verso.test`;
-  await openSettings(page);
-  await pressButton(page, /^Account/);
-  await submitLogin(page, 'Create account', email);
-  await expect(page.getByText('No backup yet')).toBeVisible();
-  return email;
-}
-
-async function backUpToCloud(page) {
-  await pressButton(page, 'Back up now');
-  await expect(page.getByText('Backed up to your account')).toBeVisible();
-}
 
 async function openNoteEditor(page, optionName) {
   await openAlbum(page, 'Cold Lantern');
