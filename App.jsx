@@ -13,7 +13,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
-import { SaveErrorBanner } from './src/components/SaveErrorBanner';
+import { StorageBanner } from './src/components/StorageBanner';
 import { TapGuardContext } from './src/components/ui/TapGuardContext';
 import { subscribeWhileActive } from './src/hooks/subscribeWhileActive';
 import { usePreference } from './src/hooks/usePreference';
@@ -75,7 +75,7 @@ export function App({ store, services }) {
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemedRoot>
-            <SaveErrorBanner />
+            <StorageBanner />
             <ErrorBoundary
               FallbackComponent={CrashScreen}
               onError={error => logError(services, 'render', error)}

@@ -6,23 +6,24 @@ import { addUncaughtErrorListener } from './src/platform/addUncaughtErrorListene
 import { createAudioRoute } from './src/platform/createAudioRoute';
 import { createClock } from './src/platform/createClock';
 import { createCloud } from './src/platform/createCloud';
-import { createKeyValueStorage } from './src/platform/createKeyValueStorage';
 import { createNetwork } from './src/platform/createNetwork';
 import { createRandom } from './src/platform/createRandom';
 import { createSecureStorage } from './src/platform/createSecureStorage';
 import { createTrackPlayer } from './src/platform/createTrackPlayer';
 import { createFileSystem } from './src/platform/fileSystem/createFileSystem';
 import { createMediaLibrary } from './src/platform/mediaLibrary/createMediaLibrary';
+import { openMmkvFile } from './src/platform/openMmkvFile';
+import { openStorageFiles } from './src/storage/keys';
 import { createAppStore } from './src/store/createAppStore';
 import { logError } from './src/store/errorLog/errorLog';
 import { startPlayback } from './src/store/playback/startPlayback';
 
 const services = {
+  ...openStorageFiles(openMmkvFile),
   audioRoute: createAudioRoute(),
   clock: createClock(),
   cloud: createCloud(firebaseConfig),
   fileSystem: createFileSystem(),
-  keyValueStorage: createKeyValueStorage(),
   mediaLibrary: createMediaLibrary(),
   network: createNetwork(),
   random: createRandom(),

@@ -8,6 +8,7 @@ export function createFakeFileSystem(privateFiles = new Map()) {
   const pickedFileQueue = [];
   const savedFiles = [];
   let isNextSaveCanceled = false;
+  let systemBackupName = null;
 
   return {
     pickFile: async () => pickedFileQueue.shift() ?? null,
@@ -31,6 +32,16 @@ export function createFakeFileSystem(privateFiles = new Map()) {
         : null,
 
     readPrivateFile: async name => privateFiles.get(name) ?? null,
+
+    listPrivateFiles: async () =>
+      Array.from(privateFiles.keys(), name => ({
+        name,
+        byteCount: privateFiles.get(name).length,
+      })),
+
+    async setSystemBackupFile(name) {
+      systemBackupName = name;
+    },
 
     async deletePrivateFile(name) {
       privateFiles.delete(name);
@@ -80,6 +91,10 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     queuePickedFile(file) {
       pickedFileQueue.push(createFakeFile(file));
     },
+
+    /** Returns the private files of a new install that Android restored from its cloud backup. */
+    copySystemBackup: () =>
+      new Map([[systemBackupName, privateFiles.get(systemBackupName)]]),
 
     cancelNextSave() {
       isNextSaveCanceled = true;

@@ -118,8 +118,10 @@ test('restores from the recovery screen after the PIN', async ({ page }) => {
   const backup = await saveBackupFile(page);
   await enableLock(page);
   await page.evaluate(() => {
-    window.verso.services.keyValueStorage.delete('manifest');
-    return window.verso.storage.flush();
+    const { fileSystem, replicaStorages } = window.verso.services;
+    replicaStorages.forEach(storage => storage.delete('manifest'));
+    fileSystem.deleteAllPrivateFiles();
+    return window.verso.storage.close();
   });
   await page.reload();
   await expect(page.getByText('Your data can’t be read')).toBeVisible();

@@ -1,17 +1,22 @@
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
-import { selectUndoSnapshots } from '../../src/store/backup/backupSlice';
+import { MAX_UNDO_SNAPSHOT_COUNT } from '../../src/storage/snapshots/retention';
 import * as backupThunks from '../../src/store/backup/backupThunks';
 import * as restoreThunks from '../../src/store/backup/restoreThunks';
-import { MAX_SNAPSHOT_COUNT } from '../../src/store/backup/snapshotFiles';
+import * as snapshotThunks from '../../src/store/backup/snapshotRestoreThunks';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
+import { selectSnapshots } from '../../src/store/snapshots/snapshotsSlice';
 import { createLockedStore } from '../lock/support/lockedStore';
 import { createRatedApp } from '../support/apps';
 import { openStore, START_TIME } from '../support/createTestStore';
-import { injectFailures } from '../support/failures';
 import { findTrack, getTableRows, getTables } from '../support/library';
+import { injectSaveFailures } from '../support/storage';
 import { rateByTitle } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
-import { getFailure, restoreSnapshot, restoreText } from './support/operations';
+import {
+  getFailure,
+  restoreSnapshotAt,
+  restoreText,
+} from './support/operations';
 
 const BACKUP_TEXT = JSON.stringify(minimalBackup);
 
@@ -45,8 +50,8 @@ describe('restore', () => {
     for (; ; allowedWriteCount++) {
       const app = await createRatedApp();
       const tables = getTables(app.store);
-      injectFailures(
-        [[app.services.keyValueStorage, 'set']],
+      injectSaveFailures(
+        app.services,
         writeIndex => writeIndex >= allowedWriteCount,
       );
 
@@ -60,7 +65,7 @@ describe('restore', () => {
       expect(getFailure(app.store).detail).toContain('your data is as it was');
       expect(getTables(app.store)).toBe(tables);
       expect(getTables(reopenedStore)).toEqual(tables);
-      expect(selectUndoSnapshots(app.store.getState())).toEqual([]);
+      expect(selectSnapshots(app.store.getState())).toEqual([]);
     }
     expect(allowedWriteCount).toBeGreaterThan(9);
   });
@@ -98,7 +103,7 @@ describe('Undo restore', () => {
     const store = await openStore(app.services);
     const confirmRestore = jest.fn(async () => true);
 
-    await restoreSnapshot(store, { confirmRestore });
+    await restoreSnapshotAt(store, { confirmRestore });
 
     expect(confirmRestore.mock.lastCall[0]).toMatchObject({
       createdAt: START_TIME,
@@ -106,11 +111,9 @@ describe('Undo restore', () => {
       currentCounts: BACKUP_COUNTS,
     });
     expect(getTables(store)).toEqual(initialTables);
-    expect(selectUndoSnapshots(store.getState())).toMatchObject([
-      { isRedo: true },
-    ]);
+    expect(selectSnapshots(store.getState())).toMatchObject([{ kind: 'redo' }]);
 
-    await restoreSnapshot(store);
+    await restoreSnapshotAt(store);
     expect(findTrack(store, 'Hallway').rating).toBe(9.5);
   });
 
@@ -126,7 +129,7 @@ describe('Undo restore', () => {
       });
 
     await restoreText(app, BACKUP_TEXT);
-    await restoreSnapshot(app.store);
+    await restoreSnapshotAt(app.store);
 
     expect(findTrack(app.store, 'Hallway').rating).toBe(4.5);
   });
@@ -136,15 +139,15 @@ describe('Undo restore', () => {
     const app = await createRatedApp({
       fileSystem: createFakeFileSystem(privateFiles),
     });
-    for (let rating = 0; rating <= MAX_SNAPSHOT_COUNT; rating++) {
+    for (let rating = 0; rating <= MAX_UNDO_SNAPSHOT_COUNT; rating++) {
       await rateByTitle(app.store, 'Hallway', rating);
       await restoreText(app, BACKUP_TEXT);
     }
 
-    await restoreSnapshot(app.store, { index: MAX_SNAPSHOT_COUNT - 1 });
+    await restoreSnapshotAt(app.store, { index: MAX_UNDO_SNAPSHOT_COUNT - 1 });
 
     expect(findTrack(app.store, 'Hallway').rating).toBe(1);
-    expect(privateFiles.size).toBe(MAX_SNAPSHOT_COUNT);
+    expect(privateFiles.size).toBe(MAX_UNDO_SNAPSHOT_COUNT);
   });
 
   it('changes nothing when the snapshot file is absent', async () => {
@@ -153,7 +156,7 @@ describe('Undo restore', () => {
     const tables = getTables(app.store);
     await app.services.fileSystem.deleteAllPrivateFiles();
 
-    await restoreSnapshot(app.store);
+    await restoreSnapshotAt(app.store);
 
     expect(getFailure(app.store).detail).toContain('no longer on this device');
     expect(getTables(app.store)).toBe(tables);
@@ -162,7 +165,7 @@ describe('Undo restore', () => {
 
 it('refuses every backup and restore operation while locked', async () => {
   const { store } = await createLockedStore();
-  const thunksByName = { ...backupThunks, ...restoreThunks };
+  const thunksByName = { ...backupThunks, ...restoreThunks, ...snapshotThunks };
   for (const [operationName, createThunk] of Object.entries(thunksByName)) {
     await store.dispatch(createThunk({}));
     expect(getFailure(store)).toMatchObject({

@@ -1,6 +1,5 @@
 import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { applyOverride } from '../../src/lib/library/ratings';
-import { MANIFEST_KEY } from '../../src/storage/keys';
 import { createAppStore } from '../../src/store/createAppStore';
 import { selectIsLockEnabled } from '../../src/store/lock/lockSlice';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
@@ -17,19 +16,21 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
-import { mockWarnings } from '../support/warnings';
+import {
+  deleteManifests,
+  getReplicaMethods,
+  injectSaveFailures,
+  readStoredText,
+} from '../support/storage';
 import { runTransaction } from '../support/writes';
 import {
   createLockedStore,
   isLocked,
   NOTE_TEXT,
   PIN,
-  readStoredText,
   restartApp,
   WRONG_PIN,
 } from './support/lockedStore';
-
-mockWarnings();
 
 const SNAPSHOT_NAME = 'undo.json';
 
@@ -78,7 +79,7 @@ async function createSignedInStore() {
 async function expectErased(services) {
   expect(readStoredText(services)).not.toContain(NOTE_TEXT);
   expect(services.cloud.sessionStorage.getAllKeys()).toEqual([]);
-  expect(await services.fileSystem.readPrivateFile(SNAPSHOT_NAME)).toBeNull();
+  expect(await services.fileSystem.listPrivateFiles()).toEqual([]);
   expect(await services.secureStorage.getItem('pin')).toBeNull();
 }
 
@@ -86,9 +87,7 @@ async function expectErased(services) {
 const injectWriteFailures = (services, shouldFail) =>
   injectFailures(
     [
-      [services.keyValueStorage, 'set'],
-      [services.keyValueStorage, 'delete'],
-      [services.keyValueStorage, 'trim'],
+      ...getReplicaMethods(services, 'set', 'delete', 'trim'),
       [services.cloud.sessionStorage, 'delete'],
       [services.fileSystem, 'deleteAllPrivateFiles'],
       [services.secureStorage, 'removeItem'],
@@ -146,17 +145,19 @@ it('keeps plays and playlists', async () => {
 
 it('signs out, deletes snapshots and the keychain entry, and trims storage', async () => {
   const { store, services } = await createSignedInStore();
-  const trimSpy = jest.spyOn(services.keyValueStorage, 'trim');
+  const trimSpies = services.replicaStorages.map(storage =>
+    jest.spyOn(storage, 'trim'),
+  );
 
   await store.dispatch(wipeProtectedData());
 
   await expectErased(services);
-  expect(trimSpy).toHaveBeenCalled();
+  trimSpies.forEach(spy => expect(spy).toHaveBeenCalled());
 });
 
 it('erases unreadable data without keeping a quarantined copy', async () => {
   const { services } = await createSignedInStore();
-  services.keyValueStorage.delete(MANIFEST_KEY);
+  deleteManifests(services);
 
   await createAppStore(services).dispatch(wipeProtectedData());
 
@@ -194,7 +195,7 @@ it.each([
 
 it('rejects a new PIN while storage still holds the data of a wipe', async () => {
   const { store, services } = await createLockedStore();
-  const failures = injectFailures([[services.keyValueStorage, 'set']]);
+  const failures = injectSaveFailures(services);
 
   await expect(store.dispatch(wipeProtectedData())).rejects.toThrow(
     'isn’t finished',

@@ -48,7 +48,7 @@ it('ships a copy of every font', () => {
   );
 });
 
-it('includes only the default MMKV directory in backups and transfers', () => {
+it('gives a cloud backup the newest snapshot alone, and a transfer the MMKV files too', () => {
   const { attributes } = parseXmlFile(MANIFEST_FILE).children.find(
     child => child.name === 'application',
   );
@@ -56,15 +56,18 @@ it('includes only the default MMKV directory in backups and transfers', () => {
     parseXmlFile(
       `${MAIN_DIRECTORY}/res/${attributes[attributeName].slice(1)}.xml`,
     );
-  const children = [
-    { name: 'include', attributes: { domain: 'file', path: 'mmkv' } },
-  ];
+  const createRules = (...paths) =>
+    paths.map(directory => ({
+      name: 'include',
+      attributes: { domain: 'file', path: directory },
+    }));
+  const children = createRules('systemBackup');
 
   expect(attributes['android:allowBackup']).toBe('true');
   expect(parseRules('android:fullBackupContent')).toMatchObject({ children });
   expect(parseRules('android:dataExtractionRules').children).toMatchObject([
     { name: 'cloud-backup', children },
-    { name: 'device-transfer', children },
+    { name: 'device-transfer', children: createRules('mmkv', 'systemBackup') },
   ]);
 });
 

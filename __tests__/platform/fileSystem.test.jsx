@@ -70,7 +70,7 @@ describe('private files', () => {
     await fileSystem.writePrivateFile('a.json', ['old']);
     await fileSystem.writePrivateFile('a.json', ['new']);
 
-    expect(listFiles()).toEqual(['Documents/private/files/a.json']);
+    expect(listFiles()).toEqual(['Library/private/files/a.json']);
     expect(mkdir).toHaveBeenCalledWith(expect.stringMatching(/\/files$/), {
       NSURLIsExcludedFromBackupKey: true,
     });

@@ -1,8 +1,7 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { MMKV } from 'react-native-mmkv';
 import { createAudioRoute } from '../../src/platform/createAudioRoute';
 import { createClock } from '../../src/platform/createClock';
-import { createKeyValueStorage } from '../../src/platform/createKeyValueStorage';
 import { installFileModule } from './support/fakeFileModule';
 
 jest.mock('react-native-mmkv', () => {
@@ -54,16 +53,16 @@ it('takes random bytes from the native generator', () => {
   expect(bytes).toEqual(Uint8Array.of(7, 7, 7));
 });
 
-it('keeps the tables in the default MMKV directory', () => {
-  const storage = createKeyValueStorage();
+it('keeps the tables outside Documents on iOS, and never compacts on a memory warning', () => {
+  const { openMmkvFile } = require('../../src/platform/openMmkvFile');
 
-  storage.set('a', '1');
-  storage.set('b', '2');
-  storage.delete('a');
-  storage.trim();
+  openMmkvFile('verso');
 
-  expect([storage.getAllKeys(), storage.getString('b')]).toEqual([['b'], '2']);
-  expect(MMKV).toHaveBeenLastCalledWith({ id: 'verso' });
+  expect(MMKV).toHaveBeenLastCalledWith({
+    id: 'verso',
+    path: `${fileModule.RNFSLibraryDirectoryPath}/mmkv`,
+  });
+  expect(AppState.addEventListener).not.toHaveBeenCalled();
 });
 
 describe('secure storage', () => {
@@ -127,9 +126,7 @@ describe('cloud', () => {
     await storage.setItem('user', 'token');
 
     const [{ path }] = MMKV.mock.lastCall;
-    expect(path).toBe(
-      `${fileModule.RNFSDocumentDirectoryPath}/private/session`,
-    );
+    expect(path).toBe(`${fileModule.RNFSLibraryDirectoryPath}/private/session`);
     expect(mkdir).toHaveBeenCalledWith(path, {
       NSURLIsExcludedFromBackupKey: true,
     });

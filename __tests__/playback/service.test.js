@@ -223,7 +223,7 @@ describe('position', () => {
 
   it('is saved in one small write, without changing Redux state', async () => {
     const state = player.store.getState();
-    const setValue = jest.spyOn(player.services.keyValueStorage, 'set');
+    const setValue = jest.spyOn(player.services.cursorStorage, 'set');
 
     await player.advanceTime(1);
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { hasTracks } from '../../src/lib/library/albumStatus';
 import { resolveAlbum } from '../../src/lib/library/overrides';
 import { MAX_NAME_LENGTH } from '../../src/lib/limits';
 import { getTableRows } from '../support/library';
+import { copyStorageFiles } from '../support/storage';
 import { createScanHarness, updateRecords } from './support/scanHarness';
 
 const RECORD_COUNT = 12;
@@ -86,17 +86,11 @@ it('gives the same library for any record order', () =>
           updateRow('albums', id, { manualScore: id }),
         );
       });
-      const { keyValueStorage } = harness.services;
 
       async function describeResult(order) {
-        const entries = keyValueStorage
-          .getAllKeys()
-          .map(key => [key, keyValueStorage.getString(key)]);
         const { describeAlbums } = await createScanHarness(
           order.map(index => finalRecords[index]),
-          {
-            keyValueStorage: createFakeKeyValueStorage(new Map(entries)),
-          },
+          copyStorageFiles(harness.services),
         );
         return describeAlbums();
       }
@@ -109,7 +103,7 @@ it('gives the same library for any record order', () =>
 it('writes nothing in a repeated scan, and no row when only the order differs', () =>
   assertProperty(inconsistentScansArbitrary, async scans => {
     const { services, scanRecords, getTables } = await createScanHarness([]);
-    const setSpy = jest.spyOn(services.keyValueStorage, 'set');
+    const setSpy = jest.spyOn(services.replicaStorages[0], 'set');
     for (const records of scans) {
       await scanRecords(records);
       const tables = getTables();

@@ -11,6 +11,7 @@ import { ServicesContext } from '../../src/hooks/useServices';
 import { createTestStore } from '../support/createTestStore';
 import { createAlbumRecords } from '../support/library';
 import { pressButton, renderApp } from '../support/renderApp';
+import { injectSaveFailures } from '../support/storage';
 
 async function renderLibrary() {
   const app = await createTestStore({ records: createAlbumRecords() });
@@ -38,18 +39,16 @@ it('reads artwork again on the next mount after a failure', async () => {
 });
 
 it('does not describe a note as saved until storage accepts it', async () => {
-  const { keyValueStorage } = await renderLibrary();
+  const services = await renderLibrary();
   await pressButton(/Tin Orchard/);
   await pressButton('Write about this album');
-  const setSpy = jest.spyOn(keyValueStorage, 'set').mockImplementation(() => {
-    throw new Error('storage is full');
-  });
+  const failures = injectSaveFailures(services);
 
   fireEvent.changeText(screen.getByLabelText('Note'), 'Cold');
   await act(async () => fireEvent(screen.getByLabelText('Note'), 'blur'));
   expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
 
-  setSpy.mockRestore();
+  failures.restoreMethods();
   await pressButton('Try again');
   expect(screen.getByText(/^Saved · /)).toBeOnTheScreen();
 });

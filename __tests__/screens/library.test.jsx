@@ -8,6 +8,7 @@ import {
 } from '../support/createTestStore';
 import { createAlbumRecords, findTrack } from '../support/library';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
+import { injectSaveFailures } from '../support/storage';
 
 const records = [
   ...createAlbumRecords(),
@@ -103,11 +104,7 @@ it('counts the result of a re-scan and can hide a missing album', async () => {
 it('shows a failed save until a retry stores the change', async () => {
   const app = await createTestStore({ records });
   await renderApp(app);
-  const setSpy = jest
-    .spyOn(app.services.keyValueStorage, 'set')
-    .mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+  const failures = injectSaveFailures(app.services);
 
   await act(() =>
     app.store.dispatch(
@@ -118,7 +115,7 @@ it('shows a failed save until a retry stores the change', async () => {
     screen.getByText('Your latest changes aren’t saved'),
   ).toBeOnTheScreen();
 
-  setSpy.mockRestore();
+  failures.restoreMethods();
   await pressButton('Try again');
   expect(screen.queryByText('Your latest changes aren’t saved')).toBeNull();
   screen.unmount();

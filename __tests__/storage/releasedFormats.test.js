@@ -1,18 +1,114 @@
+import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
+import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
+import { createAppStore } from '../../src/store/createAppStore';
+import { selectRemainingAttemptCount } from '../../src/store/lock/lockSlice';
+import { unlockWithPin } from '../../src/store/lock/thunks';
+import { startPlayback } from '../../src/store/playback/startPlayback';
+import { convertVersion1Copies } from '../../src/store/snapshots/dailySnapshots';
+import { findSalvage } from '../../src/store/storage/recovery';
+import { waitForHydration } from '../../src/store/storage/thunks';
 import version1Backup from '../backup/fixtures/version1.json';
-import { saveBackupText } from '../backup/support/operations';
+import {
+  restoreSnapshotAt,
+  saveBackupText,
+} from '../backup/support/operations';
+import { isLocked, PIN, restartApp } from '../lock/support/lockedStore';
 import { createTestServices, openStore } from '../support/createTestStore';
-import version1Entries from './fixtures/version1.json';
+import { injectFailures } from '../support/failures';
+import { findTrack, getTables } from '../support/library';
+import { collectKillPoints, editValue } from '../support/storage';
+import version1Keys from './fixtures/version1.json';
+import version1Device from './fixtures/version1Device.json';
 
-it('opens every field of the data stored in format version 1', async () => {
-  const services = createTestServices({
-    keyValueStorage: createFakeKeyValueStorage(
-      new Map(Object.entries(version1Entries)),
+const toMap = object => new Map(Object.entries(object));
+
+const createVersion1Services = ({ keys, privateFiles = {}, keychain = {} }) =>
+  createTestServices({
+    replicaStorages: [toMap(keys), new Map()].map(entries =>
+      createFakeKeyValueStorage(entries),
     ),
+    fileSystem: createFakeFileSystem(toMap(privateFiles)),
+    secureStorage: createFakeSecureStorage(toMap(keychain)),
+    records: [],
   });
 
-  const store = await openStore(services);
+describe('format 1', () => {
+  it('opens with every field', async () => {
+    const services = createVersion1Services({ keys: version1Keys });
+    await openStore(services);
 
-  const { tables } = JSON.parse(await saveBackupText({ store, services }));
-  expect(tables).toMatchObject(version1Backup.tables);
+    const store = await openStore(services);
+
+    const { tables } = JSON.parse(await saveBackupText({ store, services }));
+    expect(tables).toMatchObject(version1Backup.tables);
+  });
+
+  it('keeps its tables, PIN, attempts and current track after a kill at any write of the migration', async () => {
+    const services = createVersion1Services(version1Device);
+    let expectedTables;
+    const killPoints = await collectKillPoints(services, async () => {
+      expectedTables = getTables(await openStore(services));
+    });
+
+    for (const files of killPoints) {
+      const store = await restartApp({ ...services, ...files });
+      await store.dispatch(startPlayback());
+      expect(getTables(store)).toEqual(expectedTables);
+      expect(isLocked(store)).toBe(true);
+      expect(selectRemainingAttemptCount(store.getState())).toBe(4);
+      expect(store.getState().playback.trackId).toBe(
+        findTrack(store, 'Hallway').id,
+      );
+    }
+  });
+
+  it.each([
+    [0, 4],
+    [1, 3],
+  ])(
+    'restores Undo copy %i after an interrupted conversion',
+    async (index, expectedRating) => {
+      const services = createVersion1Services(version1Device);
+      injectFailures(
+        [[services.fileSystem, 'writePrivateFile']],
+        writeIndex => writeIndex === 1,
+      );
+      await expect(
+        (await openStore(services)).dispatch(convertVersion1Copies()),
+      ).rejects.toThrow();
+      const store = await restartApp(services);
+      await store.dispatch(convertVersion1Copies());
+      await store.dispatch(unlockWithPin(PIN));
+
+      await restoreSnapshotAt(store, { index });
+
+      expect(findTrack(store, 'Hallway').rating).toBe(expectedRating);
+    },
+  );
+
+  it.each(['preferences/', 'lock/'])(
+    'opens locked although %s is truncated',
+    async prefix => {
+      const services = createVersion1Services(version1Device);
+      editValue(services.replicaStorages[0], prefix, text => text.slice(0, 9));
+
+      const store = await restartApp(services);
+
+      expect(findTrack(store, 'Hallway').rating).toBe(5);
+      expect(isLocked(store)).toBe(true);
+    },
+  );
+
+  it('refuses a manifest with a misspelt table, and can still read its notes', async () => {
+    const services = createVersion1Services({ keys: version1Keys });
+    editValue(services.replicaStorages[0], 'manifest', text =>
+      text.replace('notes', 'notse'),
+    );
+    const { dispatch } = createAppStore(services);
+
+    await expect(dispatch(waitForHydration())).rejects.toThrow('can’t be read');
+
+    expect((await dispatch(findSalvage())).counts.noteCount).toBe(2);
+  });
 });

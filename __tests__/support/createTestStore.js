@@ -6,6 +6,7 @@ import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
 import { createFakeNetwork } from '../../dev/fakeNetwork';
 import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
 import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
+import { openStorageFiles } from '../../src/storage/keys';
 import { createAppStore } from '../../src/store/createAppStore';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { waitForHydration } from '../../src/store/storage/thunks';
@@ -45,7 +46,7 @@ export function createTestServices({
     clock: createFakeClock(),
     cloud: null,
     fileSystem: createFakeFileSystem(),
-    keyValueStorage: createFakeKeyValueStorage(),
+    ...openStorageFiles(() => createFakeKeyValueStorage()),
     mediaLibrary: createFakeMediaLibrary({ records, permission }),
     network: createFakeNetwork(),
     random: {

@@ -1,4 +1,5 @@
 import * as trackPlayer from 'react-native-track-player';
+import { openStorageFiles } from '../../src/storage/keys';
 import { createFakeAudioRoute } from '../fakeAudioRoute';
 import { createFakeKeyValueStorage } from '../fakeKeyValueStorage';
 import { createFakeNetwork } from '../fakeNetwork';
@@ -20,7 +21,10 @@ export function createBrowserServices({ storage, source, parameters }) {
     }),
     trackPlayer,
     audioRoute: createFakeAudioRoute(),
-    keyValueStorage: openKeyValueStorage('keyValueStorage'),
+    // Format 1 stored its one file under this name.
+    ...openStorageFiles(id =>
+      openKeyValueStorage(id === 'verso' ? 'keyValueStorage' : id),
+    ),
     secureStorage: createFakeSecureStorage(storage.openMap('secureStorage')),
     fileSystem: createBrowserFileSystem(storage.openMap('privateFiles')),
     cloud:

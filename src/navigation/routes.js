@@ -78,6 +78,11 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/SettingsScreen').SettingsScreen,
   },
   {
+    name: 'Snapshots',
+    isProtected: true,
+    getComponent: () => require('../screens/SnapshotsScreen').SnapshotsScreen,
+  },
+  {
     name: 'Account',
     isProtected: true,
     hidesTabBar: true,

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { describeCounts } from '../components/backup/CountComparison';
 import { OperationStatus } from '../components/backup/OperationStatus';
 import { useAccount } from '../components/backup/useAccount';
 import { useBackupActions } from '../components/backup/useBackupActions';
@@ -10,9 +11,12 @@ import { PageScrollView } from '../components/nav/PageScroll';
 import { Screen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
+import { Notice } from '../components/ui/Notice';
 import { Section } from '../components/ui/Section';
 import { signOut } from '../store/account/thunks';
 import { selectIsOperationRunning } from '../store/backup/backupSlice';
+import { recordError } from '../store/errorLog/errorLog';
+import { findSalvage } from '../store/storage/recovery';
 import { selectReadErrorCode } from '../store/storage/storageSlice';
 import { SignInForm } from './account/SignInForm';
 
@@ -21,6 +25,11 @@ const TEXTS_BY_CODE = {
     title: 'Your data can’t be read',
     message:
       'The copy on this device is damaged, but not erased. Restore a backup to carry on.',
+  },
+  lost: {
+    title: 'Your data is missing',
+    message:
+      'What Verso saved on this device is no longer there. Restore a backup to carry on.',
   },
   'newer-version': {
     title: 'Your data needs a newer Verso',
@@ -81,6 +90,33 @@ function CloudRecovery() {
   );
 }
 
+function SalvageOffer() {
+  const dispatch = useDispatch();
+  const [counts, setCounts] = useState(null);
+  useEffect(() => {
+    dispatch(findSalvage()).then(
+      salvage => setCounts(salvage?.counts ?? null),
+      error => dispatch(recordError('storage', error)),
+    );
+  }, [dispatch]);
+
+  return (
+    counts !== null && (
+      <>
+        <Notice
+          icon="file"
+          title="Some of it can still be read"
+          detail={describeCounts(counts)}
+        />
+        <OperationButton
+          name="restoreReadableRows"
+          label="Keep what can be read"
+        />
+      </>
+    )
+  );
+}
+
 /** Replaces the navigator while the stored data is unreadable. */
 export function RecoveryScreen() {
   const readErrorCode = useSelector(selectReadErrorCode);
@@ -98,6 +134,7 @@ export function RecoveryScreen() {
             label="Restore from file"
           />
           <CloudRecovery />
+          <SalvageOffer />
           <OperationButton
             name="resetUnreadableData"
             variant="plain"

@@ -1,8 +1,15 @@
-export const MANIFEST_KEY = 'manifest';
-export const ERROR_LOG_KEY = 'errorLog';
+/** Returns the MMKV services, given `openFile(id)`. */
+export const openStorageFiles = openFile => ({
+  replicaStorages: [openFile('verso'), openFile('replica')],
+  cursorStorage: openFile('cursor'),
+  keyValueStorage: openFile('auxiliary'),
+});
 
-const PAGE_KEY_PATTERN = /^\w+\/\d+\/[01]$/;
-const QUARANTINE_PREFIX = 'quarantine/';
+// In each of `replicaStorages`.
+
+export const MANIFEST_KEY = 'manifest';
+
+const PAGE_KEY_PATTERN = /^(\w+)\/(\d+)\/[01]$/;
 
 /** `slot` is '0' or '1': a page alternates between two keys. */
 export const getPageKey = (tableName, pageIndex, slot) =>
@@ -10,10 +17,25 @@ export const getPageKey = (tableName, pageIndex, slot) =>
 
 export const isPageKey = key => PAGE_KEY_PATTERN.test(key);
 
-export const getQuarantineKey = (key, time) =>
-  `${QUARANTINE_PREFIX}${time}/${key}`;
+/** Returns `{ tableName, pageIndex }`, or null for another key. */
+export function parsePageKey(key) {
+  const match = PAGE_KEY_PATTERN.exec(key);
+  return match && { tableName: match[1], pageIndex: Number(match[2]) };
+}
 
-export const isQuarantineKey = key => key.startsWith(QUARANTINE_PREFIX);
+/** Format 1 kept unreadable data under these keys. */
+export const isQuarantineKey = key => key.startsWith('quarantine/');
+
+/** A private file. */
+export const getQuarantineFileName = time => `quarantine_${time}.txt`;
+
+/** In `cursorStorage`. */
+export const CURSOR_KEY = 'playbackCursor';
+
+// In `keyValueStorage`.
+
+export const LAST_COMMIT_KEY = 'lastCommitNumber';
+export const ERROR_LOG_KEY = 'errorLog';
 
 /** In the keychain. */
 export const PIN_KEY = 'pin';

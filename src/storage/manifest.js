@@ -1,79 +1,47 @@
-import { isPageKey, MANIFEST_KEY } from './keys';
+import { bstr as computeAsciiChecksum } from 'crc-32';
+import { MANIFEST_KEY } from './keys';
+import { FORMAT_VERSION } from './migrations/migrations';
+import { isVersion1Manifest } from './migrations/version2';
+import { parseJsonObject, StorageReadError } from './StorageReadError';
 
-export const FORMAT_VERSION = 1;
-
-/** Stored data that must not be overwritten. `code` is 'corrupt' or 'newer-version'. */
-export class StorageReadError extends Error {
-  name = 'StorageReadError';
-
-  constructor(code, message) {
-    super(message);
-    this.code = code;
-  }
-}
-
-export function readJsonObject(keyValueStorage, key) {
-  let value;
-  try {
-    value = JSON.parse(keyValueStorage.getString(key));
-  } catch (error) {
-    throw new StorageReadError(
-      'corrupt',
-      `key ${key} is absent or not JSON: ${error.message}`,
-    );
-  }
-  if (typeof value !== 'object' || value === null) {
-    throw new StorageReadError(
-      'corrupt',
-      `key ${key} must hold an object or array, received ${value}`,
-    );
-  }
-  return value;
-}
-
-const isSlotString = slots =>
-  typeof slots === 'string' && /^[01]*$/.test(slots);
+const computeChecksum = manifest =>
+  computeAsciiChecksum(JSON.stringify(manifest));
 
 /**
- * Returns each table's active slots as a string with one character per page, or
- * null when nothing was ever stored.
+ * Returns `{ version, commitNumber, savedAt, slotsByTable }`, or null without a
+ * manifest. A table's slots are a string with one character per page.
  */
 export function readManifest(keyValueStorage) {
-  if (keyValueStorage.getString(MANIFEST_KEY) === undefined) {
-    if (keyValueStorage.getAllKeys().some(isPageKey)) {
-      throw new StorageReadError(
-        'corrupt',
-        'page keys exist without a manifest',
-      );
-    }
+  const text = keyValueStorage.getString(MANIFEST_KEY);
+  if (text === undefined) {
     return null;
   }
-  const { version, slotsByTable } = readJsonObject(
-    keyValueStorage,
-    MANIFEST_KEY,
-  );
+  const { checksum, ...manifest } = parseJsonObject(text, 'the manifest');
+  if (checksum === undefined && isVersion1Manifest(manifest)) {
+    return { ...manifest, commitNumber: 0, savedAt: null };
+  }
+  if (checksum !== computeChecksum(manifest)) {
+    throw new StorageReadError(
+      'corrupt',
+      `the manifest does not match its checksum ${checksum}`,
+    );
+  }
+  assertSupportedVersion(manifest.version);
+  return manifest;
+}
+
+export function assertSupportedVersion(version) {
   if (version > FORMAT_VERSION) {
     throw new StorageReadError(
       'newer-version',
-      `manifest version ${version} exceeds ${FORMAT_VERSION}`,
+      `the format version must be at most ${FORMAT_VERSION}, received ${version}`,
     );
   }
-  if (
-    version !== FORMAT_VERSION ||
-    !slotsByTable ||
-    !Object.values(slotsByTable).every(isSlotString)
-  ) {
-    throw new StorageReadError(
-      'corrupt',
-      'manifest has an invalid version or slotsByTable',
-    );
-  }
-  return slotsByTable;
 }
 
-export function writeManifest(keyValueStorage, slotsByTable) {
+export function writeManifest(keyValueStorage, manifest) {
   keyValueStorage.set(
     MANIFEST_KEY,
-    JSON.stringify({ version: FORMAT_VERSION, slotsByTable }),
+    JSON.stringify({ ...manifest, checksum: computeChecksum(manifest) }),
   );
 }

@@ -1,9 +1,10 @@
 // A page of rows is stored by column, as docs/data-format.md describes. The page of
 // a settings slice has no schema, and is stored as it is.
-import { ROW_FACTORIES } from '../lib/tables/schema';
+import { str as computeChecksum } from 'crc-32';
+import { ROW_FACTORIES, TABLE_DEFINITIONS } from '../lib/tables/schema';
 import { PAGE_SIZE } from '../lib/tables/table';
 import { memoizeByIdentity } from '../utils/collections';
-import { StorageReadError } from './manifest';
+import { StorageReadError } from './StorageReadError';
 
 /** A Map from each stored field to its default value. */
 const getColumnDefaults = memoizeByIdentity(
@@ -41,13 +42,20 @@ export function encodePage(tableName, page) {
   const members = [`"id":${JSON.stringify(values)}`];
   // Every column reuses this array: Hermes overwrites an element far faster than it adds one.
   values.length = rows.length;
+  const { checksumFields } = TABLE_DEFINITIONS[tableName];
+  let checksum;
   getColumnDefaults(createRow).forEach((defaultValue, field) => {
     if (!hasOnlyValue(rows, field, defaultValue)) {
-      members.push(
-        `"${field}":${JSON.stringify(copyColumn(rows, field, values))}`,
-      );
+      const columnJson = JSON.stringify(copyColumn(rows, field, values));
+      members.push(`"${field}":${columnJson}`);
+      if (checksumFields?.includes(field)) {
+        checksum = computeChecksum(columnJson, checksum);
+      }
     }
   });
+  if (checksum !== undefined) {
+    members.push(`"checksum":${checksum}`);
+  }
   return `{${members.join(',')}}`;
 }
 
@@ -93,7 +101,7 @@ export function decodePage(tableName, pageIndex, storedPage) {
   const rows = omitDeletedRows(page);
   const defaults = getColumnDefaults(createRow);
   Object.keys(storedPage).forEach(field => {
-    if (field === 'id') {
+    if (field === 'id' || field === 'checksum') {
       return;
     }
     const values = storedPage[field];

@@ -13,13 +13,17 @@ import { preferencesSlice } from './preferences/preferencesSlice';
 import { ratingImportSlice } from './ratingImport/ratingImportSlice';
 import { ratingsSlice } from './ratings/ratingsSlice';
 import { scanSlice } from './scan/scanSlice';
+import { snapshotsSlice } from './snapshots/snapshotsSlice';
+import { hydrateStore } from './storage/hydration';
 import { createPersistence } from './storage/persistence';
 import { storageSlice } from './storage/storageSlice';
+import { withRecoveredSettings } from './storage/storedTables';
 import { tablesSlice } from './tables/tablesSlice';
 
 const reducer = combineSlices(
   tablesSlice,
   storageSlice,
+  snapshotsSlice,
   preferencesSlice,
   scanSlice,
   ratingsSlice,
@@ -35,7 +39,7 @@ const reducer = combineSlices(
  * docs/services.md.
  */
 export function createAppStore(services) {
-  const persistence = createPersistence(services.keyValueStorage);
+  const persistence = createPersistence(services);
   const extraArgument = {
     ...services,
     persistence,
@@ -43,7 +47,7 @@ export function createAppStore(services) {
     getInstance: memoizeByIdentity(createInstance => createInstance(services)),
   };
   const store = configureStore({
-    reducer,
+    reducer: withRecoveredSettings(reducer),
     preloadedState: persistence.readInitialState(reducer),
     devTools: false,
     middleware: getDefaultMiddleware =>
@@ -56,6 +60,6 @@ export function createAppStore(services) {
   });
   store.dispatch(startAttemptStorage());
   store.subscribe(() => persistence.saveState(store));
-  extraArgument.hydration = persistence.hydrateStore(store);
+  Object.assign(extraArgument, store.dispatch(hydrateStore()));
   return store;
 }

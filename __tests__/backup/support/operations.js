@@ -1,12 +1,8 @@
-import {
-  selectBackupFailure,
-  selectUndoSnapshots,
-} from '../../../src/store/backup/backupSlice';
+import { selectBackupFailure } from '../../../src/store/backup/backupSlice';
 import { saveBackupFile } from '../../../src/store/backup/backupThunks';
-import {
-  restoreFromFile,
-  undoRestore,
-} from '../../../src/store/backup/restoreThunks';
+import { restoreFromFile } from '../../../src/store/backup/restoreThunks';
+import { restoreSnapshot } from '../../../src/store/backup/snapshotRestoreThunks';
+import { selectSnapshots } from '../../../src/store/snapshots/snapshotsSlice';
 
 const acceptConfirmation = async () => true;
 
@@ -29,10 +25,10 @@ export function restoreText(
   return store.dispatch(restoreFromFile({ confirmRestore }));
 }
 
-export function restoreSnapshot(
+export function restoreSnapshotAt(
   store,
   { index = 0, confirmRestore = acceptConfirmation } = {},
 ) {
-  const { fileName } = selectUndoSnapshots(store.getState())[index];
-  return store.dispatch(undoRestore({ fileName, confirmRestore }));
+  const { fileName } = selectSnapshots(store.getState())[index];
+  return store.dispatch(restoreSnapshot({ fileName, confirmRestore }));
 }

@@ -35,9 +35,3 @@ export async function restartApp(services) {
   await store.dispatch(checkStoredPin());
   return store;
 }
-
-export const readStoredText = ({ keyValueStorage }) =>
-  keyValueStorage
-    .getAllKeys()
-    .map(key => keyValueStorage.getString(key))
-    .join('\n');

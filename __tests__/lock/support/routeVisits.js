@@ -82,6 +82,7 @@ export const ROUTE_VISITS = {
     { steps: [enterQuery('song')], reveals: ['scores'] },
   ],
   Settings: [{}],
+  Snapshots: [{}],
   Account: [{}],
   ImportRatings: [{}],
   Licenses: [{}],

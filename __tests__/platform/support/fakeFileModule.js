@@ -13,6 +13,7 @@ export function installFileModule() {
   const directories = {
     RNFSCachesDirectoryPath: `${rootDirectory}/Caches`,
     RNFSDocumentDirectoryPath: `${rootDirectory}/Documents`,
+    RNFSLibraryDirectoryPath: `${rootDirectory}/Library`,
     RNFSTemporaryDirectoryPath: `${rootDirectory}/tmp`,
   };
   const deleteRoot = () =>
@@ -42,14 +43,18 @@ export function installFileModule() {
       }
       return bytes.toString('base64', position, position + length);
     },
+    copyFile: async (sourcePath, destinationPath) =>
+      fs.copyFileSync(sourcePath, destinationPath),
     async moveFile(sourcePath, destinationPath) {
       fs.copyFileSync(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL);
       fs.rmSync(sourcePath);
     },
     readDir: async directory =>
-      fs
-        .readdirSync(directory)
-        .map(name => ({ name, path: `${directory}/${name}` })),
+      fs.readdirSync(directory).map(name => ({
+        name,
+        path: `${directory}/${name}`,
+        size: fs.statSync(`${directory}/${name}`).size,
+      })),
     downloadFile() {},
     stopDownload() {},
     addListener() {},

@@ -6,7 +6,14 @@ import { OperationStatus } from './OperationStatus';
 import { useBackupActions } from './useBackupActions';
 
 /** A row that starts the operation `name` of `useBackupActions` and shows its status. */
-export function OperationRow({ name, title, detail, icon, children }) {
+export function OperationRow({
+  name,
+  argument,
+  title,
+  detail,
+  icon,
+  children,
+}) {
   const actions = useBackupActions();
   const runningName = useSelector(state => selectBackupOperation(state)?.name);
   return (
@@ -18,7 +25,7 @@ export function OperationRow({ name, title, detail, icon, children }) {
         title={title}
         detail={detail}
         trailing={<Icon name={icon} size={18} color="textSecondary" />}
-        onPress={() => actions[name]()}
+        onPress={() => actions[name](argument)}
       />
       <OperationStatus name={name}>{children}</OperationStatus>
     </>

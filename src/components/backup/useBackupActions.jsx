@@ -1,27 +1,35 @@
 import { useStore } from 'react-redux';
-import { selectUndoSnapshots } from '../../store/backup/backupSlice';
 import * as backupThunks from '../../store/backup/backupThunks';
 import * as restoreThunks from '../../store/backup/restoreThunks';
+import * as snapshotThunks from '../../store/backup/snapshotRestoreThunks';
 import { formatDateTime } from '../../utils/format';
 import { useRequestUnlock } from '../lock/useRequestUnlock';
 import { useOverlay } from '../overlay/OverlayContext';
-import { CountComparison, describeCounts } from './CountComparison';
+import { CountComparison } from './CountComparison';
 import { LastEditComparison } from './LastEditComparison';
 import { OverwriteBackupSheet } from './OverwriteBackupSheet';
 import { useFailureToast } from './useFailureToast';
 
 const BACKUP_TEXTS = {
   title: 'Restore this backup?',
-  datePrefix: 'It was made on',
+  describeSource: time => `It was made on ${formatDateTime(time)}.`,
   columnLabel: 'Backup',
   successMessage: 'Backup restored',
 };
 
 const SNAPSHOT_TEXTS = {
   title: 'Go back to this data?',
-  datePrefix: 'This is your data as it was on',
+  describeSource: time =>
+    `This is your data as it was on ${formatDateTime(time)}.`,
   columnLabel: 'Earlier',
   successMessage: 'Earlier data restored',
+};
+
+const SALVAGE_TEXTS = {
+  title: 'Carry on with what can be read?',
+  describeSource: () => 'Some of your data may be missing from it.',
+  columnLabel: 'Readable',
+  successMessage: 'Readable data restored',
 };
 
 function getConfirmationProps(
@@ -42,7 +50,7 @@ function getConfirmationProps(
       : 'It replaces everything you have in Verso now. A copy is kept, so you can undo this in Settings.';
   return {
     title: texts.title,
-    message: `${texts.datePrefix} ${formatDateTime(createdAt)}. ${consequence}`,
+    message: `${texts.describeSource(createdAt)} ${consequence}`,
     details: (
       <>
         <CountComparison columns={columns} />
@@ -58,7 +66,7 @@ export function useBackupActions() {
   const store = useStore();
   const showFailureToast = useFailureToast();
   const requestUnlock = useRequestUnlock();
-  const { dismissToast, openSheet, requestConfirmation, showMenu, showToast } =
+  const { dismissToast, openSheet, requestConfirmation, showToast } =
     useOverlay();
 
   async function runProtected(action) {
@@ -97,30 +105,11 @@ export function useBackupActions() {
   const restoreFromCloud = () =>
     runRestore(restoreThunks.restoreFromCloud, BACKUP_TEXTS);
 
-  function requestSnapshotFileName() {
-    const snapshots = selectUndoSnapshots(store.getState());
-    if (snapshots.length <= 1) {
-      return snapshots[0]?.fileName;
-    }
-    return showMenu({
-      title: 'Go back to which data?',
-      options: snapshots.map((snapshot, index) => ({
-        value: snapshot.fileName,
-        label:
-          index === 0 ? 'Before the last restore' : `${index + 1} restores ago`,
-        detail: `${formatDateTime(snapshot.createdAt)} · ${describeCounts(snapshot)}`,
-      })),
-    });
-  }
+  const restoreSnapshot = fileName =>
+    runRestore(snapshotThunks.restoreSnapshot, SNAPSHOT_TEXTS, { fileName });
 
-  async function undoRestore() {
-    dismissToast();
-    const fileName =
-      (await requestUnlock()) && (await requestSnapshotFileName());
-    if (fileName) {
-      await runRestore(restoreThunks.undoRestore, SNAPSHOT_TEXTS, { fileName });
-    }
-  }
+  const restoreReadableRows = () =>
+    runRestore(snapshotThunks.restoreReadableRows, SALVAGE_TEXTS);
 
   async function saveBackupFile() {
     if (await runProtected(backupThunks.saveBackupFile())) {
@@ -158,7 +147,8 @@ export function useBackupActions() {
     resetUnreadableData,
     restoreFromCloud,
     restoreFromFile,
+    restoreReadableRows,
+    restoreSnapshot,
     saveBackupFile,
-    undoRestore,
   };
 }

@@ -4,7 +4,9 @@ import {
   deletePrivateFile,
   deletePrivateFiles,
   findPrivateFile,
+  listPrivateFiles,
   replacePrivateFile,
+  setSystemBackupFile,
 } from './privateFiles';
 import { getByteCount, readBlocks } from './readBlocks';
 import { writeTextFile } from './textFiles';
@@ -27,6 +29,8 @@ export function createFileSystem() {
     saveFile,
     openPrivateFile,
     deletePrivateFile,
+    listPrivateFiles,
+    setSystemBackupFile,
 
     writePrivateFile: (name, chunks) =>
       replacePrivateFile(name, path => writeTextFile(path, chunks)),

@@ -13,3 +13,11 @@ export async function deletePath(path) {
     await RNFS.unlink(path);
   }
 }
+
+/** Resolves to the `{ name, byteCount }` of each entry, or to none when the directory is absent. */
+export async function listFiles(directoryPath) {
+  const entries = (await RNFS.exists(directoryPath))
+    ? await RNFS.readDir(directoryPath)
+    : [];
+  return entries.map(({ name, size }) => ({ name, byteCount: Number(size) }));
+}

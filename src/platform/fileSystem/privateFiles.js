@@ -7,7 +7,8 @@ import {
   createPrivateDirectory,
   getPrivateDirectoryPath,
 } from '../privateDirectory';
-import { deletePath } from './paths';
+import { deletePath, listFiles } from './paths';
+import { getSystemBackupPath, replaceSystemBackup } from './systemBackup';
 
 const getDirectoryPath = () => getPrivateDirectoryPath('files');
 
@@ -23,11 +24,29 @@ function getFilePaths(name) {
 /** Returns the path that holds the content of `name`, or null. */
 export async function findPrivateFile(name) {
   const { path, previousPath } = getFilePaths(name);
-  if (await RNFS.exists(path)) {
-    return path;
+  for (const candidatePath of [
+    path,
+    previousPath,
+    `${getSystemBackupPath()}/${name}`,
+  ]) {
+    if (await RNFS.exists(candidatePath)) {
+      return candidatePath;
+    }
   }
-  return (await RNFS.exists(previousPath)) ? previousPath : null;
+  return null;
 }
+
+/** On a new install, the system backup can hold the only copy of a file. */
+export async function listPrivateFiles() {
+  const files = [
+    ...(await listFiles(getSystemBackupPath())),
+    ...(await listFiles(getDirectoryPath())),
+  ];
+  return Array.from(new Map(files.map(file => [file.name, file])).values());
+}
+
+export const setSystemBackupFile = name =>
+  replaceSystemBackup(getFilePaths(name).path, name);
 
 /**
  * Calls `writeContent(partialPath)` and then replaces `name` with that file,
@@ -56,8 +75,10 @@ export async function deletePrivateFile(name) {
   await deletePath(partialPath);
   await deletePath(previousPath);
   await deletePath(path);
+  await deletePath(`${getSystemBackupPath()}/${name}`);
 }
 
-export function deletePrivateFiles() {
-  return deletePath(getDirectoryPath());
+export async function deletePrivateFiles() {
+  await deletePath(getSystemBackupPath());
+  await deletePath(getDirectoryPath());
 }

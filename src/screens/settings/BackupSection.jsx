@@ -8,8 +8,9 @@ import { useAccount } from '../../components/backup/useAccount';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { selectBackupRecord } from '../../store/backup/backupSlice';
+import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
 import { selectIsLocked } from '../../store/lock/lockSlice';
+import { selectUndoSnapshot } from '../../store/snapshots/snapshotsSlice';
 import { formatDateTime } from '../../utils/format';
 import { AutomaticBackupRow, LastBackupRow } from './BackupStatusRows';
 
@@ -17,7 +18,7 @@ export function BackupSection() {
   const navigation = useNavigation();
   const { account, isCloudConfigured } = useAccount();
   const isLocked = useSelector(selectIsLocked);
-  const [snapshot] = useSelector(selectBackupRecord).snapshots;
+  const snapshot = useSelector(selectUndoSnapshot);
   const openAccount = () => navigation.navigate('Account');
   const signedInDetail = isLocked ? 'Signed in' : account?.email;
 
@@ -53,10 +54,21 @@ export function BackupSection() {
         title="Restore from file"
         icon="refresh"
       />
+      <ListRow
+        title="Automatic copies"
+        detail="Go back to an earlier day"
+        hasChevron
+        onPress={() => navigation.navigate('Snapshots')}
+      />
       {snapshot && (
         <OperationRow
-          name="undoRestore"
-          title={snapshot.isRedo ? 'Redo restore' : 'Undo restore'}
+          name="restoreSnapshot"
+          argument={snapshot.fileName}
+          title={
+            snapshot.kind === SnapshotKind.REDO
+              ? 'Redo restore'
+              : 'Undo restore'
+          }
           detail={`Back to your data of ${formatDateTime(snapshot.createdAt)}`}
           icon="clock"
         />

@@ -40,8 +40,6 @@ export const backupSlice = createSlice({
       // The time of the oldest change that no backup file holds.
       firstChangeAt: null,
       reminderDismissedAt: null,
-      // `{ fileName, createdAt, ratingCount, noteCount, isRedo }`, newest first.
-      snapshots: [],
     },
   },
   reducers: {
@@ -114,7 +112,6 @@ export const backupSlice = createSlice({
     },
     backupAccessDiscarded(state) {
       state.account = null;
-      state.persisted.snapshots = [];
     },
   },
   extraReducers: builder =>
@@ -150,7 +147,6 @@ export const backupSlice = createSlice({
     selectIsOperationRunning: state => state.operation !== null,
     selectBackupFailure: state => state.failure,
     selectBackupRecord: state => state.persisted,
-    selectUndoSnapshots: state => state.persisted.snapshots,
     /** The time of the signed-in account's backup or of the last file, or null. */
     selectLastBackupAt: state =>
       Math.max(
@@ -188,6 +184,5 @@ export const {
   selectIsOperationRunning,
   selectBackupFailure,
   selectBackupRecord,
-  selectUndoSnapshots,
   selectLastBackupAt,
 } = backupSlice.selectors;

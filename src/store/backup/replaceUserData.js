@@ -1,15 +1,14 @@
-import { countUserData } from '../../lib/backup/countUserData';
 import { rethrowWithMessage, UserError } from '../../lib/errors';
+import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
+import {
+  pruneSnapshots,
+  runSnapshotTask,
+  saveSnapshot,
+} from '../snapshots/snapshotFiles';
 import { selectHasWriteError, selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { tablesReplaced } from '../tables/tablesSlice';
-import { selectBackupRecord, selectUndoSnapshots } from './backupSlice';
-import {
-  deleteSnapshotFile,
-  getUnusedFileName,
-  MAX_SNAPSHOT_COUNT,
-  writeSnapshotFile,
-} from './snapshotFiles';
+import { selectBackupRecord } from './backupSlice';
 
 const MAX_SNAPSHOT_ATTEMPT_COUNT = 5;
 
@@ -32,64 +31,46 @@ function commitTables({ dispatch, getState }, payload) {
   }
 }
 
-/**
- * Writes the current tables to `fileName`, again if they change meanwhile, and
- * calls `onWritten` synchronously with that check, so that no write comes between.
- */
-async function snapshotCurrentTables(context, fileName, onWritten) {
-  const { assertActive, fileSystem, getState, runStep } = context;
-  for (let attempt = 0; attempt < MAX_SNAPSHOT_ATTEMPT_COUNT; attempt++) {
-    const { tables } = getState();
-    await runStep('Keeping a copy for Undo', onProgress =>
-      writeSnapshotFile(fileSystem, { fileName, tables, onProgress }).catch(
+/** Resolves to false, with nothing replaced, when the tables changed while their snapshot was written. */
+async function attemptReplacement(context, { sourceSnapshot, ...payload }) {
+  const { assertActive, dispatch, getState, runStep } = context;
+  const { tables } = getState();
+  const kind =
+    sourceSnapshot?.kind === SnapshotKind.UNDO
+      ? SnapshotKind.REDO
+      : SnapshotKind.UNDO;
+  let unusedFileNames = [];
+  try {
+    await runStep('Keeping a copy for Undo', async onProgress => {
+      const fileName = await dispatch(saveSnapshot(kind, onProgress)).catch(
         rethrowWithMessage(
           `Verso couldn’t keep a copy of your current data for Undo. ${STORAGE_ADVICE}`,
         ),
-      ),
-    );
+      );
+      unusedFileNames = [fileName];
+    });
     assertActive();
-    if (getState().tables === tables) {
-      return onWritten(tables);
+    if (getState().tables !== tables) {
+      return false;
+    }
+    commitTables(context, payload);
+    unusedFileNames =
+      sourceSnapshot && sourceSnapshot.kind !== SnapshotKind.DAILY
+        ? [sourceSnapshot.fileName]
+        : [];
+    return true;
+  } finally {
+    await dispatch(pruneSnapshots(unusedFileNames));
+  }
+}
+
+async function replaceReadableData(context, replacement) {
+  for (let attempt = 0; attempt < MAX_SNAPSHOT_ATTEMPT_COUNT; attempt++) {
+    if (await attemptReplacement(context, replacement)) {
+      return;
     }
   }
   throw new UserError('Your data kept changing meanwhile. Please try again.');
-}
-
-async function replaceReadableData(
-  context,
-  { tables, backupChanges, sourceSnapshot },
-) {
-  const { clock, fileSystem, getState } = context;
-  const previousSnapshots = selectUndoSnapshots(getState());
-  const fileName = getUnusedFileName(previousSnapshots);
-  try {
-    await snapshotCurrentTables(context, fileName, currentTables => {
-      const { ratingCount, noteCount } = countUserData(currentTables);
-      const snapshots = [
-        {
-          fileName,
-          createdAt: clock.getTime(),
-          ratingCount,
-          noteCount,
-          isRedo: sourceSnapshot?.isRedo === false,
-        },
-        ...previousSnapshots.filter(snapshot => snapshot !== sourceSnapshot),
-      ].slice(0, MAX_SNAPSHOT_COUNT);
-      commitTables(context, {
-        tables,
-        backupChanges: { ...backupChanges, snapshots },
-      });
-    });
-  } finally {
-    const usedNames = selectUndoSnapshots(getState()).map(
-      snapshot => snapshot.fileName,
-    );
-    await Promise.all(
-      [fileName, ...previousSnapshots.map(snapshot => snapshot.fileName)]
-        .filter(name => !usedNames.includes(name))
-        .map(name => deleteSnapshotFile(fileSystem, name)),
-    );
-  }
 }
 
 // `replaceTables` quarantines the unreadable data, which a snapshot cannot hold.
@@ -119,6 +100,6 @@ export async function replaceUserData(context, replacement) {
     dispatch(prepareTables(replacement.tables)),
   );
   return selectIsHydrated(getState())
-    ? replaceReadableData(context, replacement)
+    ? dispatch(runSnapshotTask(() => replaceReadableData(context, replacement)))
     : replaceUnreadableData(context, replacement);
 }

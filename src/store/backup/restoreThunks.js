@@ -1,65 +1,16 @@
 import { createCloudClients } from '../../api/cloudClients';
-import { countUserData } from '../../lib/backup/countUserData';
-import { rethrowWithMessage, UserError } from '../../lib/errors';
+import { rethrowWithMessage } from '../../lib/errors';
 import { readText } from '../../lib/files/readFile';
-import { findLastEditTime } from '../../lib/library/findLastEditTime';
 import { assertFileSize } from '../../lib/limits';
 import { createEmptyTables } from '../../lib/tables/schema';
-import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
-import { selectAccount, selectUndoSnapshots } from './backupSlice';
+import { selectAccount } from './backupSlice';
 import { createSyncedStatus } from './cloudStatus';
 import { createOperationThunk } from './createOperationThunk';
+import { createRestoreThunk } from './createRestoreThunk';
 import { loadBackupFormat } from './loadBackupFormat';
 import { replaceUserData } from './replaceUserData';
-import { readSnapshotFile } from './snapshotFiles';
-
-const MISSING_SNAPSHOT_MESSAGE =
-  'The copy of your earlier data is no longer on this device.';
-
-/**
- * `loadSource(context, argument)` resolves to the `createdAt` and the replacement
- * for `replaceUserData`, or to null when the user cancels.
- *
- * The thunk awaits `argument.confirmRestore({ createdAt, counts, currentCounts,
- * lastEditAt, currentLastEditAt })`, where the current values are null for
- * unreadable data. It resolves to `{ isScanned }`,
- * or to null when nothing was restored.
- */
-const createRestoreThunk = (name, loadSource) =>
-  createOperationThunk(
-    { name, failureTitle: 'Couldn’t restore' },
-    async (context, argument) => {
-      const { assertActive, dispatch, getState, reportProgress } = context;
-      const source = await loadSource(context, argument);
-      const isConfirmed =
-        source !== null &&
-        (await argument.confirmRestore({
-          createdAt: source.createdAt,
-          counts: countUserData(source.tables),
-          currentCounts: selectIsHydrated(getState())
-            ? countUserData(getState().tables)
-            : null,
-          lastEditAt: findLastEditTime(source.tables),
-          currentLastEditAt: selectIsHydrated(getState())
-            ? findLastEditTime(getState().tables)
-            : null,
-        }));
-      if (!isConfirmed) {
-        return null;
-      }
-      assertActive();
-      assertUnlocked(getState());
-      await replaceUserData(context, source);
-
-      reportProgress('Matching the music on this device', 1);
-      return dispatch(scanLibrary()).then(
-        () => ({ isScanned: true }),
-        () => ({ isScanned: false }),
-      );
-    },
-  );
 
 const deserializeText = ({ runTask }, text) =>
   runTask('Checking backup', loadBackupFormat().deserializeBackup(text));
@@ -109,31 +60,6 @@ export const restoreFromCloud = createRestoreThunk(
           }),
         },
       },
-    };
-  },
-);
-
-/** Restores the snapshot `argument.fileName`. The data that it replaces becomes a snapshot in turn. */
-export const undoRestore = createRestoreThunk(
-  'undoRestore',
-  async ({ fileSystem, getState, runStep }, { fileName }) => {
-    const sourceSnapshot = selectUndoSnapshots(getState()).find(
-      snapshot => snapshot.fileName === fileName,
-    );
-    if (sourceSnapshot === undefined) {
-      throw new UserError(MISSING_SNAPSHOT_MESSAGE);
-    }
-    const { createdAt } = sourceSnapshot;
-    const tables = await runStep('Reading your earlier data', () =>
-      readSnapshotFile(fileSystem, fileName).catch(
-        rethrowWithMessage(MISSING_SNAPSHOT_MESSAGE),
-      ),
-    );
-    return {
-      createdAt,
-      tables,
-      sourceSnapshot,
-      backupChanges: { firstChangeAt: createdAt },
     };
   },
 );

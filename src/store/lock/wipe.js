@@ -8,6 +8,7 @@ import { createEmptyTables } from '../../lib/tables/schema';
 import { runInSlices, scaleProgress } from '../../utils/tasks';
 import { discardBackupAccess } from '../backup/discardBackupAccess';
 import { clearErrorLog } from '../errorLog/errorLog';
+import { refreshSnapshots, runSnapshotTask } from '../snapshots/snapshotFiles';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { cleanUpDisabledLock, flushState } from './storedPin';
@@ -39,6 +40,14 @@ async function computeWipedTables(dispatch, getState, onProgress) {
     : computeWipedTables(dispatch, getState, onProgress);
 }
 
+const replaceWithWipedTables = onProgress => async (dispatch, getState) => {
+  await dispatch(discardBackupAccess());
+  await dispatch(refreshSnapshots());
+  dispatch(clearErrorLog());
+  const tables = await computeWipedTables(dispatch, getState, onProgress);
+  await dispatch(replaceTables({ tables, isWipe: true }));
+};
+
 /**
  * Erases the protected data and removes the PIN. The order of the steps keeps
  * the data either locked or erased, wherever a failure or crash interrupts them.
@@ -47,10 +56,9 @@ export const wipeProtectedData =
   onProgress =>
   async (dispatch, getState, { hydration }) => {
     await hydration;
-    await dispatch(discardBackupAccess());
-    dispatch(clearErrorLog());
-    const tables = await computeWipedTables(dispatch, getState, onProgress);
-    await dispatch(replaceTables({ tables, isWipe: true }));
+    await dispatch(
+      runSnapshotTask(() => dispatch(replaceWithWipedTables(onProgress))),
+    );
     if (!dispatch(flushState())) {
       throw new UserError(
         'Erasing isn’t finished. Free up some space on this device.',

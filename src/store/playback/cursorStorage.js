@@ -1,12 +1,12 @@
-// The cursor changes every second, so it has a small key of its own, outside the
+// The cursor changes every second, so it has a small file of its own, outside the
 // tables and the queue. It is valid only for the queue revision that it names.
-const CURSOR_KEY = 'playbackCursor';
+import { CURSOR_KEY } from '../../storage/keys';
 
 /** Returns the stored slice fields with `positionSec`, or null. */
-export function readCursor(keyValueStorage, playback) {
+export function readCursor(cursorStorage, playback) {
   try {
     const { queueRevision, ...cursor } = JSON.parse(
-      keyValueStorage.getString(CURSOR_KEY),
+      cursorStorage.getString(CURSOR_KEY),
     );
     return queueRevision === playback.persisted.queueRevision ? cursor : null;
   } catch {
@@ -26,19 +26,19 @@ function serializeCursor(playback, positionSec) {
   });
 }
 
-export function writeCursor(keyValueStorage, playback, positionSec) {
+export function writeCursor(cursorStorage, playback, positionSec) {
   const text =
     playback.trackId === null
       ? undefined
       : serializeCursor(playback, positionSec);
   try {
-    if (text === keyValueStorage.getString(CURSOR_KEY)) {
+    if (text === cursorStorage.getString(CURSOR_KEY)) {
       return;
     }
     if (text === undefined) {
-      keyValueStorage.delete(CURSOR_KEY);
+      cursorStorage.delete(CURSOR_KEY);
     } else {
-      keyValueStorage.set(CURSOR_KEY, text);
+      cursorStorage.set(CURSOR_KEY, text);
     }
   } catch {
     // The next progress tick writes it again.

@@ -37,11 +37,11 @@ const checkFiles = (action, previousState) => (dispatch, getState) => {
 };
 
 const startSession = session => (dispatch, getState, services) => {
-  const { audioRoute, clock, keyValueStorage, mediaLibrary, trackPlayer } =
+  const { audioRoute, clock, cursorStorage, mediaLibrary, trackPlayer } =
     services;
   const { progressStore } = session;
 
-  const storedCursor = readCursor(keyValueStorage, getState().playback);
+  const storedCursor = readCursor(cursorStorage, getState().playback);
   if (storedCursor !== null) {
     const { positionSec, ...cursor } = storedCursor;
     progressStore.updateProgress({ positionSec });
@@ -59,7 +59,7 @@ const startSession = session => (dispatch, getState, services) => {
   function saveCursor() {
     if (selectIsHydrated(getState())) {
       const { positionSec } = progressStore.getProgress();
-      writeCursor(keyValueStorage, getState().playback, positionSec);
+      writeCursor(cursorStorage, getState().playback, positionSec);
     }
   }
 

@@ -40,6 +40,7 @@ export const rateTrack = createWriteThunk(
       { trackId, rating, isStep, at },
       state.ratings.lastChange,
     ),
+  { isAppendOnly: true },
 );
 
 /** Leaves no event of the rating. It does nothing once the track is rated again. */

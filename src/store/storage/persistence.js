@@ -1,90 +1,51 @@
-import { TABLE_NAMES } from '../../lib/tables/schema';
-import { createPageStorage } from '../../storage/pageStorage';
-import { isShallowEqual, memoizeByIdentity } from '../../utils/collections';
-import {
-  runInSlices,
-  runToCompletion,
-  yieldToEventLoop,
-} from '../../utils/tasks';
+import { migrateKeys } from '../../storage/migrations/migrations';
+import { readSettings, readTable } from '../../storage/readContents';
+import { openReplicaSet } from '../../storage/replicaSet';
+import { isShallowEqual } from '../../utils/collections';
+import { runToCompletion } from '../../utils/tasks';
+import { logError } from '../errorLog/errorLog';
 import { tablesLoaded } from '../tables/tablesSlice';
 import {
-  hydrationFailed,
-  hydrationFinished,
   selectHasWriteError,
-  selectIsHydrated,
-  selectReadErrorCode,
+  selectIsWritable,
   writeErrorChanged,
 } from './storageSlice';
+import {
+  applySettings,
+  getPersistedSliceNames,
+  selectStoredTables,
+} from './storedTables';
 
-const FIRST_PAINT_TABLE_NAMES = ['artists', 'albums', 'scoringConfig'];
-const DEFERRED_TABLE_NAMES = TABLE_NAMES.filter(
-  name => !FIRST_PAINT_TABLE_NAMES.includes(name),
-);
+export const FIRST_PAINT_TABLE_NAMES = ['artists', 'albums', 'scoringConfig'];
 
-// The `persisted` field of any slice is stored as a table of one page.
-const getPersistedSliceNames = state =>
-  Object.keys(state).filter(name => 'persisted' in state[name]);
-const createSinglePageTable = memoizeByIdentity(page => [page]);
-
-function selectStoredTables(state) {
-  const tables = selectIsHydrated(state) ? { ...state.tables } : {};
-  getPersistedSliceNames(state).forEach(name => {
-    tables[name] = createSinglePageTable(state[name].persisted);
-  });
-  return tables;
-}
-
-function createFailureAction(error) {
-  console.warn(error);
-  return hydrationFailed(error.code ?? 'corrupt');
-}
-
-/** Moves Redux state to and from `keyValueStorage`. */
-export function createPersistence(keyValueStorage) {
-  const pageStorage = createPageStorage(keyValueStorage);
+/** Moves Redux state to and from the replicas. */
+export function createPersistence(services) {
+  const logSaveError = error => logError(services, 'save', error);
+  const replicaSet = openReplicaSet(services, logSaveError);
   let attemptedTables = {};
+  let initialReader = null;
 
-  /** Returns the initial state of `reducer` with all that the first screen needs. */
+  /** Returns the initial state of `reducer`, with all that the first screen needs if it is readable. */
   function readInitialState(reducer) {
-    const state = { ...reducer(undefined, tablesLoaded({ tables: {} })) };
-    const readPages = name => runToCompletion(pageStorage.readTable(name));
+    const state = reducer(undefined, tablesLoaded({ tables: {} }));
+    const [reader] = replicaSet.readers;
+    if (reader === undefined) {
+      return state;
+    }
     try {
-      pageStorage.loadManifest();
-      getPersistedSliceNames(state).forEach(name => {
-        state[name] = {
-          ...state[name],
-          persisted: { ...state[name].persisted, ...readPages(name)[0] },
-        };
-      });
-      const entries = FIRST_PAINT_TABLE_NAMES.map(name => [
-        name,
-        readPages(name),
-      ]);
+      migrateKeys(services, reader.version);
+      const settings = readSettings(reader, getPersistedSliceNames(state));
       const tables = Object.fromEntries(
-        entries.filter(([, pages]) => pages.length > 0),
+        FIRST_PAINT_TABLE_NAMES.map(name => [
+          name,
+          runToCompletion(readTable(reader, name)),
+        ]),
       );
-      return reducer(state, tablesLoaded({ tables }));
+      initialReader = reader;
+      return reducer(applySettings(state, settings), tablesLoaded({ tables }));
     } catch (error) {
-      return reducer(state, createFailureAction(error));
-    }
-  }
-
-  async function hydrateStore({ dispatch, getState }) {
-    if (selectReadErrorCode(getState()) !== null) {
-      return;
-    }
-    try {
-      await yieldToEventLoop();
-      for (const name of DEFERRED_TABLE_NAMES) {
-        dispatch(
-          tablesLoaded({
-            tables: { [name]: await runInSlices(pageStorage.readTable(name)) },
-          }),
-        );
-      }
-      dispatch(hydrationFinished());
-    } catch (error) {
-      dispatch(createFailureAction(error));
+      logError(services, 'storage', error);
+      return state;
     }
   }
 
@@ -93,7 +54,7 @@ export function createPersistence(keyValueStorage) {
     const state = getState();
     const tables = selectStoredTables(state);
     if (
-      selectReadErrorCode(state) !== null ||
+      !selectIsWritable(state) ||
       (!isRetry && isShallowEqual(tables, attemptedTables))
     ) {
       return;
@@ -101,14 +62,21 @@ export function createPersistence(keyValueStorage) {
     attemptedTables = tables;
     let hasWriteError = false;
     try {
-      pageStorage.commitTables(tables);
-    } catch {
+      replicaSet.commitTables(tables, services.clock.getTime());
+    } catch (error) {
       hasWriteError = true;
+      logSaveError(error);
     }
     if (hasWriteError !== selectHasWriteError(state)) {
       dispatch(writeErrorChanged(hasWriteError));
     }
   }
 
-  return { pageStorage, readInitialState, hydrateStore, saveState };
+  return {
+    replicaSet,
+    /** The reader that the initial state came from, or null. */
+    getInitialReader: () => initialReader,
+    readInitialState,
+    saveState,
+  };
 }

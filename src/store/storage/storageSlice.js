@@ -2,19 +2,41 @@ import { createSlice } from '@reduxjs/toolkit';
 import { UserError } from '../../lib/errors';
 import { tablesReplaced } from '../tables/tablesSlice';
 
+function finishHydration(state) {
+  state.isWritable = true;
+  state.isHydrated = true;
+  state.isRecovering = false;
+}
+
 export const storageSlice = createSlice({
   name: 'storage',
   initialState: {
+    // Tracks and the last page of each other table are loaded, and changes are saved.
+    isWritable: false,
     isHydrated: false,
+    isRecovering: false,
     readErrorCode: null,
     hasWriteError: false,
     tablesGeneration: 0,
+    persisted: {
+      // The time of the copy that a recovery opened, until the user dismisses the notice.
+      recoveredTime: null,
+    },
   },
   reducers: {
-    hydrationFinished(state) {
-      state.isHydrated = true;
+    writesEnabled(state) {
+      state.isWritable = true;
+    },
+    hydrationFinished: finishHydration,
+    recoveryStarted(state) {
+      state.isWritable = false;
+      state.isRecovering = true;
+    },
+    recoveryNoticeDismissed(state) {
+      state.persisted.recoveredTime = null;
     },
     hydrationFailed(state, { payload: code }) {
+      state.isRecovering = false;
       state.readErrorCode = code;
     },
     writeErrorChanged(state, { payload: hasWriteError }) {
@@ -22,13 +44,17 @@ export const storageSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(tablesReplaced, state => {
-      state.isHydrated = true;
+    builder.addCase(tablesReplaced, (state, { payload }) => {
+      finishHydration(state);
+      state.persisted.recoveredTime = payload.recoveredTime ?? null;
       state.readErrorCode = null;
       state.tablesGeneration += 1;
     }),
   selectors: {
+    selectIsWritable: state => state.isWritable,
     selectIsHydrated: state => state.isHydrated,
+    selectIsRecovering: state => state.isRecovering,
+    selectRecoveredTime: state => state.persisted.recoveredTime,
     selectReadErrorCode: state => state.readErrorCode,
     selectHasWriteError: state => state.hasWriteError,
     /** Increments whenever row ids lose their meaning. */
@@ -36,11 +62,20 @@ export const storageSlice = createSlice({
   },
 });
 
-export const { hydrationFinished, hydrationFailed, writeErrorChanged } =
-  storageSlice.actions;
+export const {
+  hydrationFinished,
+  hydrationFailed,
+  recoveryNoticeDismissed,
+  recoveryStarted,
+  writeErrorChanged,
+  writesEnabled,
+} = storageSlice.actions;
 
 export const {
+  selectIsWritable,
   selectIsHydrated,
+  selectIsRecovering,
+  selectRecoveredTime,
   selectReadErrorCode,
   selectHasWriteError,
   selectTablesGeneration,

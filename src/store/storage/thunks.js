@@ -1,4 +1,5 @@
 import { UserError } from '../../lib/errors';
+import { quarantineReplicas } from '../../storage/quarantine';
 import { tablesReplaced } from '../tables/tablesSlice';
 import { selectIsHydrated, selectReadErrorCode } from './storageSlice';
 
@@ -21,18 +22,17 @@ export const retrySave =
 export const prepareTables =
   tables =>
   (_dispatch, _getState, { persistence }) =>
-    persistence.pageStorage.prepareCommit(tables);
+    persistence.replicaSet.prepareCommit(tables);
 
 /**
  * Replaces all tables atomically. `payload.tables` must have its derived fields;
  * other fields of `payload` reach the slices. Unreadable data is quarantined first.
  */
 export const replaceTables =
-  payload =>
-  async (dispatch, getState, { clock, hydration, persistence }) => {
-    await hydration;
-    if (selectReadErrorCode(getState()) !== null) {
-      persistence.pageStorage.quarantineData(clock.getTime());
+  payload => async (dispatch, getState, services) => {
+    await services.hydration;
+    if (selectReadErrorCode(getState()) !== null && !payload.isWipe) {
+      await quarantineReplicas(services);
     }
     dispatch(tablesReplaced(payload));
   };
@@ -41,4 +41,4 @@ export const replaceTables =
 export const purgeStorage =
   () =>
   (_dispatch, _getState, { persistence }) =>
-    persistence.pageStorage.purgeInactiveData();
+    persistence.replicaSet.purgeInactiveData();

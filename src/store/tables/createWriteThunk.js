@@ -6,6 +6,7 @@ import { assertUnlocked } from '../lock/guards';
 import {
   assertTablesGeneration,
   selectIsHydrated,
+  selectIsWritable,
   selectTablesGeneration,
 } from '../storage/storageSlice';
 import { prepareTables, waitForHydration } from '../storage/thunks';
@@ -31,15 +32,22 @@ function commitTransaction(
  * updates derived fields and commits all of it as one action. The thunk resolves
  * to the result of `applyChanges`; if that throws, nothing changes. After
  * hydration the write is synchronous.
+ *
+ * With `isAppendOnly` it runs before history has loaded: it may read only artists,
+ * albums and tracks, and append to the other tables.
  */
 export function createWriteThunk(
   cause,
   applyChanges,
-  { isProtected = false } = {},
+  { isProtected = false, isAppendOnly = false } = {},
 ) {
+  const selectIsReady = isAppendOnly ? selectIsWritable : selectIsHydrated;
   return argument =>
-    async (dispatch, getState, { clock }) => {
-      if (!selectIsHydrated(getState())) {
+    async (dispatch, getState, { clock, partialHydration }) => {
+      if (!selectIsWritable(getState())) {
+        await partialHydration;
+      }
+      if (!selectIsReady(getState())) {
         await dispatch(waitForHydration());
       }
       const state = getState();

@@ -48,6 +48,7 @@ export const albums = {
     'missingTrackCount',
     'trackIds',
   ],
+  checksumFields: ['manualScore'],
   references: [
     { field: 'artistId', targetName: 'artists' },
     { field: 'overrideArtistId', targetName: 'artists' },

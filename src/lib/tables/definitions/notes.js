@@ -8,6 +8,7 @@ export const notes = {
     createdAt: 0,
     updatedAt: 0,
   }),
+  checksumFields: ['trackId', 'albumId', 'body'],
   references: [
     { field: 'trackId', targetName: 'tracks', onMerge: 'move' },
     { field: 'albumId', targetName: 'albums', onMerge: 'move' },

@@ -52,6 +52,7 @@ export const tracks = {
     sortKey: '',
   }),
   derivedFields: ['sortKey'],
+  checksumFields: ['rating'],
   references: [
     { field: 'albumId', targetName: 'albums' },
     { field: 'artistId', targetName: 'artists' },

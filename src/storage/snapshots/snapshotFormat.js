@@ -1,0 +1,108 @@
+// A snapshot is a text file with one line for its header and one for each page:
+// `<CRC-32 of the rest of the line> <name>/<page index> <JSON>`.
+import { str as computeChecksum } from 'crc-32';
+import { countUserData } from '../../lib/backup/countUserData';
+import { readTextBlocks } from '../../lib/files/readFile';
+import { mapValues } from '../../utils/collections';
+import { runInSlices, yieldToEventLoop } from '../../utils/tasks';
+import { parsePage } from '../commitReader';
+import { assertSupportedVersion } from '../manifest';
+import { FORMAT_VERSION } from '../migrations/migrations';
+import { encodePage } from '../pageEncoding';
+import { parseJsonObject, StorageReadError } from '../StorageReadError';
+import { formatSnapshotName } from './snapshotNames';
+
+const HEADER_LABEL = 'header';
+const LINE_START_PATTERN = /^(\S+) (\S+) /;
+
+function formatLine(label, json) {
+  const content = `${label} ${json}`;
+  return `${computeChecksum(content)} ${content}\n`;
+}
+
+function* formatLines(header, storedTables) {
+  const pageCounts = mapValues(storedTables, pages => pages.length);
+  const totalCount = Object.values(pageCounts).reduce(
+    (sum, pageCount) => sum + pageCount,
+    0,
+  );
+  const lines = [
+    formatLine(HEADER_LABEL, JSON.stringify({ ...header, pageCounts })),
+  ];
+  for (const [name, pages] of Object.entries(storedTables)) {
+    for (let index = 0; index < pages.length; index++) {
+      yield lines.length / totalCount;
+      lines.push(
+        formatLine(`${name}/${index}`, encodePage(name, pages[index])),
+      );
+    }
+  }
+  return lines;
+}
+
+/** Resolves to the name of the new file. Unlike a backup, no content can be refused. */
+export async function writeSnapshot(
+  fileSystem,
+  { kind, commitNumber, createdAt, storedTables, onProgress },
+) {
+  const header = { version: FORMAT_VERSION, commitNumber, savedAt: createdAt };
+  const fileName = formatSnapshotName({
+    ...countUserData(storedTables),
+    kind,
+    commitNumber,
+    createdAt,
+  });
+  await yieldToEventLoop();
+  const lines = await runInSlices(
+    formatLines(header, storedTables),
+    onProgress,
+  );
+  await fileSystem.writePrivateFile(fileName, lines);
+  return fileName;
+}
+
+/** Resolves to a Map from label to line, of as much of `file` as can be read. */
+async function readLines(file) {
+  const linesByLabel = new Map();
+  let partialLine = '';
+  await readTextBlocks(file, text => {
+    const lines = (partialLine + text).split('\n');
+    partialLine = lines.pop();
+    lines.forEach(line =>
+      linesByLabel.set(LINE_START_PATTERN.exec(line)?.[2], line),
+    );
+  }).catch(() => {
+    // The lines after a read error are absent, and so count as damaged.
+  });
+  return linesByLabel;
+}
+
+/** Resolves to a reader, as commitReader.js describes it. Rejects when the header is damaged. */
+export async function openSnapshot(fileSystem, fileName) {
+  const file = await fileSystem.openPrivateFile(fileName);
+  const linesByLabel = file === null ? new Map() : await readLines(file);
+
+  function readJson(label) {
+    const line = linesByLabel.get(label) ?? '';
+    const json = line.replace(LINE_START_PATTERN, '');
+    if (formatLine(label, json) !== `${line}\n`) {
+      throw new StorageReadError(
+        'corrupt',
+        `line ${label} of ${fileName} is absent or fails its checksum`,
+      );
+    }
+    return json;
+  }
+
+  const { pageCounts, ...header } = parseJsonObject(
+    readJson(HEADER_LABEL),
+    `the header of ${fileName}`,
+  );
+  assertSupportedVersion(header.version);
+  return {
+    ...header,
+    getPageCount: name => pageCounts[name] ?? 0,
+    readPage: (name, index) =>
+      parsePage(readJson(`${name}/${index}`), header.version, name, index),
+  };
+}

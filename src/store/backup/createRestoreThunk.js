@@ -1,0 +1,50 @@
+import { countUserData } from '../../lib/backup/countUserData';
+import { findLastEditTime } from '../../lib/library/findLastEditTime';
+import { assertUnlocked } from '../lock/guards';
+import { scanLibrary } from '../scan/thunks';
+import { selectIsHydrated } from '../storage/storageSlice';
+import { createOperationThunk } from './createOperationThunk';
+import { replaceUserData } from './replaceUserData';
+
+/**
+ * `loadSource(context, argument)` resolves to the `createdAt` and the replacement
+ * for `replaceUserData`, or to null when the user cancels.
+ *
+ * The thunk awaits `argument.confirmRestore({ createdAt, counts, currentCounts,
+ * lastEditAt, currentLastEditAt })`, where the current values are null for
+ * unreadable data. It resolves to `{ isScanned }`,
+ * or to null when nothing was restored.
+ */
+export const createRestoreThunk = (name, loadSource) =>
+  createOperationThunk(
+    { name, failureTitle: 'Couldn’t restore' },
+    async (context, argument) => {
+      const { assertActive, dispatch, getState, reportProgress } = context;
+      const source = await loadSource(context, argument);
+      const isConfirmed =
+        source !== null &&
+        (await argument.confirmRestore({
+          createdAt: source.createdAt,
+          counts: countUserData(source.tables),
+          currentCounts: selectIsHydrated(getState())
+            ? countUserData(getState().tables)
+            : null,
+          lastEditAt: findLastEditTime(source.tables),
+          currentLastEditAt: selectIsHydrated(getState())
+            ? findLastEditTime(getState().tables)
+            : null,
+        }));
+      if (!isConfirmed) {
+        return null;
+      }
+      assertActive();
+      assertUnlocked(getState());
+      await replaceUserData(context, source);
+
+      reportProgress('Matching the music on this device', 1);
+      return dispatch(scanLibrary()).then(
+        () => ({ isScanned: true }),
+        () => ({ isScanned: false }),
+      );
+    },
+  );
