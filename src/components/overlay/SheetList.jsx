@@ -16,6 +16,8 @@ function VirtualizedList(listProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom + sizes.gutter }}
       renderScrollComponent={renderScrollComponent}
+      // Renders an item again when only its index changes.
+      extraData={listProps.data}
       {...listProps}
     />
   );
