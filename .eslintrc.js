@@ -112,6 +112,12 @@ module.exports = {
         message:
           'Removing a view before its layout animation starts aborts the process on Android. Animate a shared value.',
       },
+      {
+        selector:
+          "MemberExpression[property.name='formState'], MemberExpression[object.name='form'][property.name='watch']",
+        message:
+          "React Compiler caches reads from useForm's stable object. Use useFormState or useWatch.",
+      },
     ],
   },
   overrides: [

@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import '../../dev/renderCounter';
+
+// No idle period occurs unless a test implements this.
+global.requestIdleCallback = jest.fn();
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),

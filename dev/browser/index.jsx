@@ -1,3 +1,4 @@
+import '../renderCounter';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';

@@ -9,7 +9,6 @@ import { PlayerOverlay } from '../overlays/PlayerOverlay';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { selectHasAlbums } from '../store/library/listSelectors';
-import { preloadIndexes } from '../store/library/thunks';
 import { selectIsPlayerOpen } from '../store/playback/selectors';
 import { selectPermissionStatus } from '../store/scan/scanSlice';
 import { refreshPermission, startLibrarySync } from '../store/scan/thunks';
@@ -17,6 +16,7 @@ import { selectReadErrorCode } from '../store/storage/storageSlice';
 import { retrySave } from '../store/storage/thunks';
 import { NavigatorTabBar } from './NavigatorTabBar';
 import { RootNavigator } from './RootNavigator';
+import { usePreloading } from './usePreloading';
 import { useResetOnReplace } from './useResetOnReplace';
 
 /** Chooses between recovery, onboarding and the app, and runs the app-wide effects. */
@@ -26,15 +26,13 @@ export function AppShell() {
   const hasAlbums = useSelector(selectHasAlbums);
   const permissionStatus = useSelector(selectPermissionStatus);
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
-  const tabEmitterRef = useRef(null);
+  const tabControllerRef = useRef(null);
+  const isPlayerPreloaded = usePreloading(tabControllerRef);
 
   useAutomaticBackup();
   useLockLifecycle();
   useResetOnReplace();
   useEffect(() => dispatch(startLibrarySync()), [dispatch]);
-  useEffect(() => {
-    dispatch(preloadIndexes());
-  }, [dispatch]);
   useAppStateChange(isActive => {
     dispatch(retrySave());
     if (isActive) {
@@ -54,10 +52,10 @@ export function AppShell() {
   return (
     <>
       <InertView isInert={isPlayerOpen} style={styles.screens}>
-        <RootNavigator tabEmitterRef={tabEmitterRef} />
-        <NavigatorTabBar tabEmitterRef={tabEmitterRef} />
+        <RootNavigator tabControllerRef={tabControllerRef} />
+        <NavigatorTabBar tabControllerRef={tabControllerRef} />
       </InertView>
-      <PlayerOverlay />
+      <PlayerOverlay isPreloaded={isPlayerPreloaded} />
     </>
   );
 }

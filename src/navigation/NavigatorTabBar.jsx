@@ -5,7 +5,7 @@ import { TabBarFade } from '../components/nav/TabBarFade';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 /** Connects the tab bar to the navigator, from outside it. */
-export function NavigatorTabBar({ tabEmitterRef }) {
+export function NavigatorTabBar({ tabControllerRef }) {
   const navigation = useNavigation();
   const [routes, setRoutes] = useState([]);
   useEffect(
@@ -17,7 +17,7 @@ export function NavigatorTabBar({ tabEmitterRef }) {
   );
 
   function handleTabPress(screen) {
-    tabEmitterRef.current?.emitTabPress(screen);
+    tabControllerRef.current?.emitTabPress(screen);
     navigation.navigate('Tabs', { screen }, { pop: true });
   }
 

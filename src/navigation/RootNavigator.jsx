@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useImperativeHandle } from 'react';
-import { useSelector } from 'react-redux';
+import { useImperativeHandle, useState } from 'react';
+import { Provider as StoreProvider, useSelector, useStore } from 'react-redux';
 import { LockBoundary } from '../components/lock/LockBoundary';
 import { selectIsFocusMode } from '../store/playback/selectors';
+import { createRouteStore } from './createRouteStore';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -14,29 +15,46 @@ const TAB_OPTIONS = { headerShown: false };
 // From iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const renderLockBoundary = ({ children }) => (
-  <LockBoundary>{children}</LockBoundary>
+function RouteStoreProvider({ navigation, children }) {
+  const store = useStore();
+  const [routeStore] = useState(() => createRouteStore(store, navigation));
+  return <StoreProvider store={routeStore}>{children}</StoreProvider>;
+}
+
+const renderRoute = ({ navigation, children }) => (
+  <RouteStoreProvider navigation={navigation}>{children}</RouteStoreProvider>
+);
+
+const renderProtectedRoute = ({ navigation, children }) => (
+  <RouteStoreProvider navigation={navigation}>
+    <LockBoundary>{children}</LockBoundary>
+  </RouteStoreProvider>
 );
 
 // AppShell draws the tab bar, so that it stays over pushed screens. Only the
 // navigator's `tabBar` slot can emit the `tabPress` that `useScrollToTop` handles.
-function TabPressEmitter({ ref, navigation, state }) {
+function TabController({ ref, navigation }) {
+  const findRoute = routeName =>
+    navigation.getState().routes.find(({ name }) => name === routeName);
   useImperativeHandle(ref, () => ({
     emitTabPress: routeName =>
-      navigation.emit({
-        type: 'tabPress',
-        target: state.routes.find(({ name }) => name === routeName).key,
-      }),
+      navigation.emit({ type: 'tabPress', target: findRoute(routeName).key }),
+    preloadTab: routeName =>
+      navigation.preload(routeName, findRoute(routeName).params),
   }));
   return null;
 }
 
-function TabNavigator({ emitterRef }) {
+function TabNavigator({ controllerRef }) {
   const renderTabBar = tabBarProps => (
-    <TabPressEmitter ref={emitterRef} {...tabBarProps} />
+    <TabController ref={controllerRef} {...tabBarProps} />
   );
   return (
-    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={TAB_OPTIONS}
+      screenLayout={renderRoute}
+      tabBar={renderTabBar}
+    >
       {TAB_ROUTES.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
@@ -44,7 +62,7 @@ function TabNavigator({ emitterRef }) {
   );
 }
 
-export const RootNavigator = memo(function RootNavigator({ tabEmitterRef }) {
+export function RootNavigator({ tabControllerRef }) {
   // The native screen beneath focus mode controls the system's bottom bar.
   const isFocusMode = useSelector(selectIsFocusMode);
   const screenOptions = {
@@ -55,16 +73,16 @@ export const RootNavigator = memo(function RootNavigator({ tabEmitterRef }) {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs">
-        {() => <TabNavigator emitterRef={tabEmitterRef} />}
+        {() => <TabNavigator controllerRef={tabControllerRef} />}
       </Stack.Screen>
       {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
         <Stack.Screen
           key={name}
           name={name}
           getComponent={getComponent}
-          layout={isProtected ? renderLockBoundary : undefined}
+          layout={isProtected ? renderProtectedRoute : renderRoute}
         />
       ))}
     </Stack.Navigator>
   );
-});
+}

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAppStateChange } from '../hooks/useAppStateChange';
+import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import {
   focusModeChanged,
   playerMinimized,
 } from '../store/playback/playbackSlice';
 import {
-  selectCurrentTrack,
+  selectCurrentTrackId,
   selectIsFocusMode,
   selectIsPlayerOpen,
 } from '../store/playback/selectors';
@@ -20,14 +21,17 @@ import { useAlbumEndSheet } from './player/useAlbumEndSheet';
 import { useExitDelay } from './player/useExitDelay';
 import { useFailureToast } from './player/useFailureToast';
 
-/** The player, drawn over the navigator so that the screen beneath keeps its state. */
-export function PlayerOverlay() {
+/**
+ * The player, drawn over the navigator so that the screen beneath keeps its state.
+ * With `isPreloaded` it stays mounted while closed.
+ */
+export function PlayerOverlay({ isPreloaded }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const track = useSelector(selectCurrentTrack);
+  const track = useTrackMetadata(useSelector(selectCurrentTrackId));
   const isOpen = useSelector(selectIsPlayerOpen);
   const isFocusMode = useSelector(selectIsFocusMode);
-  const isPlayerMounted = useExitDelay(isOpen);
+  const isPlayerShown = useExitDelay(isOpen);
   const isFocusModeMounted = useExitDelay(isFocusMode);
 
   useAlbumEndSheet();
@@ -49,24 +53,33 @@ export function PlayerOverlay() {
   }, [dispatch, isOpen, navigation]);
 
   return (
-    track !== null && (
-      <ThemeProvider scheme="dark">
-        {isPlayerMounted && (
+    <ThemeProvider scheme="dark">
+      {(isPreloaded || isPlayerShown) && (
+        <View
+          collapsable={false}
+          style={[styles.player, !isPlayerShown && styles.hidden]}
+        >
           <NowPlaying
             isOpen={isOpen}
             isCovered={isFocusMode}
             onClose={() => dispatch(playerMinimized())}
             onFocusModePress={() => dispatch(focusModeChanged(true))}
           />
-        )}
-        {isFocusModeMounted && (
-          <FocusMode
-            track={track}
-            isOpen={isFocusMode}
-            onClose={() => dispatch(focusModeChanged(false))}
-          />
-        )}
-      </ThemeProvider>
-    )
+        </View>
+      )}
+      {isFocusModeMounted && track !== null && (
+        <FocusMode
+          track={track}
+          isOpen={isFocusMode}
+          onClose={() => dispatch(focusModeChanged(false))}
+        />
+      )}
+    </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  // Phones use the opacity; `visibility` is for the browser.
+  hidden: { opacity: 0, visibility: 'hidden' },
+});

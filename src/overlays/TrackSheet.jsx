@@ -9,7 +9,7 @@ import { Sheet } from '../components/overlay/Sheet';
 import { TrackRatingHistory } from '../components/scoring/TrackRatingHistory';
 import { TrackScoringControls } from '../components/scoring/TrackScoringControls';
 import { Caption, Heading } from '../components/ui/Text';
-import { selectTrack } from '../store/library/entitySelectors';
+import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import { selectTrackHasNote } from '../store/notes/selectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
 import { formatCount, formatPosition, joinDetails } from '../utils/format';
@@ -28,7 +28,7 @@ export function TrackSheet({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { openSheet } = useOverlay();
-  const track = useSelector(state => selectTrack(state, trackId));
+  const track = useTrackMetadata(trackId);
   const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
   if (track === null) {
     return null;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { DetailScreen } from '../components/nav/Screen';
 import { Spinner } from '../components/ui/Spinner';
@@ -18,6 +18,18 @@ import { AlbumTrackRow } from './album/AlbumTrackRow';
 
 const renderTrack = track => <AlbumTrackRow trackId={track.id} />;
 
+// A rating changes none of these fields, so it does not render the list.
+const selectTrackItems = (state, albumId) =>
+  selectAlbumTracks(state, albumId).map(({ id, disc, durationSec }) => ({
+    id,
+    disc,
+    durationSec,
+  }));
+
+const areItemsEqual = (leftItems, rightItems) =>
+  leftItems.length === rightItems.length &&
+  leftItems.every((item, index) => shallowEqual(item, rightItems[index]));
+
 function AlbumFooter({ albumId, tracks }) {
   const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
   return (
@@ -35,28 +47,36 @@ function AlbumFooter({ albumId, tracks }) {
 }
 
 export function AlbumScreen({ route }) {
-  const album = useSelector(state => selectAlbum(state, route.params.albumId));
-  const tracks = useSelector(state =>
-    selectAlbumTracks(state, route.params.albumId),
+  const { albumId, title, trackCount } = useSelector(state => {
+    const album = selectAlbum(state, route.params.albumId);
+    return {
+      albumId: album.id,
+      title: album.title,
+      trackCount: album.trackIds.length,
+    };
+  }, shallowEqual);
+  const tracks = useSelector(
+    state => selectTrackItems(state, albumId),
+    areItemsEqual,
   );
   const artworkSize = useArtworkSize();
-  const isLoading = tracks.length < album.trackIds.length;
+  const isLoading = tracks.length < trackCount;
   return (
     <DetailScreen
-      title={album.title}
+      title={title}
       titleOffset={artworkSize + sizes.header}
-      toolbar={<AlbumMenuButton album={album} />}
+      toolbar={<AlbumMenuButton albumId={albumId} />}
     >
       <AlbumTrackList
-        key={album.id}
+        key={albumId}
         tracks={tracks}
         renderTrack={renderTrack}
-        ListHeaderComponent={<AlbumHeader album={album} />}
+        ListHeaderComponent={<AlbumHeader albumId={albumId} />}
         ListFooterComponent={
           isLoading ? (
             <Spinner />
           ) : (
-            <AlbumFooter albumId={album.id} tracks={tracks} />
+            <AlbumFooter albumId={albumId} tracks={tracks} />
           )
         }
       />

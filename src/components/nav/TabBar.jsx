@@ -10,6 +10,29 @@ import { Touchable } from '../ui/Touchable';
 // Four labels and the playing album share the width of a small phone.
 const LABEL_MAX_FONT_SCALE = 1.1;
 
+function Tab({ name, icon, isActive, onPress }) {
+  const color = isActive ? 'textPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={() => onPress(name)}
+      style={styles.tab}
+    >
+      <Icon name={icon} color={color} />
+      <Text
+        variant="footnote"
+        color={color}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        numberOfLines={1}
+        style={isActive && styles.activeLabel}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** `tabs` holds `{ name, icon }`. */
 export function TabBar({ tabs, activeTabName, onTabPress }) {
   const { colors } = useTheme();
@@ -24,30 +47,15 @@ export function TabBar({ tabs, activeTabName, onTabPress }) {
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        {tabs.map(({ name, icon }) => {
-          const isActive = name === activeTabName;
-          const color = isActive ? 'textPrimary' : 'textSecondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => onTabPress(name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} color={color} />
-              <Text
-                variant="footnote"
-                color={color}
-                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
-                numberOfLines={1}
-                style={isActive && styles.activeLabel}
-              >
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map(({ name, icon }) => (
+          <Tab
+            key={name}
+            name={name}
+            icon={icon}
+            isActive={name === activeTabName}
+            onPress={onTabPress}
+          />
+        ))}
       </View>
     </View>
   );

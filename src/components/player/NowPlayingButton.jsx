@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { playerOpened } from '../../store/playback/playbackSlice';
-import { selectCurrentTrack } from '../../store/playback/selectors';
+import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Artwork } from '../library/Artwork';
@@ -45,7 +46,7 @@ function ProgressRing() {
 export function NowPlayingButton() {
   const dispatch = useDispatch();
   const { colors } = useTheme();
-  const track = useSelector(selectCurrentTrack);
+  const track = useTrackMetadata(useSelector(selectCurrentTrackId));
   return (
     track !== null && (
       <Touchable

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectTrack } from '../../store/library/entitySelectors';
+import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { updateTrackScoring } from '../../store/ratings/thunks';
 import { useRunProtectedAction } from '../lock/useRunProtectedAction';
 import { ChipGroup } from '../ui/Chip';
@@ -11,7 +10,7 @@ import { TRACK_KIND_OPTIONS } from './trackKinds';
 
 export function TrackScoringFields({ trackId }) {
   const runProtectedAction = useRunProtectedAction();
-  const track = useSelector(state => selectTrack(state, trackId));
+  const track = useTrackMetadata(trackId);
 
   const saveChanges = changes =>
     runProtectedAction(updateTrackScoring({ trackId, ...changes }));

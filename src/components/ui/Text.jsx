@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
-import { maxFontScales, typography } from '../../theme/tokens';
+import { maxFontScales, palettes, typography } from '../../theme/tokens';
 
 /** `variant` names an entry of `typography`, and `color` a palette token. */
 export function Text({
@@ -9,12 +9,12 @@ export function Text({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
-      style={[styles[variant], { color: colors[color] }, style]}
+      style={[styles[variant], colorStyles[scheme][color], style]}
     />
   );
 }
@@ -32,3 +32,15 @@ export function Heading(textProps) {
 }
 
 const styles = StyleSheet.create(typography);
+
+const createColorStyles = palette =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(palette).map(([token, color]) => [token, { color }]),
+    ),
+  );
+
+const colorStyles = {
+  light: createColorStyles(palettes.light),
+  dark: createColorStyles(palettes.dark),
+};

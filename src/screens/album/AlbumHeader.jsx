@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
 import { ScoredTitle } from '../../components/library/ScoredTitle';
 import { Badge } from '../../components/ui/Badge';
@@ -8,6 +9,7 @@ import { Label } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
+import { selectAlbum } from '../../store/library/entitySelectors';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
 import {
@@ -28,12 +30,12 @@ export function useArtworkSize() {
   );
 }
 
-export function AlbumHeader({ album }) {
+export function AlbumHeader({ albumId }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const artworkSize = useArtworkSize();
   const isLargeText = useIsLargeText();
-  const albumId = album.id;
+  const album = useSelector(state => selectAlbum(state, albumId));
 
   return (
     <View style={styles.header}>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
 import { PlaylistPickerSheet } from '../../overlays/PlaylistPickerSheet';
+import { selectAlbum } from '../../store/library/entitySelectors';
 
-export function AlbumMenuButton({ album }) {
+export function AlbumMenuButton({ albumId }) {
+  const store = useStore();
   const navigation = useNavigation();
   const { openSheet, showMenu } = useOverlay();
-  const options = [
+  const createOptions = album => [
     {
       icon: 'note',
       label: 'Write album note',
@@ -30,11 +33,13 @@ export function AlbumMenuButton({ album }) {
       onPress: () => navigation.navigate('LinkFiles', { albumId: album.id }),
     },
   ];
+
+  function showAlbumMenu() {
+    const album = selectAlbum(store.getState(), albumId);
+    showMenu({ title: album.title, options: createOptions(album) });
+  }
+
   return (
-    <IconButton
-      icon="more"
-      label="Album options"
-      onPress={() => showMenu({ title: album.title, options })}
-    />
+    <IconButton icon="more" label="Album options" onPress={showAlbumMenu} />
   );
 }

@@ -1,6 +1,7 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PageList } from '../../components/nav/PageScroll';
+import { Deferred } from '../../components/ui/Deferred';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { AlphabetIndex } from './AlphabetIndex';
@@ -27,10 +28,7 @@ export function TileGrid({
     Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
   );
   const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
-  const renderItem = useCallback(
-    ({ item }) => renderTile(item.id, tileSize),
-    [renderTile, tileSize],
-  );
+  const renderItem = ({ item }) => renderTile(item.id, tileSize);
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -50,12 +48,14 @@ export function TileGrid({
         contentStyle={{ paddingHorizontal: gutter - COLUMN_GAP / 2 }}
       />
       {hasIndex && items.length >= MIN_INDEXED_ITEM_COUNT && (
-        <AlphabetIndex
-          items={items}
-          onSelect={index =>
-            listRef.current.scrollToIndex({ index, animated: false })
-          }
-        />
+        <Deferred>
+          <AlphabetIndex
+            items={items}
+            onSelect={index =>
+              listRef.current.scrollToIndex({ index, animated: false })
+            }
+          />
+        </Deferred>
       )}
     </View>
   );
