@@ -1,24 +1,37 @@
+import { clampNumber } from '../../utils/numbers';
+
 // Positions are integers with gaps, so that a move usually writes one row.
 export const POSITION_STEP = 2 ** 16;
+const MIN_RESPACED_STEP = POSITION_STEP / 2;
 
 export const compareByPosition = (left, right) =>
   left.position - right.position || left.id - right.id;
 
-/** Positions the item `itemId` at `index` among the sorted `otherItems` of its playlist. */
+/**
+ * Positions the item `itemId` at `index` among the sorted `otherItems` of its playlist.
+ * Without a gap there, it respaces the fewest following items that give wide gaps again.
+ */
 export function positionItem(transaction, itemId, otherItems, index) {
-  const previousItems = otherItems.slice(0, Math.max(0, index));
-  const nextItems = otherItems.slice(previousItems.length);
-  const lowPosition = previousItems.at(-1)?.position ?? 0;
-  const highPosition =
-    nextItems[0]?.position ?? lowPosition + 2 * POSITION_STEP;
-  const writePosition = (id, position) =>
-    transaction.updateRow('playlistItems', id, { position });
+  const startIndex = clampNumber(index, 0, otherItems.length);
+  const lowPosition = otherItems[startIndex - 1]?.position ?? 0;
+  const itemIds = [itemId];
+  const getNextItem = () => otherItems[startIndex + itemIds.length - 1];
+  const getStep = () =>
+    getNextItem() === undefined
+      ? POSITION_STEP
+      : Math.floor(
+          (getNextItem().position - lowPosition) / (itemIds.length + 1),
+        );
 
-  if (highPosition - lowPosition >= 2) {
-    writePosition(itemId, Math.floor((lowPosition + highPosition) / 2));
-  } else {
-    [...previousItems, { id: itemId }, ...nextItems].forEach(
-      ({ id }, itemIndex) => writePosition(id, (itemIndex + 1) * POSITION_STEP),
-    );
+  if (getStep() < 1) {
+    while (getStep() < MIN_RESPACED_STEP) {
+      itemIds.push(getNextItem().id);
+    }
   }
+  const step = getStep();
+  itemIds.forEach((id, itemIndex) =>
+    transaction.updateRow('playlistItems', id, {
+      position: lowPosition + (itemIndex + 1) * step,
+    }),
+  );
 }

@@ -1,33 +1,12 @@
 import { sortInBatches } from '../../utils/sortTasks';
 import { forEachInBatches, runToCompletion } from '../../utils/tasks';
 import { diffTables, getRows, getRowsInBatches, PAGE_SIZE } from './table';
+import { updateSortedRows } from './updateSortedRows';
 
-// Above this many changed rows, one sort is faster than a splice for each.
-const MAX_INCREMENTAL_CHANGE_COUNT = 64;
+// More changed rows than this need a full sort, which `load` can interrupt.
+const MAX_INCREMENTAL_CHANGE_COUNT = 512;
 
 const NO_ROWS = Object.freeze([]);
-
-function findInsertionIndex(sortedRows, row, compareRows) {
-  let lowIndex = 0;
-  let highIndex = sortedRows.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (compareRows(sortedRows[middleIndex], row) < 0) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
-}
-
-function insertSortedRow(sortedRows, row, compareRows) {
-  sortedRows.splice(findInsertionIndex(sortedRows, row, compareRows), 0, row);
-}
-
-function removeSortedRow(sortedRows, row, compareRows) {
-  sortedRows.splice(findInsertionIndex(sortedRows, row, compareRows), 1);
-}
 
 /**
  * Returns a memoised `table => rows`, filtered and sorted. Only rows that changed
@@ -42,7 +21,9 @@ export function createSortedIndex(includeRow, compareRows) {
   /** Returns null when `table` needs a full sort. */
   function getIncrementalChanges(table) {
     const changes =
-      sortedRows.length > 0 ? diffTables(indexedTable, table) : null;
+      sortedRows.length > 0
+        ? diffTables(indexedTable, table, MAX_INCREMENTAL_CHANGE_COUNT)
+        : null;
     return changes?.length <= MAX_INCREMENTAL_CHANGE_COUNT ? changes : null;
   }
 
@@ -56,15 +37,18 @@ export function createSortedIndex(includeRow, compareRows) {
       sortedRows = getRows(table, includeRow).sort(compareRows);
       return sortedRows;
     }
-    sortedRows = sortedRows.slice();
-    changes.forEach(({ oldRow, newRow }) => {
-      if (oldRow !== null && includeRow(oldRow)) {
-        removeSortedRow(sortedRows, oldRow, compareRows);
-      }
-      if (newRow !== null && includeRow(newRow)) {
-        insertSortedRow(sortedRows, newRow, compareRows);
-      }
-    });
+    const getIncludedRows = side =>
+      changes
+        .map(change => change[side])
+        .filter(row => row !== null && includeRow(row));
+    sortedRows = updateSortedRows(
+      sortedRows,
+      {
+        removedRows: getIncludedRows('oldRow'),
+        addedRows: getIncludedRows('newRow'),
+      },
+      compareRows,
+    );
     return sortedRows;
   }
 
@@ -90,30 +74,38 @@ export function createSortedIndex(includeRow, compareRows) {
 const compareIds = (left, right) => left.id - right.id;
 
 /**
- * Returns a memoised `(table, key) => rows`, in id order. A group keeps its
- * identity until one of its rows changes. Rows with a null key are left out.
+ * Returns a memoised `(table, key) => rows`, sorted as by `createSortedIndex`. A group
+ * keeps its identity until one of its rows changes. Rows with a null key are left out.
  */
-export function createGroupIndex(getKey) {
+export function createGroupIndex(getKey, compareRows = compareIds) {
   const rowsByKey = new Map();
   let indexedTable = [];
 
   function applyChanges(changes) {
-    const copiedKeys = new Set();
-    const updateGroup = (row, mutateRows) => {
+    const changesByKey = new Map();
+    function getGroupChanges(row) {
       const key = row === null ? null : getKey(row);
-      if (key === null) {
-        return;
+      let groupChanges = changesByKey.get(key);
+      if (groupChanges === undefined && key !== null) {
+        groupChanges = { removedRows: [], addedRows: [] };
+        changesByKey.set(key, groupChanges);
       }
-      if (!copiedKeys.has(key)) {
-        copiedKeys.add(key);
-        rowsByKey.set(key, rowsByKey.get(key)?.slice() ?? []);
-      }
-      mutateRows(rowsByKey.get(key), row, compareIds);
-    };
+      return groupChanges;
+    }
     changes.forEach(({ oldRow, newRow }) => {
-      updateGroup(oldRow, removeSortedRow);
-      updateGroup(newRow, insertSortedRow);
+      getGroupChanges(oldRow)?.removedRows.push(oldRow);
+      getGroupChanges(newRow)?.addedRows.push(newRow);
     });
+    changesByKey.forEach((groupChanges, key) =>
+      rowsByKey.set(
+        key,
+        updateSortedRows(
+          rowsByKey.get(key) ?? NO_ROWS,
+          groupChanges,
+          compareRows,
+        ),
+      ),
+    );
   }
 
   return (table, key) => {

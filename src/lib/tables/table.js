@@ -61,13 +61,18 @@ export function* getRowsInBatches(table, predicate) {
 
 /**
  * Returns `{ oldRow, newRow }` for each id whose row differs; an absent row is
- * null. Pages that both tables share are skipped.
+ * null. Pages that both tables share are skipped. The result is incomplete once
+ * it is longer than `maxChangeCount`.
  */
-export function diffTables(oldTable, newTable) {
+export function diffTables(oldTable, newTable, maxChangeCount = Infinity) {
   const changes = [];
   const pageCount =
     oldTable === newTable ? 0 : Math.max(oldTable.length, newTable.length);
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+  for (
+    let pageIndex = 0;
+    pageIndex < pageCount && changes.length <= maxChangeCount;
+    pageIndex++
+  ) {
     const oldPage = oldTable[pageIndex] ?? EMPTY_PAGE;
     const newPage = newTable[pageIndex] ?? EMPTY_PAGE;
     const rowCount =

@@ -39,15 +39,14 @@ export const selectManualPlaylists = createSelector(
   playlists => playlists.filter(playlist => playlist.type === 'manual'),
 );
 
-const getItemGroup = createGroupIndex(item => item.playlistId);
-
-const sortByPosition = memoizeByIdentity(items =>
-  items.slice().sort(compareByPosition),
+const getItemGroup = createGroupIndex(
+  item => item.playlistId,
+  compareByPosition,
 );
 
 /** The item rows of a manual playlist, in play order. */
 export const selectPlaylistItems = (state, playlistId) =>
-  sortByPosition(getItemGroup(state.tables.playlistItems, playlistId));
+  getItemGroup(state.tables.playlistItems, playlistId);
 
 /** Those of `trackIds` that the manual playlist does not hold. */
 export function selectAbsentTrackIds(state, playlistId, trackIds) {
