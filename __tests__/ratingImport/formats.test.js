@@ -1,13 +1,13 @@
 import fc from 'fast-check';
+import { createFakeFile } from '../../dev/createFakeFile';
 import {
   createItunesTrack,
   formatItunesLibrary,
 } from '../../dev/formatItunesLibrary';
 import { UserError } from '../../src/lib/errors';
-import { parseRatingFile } from '../../src/lib/import/parseRatingFile';
+import { readRatingFile } from '../../src/lib/import/readRatingFile';
 import { MAX_FILE_BYTE_COUNT } from '../../src/lib/limits';
 import { formatDate } from '../../src/utils/format';
-import { runToCompletion } from '../../src/utils/tasks';
 import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
 import {
   createApp,
@@ -18,6 +18,8 @@ import {
   previewText,
 } from './support/importHarness';
 
+const parseText = text => readRatingFile(createFakeFile({ text }));
+
 const formatLibrary = (...trackFields) =>
   formatItunesLibrary(
     createAlbumRecords().map((record, index) => ({
@@ -27,12 +29,12 @@ const formatLibrary = (...trackFields) =>
   );
 
 describe('an iTunes library', () => {
-  it('decodes character references, and leaves CDATA as it is', () => {
+  it('decodes character references, and leaves CDATA as it is', async () => {
     const text = formatLibrary({ Rating: 80 }).replace(
       'First Frost</string>',
       'R&#38;B &lt;&#127925;&gt; <![CDATA[&amp;]]></string>',
     );
-    const { entries } = runToCompletion(parseRatingFile(text));
+    const { entries } = await parseText(text);
     expect(entries[0].title).toBe('R&B <🎵> &amp;');
   });
 
@@ -142,7 +144,7 @@ describe('an unsupported or corrupt file', () => {
       ['has no Rating column', 'Artist;Album;Year\nMara Venn;Tin Orchard;2019'],
       ['has no Artist, Album or Rating column', 'Milk\nEggs'],
       ['Two columns are named “Rating”', 'Artist,Album,Rating,rating\na,b,1,2'],
-      ['isn’t UTF-8 text', formatSheet('Hallway,8,Caf\ufffd')],
+      ['isn’t UTF-8 text', formatSheet('Hallway,8,Caf\0')],
       ['Excel, Numbers or ZIP', 'PK\u0003\u0004\u0014\0'],
       ['Restore from file', '{"format":"verso-backup","version":1}'],
       ['256 MB limit', library, { byteCount: MAX_FILE_BYTE_COUNT + 1 }],
@@ -166,20 +168,23 @@ it('reads any tags of an iTunes library, and refuses every truncation', () => {
     }),
     { minLength: 1, maxLength: 120, size: 'max' },
   );
-  const parseText = text => runToCompletion(parseRatingFile(text));
-  fc.assert(
-    fc.property(tracks, fc.nat(), (expectedTracks, truncationIndex) => {
-      const text = formatItunesLibrary(expectedTracks).trimEnd();
-      expect(
-        parseText(text).entries.map(entry => ({
-          Name: entry.title,
-          Rating: Number(entry.ratingText),
-        })),
-      ).toEqual(expectedTracks);
-      expect(() =>
-        parseText(text.slice(0, truncationIndex % text.length)),
-      ).toThrow(UserError);
-    }),
+  return fc.assert(
+    fc.asyncProperty(
+      tracks,
+      fc.nat(),
+      async (expectedTracks, truncationIndex) => {
+        const text = formatItunesLibrary(expectedTracks).trimEnd();
+        expect(
+          (await parseText(text)).entries.map(entry => ({
+            Name: entry.title,
+            Rating: Number(entry.ratingText),
+          })),
+        ).toEqual(expectedTracks);
+        await expect(
+          parseText(text.slice(0, truncationIndex % text.length)),
+        ).rejects.toThrow(UserError);
+      },
+    ),
     { seed: 9, numRuns: 40 },
   );
 });

@@ -3,6 +3,9 @@ export class UserError extends Error {
   name = 'UserError';
 }
 
+export const FILE_READ_MESSAGE =
+  'This file can’t be read. Check that it is on this phone and that storage isn’t full.';
+
 export const FILE_SAVE_MESSAGE =
   'The file couldn’t be saved. Free some space or choose another folder.';
 

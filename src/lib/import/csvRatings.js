@@ -8,9 +8,12 @@ import {
   parseYear,
 } from '../tags/numbers';
 import { findHeader } from './csvHeader';
-import { readRows } from './csvRows';
+import { LOOKAHEAD_LENGTH, readRows } from './csvRows';
 import { appendEntry } from './entries';
 import { inferScales } from './ratingValues';
+
+export const ENCODING_MESSAGE =
+  'The file isn’t UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.';
 
 const UNRATED_PATTERN =
   /^(?:[-–—?]+|#?n\/?a|nan|nr|none|null|unrated|not rated)$/i;
@@ -74,24 +77,29 @@ function appendRow(entries, header, cells, rowNumber) {
   });
 }
 
-/** A task that returns the source for the text of a delimited file. */
-export function* parseCsvRatings(text) {
-  // Reading substitutes U+FFFD for invalid bytes, but a damaged tag can hold it too.
-  if (
-    (text.includes('\ufffd') || text.includes('\0')) &&
-    !isUneditedExport(text)
-  ) {
-    throw new UserError(
-      'The file isn’t UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
-    );
-  }
-  const header = findHeader(text);
-  const entries = [];
-  yield* readRows(text, header.delimiter, (cells, rowNumber) => {
-    if (rowNumber > header.rowNumber) {
-      appendRow(entries, header, cells, rowNumber);
+/** A task that returns the source for the text window of a delimited file. */
+export function* parseCsvRatings(input) {
+  yield* input.fill(LOOKAHEAD_LENGTH);
+  const leadingText = input.text.slice(input.index);
+  // UTF-16 without a byte order mark is valid UTF-8, but a damaged tag can hold NUL too.
+  const allowsNul = isUneditedExport(leadingText);
+  function checkText(text) {
+    if (!allowsNul && /\0/.test(text)) {
+      throw new UserError(ENCODING_MESSAGE);
     }
-  });
+  }
+  checkText(leadingText);
+  const header = findHeader(leadingText);
+  const entries = [];
+  yield* readRows(
+    input,
+    { delimiter: header.delimiter, checkText },
+    (cells, rowNumber) => {
+      if (rowNumber > header.rowNumber) {
+        appendRow(entries, header, cells, rowNumber);
+      }
+    },
+  );
   const { name, isOwnExport, isScaleAdjustable, dateOrder } = header.format;
   const { scale, starScale } =
     header.scale === undefined

@@ -4,6 +4,9 @@ import { UserError } from '../errors';
 
 const CHUNK_LENGTH = 8192;
 
+// A quoted cell that does not end within this many characters counts as unclosed.
+export const LOOKAHEAD_LENGTH = 2 ** 19;
+
 // Tab-separated text often has no quoting, so `"Heroes" (Live)` is a literal field.
 const LITERAL_FIELD_SOURCE = '"[^"\\t\\r\\n]*" *[^\\s"][^\\t\\r\\n]*';
 const QUOTED_FIELD_SOURCE = '"[^"]*(?:""[^"]*)*"';
@@ -49,20 +52,30 @@ function parseChunk(text, startIndex, delimiter) {
 export const readLeadingRows = (text, delimiter) =>
   parseChunk(text.slice(0, CHUNK_LENGTH), 0, delimiter).rows;
 
-/** A task that calls `visitRow(cells, rowNumber)`, numbering rows as a spreadsheet does. */
-export function* readRows(text, delimiter, visitRow) {
+/**
+ * A task that calls `visitRow(cells, rowNumber)` for the rows of the text window `input`,
+ * numbering them as a spreadsheet does. `checkText` sees their text first.
+ */
+export function* readRows(input, { delimiter, checkText }, visitRow) {
   let rowCount = 0;
-  let index = 0;
   const visitNextRow = cells => visitRow(cells, ++rowCount);
-  while (index < text.length) {
-    yield index / text.length;
+  while (input.getRemainingLength() > 0 || !input.isFinal) {
+    yield;
+    yield* input.fill(LOOKAHEAD_LENGTH);
+    const { text, index } = input;
     const { rows, errors, endIndex } = parseChunk(text, index, delimiter);
+    checkText(text.slice(index, endIndex));
+    if (endIndex === text.length && !input.isFinal) {
+      throw new UserError(
+        `The file is damaged at row ${formatInteger(rowCount + rows.length)}: the row is too long.`,
+      );
+    }
     if (errors.length > 0) {
       throw new UserError(
         `The file is damaged at row ${formatInteger(rowCount + errors[0].row + 1)}: a quotation mark is missing or out of place.`,
       );
     }
     rows.forEach(visitNextRow);
-    index = endIndex;
+    input.index = endIndex;
   }
 }

@@ -32,12 +32,12 @@ function readPlays(fields) {
     : { error: 'Its play count or play date is damaged.' };
 }
 
-/** A task that returns the source for the text of a Library.xml. */
-export function* parseItunesLibrary(text) {
+/** A task that returns the source for the text window of a Library.xml. */
+export function* parseItunesLibrary(input) {
   const entries = [];
   const getAlbumYears = memoizeByValue(() => new Set());
 
-  yield* readItunesTracks(text, fields => {
+  yield* readItunesTracks(input, fields => {
     if (NON_MUSIC_KEYS.some(key => fields.get(key) === true)) {
       return;
     }

@@ -23,13 +23,13 @@ const createTruncationError = cause =>
     cause,
   });
 
-function createDamageError(text, index, lineOffset = 0, cause) {
-  const lineNumber = text.slice(0, index).split('\n').length + lineOffset;
-  return new UserError(
+const createDamageError = (lineNumber, cause) =>
+  new UserError(
     `The file is damaged at line ${formatInteger(lineNumber)}. Export it again.`,
     { cause },
   );
-}
+
+const countLineBreaks = text => text.match(/\n/g)?.length ?? 0;
 
 function createTrackParser(visitTrack) {
   const parser = new Parser();
@@ -77,40 +77,49 @@ function createTrackParser(visitTrack) {
   return { parser, getElementCount: () => elementCount };
 }
 
+/** A chunk ends with a tag, so that the parser counts lines from the next one's start. */
+function* readChunk(input) {
+  yield;
+  yield* input.fill(2 * CHUNK_LENGTH);
+  const { text, index } = input;
+  input.index = text.indexOf('>', index + CHUNK_LENGTH) + 1 || text.length;
+  return text.slice(index, input.index);
+}
+
 /**
  * A task that calls `visitTrack` with a Map of the text of each track's fields in a
- * Library.xml. It reads `text` to its end, and throws a UserError for any damage.
+ * Library.xml. It reads `input` to its end, and throws a UserError for any damage.
  */
-export function* readItunesTracks(text, visitTrack) {
+export function* readItunesTracks(input, visitTrack) {
   const { parser, getElementCount } = createTrackParser(visitTrack);
-  let startIndex = 0;
+  let chunk = '';
+  let lineNumber = 1;
   const rejectDamage = (cause, getContext) => {
-    throw startIndex < text.length
-      ? createDamageError(text, startIndex, getContext().line, cause)
-      : createTruncationError(cause);
+    throw chunk === ''
+      ? createTruncationError(cause)
+      : createDamageError(lineNumber + getContext().line, cause);
   };
   parser.on('error', rejectDamage);
   parser.on('warn', rejectDamage);
 
-  let bufferedIndexes = [];
-  while (startIndex < text.length) {
-    yield startIndex / text.length;
-    // A chunk ends with a tag, so that the parser counts lines from the next one's start.
-    const endIndex =
-      text.indexOf('>', startIndex + CHUNK_LENGTH) + 1 || text.length;
-    const chunk = text.slice(startIndex, endIndex);
+  let bufferedLineNumbers = [];
+  while ((chunk = yield* readChunk(input)) !== '') {
     // The parser would read a zeroed block as text, which can fuse two tracks.
     if (chunk.includes('\0')) {
-      throw createDamageError(text, startIndex + chunk.indexOf('\0'));
+      throw createDamageError(
+        lineNumber + countLineBreaks(chunk.split('\0', 1)[0]),
+      );
     }
     const elementCount = getElementCount();
     parser.write(chunk);
-    bufferedIndexes =
-      getElementCount() > elementCount ? [] : [...bufferedIndexes, startIndex];
-    if (bufferedIndexes.length > MAX_BUFFERED_CHUNK_COUNT) {
-      throw createDamageError(text, bufferedIndexes[0]);
+    bufferedLineNumbers =
+      getElementCount() > elementCount
+        ? []
+        : [...bufferedLineNumbers, lineNumber];
+    if (bufferedLineNumbers.length > MAX_BUFFERED_CHUNK_COUNT) {
+      throw createDamageError(bufferedLineNumbers[0]);
     }
-    startIndex = endIndex;
+    lineNumber += countLineBreaks(chunk);
   }
   parser.end();
   if (getElementCount() === 0) {

@@ -1,25 +1,14 @@
-import { scaleProgress } from '../../utils/tasks';
 import { UserError } from '../errors';
 import { parseCsvRatings } from './csvRatings';
 import { inferDateOrder } from './dates';
 import { parseItunesLibrary } from './itunesLibrary';
 
+const LEADING_LENGTH = 2 ** 14;
 const SIGNATURE_LENGTH = 200;
-
-// On Hermes, `replace` and `trimStart` copy the whole file even when they remove nothing.
-function removePrefix(text, optionalPrefixPattern) {
-  const [prefix] = optionalPrefixPattern.exec(text);
-  return prefix === '' ? text : text.slice(prefix.length);
-}
 
 function assertSupportedFile(start) {
   if (start === '') {
     throw new UserError('The file is empty.');
-  }
-  if (start.startsWith('PK\u0003\u0004')) {
-    throw new UserError(
-      'This is an Excel, Numbers or ZIP file. Save the sheet as “CSV UTF-8” and choose that.',
-    );
   }
   if (start.startsWith('{') && start.includes('"verso-backup"')) {
     throw new UserError(
@@ -29,28 +18,29 @@ function assertSupportedFile(start) {
 }
 
 /**
- * A task that returns a source, or throws a UserError that names the fault. A source
- * is `{ formatName, entries, scale, dateOrder, hasAmbiguousDates }`, with the optional
+ * A task that returns the source in the text window `input`, or throws a UserError that
+ * names the fault. A source is `{ formatName, entries, scale, dateOrder, hasAmbiguousDates }`, with the optional
  * flags `isScaleAdjustable` and `isOwnExport`.
  */
-export function* parseRatingFile(fileText) {
-  const text = removePrefix(fileText, /\ufeff*/);
-  const trimmedText = removePrefix(text, /\s*/);
-  assertSupportedFile(trimmedText.slice(0, SIGNATURE_LENGTH));
-  const source = yield* scaleProgress(
-    trimmedText.startsWith('<')
-      ? parseItunesLibrary(trimmedText)
-      : parseCsvRatings(text),
-    0,
-    0.98,
-  );
+export function* parseRatingFile(input) {
+  yield* input.fill(LEADING_LENGTH);
+  // Decoding removes one byte order mark, and some tools write a second.
+  input.index = /^\ufeff*/.exec(input.text)[0].length;
+  const startIndex = /^\s*/.exec(input.text)[0].length;
+  const start = input.text.slice(startIndex, startIndex + SIGNATURE_LENGTH);
+  assertSupportedFile(start);
+  const isXml = start.startsWith('<');
+  if (isXml) {
+    input.index = startIndex;
+  }
+  const source = yield* isXml
+    ? parseItunesLibrary(input)
+    : parseCsvRatings(input);
   if (source.entries.length === 0) {
     throw new UserError('The file holds no ratings or notes.');
   }
-  const dates = yield* scaleProgress(
-    inferDateOrder(source.entries, source.dateOrder),
-    0.98,
-    1,
-  );
-  return { ...source, ...dates };
+  return {
+    ...source,
+    ...(yield* inferDateOrder(source.entries, source.dateOrder)),
+  };
 }

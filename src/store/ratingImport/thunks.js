@@ -1,8 +1,6 @@
-import { rethrowWithMessage, UserError } from '../../lib/errors';
-import { readText } from '../../lib/files/readFile';
+import { UserError } from '../../lib/errors';
 import { applyPlan } from '../../lib/import/applyPlan';
 import { revertImport } from '../../lib/import/revertImport';
-import { assertFileSize } from '../../lib/limits';
 import { runInSlices } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import { waitForHydration } from '../storage/thunks';
@@ -25,18 +23,6 @@ import { runStep } from './runStep';
 // The parsers and their libraries are evaluated on first use.
 const loadPreviewModule = () => require('../../lib/import/createPreview');
 
-async function readFileText(file) {
-  assertFileSize(file.byteCount);
-  const text = await readText(file).catch(
-    rethrowWithMessage(
-      'The file can’t be read as UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8”.',
-    ),
-  );
-  // An Android document provider can report a `byteCount` of 0.
-  assertFileSize(text.length);
-  return text;
-}
-
 /** Lets the user pick a file, and stores its preview or the reason why it has none. */
 export const pickImportFile =
   () =>
@@ -50,13 +36,15 @@ export const pickImportFile =
     dispatch(importClosed());
     await dispatch(
       runStep('read', async onProgress => {
-        const text = await readFileText(file);
-        const task = loadPreviewModule().createPreview(
-          getState().tables,
-          { fileName: file.name, text },
-          clock.getTime(),
+        const { createPreview } = loadPreviewModule();
+        return previewChanged(
+          await createPreview(
+            getState().tables,
+            file,
+            clock.getTime(),
+            onProgress,
+          ),
         );
-        return previewChanged(await runInSlices(task, onProgress));
       }),
     );
   };

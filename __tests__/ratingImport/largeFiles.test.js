@@ -1,0 +1,56 @@
+import { createFakeFile } from '../../dev/createFakeFile';
+import { formatItunesLibrary } from '../../dev/formatItunesLibrary';
+import { LOOKAHEAD_LENGTH } from '../../src/lib/import/csvRows';
+import { readRatingFile } from '../../src/lib/import/readRatingFile';
+
+const HEADER = 'Artist,Album,Track,Rating,Note\r\n';
+
+const readContent = fileFields => readRatingFile(createFakeFile(fileFields));
+
+it('keeps quoted cells whole in a sheet several times the lookahead', async () => {
+  const notes = Array.from(
+    { length: 400 },
+    (_item, index) => `${'Très, "bien"\n🎧'.repeat(500)}${index}`,
+  );
+  const rows = notes.map(note => `a,b,c,8,"${note.replaceAll('"', '""')}"`);
+  const text = HEADER + rows.join('\r\n');
+  expect(text.length).toBeGreaterThan(5 * LOOKAHEAD_LENGTH);
+
+  const { entries } = await readContent({ text });
+
+  expect(entries.map(entry => entry.note)).toEqual(notes);
+  expect(entries.at(-1).rowNumber).toBe(401);
+});
+
+it('reads an iTunes library of many blocks', async () => {
+  const names = Array.from(
+    { length: 2000 },
+    (_item, index) => `夜道 & ${index}`,
+  );
+  const text = formatItunesLibrary(names.map(Name => ({ Name, Rating: 80 })));
+
+  const { entries } = await readContent({ text, blockByteCount: 4099 });
+
+  expect(entries.map(entry => entry.title)).toEqual(names);
+});
+
+it.each([
+  ['isn’t UTF-8 text', Buffer.from(`${HEADER}a,b,c,8,Très bien`, 'latin1')],
+  ['isn’t UTF-8 text', Buffer.from(`${HEADER}a,b,c,8,Good`, 'utf16le')],
+  ['Excel, Numbers or ZIP', Buffer.from('504b0304ffe9', 'hex')],
+  [
+    'row 2: the row is too long',
+    Buffer.from(HEADER + 'a'.repeat(3 * LOOKAHEAD_LENGTH)),
+  ],
+])('reports "%s"', (message, bytes) =>
+  expect(readContent({ bytes })).rejects.toThrow(message),
+);
+
+it('refuses a foreign file before it reaches the invalid byte at its end', () => {
+  const bytes = Buffer.from(
+    `[${'{"a":1},'.repeat(LOOKAHEAD_LENGTH / 2)}\xff`,
+    'latin1',
+  );
+
+  return expect(readContent({ bytes })).rejects.toThrow('Rating column');
+});
