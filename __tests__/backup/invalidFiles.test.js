@@ -57,6 +57,18 @@ it.each([
 it('refuses an oversized file', () =>
   expectRefusal(VALID_TEXT, 'over the 256 MB limit', MAX_FILE_BYTE_COUNT + 1));
 
+it('refuses too many tracks', () => {
+  const tracks = Array.from({ length: MAX_TRACK_COUNT + 1 }, (_item, id) => ({
+    id: String(id),
+    albumId: 'orchard',
+    title: '',
+  }));
+  return expectRefusal(
+    replaceValue('tables.tracks', tracks),
+    'over the limit of 150,000',
+  );
+});
+
 const RULE = { field: 'rating', op: 'gte', value: '8' };
 
 it.each([
@@ -66,7 +78,6 @@ it.each([
   ['no valid date', 'createdAt', '2/11/2026'],
   ['“artists” table is missing', 'tables', null],
   ['“notes” table is missing', 'tables.notes', undefined],
-  ['over the limit of 150,000', 'tables.tracks', Array(MAX_TRACK_COUNT + 1)],
   ['Track 2 is damaged', 'tables.tracks.1', null],
   [
     'Track 2 (“First Frost”) has an invalid rating value (7.3). It must be from 0 to 10 in half points.',

@@ -1,5 +1,6 @@
+import { createFakeFile } from '../../../dev/createFakeFile';
 import {
-  deserializeBackup,
+  readBackup,
   serializeBackup,
 } from '../../../src/lib/backup/backupFile';
 import {
@@ -45,13 +46,12 @@ export async function createEditHarness(records) {
     saveEdit: (createThunk, edit, choices) =>
       dispatch(editAndJoin(createThunk, edit, choices)),
 
-    restoreOwnBackup() {
+    async restoreOwnBackup() {
       const chunks = runToCompletion(
         serializeBackup(harness.getTables(), START_TIME),
       );
-      return harness.restoreTables(
-        runToCompletion(deserializeBackup(chunks.join(''))).tables,
-      );
+      const file = createFakeFile({ text: chunks.join('') });
+      return harness.restoreTables((await readBackup(file)).tables);
     },
   };
 }

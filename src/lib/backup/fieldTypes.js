@@ -1,5 +1,7 @@
-// A field type is `{ schema, encode?, decode? }`. `schema` validates a decoded
-// value of the file, and its messages complete "It must be …".
+// A field type is `{ schema, decode?, storedSchema?, stringify? }`. `schema` validates
+// a decoded value of the file, and its messages complete "It must be …". A backup
+// checks a stored value with `storedSchema`, or else `schema`, and writes the JSON
+// text that `stringify` returns.
 import * as v from 'valibot';
 import { formatInteger } from '../../utils/format';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RULE_COUNT } from '../limits';
@@ -12,6 +14,7 @@ import {
   MAX_RATING,
   MAX_SHORT_THRESHOLD_SEC,
 } from '../scoring';
+import { stringifyTime } from './stringifyTime';
 
 // Date.parse also accepts ambiguous forms such as "1/2/2027".
 const ISO_DATE_PATTERN = /^(?:\d\d\d\d|[+-]\d{6})-\d\d-\d\d/;
@@ -64,7 +67,7 @@ export const TIME = {
     typeof value === 'string' && ISO_DATE_PATTERN.test(value)
       ? Date.parse(value)
       : NaN,
-  encode: time => new Date(time).toISOString(),
+  stringify: stringifyTime,
 };
 
 export const RULES = {
@@ -78,4 +81,8 @@ export const RULES = {
 };
 
 /** A row's own id, or one of the `references` of its table definition. */
-export const ID = { ...TEXT, encode: String };
+export const ID = {
+  ...TEXT,
+  storedSchema: v.number('a row id'),
+  stringify: id => '"' + id + '"',
+};

@@ -1,0 +1,37 @@
+// `toISOString` for each time would be a third of a backup's work on Hermes. Times
+// mostly ascend, so the day is formatted once and the rest is looked up.
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const formatTime = time => JSON.stringify(new Date(time).toISOString());
+
+const createParts = (length, stepMs, startIndex, endIndex) =>
+  Array.from({ length }, (_item, index) =>
+    formatTime(index * stepMs).slice(startIndex, endIndex),
+  );
+
+// The JSON ends with `HH:mm:ss.SSSZ"`.
+const MINUTE_PARTS = createParts(24 * 60, MINUTE_MS, -14, -8);
+const SECOND_PARTS = createParts(60, 1000, -8, -5);
+const MILLISECOND_PARTS = createParts(1000, 1, -5);
+
+let lastDayStart = null;
+let dayPart = '';
+
+/** Equals `JSON.stringify(new Date(time))` for a valid `time`. */
+export function stringifyTime(time) {
+  const wholeTime = time - (time % 1);
+  const dayOffset = ((wholeTime % DAY_MS) + DAY_MS) % DAY_MS;
+  if (wholeTime - dayOffset !== lastDayStart) {
+    dayPart = formatTime(time).slice(0, -14);
+    lastDayStart = wholeTime - dayOffset;
+  }
+  const minuteOffset = dayOffset % MINUTE_MS;
+  const secondOffset = minuteOffset % 1000;
+  return (
+    dayPart +
+    MINUTE_PARTS[(dayOffset - minuteOffset) / MINUTE_MS] +
+    SECOND_PARTS[(minuteOffset - secondOffset) / 1000] +
+    MILLISECOND_PARTS[secondOffset]
+  );
+}
