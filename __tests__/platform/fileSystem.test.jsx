@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { readBytes, readText } from '../../src/lib/files/readFile';
 import { installFileModule } from './support/fakeFileModule';
 
@@ -62,6 +62,28 @@ describe('private files', () => {
 
     const text = await fileSystem.readPrivateFile('a.json');
     expect(text === chunks.join('')).toBe(true);
+  });
+
+  it('gives the Android system backup one file, which a new install finds and a wipe deletes', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    for (const name of ['old.txt', 'new.txt']) {
+      await fileSystem.writePrivateFile(name, [name]);
+      await fileSystem.setSystemBackupFile(name);
+    }
+    fs.rmSync(`${nativeModule.RNFSDocumentDirectoryPath}/private`, {
+      recursive: true,
+    });
+
+    expect(listFiles()).toEqual(['Documents/systemBackup/new.txt']);
+    expect(await fileSystem.listPrivateFiles()).toEqual([
+      { name: 'new.txt', byteCount: 7 },
+    ]);
+    expect(await readText(await fileSystem.openPrivateFile('new.txt'))).toBe(
+      'new.txt',
+    );
+
+    await fileSystem.deleteAllPrivateFiles();
+    expect(listFiles()).toEqual([]);
   });
 
   it('writes one file, in a directory excluded from backups', async () => {

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAutomaticBackup } from '../components/backup/useAutomaticBackup';
 import { useLockLifecycle } from '../components/lock/useLockLifecycle';
+import { Screen } from '../components/nav/Screen';
 import { InertView } from '../components/ui/InertView';
+import { Spinner } from '../components/ui/Spinner';
 import { useAppStateChange } from '../hooks/useAppStateChange';
 import { PlayerOverlay } from '../overlays/PlayerOverlay';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -12,7 +14,12 @@ import { selectHasAlbums } from '../store/library/listSelectors';
 import { selectIsPlayerOpen } from '../store/playback/selectors';
 import { selectPermissionStatus } from '../store/scan/scanSlice';
 import { refreshPermission, startLibrarySync } from '../store/scan/thunks';
-import { selectReadErrorCode } from '../store/storage/storageSlice';
+import { startDailySnapshots } from '../store/snapshots/dailySnapshots';
+import {
+  selectIsHydrated,
+  selectIsRecovering,
+  selectReadErrorCode,
+} from '../store/storage/storageSlice';
 import { retrySave } from '../store/storage/thunks';
 import { NavigatorTabBar } from './NavigatorTabBar';
 import { RootNavigator } from './RootNavigator';
@@ -23,6 +30,8 @@ import { useResetOnReplace } from './useResetOnReplace';
 export function AppShell() {
   const dispatch = useDispatch();
   const hasReadError = useSelector(selectReadErrorCode) !== null;
+  const isHydrated = useSelector(selectIsHydrated);
+  const isRecovering = useSelector(selectIsRecovering);
   const hasAlbums = useSelector(selectHasAlbums);
   const permissionStatus = useSelector(selectPermissionStatus);
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
@@ -33,6 +42,7 @@ export function AppShell() {
   useLockLifecycle();
   useResetOnReplace();
   useEffect(() => dispatch(startLibrarySync()), [dispatch]);
+  useEffect(() => dispatch(startDailySnapshots()), [dispatch]);
   useAppStateChange(isActive => {
     dispatch(retrySave());
     if (isActive) {
@@ -43,7 +53,15 @@ export function AppShell() {
   if (hasReadError) {
     return <RecoveryScreen />;
   }
-  if (!hasAlbums && permissionStatus === 'unknown') {
+  if (isRecovering) {
+    return (
+      <Screen>
+        <Spinner />
+      </Screen>
+    );
+  }
+  // Until storage is checked, an empty library can be data that awaits its recovery.
+  if (!hasAlbums && (!isHydrated || permissionStatus === 'unknown')) {
     return null;
   }
   if (permissionStatus === 'undetermined') {
