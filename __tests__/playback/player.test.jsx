@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
-  AppState,
   BackHandler,
   DeviceEventEmitter,
   KeyboardAvoidingView,
@@ -21,6 +20,7 @@ import {
   selectIsPlayerOpen,
 } from '../../src/store/playback/selectors';
 import { replaceTables } from '../../src/store/storage/thunks';
+import { emitAppState } from '../support/appState';
 import { DAY_MS } from '../support/createTestStore';
 import { findTrack, getTableRows } from '../support/library';
 import { setUpPlayback } from '../support/playback';
@@ -40,16 +40,7 @@ async function typeNote(body) {
   fireEvent.changeText(screen.getByLabelText('Note'), body);
 }
 
-function enterBackground() {
-  const { calls, results } = AppState.addEventListener.mock;
-  return act(async () =>
-    calls
-      .filter(
-        (_call, index) => results[index].value.remove.mock.calls.length === 0,
-      )
-      .forEach(([, listener]) => listener('background')),
-  );
-}
+const enterBackground = () => emitAppState('background');
 
 beforeEach(async () => {
   player = await setUpPlayback();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { PlayerHeader } from '../../src/overlays/player/PlayerHeader';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
+import { playerMinimized } from '../../src/store/playback/playbackSlice';
 import { selectIsPlayerOpen } from '../../src/store/playback/selectors';
 import { palettes } from '../../src/theme/tokens';
 import { PIN } from '../lock/support/lockedStore';
@@ -148,4 +149,31 @@ it('returns to Library after a render error in the player', async () => {
 
   expect(selectIsPlayerOpen(store.getState())).toBe(false);
   expect(await screen.findByText('Tin Orchard')).toBeOnTheScreen();
+});
+
+it('numbers the track list as the album does', async () => {
+  await act(() => player.startAlbum());
+
+  await pressButton('Track list');
+
+  expect(screen.getByRole('heading', { name: 'Disc 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Glass Road' })).toHaveTextContent(
+    '1Glass Road',
+  );
+});
+
+it('offers Undo when Play discards the position', async () => {
+  await pressButton(/Tin Orchard/);
+  await pressButton('Play');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await act(() => player.finishTrack());
+  await act(() => player.advanceTime(42));
+  await act(() => player.dispatch(playerMinimized()));
+
+  await pressButton('Play');
+  player.expectPlayback('First Frost', 'playing');
+  await pressButton('Undo');
+
+  player.expectPlayback('Hallway', 'playing');
+  expect(player.trackPlayer.getSnapshot().position).toBe(42);
 });

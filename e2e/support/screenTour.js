@@ -64,7 +64,8 @@ const ACTIONS_BY_SCREEN = {
   ],
   albumNote: [createPressStep('Write about this album')],
   nowPlaying: [createPressStep('Done'), createRowStep('2 Norrsken')],
-  trackNote: [createPressStep('Flip artwork')],
+  sleepTimer: [createPressStep('Sleep timer')],
+  trackNote: [createPressStep('90 minutes'), createPressStep('Flip artwork')],
   focusMode: [createPressStep('Done'), createPressStep('Focus mode')],
   trackList: [
     page => page.keyboard.press('Escape'),

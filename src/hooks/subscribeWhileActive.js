@@ -19,3 +19,19 @@ export const subscribeWhileActive = subscribe => listener => {
     unsubscribe();
   };
 };
+
+/** Like `setInterval`, with no timer while the app is inactive. Returns a function that stops it. */
+export function startActiveInterval(callback, intervalMs) {
+  let intervalId = setInterval(callback, intervalMs);
+  const subscription = AppState.addEventListener('change', appState => {
+    clearInterval(intervalId);
+    if (appState === 'active') {
+      intervalId = setInterval(callback, intervalMs);
+      callback();
+    }
+  });
+  return () => {
+    subscription.remove();
+    clearInterval(intervalId);
+  };
+}

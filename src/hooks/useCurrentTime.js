@@ -1,19 +1,13 @@
 import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { startActiveInterval } from './subscribeWhileActive';
 import { useServices } from './useServices';
 
 // Polling also follows a clock or time zone that the user changes.
 const POLL_INTERVAL_MS = 30_000;
 
-function subscribeToClock(onChange) {
-  const intervalId = setInterval(onChange, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => {
-    clearInterval(intervalId);
-    subscription.remove();
-  };
-}
+const subscribeToClock = onChange =>
+  startActiveInterval(onChange, POLL_INTERVAL_MS);
 
 /** The start of the current local `unit` ('day', 'hour' or 'minute'). Re-renders when that changes. */
 export function useCurrentTime(unit) {

@@ -20,6 +20,7 @@ import { NowPlaying } from './player/NowPlaying';
 import { useAlbumEndSheet } from './player/useAlbumEndSheet';
 import { useExitDelay } from './player/useExitDelay';
 import { useFailureToast } from './player/useFailureToast';
+import { useSleepResumeSheet } from './player/useSleepResumeSheet';
 
 /**
  * The player, drawn over the navigator so that the screen beneath keeps its state.
@@ -36,6 +37,7 @@ export function PlayerOverlay({ isPreloaded }) {
 
   useAlbumEndSheet();
   useFailureToast();
+  useSleepResumeSheet();
   useAppStateChange(isActive => isActive && dispatch(startPlayback()));
   useEffect(() => {
     if (!isOpen) {

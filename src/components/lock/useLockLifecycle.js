@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { startActiveInterval } from '../../hooks/subscribeWhileActive';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { refreshLock } from '../../store/lock/deadlines';
 import { selectHasLockDeadline } from '../../store/lock/lockSlice';
@@ -22,11 +23,7 @@ export function useLockLifecycle() {
     if (!hasDeadline) {
       return undefined;
     }
-    const intervalId = setInterval(
-      () => dispatch(refreshLock()),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(intervalId);
+    return startActiveInterval(() => dispatch(refreshLock()), POLL_INTERVAL_MS);
   }, [dispatch, hasDeadline]);
 
   useAppStateChange(() => dispatch(refreshLock()));

@@ -30,6 +30,7 @@ const STROKED_PATHS = {
   list: 'M4 6h16M4 12h16M4 18h10',
   listAdd: 'M4 6h16M4 12h9M4 18h9M18 12v7M14.5 15.5h7',
   lock: 'M5.5 10.5h13V20h-13zM8.5 10.5v-3a3.5 3.5 0 0 1 7 0v3',
+  moon: 'M20 14.2A8.3 8.3 0 1 1 9.8 4 7.3 7.3 0 0 0 20 14.2z',
   note: 'M5 4h14v11l-5 5H5zM9 9h6M9 13h3',
   ranking: 'M6 20v-9M12 20V4M18 20v-6',
   refresh: 'M19.5 13A7.6 7.6 0 1 1 18 7.5L20 10M20 4.5V10h-5.5',

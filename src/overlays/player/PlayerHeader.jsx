@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
-import { Label } from '../../components/ui/Text';
+import { Label, Text } from '../../components/ui/Text';
 import {
   selectQueueIndex,
   selectQueueName,
   selectQueueTrackIds,
 } from '../../store/playback/selectors';
-import { CONTROL_MAX_FONT_SCALE } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { formatInteger } from '../../utils/format';
+import { selectSleepTimerText, SleepTimerButton } from './SleepTimerButton';
 
 export function PlayerHeader({ onMinimizePress, onFocusModePress }) {
   const name = useSelector(selectQueueName);
   const index = useSelector(selectQueueIndex);
   const trackCount = useSelector(state => selectQueueTrackIds(state).length);
+  const timerText = useSelector(selectSleepTimerText);
   return (
     <View style={styles.header}>
       <IconButton
@@ -22,21 +24,34 @@ export function PlayerHeader({ onMinimizePress, onFocusModePress }) {
         size={24}
         onPress={onMinimizePress}
       />
-      <View accessible style={styles.labels}>
-        <Label
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </Label>
-        <Label
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-          style={styles.count}
-        >
-          {` · ${formatInteger(index + 1)} of ${formatInteger(trackCount)}`}
-        </Label>
+      <View style={styles.spacer} />
+      <View accessible style={styles.texts}>
+        <View style={styles.labels}>
+          <Label
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+          </Label>
+          <Label
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            style={styles.count}
+          >
+            {` · ${formatInteger(index + 1)} of ${formatInteger(trackCount)}`}
+          </Label>
+        </View>
+        {Boolean(timerText) && (
+          <Text
+            variant="footnote"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            numberOfLines={1}
+          >
+            {timerText}
+          </Text>
+        )}
       </View>
+      <SleepTimerButton />
       <IconButton icon="focus" label="Focus mode" onPress={onFocusModePress} />
     </View>
   );
@@ -44,7 +59,10 @@ export function PlayerHeader({ onMinimizePress, onFocusModePress }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  labels: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  // Centres the text as far as the unused width allows.
+  spacer: { maxWidth: sizes.touchTarget, flexGrow: 100 },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  labels: { maxWidth: '100%', flexDirection: 'row' },
   name: { flexShrink: 1 },
   count: { flexShrink: 0 },
 });

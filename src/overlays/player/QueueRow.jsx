@@ -4,11 +4,14 @@ import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
 import { TrackRating } from '../../components/library/TrackRating';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
-import { Caption, Text } from '../../components/ui/Text';
+import { Caption, Label, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
-import { selectQueuedPlaylist } from '../../store/playback/selectors';
+import {
+  selectIsDiscStart,
+  selectQueuedPlaylist,
+} from '../../store/playback/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { formatRating } from '../../utils/format';
@@ -27,6 +30,7 @@ export function QueueRow({
   const track = useSelector(state => selectTrack(state, trackId));
   const isPlaylist = useSelector(selectQueuedPlaylist) !== null;
   const isRatingLocked = useSelector(selectIsLocked) && isPlaylist;
+  const isDiscStart = useSelector(state => selectIsDiscStart(state, index));
   if (track === null) {
     return null;
   }
@@ -35,6 +39,12 @@ export function QueueRow({
 
   return (
     <View>
+      {isDiscStart && (
+        <Label
+          role="heading"
+          style={styles.discHeading}
+        >{`Disc ${track.disc}`}</Label>
+      )}
       <View style={styles.row}>
         <TouchableRow
           disabled={track.missing}
@@ -44,7 +54,9 @@ export function QueueRow({
           {isCurrent ? (
             <CurrentTrackIcon style={styles.number} />
           ) : (
-            <Caption style={styles.number}>{index + 1}</Caption>
+            <Caption style={styles.number}>
+              {isPlaylist ? index + 1 : track.number || ''}
+            </Caption>
           )}
           <View style={styles.texts}>
             <Text
@@ -101,6 +113,7 @@ export function QueueRow({
 }
 
 const styles = StyleSheet.create({
+  discHeading: { paddingTop: 14, paddingBottom: 4 },
   row: { minHeight: sizes.touchTarget, flexDirection: 'row' },
   main: { flex: 1, gap: 8, paddingVertical: 6, paddingRight: 12 },
   number: { minWidth: 20 },

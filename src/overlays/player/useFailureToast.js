@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
+import { selectTrack } from '../../store/library/entitySelectors';
+import { selectFailedPreviewTrackId } from '../../store/playback/preview';
 import {
   selectCurrentTrack,
   selectIsPlayerOpen,
@@ -8,7 +10,9 @@ import {
 } from '../../store/playback/selectors';
 import { skipFailedTrack } from '../../store/playback/thunks';
 
-/** Reports a track that fails while the player is minimised. */
+const describeFailure = title => `“${title}” can’t be played.`;
+
+/** Reports a failed preview, and a track that fails while the player is minimised. */
 export function useFailureToast() {
   const store = useStore();
   const { showToast } = useOverlay();
@@ -19,10 +23,20 @@ export function useFailureToast() {
   );
   useEffect(() => {
     if (failedTitle !== undefined && !selectIsPlayerOpen(store.getState())) {
-      showToast(`“${failedTitle}” can’t be played.`, {
+      showToast(describeFailure(failedTitle), {
         label: 'Skip',
         onPress: () => store.dispatch(skipFailedTrack()),
+        selectValue: selectPlaybackStatus,
       });
     }
   }, [failedTitle, showToast, store]);
+
+  const failedPreviewTitle = useSelector(
+    state => selectTrack(state, selectFailedPreviewTrackId(state))?.title,
+  );
+  useEffect(() => {
+    if (failedPreviewTitle !== undefined) {
+      showToast(describeFailure(failedPreviewTitle));
+    }
+  }, [failedPreviewTitle, showToast]);
 }

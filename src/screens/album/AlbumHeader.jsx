@@ -3,14 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
 import { ScoredTitle } from '../../components/library/ScoredTitle';
+import { useRestartAlbum } from '../../components/player/useRestartAlbum';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Label } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useRunAction } from '../../hooks/useRunAction';
 import { selectAlbum } from '../../store/library/entitySelectors';
-import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
 import {
   describeRatedCount,
@@ -32,7 +31,7 @@ export function useArtworkSize() {
 
 export function AlbumHeader({ albumId }) {
   const navigation = useNavigation();
-  const runAction = useRunAction();
+  const restartAlbum = useRestartAlbum();
   const artworkSize = useArtworkSize();
   const isLargeText = useIsLargeText();
   const album = useSelector(state => selectAlbum(state, albumId));
@@ -86,7 +85,7 @@ export function AlbumHeader({ albumId }) {
               variant="primary"
               icon="play"
               label="Play"
-              onPress={() => runAction(playAlbum({ albumId }))}
+              onPress={() => restartAlbum(albumId)}
               style={styles.playButton}
             />
             <ResumeButton albumId={albumId} style={styles.resumeButton} />

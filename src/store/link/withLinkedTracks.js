@@ -3,10 +3,17 @@ import { tablesChanged } from '../tables/tablesSlice';
 
 const replaceTrackIds = createNextState((playback, idsByNewId) => {
   const getTrackId = trackId => idsByNewId.get(trackId) ?? trackId;
-  const { playlist, bookmarksByAlbumId } = playback.persisted;
-  [playback, ...Object.values(bookmarksByAlbumId)].forEach(cursor => {
-    cursor.trackId = getTrackId(cursor.trackId);
-  });
+  const { playlist, bookmarksByAlbumId, sleepOrigin } = playback.persisted;
+  [
+    playback,
+    playback.sleepTimer?.origin,
+    sleepOrigin,
+    ...Object.values(bookmarksByAlbumId),
+  ]
+    .filter(Boolean)
+    .forEach(cursor => {
+      cursor.trackId = getTrackId(cursor.trackId);
+    });
   if (playlist !== null) {
     playlist.trackIds = playlist.trackIds.map(getTrackId);
   }

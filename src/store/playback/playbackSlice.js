@@ -29,8 +29,8 @@ const initialState = {
   persisted: {
     // Ties the separately stored cursor to this queue and to these tables.
     queueRevision: 0,
-    // `{ playlistId, name, trackIds, isProtected }`. While null, the queue is the
-    // track's album.
+    // `{ playlistId, name, trackIds, isProtected, hasRemovedTrack }`. While null, the
+    // queue is the track's album.
     playlist: null,
     // `{ trackId, positionSec }` for each album that was left unfinished.
     bookmarksByAlbumId: {},

@@ -65,6 +65,17 @@ export const selectQueueIndex = state =>
     ? selectAlbumQueue(state).indexOf(state.playback.trackId)
     : state.playback.playlistIndex;
 
+/** Whether `index` is the first track of a disc in an album queue that has several. */
+export function selectIsDiscStart(state, index) {
+  const trackIds = selectQueueTrackIds(state);
+  const getDisc = trackIndex => selectTrack(state, trackIds[trackIndex])?.disc;
+  return (
+    selectQueuedPlaylist(state) === null &&
+    getDisc(0) !== getDisc(trackIds.length - 1) &&
+    getDisc(index) !== getDisc(index - 1)
+  );
+}
+
 /** The nearest playable index after (`step` 1) or before (-1) `fromIndex`, or null. */
 export function selectAdjacentIndex(
   state,

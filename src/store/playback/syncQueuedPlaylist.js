@@ -1,11 +1,12 @@
+import { isShallowEqual } from '../../utils/collections';
 import { selectPlaylist, selectPlaylistItems } from '../playlists/selectors';
 import { queuedPlaylistChanged } from './playbackSlice';
 import { selectIsTrackPlayable, selectQueuedPlaylist } from './selectors';
 
 // A removed current track stays queued, after its nearest remaining predecessor.
-function selectEditedQueue(state, items) {
+function selectEditedQueue(state, playlistId) {
   const { trackId, playlistIndex } = state.playback;
-  const trackIds = items
+  const trackIds = selectPlaylistItems(state, playlistId)
     .map(item => item.trackId)
     .filter(id => id === trackId || selectIsTrackPlayable(state, id));
   let index =
@@ -32,14 +33,18 @@ export const syncQueuedPlaylist = previousState => (dispatch, getState) => {
   if (playlist === null) {
     return;
   }
-  const previousItems = selectPlaylistItems(previousState, playlist.id);
-  const items = selectPlaylistItems(state, playlist.id);
   const isStale =
-    items !== previousItems ||
+    state.tables.playlistItems !== previousState.tables.playlistItems ||
     (queuedPlaylist.hasRemovedTrack &&
       state.playback.trackId !== previousState.playback.trackId);
   if (playlist.type === 'manual' && isStale) {
-    dispatch(queuedPlaylistChanged(selectEditedQueue(state, items)));
+    const queue = selectEditedQueue(state, playlist.id);
+    if (
+      queue.hasRemovedTrack ||
+      !isShallowEqual(queue.trackIds, queuedPlaylist.trackIds)
+    ) {
+      dispatch(queuedPlaylistChanged(queue));
+    }
   }
   if (playlist.name !== queuedPlaylist.name) {
     dispatch(queuedPlaylistChanged({ name: playlist.name }));

@@ -1,0 +1,19 @@
+import { useOverlay } from '../../hooks/useOverlay';
+import { useRunAction } from '../../hooks/useRunAction';
+import { playAlbum, restartAlbum } from '../../store/playback/thunks';
+
+/** Returns a function that plays an album from its start, with Undo for a discarded position. */
+export function useRestartAlbum() {
+  const runAction = useRunAction();
+  const { showToast } = useOverlay();
+  return async albumId => {
+    const { result: location } = await runAction(restartAlbum(albumId));
+    if (location) {
+      showToast('Started over', {
+        label: 'Undo',
+        onPress: () => runAction(playAlbum(location)),
+        selectValue: state => state.playback.persisted.queueRevision,
+      });
+    }
+  };
+}
