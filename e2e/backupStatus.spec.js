@@ -3,6 +3,7 @@ import {
   AUTH_URL,
   FUNCTIONS_URL,
 } from '../dev/firebase/backendConfig';
+import { completePasswordReset } from '../dev/firebase/completePasswordReset';
 import { requestIdToken } from '../dev/firebase/requestIdToken';
 import {
   expect,
@@ -41,16 +42,11 @@ test.beforeEach(async ({ allowConsoleError, cloudBackend, page }) => {
 });
 
 /** Calls the Auth endpoint `accounts:<method>` as another phone would. */
-async function changeAccount(request, method, fields) {
-  const { idToken } = await requestIdToken('signInWithPassword', {
-    email,
-    password: PASSWORD,
-  });
-  await request.post(
+const callAuthEndpoint = (request, method, data) =>
+  request.post(
     `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${API_KEY}`,
-    { data: { idToken, ...fields }, failOnStatusCode: true },
+    { data, failOnStatusCode: true },
   );
-}
 
 test('cancels a hanging backup, and reports a failure outside Settings', async ({
   page,
@@ -76,14 +72,18 @@ test('cancels a hanging backup, and reports a failure outside Settings', async (
   ).toBeVisible();
 });
 
-test('leads to a sign-in after a password change, and names a 503', async ({
+test('leads to a sign-in after a password reset, and names a 503', async ({
   page,
   request,
 }) => {
   const password = 'new-password';
   // Tokens are revoked with a resolution of one second.
   await page.waitForTimeout(1000);
-  await changeAccount(request, 'update', { password });
+  await callAuthEndpoint(request, 'sendOobCode', {
+    requestType: 'PASSWORD_RESET',
+    email,
+  });
+  await completePasswordReset(email, password);
 
   await pressButton(page, 'Back up now');
   await expect(page.getByRole('alert')).toContainText('Sign in again');
@@ -112,7 +112,11 @@ test('names no backup of an account that another phone deleted', async ({
   await expect(page.getByText(/^Cloud backup: /)).toBeVisible();
   await pressButton(page, 'Cancel');
 
-  await changeAccount(request, 'delete');
+  const { idToken } = await requestIdToken('signInWithPassword', {
+    email,
+    password: PASSWORD,
+  });
+  await callAuthEndpoint(request, 'delete', { idToken });
 
   await pressButton(page, 'Forgot PIN');
   await expect(

@@ -1,9 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import {
-  API_KEY,
-  AUTH_URL,
-  PROJECT_ID,
-} from '../../dev/firebase/backendConfig';
+import { completePasswordReset } from '../../dev/firebase/completePasswordReset';
 import { TEST_LOGIN } from '../../dev/firebase/testLogin';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/authSession';
 import {
@@ -18,23 +14,6 @@ import {
   disconnectNetwork,
   mockNextResponse,
 } from './support/interceptFetch';
-
-async function completePasswordReset(email, newPassword) {
-  const response = await fetch(
-    `${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
-  );
-  const { oobCode } = (await response.json()).oobCodes.find(
-    entry => entry.email === email,
-  );
-  await fetch(
-    `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:resetPassword?key=${API_KEY}`,
-    {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ oobCode, newPassword }),
-    },
-  );
-}
 
 // Resolves once Firebase has stored a user and the microtasks after it have run.
 async function waitForSessionWrite(sessionStorage) {

@@ -1,6 +1,7 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { describeDeferral } from '../../components/backup/describeDeferral';
 import { useCloudBackupInfo } from '../../components/backup/useCloudBackupInfo';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { ListRow, SwitchRow } from '../../components/ui/ListRow';
 import { MAX_METERED_SIZE_MB } from '../../lib/backupPolicy';
 import { setAutomaticBackupEnabled } from '../../store/backup/automaticBackup';
@@ -59,7 +60,7 @@ function describeAutomaticBackup({ syncedAt, deferral }) {
 }
 
 export function AutomaticBackupRow() {
-  const dispatch = useDispatch();
+  const runProtectedAction = useRunProtectedAction();
   const isEnabled = useSelector(selectIsAutomaticBackupEnabled);
   const cloudStatus = useSelector(selectCloudStatus);
   return (
@@ -71,7 +72,7 @@ export function AutomaticBackupRow() {
           : 'Verso backs up only when you ask it to.'
       }
       value={isEnabled}
-      onChange={value => dispatch(setAutomaticBackupEnabled(value))}
+      onChange={value => runProtectedAction(setAutomaticBackupEnabled(value))}
     />
   );
 }

@@ -23,6 +23,36 @@ function copyKey(key, sourceStorage, targetStorage) {
   }
 }
 
+// Format 1 kept one `firstChangeAt`, for the later of the cloud and the file backup.
+// The earlier of the two is assumed to lack every change since it was made.
+function migrateBackupStatus({
+  knownCloudBackup = null,
+  lastCloudBackupAt = null,
+  lastFileBackupAt = null,
+  firstChangeAt = null,
+}) {
+  if (knownCloudBackup === null) {
+    return { lastFileBackupAt, firstChangeAt };
+  }
+  const isCloudLater = lastCloudBackupAt > lastFileBackupAt;
+  return {
+    lastFileBackupAt,
+    firstChangeAt: isCloudLater
+      ? (lastFileBackupAt ?? lastCloudBackupAt)
+      : firstChangeAt,
+    cloudStatusByUid: {
+      [knownCloudBackup.uid]: {
+        backupAt: lastCloudBackupAt,
+        generation: knownCloudBackup.generation,
+        syncedAt: lastCloudBackupAt,
+        firstChangeAt: isCloudLater ? firstChangeAt : lastCloudBackupAt,
+        pendingUploads: [],
+        deferral: null,
+      },
+    },
+  };
+}
+
 export const version2 = {
   version: 2,
 
@@ -35,7 +65,7 @@ export const version2 = {
     const { snapshots: version1Copies = [], ...backupFields } = backup;
     return {
       ...settings,
-      backup: backupFields,
+      backup: migrateBackupStatus(backupFields),
       // The scan cache stays behind in the first replica, and is rebuilt.
       scan: { ...scan, snapshot: undefined },
       snapshots: { hasNewChanges: true, version1Copies },

@@ -6,6 +6,7 @@ import {
   MAX_METERED_BYTE_COUNT,
   needsOverwriteConfirmation,
 } from '../../lib/backupPolicy';
+import { assertUnlocked } from '../lock/guards';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { tablesChanged } from '../tables/tablesSlice';
 import { compareWithCloud, serializeSource, uploadSource } from './backupCore';
@@ -109,7 +110,8 @@ export const runAutomaticBackup =
     }
   };
 
-export const setAutomaticBackupEnabled = isEnabled => dispatch => {
+export const setAutomaticBackupEnabled = isEnabled => (dispatch, getState) => {
+  assertUnlocked(getState());
   dispatch(cancelBackgroundOperations());
   dispatch(automaticBackupToggled(isEnabled));
 };
