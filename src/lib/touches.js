@@ -2,9 +2,9 @@
 export const TOUCH_SLOP = 12;
 
 /** Two points this close are aimed at one target. */
-export const TARGET_RADIUS = 24;
+const TARGET_RADIUS = 24;
 
-export const DOUBLE_TAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Returns 'tap', 'drag' or 'swipe' for a touch on a horizontal slider. `travelX` is
@@ -58,9 +58,13 @@ export function createTapGuard() {
     if (!release?.pageY || currentTouch === null) {
       return true;
     }
+    const isClick = release.pointerType === 'mouse';
+    // react-native-web does not report the mouse-down that follows a cancelled touch.
+    if (isClick && currentTouch.type === 'touchstart') {
+      return true;
+    }
     // A mouse counts its own clicks, by the system's double-click setting.
-    const isSingleClick =
-      release.pointerType === 'mouse' && release.detail === 1;
+    const isSingleClick = isClick && release.detail === 1;
     return (
       isSameTarget(currentTouch, release) &&
       (isSingleClick ? acceptTap(controlId) : claimTap(controlId))

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectTrack } from '../../store/library/entitySelectors';
+import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { getHeardTrackId } from '../../store/ratings/thunks';
 import { useActiveInput } from '../player/useActiveInput';
@@ -9,7 +10,7 @@ import { Label } from '../ui/Text';
 import { useRateTrack } from './useRateTrack';
 
 function TouchedTrackLabel({ trackId }) {
-  const title = useSelector(state => selectTrack(state, trackId)?.title);
+  const title = useSelector(state => selectAbbreviatedTitle(state, trackId));
   return <Label numberOfLines={1}>{`Rating ${title}`}</Label>;
 }
 

@@ -2,10 +2,18 @@ import { useStore } from 'react-redux';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { replacesEarlierRating } from '../../lib/library/reversibleRatings';
-import { selectTrack } from '../../store/library/entitySelectors';
+import { truncateText } from '../../lib/text';
+import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { selectIsChangeCurrent } from '../../store/ratings/selectors';
 import { rateTrack, undoRating } from '../../store/ratings/thunks';
 import { formatRating } from '../../utils/format';
+
+const MAX_TITLE_LENGTH = 36;
+
+const quoteTitle = title =>
+  title.length > MAX_TITLE_LENGTH
+    ? `“${truncateText(title, MAX_TITLE_LENGTH).trimEnd()}…”`
+    : `“${title}”`;
 
 function describeChange(oldRating, newRating) {
   const newText = newRating === null ? 'not rated' : formatRating(newRating);
@@ -32,8 +40,8 @@ export function useRateTrack() {
     }
     if (namesTrack || rating === null || replacesEarlierRating(change)) {
       const text = describeChange(change.oldFields.rating, rating);
-      const { title } = selectTrack(store.getState(), trackId);
-      showToast(namesTrack ? `“${title}” ${text}` : text, {
+      const title = selectAbbreviatedTitle(store.getState(), trackId);
+      showToast(namesTrack ? `${quoteTitle(title)} ${text}` : text, {
         label: 'Undo',
         onPress: () => runAction(undoRating(change)),
         selectValue: state => selectIsChangeCurrent(state, change),
