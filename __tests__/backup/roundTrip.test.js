@@ -23,6 +23,9 @@ import {
 } from './support/edits';
 import { restoreText, saveBackupText } from './support/operations';
 
+// A restore ends the Undo of earlier links.
+const BACKED_UP_TABLE_NAMES = TABLE_NAMES.filter(name => name !== 'links');
+
 const editsArbitrary = fc.array(
   fc.record({
     name: fc.constantFrom(...EDIT_NAMES),
@@ -60,7 +63,7 @@ function normalizeIds(tables) {
     );
 
   return Object.fromEntries(
-    TABLE_NAMES.map(tableName => [
+    BACKED_UP_TABLE_NAMES.map(tableName => [
       tableName,
       getRows(tables[tableName])
         .map(normalizeRow)
@@ -80,12 +83,15 @@ async function createEditedApp(edits, records = RECORDS) {
   return app;
 }
 
-it.each(TABLE_NAMES)('has a file field for each stored field of %s', name => {
-  const fieldNames = getFields(name).map(field => field.name);
-  expect(fieldNames.filter(fieldName => fieldName !== 'id').sort()).toEqual(
-    Object.keys(ROW_DEFAULTS[name]).sort(),
-  );
-});
+it.each(BACKED_UP_TABLE_NAMES)(
+  'has a file field for each stored field of %s',
+  name => {
+    const fieldNames = getFields(name).map(field => field.name);
+    expect(fieldNames.filter(fieldName => fieldName !== 'id').sort()).toEqual(
+      Object.keys(ROW_DEFAULTS[name]).sort(),
+    );
+  },
+);
 
 it('restores the exported data, stores it, and exports it again', () =>
   fc.assert(

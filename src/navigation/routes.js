@@ -60,6 +60,12 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/LinkFilesScreen').LinkFilesScreen,
   },
   {
+    name: 'ReviewChanges',
+    isProtected: true,
+    getComponent: () =>
+      require('../screens/ReviewChangesScreen').ReviewChangesScreen,
+  },
+  {
     name: 'Playlist',
     getComponent: () => require('../screens/PlaylistScreen').PlaylistScreen,
   },

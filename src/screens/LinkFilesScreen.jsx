@@ -7,10 +7,11 @@ import { PairReview } from './linkFiles/PairReview';
 
 /**
  * Params: `{ albumId }` or `{ trackId }`, the missing music. Picking its replacement
- * pushes the route again with `newId`, the id of that album or track.
+ * pushes the route again with `newId`, the id of that album or track. Review changes
+ * skips the picker, and sets `isSuggestion`.
  */
 export function LinkFilesScreen({ navigation, route }) {
-  const { albumId, trackId, newId } = route.params;
+  const { albumId, trackId, newId, isSuggestion } = route.params;
   if (!useSelector(selectIsHydrated)) {
     return (
       <DetailScreen>
@@ -28,6 +29,11 @@ export function LinkFilesScreen({ navigation, route }) {
       }
     />
   ) : (
-    <PairReview albumId={albumId} trackId={trackId} newId={newId} />
+    <PairReview
+      albumId={albumId}
+      trackId={trackId}
+      newId={newId}
+      routeCount={isSuggestion ? 1 : 2}
+    />
   );
 }

@@ -42,3 +42,7 @@ export const PIN_KEY = 'pin';
 
 /** In `keyValueStorage`, or in the keychain while that is full. */
 export const PIN_ATTEMPTS_KEY = 'pinAttempts';
+
+/** In `keyValueStorage`. */
+export const SCAN_CACHE_REVISION_KEY = 'scanCache/revision';
+export const getScanCacheKey = chunkIndex => `scanCache/${chunkIndex}`;

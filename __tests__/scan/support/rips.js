@@ -68,3 +68,9 @@ export async function createUsedLibrary(records) {
       })),
   };
 }
+
+export const DELUXE = createRip(
+  'Deluxe',
+  { ...SONGS, Halo: 164, Moth: 220, Kelp: 310, Reef: 330, Ebb: 150 },
+  { album: 'Long Winter (Deluxe)' },
+);

@@ -136,6 +136,10 @@ export const TABLE_FORMATS = {
     rowLabel: 'Left-out folder',
     required: { path: TEXT },
   },
+  rejectedLinks: {
+    rowLabel: 'Pair kept apart',
+    sparse: { albumId: ID, newAlbumId: ID, trackId: ID, newTrackId: ID },
+  },
   scoringConfig: {
     rowLabel: 'The scoring setup',
     isSingleRow: true,

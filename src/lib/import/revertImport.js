@@ -1,43 +1,24 @@
-import { isShallowEqual } from '../../utils/collections';
 import {
   forEachInBatches,
   groupInBatches,
   scaleProgress,
 } from '../../utils/tasks';
-import {
-  getRatingEventKind,
-  updateAlbumSummary,
-} from '../library/albumSummary';
+import { getOverrideAlbumId } from '../history/replay';
+import { updateAlbumSummary } from '../library/albumSummary';
 import { getTrackAlbum } from '../library/overrides';
+import { pickFields } from '../link/mergeFields';
+import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getRow } from '../tables/table';
+import { revertLinkedValues } from './revertLinkedValues';
 import { getEventTargetKey, getTargetKey, getTargetValue } from './targets';
-
-/** Makes the user's first change after the import start from `oldValue`. */
-function rebaseEvent(transaction, event, oldValue) {
-  if (event.newValue === oldValue) {
-    transaction.deleteRow('timelineEvents', event.id);
-  } else {
-    transaction.updateRow('timelineEvents', event.id, {
-      oldValue,
-      kind:
-        event.entity === 'track' ? getRatingEventKind(oldValue) : event.kind,
-    });
-  }
-}
-
-const getValueFields = (entity, row) =>
-  entity === 'track'
-    ? { rating: row.rating, ratedAt: row.ratedAt }
-    : {
-        manualScore: row.manualScore,
-        manualScoreImported: row.manualScoreImported,
-      };
 
 /**
  * A task that reverts the import that turned `oldTables` into `newTables`. Ratings,
- * overrides, notes and plays that were made, edited or linked after it are kept.
+ * overrides, notes and plays that were made or edited after it are kept.
  */
-export function* revertImport(transaction, { oldTables, newTables }) {
+export function* revertImport(transaction, undoData, timestamp) {
+  revertLinkedValues(transaction, undoData, timestamp);
+  const { oldTables, newTables } = undoData;
   const { tables } = transaction;
   const forEachChange = (tableName, visitChange) =>
     forEachInBatches(
@@ -69,12 +50,15 @@ export function* revertImport(transaction, { oldTables, newTables }) {
     const newValue = getTargetValue(entity, newRow);
     const events = laterEventsByTarget.get(getTargetKey(entity, row.id));
     const isUntouched =
-      events === undefined &&
-      isShallowEqual(
-        getValueFields(entity, row),
-        getValueFields(entity, newRow),
-      );
-    const fields = isUntouched ? getValueFields(entity, oldRow) : {};
+      events === undefined && hasSameValue(entity, row, newRow);
+    const fields = isUntouched ? pickFields(oldRow, VALUE_FIELDS[entity]) : {};
+    // A scan that joined the album has copied its override.
+    const copyAlbum =
+      entity === 'album' &&
+      getRow(tables.albums, getOverrideAlbumId(tables, row.id));
+    if (copyAlbum && hasSameValue(entity, copyAlbum, newRow)) {
+      transaction.updateRow('albums', copyAlbum.id, fields);
+    }
     if (oldValue !== newValue && events?.[0].oldValue === newValue) {
       rebaseEvent(transaction, events[0], oldValue);
     }
@@ -82,7 +66,11 @@ export function* revertImport(transaction, { oldTables, newTables }) {
       fields.lastPlayedAt = oldRow.lastPlayedAt;
     }
     if (entity === 'track') {
-      fields.playCount = row.playCount - (newRow.playCount - oldRow.playCount);
+      // An undone link has left the imported plays on another track.
+      if (row.playCount >= newRow.playCount) {
+        fields.playCount =
+          row.playCount - (newRow.playCount - oldRow.playCount);
+      }
       albumIds.add(getTrackAlbum(tables, row).id);
     }
     transaction.updateRow(`${entity}s`, row.id, fields);
@@ -94,12 +82,8 @@ export function* revertImport(transaction, { oldTables, newTables }) {
     }
   }
 
-  function revertEvent(event, importedEvent) {
-    const isKept =
-      event.kind === 'noted'
-        ? getRow(tables.notes, event.noteId) !== null
-        : event.entityId !== importedEvent.entityId;
-    if (!isKept) {
+  function revertEvent(event) {
+    if (getRow(tables.notes, event.noteId) === null) {
       transaction.deleteRow('timelineEvents', event.id);
     }
   }

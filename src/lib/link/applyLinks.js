@@ -1,31 +1,24 @@
 import { runToCompletion } from '../../utils/tasks';
-import { getLatestTime } from '../../utils/times';
+import { getEarliestTime, getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
-import {
-  copyJoinedScore,
-  joinAlbum,
-  joinAlbumIfEmptied,
-} from '../library/albumJoins';
+import { copyJoinedScore, joinAlbum } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
+import { deriveFields } from '../library/deriveFields';
 import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
 import { moveDependentRows } from '../tables/references';
-import { TRACK_SOURCE_FIELDS } from '../tables/schema';
+import { ALBUM_SOURCE_FIELDS, TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRow, getRows } from '../tables/table';
+import { recordLink } from './linkRecords';
 import { mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
 
-const ALBUM_SOURCE_FIELDS = [
-  'sourceId',
-  'artistId',
-  'title',
-  'year',
-  'artworkUri',
-];
+const coversHalf = (album, pairCount) => pairCount * 2 >= album.trackIds.length;
 
 /** As in a scan, an album follows the majority of its tracks. */
-const isReplacedBy = (album, newAlbum, pairCount) =>
+export const mergesAlbums = (album, newAlbum, pairCount) =>
   isAlbumMissing(album) &&
-  pairCount * 2 >= Math.max(album.trackIds.length, newAlbum.trackIds.length);
+  (pairCount * 2 > album.trackIds.length ||
+    (coversHalf(album, pairCount) && coversHalf(newAlbum, pairCount)));
 
 const getManualScores = albums =>
   new Set(
@@ -35,8 +28,7 @@ const getManualScores = albums =>
 /** Whether linking `pairCount` tracks merges two albums with different overrides. */
 export const hasScoreConflict = (album, newAlbum, pairCount) =>
   getManualScores([album, newAlbum]).size > 1 &&
-  (pairCount === album.trackIds.length ||
-    isReplacedBy(album, newAlbum, pairCount));
+  mergesAlbums(album, newAlbum, pairCount);
 
 function readLinks(tables, pairs) {
   const links = pairs.map(({ trackId, newTrackId, rating }) => ({
@@ -75,6 +67,7 @@ function replaceAlbumFiles(transaction, album, newAlbum) {
   transaction.updateRow('albums', album.id, {
     ...pickFields(newAlbum, ALBUM_SOURCE_FIELDS),
     ...mergeEdits(album, newAlbum, NO_ALBUM_OVERRIDES),
+    addedAt: getEarliestTime(album.addedAt, newAlbum.addedAt),
     lastPlayedAt: getLatestTime(album.lastPlayedAt, newAlbum.lastPlayedAt),
   });
   getFiles(newAlbum).forEach(track =>
@@ -83,17 +76,11 @@ function replaceAlbumFiles(transaction, album, newAlbum) {
   joinAlbum(transaction, newAlbum.id, album.id, true);
 }
 
-/**
- * If one of the two `albums` is now joined to the other, moves its notes and
- * override there. A scan may later reuse the joined row for other files.
- */
+/** One of the two `albums` is now joined to the other. Moves its notes and override there. */
 function mergeAlbums(transaction, albums, manualScore, at) {
   const joinedAlbum = albums
     .map(({ id }) => transaction.requireRow('albums', id))
     .find(album => album.joinedAlbumId !== null);
-  if (joinedAlbum === undefined) {
-    return;
-  }
   const scores = getManualScores(albums);
   if (scores.size > 1 && !scores.has(manualScore)) {
     throw new UserError('Choose which album score to keep.');
@@ -117,7 +104,7 @@ function mergeAlbums(transaction, albums, manualScore, at) {
  * Makes missing tracks of one album take over the files of tracks on another, or on
  * the same one. Each of `pairs` is `{ trackId, newTrackId, rating }`. `rating` and
  * `manualScore` name the value to keep, and are required only where two conflict.
- * Returns `{ replacedTrackIds }`, the result of `mergeTracks`.
+ * Returns `linkId`, for `revertLink`, and `replacedTrackIds`, the result of `mergeTracks`.
  */
 export function applyLinks(transaction, { pairs, manualScore }, { at }) {
   const { baseTables } = transaction;
@@ -133,11 +120,22 @@ export function applyLinks(transaction, { pairs, manualScore }, { at }) {
       overrideAlbumId: newTrack.overrideAlbumId,
     }),
   );
-  if (isReplacedBy(album, newAlbum, links.length)) {
-    replaceAlbumFiles(transaction, album, newAlbum);
-  } else {
-    joinAlbumIfEmptied(transaction, album.id, newAlbum.id);
+  if (mergesAlbums(album, newAlbum, links.length)) {
+    // The edits of a single would not fit the box set that contains it.
+    if (coversHalf(newAlbum, links.length)) {
+      replaceAlbumFiles(transaction, album, newAlbum);
+    } else {
+      joinAlbum(transaction, album.id, newAlbum.id, true);
+    }
+    mergeAlbums(transaction, [album, newAlbum], manualScore, at);
   }
-  mergeAlbums(transaction, [album, newAlbum], manualScore, at);
-  return { replacedTrackIds };
+  // The record must cover the score events of the link.
+  runToCompletion(deriveFields(transaction, at));
+  const linkId = recordLink(transaction, {
+    album,
+    newAlbum,
+    pairs: links,
+    linkedAt: at,
+  });
+  return { linkId, replacedTrackIds };
 }

@@ -10,6 +10,7 @@ import {
 } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
 import { getPosition } from '../tags/numbers';
+import { areOtherVersions } from '../tags/titles';
 import { createTitleScorer, scoreDurations } from './similarity';
 
 const MAX_CANDIDATE_COUNT = 8;
@@ -78,7 +79,7 @@ export function* rankTrackCandidates(tables, trackId) {
       const score =
         3 * scoreTitle(candidate) ** 3 +
         1.25 * scoreDurations(track, candidate);
-      return score < 0.5
+      return score < 0.5 || areOtherVersions(track.sortKey, candidate.sortKey)
         ? 0
         : score +
             0.5 * (getPosition(candidate) === getPosition(track)) +

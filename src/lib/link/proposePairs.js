@@ -1,66 +1,81 @@
 import { groupItems } from '../../utils/collections';
+import { hasNearDuration, hasSameDuration } from '../tags/durations';
 import { getPosition } from '../tags/numbers';
+import { areOtherVersions, getBaseTitle } from '../tags/titles';
 import {
   createTitleScorer,
-  scoreDurations,
-  SIMILAR_DURATION_SEC,
+  getTitleKeys,
+  hasSamePath,
+  hasSamePosition,
+  hasSimilarTitle,
 } from './similarity';
 
-// An equal title suffices. A position or a duration needs other evidence.
-const MIN_PAIR_SCORE = 3;
+// A title that more tracks of one album have, such as "Allegro", is no evidence.
+const MAX_NAMESAKE_COUNT = 40;
 
-const getDurationBucket = track =>
-  Math.floor(track.durationSec / SIMILAR_DURATION_SEC);
-
-/** Returns `track => tracks`: those that share its position or title, or have a near duration. */
+/** Returns `track => tracks`: those that share its position, path or base title. */
 function createNeighborFinder(tracks) {
   const tracksByPosition = groupItems(tracks, getPosition);
-  const tracksByTitle = groupItems(tracks, track => track.sortKey);
-  const tracksByBucket = groupItems(tracks, getDurationBucket);
+  const tracksByPath = groupItems(tracks, track => track.path);
+  const tracksByTitle = groupItems(tracks, track =>
+    getBaseTitle(track.sortKey),
+  );
   return track =>
     [
       track.number > 0 && tracksByPosition.get(getPosition(track)),
-      tracksByTitle.get(track.sortKey),
-      ...[-1, 0, 1].map(offset =>
-        tracksByBucket.get(getDurationBucket(track) + offset),
-      ),
-    ].flatMap(neighbors => neighbors || []);
+      track.path && tracksByPath.get(track.path),
+      ...getTitleKeys(track).map(key => tracksByTitle.get(getBaseTitle(key))),
+      tracks.length <= MAX_NAMESAKE_COUNT &&
+        tracks.filter(other => hasNearDuration(track, other)),
+    ].flatMap(neighbors =>
+      neighbors?.length <= MAX_NAMESAKE_COUNT ? neighbors : [],
+    );
+}
+
+/** Returns 0 for no pair. A similar title suffices; a position or a duration alone does not. */
+function scorePair(track, newTrack, hasSameIndex) {
+  const isSimilar = hasSimilarTitle(track, newTrack);
+  const isSameDuration = hasSameDuration(track, newTrack);
+  const isNear = hasNearDuration(track, newTrack);
+  const isAligned = hasSameIndex || hasSamePath(track, newTrack);
+  const isPair = areOtherVersions(track.sortKey, newTrack.sortKey)
+    ? isSimilar || (isSameDuration && hasSamePosition(track, newTrack))
+    : isSimilar ||
+      (isAligned && isNear) ||
+      (isSameDuration && createTitleScorer(track)(newTrack) > 0.75);
+  return isPair
+    ? 3 * isSimilar + 1.25 * (isSameDuration + isNear) + 1.75 * isAligned
+    : 0;
 }
 
 /** Returns an object from the id of each missing track to the id of its likely new track. */
 export function proposePairs(missingTracks, newTracks) {
   const findNeighbors = createNeighborFinder(newTracks);
-  const hasEqualLength = missingTracks.length === newTracks.length;
-  const candidates = [];
-  missingTracks.forEach((track, index) => {
-    const scoreTitle = createTitleScorer(track);
-    // A vinyl rip and a CD rip have the same order under different numbers.
-    const trackAtIndex = hasEqualLength ? newTracks[index] : null;
-    const hasSamePosition = newTrack =>
-      hasEqualLength
-        ? newTrack === trackAtIndex
-        : track.number > 0 && getPosition(newTrack) === getPosition(track);
-
-    new Set(findNeighbors(track).concat(trackAtIndex ?? [])).forEach(
-      newTrack => {
-        const score =
-          3 * scoreTitle(newTrack) +
-          2.5 * scoreDurations(track, newTrack) +
-          1.75 * hasSamePosition(newTrack);
-        if (score >= MIN_PAIR_SCORE) {
-          candidates.push({
-            trackId: track.id,
-            newTrackId: newTrack.id,
-            score,
-          });
-        }
-      },
-    );
-  });
+  // A vinyl rip and a CD rip have the same order under different numbers.
+  const hasEqualLength =
+    missingTracks.length > 1 && missingTracks.length === newTracks.length;
+  const candidates = missingTracks.flatMap((track, index) =>
+    Array.from(
+      new Set(
+        findNeighbors(track).concat(hasEqualLength ? newTracks[index] : []),
+      ),
+      newTrack => ({
+        trackId: track.id,
+        newTrackId: newTrack.id,
+        score: scorePair(
+          track,
+          newTrack,
+          hasSamePosition(track, newTrack) ||
+            (hasEqualLength && newTrack === newTracks[index]),
+        ),
+      }),
+    ),
+  );
 
   const newIdsByTrackId = {};
   const pairedNewIds = new Set();
   candidates
+    .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score)
     .forEach(({ trackId, newTrackId }) => {
       if (!(trackId in newIdsByTrackId) && !pairedNewIds.has(newTrackId)) {

@@ -1,27 +1,36 @@
 // Evidence that a file is another rip of a missing track. It only orders and
 // proposes: the user confirms every link.
+import { hasNearDuration, hasSameDuration } from '../tags/durations';
 import { isGenericTitleKey } from '../tags/names';
+import { getPosition } from '../tags/numbers';
+import { areSimilarTitles, splitWords } from '../tags/titles';
+import { createSortKey } from '../text';
 
-const SAME_DURATION_SEC = 2;
-export const SIMILAR_DURATION_SEC = 8;
+/** 1 for the same duration, 0.5 for a near one and otherwise 0. */
+export const scoreDurations = (left, right) =>
+  hasNearDuration(left, right) ? 0.5 + 0.5 * hasSameDuration(left, right) : 0;
 
-const WORD_SEPARATOR_PATTERN = /[ -/:-@[-`{-~]+/;
+/** The sort keys of the title that the user sees and of the file's own. */
+export const getTitleKeys = track =>
+  track.overrideTitle
+    ? [track.sortKey, createSortKey(track.title)]
+    : [track.sortKey];
 
-/** 1 for the same duration, 0.5 for a similar one and otherwise 0. */
-export function scoreDurations(left, right) {
-  const differenceSec = Math.abs(left.durationSec - right.durationSec);
-  if (left.durationSec === 0 || differenceSec > SIMILAR_DURATION_SEC) {
-    return 0;
-  }
-  return differenceSec > SAME_DURATION_SEC ? 0.5 : 1;
-}
+export const hasSimilarTitle = (track, newTrack) =>
+  getTitleKeys(track).some(key => areSimilarTitles(key, newTrack.sortKey));
+
+export const hasSamePosition = (track, newTrack) =>
+  track.number > 0 && getPosition(track) === getPosition(newTrack);
+
+export const hasSamePath = (track, newTrack) =>
+  Boolean(track.path) && track.path === newTrack.path;
 
 /**
  * Returns `otherRow => score` in [0, 1]: the share of `row`'s title that the other
  * title contains, reduced when that is longer. A generic title scores 0.
  */
 export function createTitleScorer({ sortKey }) {
-  const words = sortKey.split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+  const words = splitWords(sortKey);
   const totalLength = words.join('').length;
   if (totalLength === 0 || isGenericTitleKey(sortKey)) {
     return () => 0;

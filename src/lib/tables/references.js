@@ -27,9 +27,10 @@ export function isDangling(tables, reference, row) {
   );
 }
 
-const getReferringRows = (tables, reference, targetIds) =>
-  getRows(tables[reference.tableName], row =>
-    targetIds.has(getTargetId(reference, row)),
+const getReferringRows = (tables, reference, targetIds, firstId = 0) =>
+  getRows(
+    tables[reference.tableName],
+    row => row.id >= firstId && targetIds.has(getTargetId(reference, row)),
   );
 
 /** Returns the Set of the ids of `targetName` that any row refers to. */
@@ -44,7 +45,12 @@ export function collectReferencedIds(tables, targetName) {
   return ids;
 }
 
-function deleteDuplicateRows({ tables, deleteRow }, reference, newIdsByOldId) {
+function deleteDuplicateRows(
+  { tables, deleteRow },
+  reference,
+  newIdsByOldId,
+  firstId,
+) {
   const { tableName, field, uniqueWithin } = reference;
   const getKey = (row, targetId) => `${row[uniqueWithin]} ${targetId}`;
   const existingKeys = new Set(
@@ -52,23 +58,36 @@ function deleteDuplicateRows({ tables, deleteRow }, reference, newIdsByOldId) {
       row => getKey(row, row[field]),
     ),
   );
-  getReferringRows(tables, reference, newIdsByOldId)
+  getReferringRows(tables, reference, newIdsByOldId, firstId)
     .filter(row => existingKeys.has(getKey(row, newIdsByOldId.get(row[field]))))
     .forEach(row => deleteRow(tableName, row.id));
 }
 
-/** Moves the rows that depend on each key of `newIdsByOldId` to its value, both ids of `targetName`. */
-export function moveDependentRows(transaction, targetName, newIdsByOldId) {
+/**
+ * Moves the rows that depend on each key of `newIdsByOldId` to its value, both ids of
+ * `targetName`. Rows with an id below `firstIds[tableName]` stay.
+ */
+export function moveDependentRows(
+  transaction,
+  targetName,
+  newIdsByOldId,
+  firstIds = {},
+) {
   getDependentReferences(targetName).forEach(reference => {
     const { tableName, field, uniqueWithin } = reference;
+    const firstId = firstIds[tableName];
     if (uniqueWithin !== undefined) {
-      deleteDuplicateRows(transaction, reference, newIdsByOldId);
+      deleteDuplicateRows(transaction, reference, newIdsByOldId, firstId);
     }
-    getReferringRows(transaction.tables, reference, newIdsByOldId).forEach(
-      row =>
-        transaction.updateRow(tableName, row.id, {
-          [field]: newIdsByOldId.get(row[field]),
-        }),
+    getReferringRows(
+      transaction.tables,
+      reference,
+      newIdsByOldId,
+      firstId,
+    ).forEach(row =>
+      transaction.updateRow(tableName, row.id, {
+        [field]: newIdsByOldId.get(row[field]),
+      }),
     );
   });
 }

@@ -2,6 +2,7 @@ import { mapValues } from '../../utils/collections';
 import { albums } from './definitions/albums';
 import { artists } from './definitions/artists';
 import { excludedDirectories } from './definitions/excludedDirectories';
+import { links, rejectedLinks } from './definitions/links';
 import { notes } from './definitions/notes';
 import { playEvents } from './definitions/playEvents';
 import { playlistItems, playlists } from './definitions/playlists';
@@ -9,6 +10,7 @@ import { scoringConfig } from './definitions/scoringConfig';
 import { timelineEvents } from './definitions/timelineEvents';
 import { tracks } from './definitions/tracks';
 
+export { ALBUM_SOURCE_FIELDS } from './definitions/albums';
 export { TRACK_KINDS, TRACK_SOURCE_FIELDS } from './definitions/tracks';
 
 /**
@@ -37,6 +39,8 @@ export const TABLE_DEFINITIONS = {
   playEvents,
   scoringConfig,
   excludedDirectories,
+  links,
+  rejectedLinks,
 };
 
 export const TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);

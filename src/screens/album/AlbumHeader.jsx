@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
 import { ScoredTitle } from '../../components/library/ScoredTitle';
+import { SuggestionLine } from '../../components/library/SuggestionLine';
 import { useRestartAlbum } from '../../components/player/useRestartAlbum';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
@@ -104,6 +105,7 @@ export function AlbumHeader({ albumId }) {
           />
         </View>
       </View>
+      <SuggestionLine albumId={albumId} />
       <ImportedScoreOffer albumId={albumId} />
     </View>
   );

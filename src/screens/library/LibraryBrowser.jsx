@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { ScanProgress } from '../../components/library/ScanProgress';
+import { SuggestionLine } from '../../components/library/SuggestionLine';
 import { PinGate } from '../../components/lock/PinGate';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipBar, ChipGroup } from '../../components/ui/Chip';
@@ -75,7 +76,12 @@ export function LibraryBrowser() {
           hasIndex={
             tab.sortOptions.find(({ value }) => value === sort).hasIndex
           }
-          header={<LibraryNotices />}
+          header={
+            <>
+              <SuggestionLine />
+              <LibraryNotices />
+            </>
+          }
           emptyState={<EmptyState {...tab.emptyState} />}
         />
       )}

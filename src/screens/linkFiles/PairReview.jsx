@@ -5,22 +5,19 @@ import { DetailScreen, ToolbarButton } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
-import { useRunAction } from '../../hooks/useRunAction';
 import { getTrackTitle } from '../../lib/library/overrides';
-import { linkFiles } from '../../store/link/thunks';
 import { formatCount } from '../../utils/format';
 import { NewTrackSheet } from './NewTrackSheet';
 import { PairRow } from './PairRow';
 import { ReviewHeader } from './ReviewHeader';
 import { useLinkDraft } from './useLinkDraft';
+import { useLinkFiles } from './useLinkFiles';
 
-// The picker and this review.
-const LINK_ROUTE_COUNT = 2;
-
-export function PairReview({ albumId, trackId, newId }) {
+/** After a link it closes `routeCount` routes. */
+export function PairReview({ albumId, trackId, newId, routeCount }) {
   const navigation = useNavigation();
-  const runAction = useRunAction();
-  const { openSheet, showToast } = useOverlay();
+  const linkFiles = useLinkFiles();
+  const { openSheet } = useOverlay();
   const isAlbum = trackId === undefined;
   const draft = useLinkDraft(isAlbum, trackId ?? albumId, newId);
   // 'reviewing', 'linking' or 'linked'
@@ -34,24 +31,17 @@ export function PairReview({ albumId, trackId, newId }) {
   );
   useEffect(() => {
     if (status === 'linked') {
-      navigation.pop(LINK_ROUTE_COUNT);
+      navigation.pop(routeCount);
     }
-  }, [navigation, status]);
+  }, [navigation, routeCount, status]);
 
   async function handleLinkPress() {
     setStatus('linking');
-    const { isSuccess } = await runAction(linkFiles({ pairs, manualScore }));
+    const isSuccess = await linkFiles({ pairs, manualScore });
     setStatus(isSuccess ? 'linked' : 'reviewing');
-    if (isSuccess) {
-      showToast(`${countText} linked`);
-    }
   }
 
   async function handleRowPress({ track, newTrack }) {
-    if (!isAlbum) {
-      navigation.goBack();
-      return;
-    }
     const newTrackId = await openSheet(NewTrackSheet, {
       title: getTrackTitle(track),
       newTracks: draft.replacement.tracks,

@@ -39,7 +39,7 @@ export function ReviewHeader({ draft }) {
     <>
       <PageTitle
         title="Check the pairs"
-        description="Each pair becomes one track on the new album, with the notes and plays of both. This can’t be undone."
+        description="Each pair becomes one track on the new album, with the notes and plays of both. You can undo this in Review changes."
       />
       {draft.hasChoices && (
         <Notice

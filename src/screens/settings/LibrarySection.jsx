@@ -53,6 +53,12 @@ export function LibrarySection() {
         onChange={setHidesMissingAlbums}
       />
       <ListRow
+        title="Review changes"
+        detail="Match missing music to new files, or undo a link"
+        hasChevron
+        onPress={() => navigation.navigate('ReviewChanges')}
+      />
+      <ListRow
         title="Scoring"
         detail="How interludes, hidden tracks and short songs count"
         hasChevron

@@ -4,14 +4,40 @@ import {
   getTrackAlbum,
   resolveAlbum,
 } from '../../lib/library/overrides';
+import { describeSuggestion } from '../../lib/link/describeSuggestion';
+import { listUndoableLinks } from '../../lib/link/linkRecords';
 import { getRow } from '../../lib/tables/table';
+import { memoizeByIdentity } from '../../utils/collections';
+import { protectSelector } from '../lock/guards';
+import { selectTables } from '../tables/tablesSlice';
+
+const hasMissingTracks = memoizeByIdentity(albumPage =>
+  albumPage.some(album => album?.missingTrackCount > 0),
+);
+
+export const selectHasMissingTracks = state =>
+  state.tables.albums.some(hasMissingTracks);
+
+/** `(state, suggestion)`: the result of `describeSuggestion`. */
+export const selectSuggestionDetails = protectSelector(
+  createSelector(
+    [selectTables, (_state, suggestion) => suggestion],
+    describeSuggestion,
+  ),
+);
+
+export const selectUndoableLinks = protectSelector(
+  createSelector([selectTables], listUndoableLinks),
+);
 
 function getSide(tables, isAlbum, id, isMissing) {
   const track = isAlbum ? null : getRow(tables.tracks, id);
   const album = isAlbum
     ? resolveAlbum(tables, id)
     : track && getTrackAlbum(tables, track);
-  const tracks = isAlbum ? getAlbumTracks(tables, album) : [track];
+  // The pair of one song can be changed to any track of the new album.
+  const tracks =
+    isAlbum || (album && !isMissing) ? getAlbumTracks(tables, album) : [track];
   return { album, tracks: tracks.filter(row => row?.missing === isMissing) };
 }
 

@@ -3,6 +3,8 @@ import {
   rankAlbumCandidates,
   rankTrackCandidates,
 } from '../../lib/link/candidates';
+import { revertLink } from '../../lib/link/revertLink';
+import { findSuggestions } from '../../lib/link/suggestions';
 import { runInSlices } from '../../utils/tasks';
 import { waitForHydration } from '../storage/thunks';
 import { createWriteThunk } from '../tables/createWriteThunk';
@@ -11,6 +13,50 @@ import { WriteCause } from '../tables/tablesSlice';
 export const linkFiles = createWriteThunk(WriteCause.LINK_FILES, applyLinks, {
   isProtected: true,
 });
+
+/** Takes the `linkId` that `linkFiles` resolved with. */
+export const undoLink = createWriteThunk(WriteCause.LINK_FILES, revertLink, {
+  isProtected: true,
+});
+
+/** Resolves to the argument of `undoRejection`. */
+export const rejectSuggestion = createWriteThunk(
+  'rejectSuggestion',
+  (transaction, { isAlbum, albumId, newAlbumId, pairs }) =>
+    transaction.insertRow(
+      'rejectedLinks',
+      isAlbum
+        ? { albumId, newAlbumId }
+        : { trackId: pairs[0].trackId, newTrackId: pairs[0].newTrackId },
+    ).id,
+  { isProtected: true },
+);
+
+export const undoRejection = createWriteThunk(
+  'undoRejection',
+  (transaction, rejectedLinkId) => {
+    transaction.deleteRow('rejectedLinks', rejectedLinkId);
+  },
+  { isProtected: true },
+);
+
+const createSuggestionCache = () => ({ resultPromise: Promise.resolve(null) });
+
+/** Resolves to the open suggestions, which hold ids and evidence but no rating or note. */
+export const loadSuggestions =
+  () =>
+  async (dispatch, getState, { getInstance }) => {
+    await dispatch(waitForHydration());
+    const cache = getInstance(createSuggestionCache);
+    cache.resultPromise = cache.resultPromise
+      .catch(() => null)
+      .then(result =>
+        result?.tables === getState().tables
+          ? result
+          : runInSlices(findSuggestions(getState().tables, result)),
+      );
+    return (await cache.resultPromise).suggestions;
+  };
 
 /** Resolves to the ids of the albums or tracks likeliest to replace `albumId` or `trackId`. */
 export const findLinkCandidates =

@@ -1,4 +1,5 @@
 import { insertNote, splitNoteBody, updateNote } from '../../lib/library/notes';
+import { getRows } from '../../lib/tables/table';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
 /**
@@ -27,6 +28,14 @@ export const deleteNote = createWriteThunk(
 export const restoreNote = createWriteThunk(
   'restoreNote',
   (transaction, note) => {
-    transaction.restoreRow('notes', note);
+    // The event has followed any link or scan that merged the note's track or album since.
+    const [event] = getRows(
+      transaction.tables.timelineEvents,
+      ({ noteId }) => noteId === note.id,
+    );
+    transaction.restoreRow(
+      'notes',
+      event ? { ...note, [`${event.entity}Id`]: event.entityId } : note,
+    );
   },
 );

@@ -115,12 +115,12 @@ export const applyImport = () => async (dispatch, getState) => {
 
 export const undoImport = createSlicedWriteThunk(
   WriteCause.UNDO_IMPORT,
-  function* generateChanges(transaction, _argument, { state }) {
+  function* generateChanges(transaction, _argument, { at, state }) {
     const undoData = selectImportUndoData(state);
     if (undoData === null) {
       throw new UserError('There is no import to undo.');
     }
-    yield* revertImport(transaction, undoData);
+    yield* revertImport(transaction, undoData, at);
   },
   { isProtected: true },
 );

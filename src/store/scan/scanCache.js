@@ -1,14 +1,14 @@
 // The scan cache is a copy of the raw records of the last applied scan. Comparing
 // strings is native on Hermes, several times faster than hashing, and exact.
 import { serializeRecords } from '../../lib/scan/serializeRecords';
+import { getScanCacheKey, SCAN_CACHE_REVISION_KEY } from '../../storage/keys';
 
 // Increment when src/lib/scan/ gives another result for the same records.
 const RULES_VERSION = 3;
 const CHUNK_RECORD_COUNT = 256;
 
-const REVISION_KEY = 'scanCache/revision';
 const getChunkKey = recordIndex =>
-  `scanCache/${recordIndex / CHUNK_RECORD_COUNT}`;
+  getScanCacheKey(recordIndex / CHUNK_RECORD_COUNT);
 
 const serializeChunk = (records, recordIndex) =>
   serializeRecords(
@@ -16,7 +16,7 @@ const serializeChunk = (records, recordIndex) =>
   );
 
 const readRevision = keyValueStorage =>
-  Number(keyValueStorage.getString(REVISION_KEY)) || 0;
+  Number(keyValueStorage.getString(SCAN_CACHE_REVISION_KEY)) || 0;
 
 /** A task that returns whether `records` equal those of `cache`, which may be null. */
 export function* matchesScanCache(keyValueStorage, cache, records) {
@@ -47,7 +47,7 @@ export function* matchesScanCache(keyValueStorage, cache, records) {
 export function* writeScanCache(keyValueStorage, records, trackCount) {
   const revision = readRevision(keyValueStorage) + 1;
   try {
-    keyValueStorage.set(REVISION_KEY, String(revision));
+    keyValueStorage.set(SCAN_CACHE_REVISION_KEY, String(revision));
     let index = 0;
     for (; index < records.length; index += CHUNK_RECORD_COUNT) {
       yield index / records.length;

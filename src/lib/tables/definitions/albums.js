@@ -1,3 +1,17 @@
+/** The fields of an album that describe its files. */
+export const ALBUM_SOURCE_FIELDS = [
+  'sourceId',
+  'artistId',
+  'title',
+  'year',
+  'artworkUri',
+  'genre',
+  'format',
+  'namedAfterDirectory',
+  'inExcludedDirectory',
+  'scanVersion',
+];
+
 export const albums = {
   createRow: () => ({
     id: 0,

@@ -1,0 +1,184 @@
+// Undoes a link. The missing music takes back what it had. Whatever the user has added
+// since was about the new files, and stays with them.
+import { mapValues } from '../../utils/collections';
+import { runToCompletion } from '../../utils/tasks';
+import { UserError } from '../errors';
+import { isOverrideEvent, isRatingEvent } from '../history/replay';
+import {
+  clearAlbumJoin,
+  joinAlbum,
+  joinRetaggedAlbum,
+} from '../library/albumJoins';
+import { deriveFields } from '../library/deriveFields';
+import {
+  getReferencesFrom,
+  isDangling,
+  moveDependentRows,
+} from '../tables/references';
+import {
+  ALBUM_SOURCE_FIELDS,
+  ROW_DEFAULTS,
+  TRACK_SOURCE_FIELDS,
+} from '../tables/schema';
+import { getRow, getRows } from '../tables/table';
+import { expandRow, hasMergedAlbums, listUndoableLinks } from './linkRecords';
+import { pickFields } from './mergeFields';
+import { hasSameValue, rebaseEvent, VALUE_FIELDS } from './valueEvents';
+
+const FILE_FIELDS = {
+  track: [...TRACK_SOURCE_FIELDS, 'overrideAlbumId'],
+  album: ALBUM_SOURCE_FIELDS,
+};
+
+/** Returns the recorded row, with the value of `mergedRow` for a target that was deleted since. */
+function readRecordedRow(tables, tableName, recordedRow, mergedRow) {
+  const row = expandRow(tableName, recordedRow);
+  getReferencesFrom(tableName)
+    .filter(reference => isDangling(tables, reference, row))
+    .forEach(({ field }) => {
+      row[field] = mergedRow[field];
+    });
+  return row;
+}
+
+/** Returns the missing row and the new row that `mergedRow` becomes. */
+function splitRow(transaction, entity, mergedRow, recordedRows, laterEvents) {
+  const tableName = `${entity}s`;
+  const [row, newRow] = recordedRows.map(recordedRow =>
+    readRecordedRow(transaction.tables, tableName, recordedRow, mergedRow),
+  );
+  const hasLaterValue = ![row, newRow].some(side =>
+    hasSameValue(entity, mergedRow, side),
+  );
+  laterEvents
+    .filter(entity === 'track' ? isRatingEvent : isOverrideEvent)
+    .filter(event => event.entityId === mergedRow.id)
+    .forEach((event, index) => {
+      transaction.updateRow('timelineEvents', event.id, {
+        entityId: newRow.id,
+      });
+      if (!hasLaterValue) {
+        transaction.deleteRow('timelineEvents', event.id);
+      } else if (index === 0) {
+        rebaseEvent(transaction, event, newRow[VALUE_FIELDS[entity][0]]);
+      }
+    });
+  return [
+    row,
+    {
+      ...mapValues(ROW_DEFAULTS[tableName], (_value, field) =>
+        mergedRow[field] === row[field] ? newRow[field] : mergedRow[field],
+      ),
+      ...pickFields(mergedRow, FILE_FIELDS[entity]),
+      ...pickFields(hasLaterValue ? mergedRow : newRow, VALUE_FIELDS[entity]),
+      id: newRow.id,
+    },
+  ];
+}
+
+function splitTrack(transaction, pair, laterEvents) {
+  const mergedTrack = transaction.requireRow('tracks', pair.track.id);
+  const [track, newTrack] = splitRow(
+    transaction,
+    'track',
+    mergedTrack,
+    [pair.track, pair.newTrack],
+    laterEvents,
+  );
+  transaction.updateRow('tracks', track.id, track);
+  transaction.restoreRow('tracks', {
+    ...mergedTrack,
+    ...newTrack,
+    playCount: Math.max(0, mergedTrack.playCount - track.playCount),
+  });
+}
+
+/** Moves the tracks and albums that came to `album` with or after the link. */
+function moveLaterMembers(transaction, { album, newAlbum, changes }) {
+  Object.entries(changes.memberIds).forEach(([tableName, memberIds]) =>
+    getReferencesFrom(tableName)
+      .filter(({ targetName }) => targetName === 'albums')
+      .forEach(({ field }) =>
+        getRows(
+          transaction.tables[tableName],
+          row => row[field] === album.id && !memberIds.includes(row.id),
+        ).forEach(({ id }) =>
+          transaction.updateRow(tableName, id, { [field]: newAlbum.id }),
+        ),
+      ),
+  );
+}
+
+function splitAlbums(transaction, link, laterEvents, timestamp) {
+  const { album, newAlbum, changes } = link;
+  const mergedId = changes.joinedAlbumId === album.id ? newAlbum.id : album.id;
+  const laterJoin = transaction.requireRow('albums', mergedId);
+  clearAlbumJoin(transaction, mergedId, timestamp);
+  splitRow(
+    transaction,
+    'album',
+    transaction.requireRow('albums', mergedId),
+    [album, newAlbum],
+    laterEvents,
+  ).forEach(row => transaction.updateRow('albums', row.id, row));
+
+  if (mergedId === album.id) {
+    moveLaterMembers(transaction, link);
+    const newIds = new Map([[album.id, newAlbum.id]]);
+    moveDependentRows(transaction, 'albums', newIds, changes.nextIds);
+  }
+  if (laterJoin.joinedAlbumId !== null) {
+    const join = laterJoin.joinedByScan ? joinRetaggedAlbum : joinAlbum;
+    join(transaction, newAlbum.id, laterJoin.joinedAlbumId);
+  }
+}
+
+function restoreDependentRows(transaction, { movedRows, deletedRows }) {
+  deletedRows.forEach(([tableName, row]) =>
+    transaction.restoreRow(tableName, row),
+  );
+  movedRows
+    .filter(([tableName, id]) => getRow(transaction.tables[tableName], id))
+    .forEach(([tableName, id, fields]) =>
+      transaction.updateRow(tableName, id, fields),
+    );
+}
+
+/** Returns `{ replacedTrackIds }`, a Map from each missing track's id to its file's. */
+export function revertLink(transaction, linkId, { at: timestamp }) {
+  const link = listUndoableLinks(transaction.tables).find(
+    ({ id }) => id === linkId,
+  );
+  if (link === undefined) {
+    throw new UserError('This link can no longer be undone.');
+  }
+  const { album, newAlbum, pairs, changes } = link;
+  const events = getRows(
+    transaction.tables.timelineEvents,
+    ({ id }) => id >= changes.firstEventId,
+  );
+  const isLater = ({ id }) => id >= changes.nextIds.timelineEvents;
+  const laterEvents = events.filter(isLater);
+  events
+    .filter(event => !isLater(event))
+    .forEach(({ id }) => transaction.deleteRow('timelineEvents', id));
+  transaction.deleteRow('links', linkId);
+
+  const replacedTrackIds = new Map(
+    pairs.map(({ track, newTrack }) => [track.id, newTrack.id]),
+  );
+  restoreDependentRows(transaction, changes);
+  pairs.forEach(pair => splitTrack(transaction, pair, laterEvents));
+  moveDependentRows(transaction, 'tracks', replacedTrackIds, changes.nextIds);
+  if (hasMergedAlbums(link)) {
+    splitAlbums(transaction, link, laterEvents, timestamp);
+  }
+
+  // Without later events, both timelines already end at the restored scores.
+  const isOnAlbums = ({ entity, entityId }) =>
+    entity === 'album' && [album.id, newAlbum.id].includes(entityId);
+  if (!laterEvents.some(isOnAlbums)) {
+    runToCompletion(deriveFields(transaction, null));
+  }
+  return { replacedTrackIds };
+}

@@ -1,0 +1,116 @@
+// A suggestion asks whether playable music is the missing music that the user rated.
+// Suggestions are derived from the tables; only the answers are stored.
+import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
+import { getAlbumTracks, resolveAlbum } from '../library/overrides';
+import { diffTables, getRow, getRows, getRowsInBatches } from '../tables/table';
+import { compareAlbums, getSuggestionId } from './compareAlbums';
+import { createSimilarAlbumFinder } from './similarAlbums';
+
+// A write that changes none of these, such as a rating or a play, keeps the comparisons.
+const COMPARED_FIELDS = {
+  artists: ['joinedArtistId'],
+  albums: ['trackIds', 'sortKey', 'artistId', 'overrideArtistId'],
+  tracks: ['missing', 'sortKey', 'path', 'durationMs', 'disc', 'number'],
+};
+
+const hasSameMusic = (oldTables, newTables) =>
+  Object.entries(COMPARED_FIELDS).every(([tableName, fields]) =>
+    diffTables(oldTables[tableName], newTables[tableName]).every(
+      ({ oldRow, newRow }) =>
+        fields.every(field => oldRow?.[field] === newRow?.[field]),
+    ),
+  );
+
+function createUserDataDetector(tables) {
+  const notes = getRows(tables.notes);
+  const notedTrackIds = new Set(notes.map(note => note.trackId));
+  const notedAlbums = new Set(
+    notes.map(note => resolveAlbum(tables, note.albumId)),
+  );
+  return {
+    hasTrackData: trackId =>
+      getRow(tables.tracks, trackId).rating !== null ||
+      notedTrackIds.has(trackId),
+    hasAlbumData: album =>
+      isAlbumMissing(album) &&
+      (album.manualScore !== null || notedAlbums.has(album)),
+  };
+}
+
+/** A song that is part of an open album suggestion is not asked about twice. */
+function omitCoveredSongs(suggestions) {
+  const coveredIds = new Set(
+    suggestions
+      .filter(({ isAlbum }) => isAlbum)
+      .flatMap(({ pairs }) => pairs.map(pair => pair.trackId)),
+  );
+  return suggestions.filter(
+    ({ isAlbum, pairs }) => isAlbum || !coveredIds.has(pairs[0].trackId),
+  );
+}
+
+/**
+ * A task that returns `{ tables, suggestions, cache }`, with the unanswered results of
+ * `compareAlbums` that would carry over a rating, note or override. `previousResult`
+ * is that of an earlier call, or null.
+ */
+export function* findSuggestions(tables, previousResult) {
+  const cache =
+    previousResult !== null && hasSameMusic(previousResult.tables, tables)
+      ? previousResult.cache
+      : { findSimilarAlbums: null, suggestionsByAlbumId: new Map() };
+  const albums = yield* getRowsInBatches(
+    tables.albums,
+    album => album.missingTrackCount > 0 && !isAlbumHidden(album),
+  );
+  const { hasTrackData, hasAlbumData } = createUserDataDetector(tables);
+  const rejectedIds = new Set(
+    getRows(tables.rejectedLinks).map(getSuggestionId),
+  );
+  const isRejected = suggestion =>
+    rejectedIds.has(suggestion.id) ||
+    rejectedIds.has(getSuggestionId(suggestion));
+
+  const suggestions = [];
+  for (const album of albums) {
+    yield;
+    const missingTracks = getAlbumTracks(tables, album).filter(
+      track => track.missing,
+    );
+    if (
+      !hasAlbumData(album) &&
+      !missingTracks.some(({ id }) => hasTrackData(id))
+    ) {
+      continue;
+    }
+    if (!cache.suggestionsByAlbumId.has(album.id)) {
+      cache.findSimilarAlbums ??= yield* createSimilarAlbumFinder(tables);
+      cache.suggestionsByAlbumId.set(
+        album.id,
+        cache
+          .findSimilarAlbums(album, missingTracks)
+          .flatMap(id =>
+            compareAlbums(
+              tables,
+              album,
+              missingTracks,
+              getRow(tables.albums, id),
+            ),
+          ),
+      );
+    }
+    const carriesData = ({ isAlbum, pairs }) =>
+      pairs.some(pair => hasTrackData(pair.trackId)) ||
+      (hasAlbumData(album) && (isAlbum || album.trackIds.length === 1));
+    suggestions.push(
+      ...omitCoveredSongs(
+        cache.suggestionsByAlbumId
+          .get(album.id)
+          .filter(
+            suggestion => carriesData(suggestion) && !isRejected(suggestion),
+          ),
+      ),
+    );
+  }
+  return { tables, suggestions, cache };
+}

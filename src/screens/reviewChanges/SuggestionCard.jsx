@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Artwork } from '../../components/library/Artwork';
+import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Caption, Label, Text } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
+import { useOverlay } from '../../hooks/useOverlay';
+import { getAlbumTitle, getTrackTitle } from '../../lib/library/overrides';
+import { selectSuggestionDetails } from '../../store/link/selectors';
+import { rejectSuggestion, undoRejection } from '../../store/link/thunks';
+import { LOCKED } from '../../store/lock/guards';
+import { useTheme } from '../../theme/ThemeContext';
+import { useLinkFiles } from '../linkFiles/useLinkFiles';
+import {
+  formatAlbumFacts,
+  formatCarryOver,
+  formatEvidence,
+  formatSongFacts,
+} from './suggestionText';
+
+function MusicSummary({ label, isAlbum, album, track }) {
+  const albumTitle = getAlbumTitle(album);
+  return (
+    <View style={styles.summary}>
+      <Artwork
+        artworkUri={album.artworkUri}
+        title={albumTitle}
+        size={56}
+        isMissing={track.missing}
+      />
+      <View style={styles.texts}>
+        <Label>{label}</Label>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {isAlbum ? albumTitle : getTrackTitle(track)}
+        </Text>
+        <Caption numberOfLines={2}>
+          {isAlbum
+            ? formatAlbumFacts(album, track)
+            : formatSongFacts(albumTitle, track)}
+        </Caption>
+      </View>
+    </View>
+  );
+}
+
+export function SuggestionCard({ suggestion }) {
+  const navigation = useNavigation();
+  const runAction = useRunProtectedAction();
+  const linkFiles = useLinkFiles();
+  const { showToast } = useOverlay();
+  const { colors } = useTheme();
+  const details = useSelector(state =>
+    selectSuggestionDetails(state, suggestion),
+  );
+  if (details === null || details === LOCKED) {
+    return null;
+  }
+  const { isAlbum, pairs } = suggestion;
+  const { album, newAlbum, track, newTrack } = details;
+  const buttonStyle = [styles.button, { backgroundColor: colors.background }];
+
+  const openPairs = () =>
+    navigation.navigate(
+      'LinkFiles',
+      isAlbum
+        ? { albumId: album.id, newId: newAlbum.id, isSuggestion: true }
+        : { trackId: track.id, newId: newTrack.id, isSuggestion: true },
+    );
+
+  async function handleRejectPress() {
+    const { isSuccess, result } = await runAction(rejectSuggestion(suggestion));
+    if (isSuccess) {
+      showToast('Kept apart', {
+        label: 'Undo',
+        onPress: () => runAction(undoRejection(result)),
+      });
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <MusicSummary
+        label="Missing"
+        isAlbum={isAlbum}
+        album={album}
+        track={track}
+      />
+      <MusicSummary
+        label="New"
+        isAlbum={isAlbum}
+        album={newAlbum}
+        track={newTrack}
+      />
+      <TouchableRow
+        accessibilityHint="Check the pairs"
+        onPress={openPairs}
+        style={styles.evidence}
+      >
+        <View style={styles.texts}>
+          <Caption>{formatEvidence(suggestion, details)}</Caption>
+          <Caption>{formatCarryOver(details)}</Caption>
+        </View>
+        <Icon name="chevronRight" size={16} color="control" />
+      </TouchableRow>
+      <View style={styles.buttons}>
+        <Button
+          label={isAlbum ? 'Same album' : 'Same song'}
+          onPress={details.hasConflict ? openPairs : () => linkFiles({ pairs })}
+          style={buttonStyle}
+        />
+        <Button
+          label="Keep apart"
+          onPress={handleRejectPress}
+          style={buttonStyle}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, marginTop: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, gap: 1 },
+  evidence: { minHeight: 44 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+});

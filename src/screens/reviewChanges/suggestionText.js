@@ -1,0 +1,76 @@
+import { getTrackNumber } from '../../lib/library/overrides';
+import { getFormat } from '../../lib/scan/paths';
+import {
+  formatCount,
+  formatPosition,
+  formatRating,
+  joinDetails,
+} from '../../utils/format';
+
+export const formatAlbumFacts = (album, track) =>
+  joinDetails(
+    formatCount(album.trackIds.length, 'track'),
+    getFormat(track.path),
+  );
+
+export const formatSongFacts = (albumTitle, track) =>
+  joinDetails(
+    getTrackNumber(track) > 0 && `Track ${getTrackNumber(track)}`,
+    formatPosition(track.durationSec),
+    albumTitle,
+  );
+
+function formatSongEvidence(pair) {
+  if (!pair.hasSimilarTitle) {
+    return `Same ${pair.hasSamePosition ? 'position' : 'file name'} and length${pair.hasGenericTitle ? '' : ', but another title'}.`;
+  }
+  if (!pair.hasSameDuration) {
+    return 'Same title, but another length.';
+  }
+  return pair.hasSameArtist
+    ? 'Same title and length.'
+    : 'Same title and length, but another artist.';
+}
+
+function formatAlbumEvidence(pairs, trackCount) {
+  const titleCount = pairs.filter(pair => pair.hasSimilarTitle).length;
+  const lengthCount = pairs.filter(pair => pair.hasSameDuration).length;
+  if (titleCount === 0) {
+    return `${lengthCount} of ${trackCount} lengths agree, but the titles don’t.`;
+  }
+  return titleCount === lengthCount
+    ? `${titleCount} of ${trackCount} titles and lengths agree.`
+    : `${titleCount} of ${trackCount} titles and ${formatCount(lengthCount, 'length')} agree.`;
+}
+
+export const formatEvidence = ({ isAlbum, pairs }, { album }) =>
+  isAlbum
+    ? formatAlbumEvidence(pairs, album.trackIds.length)
+    : formatSongEvidence(pairs[0]);
+
+function formatRatings(ratings) {
+  const article = Math.floor(ratings[0]) === 8 ? 'An' : 'A';
+  return ratings.length === 1
+    ? `${article} ${formatRating(ratings[0])}`
+    : formatCount(ratings.length, 'rating');
+}
+
+/** "11 ratings and 3 notes would carry over." */
+export function formatCarryOver({
+  ratings,
+  noteCount,
+  manualScore,
+  hasConflict,
+}) {
+  const parts = [
+    ratings.length > 0 && formatRatings(ratings),
+    noteCount > 0 && formatCount(noteCount, 'note'),
+  ].filter(Boolean);
+  if (manualScore !== null) {
+    parts.push(`${parts.length > 0 ? 'your' : 'Your'} album score`);
+  }
+  const subject = [parts.slice(0, -1).join(', '), parts.at(-1) ?? 'Nothing']
+    .filter(Boolean)
+    .join(' and ');
+  return `${subject} would carry over.${hasConflict ? ' You rated both, and choose what to keep.' : ''}`;
+}
