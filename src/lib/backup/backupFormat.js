@@ -1,5 +1,5 @@
 import { SMART_ORDERS } from '../playlists/smartRules';
-import { TRACK_KINDS } from '../tables/schema';
+import { SCORE_CAUSES, TRACK_KINDS } from '../tables/schema';
 import {
   BOOLEAN,
   COUNT,
@@ -125,7 +125,7 @@ export const TABLE_FORMATS = {
       at: TIME,
     },
     optional: { oldValue: SCORE, newValue: SCORE },
-    sparse: { noteId: ID, undated: BOOLEAN },
+    sparse: { noteId: ID, undated: BOOLEAN, cause: defineEnum(SCORE_CAUSES) },
   },
   playEvents: {
     rowLabel: 'Play',
@@ -139,6 +139,10 @@ export const TABLE_FORMATS = {
   rejectedLinks: {
     rowLabel: 'Pair kept apart',
     sparse: { albumId: ID, newAlbumId: ID, trackId: ID, newTrackId: ID },
+  },
+  loggedPlays: {
+    rowLabel: 'Logged listen',
+    required: { albumId: ID, at: TIME },
   },
   scoringConfig: {
     rowLabel: 'The scoring setup',

@@ -1,5 +1,6 @@
 import { computeAlbumScore, getCurrentRating } from '../scoring';
 import { getScoringConfig } from '../tables/schema';
+import { getRow } from '../tables/table';
 import { getAlbumScore, getAlbumTracks } from './overrides';
 
 export const getRatingEventKind = oldValue =>
@@ -23,6 +24,25 @@ export function summarizeTracks(tracks, config, getRating = getCurrentRating) {
   return summary;
 }
 
+/** Returns the one of `SCORE_CAUSES` that applies since `baseTables`, or null for a rating. */
+function findScoreCause(baseTables, album, tracks) {
+  if (album.trackIds !== getRow(baseTables.albums, album.id)?.trackIds) {
+    return 'tracks';
+  }
+  const findChangedTrack = field =>
+    tracks.find(
+      track => track[field] !== getRow(baseTables.tracks, track.id)[field],
+    );
+  const toggledTrack = findChangedTrack('excluded');
+  if (toggledTrack !== undefined) {
+    return toggledTrack.excluded ? 'excluded' : 'included';
+  }
+  if (findChangedTrack('kind') !== undefined) {
+    return 'kind';
+  }
+  return findChangedTrack('durationSec') === undefined ? null : 'tracks';
+}
+
 /**
  * Recomputes the score and counts of an album. A change of its effective score
  * writes a timeline event with `eventTime` (`{ at, undated }`), unless that is null.
@@ -44,6 +64,7 @@ export function updateAlbumSummary(transaction, albumId, eventTime) {
       kind: getRatingEventKind(oldValue),
       oldValue,
       newValue,
+      cause: findScoreCause(transaction.baseTables, album, tracks),
       ...eventTime,
     });
   }

@@ -1,5 +1,6 @@
+import { getLatestTime } from '../../utils/times';
 import { getRow } from '../tables/table';
-import { getTrackAlbum } from './overrides';
+import { getTrackAlbum, resolveAlbum } from './overrides';
 
 /** Returns the id of the new play event. */
 export function insertPlayEvent(transaction, trackId, at) {
@@ -24,4 +25,14 @@ export function applyPlayCompletion(
   );
   const { playCount } = transaction.requireRow('tracks', trackId);
   transaction.updateRow('tracks', trackId, { playCount: playCount + 1 });
+}
+
+/** Records a listen to a whole album that Verso did not play. Returns the new row. */
+export function insertLoggedPlay(transaction, { albumId, at }) {
+  transaction.requireRow('albums', albumId);
+  const album = resolveAlbum(transaction.tables, albumId);
+  transaction.updateRow('albums', album.id, {
+    lastPlayedAt: getLatestTime(album.lastPlayedAt, at),
+  });
+  return transaction.insertRow('loggedPlays', { albumId: album.id, at });
 }

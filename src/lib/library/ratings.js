@@ -116,6 +116,20 @@ export function applyLiveRating(transaction, { trackId, rating, at }) {
   applyRating(transaction, { trackId, rating, at: getTimeAfter(ratedAt, at) });
 }
 
+/** Records that a rated track was given the same rating again. */
+export function confirmRating(transaction, { trackId, at }) {
+  const { rating } = transaction.requireRow('tracks', trackId);
+  if (rating !== null) {
+    transaction.updateRow('tracks', trackId, { ratedAt: at });
+    insertRatingEvent(transaction, {
+      trackId,
+      oldValue: rating,
+      newValue: rating,
+      at,
+    });
+  }
+}
+
 /** Sets or clears an album's override. Its event holds the old and new override. */
 export function applyOverride(
   transaction,

@@ -3,6 +3,7 @@ import { albums } from './definitions/albums';
 import { artists } from './definitions/artists';
 import { excludedDirectories } from './definitions/excludedDirectories';
 import { links, rejectedLinks } from './definitions/links';
+import { loggedPlays } from './definitions/loggedPlays';
 import { notes } from './definitions/notes';
 import { playEvents } from './definitions/playEvents';
 import { playlistItems, playlists } from './definitions/playlists';
@@ -11,6 +12,7 @@ import { timelineEvents } from './definitions/timelineEvents';
 import { tracks } from './definitions/tracks';
 
 export { ALBUM_SOURCE_FIELDS } from './definitions/albums';
+export { SCORE_CAUSES } from './definitions/timelineEvents';
 export { TRACK_KINDS, TRACK_SOURCE_FIELDS } from './definitions/tracks';
 
 /**
@@ -37,6 +39,7 @@ export const TABLE_DEFINITIONS = {
   playlistItems,
   timelineEvents,
   playEvents,
+  loggedPlays,
   scoringConfig,
   excludedDirectories,
   links,

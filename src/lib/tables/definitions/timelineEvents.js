@@ -1,3 +1,5 @@
+export const SCORE_CAUSES = ['excluded', 'included', 'kind', 'tracks'];
+
 const isAlbumEvent = event => event.entity === 'album';
 
 export const timelineEvents = {
@@ -12,6 +14,8 @@ export const timelineEvents = {
     at: 0,
     // An imported value without a date: `at` is the time of the import.
     undated: false,
+    // One of SCORE_CAUSES where something other than a rating changed an album's score.
+    cause: null,
   }),
   references: [
     {
