@@ -1,6 +1,6 @@
 import { proposePairs } from '../../src/lib/link/proposePairs';
 import { createSortKey } from '../../src/lib/text';
-import { selectTrackRatingEvents } from '../../src/store/history/selectors';
+import { selectTrackHistory } from '../../src/store/history/selectors';
 import { findLinkCandidates, linkFiles } from '../../src/store/link/thunks';
 import { editAlbum } from '../../src/store/metadata/thunks';
 import { selectTrackNotes } from '../../src/store/notes/selectors';
@@ -161,9 +161,9 @@ describe('linkFiles', () => {
         rating,
       });
       expect(
-        selectTrackRatingEvents(app.getState(), trackId).map(
-          event => event.newValue,
-        ),
+        selectTrackHistory(app.getState(), trackId)
+          .changes.map(change => change.newValue)
+          .reverse(),
       ).toEqual(expectedHistory);
     },
   );

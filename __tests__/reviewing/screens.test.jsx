@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
 import { saveNote } from '../../src/store/notes/thunks';
 import { selectScoringConfig } from '../../src/store/ratings/selectors';
@@ -67,6 +68,64 @@ it('shows past scores with each album’s movement since', async () => {
   const row = await screen.findByRole('button', { name: /Cold Lantern/ });
   expect(row).toHaveTextContent(/^2.*6\.00/);
   expect(row).toContainElement(screen.getByLabelText('Up 1 place since'));
+});
+
+it('moves “A month ago” on as days pass, and blames the date for an empty list', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Slip: 7 });
+  const addListener = jest.spyOn(AppState, 'addEventListener');
+  addListener.mockClear();
+  await renderApp(app);
+  await pressByRole('tab', 'Rankings');
+  await pressByRole('checkbox', 'Fully rated');
+  await pressButton('Today');
+  await pressByRole('radio', 'A month ago');
+  await waitForSheetRemoval();
+  expect(await screen.findByText('Nothing rated by then')).toBeOnTheScreen();
+
+  app.setDay(40);
+  await act(async () =>
+    addListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  expect(await screen.findByText('As of 16 Jan 2027')).toBeOnTheScreen();
+});
+
+it('marks an override on its tile and in Compare, and never shows “0 of 0 rated”', async () => {
+  const app = await createReviewApp();
+  await app.overrideScore('Afterglaze', 9.5);
+  await app.updateTrack('Encore', { excluded: true });
+  await renderApp(app);
+
+  expect(screen.getByRole('button', { name: 'Afterglaze' })).toHaveTextContent(
+    /overridden/,
+  );
+  await pressButton('Live at Dusk');
+  expect(screen.getByText('No tracks to rate')).toBeOnTheScreen();
+
+  await pressByRole('tab', 'Rankings');
+  await pressButton('Compare');
+  await pressButton(/Grey Kiln/);
+  await pressButton(/Björna/);
+  expect(screen.getByLabelText(/^Best album by Grey Kiln/)).toHaveTextContent(
+    /9\.5overridden/,
+  );
+});
+
+it('groups a listen’s songs under one heading, and jumps both timelines to a month', async () => {
+  await renderRatedApp();
+  await pressByRole('tab', 'Timelines');
+
+  await pressButton('Jump to a month');
+  await pressByRole('radio', 'Dec');
+  await waitForSheetRemoval();
+  expect(screen.getByLabelText(/^Cold Lantern.*First rated/)).toBeOnTheScreen();
+  expect(screen.queryByText('Score changed')).toBeNull();
+
+  await pressByRole('tab', 'Songs');
+  expect(screen.getAllByText('First rated')).toHaveLength(3);
+  expect(screen.getAllByText('Cold Lantern')).toHaveLength(1);
+  expect(screen.queryByText('Today')).toBeNull();
 });
 
 it('compares with an artist who has nothing rated', async () => {

@@ -1,82 +1,83 @@
-import dayjs from 'dayjs';
 import { applyRating } from '../../src/lib/library/ratings';
 import { PAGE_SIZE } from '../../src/lib/tables/table';
+import { insertHeadings } from '../../src/lib/timeline/insertHeadings';
 import {
   deleteNote,
   restoreNote,
   saveNote,
 } from '../../src/store/notes/thunks';
-import { selectTimeline } from '../../src/store/timeline/selectors';
-import { findAlbum } from '../support/library';
+import {
+  selectImportedEventCount,
+  selectTimeline,
+  selectTimelineMonths,
+} from '../../src/store/timeline/selectors';
+import { formatMonth } from '../../src/utils/format';
+import { findAlbum, findTrack } from '../support/library';
+import { getEntries, readTimeline } from './support/historyViews';
 import { createReviewApp, getDayTime } from './support/reviewApp';
 
-/** Returns `[kind, oldValue, newValue]` for each entry. */
-const getEntries = (store, entity) =>
-  selectTimeline(store.getState(), entity).entries.map(
-    ({ kind, firstEvent, lastEvent }) => [
-      kind,
-      firstEvent.oldValue,
-      lastEvent.newValue,
-    ],
-  );
-
-it('lists every rating of a song, and merges an album’s score changes by local day', async () => {
-  const { store, services, rateTracks, overrideScore } =
-    await createReviewApp();
-  services.clock.setTime(dayjs(getDayTime(1)).startOf('day').valueOf() - 3500);
-  await rateTracks({ 'First Frost': 9, Hallway: 7, 'Glass Road': 5 });
-  await rateTracks({ Hallway: 10 });
-  await overrideScore('Tin Orchard', 9.5);
-
-  expect(getEntries(store, 'track')).toEqual([
-    ['rerated', 7, 10],
-    ['rated', null, 5],
-    ['rated', null, 7],
-    ['rated', null, 9],
-  ]);
-  expect(getEntries(store, 'album')).toEqual([
-    ['overridden', null, 9.5],
-    ['rescored', 7, 8],
-    ['rescored', 9, 7],
-    ['rated', null, 9],
-  ]);
-});
-
-it('omits a day’s score changes that cancel out', async () => {
-  const { store, rateTracks } = await createReviewApp();
-  for (const rating of [7, 8, 7]) {
-    await rateTracks({ Slip: rating });
-  }
-
-  expect(getEntries(store, 'album')).toEqual([['rated', null, 7]]);
-});
-
-it('merges the score changes of joined albums', async () => {
-  const { store, rateTracks, writeTables } = await createReviewApp();
-  await rateTracks({ Slip: 2, Encore: 8 });
-  await rateTracks({ Slip: 4 });
-  await writeTables(({ updateRow }) =>
-    updateRow('albums', findAlbum(store, 'Afterglaze').id, {
-      joinedAlbumId: findAlbum(store, 'Live at Dusk').id,
-    }),
+it('groups the ratings and notes of a listen, across midnight and around other albums', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Wick: 1 });
+  app.setDay(0.49);
+  await app.rateTracks({ Wick: 2, Slip: 3 });
+  app.setDay(0.51);
+  await app.rateTracks({ Duet: 4 });
+  await app.store.dispatch(
+    saveNote({ trackId: findTrack(app.store, 'Duet').id, body: 'Two voices.' }),
   );
 
   expect(
-    getEntries(store, 'album').filter(([kind]) => kind === 'rescored'),
-  ).toEqual([['rescored', 2, 6]]);
+    insertHeadings(getEntries(app, 'track'))
+      .map(item => item.newValue ?? item.kind)
+      .join(' '),
+  ).toBe('day albumPlay noted 4 2 day albumPlay 3 albumPlay 1');
+});
+
+it('gives joined albums one history, and names the join', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Slip: 2, Encore: 8 });
+  app.setDay(1);
+  await app.rateTracks({ Slip: 4 });
+  await app.writeTables(({ updateRow }) =>
+    updateRow('albums', findAlbum(app.store, 'Afterglaze').id, {
+      joinedAlbumId: findAlbum(app.store, 'Live at Dusk').id,
+    }),
+  );
+
+  expect(readTimeline(app, 'album')).toEqual([
+    'Track list changed 8.00 → 6.00',
+    'Score changed 5.00 → 6.00',
+    'First rated 5.00',
+  ]);
+});
+
+it('offers only the months that have events', async () => {
+  const app = await createReviewApp();
+  for (const [rating, dayOffset] of [0, -400, 1, 60].entries()) {
+    app.setDay(dayOffset);
+    await app.rateTracks({ Slip: rating });
+  }
+
+  expect(
+    selectTimelineMonths(app.store.getState(), 'track', getDayTime(60)).map(
+      month => formatMonth(month.startTime),
+    ),
+  ).toEqual(['December 2025', 'January 2027', 'March 2027']);
 });
 
 it('hides the event of a deleted note until the note is restored', async () => {
-  const { store } = await createReviewApp();
+  const app = await createReviewApp();
+  const { store } = app;
   const noteId = await store.dispatch(
     saveNote({ albumId: 0, body: 'A winter record.' }),
   );
 
   const note = await store.dispatch(deleteNote(noteId));
-  expect(getEntries(store, 'album')).toEqual([]);
+  expect(readTimeline(app, 'album')).toEqual([]);
 
   await store.dispatch(restoreNote(note));
-  expect(getEntries(store, 'album')).toEqual([['noted', null, null]]);
+  expect(readTimeline(app, 'album')).toEqual(['noted']);
 });
 
 it('shows the undated events of one import as one entry, across pages', async () => {
@@ -99,22 +100,16 @@ it('shows the undated events of one import as one entry, across pages', async ()
     });
   });
 
-  expect(selectTimeline(store.getState(), 'track')).toMatchObject({
-    entries: [
-      { kind: 'imported', eventCount: 1 },
-      { kind: 'imported', eventCount },
-    ],
-    hasMore: false,
-  });
-});
-
-it('ends a day’s score changes on the current score after a back-dated rating', async () => {
-  const { store, rateTracks, setDay } = await createReviewApp();
-  await rateTracks({ 'First Frost': 9, Hallway: 7 });
-  setDay(-0.25);
-  await rateTracks({ 'Glass Road': 5 });
-
-  expect(getEntries(store, 'album')).toContainEqual(['rescored', 9, 7]);
+  const state = store.getState();
+  expect(
+    selectTimeline(state, 'track').entries.map(({ kind, time }) => [
+      kind,
+      selectImportedEventCount(state, time),
+    ]),
+  ).toEqual([
+    ['imported', 1],
+    ['imported', eventCount],
+  ]);
 });
 
 it('reads no old event to show a new rating', async () => {
@@ -137,6 +132,8 @@ it('reads no old event to show a new rating', async () => {
 
   await rateTracks({ Slip: 6.5 });
 
-  expect(getEntries(store, 'track')[0][2]).toBe(6.5);
+  expect(selectTimeline(store.getState(), 'track').entries[0].newValue).toBe(
+    6.5,
+  );
   expect(getTime).not.toHaveBeenCalled();
 });

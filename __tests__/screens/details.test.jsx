@@ -52,7 +52,10 @@ it('names the artist and album of a song on the timeline', async () => {
 
   expect(
     screen.getByLabelText('Frost 1, Mara Venn · Tin Orchard, First rated, 8.0'),
-  ).toHaveTextContent(/Mara Venn · Tin Orchard/);
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Tin Orchard/ }),
+  ).toHaveTextContent(/Mara Venn/);
 });
 
 it('separates the discs of an album in Scoring', async () => {

@@ -1,26 +1,26 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
+import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Spinner } from '../components/ui/Spinner';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import { LOCKED } from '../store/lock/guards';
+import { useOverlay } from '../hooks/useOverlay';
+import { insertHeadings } from '../lib/timeline/insertHeadings';
+import { selectIsLocked } from '../store/lock/lockSlice';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import {
   selectTimeline,
   TIMELINE_PAGE_SIZE,
 } from '../store/timeline/selectors';
-import { groupItems } from '../utils/collections';
-import { DayHeading } from './timelines/DayHeading';
-import {
-  TimelineChangeRow,
-  TimelineImportRow,
-  TimelineNoteRow,
-} from './timelines/TimelineRow';
+import { formatMonth } from '../utils/format';
+import { LATEST, MonthPickerSheet } from './timelines/MonthPickerSheet';
+import { getItemType, TimelineRow } from './timelines/TimelineRow';
 
 const EMPTY_MESSAGES = {
   album:
@@ -29,62 +29,63 @@ const EMPTY_MESSAGES = {
     'Rate a track or write a note to begin. Every change of mind is kept here by day.',
 };
 
-const insertDayHeadings = entries =>
-  Array.from(groupItems(entries, entry => entry.dayStart)).flatMap(
-    ([dayStart, dayEntries]) => [
-      { id: `day ${dayStart}`, kind: 'day', dayStart },
-      ...dayEntries,
-    ],
-  );
-
-const getItemType = item => item.kind;
-
-function renderTimelineItem(
-  { kind, dayStart, firstEvent, lastEvent, eventCount },
-  currentTime,
-) {
-  switch (kind) {
-    case 'day':
-      return <DayHeading time={dayStart} currentTime={currentTime} />;
-    case 'imported':
-      return (
-        <TimelineImportRow entity={lastEvent.entity} eventCount={eventCount} />
-      );
-    case 'noted':
-      return <TimelineNoteRow noteId={lastEvent.noteId} />;
-    default:
-      return (
-        <TimelineChangeRow event={lastEvent} oldValue={firstEvent.oldValue} />
-      );
-  }
-}
-
 export function TimelinesScreen({ navigation }) {
+  const { openSheet } = useOverlay();
+  const currentTime = useCurrentTime('day');
   const [entity, setEntity] = useState('album');
+  const [endTime, setEndTime] = useState(LATEST.value);
   const [entryCount, setEntryCount] = useState(TIMELINE_PAGE_SIZE);
-  const isHydrated = useFocusedSelector(selectIsHydrated);
-  const timeline = useFocusedSelector(
-    useCallback(
-      state => selectTimeline(state, entity, entryCount),
-      [entity, entryCount],
-    ),
+  const isLocked = useSelector(selectIsLocked);
+  const timeline = useSelector(state =>
+    selectIsHydrated(state)
+      ? selectTimeline(state, entity, { currentTime, endTime, entryCount })
+      : null,
   );
-  const items = useMemo(
-    () => insertDayHeadings(timeline.entries ?? []),
-    [timeline],
-  );
-  const todayStart = useCurrentTime('day');
-  const renderItem = useCallback(
-    ({ item }) => renderTimelineItem(item, todayStart),
-    [todayStart],
-  );
+  if (isLocked) {
+    return (
+      <TabScreen>
+        <PinGate />
+      </TabScreen>
+    );
+  }
 
-  function handleEntityChange(newEntity) {
+  function showTimeline(newEntity, newEndTime) {
     setEntity(newEntity);
+    setEndTime(newEndTime);
     setEntryCount(TIMELINE_PAGE_SIZE);
   }
 
-  const emptyState = (
+  async function pickMonth() {
+    const newEndTime = await openSheet(MonthPickerSheet, {
+      entity,
+      selectedEndTime: endTime,
+    });
+    if (newEndTime !== undefined) {
+      showTimeline(entity, newEndTime);
+    }
+  }
+
+  const isLatest = endTime === LATEST.value;
+  const header = (
+    <>
+      <PageTitle title="Timelines" />
+      <EntityTabs
+        entity={entity}
+        onChange={newEntity => showTimeline(newEntity, endTime)}
+      />
+      {(!isLatest || timeline?.entries.length > 0) && (
+        <View style={styles.filters}>
+          <Chip
+            label={isLatest ? 'Jump to a month' : formatMonth(endTime)}
+            icon="chevronDown"
+            isSelected={!isLatest}
+            onPress={pickMonth}
+          />
+        </View>
+      )}
+    </>
+  );
+  const emptyState = isLatest ? (
     <EmptyState
       icon="clock"
       title="No history yet"
@@ -96,30 +97,38 @@ export function TimelinesScreen({ navigation }) {
         onPress={() => navigation.navigate('Library')}
       />
     </EmptyState>
+  ) : (
+    <EmptyState
+      icon="clock"
+      title="Nothing by then"
+      message="This timeline starts later. Choose a more recent month."
+    >
+      <Button
+        label="Back to today"
+        onPress={() => showTimeline(entity, LATEST.value)}
+      />
+    </EmptyState>
   );
 
   return (
     <TabScreen>
-      {timeline === LOCKED ? (
-        <PinGate />
-      ) : (
-        <PageList
-          data={isHydrated ? items : null}
-          renderItem={renderItem}
-          getItemType={getItemType}
-          onEndReached={() =>
-            timeline.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)
-          }
-          onEndReachedThreshold={1}
-          ListHeaderComponent={
-            <>
-              <PageTitle title="Timelines" />
-              <EntityTabs entity={entity} onChange={handleEntityChange} />
-            </>
-          }
-          ListEmptyComponent={isHydrated ? emptyState : <Spinner />}
-        />
-      )}
+      <PageList
+        data={timeline && insertHeadings(timeline.entries)}
+        renderItem={({ item }) => (
+          <TimelineRow {...item} entity={entity} currentTime={currentTime} />
+        )}
+        getItemType={getItemType}
+        onEndReached={() =>
+          timeline?.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)
+        }
+        onEndReachedThreshold={1}
+        ListHeaderComponent={header}
+        ListEmptyComponent={timeline === null ? <Spinner /> : emptyState}
+      />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', marginTop: 4, marginBottom: -10 },
+});

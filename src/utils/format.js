@@ -47,6 +47,8 @@ export function formatDuration(durationSec) {
 
 export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
+export const formatMonth = time => dayjs(time).format('MMMM YYYY');
+
 export const formatDateTime = time => dayjs(time).format('D MMM YYYY, HH:mm');
 
 /** Joins the truthy parts: "Mara Venn · 2019". */

@@ -1,10 +1,17 @@
-import { overrideAlbumScore } from '../../../src/store/ratings/thunks';
+import {
+  overrideAlbumScore,
+  updateTrackScoring,
+} from '../../../src/store/ratings/thunks';
 import {
   createTestStore,
   DAY_MS,
   START_TIME,
 } from '../../support/createTestStore';
-import { createAlbumRecords, findAlbum } from '../../support/library';
+import {
+  createAlbumRecords,
+  findAlbum,
+  findTrack,
+} from '../../support/library';
 import { rateByTitle, runTransaction } from '../../support/writes';
 
 export const RECORDS = [
@@ -49,6 +56,10 @@ export async function createReviewApp() {
           albumId: findAlbum(store, title).id,
           manualScore,
         }),
+      ),
+    updateTrack: (title, changes) =>
+      store.dispatch(
+        updateTrackScoring({ trackId: findTrack(store, title).id, ...changes }),
       ),
     writeTables: applyChanges => store.dispatch(runTransaction(applyChanges)),
   };

@@ -1,41 +1,49 @@
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
-import { getInitialValue } from '../../lib/history/replay';
-import { selectTrackRatingEvents } from '../../store/history/selectors';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { selectTrackHistory } from '../../store/history/selectors';
 import { sizes } from '../../theme/tokens';
 import { formatDate, formatRating } from '../../utils/format';
 import { Section } from '../ui/Section';
 import { Caption, Text } from '../ui/Text';
 
-function createItems(events) {
-  const items = events.map(({ id, newValue, at, undated }) => ({
-    id,
-    value: newValue === null ? 'Cleared' : formatRating(newValue),
-    date: undated ? 'Imported' : formatDate(at),
-  }));
-  if (items.length === 0) {
+const NO_HISTORY = { startValue: null, isImported: false, changes: [] };
+
+function formatChange({ oldValue, newValue }) {
+  if (newValue === null) {
+    return 'Cleared';
+  }
+  return `${oldValue === newValue ? 'Still ' : ''}${formatRating(newValue)}`;
+}
+
+function createItems({ startValue, isImported, changes }) {
+  const items = changes
+    .map(change => ({
+      id: change.id,
+      value: formatChange(change),
+      date: formatDate(change.time),
+    }))
+    .reverse();
+  const startItem = { id: 'start', value: formatRating(startValue) };
+  if (startValue !== null) {
+    // A restored backup can hold a rating that no event set.
     return [
-      {
-        id: 'none',
-        value: formatRating(null),
-        date: 'Each rating you give is kept here',
-      },
+      ...items,
+      { ...startItem, date: isImported ? 'Imported' : 'Earlier' },
     ];
   }
-  // A restored backup can hold a rating that no event set.
-  const initialValue = getInitialValue(events);
-  return initialValue === null
+  return items.length > 0
     ? items
-    : [
-        ...items,
-        { id: 'initial', value: formatRating(initialValue), date: 'Earlier' },
-      ];
+    : [{ ...startItem, date: 'Each rating you give is kept here' }];
 }
 
 /** One line of ratings, newest first. Its height is constant, so a new rating does not move the slider above it. */
 export function TrackRatingHistory({ trackId }) {
-  const events = useSelector(state => selectTrackRatingEvents(state, trackId));
+  const currentTime = useCurrentTime('day');
+  const history = useSelector(state =>
+    selectTrackHistory(state, trackId, currentTime),
+  );
   return (
     <Section title="Rating history">
       <ScrollView
@@ -45,17 +53,19 @@ export function TrackRatingHistory({ trackId }) {
         style={styles.line}
         contentContainerStyle={styles.items}
       >
-        {createItems(events).map(({ id, value, date }, index) => (
-          <View key={id} accessible>
-            <Text
-              variant="rowScore"
-              color={index === 0 ? 'textPrimary' : 'textSecondary'}
-            >
-              {value}
-            </Text>
-            <Caption>{date}</Caption>
-          </View>
-        ))}
+        {createItems(history ?? NO_HISTORY).map(
+          ({ id, value, date }, index) => (
+            <View key={id} accessible>
+              <Text
+                variant="rowScore"
+                color={index === 0 ? 'textPrimary' : 'textSecondary'}
+              >
+                {value}
+              </Text>
+              <Caption>{date}</Caption>
+            </View>
+          ),
+        )}
       </ScrollView>
     </Section>
   );

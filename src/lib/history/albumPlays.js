@@ -1,11 +1,9 @@
 import { incrementCount } from '../../utils/collections';
-import { findInsertionIndex } from '../tables/indexes';
+import { findPeriodIndex } from './periods';
 
 export const MAX_ALBUM_PLAY_GAP_MS = 6 * 60 * 60 * 1000;
 
 const MIN_COMPLETE_PERCENT = 80;
-
-const compareEndTime = (albumPlay, time) => albumPlay.endTime - time;
 
 // A duration of 0 is unknown. Such a track counts as 1 s, so that it is not ignored.
 const sumDurations = tracks =>
@@ -40,8 +38,7 @@ function createSpans(times) {
 
 /** Returns the first of `albumPlays` that is at most `marginMs` away from `time`, or null. */
 export function findAlbumPlay(albumPlays, time, marginMs = 0) {
-  const albumPlay =
-    albumPlays[findInsertionIndex(albumPlays, time - marginMs, compareEndTime)];
+  const albumPlay = albumPlays[findPeriodIndex(albumPlays, time - marginMs)];
   return albumPlay?.startTime <= time + marginMs ? albumPlay : null;
 }
 

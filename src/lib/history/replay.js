@@ -25,36 +25,51 @@ export function getOverrideAlbumId(tables, albumId) {
     : albumId;
 }
 
-/**
- * Returns the value before any of `events` was written. It reads the lowest id, since
- * the oldValue of a back-dated event is the value at import time.
- */
-export const getInitialValue = events =>
-  events.reduce((first, event) => (event.id < first.id ? event : first))
-    .oldValue;
+export const compareChanges = (left, right) =>
+  left.time - right.time || left.id - right.id;
 
 /**
- * Returns the value that one rating or override had at `time`, given its `events`
- * in any order. From the last event on, that is `currentValue`, which a restored
- * backup can hold without any event.
+ * Replays the `events`, in id order, of one rating or override. Returns its
+ * `startValue`, whether undated events set that (`isImported`), and its dated
+ * `changes`, oldest first. They end at `currentValue`, which a restored backup can
+ * hold without any event.
  */
-export function getValueAt(events, currentValue, time) {
-  let precedingEvent = null;
-  let hasLaterEvent = false;
-  events.forEach(event => {
-    if (getHistoryTime(event) > time) {
-      hasLaterEvent = true;
-    } else if (
-      precedingEvent === null ||
-      compareChronologically(event, precedingEvent) > 0
-    ) {
-      precedingEvent = event;
-    }
+export function replayValue(events, currentValue) {
+  let time = HISTORY_START;
+  const changes = events.map((event, index) => {
+    // An event follows the value that it replaced, even if the clock was set back.
+    time =
+      event.oldValue === events[index - 1]?.newValue
+        ? Math.max(time, getHistoryTime(event))
+        : getHistoryTime(event);
+    return {
+      id: event.id,
+      trackId: event.entity === 'track' ? event.entityId : null,
+      time,
+      oldValue: null,
+      newValue: event.newValue,
+      isFirst: false,
+    };
   });
-  if (!hasLaterEvent) {
-    return currentValue;
-  }
-  return precedingEvent === null
-    ? getInitialValue(events)
-    : precedingEvent.newValue;
+
+  let value = events.length === 0 ? currentValue : events[0].oldValue;
+  let startValue = value;
+  let hasHadValue = false;
+  changes.sort(compareChanges).forEach((change, index) => {
+    hasHadValue ||= value !== null;
+    change.isFirst = !hasHadValue;
+    change.oldValue = value;
+    value = index === changes.length - 1 ? currentValue : change.newValue;
+    change.newValue = value;
+    startValue = change.time === HISTORY_START ? value : startValue;
+  });
+  return {
+    startValue,
+    isImported: changes[0]?.time === HISTORY_START,
+    changes: changes.filter(
+      change =>
+        change.time !== HISTORY_START &&
+        (change.oldValue ?? change.newValue) !== null,
+    ),
+  };
 }

@@ -1,4 +1,3 @@
-import { getTimeAfter } from '../../utils/times';
 import {
   isValidOverride,
   isValidRating,
@@ -108,12 +107,6 @@ export function applyRating(
     at,
     undated,
   });
-}
-
-/** Like `applyRating`, but dated after the rating that it replaces. */
-export function applyLiveRating(transaction, { trackId, rating, at }) {
-  const { ratedAt } = transaction.requireRow('tracks', trackId);
-  applyRating(transaction, { trackId, rating, at: getTimeAfter(ratedAt, at) });
 }
 
 /** Records that a rated track was given the same rating again. */

@@ -1,9 +1,9 @@
+import { MAX_ALBUM_PLAY_GAP_MS } from '../history/albumPlays';
 import { getNextId } from '../tables/table';
-import { applyLiveRating } from './ratings';
+import { applyRating } from './ratings';
 import { recordChange, revertChange } from './reversibleChanges';
 
 const MAX_STEP_INTERVAL_MS = 3000;
-const MAX_ALBUM_PLAY_GAP_MS = 6 * 60 * 60 * 1000;
 
 const canAmendStep = (tables, lastChange, { trackId, isStep, at }) =>
   isStep &&
@@ -13,7 +13,7 @@ const canAmendStep = (tables, lastChange, { trackId, isStep, at }) =>
   lastChange.endEventId === getNextId(tables.timelineEvents);
 
 /**
- * Like `applyLiveRating`, and returns a change for `revertChange`, which is also the
+ * Like `applyRating`, and returns a change for `revertChange`, which is also the
  * `lastChange` of the next call. `request.isStep` marks a key press or screen-reader
  * increment. It replaces a step that directly precedes it, so that a series of steps
  * is one change on the timeline.
@@ -26,7 +26,7 @@ export function applyReversibleRating(transaction, request, lastChange) {
   const change = recordChange(
     transaction,
     { tableName: 'tracks', id: trackId },
-    () => applyLiveRating(transaction, request),
+    () => applyRating(transaction, request),
   );
   return { ...change, isStep, at };
 }

@@ -1,4 +1,4 @@
-function findInsertionIndex(sortedRows, row, compareRows) {
+export function findInsertionIndex(sortedRows, row, compareRows) {
   let lowIndex = 0;
   let highIndex = sortedRows.length;
   while (lowIndex < highIndex) {

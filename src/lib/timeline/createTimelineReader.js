@@ -1,104 +1,78 @@
-import { memoizeByIdentity } from '../../utils/collections';
-import { resolveAlbum } from '../library/overrides';
-import { createSortedIndex } from '../tables/indexes';
-import { getRow } from '../tables/table';
-import {
-  compareNewestFirst,
-  createPageEntries,
-  getRescoredEntryId,
-  mergeEntry,
-} from './entries';
+import { incrementCount, memoizeByIdentity } from '../../utils/collections';
+import { addPeriods } from '../history/periods';
+import { getRows } from '../tables/table';
+import { createEventOrder } from './createEventOrder';
+import { createAlbumEntries, createTrackEntries } from './entries';
 
-function getLatestEventTime(page) {
-  let latestTime = Number.MIN_SAFE_INTEGER;
-  for (let rowIndex = page.length - 1; rowIndex >= 0; rowIndex--) {
-    const event = page[rowIndex];
-    if (event !== null && event.at > latestTime) {
-      latestTime = event.at;
-    }
-  }
-  return latestTime;
-}
+const TIMELINES = {
+  album: {
+    includeEvent: event =>
+      event.entity === 'album' || (event.kind !== 'noted' && !event.undated),
+    createEntries: createAlbumEntries,
+  },
+  track: {
+    includeEvent: event => event.entity === 'track',
+    createEntries: createTrackEntries,
+  },
+};
+
+const getImportCounts = memoizeByIdentity(page => {
+  const countsByTime = new Map();
+  getRows([page], event => event.undated && event.entity === 'track').forEach(
+    event => incrementCount(countsByTime, event.at),
+  );
+  return countsByTime;
+});
+
+/** The number of undated track events that the import at `time` wrote. */
+export const countImportedEvents = (events, time) =>
+  events.reduce(
+    (count, page) => count + (getImportCounts(page).get(time) ?? 0),
+    0,
+  );
+
+/** The period of each month with an event of the timeline of `entity`, oldest first. */
+export const collectMonths = (events, entity) =>
+  addPeriods(
+    [],
+    events,
+    { field: 'at', includeRow: TIMELINES[entity].includeEvent },
+    'month',
+  );
 
 /**
- * Returns a memoised `events => [{ page, latestTime }]`, latest first. Page order
- * is not time order: imports append old dates, and clocks change.
+ * Returns `(historyReader, entryCount) => { entries, hasMore }` for the newest entries
+ * of `entity` up to `endTime`. It replays only the albums that it reaches.
  */
-export function createPageIndex() {
-  const sortSummaries = createSortedIndex(
-    () => true,
-    (left, right) => right.latestTime - left.latestTime || right.id - left.id,
-  );
-  // A table with one row for each page of events.
-  let summaryTable = [];
-  return events => {
-    summaryTable = events.map((page, id) =>
-      summaryTable[id]?.[0].page === page
-        ? summaryTable[id]
-        : [{ id, page, latestTime: getLatestEventTime(page) }],
-    );
-    return sortSummaries(summaryTable);
-  };
-}
+export function createTimelineReader(entity, endTime) {
+  const { includeEvent, createEntries } = TIMELINES[entity];
+  const orderEvents = createEventOrder(includeEvent, endTime);
 
-function isEntryShown(tables, { kind, firstEvent, lastEvent }) {
-  switch (kind) {
-    case 'imported':
-      return true;
-    case 'noted':
-      return getRow(tables.notes, lastEvent.noteId) !== null;
-    case 'rescored':
-      return firstEvent.oldValue !== lastEvent.newValue;
-    default:
-      return (
-        getRow(tables[`${lastEvent.entity}s`], lastEvent.entityId) !== null
-      );
-  }
-}
-
-// Joined albums share one entry for a day's score changes.
-const resolveEntryId = (tables, { id, kind, dayStart, lastEvent }) =>
-  kind === 'rescored'
-    ? getRescoredEntryId(resolveAlbum(tables, lastEvent.entityId)?.id, dayStart)
-    : id;
-
-/**
- * Returns `(tables, pageSummaries, entryCount) => { entries, hasMore }` for the
- * newest entries of `entity`. It stops at the first page too old to change them.
- */
-export function createTimelineReader(entity) {
-  const getPageEntries = memoizeByIdentity(page =>
-    createPageEntries(page, entity),
-  );
-  // An album's entry can absorb any earlier event of its day.
-  const getEarliestTime = entry =>
-    entity === 'album' ? entry.dayStart : entry.lastEvent.at;
-
-  return (tables, pageSummaries, entryCount) => {
-    const entriesById = new Map();
-    const addEntry = entry =>
-      mergeEntry(entriesById, resolveEntryId(tables, entry), entry);
-    let entries = [];
-    let pageIndex = 0;
-    const isComplete = () =>
-      pageIndex === pageSummaries.length ||
-      (entries.length > entryCount &&
-        getEarliestTime(entries[entryCount]) >
-          pageSummaries[pageIndex].latestTime);
-
-    while (!isComplete()) {
-      // The target grows geometrically, which bounds the number of sorts.
-      const targetSize = Math.max(entryCount, entriesById.size * 1.5);
-      while (entriesById.size <= targetSize && !isComplete()) {
-        getPageEntries(pageSummaries[pageIndex++].page).forEach(addEntry);
+  return (historyReader, entryCount) => {
+    const readEvent = orderEvents(historyReader.tables.timelineEvents);
+    const entries = [];
+    const entryIds = new Set();
+    const addEntry = entry => {
+      if (!entryIds.has(entry.id)) {
+        entryIds.add(entry.id);
+        entries.push(entry);
       }
-      entries = Array.from(entriesById.values())
-        .filter(entry => isEntryShown(tables, entry))
-        .sort(compareNewestFirst);
-    }
-    return {
-      entries: entries.slice(0, entryCount),
-      hasMore: entries.length > entryCount,
     };
+    while (entries.length <= entryCount) {
+      const event = readEvent();
+      if (event === null) {
+        return { entries, hasMore: false };
+      }
+      if (event.undated) {
+        addEntry({
+          id: `imported ${event.at}`,
+          kind: 'imported',
+          time: event.at,
+        });
+      } else {
+        createEntries(historyReader, event).forEach(addEntry);
+      }
+    }
+    return { entries: entries.slice(0, entryCount), hasMore: true };
   };
 }

@@ -1,89 +1,120 @@
-// An entry is one row of a timeline. It spans one or more events, from
-// `firstEvent` to `lastEvent`; entries with the same `id` are merged. The span is
-// in id order, since each oldValue is the newValue of the event written before it.
+// An entry is one row of a timeline: `{ id, kind, time }` and the fields of its kind.
+// Each function returns the entries at the time of `event`, newest first.
+import { getValuesAt } from '../history/albumHistory';
+import { findAlbumPlay, MAX_ALBUM_PLAY_GAP_MS } from '../history/albumPlays';
+import { getEventAlbum, getPeriod } from '../history/periods';
+import { isOverrideEvent, isRatingEvent } from '../history/replay';
+import { computeScore, StepKind } from '../history/steps';
+import { getRow } from '../tables/table';
 
-export const compareNewestFirst = (left, right) =>
-  right.lastEvent.at - left.lastEvent.at ||
-  right.lastEvent.id - left.lastEvent.id;
+const createNoteEntries = (tables, { id, at, noteId }, fields) =>
+  getRow(tables.notes, noteId) === null
+    ? []
+    : [{ id, kind: 'noted', time: at, noteId, ...fields }];
 
-/** Returns `time => start of its local day`. It reuses the last day, since Hermes converts time zones slowly. */
-function createDayResolver() {
-  let dayStart = 0;
-  let nextDayStart = 0;
-  return time => {
-    if (time < dayStart || time >= nextDayStart) {
-      dayStart = new Date(time).setHours(0, 0, 0, 0);
-      nextDayStart = new Date(time).setHours(24, 0, 0, 0);
-    }
-    return dayStart;
-  };
+function getTrackEntryKind({ isFirst, oldValue, newValue }) {
+  if (isFirst) {
+    return StepKind.FIRST_SCORE;
+  }
+  return oldValue === newValue ? StepKind.CONFIRMED : StepKind.CHANGED;
 }
 
-function getEntryKind(event) {
-  if (event.undated) {
-    return 'imported';
-  }
-  return event.entity === 'album' && event.kind === 'rerated'
-    ? 'rescored'
-    : event.kind;
-}
-
-export const getRescoredEntryId = (albumId, dayStart) =>
-  `rescored ${albumId} ${dayStart}`;
-
-function getEntryId(kind, event, dayStart) {
-  if (kind === 'imported') {
-    return `imported ${event.at}`;
-  }
-  return kind === 'rescored'
-    ? getRescoredEntryId(event.entityId, dayStart)
-    : event.id;
-}
-
-function extendEntry(entry, firstEvent, lastEvent, eventCount) {
-  entry.eventCount += eventCount;
-  if (firstEvent.id < entry.firstEvent.id) {
-    entry.firstEvent = firstEvent;
-  }
-  if (lastEvent.id > entry.lastEvent.id) {
-    entry.lastEvent = lastEvent;
-  }
-}
-
-/** Adds a copy of `entry` to `entriesById` as `id`, or extends the entry that has that id. */
-export function mergeEntry(entriesById, id, entry) {
-  const { kind, dayStart, firstEvent, lastEvent, eventCount } = entry;
-  const existingEntry = entriesById.get(id);
-  if (existingEntry === undefined) {
-    entriesById.set(id, {
-      id,
-      kind,
-      dayStart,
-      firstEvent,
-      lastEvent,
-      eventCount,
+/** Entries with the same `albumId` and `groupTime` belong to one listen. */
+export function createTrackEntries({ tables, getHistory }, event) {
+  const { album, albumPlays, changes } = getHistory(
+    getEventAlbum(tables, event),
+  );
+  if (event.kind === 'noted') {
+    const group =
+      findAlbumPlay(albumPlays, event.at) ??
+      findAlbumPlay(albumPlays, event.at, MAX_ALBUM_PLAY_GAP_MS) ??
+      getPeriod(event.at, 'day');
+    return createNoteEntries(tables, event, {
+      albumId: album.id,
+      groupTime: group.startTime,
     });
-  } else {
-    extendEntry(existingEntry, firstEvent, lastEvent, eventCount);
   }
+  return changes
+    .filter(change => change.time === event.at && change.trackId !== null)
+    .map(change => ({
+      id: change.id,
+      kind: getTrackEntryKind(change),
+      time: change.time,
+      albumId: album.id,
+      groupTime: findAlbumPlay(albumPlays, change.time).startTime,
+      trackId: change.trackId,
+      oldValue: change.oldValue,
+      newValue: change.newValue,
+    }))
+    .reverse();
 }
 
-/** Returns the entries for the events of `entity` in one table page. */
-export function createPageEntries(page, entity) {
-  const entriesById = new Map();
-  const getDayStart = createDayResolver();
-  page.forEach(event => {
-    if (event !== null && event.entity === entity) {
-      const kind = getEntryKind(event);
-      const dayStart = getDayStart(event.at);
-      mergeEntry(entriesById, getEntryId(kind, event, dayStart), {
-        kind,
-        dayStart,
-        firstEvent: event,
-        lastEvent: event,
-        eventCount: 1,
-      });
-    }
-  });
-  return Array.from(entriesById.values());
+/** Returns null where a rating changed the score. Version 1 stored no cause. */
+function getScoreCause(tables, history, event) {
+  const previousEvent = getRow(tables.timelineEvents, event.id - 1);
+  const followsRating =
+    previousEvent?.at === event.at && isRatingEvent(previousEvent);
+  if (event.cause === null && (followsRating || event.oldValue === null)) {
+    return null;
+  }
+  const values = getValuesAt(history, event.at);
+  const firstStep = history.steps.find(
+    step => step.kind === StepKind.FIRST_SCORE,
+  );
+  if (firstStep?.time > event.at) {
+    return null;
+  }
+  const isExclusion =
+    computeScore(history, values) === event.newValue &&
+    history.tracks.some(
+      ({ id, excluded }) =>
+        excluded && values.ratingsByTrackId.get(id) !== null,
+    );
+  return event.cause ?? (isExclusion ? 'excluded' : 'unknown');
+}
+
+/** The entry for a score that an exclusion, a kind or a move of tracks changed. */
+function createScoringEntries(tables, history, event) {
+  const { id, entity, entityId, at, oldValue, newValue } = event;
+  const cause =
+    entity === 'album' &&
+    entityId === history.album.id &&
+    !isOverrideEvent(event)
+      ? getScoreCause(tables, history, event)
+      : null;
+  return cause === null
+    ? []
+    : [
+        {
+          id,
+          kind: 'scoring',
+          time: at,
+          albumId: entityId,
+          oldValue,
+          newValue,
+          cause,
+        },
+      ];
+}
+
+export function createAlbumEntries({ tables, getHistory }, event) {
+  if (event.kind === 'noted') {
+    return createNoteEntries(tables, event);
+  }
+  const history = getHistory(getEventAlbum(tables, event));
+  const stepEntries = history.steps
+    .filter(step => step.time === event.at && step.kind !== null)
+    .map(step => ({
+      id: step.id,
+      kind: step.kind,
+      time: step.time,
+      albumId: history.album.id,
+      oldValue: step.oldScore,
+      newValue: step.newScore,
+      wasOverridden: step.wasOverridden,
+      isOverridden: step.manualScore !== null,
+      ...step.counts,
+    }))
+    .reverse();
+  return createScoringEntries(tables, history, event).concat(stepEntries);
 }

@@ -2,71 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Thumbnail } from '../../components/library/Artwork';
+import { AlbumRow } from '../../components/library/MediaRows';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
-import { Caption, Text } from '../../components/ui/Text';
-import { TouchableRow } from '../../components/ui/Touchable';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { Caption } from '../../components/ui/Text';
+import { ValueChange } from '../../components/ui/ValueChange';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectNote } from '../../store/notes/selectors';
+import { selectImportedEventCount } from '../../store/timeline/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { formatCount, joinDetails } from '../../utils/format';
+import { DayHeading } from './DayHeading';
 import { describeChange } from './describeChange';
-import { ValueChange } from './ValueChange';
+import { AlbumEntryRow, ARTWORK_SIZE, TrackEntryRow } from './EntryRows';
 
-const ARTWORK_SIZE = 48;
 // More than two lines hold on the widest page.
 const MAX_EXCERPT_LENGTH = 400;
 
 const createExcerpt = body =>
   body.trim().slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
 
-const formatSubjectDetails = ({ artistName, albumTitle }) =>
-  joinDetails(artistName, albumTitle);
-
-function EntryRow({ subject, label, trailing, children, ...touchableProps }) {
-  const isLargeText = useIsLargeText();
-  return (
-    <TouchableRow {...touchableProps} style={styles.row}>
-      <Thumbnail
-        artworkUri={subject.artworkUri}
-        title={subject.albumTitle ?? subject.title}
-        size={ARTWORK_SIZE}
-        isMissing={subject.missing}
-      />
-      <View style={styles.texts}>
-        <View style={!isLargeText && styles.line}>
-          <Text
-            variant="rowTitle"
-            numberOfLines={1}
-            style={!isLargeText && styles.fill}
-          >
-            {subject.title}
-          </Text>
-          {trailing}
-        </View>
-        <View style={!isLargeText && styles.line}>
-          <Caption numberOfLines={1} style={!isLargeText && styles.fill}>
-            {formatSubjectDetails(subject)}
-          </Caption>
-          <Caption>{label}</Caption>
-        </View>
-        {children}
-      </View>
-    </TouchableRow>
+/** The track `trackId` or else the album `albumId`, and the row that shows it. */
+function useSubject(trackId, albumId) {
+  const isTrack = typeof trackId === 'number';
+  const subject = useSelector(state =>
+    isTrack ? selectTrack(state, trackId) : selectAlbum(state, albumId),
   );
+  return { subject, EntryRow: isTrack ? TrackEntryRow : AlbumEntryRow };
 }
 
-export const TimelineNoteRow = memo(function TimelineNoteRow({ noteId }) {
+function NoteRow({ noteId }) {
   const navigation = useNavigation();
   // The note can be deleted or locked while this list is covered.
   const { trackId, albumId, body } =
     useSelector(state => selectNote(state, noteId)) ?? {};
-  const subject = useSelector(
-    state => selectTrack(state, trackId) ?? selectAlbum(state, albumId),
-  );
+  const { subject, EntryRow } = useSubject(trackId, albumId);
   const openNote = () =>
     navigation.navigate(
       'Note',
@@ -81,39 +52,32 @@ export const TimelineNoteRow = memo(function TimelineNoteRow({ noteId }) {
       </EntryRow>
     )
   );
-});
+}
 
-/** `oldValue` is the value before the first of the merged events that end with `event`. */
-export const TimelineChangeRow = memo(function TimelineChangeRow({
-  event,
-  oldValue,
-}) {
+function ChangeRow(entry) {
   const navigation = useNavigation();
-  const selectSubject = event.entity === 'album' ? selectAlbum : selectTrack;
-  const subject = useSelector(state => selectSubject(state, event.entityId));
-  const { label, oldText, newText, spokenText } = describeChange({
-    ...event,
-    oldValue,
-  });
+  const { trackId, albumId } = entry;
+  const { subject, EntryRow } = useSubject(trackId, albumId);
+  const { label, spokenText, prefix, valueText } = describeChange(entry);
   return (
     subject && (
       <EntryRow
-        aria-label={`${subject.title}, ${formatSubjectDetails(subject)}, ${label}, ${spokenText}`}
+        aria-label={`${subject.title}, ${joinDetails(subject.artistName, subject.albumTitle)}, ${label}, ${spokenText}`}
         subject={subject}
         label={label}
-        trailing={<ValueChange oldText={oldText} newText={newText} />}
-        onPress={() =>
-          navigation.navigate('Album', {
-            albumId: subject.albumId ?? subject.id,
-          })
-        }
+        trailing={<ValueChange prefix={prefix} valueText={valueText} />}
+        onPress={() => navigation.navigate('Album', { albumId })}
       />
     )
   );
-});
+}
 
-export function TimelineImportRow({ entity, eventCount }) {
+function ImportRow({ entity, time, currentTime }) {
   const { colors } = useTheme();
+  const eventCount = useSelector(
+    state =>
+      entity === 'track' && selectImportedEventCount(state, time, currentTime),
+  );
   return (
     <ListRow
       leading={
@@ -131,11 +95,29 @@ export function TimelineImportRow({ entity, eventCount }) {
   );
 }
 
+function AlbumPlayHeading({ albumId }) {
+  return (
+    <AlbumRow albumId={albumId} artworkSize={ARTWORK_SIZE} trailing={null} />
+  );
+}
+
+const ROWS_BY_KIND = {
+  day: DayHeading,
+  albumPlay: AlbumPlayHeading,
+  imported: ImportRow,
+  noted: NoteRow,
+};
+
+export const getItemType = ({ kind }) =>
+  kind in ROWS_BY_KIND ? kind : 'change';
+
+/** Takes the fields of an item of `insertHeadings`, with `entity` and `currentTime`. */
+export const TimelineRow = memo(function TimelineRow(props) {
+  const Row = ROWS_BY_KIND[props.kind] ?? ChangeRow;
+  return <Row {...props} />;
+});
+
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: 8 },
-  texts: { flex: 1, gap: 1, paddingTop: 3 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  fill: { flex: 1 },
   excerpt: { marginTop: 2 },
   importTile: {
     width: ARTWORK_SIZE,

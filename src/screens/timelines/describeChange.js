@@ -1,50 +1,64 @@
-import { formatScore } from '../../utils/format';
+import { StepKind } from '../../lib/history/steps';
+import { formatCount, formatScore } from '../../utils/format';
 
-const LABELS = {
-  rating: {
-    set: 'First rated',
-    changed: 'Rating changed',
-    cleared: 'Rating cleared',
-  },
-  score: {
-    set: 'First rated',
-    changed: 'Score changed',
-    cleared: 'Score cleared',
-  },
-  override: {
-    set: 'Score overridden',
-    changed: 'Override changed',
-    cleared: 'Override cleared',
-  },
+const CAUSE_LABELS = {
+  excluded: 'Track excluded',
+  included: 'Track included',
+  kind: 'Track kind changed',
+  tracks: 'Track list changed',
+  unknown: 'Scoring changed',
 };
 
-function getLabels({ entity, kind }) {
-  if (entity === 'track') {
-    return LABELS.rating;
+function getChangeLabel({ trackId, oldValue, newValue, changedCount }) {
+  const noun = trackId === undefined ? 'Score' : 'Rating';
+  if (oldValue === null) {
+    return 'Rated again';
   }
-  return kind === 'overridden' ? LABELS.override : LABELS.score;
+  if (oldValue === newValue) {
+    return `Re-rated ${formatCount(changedCount, 'track')}`;
+  }
+  return `${noun} ${newValue === null ? 'cleared' : 'changed'}`;
 }
 
-/** Returns `{ label, oldText, newText, spokenText }` for a rating, score or override event. */
-export function describeChange(event) {
-  const labels = getLabels(event);
-  const formatValue = value => formatScore(value, labels !== LABELS.score);
-  const oldText = formatValue(event.oldValue);
-  const newText = formatValue(event.newValue);
-  if (event.oldValue === null) {
-    return { label: labels.set, oldText: null, newText, spokenText: newText };
+function getOverrideLabel({ wasOverridden, isOverridden }) {
+  if (!isOverridden) {
+    return 'Override cleared';
   }
-  return event.newValue === null
-    ? {
-        label: labels.cleared,
-        oldText,
-        newText: null,
-        spokenText: `was ${oldText}`,
-      }
+  return wasOverridden ? 'Override changed' : 'Score overridden';
+}
+
+const LABEL_GETTERS = {
+  [StepKind.FIRST_SCORE]: () => 'First rated',
+  [StepKind.PROGRESS]: ({ addedCount, isOverridden }) =>
+    `Rated ${formatCount(addedCount, isOverridden ? 'track' : 'more track')}`,
+  [StepKind.CHANGED]: getChangeLabel,
+  [StepKind.CONFIRMED]: () => 'Rated again',
+  [StepKind.OVERRIDDEN]: getOverrideLabel,
+  scoring: ({ cause }) => CAUSE_LABELS[cause],
+};
+
+function describeValues(entry) {
+  const { kind, trackId, oldValue, newValue } = entry;
+  const isRating = trackId !== undefined;
+  const oldText = formatScore(oldValue, isRating || entry.wasOverridden);
+  const newText = formatScore(newValue, isRating || entry.isOverridden);
+  if (newValue === null) {
+    return { prefix: `was ${oldText}`, spokenText: `was ${oldText}` };
+  }
+  if (oldValue === null || kind === StepKind.PROGRESS) {
+    return { valueText: newText, spokenText: newText };
+  }
+  return oldText === newText
+    ? { prefix: 'Still', valueText: newText, spokenText: `still ${newText}` }
     : {
-        label: labels.changed,
-        oldText,
-        newText,
+        prefix: `${oldText} →`,
+        valueText: newText,
         spokenText: `from ${oldText} to ${newText}`,
       };
 }
+
+/** Returns the `label`, the `spokenText` and the props of `ValueChange` for a timeline entry. */
+export const describeChange = entry => ({
+  label: LABEL_GETTERS[entry.kind](entry),
+  ...describeValues(entry),
+});

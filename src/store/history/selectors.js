@@ -1,87 +1,64 @@
 // One album's or track's own history stays open while the app is locked.
+// `currentTime` is any time today, usually `useCurrentTime('day')`.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
-  compareChronologically,
-  getOverrideAlbumId,
-  isOverrideEvent,
-  isRatingEvent,
-} from '../../lib/history/replay';
-import { computeScoreHistory } from '../../lib/history/scoreHistory';
+  compareAlbumPlay,
+  computeBaseline,
+  getScorePoints,
+} from '../../lib/history/albumHistory';
+import { createHistoryIndex } from '../../lib/history/createHistoryIndex';
 import { resolveAlbum } from '../../lib/library/overrides';
-import { createSortedIndex } from '../../lib/tables/indexes';
-import { forEachRow, getRows } from '../../lib/tables/table';
+import { forEachRow, getRow } from '../../lib/tables/table';
 import { selectAlbumTracks } from '../library/entitySelectors';
-import { selectScoringConfig } from '../ratings/selectors';
+import { selectIsHydrated } from '../storage/storageSlice';
 
-// An index scans the events once and then follows their changes. Several Album
-// screens can be mounted at a time.
-const INDEX_CACHE_OPTIONS = { maxSize: 16 };
+const getHistoryReader = lruMemoize(createHistoryIndex());
 
-const getIdRange = ids => [
-  ids.reduce((minimum, id) => Math.min(minimum, id), Infinity),
-  ids.reduce((maximum, id) => Math.max(maximum, id), -Infinity),
-];
+/** The reader of `createHistoryIndex`. It needs every table to be loaded. */
+export const selectHistoryReader = (state, currentTime) =>
+  getHistoryReader(state.tables, currentTime);
 
-const getAlbumEventIndex = lruMemoize((trackIds, ...albumIds) => {
-  const trackIdSet = new Set(trackIds);
-  const isAlbumEvent = event =>
-    event.entity === 'track'
-      ? trackIdSet.has(event.entityId) && isRatingEvent(event)
-      : isOverrideEvent(event) && albumIds.includes(event.entityId);
-  // The id ranges rule out nearly every event without a call, which is slow on Hermes.
-  const [minTrackId, maxTrackId] = getIdRange(trackIds);
-  const [minAlbumId, maxAlbumId] = getIdRange(albumIds);
-  return createSortedIndex(
-    event =>
-      ((event.entityId >= minTrackId && event.entityId <= maxTrackId) ||
-        (event.entityId >= minAlbumId && event.entityId <= maxAlbumId)) &&
-      isAlbumEvent(event),
-    compareChronologically,
-  );
-}, INDEX_CACHE_OPTIONS);
-
-const getTrackEventIndex = lruMemoize(
-  trackId =>
-    createSortedIndex(
-      event => event.entityId === trackId && isRatingEvent(event),
-      (left, right) => compareChronologically(right, left),
-    ),
-  INDEX_CACHE_OPTIONS,
-);
-
-/** Newest first, with undated events last. */
-export const selectTrackRatingEvents = (state, trackId) =>
-  getTrackEventIndex(trackId)(state.tables.timelineEvents);
-
-const getOverrideSources = lruMemoize(albums =>
-  getRows(albums, album => album.manualScoreCopied),
-);
-
-function selectAlbumEvents({ tables }, albumId) {
-  const { id, trackIds } = resolveAlbum(tables, albumId);
-  const sourceAlbumIds = getOverrideSources(tables.albums)
-    .map(album => album.id)
-    .filter(sourceId => getOverrideAlbumId(tables, sourceId) === id);
-  return getAlbumEventIndex(
-    trackIds,
-    id,
-    ...sourceAlbumIds,
-  )(tables.timelineEvents);
+/** The result of `replayAlbum`, or null for an unknown album and until the tables are loaded. */
+export function selectAlbumHistory(state, albumId, currentTime) {
+  const album = resolveAlbum(state.tables, albumId);
+  return album !== null && selectIsHydrated(state)
+    ? selectHistoryReader(state, currentTime).getHistory(album)
+    : null;
 }
 
-/** The time of the album's last track rating or override, or null. */
-export const selectLastAlbumEventTime = (state, albumId) =>
-  selectAlbumEvents(state, albumId).at(-1)?.at ?? null;
+/** Returns a selector with the parameters and the null result of `selectAlbumHistory`. */
+const createHistorySelector = readHistory =>
+  createSelector(
+    [selectAlbumHistory],
+    history => history && readHistory(history),
+  );
 
-/** `(state, albumId)` to the points of `computeScoreHistory`. */
-export const selectScoreHistory = createSelector(
+/** The album's listens, oldest first. */
+export const selectAlbumPlays = createHistorySelector(
+  history => history.albumPlays,
+);
+
+/** The result of `compareAlbumPlay` for the album's latest listen, or null without one. */
+export const selectLastAlbumPlayChanges = createHistorySelector(history =>
+  history.albumPlays.length === 0
+    ? null
+    : compareAlbumPlay(history, history.albumPlays.at(-1)),
+);
+
+/** The chart's `points`, and the `baseline` that the trend compares today's score with. */
+export const selectScoreHistory = createHistorySelector(history => ({
+  points: getScorePoints(history),
+  baseline: computeBaseline(history, -Infinity, Infinity),
+}));
+
+/** `(state, trackId, currentTime)` to the result of `replayValue`, or null like `selectAlbumHistory`. */
+export const selectTrackHistory = createSelector(
   [
-    (state, albumId) => resolveAlbum(state.tables, albumId).manualScore,
-    selectAlbumTracks,
-    selectScoringConfig,
-    selectAlbumEvents,
+    (state, _trackId, currentTime) =>
+      selectIsHydrated(state) ? selectHistoryReader(state, currentTime) : null,
+    (state, trackId) => getRow(state.tables.tracks, trackId),
   ],
-  computeScoreHistory,
+  (reader, track) => reader && track && reader.replayTrack(track),
 );
 
 /** The time of the earliest event, or Infinity without one. */

@@ -1,11 +1,9 @@
-import {
-  replayAlbumRanking,
-  replayTrackRanking,
-} from '../../lib/history/pastRankings';
+import { computePastRanking } from '../../lib/history/pastRankings';
 import { runInSlices } from '../../utils/tasks';
+import { selectHistoryReader } from '../history/selectors';
 import { assertUnlocked } from '../lock/guards';
 import { waitForHydration } from '../storage/thunks';
-import { getRankedTracks } from './selectors';
+import { getRankedAlbums, getRankedTracks } from './selectors';
 
 /** Sorts the rated tracks in time slices, so that `selectRanking` only has to follow changes. */
 export const loadTrackRanking = () => async (dispatch, getState) => {
@@ -16,18 +14,18 @@ export const loadTrackRanking = () => async (dispatch, getState) => {
 /** Resolves to the ranking of `entity` as it stood at `time`, under today's weights. */
 export const replayRanking =
   ({ entity, time }, onProgress) =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { clock }) => {
     await dispatch(waitForHydration());
     const state = getState();
     assertUnlocked(state);
-    return runInSlices(
+    const rankedRows = await runInSlices(
       entity === 'album'
-        ? replayAlbumRanking(state.tables, time)
-        : replayTrackRanking(
-            state.tables,
-            time,
-            await runInSlices(getRankedTracks.load(state.tables.tracks)),
-          ),
+        ? getRankedAlbums.load(state.tables.albums)
+        : getRankedTracks.load(state.tables.tracks),
+    );
+    const reader = selectHistoryReader(state, clock.getTime());
+    return runInSlices(
+      computePastRanking(reader, entity, time, rankedRows),
       onProgress,
     );
   };

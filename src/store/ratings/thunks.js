@@ -9,8 +9,6 @@ import {
   revertChange,
 } from '../../lib/library/reversibleChanges';
 import { applyReversibleRating } from '../../lib/library/reversibleRatings';
-import { getTimeAfter } from '../../utils/times';
-import { selectLastAlbumEventTime } from '../history/selectors';
 import { selectCurrentTrackId } from '../playback/selectors';
 import {
   createSlicedWriteThunk,
@@ -49,14 +47,14 @@ export const undoRating = createWriteThunk('undoRating', revertChange);
 /** A `manualScore` of null clears the override. Resolves to the argument of `undoOverride`. */
 export const overrideAlbumScore = createWriteThunk(
   'overrideAlbumScore',
-  (transaction, { albumId, manualScore }, { at, state }) => {
+  (transaction, { albumId, manualScore }, { at }) => {
     transaction.requireRow('albums', albumId);
     const { id } = resolveAlbum(transaction.tables, albumId);
     return recordChange(transaction, { tableName: 'albums', id }, () =>
       applyOverride(transaction, {
         albumId: id,
         manualScore,
-        at: getTimeAfter(selectLastAlbumEventTime(state, albumId), at),
+        at,
       }),
     );
   },

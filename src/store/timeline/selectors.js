@@ -1,33 +1,49 @@
+// `entity` is 'album' or 'track', and `currentTime` is any time today.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
-  createPageIndex,
+  collectMonths,
+  countImportedEvents,
   createTimelineReader,
 } from '../../lib/timeline/createTimelineReader';
+import { selectHistoryReader } from '../history/selectors';
 import { protectSelector } from '../lock/guards';
 
 export const TIMELINE_PAGE_SIZE = 30;
 
-const getPageSummaries = lruMemoize(createPageIndex());
+// Both tabs, from the latest entry and from one month.
+const getTimelineReader = lruMemoize(createTimelineReader, { maxSize: 4 });
 
-const READERS = {
-  album: createTimelineReader('album'),
-  track: createTimelineReader('track'),
-};
+const readTimeline = lruMemoize((historyReader, entity, endTime, entryCount) =>
+  getTimelineReader(entity, endTime)(historyReader, entryCount),
+);
 
-/** `(state, entity, entryCount) => { entries, hasMore }`, newest first; `entity` is 'album' or 'track'. */
+/** Returns `{ entries, hasMore }`: the newest `entryCount` entries up to `endTime`. */
 export const selectTimeline = protectSelector(
+  (
+    state,
+    entity,
+    { currentTime, endTime = Infinity, entryCount = TIMELINE_PAGE_SIZE } = {},
+  ) =>
+    readTimeline(
+      selectHistoryReader(state, currentTime),
+      entity,
+      endTime,
+      entryCount,
+    ),
+);
+
+/** Returns a selector `(state, parameter, currentTime) => readEvents(events, parameter)`. */
+const createEventsSelector = readEvents =>
   createSelector(
     [
-      state => state.tables,
-      (_state, entity) => entity,
-      (_state, _entity, entryCount = TIMELINE_PAGE_SIZE) => entryCount,
+      (state, _parameter, currentTime) =>
+        selectHistoryReader(state, currentTime).tables.timelineEvents,
+      (_state, parameter) => parameter,
     ],
-    (tables, entity, entryCount) =>
-      READERS[entity](
-        tables,
-        getPageSummaries(tables.timelineEvents),
-        entryCount,
-      ),
-    { memoize: lruMemoize },
-  ),
-);
+    readEvents,
+  );
+
+export const selectTimelineMonths = createEventsSelector(collectMonths);
+
+export const selectImportedEventCount =
+  createEventsSelector(countImportedEvents);

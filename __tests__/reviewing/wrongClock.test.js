@@ -1,0 +1,77 @@
+import { applyRating } from '../../src/lib/library/ratings';
+import { formatDate } from '../../src/utils/format';
+import { findTrack } from '../support/library';
+import { getEntries, readPastScores } from './support/historyViews';
+import { createReviewApp, getDayTime } from './support/reviewApp';
+
+const FUTURE_TIME = new Date(2035, 5, 1).getTime();
+
+let app;
+
+beforeEach(async () => {
+  app = await createReviewApp();
+});
+
+const readDates = entity =>
+  getEntries(app, entity).map(
+    ({ newValue, time }) => `${newValue} on ${formatDate(time)}`,
+  );
+
+const writeRating = (title, rating, at) =>
+  app.writeTables(transaction =>
+    applyRating(transaction, {
+      trackId: findTrack(app.store, title).id,
+      rating,
+      at,
+    }),
+  );
+
+it('gives real dates to what follows a rating under a clock set to 2035', async () => {
+  app.services.clock.setTime(FUTURE_TIME);
+  await app.rateTracks({ Slip: 9 });
+  app.setDay(1);
+  await app.rateTracks({ Slip: 6 });
+  app.setDay(10);
+  await app.rateTracks({ Slip: 4 });
+  app.setDay(20);
+  await app.overrideScore('Afterglaze', 2);
+
+  expect(findTrack(app.store, 'Slip').ratedAt).toBe(getDayTime(10) + 1000);
+  expect(readDates('album')).toEqual([
+    '2 on 27 Jan 2027',
+    '4 on 17 Jan 2027',
+    '6 on 8 Jan 2027',
+    '9 on 8 Jan 2027',
+  ]);
+  expect(await readPastScores(app, getDayTime(5))).toEqual([6]);
+});
+
+it('dates the re-ratings that version 1 stored in 2035 by the events after them', async () => {
+  await writeRating('Slip', 9, FUTURE_TIME);
+  await writeRating('Encore', 1, getDayTime(1));
+  await writeRating('Slip', 6, FUTURE_TIME + 1);
+  await writeRating('Wick', 0, getDayTime(-1000));
+  await writeRating('Encore', 2, getDayTime(10));
+  await writeRating('Slip', 4, FUTURE_TIME + 2);
+  app.setDay(20);
+
+  expect(readDates('track')).toEqual([
+    '4 on 27 Jan 2027',
+    '2 on 17 Jan 2027',
+    '6 on 17 Jan 2027',
+    '1 on 8 Jan 2027',
+    '9 on 8 Jan 2027',
+    '0 on 12 Apr 2024',
+  ]);
+  expect(await readPastScores(app, getDayTime(5))).toEqual([9, 1, 0]);
+});
+
+it('keeps the dates of a long history while the clock is years behind', async () => {
+  await app.rateTracks({ Slip: 9 });
+  app.setDay(365);
+  await app.rateTracks({ Slip: 6 });
+
+  app.services.clock.setTime(0);
+
+  expect(readDates('album')).toEqual(['6 on 7 Jan 2028', '9 on 7 Jan 2027']);
+});

@@ -1,0 +1,11 @@
+import { Caption, Text } from './Text';
+
+/** A quiet `prefix`, such as "5.0 →" or "Still", before a strong `valueText`. Either is optional. */
+export function ValueChange({ prefix, valueText }) {
+  return (
+    <Caption>
+      {prefix && valueText ? `${prefix} ` : prefix}
+      {valueText && <Text variant="rowValue">{valueText}</Text>}
+    </Caption>
+  );
+}

@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+import { formatScore } from '../../utils/format';
+
+function describeStart(time, currentTime) {
+  if (time === null) {
+    return 'your first ratings';
+  }
+  const date = dayjs(time);
+  if (date.isSame(currentTime, 'day')) {
+    return 'earlier today';
+  }
+  return date.format(
+    date.isSame(currentTime, 'month') ? 'D MMMM' : 'MMMM YYYY',
+  );
+}
+
+/** Takes a result of `selectScoreHistory` with at least one point. */
+export function describeTrend({ points, baseline }, currentTime) {
+  const { score, isOverridden } = points[points.length - 1];
+  const firstTime = points[0].time;
+  if (score === null) {
+    return 'No score at the moment';
+  }
+  const since = `since ${describeStart(firstTime, currentTime)}`;
+  const difference = score - (baseline.score ?? score);
+  if (difference !== 0) {
+    return `${difference > 0 ? 'Up' : 'Down'} ${formatScore(Math.abs(difference))} ${since}`;
+  }
+  if (dayjs(firstTime).isSame(currentTime, 'day')) {
+    return 'First rated today';
+  }
+  // Rating further tracks moves the chart without any change of mind.
+  return points.length === 1
+    ? `Unchanged at ${formatScore(score, isOverridden)} ${since}`
+    : `No change of mind ${since}`;
+}

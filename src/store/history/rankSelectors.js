@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getAlbumAt } from '../../lib/history/pastRankings';
+import { isAlbumRanked } from '../../lib/library/albumStatus';
+import { compareAlbumsByRank } from '../../lib/library/order';
+import { findInsertionIndex } from '../../lib/tables/updateSortedRows';
+import { protectSelector } from '../lock/guards';
+import { getRankedAlbums } from '../rankings/selectors';
+import { selectAlbumHistory } from './selectors';
+
+/**
+ * `(state, albumId, currentTime) => { oldRank, newRank }`: the album's rank among
+ * today's other albums before its latest listen, and now. A rank is null without a
+ * score, and the result is null without a listen.
+ */
+export const selectLastAlbumPlayRanks = protectSelector(
+  createSelector(
+    [selectAlbumHistory, state => getRankedAlbums(state.tables.albums)],
+    (history, rankedAlbums) => {
+      const albumPlay = history?.albumPlays.at(-1);
+      if (albumPlay === undefined) {
+        return null;
+      }
+      const otherAlbums = rankedAlbums.filter(album => album !== history.album);
+      const getRank = album =>
+        isAlbumRanked(album)
+          ? findInsertionIndex(otherAlbums, album, compareAlbumsByRank) + 1
+          : null;
+      return {
+        oldRank: getRank(getAlbumAt(history, albumPlay.startTime - 1)),
+        newRank: getRank(history.album),
+      };
+    },
+  ),
+);
