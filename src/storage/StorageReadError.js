@@ -2,8 +2,8 @@
 export class StorageReadError extends Error {
   name = 'StorageReadError';
 
-  constructor(code, message) {
-    super(message);
+  constructor(code, message, options) {
+    super(message, options);
     this.code = code;
   }
 }

@@ -61,26 +61,25 @@ export async function writeSnapshot(
   return fileName;
 }
 
-/** Resolves to a Map from label to line, of as much of `file` as can be read. */
-async function readLines(file) {
-  const linesByLabel = new Map();
+/** Adds each line of `file` to `linesByLabel`. */
+function readLines(file, linesByLabel) {
   let partialLine = '';
-  await readTextBlocks(file, text => {
+  return readTextBlocks(file, text => {
     const lines = (partialLine + text).split('\n');
     partialLine = lines.pop();
     lines.forEach(line =>
       linesByLabel.set(LINE_START_PATTERN.exec(line)?.[2], line),
     );
-  }).catch(() => {
-    // The lines after a read error are absent, and so count as damaged.
   });
-  return linesByLabel;
 }
 
 /** Resolves to a reader, as commitReader.js describes it. Rejects when the header is damaged. */
 export async function openSnapshot(fileSystem, fileName) {
   const file = await fileSystem.openPrivateFile(fileName);
-  const linesByLabel = file === null ? new Map() : await readLines(file);
+  const linesByLabel = new Map();
+  // The lines before a read error can still be salvaged.
+  const readError =
+    file && (await readLines(file, linesByLabel).catch(error => error));
 
   function readJson(label) {
     const line = linesByLabel.get(label) ?? '';
@@ -89,6 +88,7 @@ export async function openSnapshot(fileSystem, fileName) {
       throw new StorageReadError(
         'corrupt',
         `line ${label} of ${fileName} is absent or fails its checksum`,
+        { cause: readError },
       );
     }
     return json;
