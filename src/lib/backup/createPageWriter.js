@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getReferencesFrom, isDangling } from '../tables/references';
 import { ROW_DEFAULTS } from '../tables/schema';
+import { getRow } from '../tables/table';
 import { getFields } from './backupFormat';
 import {
   createRowError,
@@ -8,6 +9,8 @@ import {
   describeMissingTarget,
 } from './createRowError';
 import { assertRowCount } from './tableRules';
+
+const MAX_CACHED_VALUE_COUNT = 1024;
 
 // Other readers of an album expect a string as `artworkUri`, and its score.
 const adaptAlbumFields = fields => [
@@ -17,7 +20,7 @@ const adaptAlbumFields = fields => [
   { name: 'computedScore', presence: 'optional', schema: v.number('a number') },
 ];
 
-/** A column remembers its last member, since most values repeat the previous row's. */
+/** A column remembers its members, since most values repeat, often the previous row's. */
 function createColumns(tableName) {
   const fields = getFields(tableName);
   return (tableName === 'albums' ? adaptAlbumFields(fields) : fields).map(
@@ -25,8 +28,9 @@ function createColumns(tableName) {
       name: field.name,
       // The first field is never sparse.
       prefix: `${index === 0 ? ',{' : ','}"${field.name}":`,
-      schema: field.storedSchema ?? field.schema,
-      stringify: field.stringify ?? JSON.stringify,
+      schema: field.schema,
+      stringify: field.stringify,
+      membersByValue: new Map(),
       nullJson: field.nullJson ?? 'null',
       isRequired: field.presence === 'required',
       omittedValue:
@@ -50,26 +54,41 @@ export function createPageWriter(tables, tableName) {
   const references = getReferencesFrom(tableName).sort(
     (left, right) => Boolean(right.isWeak) - Boolean(left.isWeak),
   );
+  const targetTables = references.map(({ targetName }) => tables[targetName]);
   let rowCount = 0;
 
-  function formatMember(column, value, row) {
-    if (value === column.omittedValue) {
-      return '';
-    }
+  function formatValue(column, value, row) {
     if (value === null && !column.isRequired) {
-      return column.prefix + column.nullJson;
+      return column.nullJson;
     }
     if (!v.is(column.schema, value)) {
       const problem = describeInvalidValue(column.name, column.schema, value);
       throw createRowError(tableName, row, rowCount, problem);
     }
-    return column.prefix + column.stringify(value);
+    return JSON.stringify(value);
+  }
+
+  function formatMember(column, value, row) {
+    if (column.stringify !== undefined && value !== null) {
+      return column.prefix + column.stringify(value);
+    }
+    const { membersByValue } = column;
+    let member = membersByValue.get(value);
+    if (member === undefined) {
+      member = column.prefix + formatValue(column, value, row);
+      if (membersByValue.size < MAX_CACHED_VALUE_COUNT) {
+        membersByValue.set(value, member);
+      }
+    }
+    return member;
   }
 
   function isIncluded(row) {
     for (let index = 0; index < references.length; index++) {
       const reference = references[index];
-      if (isDangling(tables, reference, row)) {
+      const id = row[reference.field];
+      // The first two conditions only spare most rows the slower third.
+      if (id !== null && getRow(targetTables[index], id) === null && isDangling(tables, reference, row)) {
         if (reference.isWeak) {
           return false;
         }
@@ -94,6 +113,9 @@ export function createPageWriter(tables, tableName) {
       for (let index = 0; index < columns.length; index++) {
         const column = columns[index];
         const value = row[column.name] ?? null;
+        if (value === column.omittedValue) {
+          continue;
+        }
         if (value !== column.lastValue) {
           column.lastMember = formatMember(column, value, row);
           column.lastValue = value;

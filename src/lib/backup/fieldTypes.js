@@ -1,7 +1,6 @@
-// A field type is `{ schema, decode?, storedSchema?, stringify? }`. `schema` validates
-// a decoded value of the file, and its messages complete "It must be …". A backup
-// checks a stored value with `storedSchema`, or else `schema`, and writes the JSON
-// text that `stringify` returns.
+// A field type is `{ schema, decode?, stringify? }`. `schema` validates a decoded
+// value of the file, and its messages complete "It must be …". `stringify` returns
+// the JSON of a stored value that differs from the file's; its result must be valid.
 import * as v from 'valibot';
 import { formatInteger } from '../../utils/format';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RULE_COUNT } from '../limits';
@@ -83,6 +82,5 @@ export const RULES = {
 /** A row's own id, or one of the `references` of its table definition. */
 export const ID = {
   ...TEXT,
-  storedSchema: v.number('a row id'),
   stringify: id => '"' + id + '"',
 };

@@ -1,4 +1,4 @@
-import { assertFileSize } from '../limits';
+import { assertFileSize, MAX_FILE_BYTE_COUNT } from '../limits';
 import { getNextId, getRow } from '../tables/table';
 import { BACKUP_FORMAT, TABLE_FORMATS } from './backupFormat';
 import { createPageWriter } from './createPageWriter';
@@ -7,6 +7,7 @@ import { countUtf8Bytes } from './jsonChunks';
 import { BACKUP_VERSION } from './migrations';
 import { checkTableRules } from './tableRules';
 
+const MAX_BYTES_PER_CODE_UNIT = 3;
 const TABLE_NAMES = Object.keys(TABLE_FORMATS);
 
 /**
@@ -50,6 +51,9 @@ export function* serializeBackup(tables, createdAt) {
     chunks.push(isSingleRow ? '' : ']');
   }
   chunks.push('}}\n');
-  assertFileSize(yield* countUtf8Bytes(chunks));
+  const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  if (length * MAX_BYTES_PER_CODE_UNIT > MAX_FILE_BYTE_COUNT) {
+    assertFileSize(yield* countUtf8Bytes(chunks));
+  }
   return chunks;
 }

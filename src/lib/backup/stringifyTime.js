@@ -15,17 +15,17 @@ const MINUTE_PARTS = createParts(24 * 60, MINUTE_MS, -14, -8);
 const SECOND_PARTS = createParts(60, 1000, -8, -5);
 const MILLISECOND_PARTS = createParts(1000, 1, -5);
 
-let lastDayStart = null;
+let dayStart = NaN;
 let dayPart = '';
 
 /** Equals `JSON.stringify(new Date(time))` for a valid `time`. */
 export function stringifyTime(time) {
-  const wholeTime = time - (time % 1);
-  const dayOffset = ((wholeTime % DAY_MS) + DAY_MS) % DAY_MS;
-  if (wholeTime - dayOffset !== lastDayStart) {
+  const wholeTime = Math.trunc(time);
+  if (!(wholeTime >= dayStart && wholeTime < dayStart + DAY_MS)) {
     dayPart = formatTime(time).slice(0, -14);
-    lastDayStart = wholeTime - dayOffset;
+    dayStart = Math.floor(wholeTime / DAY_MS) * DAY_MS;
   }
+  const dayOffset = wholeTime - dayStart;
   const minuteOffset = dayOffset % MINUTE_MS;
   const secondOffset = minuteOffset % 1000;
   return (
