@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { installFileModule } from './support/fakeFileModule';
 
 const { nativeModule, listFiles } = installFileModule();
@@ -76,6 +76,20 @@ describe('uploadPrivateFile', () => {
       expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
     },
   );
+
+  it('corrects the doubled byte count of Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockNetwork(() => {
+      emitNetworkEvent('didSendNetworkData', 4, 4);
+      emitNetworkEvent('didReceiveNetworkResponse', 200, {});
+      emitNetworkEvent('didCompleteNetworkResponse', null, false);
+    });
+    const onProgress = jest.fn();
+
+    await fileSystem.uploadPrivateFile({ name, url, headers, onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
 
   it.each([false, true])(
     'rejects on a network error with isTimeout %s',

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { formatFileUri } from './paths';
 
@@ -51,8 +52,10 @@ export function uploadFile({ path, url, headers, onProgress, signal }) {
     for (const [name, value] of Object.entries(headers)) {
       request.setRequestHeader(name, value);
     }
+    // Android's ProgressRequestBody counts each byte twice: singly and with its array.
+    const countsPerByte = Platform.OS === 'android' ? 2 : 1;
     request.upload.onprogress = ({ loaded, total }) =>
-      reportProgress(onProgress, loaded, total);
+      reportProgress(onProgress, loaded / countsPerByte, total);
     request.onload = () => {
       onProgress?.(1);
       resolve({
