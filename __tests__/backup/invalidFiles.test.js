@@ -1,9 +1,9 @@
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { MAX_FILE_BYTE_COUNT, MAX_TRACK_COUNT } from '../../src/lib/limits';
 import { saveBackupFile } from '../../src/store/backup/backupThunks';
-import { readStoredText } from '../lock/support/lockedStore';
 import { createRatedApp } from '../support/apps';
 import { getTables } from '../support/library';
+import { readStoredText } from '../support/storage';
 import { editRow } from '../support/writes';
 import minimalBackup from './fixtures/minimal.json';
 import { getFailure, restoreText } from './support/operations';

@@ -45,7 +45,9 @@ it('transfers non-ASCII text and its counts to another device', async () => {
     createUpload({ chunks, onProgress }),
   );
   const otherClient = await createOtherBackupClient();
-  const { text, info } = await otherClient.downloadBackup({ onProgress });
+  const { content: text, info } = await otherClient.downloadBackup({
+    onProgress,
+  });
 
   expect(text).toBe(chunks.join(''));
   expect(info).toEqual({
@@ -69,7 +71,7 @@ it('replaces the expected generation and deletes its temporary file', async () =
     backupClient.uploadBackup(createUpload({ expectedGeneration })),
     'conflict',
   );
-  expect((await backupClient.downloadBackup()).text).toBe('[2]');
+  expect((await backupClient.downloadBackup()).content).toBe('[2]');
   expect(device.privateFiles.size).toBe(0);
 });
 
@@ -82,7 +84,7 @@ it('keeps a backup that another device writes during the upload', async () => {
   };
 
   await expectErrorCode(backupClient.uploadBackup(createUpload()), 'conflict');
-  expect((await backupClient.downloadBackup()).text).toBe('"other"');
+  expect((await backupClient.downloadBackup()).content).toBe('"other"');
 });
 
 it('returns no text when the user signs out during the download', async () => {

@@ -16,8 +16,8 @@ jest.mock('firebase/app', () => mockRecordEvaluation('firebase/app'));
 jest.mock('firebase/auth', () => mockRecordEvaluation('firebase/auth'));
 jest.mock('papaparse', () => mockRecordEvaluation('papaparse'));
 jest.mock('saxen', () => mockRecordEvaluation('saxen'));
-jest.mock('../../src/lib/backup/validateBackup', () =>
-  mockRecordEvaluation('validateBackup'),
+jest.mock('../../src/lib/backup/parseBackup', () =>
+  mockRecordEvaluation('parseBackup'),
 );
 
 const records = [

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { countUtf8Bytes } from '../lib/backup/jsonChunks';
+import { readText } from '../lib/files/readFile';
 import { MAX_FILE_BYTE_COUNT } from '../lib/limits';
 import { runInSlices } from '../utils/tasks';
 import { callCloudFunction } from './callCloudFunction';
@@ -154,8 +155,15 @@ export function createBackupClient({ cloud, fileSystem, session }) {
     });
   }
 
-  /** Resolves to the `text` of the backup and its `info`, as readBackupInfo. */
-  async function downloadBackup({ signal, onProgress } = {}) {
+  /**
+   * Resolves to the backup's `info`, as readBackupInfo, and to the `content` that
+   * `readFile` resolves to for the downloaded file.
+   */
+  async function downloadBackup({
+    readFile = readText,
+    signal,
+    onProgress,
+  } = {}) {
     const { uid } = session.requireAccount();
     const { url, backup } = await callBackupFunction(
       { action: 'download' },
@@ -163,18 +171,22 @@ export function createBackupClient({ cloud, fileSystem, session }) {
     );
     assertBackupSize(backup.byteCount);
 
-    const text = await runWithTemporaryFile(async name => {
+    const content = await runWithTemporaryFile(async name => {
       const { status } = await runTransfer(
         options => fileSystem.downloadPrivateFile({ name, url, ...options }),
         onProgress,
         signal,
       );
       assertTransferStatus(status, { 404: CloudErrorCode.NO_BACKUP });
-      return fileSystem.readPrivateFile(name).catch(rethrowFileError);
+      const file = await fileSystem
+        .openPrivateFile(name)
+        .catch(rethrowFileError);
+      session.requireAccount(uid);
+      return readFile(file);
     });
     // "Forgot PIN" signs out; a download that outlasts it must not return notes.
     session.requireAccount(uid);
-    return { text, info: backup };
+    return { content, info: backup };
   }
 
   return { downloadBackup, readBackupInfo, uploadBackup };

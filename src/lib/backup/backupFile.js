@@ -1,5 +1,4 @@
 import { runInSlices } from '../../utils/tasks';
-import { createTextWindow } from '../files/createTextWindow';
 import { parseTextFile } from '../files/parseTextFile';
 import { buildTables } from './buildTables';
 import { parseBackup } from './parseBackup';
@@ -17,13 +16,4 @@ export async function readBackup(file, onProgress) {
     onProgress,
   );
   return { createdAt, tables: await runInSlices(buildTables(rowsByTable)) };
-}
-
-/** Like `readBackup`, as a task over a whole text. */
-export function* deserializeBackup(text) {
-  const input = createTextWindow();
-  input.append(text);
-  input.close();
-  const { createdAt, rowsByTable } = yield* parseBackup(input);
-  return { createdAt, tables: yield* buildTables(rowsByTable) };
 }

@@ -88,7 +88,11 @@ export function createPageWriter(tables, tableName) {
       const reference = references[index];
       const id = row[reference.field];
       // The first two conditions only spare most rows the slower third.
-      if (id !== null && getRow(targetTables[index], id) === null && isDangling(tables, reference, row)) {
+      if (
+        id !== null &&
+        getRow(targetTables[index], id) === null &&
+        isDangling(tables, reference, row)
+      ) {
         if (reference.isWeak) {
           return false;
         }

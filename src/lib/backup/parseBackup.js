@@ -7,9 +7,9 @@ import {
   readValue,
 } from '../files/jsonReader';
 import { BACKUP_FORMAT, TABLE_FORMATS } from './backupFormat';
+import { createRowCollector } from './createRowCollector';
 import { TIME } from './fieldTypes';
 import { BACKUP_VERSION } from './migrations';
-import { createRowCollector } from './validateBackup';
 
 const HEADER_KEYS = ['format', 'version', 'createdAt'];
 

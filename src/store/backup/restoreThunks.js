@@ -1,7 +1,5 @@
 import { createCloudClients } from '../../api/cloudClients';
-import { rethrowWithMessage } from '../../lib/errors';
-import { readText } from '../../lib/files/readFile';
-import { assertFileSize } from '../../lib/limits';
+import { FILE_READ_MESSAGE, rethrowWithMessage } from '../../lib/errors';
 import { createEmptyTables } from '../../lib/tables/schema';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
@@ -12,25 +10,25 @@ import { createRestoreThunk } from './createRestoreThunk';
 import { loadBackupFormat } from './loadBackupFormat';
 import { replaceUserData } from './replaceUserData';
 
-const deserializeText = ({ runTask }, text) =>
-  runTask('Checking backup', loadBackupFormat().deserializeBackup(text));
+const readBackupFile = ({ assertActive, runStep }, file) =>
+  runStep('Checking backup', onProgress =>
+    loadBackupFormat().readBackup(file, progress => {
+      assertActive();
+      onProgress(progress);
+    }),
+  );
 
 export const restoreFromFile = createRestoreThunk(
   'restoreFromFile',
   async context => {
-    const rethrowReadError = rethrowWithMessage(
-      'This file can’t be read. It may be damaged, or not a Verso backup.',
-    );
-    const file = await context.fileSystem.pickFile().catch(rethrowReadError);
+    const file = await context.fileSystem
+      .pickFile()
+      .catch(rethrowWithMessage(FILE_READ_MESSAGE));
     if (file === null) {
       return null;
     }
-    assertFileSize(file.byteCount);
-    const text = await context.runStep('Reading backup', () =>
-      readText(file).catch(rethrowReadError),
-    );
     return {
-      ...(await deserializeText(context, text)),
+      ...(await readBackupFile(context, file)),
       backupChanges: { firstChangeAt: null },
     };
   },
@@ -41,12 +39,16 @@ export const restoreFromCloud = createRestoreThunk(
   async context => {
     const { backupClient } = context.getInstance(createCloudClients);
     const account = selectAccount(context.getState());
-    const { text, info } = await context.runStep(
-      'Downloading backup',
-      onProgress =>
-        backupClient.downloadBackup({ signal: context.signal, onProgress }),
+    const {
+      content: { createdAt, tables },
+      info,
+    } = await context.runStep('Downloading backup', onProgress =>
+      backupClient.downloadBackup({
+        readFile: file => readBackupFile(context, file),
+        signal: context.signal,
+        onProgress,
+      }),
     );
-    const { createdAt, tables } = await deserializeText(context, text);
     return {
       createdAt,
       tables,
