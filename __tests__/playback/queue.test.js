@@ -262,12 +262,13 @@ describe('queue', () => {
     );
 
     await player.setBackground(true);
-    const maxLength = player.trackPlayer.platform === 'android' ? 40 : 90;
+    const maxLength = player.trackPlayer.platform === 'android' ? 20 : 90;
     for (let index = 0; index < 80; index++) {
       player.expectPlayback(titles[index % 2], 'playing');
-      expect(player.trackPlayer.getSnapshot().queue.length).toBeLessThan(
-        maxLength,
-      );
+      const { queue, index: nativeIndex } = player.trackPlayer.getSnapshot();
+      // Android's lock screen hides Next on the last item.
+      expect(nativeIndex).toBeLessThan(queue.length - 1);
+      expect(queue.length).toBeLessThan(maxLength);
       await player.finishTrack();
     }
   });

@@ -23,6 +23,12 @@ export function createEngine({ isIos, emitEvent }) {
   };
   const getActiveTrack = () => native.queue[native.index];
 
+  function assertIndex(index) {
+    if (!(index in native.queue)) {
+      throw createCodedError('index_out_of_bounds');
+    }
+  }
+
   function setState(state) {
     if (state !== native.state) {
       native.state = state;
@@ -93,12 +99,15 @@ export function createEngine({ isIos, emitEvent }) {
       }
     },
     remove(indexes) {
+      indexes.forEach(assertIndex);
       native.queue = native.queue.filter(
         (_track, index) => !indexes.includes(index),
       );
       const { length } = native.queue;
       if (indexes.includes(native.index)) {
         activateIndex(length > 0 ? native.index % length : undefined);
+      } else {
+        native.index -= indexes.filter(index => index < native.index).length;
       }
     },
     reset() {
@@ -108,9 +117,7 @@ export function createEngine({ isIos, emitEvent }) {
       activateIndex(undefined);
     },
     skip(index) {
-      if (!(index in native.queue)) {
-        throw createCodedError('index_out_of_bounds');
-      }
+      assertIndex(index);
       if (isIos) {
         setPlayWhenReady(native.state === State.Playing);
       }

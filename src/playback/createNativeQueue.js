@@ -2,25 +2,21 @@ import { isShallowEqual } from '../utils/collections';
 
 const ARTWORK_PIXEL_SIZE = 512;
 
-// Android retains the artwork of every queued item. Past this length the queue
-// grows only within an album, and is rebuilt at the next load.
-const MAX_ANDROID_QUEUE_LENGTH = 32;
+const MAX_PLAYED_ITEM_COUNT = 16;
 
 const hasSameSource = (left, right) =>
   left !== undefined && left.sourceId === right?.sourceId;
 
 /**
  * Mirrors the track player's queue: the items already played, the active one and a
- * few upcoming ones for gapless playback. It only moves forward, because removing
- * or moving earlier items shifts the active index differently on each platform.
+ * few upcoming ones for gapless playback. It only moves forward, so a higher
+ * active index means that a track has finished.
  *
  * An item is `{ sourceId, title, artist, album, artworkUri, duration }`. Calls must
  * not overlap.
  */
 export function createNativeQueue(trackPlayer, mediaLibrary) {
   const { default: player, platform, isAppActive } = trackPlayer;
-  const maxLength =
-    platform === 'android' ? MAX_ANDROID_QUEUE_LENGTH : Infinity;
   let items = [];
   let activeIndex = -1;
 
@@ -64,6 +60,15 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
     }
   }
 
+  // Android retains the artwork of every queued item.
+  async function removePlayedItems() {
+    if (platform === 'android' && activeIndex >= MAX_PLAYED_ITEM_COUNT) {
+      const removedItems = items.splice(0, activeIndex);
+      activeIndex = 0;
+      await player.remove(removedItems.map((_item, index) => index));
+    }
+  }
+
   async function clearItems() {
     if (platform === 'ios' && !isAppActive()) {
       // A reset deactivates the audio session and the remote commands, which a
@@ -78,9 +83,7 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
 
   /** Makes `item` active, at its start. Rejects when its file is unavailable. */
   async function loadItem(item) {
-    if (items.length >= maxLength) {
-      await clearItems();
-    }
+    await removePlayedItems();
     if (!hasSameSource(item, items[activeIndex + 1])) {
       const track = await createTrack(item);
       await removeUpcomingItems();
@@ -94,6 +97,10 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
 
   /** Updates metadata and upcoming items. `targetItems` starts with the active item. */
   async function updateItems(targetItems) {
+    // The end of a last item could otherwise be reported with its index before the removal.
+    if (items.length > activeIndex + 1) {
+      await removePlayedItems();
+    }
     // Android updates only the active item's metadata, so later ones are added again.
     const isStale = (item, offset) =>
       !hasSameSource(item, targetItems[offset]) ||
@@ -104,9 +111,8 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
     for (const [offset, item] of targetItems.entries()) {
       const index = activeIndex + offset;
       if (index === items.length) {
-        const isFull = index >= maxLength && item.album !== items.at(-1).album;
         // An unavailable file ends the native queue, and fails when it becomes active.
-        const track = isFull ? null : await createTrack(item).catch(() => null);
+        const track = await createTrack(item).catch(() => null);
         if (track === null) {
           return;
         }
