@@ -4,6 +4,7 @@ import {
   selectBackupRecord,
   selectCloudStatus,
 } from '../../store/backup/backupSlice';
+import { selectHasUsedCloudBackup } from '../../store/backup/statusSelectors';
 import { formatDateTime } from '../../utils/format';
 import { describeCounts } from '../backup/CountComparison';
 import { useCloudBackupInfo } from '../backup/useCloudBackupInfo';
@@ -44,10 +45,12 @@ function describeCloudBackup({ account, result }, cloudStatus) {
 export function RecoverableBackups() {
   const cloudStatus = useSelector(selectCloudStatus);
   const { lastFileBackupAt } = useSelector(selectBackupRecord);
-  const { title, detail } = describeCloudBackup(
-    useCloudBackupInfo(),
-    cloudStatus,
-  );
+  const hasUsedCloudBackup = useSelector(selectHasUsedCloudBackup);
+  const cloudCheck = useCloudBackupInfo();
+  if (!cloudCheck.account && !hasUsedCloudBackup && lastFileBackupAt === null) {
+    return <Text variant="rowTitle">No backup was made from this device</Text>;
+  }
+  const { title, detail } = describeCloudBackup(cloudCheck, cloudStatus);
   return (
     <View>
       <Text variant="rowTitle">{title}</Text>

@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
+import { selectIsSessionEnded } from '../../store/backup/statusSelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import { selectUndoSnapshot } from '../../store/snapshots/snapshotsSlice';
 import { formatDateTime } from '../../utils/format';
@@ -21,6 +22,9 @@ export function BackupSection() {
   const snapshot = useSelector(selectUndoSnapshot);
   const openAccount = () => navigation.navigate('Account');
   const signedInDetail = isLocked ? 'Signed in' : account?.email;
+  const signedOutDetail = useSelector(selectIsSessionEnded)
+    ? 'You were signed out. Sign in again.'
+    : 'Only needed for cloud backup';
 
   return (
     <Section title="Backup">
@@ -29,7 +33,7 @@ export function BackupSection() {
         <>
           <ListRow
             title="Account"
-            detail={account ? signedInDetail : 'Only needed for cloud backup'}
+            detail={account ? signedInDetail : signedOutDetail}
             hasChevron
             onPress={openAccount}
           />

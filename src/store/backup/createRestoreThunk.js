@@ -12,8 +12,7 @@ import { replaceUserData } from './replaceUserData';
  *
  * The thunk awaits `argument.confirmRestore({ createdAt, counts, currentCounts,
  * lastEditAt, currentLastEditAt })`, where the current values are null for
- * unreadable data. It resolves to `{ isScanned }`,
- * or to null when nothing was restored.
+ * unreadable data. It resolves to `{ isScanned }`, or to null when nothing was restored.
  */
 export const createRestoreThunk = (name, loadSource) =>
   createOperationThunk(
