@@ -92,6 +92,7 @@ export async function openPersistentStorage(databaseName) {
       }
       return {
         get: key => map.get(key),
+        has: key => map.has(key),
         keys: () => map.keys(),
         set(key, value) {
           map.set(key, value);

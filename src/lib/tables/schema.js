@@ -21,6 +21,8 @@ export { TRACK_KINDS, TRACK_SOURCE_FIELDS } from './definitions/tracks';
  * - `createRow()` returns a row of default values, with integer ids and times in
  *   epoch milliseconds. Hermes evaluates a literal far faster than it copies an object.
  * - `derivedFields` are written only by `deriveFields` and `updateAlbumSummary`.
+ * - `checksumFields` are checksummed in each page, to decide between replicas that
+ *   differ. MMKV checksums whole files natively; on Hermes that would be too slow.
  * - `references` lists each `field` that holds an id of the table `targetName`:
  *   - `appliesTo(row)` limits the reference to some rows;
  *   - with `onMerge: 'move'`, the row follows a target that is merged into another;
