@@ -3,13 +3,20 @@ import { useSelector, useStore } from 'react-redux';
 import { selectHasAlbums } from '../store/library/listSelectors';
 import { preloadIndexes } from '../store/library/thunks';
 import { selectIsLocked } from '../store/lock/lockSlice';
-import { TAB_ROUTES } from './routes';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+
+// Metro's inline requires would evaluate each of these during the first tap that needs it.
+const MODULE_LOADERS = [
+  () => require('@gorhom/bottom-sheet').default,
+  () => require('react-hook-form'),
+  ...STACK_ROUTES.map(({ getComponent }) => getComponent),
+];
 
 const waitForIdle = () => new Promise(resolve => requestIdleCallback(resolve));
 
 /**
- * Builds the indexes, then mounts the player and each tab in an idle period of its
- * own. Returns whether the player is to be mounted.
+ * Builds the indexes, then mounts the player and the tabs and evaluates modules, one
+ * per idle period. Returns whether the player is to be mounted.
  */
 export function usePreloading(tabControllerRef) {
   const store = useStore();
@@ -27,6 +34,10 @@ export function usePreloading(tabControllerRef) {
         if (!selectIsLocked(store.getState())) {
           tabControllerRef.current?.preloadTab(name);
         }
+      }
+      for (const loadModule of MODULE_LOADERS) {
+        await waitForIdle();
+        loadModule();
       }
     }
     if (hasAlbums) {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EntityTabs } from '../components/library/EntityTabs';
+import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
@@ -35,6 +36,8 @@ function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
   return (
     <PageList
       data={rows}
+      resetKey={entity}
+      minItemHeight={MEDIA_ROW_MIN_HEIGHT}
       renderItem={({ item, index }) => (
         <RankingRow
           entity={entity}

@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { ChipGroup } from '../components/ui/Chip';
+import { Deferred } from '../components/ui/Deferred';
 import { ListRow } from '../components/ui/ListRow';
 import { Section } from '../components/ui/Section';
 import { usePreference } from '../hooks/usePreference';
@@ -34,18 +35,20 @@ export function SettingsScreen({ navigation }) {
             onChange={setAppearance}
           />
         </Section>
-        <LockSection />
-        <BackupSection />
-        <ImportExportSection />
-        <Section title="About">
-          <ListRow title="Version" value={version} />
-          <ErrorLogRow />
-          <ListRow
-            title="Licences"
-            hasChevron
-            onPress={() => navigation.navigate('Licenses')}
-          />
-        </Section>
+        <Deferred>
+          <LockSection />
+          <BackupSection />
+          <ImportExportSection />
+          <Section title="About">
+            <ListRow title="Version" value={version} />
+            <ErrorLogRow />
+            <ListRow
+              title="Licences"
+              hasChevron
+              onPress={() => navigation.navigate('Licenses')}
+            />
+          </Section>
+        </Deferred>
       </PageScrollView>
     </DetailScreen>
   );

@@ -16,6 +16,8 @@ import { Caption, Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
 import { Thumbnail } from './Artwork';
 
+export const MEDIA_ROW_MIN_HEIGHT = 64;
+
 /** A cover with two lines of text. `children` go under the text. */
 export function MediaRow({
   leading,

@@ -1,18 +1,27 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useDeferredValue, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
+import { sizes } from '../../theme/tokens';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 // FlashList's default on phones; in a browser it is twice that.
 const DRAW_DISTANCE = 250;
-// More rows than fill a tablet's screen.
-const FIRST_RENDER_ITEM_COUNT = 48;
-// By default FlashList commits and measures two rows at a time.
-const SINGLE_BATCH = { initialDrawBatchSize: FIRST_RENDER_ITEM_COUNT };
+
+const FIRST_RENDER_PROPS = {
+  drawDistance: 0,
+  ListFooterComponent: null,
+  onEndReached: null,
+};
 
 const getItemKey = item => String(item.id);
 
@@ -43,37 +52,58 @@ export function PageScrollView({ contentStyle, ...scrollViewProps }) {
   );
 }
 
-// FlashList computes a layout for every item, so the first render gets only a prefix.
-const getFirstRenderProps = ({ data, initialScrollIndex }) => ({
-  data: data.slice(0, (initialScrollIndex ?? 0) + FIRST_RENDER_ITEM_COUNT),
-  drawDistance: 0,
-  ListFooterComponent: null,
-  onEndReached: null,
-});
+function useScrollReset(listRef, resetKey) {
+  const previousKeyRef = useRef(resetKey);
+  useLayoutEffect(() => {
+    if (previousKeyRef.current !== resetKey) {
+      previousKeyRef.current = resetKey;
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [listRef, resetKey]);
+}
 
 /**
  * A virtualised page, which a press on its active tab scrolls to the top. Takes
- * FlashList's props and an object `ref`; items are keyed by `id`. The visible rows
- * mount first; the rows around them and the footer follow in a background render.
+ * FlashList's props and an object `ref`; items are keyed by `id`.
+ *
+ * The first render has only enough items of `minItemHeight` to fill the window; the
+ * rest and the footer follow in a background render. A new `resetKey` repeats that
+ * from the top of the page.
  */
-export function PageList({ ref, contentStyle, ...listProps }) {
+export function PageList({
+  ref,
+  data,
+  resetKey = '',
+  minItemHeight = sizes.touchTarget,
+  contentStyle,
+  ...listProps
+}) {
   const defaultRef = useRef(null);
   const listRef = ref ?? defaultRef;
-  const hasItems = listProps.data?.length > 0;
-  const isFirstRender = !useDeferredValue(hasItems, false) && hasItems;
+  const { height } = useWindowDimensions();
+  const windowItemCount =
+    Math.ceil(height / minItemHeight) * (listProps.numColumns ?? 1);
+  const contentKey = data?.length > 0 ? resetKey : null;
+  const isFirstRender =
+    useDeferredValue(contentKey, null) !== contentKey && contentKey !== null;
+
   useScrollToTop(listRef);
+  useScrollReset(listRef, resetKey);
+
   return (
     <FlashList
       ref={listRef}
       {...usePageScrollProps(contentStyle)}
+      data={isFirstRender ? data.slice(0, windowItemCount) : data}
+      // FlashList does not call `renderItem` again when only an item's index changes.
+      extraData={data}
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      // FlashList does not call `renderItem` again when only an item's index changes.
-      extraData={listProps.data}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={SINGLE_BATCH}
+      // By default FlashList commits and measures two rows at a time.
+      overrideProps={{ initialDrawBatchSize: windowItemCount }}
       {...listProps}
-      {...(isFirstRender && getFirstRenderProps(listProps))}
+      {...(isFirstRender && FIRST_RENDER_PROPS)}
     />
   );
 }

@@ -4,40 +4,48 @@ import { CONTROL_MAX_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+function Segment({ option, isSelected, onSelect }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(option.value)}
+      style={styles.tab}
+    >
+      <View
+        style={[
+          styles.capsule,
+          isSelected && { backgroundColor: colors.textPrimary },
+        ]}
+      >
+        <Text
+          variant="button"
+          color={isSelected ? 'background' : 'textPrimary'}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          numberOfLines={1}
+        >
+          {option.label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 /** Tabs over `options` of `{ value, label }`. */
 export function SegmentedTabs({ options, value, onChange }) {
   const { colors } = useTheme();
   return (
     <View role="tablist" style={styles.tabList}>
       <View style={[styles.outline, { borderColor: colors.border }]} />
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.tab}
-          >
-            <View
-              style={[
-                styles.capsule,
-                isSelected && { backgroundColor: colors.textPrimary },
-              ]}
-            >
-              <Text
-                variant="button"
-                color={isSelected ? 'background' : 'textPrimary'}
-                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-                numberOfLines={1}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Segment
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
     </View>
   );
 }

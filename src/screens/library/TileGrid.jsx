@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PageList } from '../../components/nav/PageScroll';
 import { Deferred } from '../../components/ui/Deferred';
@@ -8,6 +8,7 @@ import { AlphabetIndex } from './AlphabetIndex';
 
 const COLUMN_GAP = 14;
 const MIN_COLUMN_WIDTH = 160;
+const TILE_TEXT_HEIGHT = 62;
 const MIN_INDEXED_ITEM_COUNT = 40;
 
 /** A grid of tiles that returns to the top when `orderKey` changes. */
@@ -30,15 +31,13 @@ export function TileGrid({
   const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
   const renderItem = ({ item }) => renderTile(item.id, tileSize);
 
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [orderKey]);
-
   return (
     <View style={styles.grid}>
       <PageList
         ref={listRef}
         data={items}
+        resetKey={orderKey}
+        minItemHeight={tileSize + TILE_TEXT_HEIGHT}
         renderItem={renderItem}
         numColumns={columnCount}
         ListHeaderComponent={header}
