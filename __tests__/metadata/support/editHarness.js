@@ -24,6 +24,13 @@ export async function createEditHarness(records) {
     );
   const listTracks = albumId => selectAlbumTracks(getState(), albumId);
 
+  async function readOwnBackup() {
+    const chunks = runToCompletion(
+      serializeBackup(harness.getTables(), START_TIME),
+    );
+    return (await readBackup(createFakeFile({ text: chunks.join('') }))).tables;
+  }
+
   return {
     ...harness,
     dispatch,
@@ -46,12 +53,7 @@ export async function createEditHarness(records) {
     saveEdit: (createThunk, edit, choices) =>
       dispatch(editAndJoin(createThunk, edit, choices)),
 
-    async restoreOwnBackup() {
-      const chunks = runToCompletion(
-        serializeBackup(harness.getTables(), START_TIME),
-      );
-      const file = createFakeFile({ text: chunks.join('') });
-      return harness.restoreTables((await readBackup(file)).tables);
-    },
+    readOwnBackup,
+    restoreOwnBackup: async () => harness.restoreTables(await readOwnBackup()),
   };
 }

@@ -138,7 +138,7 @@ export const TABLE_FORMATS = {
   },
   rejectedLinks: {
     rowLabel: 'Pair kept apart',
-    sparse: { albumId: ID, newAlbumId: ID, trackId: ID, newTrackId: ID },
+    optional: { albumId: ID, newAlbumId: ID, trackId: ID, newTrackId: ID },
   },
   loggedPlays: {
     rowLabel: 'Logged listen',

@@ -2,6 +2,7 @@
 import { hasSingleValue } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { isAlbumHidden } from '../library/albumStatus';
+import { getPosition } from '../tags/numbers';
 import { matchSameSongs } from './rules/sameSong';
 import { createScannedSong, hasArtistAndAlbum, isUnmatched } from './songs';
 
@@ -28,17 +29,26 @@ function* listPossibleCopies(lostSongs, albums, tracksByFile) {
   return songs;
 }
 
-function canMerge(track, copy, { hasRatingOrNote, getListedAlbum }) {
-  const albums = [track, copy].map(getListedAlbum);
-  const scores = albums.map(album => album.manualScore);
-  return (
-    // One album can have two movements named "Allegro" of similar length.
-    track.disc === copy.disc &&
-    track.number === copy.number &&
-    !(hasRatingOrNote(track) && hasRatingOrNote(copy)) &&
-    hasSingleValue(albums, isAlbumHidden) &&
-    (scores.includes(null) || scores[0] === scores[1])
+const isMoved = track => track.overrideAlbumId !== null;
+
+/** Returns `{ track, newTrack }`, the row to keep and the row to merge into it, or null. */
+function planMerge(tracks, { hasRatingOrNote, getListedAlbum }) {
+  const [track, newTrack] = tracks.sort(
+    (left, right) =>
+      hasRatingOrNote(right) - hasRatingOrNote(left) ||
+      isMoved(right) - isMoved(left) ||
+      left.id - right.id,
   );
+  const albums = tracks.map(getListedAlbum);
+  const scores = albums.map(album => album.manualScore);
+  const canMerge =
+    // One album can have two movements named "Allegro" of similar length.
+    hasSingleValue(tracks, getPosition) &&
+    !hasRatingOrNote(newTrack) &&
+    !isMoved(newTrack) &&
+    hasSingleValue(albums, isAlbumHidden) &&
+    (scores.includes(null) || scores[0] === scores[1]);
+  return canMerge ? { track, newTrack } : null;
 }
 
 /**
@@ -64,21 +74,17 @@ export function* takeOverCopies(
     unchangedTracksByFile: new Map(),
   });
 
-  const { hasRatingOrNote } = storedLibrary;
   const merges = [];
   yield* forEachInBatches(lostSongs, song => {
     const file = song.match?.source;
-    const copy = tracksByFile.get(file);
-    if (copy === undefined || !canMerge(song.source, copy, storedLibrary)) {
+    const merge =
+      file && planMerge([song.source, tracksByFile.get(file)], storedLibrary);
+    if (merge) {
+      tracksByFile.set(file, merge.track);
+      merges.push({ ...merge, file });
+    } else {
       song.match = null;
-      return;
     }
-    const [track, newTrack] = [song.source, copy].sort(
-      (left, right) =>
-        hasRatingOrNote(right) - hasRatingOrNote(left) || left.id - right.id,
-    );
-    tracksByFile.set(file, track);
-    merges.push({ file, track, newTrack });
   });
   return merges;
 }
