@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { getTrackArtist } from '../../src/lib/library/overrides';
 import { parseQuery } from '../../src/lib/search/query';
-import { getRow } from '../../src/lib/tables/table';
 import { LOCKED } from '../../src/store/lock/guards';
 import { unlockWithPin } from '../../src/store/lock/thunks';
 import {
@@ -11,7 +10,6 @@ import {
 } from '../../src/store/metadata/thunks';
 import { deleteNote, saveNote } from '../../src/store/notes/thunks';
 import { createPlaylist } from '../../src/store/playlists/thunks';
-import { selectSearchResults } from '../../src/store/search/selectors';
 import { loadSearchIndex } from '../../src/store/search/thunks';
 import { createLockedStore, NOTE_TEXT, PIN } from '../lock/support/lockedStore';
 import { createTestStore } from '../support/createTestStore';
@@ -22,6 +20,7 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
+import { NO_RESULTS, searchIds, searchLibrary } from './support/searchLibrary';
 
 const records = [
   ['Björna', 'Cold Lantern', ['Wick', 'Don’t Wait']],
@@ -32,31 +31,6 @@ const records = [
   createAlbumRecords({ artist, album, tracks }),
 );
 
-const NO_RESULTS = { albums: [], tracks: [], notes: [], playlists: [] };
-
-async function searchIds(store, text, limit = 100) {
-  const searchIndex = await store.dispatch(loadSearchIndex());
-  return selectSearchResults(
-    store.getState(),
-    searchIndex,
-    parseQuery(text),
-    limit,
-  );
-}
-
-/** The source title, name or body of each match, by group. */
-async function searchLibrary(store, text) {
-  const idsByGroup = await searchIds(store, text);
-  return Object.fromEntries(
-    Object.entries(idsByGroup).map(([group, ids]) => [
-      group,
-      ids
-        .map(id => getRow(store.getState().tables[group], id))
-        .map(row => row.title ?? row.name ?? row.body),
-    ]),
-  );
-}
-
 describe('queries', () => {
   let store;
   beforeAll(async () => {
@@ -64,6 +38,7 @@ describe('queries', () => {
   });
 
   const artistResults = {
+    artists: ['Björna'],
     albums: ['Cold Lantern'],
     tracks: ['Wick', 'Don’t Wait'],
   };

@@ -89,6 +89,16 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/SnapshotsScreen').SnapshotsScreen,
   },
   {
+    name: 'Directories',
+    getComponent: () =>
+      require('../screens/DirectoriesScreen').DirectoriesScreen,
+  },
+  {
+    name: 'HiddenAlbums',
+    getComponent: () =>
+      require('../screens/HiddenAlbumsScreen').HiddenAlbumsScreen,
+  },
+  {
     name: 'Account',
     isProtected: true,
     hidesTabBar: true,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   CatalogChart,
   isAlbumCharted,
@@ -11,18 +11,21 @@ import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
+import { ListHeading } from '../components/ui/ListHeading';
 import { Label } from '../components/ui/Text';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { isAlbumRanked } from '../lib/library/albumStatus';
 import { getAlbumYear } from '../lib/library/overrides';
 import {
   selectArtistAlbums,
+  selectArtistAppearances,
   selectCatalog,
   sortByYear,
 } from '../store/library/artistSelectors';
 import { selectArtist } from '../store/library/entitySelectors';
 import { selectIsLocked } from '../store/lock/lockSlice';
 import { formatCount, formatScore, joinDetails } from '../utils/format';
+import { AppearanceRow } from './artist/AppearanceRow';
 import { useRenameArtist } from './metadata/useRenameArtist';
 
 function ArtistHeader({ artist, onCompare }) {
@@ -33,31 +36,40 @@ function ArtistHeader({ artist, onCompare }) {
   const noScoreLabel = isLocked ? 'Scores are locked' : 'Not rated yet';
   return (
     <View style={styles.header}>
-      <View style={styles.labels}>
-        <Label>{formatCount(catalog?.albums.length ?? 0, 'album')}</Label>
-        <Label>
-          {averageScore === null
-            ? noScoreLabel
-            : `Average of ${formatCount(catalog.ratedAlbumCount, 'album')}`}
-        </Label>
-      </View>
+      {catalog !== null && (
+        <View style={styles.labels}>
+          <Label>{formatCount(catalog.albums.length, 'album')}</Label>
+          <Label>
+            {averageScore === null
+              ? noScoreLabel
+              : `Average of ${formatCount(catalog.ratedAlbumCount, 'album')}`}
+          </Label>
+        </View>
+      )}
       <ScoredTitle
         title={artist.name}
         scoreText={averageScore !== null && formatScore(averageScore)}
       />
       <View style={styles.buttons}>
-        <Button
-          variant="primary"
-          icon="ranking"
-          label="Compare"
-          onPress={() => onCompare(artist.id)}
-          style={styles.button}
-        />
+        {catalog !== null && (
+          <Button
+            variant="primary"
+            icon="ranking"
+            label="Compare"
+            onPress={() => onCompare(artist.id)}
+            style={styles.button}
+          />
+        )}
         <Button label="Rename" onPress={renameArtist} style={styles.button} />
       </View>
     </View>
   );
 }
+
+const createItems = (type, albums) =>
+  albums.map(album => ({ id: album.id, type, album }));
+
+const getItemType = item => item.type;
 
 export function ArtistScreen({ navigation, route }) {
   const { artistId } = route.params;
@@ -66,24 +78,49 @@ export function ArtistScreen({ navigation, route }) {
     selectArtistAlbums(state, artistId),
   );
   const hasRanks = !useSelector(selectIsLocked) && albums.some(isAlbumRanked);
+  const appearances = useSelector(
+    state => selectArtistAppearances(state, artistId),
+    shallowEqual,
+  );
+  const hasChart = hasRanks && albums.filter(isAlbumCharted).length > 1;
+  const items = [
+    ...createItems('album', albums),
+    hasChart && { id: 'chart', type: 'chart' },
+    appearances.length > 0 && { id: 'heading', type: 'heading' },
+    ...createItems('appearance', appearances),
+  ].filter(Boolean);
+  const itemRenderers = {
+    album: (album, index) => (
+      <AlbumRow
+        albumId={album.id}
+        leading={
+          hasRanks && (
+            <RankNumber rank={isAlbumRanked(album) ? index + 1 : null} />
+          )
+        }
+        detail={joinDetails(
+          album.format,
+          getAlbumYear(album),
+          formatCount(album.trackIds.length, 'track'),
+        )}
+      />
+    ),
+    chart: () => (
+      <CatalogChart artists={[{ id: artistId, albums: sortByYear(albums) }]} />
+    ),
+    heading: () => <ListHeading>Appears on</ListHeading>,
+    appearance: album => (
+      <AppearanceRow albumId={album.id} artistId={artistId} />
+    ),
+  };
   return (
     <DetailScreen title={artist.name}>
       <PageList
-        data={albums}
-        renderItem={({ item: album, index }) => (
-          <AlbumRow
-            albumId={album.id}
-            leading={
-              hasRanks && (
-                <RankNumber rank={isAlbumRanked(album) ? index + 1 : null} />
-              )
-            }
-            detail={joinDetails(
-              getAlbumYear(album),
-              formatCount(album.trackIds.length, 'track'),
-            )}
-          />
-        )}
+        data={items}
+        getItemType={getItemType}
+        renderItem={({ item, index }) =>
+          itemRenderers[item.type](item.album, index)
+        }
         ListHeaderComponent={
           <ArtistHeader
             artist={artist}
@@ -92,18 +129,11 @@ export function ArtistScreen({ navigation, route }) {
             }
           />
         }
-        ListFooterComponent={
-          hasRanks && albums.filter(isAlbumCharted).length > 1 ? (
-            <CatalogChart
-              artists={[{ id: artistId, albums: sortByYear(albums) }]}
-            />
-          ) : null
-        }
         ListEmptyComponent={
           <EmptyState
             icon="album"
             title="No albums here"
-            message="This artist’s albums are now under another name. Find them in Library."
+            message="This artist’s albums are hidden, or now under another name."
           />
         }
       />

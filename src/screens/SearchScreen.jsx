@@ -49,7 +49,7 @@ export function SearchScreen() {
           <EmptyState
             icon="search"
             title="Search your library"
-            message={`Type at least ${MIN_QUERY_LENGTH} characters of an album, song, artist, note or playlist.`}
+            message={`Type at least ${MIN_QUERY_LENGTH} characters of an artist, album, song, note or playlist, or a year or genre.`}
           />
         </PageScrollView>
       )}

@@ -1,5 +1,5 @@
 // Source records of libraries with incomplete or inconsistent tags.
-import { createRecords } from './scanHarness';
+import { createRecords, updateRecords } from './scanHarness';
 
 export const COASTLINE = { artist: 'Mara Venn', album: 'Coastline' };
 export const ARTISTS = ['Mara Venn', 'Grey Kiln', 'Oslo Kid'];
@@ -61,4 +61,16 @@ export const TWO_FORMATS = createRecords(
       path: `Music/Coastline/${title}.${extension}`,
     })),
   ),
+);
+
+/** The files of fixtures/version1Groups.json. */
+export const REGROUPED_RECORDS = updateRecords(
+  [
+    ...BOX_SET,
+    ...FILED_BY_ARTIST,
+    ...UNTAGGED_DIRECTORIES,
+    ...createGapRecords({}),
+    ...updateRecords(TWO_FORMATS, { album: 'Twins' }),
+  ],
+  ({ path }) => ({ sourceId: path }),
 );

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { foldText } from '../../lib/text';
-import { selectArtistOptions } from '../../store/rankings/compareSelectors';
+import {
+  selectArtistOptions,
+  selectPerformerOptions,
+} from '../../store/rankings/compareSelectors';
 import { formatCount, joinDetails } from '../../utils/format';
 import { Sheet } from '../overlay/Sheet';
 import { SheetList } from '../overlay/SheetList';
@@ -18,10 +21,14 @@ export function ArtistOptionRow({ artist, ...rowProps }) {
     <MediaRow
       artworkUri={artist.artworkUri}
       title={artist.name}
-      detail={joinDetails(
-        formatCount(artist.albums.length, 'album'),
-        `${artist.ratedAlbumCount || 'none'} rated`,
-      )}
+      detail={
+        artist.albums.length === 0
+          ? 'Appears on other albums'
+          : joinDetails(
+              formatCount(artist.albums.length, 'album'),
+              `${artist.ratedAlbumCount || 'none'} rated`,
+            )
+      }
       {...rowProps}
     />
   );
@@ -32,11 +39,14 @@ export function ArtistPickerSheet({
   title,
   selectedId,
   excludedIds = [],
+  includesGuests = false,
   onClose,
 }) {
   const [query, setQuery] = useState('');
   const foldedQuery = foldText(query.trim());
-  const artists = useSelector(selectArtistOptions).filter(
+  const artists = useSelector(
+    includesGuests ? selectPerformerOptions : selectArtistOptions,
+  ).filter(
     ({ id, foldedName }) =>
       foldedName.includes(foldedQuery) && !excludedIds.includes(id),
   );

@@ -1,5 +1,7 @@
 // The effective value of each field that the user can override.
+import { memoizeByIdentity } from '../../utils/collections';
 import { getRow } from '../tables/table';
+import { isVariousArtists } from '../tags/names';
 
 // The fields that metadata edits write, with their unedited values.
 export const NO_ALBUM_OVERRIDES = {
@@ -22,6 +24,8 @@ export const hasOverrides = (row, uneditedValues) =>
   Object.keys(uneditedValues).some(
     field => row[field] !== uneditedValues[field],
   );
+
+export const isTrackEdited = track => hasOverrides(track, NO_TRACK_OVERRIDES);
 
 export const getArtistName = artist => artist.overrideName ?? artist.name;
 
@@ -65,9 +69,26 @@ export const getAlbumTracks = (tables, album) =>
 export const getTrackAlbum = (tables, track) =>
   resolveAlbum(tables, track.overrideAlbumId ?? track.albumId);
 
+export const isCompilationArtist = memoizeByIdentity(artist =>
+  isVariousArtists(getArtistName(artist)),
+);
+
+/** An album that the user gave to Various Artists, or joined to theirs, keeps its performer. */
+export function getPerformer(tables, albumId) {
+  const album = getRow(tables.albums, albumId);
+  const artist = getAlbumArtist(tables, album);
+  return isCompilationArtist(artist)
+    ? resolveArtist(tables, album.artistId)
+    : artist;
+}
+
 export function getTrackArtist(tables, track) {
   const artistId = track.overrideArtistId ?? track.artistId;
-  return artistId === null
-    ? getAlbumArtist(tables, getTrackAlbum(tables, track))
-    : resolveArtist(tables, artistId);
+  if (artistId !== null) {
+    return resolveArtist(tables, artistId);
+  }
+  const artist = getAlbumArtist(tables, getTrackAlbum(tables, track));
+  return isCompilationArtist(artist)
+    ? getPerformer(tables, track.albumId)
+    : artist;
 }

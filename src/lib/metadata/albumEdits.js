@@ -3,13 +3,18 @@ import {
   copyJoinedScore,
   joinAlbum,
 } from '../library/albumJoins';
+import { isAlbumHidden } from '../library/albumStatus';
 import {
   getAlbumArtist,
+  getAlbumGenreText,
   getAlbumTitle,
   getAlbumTracks,
   getAlbumYear,
   hasOverrides,
+  isCompilationArtist,
+  isTrackEdited,
   NO_ALBUM_OVERRIDES,
+  NO_TRACK_OVERRIDES,
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
@@ -26,20 +31,31 @@ const getTexts = (tables, album) => ({
   title: getAlbumTitle(album),
   artist: getAlbumArtistName(tables, album),
   year: formatIntegerField(getAlbumYear(album)),
+  genre: getAlbumGenreText(album),
 });
 
 const getMovedTracks = (tables, album) =>
   getAlbumTracks(tables, album).filter(track => track.overrideAlbumId !== null);
 
-/** Another album with the same artist and title after `changes`, preferably of the same year. */
-function findJoinTarget(tables, album, changes = {}) {
+const getOwnEditedTracks = (tables, album) =>
+  getAlbumTracks(tables, album).filter(
+    track => track.overrideAlbumId === null && isTrackEdited(track),
+  );
+
+/** The other albums with the same artist and title after `changes`, those of the same year first. */
+function findJoinTargets(tables, album, changes = {}) {
   const { artist, title, year } = { ...getTexts(tables, album), ...changes };
-  const targets = findAlbums(tables, artist, title).filter(
-    ({ id }) => id !== album.id,
-  );
-  return (
-    targets.find(target => getAlbumYear(target) === Number(year)) ?? targets[0]
-  );
+  const hasSameYear = target => getAlbumYear(target) === Number(year);
+  return findAlbums(tables, artist, title)
+    .filter(
+      target =>
+        target.id !== album.id &&
+        isAlbumHidden(target) === isAlbumHidden(album),
+    )
+    .sort(
+      (left, right) =>
+        hasSameYear(right) - hasSameYear(left) || left.id - right.id,
+    );
 }
 
 /** Returns the text of an album's fields, now and originally, and what was joined or moved to it. */
@@ -55,7 +71,8 @@ export function describeAlbum(tables, albumId) {
     originals: getTexts(tables, { ...album, ...NO_ALBUM_OVERRIDES }),
     joinedAlbums,
     movedTrackCount,
-    hasJoinTarget: findJoinTarget(tables, album) !== undefined,
+    editedTrackCount: getOwnEditedTracks(tables, album).length,
+    hasJoinTarget: findJoinTargets(tables, album).length > 0,
     isEdited:
       hasOverrides(album, NO_ALBUM_OVERRIDES) ||
       joinedAlbums.length + movedTrackCount > 0,
@@ -73,6 +90,33 @@ export function writeAlbumYear(transaction, album, year) {
   );
 }
 
+function writeAlbumGenre(transaction, album, genre) {
+  writeOverride(
+    transaction,
+    'albums',
+    album.id,
+    'overrideGenre',
+    genre,
+    album.genre ?? '',
+  );
+}
+
+/** Before an edited album artist gives way to Various Artists, makes it that of the tracks. */
+function keepEditedPerformer(transaction, album) {
+  const { tables } = transaction;
+  const { overrideArtistId } = album;
+  if (
+    overrideArtistId !== null &&
+    !isCompilationArtist(getAlbumArtist(tables, album))
+  ) {
+    getAlbumTracks(tables, album)
+      .filter(track => (track.overrideArtistId ?? track.artistId) === null)
+      .forEach(({ id }) =>
+        transaction.updateRow('tracks', id, { overrideArtistId }),
+      );
+  }
+}
+
 function writeAlbumArtist(transaction, album, name) {
   const { tables } = transaction;
   const originalArtist = resolveArtist(tables, album.artistId);
@@ -82,6 +126,9 @@ function writeAlbumArtist(transaction, album, name) {
     getAlbumArtist(tables, album),
     originalArtist,
   );
+  if (isCompilationArtist(artist)) {
+    keepEditedPerformer(transaction, album);
+  }
   writeOverride(
     transaction,
     'albums',
@@ -108,14 +155,16 @@ export function applyAlbumEdit(
   const album = resolveAlbum(tables, albumId);
   const changes = parseChanges(texts, describeAlbum(tables, albumId));
   const mayJoin = (changes.artist ?? changes.title ?? decision) !== undefined;
-  const target = mayJoin ? findJoinTarget(tables, album, changes) : undefined;
-  if (target !== undefined && decision?.targetId !== target.id) {
-    return proposeJoin(tables, album, getAlbumTracks(tables, album), target);
+  const targets = mayJoin ? findJoinTargets(tables, album, changes) : [];
+  const target = targets.find(({ id }) => id === decision?.targetId);
+  if (targets.length > 0 && target === undefined) {
+    return proposeJoin(tables, album, getAlbumTracks(tables, album), targets);
   }
 
   if (target !== undefined && !decision.staysSeparate) {
     joinAlbum(transaction, album.id, target.id);
     writeAlbumYear(transaction, target, changes.year);
+    writeAlbumGenre(transaction, target, changes.genre);
     if (decision.usesOwnScore) {
       copyJoinedScore(transaction, album.id, at);
     }
@@ -131,6 +180,7 @@ export function applyAlbumEdit(
     album.title,
   );
   writeAlbumYear(transaction, album, changes.year);
+  writeAlbumGenre(transaction, album, changes.genre);
   if (changes.artist !== undefined) {
     writeAlbumArtist(transaction, album, changes.artist);
   }
@@ -156,4 +206,13 @@ export function clearAlbumEdits(transaction, albumId, { at }) {
   transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
   joinEmptiedAlbum(transaction, album);
   joinedAlbums.forEach(row => joinEmptiedAlbum(transaction, row));
+}
+
+/** Like `clearAlbumEdits`, and clears the edits of each track that was not moved there. */
+export function clearAlbumAndTrackEdits(transaction, albumId, context) {
+  const { baseTables } = transaction;
+  clearAlbumEdits(transaction, albumId, context);
+  getOwnEditedTracks(baseTables, resolveAlbum(baseTables, albumId)).forEach(
+    ({ id }) => transaction.updateRow('tracks', id, NO_TRACK_OVERRIDES),
+  );
 }

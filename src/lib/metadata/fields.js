@@ -1,8 +1,9 @@
 // The rules of the editable fields, for the forms and the store. Each takes text.
 import * as v from 'valibot';
 import { UserError } from '../errors';
-import { getNameError } from '../limits';
+import { getNameError, MAX_NAME_LENGTH } from '../limits';
 import { TRACK_KINDS } from '../tables/schema';
+import { normalizeGenreText } from '../tags/genres';
 import { cleanText } from '../tags/names';
 
 export class FieldError extends UserError {
@@ -35,12 +36,27 @@ const defineInteger = (pattern, message) => ({
   ),
 });
 
+const POSITION = defineInteger(
+  /^0*[1-9]\d{0,2}$/,
+  'Enter a number from 1 to 999.',
+);
+
+const GENRE = {
+  schema: v.pipe(
+    v.string(),
+    v.maxLength(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+    v.transform(normalizeGenreText),
+  ),
+};
+
 const FIELDS = {
   title: NAME,
   artist: NAME,
   album: NAME,
   year: defineInteger(/^[12]\d{3}$/, 'Enter a year from 1000 to 2999.'),
-  number: defineInteger(/^0*[1-9]\d{0,2}$/, 'Enter a number from 1 to 999.'),
+  genre: GENRE,
+  disc: POSITION,
+  number: POSITION,
   kind: { schema: v.picklist(TRACK_KINDS, 'Choose a kind.') },
 };
 

@@ -3,7 +3,10 @@ import { hasTracks } from '../library/albumStatus';
 import {
   getAlbumArtist,
   getAlbumTitle,
+  getAlbumTracks,
   getArtistName,
+  getTrackArtist,
+  isCompilationArtist,
   resolveArtist,
 } from '../library/overrides';
 import { getRows } from '../tables/table';
@@ -25,19 +28,26 @@ function findRowsByName(table, getName, name) {
   );
 }
 
+export const findAlbumsByTitle = (tables, title) =>
+  findRowsByName(tables.albums, getAlbumTitle, title).filter(hasTracks);
+
 export const findAlbums = (tables, artistName, title) =>
-  findRowsByName(tables.albums, getAlbumTitle, title).filter(
-    album =>
-      hasTracks(album) &&
-      isSameName(getAlbumArtistName(tables, album), artistName),
+  findAlbumsByTitle(tables, title).filter(album =>
+    isSameName(getAlbumArtistName(tables, album), artistName),
   );
 
 function isArtistCredited(tables, artist) {
   const isCredited = row =>
     resolveArtist(tables, row.overrideArtistId ?? row.artistId) === artist;
+  const hasPerformer = album =>
+    isCompilationArtist(getAlbumArtist(tables, album)) &&
+    getAlbumTracks(tables, album).some(
+      track => getTrackArtist(tables, track) === artist,
+    );
   return (
-    getRows(tables.albums, isCredited).some(hasTracks) ||
-    getRows(tables.tracks, isCredited).length > 0
+    getRows(tables.albums, hasTracks).some(
+      album => isCredited(album) || hasPerformer(album),
+    ) || getRows(tables.tracks, isCredited).length > 0
   );
 }
 

@@ -40,7 +40,10 @@ export function getOriginalAlbum(tables, track) {
 export function returnTrack(transaction, track, at) {
   const { id } = getOriginalAlbum(transaction.baseTables, track);
   clearAlbumJoin(transaction, id, at);
-  transaction.updateRow('tracks', track.id, { overrideAlbumId: null });
+  transaction.updateRow('tracks', track.id, {
+    overrideAlbumId: null,
+    overrideDisc: null,
+  });
 }
 
 /** If every track has left `album`, joins it to the first one's album. Returns whether it did. */
@@ -93,8 +96,7 @@ export function* updateEmptiedAlbums(transaction, at) {
   });
 }
 
-/** What the user must confirm before `tracks` of `album` go to `target`. */
-export function proposeJoin(tables, album, tracks, target) {
+function describeJoin(tables, album, tracks, target) {
   return {
     targetId: target.id,
     // An album that keeps some tracks also keeps its override.
@@ -106,4 +108,15 @@ export function proposeJoin(tables, album, tracks, target) {
       getAlbumTracks(tables, target),
     ),
   };
+}
+
+/**
+ * What the user must confirm before `tracks` of `album` go to the first of `targets`.
+ * With several targets, `alternatives` holds the same for each of the others.
+ */
+export function proposeJoin(tables, album, tracks, targets) {
+  const [proposal, ...alternatives] = targets.map(target =>
+    describeJoin(tables, album, tracks, target),
+  );
+  return alternatives.length > 0 ? { ...proposal, alternatives } : proposal;
 }

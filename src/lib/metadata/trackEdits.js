@@ -6,14 +6,15 @@ import {
   getArtistName,
   getTrackAlbum,
   getTrackArtist,
+  getTrackDisc,
   getTrackNumber,
   getTrackTitle,
-  hasOverrides,
+  isCompilationArtist,
+  isTrackEdited,
   NO_TRACK_OVERRIDES,
-  resolveArtist,
 } from '../library/overrides';
 import { getRow } from '../tables/table';
-import { removeFeaturedArtists, VARIOUS_ARTISTS } from '../tags/names';
+import { UNKNOWN_ARTIST } from '../tags/names';
 import { writeAlbumYear } from './albumEdits';
 import {
   FieldError,
@@ -21,26 +22,21 @@ import {
   parseChanges,
   writeOverride,
 } from './fields';
-import {
-  findAlbums,
-  findOrInsertArtist,
-  getAlbumArtistName,
-  isSameName,
-} from './lookup';
+import { findOrInsertArtist } from './lookup';
 import {
   joinEmptiedAlbum,
   getOriginalAlbum,
   proposeJoin,
   returnTrack,
 } from './membership';
+import {
+  findTargetAlbums,
+  getDiscAfterMove,
+  getOriginalArtist,
+  insertAlbum,
+} from './trackMoves';
 
-export const isTrackEdited = track => hasOverrides(track, NO_TRACK_OVERRIDES);
-
-const getOriginalArtist = (tables, track) =>
-  resolveArtist(tables, track.artistId) ??
-  getAlbumArtist(tables, getOriginalAlbum(tables, track));
-
-/** Returns the text of a track's fields, now and after a revert. Its year is its album's. */
+/** Returns the text of a track's fields, now and originally. Its year is its album's. */
 export function describeTrack(tables, trackId) {
   const track = getRow(tables.tracks, trackId);
   const album = getTrackAlbum(tables, track);
@@ -54,6 +50,7 @@ export function describeTrack(tables, trackId) {
       artist: getArtistName(getTrackArtist(tables, track)),
       album: getAlbumTitle(album),
       year: formatIntegerField(year),
+      disc: formatIntegerField(getTrackDisc(track)),
       number: formatIntegerField(getTrackNumber(track)),
       kind: track.kind,
     },
@@ -62,54 +59,12 @@ export function describeTrack(tables, trackId) {
       artist: getArtistName(getOriginalArtist(tables, track)),
       album: getAlbumTitle(originalAlbum),
       year: formatIntegerField(originalYear),
+      disc: formatIntegerField(track.disc),
       number: formatIntegerField(track.number),
       kind: NO_TRACK_OVERRIDES.kind,
     },
-    isEdited: isTrackEdited(track) || year !== originalYear,
+    isEdited: isTrackEdited(track),
   };
-}
-
-/** The existing album that a track's changed artist and album fields name, or null. */
-function findTargetAlbum(tables, track, values, changes) {
-  const album = getTrackAlbum(tables, track);
-  const originalAlbum = getOriginalAlbum(tables, track);
-  const { artist, album: title } = { ...values, ...changes };
-  const findByArtists = (...artistNames) => {
-    const albums = artistNames.flatMap(name => findAlbums(tables, name, title));
-    return (
-      [album, originalAlbum].find(row => albums.includes(row)) ?? albums[0]
-    );
-  };
-  const hasOriginalTitle = isSameName(title, getAlbumTitle(originalAlbum));
-  const namedAlbum =
-    hasOriginalTitle &&
-    isSameName(artist, getArtistName(getOriginalArtist(tables, track)))
-      ? originalAlbum
-      : findByArtists(artist, removeFeaturedArtists(artist));
-
-  if (changes.album === undefined) {
-    return changes.artist === undefined ? album : (namedAlbum ?? album);
-  }
-  return (
-    namedAlbum ??
-    (hasOriginalTitle ? originalAlbum : undefined) ??
-    findByArtists(getAlbumArtistName(tables, album), VARIOUS_ARTISTS) ??
-    null
-  );
-}
-
-function insertAlbum(transaction, previousAlbum, trackArtist, title) {
-  const albumArtist = getAlbumArtist(transaction.tables, previousAlbum);
-  const isAlbumArtistLead = isSameName(
-    removeFeaturedArtists(getArtistName(trackArtist)),
-    getArtistName(albumArtist),
-  );
-  return transaction.insertRow('albums', {
-    artistId: (isAlbumArtistLead ? albumArtist : trackArtist).id,
-    title,
-    year: getAlbumYear(previousAlbum),
-    artworkUri: previousAlbum.artworkUri,
-  });
 }
 
 // A track without an artist of its own inherits that of the album it is on now.
@@ -128,10 +83,40 @@ function writeTrackArtist(transaction, trackId, artist) {
   );
 }
 
+function writeOwnFields(transaction, track, { title, disc, number, kind }) {
+  const writeField = (field, value, originalValue) =>
+    writeOverride(transaction, 'tracks', track.id, field, value, originalValue);
+  writeField('overrideTitle', title, track.title);
+  writeField('overrideDisc', disc, track.disc);
+  writeField('overrideNumber', number, track.number);
+  transaction.updateRow('tracks', track.id, { kind: kind ?? track.kind });
+}
+
+/** The artist of the edited track. Without one, it takes that of the album it moves to. */
+function chooseArtist(transaction, track, name, target) {
+  const { baseTables } = transaction;
+  const artist = getTrackArtist(baseTables, track);
+  if (name !== undefined) {
+    return findOrInsertArtist(
+      transaction,
+      name,
+      artist,
+      getOriginalArtist(baseTables, track),
+    );
+  }
+  const albumArtist = target && getAlbumArtist(baseTables, target);
+  return albumArtist &&
+    !isCompilationArtist(albumArtist) &&
+    getArtistName(artist) === UNKNOWN_ARTIST
+    ? albumArtist
+    : artist;
+}
+
 /**
  * Saves `texts` and returns null. If they name an existing album other than the
  * track's original one, it writes nothing and returns the result of `proposeJoin`,
- * until `decision` answers that with `{ targetId, usesOwnScore }`.
+ * until `decision` answers that with `{ targetId, usesOwnScore }`. If the proposal
+ * `isByOtherArtist`, a decision with `staysSeparate` starts a new album.
  */
 export function applyTrackEdit(
   transaction,
@@ -143,56 +128,56 @@ export function applyTrackEdit(
   const album = getTrackAlbum(baseTables, track);
   const description = describeTrack(baseTables, trackId);
   const changes = parseChanges(texts, description);
-  const existingTarget = findTargetAlbum(
+  const { albums, isByOtherArtist } = findTargetAlbums(
     baseTables,
     track,
     description.values,
     changes,
   );
-  const isMove = existingTarget !== album;
-  const isReturn =
-    isMove && existingTarget === getOriginalAlbum(baseTables, track);
+  const isMove = albums[0] !== album;
+  const isReturn = isMove && albums[0] === getOriginalAlbum(baseTables, track);
   if (!isMove && changes.album !== undefined) {
     throw new FieldError(
       'album',
       'To change this spelling, edit the album itself.',
     );
   }
-  if (
-    isMove &&
-    !isReturn &&
-    existingTarget !== null &&
-    decision?.targetId !== existingTarget.id
-  ) {
-    const overrideNumber = changes.number ?? track.overrideNumber;
-    return proposeJoin(
-      baseTables,
-      album,
-      [{ ...track, overrideNumber }],
-      existingTarget,
-    );
+  const chosenAlbum =
+    isMove && !isReturn
+      ? albums.find(({ id }) => id === decision?.targetId)
+      : albums[0];
+  if (albums.length > 0 && chosenAlbum === undefined) {
+    const movedTrack = {
+      ...track,
+      overrideDisc:
+        changes.disc ?? getDiscAfterMove(baseTables, track, albums[0]),
+      overrideNumber: changes.number ?? track.overrideNumber,
+    };
+    return {
+      ...proposeJoin(baseTables, album, [movedTrack], albums),
+      isByOtherArtist,
+    };
   }
 
-  const currentArtist = getTrackArtist(baseTables, track);
-  const artist =
-    changes.artist === undefined
-      ? currentArtist
-      : findOrInsertArtist(
-          transaction,
-          changes.artist,
-          currentArtist,
-          getOriginalArtist(baseTables, track),
-        );
+  const existingTarget =
+    isByOtherArtist && decision?.staysSeparate ? undefined : chosenAlbum;
+  const artist = chooseArtist(
+    transaction,
+    track,
+    changes.artist,
+    existingTarget,
+  );
   const target =
     existingTarget ?? insertAlbum(transaction, album, artist, changes.album);
   if (isReturn) {
     returnTrack(transaction, track, at);
   } else if (isMove) {
     transaction.updateRow('tracks', trackId, { overrideAlbumId: target.id });
+    changes.disc ??= getDiscAfterMove(baseTables, track, target);
   }
   if (
     joinEmptiedAlbum(transaction, album) &&
-    (existingTarget === null || decision?.usesOwnScore)
+    (existingTarget === undefined || decision?.usesOwnScore)
   ) {
     copyJoinedScore(transaction, album.id, at);
   }
@@ -201,36 +186,14 @@ export function applyTrackEdit(
     writeTrackArtist(transaction, trackId, artist);
   }
   writeAlbumYear(transaction, target, changes.year);
-  writeOverride(
-    transaction,
-    'tracks',
-    trackId,
-    'overrideTitle',
-    changes.title,
-    track.title,
-  );
-  writeOverride(
-    transaction,
-    'tracks',
-    trackId,
-    'overrideNumber',
-    changes.number,
-    track.number,
-  );
-  transaction.updateRow('tracks', trackId, {
-    kind: changes.kind ?? track.kind,
-  });
+  writeOwnFields(transaction, track, changes);
   return null;
 }
 
-/** Gives a track the `originals` of `describeTrack`. */
+/** Gives a track the `originals` of `describeTrack`, apart from the year, which is its album's. */
 export function clearTrackEdits(transaction, trackId, { at }) {
-  const { baseTables } = transaction;
   const track = transaction.requireRow('tracks', trackId);
-  const album = getTrackAlbum(baseTables, track);
-  if (album === getOriginalAlbum(baseTables, track)) {
-    writeAlbumYear(transaction, album, null);
-  }
+  const album = getTrackAlbum(transaction.baseTables, track);
   returnTrack(transaction, track, at);
   transaction.updateRow('tracks', trackId, NO_TRACK_OVERRIDES);
   joinEmptiedAlbum(transaction, album);

@@ -1,7 +1,9 @@
 import { isAlbumFullyRated } from '../library/albumStatus';
+import { getCreditedArtists, isAlbumRecredited } from '../library/appearances';
 import {
   getAlbumArtist,
   getAlbumYear,
+  getTrackArtist,
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
@@ -61,16 +63,17 @@ export function filterTracks(tables, tracks, { artistId, years }) {
     const albumMatches = evaluateAlbums(
       album => getAlbumArtist(tables, album) === artist,
     );
-    const artistMatches = evaluateRows(
-      tables.artists,
-      ({ id }) => resolveArtist(tables, id) === artist,
-    );
-    matchingTracks = matchingTracks.filter(track => {
-      const trackArtistId = track.overrideArtistId ?? track.artistId;
-      return (
-        albumMatches[track.overrideAlbumId ?? track.albumId] ||
-        (trackArtistId !== null && artistMatches[trackArtistId])
+    const isCredited = track =>
+      getCreditedArtists(tables, getTrackArtist(tables, track)).includes(
+        artist,
       );
+    const recreditedFlags = evaluateRows(tables.albums, isAlbumRecredited);
+    matchingTracks = matchingTracks.filter(track => {
+      const albumId = track.overrideAlbumId ?? track.albumId;
+      const hasOwnCredit =
+        (track.overrideArtistId ?? track.artistId ?? track.overrideAlbumId) !==
+          null || recreditedFlags[track.albumId];
+      return albumMatches[albumId] || (hasOwnCredit && isCredited(track));
     });
   }
   if (years !== null) {

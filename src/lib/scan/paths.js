@@ -1,8 +1,12 @@
 import { splitDiscLabel } from '../tags/discLabels';
 
 const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{2,5}$/i;
-const SHARED_DIRECTORY_PATTERN =
-  /^(?:\/storage\/(?:emulated\/\d+|[\dA-F-]+)|\/sdcard)?\/?(?:Music|Downloads?)?$/i;
+const VOLUME = '/storage/(?:emulated/\\d+|[\\dA-F-]+)|/sdcard';
+const VOLUME_PATTERN = new RegExp(`^(?:${VOLUME})$`, 'i');
+const SHARED_DIRECTORY_PATTERN = new RegExp(
+  `^(?:${VOLUME})?/?(?:Music|Downloads?)?$`,
+  'i',
+);
 const INTERNAL_STORAGE_PATTERN = /^\/(?:storage\/emulated\/\d+|sdcard)(?:\/|$)/;
 
 export const getBaseName = path => path.slice(path.lastIndexOf('/') + 1);
@@ -24,6 +28,8 @@ export const getFormat = path =>
 /** `directory` without the mount point of Android's internal storage. */
 export const formatDirectory = directory =>
   directory.replace(INTERNAL_STORAGE_PATTERN, '') || 'Phone storage';
+
+export const isVolume = directory => VOLUME_PATTERN.test(directory);
 
 /** Whether `directory` is an Android volume, or its Music or Download directory. */
 export const isSharedDirectory = directory =>

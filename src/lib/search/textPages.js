@@ -1,8 +1,14 @@
-// A text page holds the searchable text of one table page as two joined strings.
+// A text page holds the searchable text of one table page as joined strings.
 // On Hermes, one native scan of a string costs far less than a loop over its rows.
 
-/** Each of `entries` is `{ id, title, artist }`, with encoded text. */
-export function createTextPage(entries) {
+const joinDistinct = texts => Array.from(new Set(texts)).join('');
+
+/**
+ * Each of `entries` is `{ id, title, artist, context }`, with encoded text. With
+ * `needsTitleMatch`, a row's context counts only beside a word of its title.
+ */
+export function createTextPage(entries, needsTitleMatch) {
+  const contexts = entries.map(entry => entry.context);
   const artists = entries.map(entry => entry.artist);
   const titleOffsets = [0];
   entries.forEach((entry, rowIndex) =>
@@ -13,15 +19,18 @@ export function createTextPage(entries) {
     titleText: entries.map(entry => entry.title).join(''),
     titleOffsets,
     artists,
-    artistText: Array.from(new Set(artists)).join(''),
+    artistText: joinDistinct(artists),
+    contexts,
+    contextText: joinDistinct(contexts),
+    needsTitleMatch,
   };
 }
 
-/** Visits a superset of the rows that contain all of `substrings`. */
-function forEachCandidate(page, substrings, visitRow) {
-  const { ids, titleText, titleOffsets, artistText } = page;
+/** Visits a superset of the rows that contain all of `substrings`, in the title or in `sharedText`. */
+function forEachCandidate(page, sharedText, substrings, visitRow) {
+  const { ids, titleText, titleOffsets } = page;
   const titleSubstring = substrings.find(
-    substring => artistText.indexOf(substring) === -1,
+    substring => sharedText.indexOf(substring) === -1,
   );
   if (titleSubstring === undefined) {
     ids.forEach((_id, rowIndex) => visitRow(page, rowIndex));
@@ -52,7 +61,7 @@ function containsAll(text, substrings) {
  * Once `limit` rows are found, the scan looks only for better tiers, so a query
  * that matches most rows costs no more than one that matches none.
  */
-export function findMatches(pages, { tiers }, limit) {
+function findTieredMatches(pages, { tiers }, limit) {
   const idsByTier = tiers.map(() => []);
   let lastOpenTier = tiers.length - 1;
   let openMatchCount = 0;
@@ -75,7 +84,58 @@ export function findMatches(pages, { tiers }, limit) {
   }
 
   for (let index = 0; index < pages.length && lastOpenTier >= 0; index++) {
-    forEachCandidate(pages[index], tiers[lastOpenTier], rankRow);
+    forEachCandidate(
+      pages[index],
+      pages[index].artistText,
+      tiers[lastOpenTier],
+      rankRow,
+    );
   }
   return idsByTier.flat().slice(0, limit);
 }
+
+/** Appends to `ids`, up to `limit`, the rows that match only with their context. */
+function appendContextMatches(pages, { words }, limit, ids) {
+  const wordStarts = words.map(word => ` ${word}`);
+
+  function testRow(page, rowIndex) {
+    const { titleText, titleOffsets, artists, contexts } = page;
+    const title = titleText.slice(
+      titleOffsets[rowIndex],
+      titleOffsets[rowIndex + 1],
+    );
+    const text = title + artists[rowIndex];
+    const otherWordStarts = wordStarts.filter(
+      (_wordStart, index) => !text.includes(words[index]),
+    );
+    if (
+      ids.length < limit &&
+      otherWordStarts.length > 0 &&
+      containsAll(contexts[rowIndex], otherWordStarts) &&
+      (!page.needsTitleMatch || wordStarts.some(start => title.includes(start)))
+    ) {
+      ids.push(page.ids[rowIndex]);
+    }
+  }
+
+  for (let index = 0; index < pages.length && ids.length < limit; index++) {
+    const page = pages[index];
+    const { artistText, contextText, needsTitleMatch } = page;
+    if (
+      !(needsTitleMatch && words.length === 1) &&
+      wordStarts.some(start => contextText.indexOf(start) !== -1)
+    ) {
+      forEachCandidate(page, artistText + contextText, words, testRow);
+    }
+  }
+  return ids;
+}
+
+/** The ids of the best `limit` matches of `query`, a result of `parseQuery`. */
+export const findMatches = (pages, query, limit) =>
+  appendContextMatches(
+    pages,
+    query,
+    limit,
+    findTieredMatches(pages, query, limit),
+  );

@@ -27,7 +27,7 @@ export function isDangling(tables, reference, row) {
   );
 }
 
-const getReferringRows = (tables, reference, targetIds, firstId = 0) =>
+export const getReferringRows = (tables, reference, targetIds, firstId = 0) =>
   getRows(
     tables[reference.tableName],
     row => row.id >= firstId && targetIds.has(getTargetId(reference, row)),

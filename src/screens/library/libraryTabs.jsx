@@ -21,7 +21,7 @@ const ALL_MISSING_STATE = {
   icon: 'album',
   title: 'No music on this device',
   message:
-    'Your albums’ files are missing. Their ratings and notes are kept: turn off “Hide missing albums” in Settings to see them.',
+    'Your albums are hidden, or their files are missing. Their ratings and notes are kept: Settings can show them again.',
 };
 
 const renderArtistTile = (id, size) => <ArtistTile id={id} size={size} />;

@@ -19,6 +19,7 @@ import { selectIsTrackEdited } from '../../store/metadata/selectors';
 import {
   editAlbum,
   revertAlbum,
+  revertAlbumAndTracks,
   separateAlbum,
 } from '../../store/metadata/thunks';
 import { joinDetails } from '../../utils/format';
@@ -79,8 +80,10 @@ export function AlbumEditor({ albumId, metadata }) {
   const tracks = useSelector(state => selectAlbumTracks(state, albumId));
   const editor = useEditorScreen({
     metadata,
+    albumId,
     createEditAction: edit => editAlbum({ albumId, ...edit }),
-    revertAction: revertAlbum(albumId),
+    createRevertAction: ({ includesTracks }) =>
+      (includesTracks ? revertAlbumAndTracks : revertAlbum)(albumId),
   });
   const { dirtyFields } = useFormState({ control: editor.form.control });
 
@@ -101,7 +104,19 @@ export function AlbumEditor({ albumId, metadata }) {
             dirtyFields.artist && 'Only this album moves to the new artist.'
           }
         />
-        <MetadataField editor={editor} name="year" inputMode="numeric" />
+        <MetadataField
+          editor={editor}
+          name="year"
+          nextName="genre"
+          inputMode="numeric"
+        />
+        <MetadataField
+          editor={editor}
+          name="genre"
+          hint={
+            dirtyFields.genre && 'Separate genres with a semicolon: Folk; Rock.'
+          }
+        />
       </EditorForm>
       {metadata.hasJoinTarget && (
         <Notice

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Thumbnail } from '../../components/library/Artwork';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SheetActions } from '../../components/overlay/SheetButtons';
 import { Button } from '../../components/ui/Button';
 import { ChipField } from '../../components/ui/Chip';
-import { ListRow } from '../../components/ui/ListRow';
+import { Icon } from '../../components/ui/Icon';
+import { ListHeading } from '../../components/ui/ListHeading';
 import { Text } from '../../components/ui/Text';
-import { selectAlbum } from '../../store/library/entitySelectors';
-import { formatCount, formatRating, joinDetails } from '../../utils/format';
+import { formatRating } from '../../utils/format';
+import { NamesakeRow } from './NamesakeRow';
 
 const ALBUM_TEXTS = {
   message:
     'It has the same artist and title. The two become one, with every rating and note, until you separate them here.',
-  numberWarning: 'The album above plays first.',
+  numberWarning: 'The album you are editing plays last.',
   confirmLabel: 'Join albums',
+  separateLabel: 'Save without joining',
 };
 
 const TRACK_TEXTS = {
@@ -23,37 +23,43 @@ const TRACK_TEXTS = {
     'The track moves there with its rating and notes. Revert to original brings it back.',
   numberWarning: 'Its track number is already on that album.',
   confirmLabel: 'Move track',
+  separateLabel: 'Start a new album',
 };
 
 /** Shows a result of `proposeJoin`, and closes with the decision. */
-export function JoinSheet({ proposal, isTrack, onClose }) {
-  const { targetId, ownScore, targetScore, hasNumberConflict } = proposal;
-  const target = useSelector(state => selectAlbum(state, targetId));
-  const [usesOwnScore, setUsesOwnScore] = useState(
-    ownScore !== null && targetScore === null,
-  );
+export function JoinSheet({ proposal, albumId, isTrack, onClose }) {
+  const options = [proposal, ...(proposal.alternatives ?? [])];
+  const [selectedOption, setSelectedOption] = useState(proposal);
+  const { targetId, ownScore, targetScore, hasNumberConflict } = selectedOption;
+  const [scoreChoice, setScoreChoice] = useState(null);
+  const usesOwnScore =
+    scoreChoice ?? (ownScore !== null && targetScore === null);
   const texts = isTrack ? TRACK_TEXTS : ALBUM_TEXTS;
 
   return (
-    <Sheet title="Join this album?">
-      <ListRow
-        leading={
-          <Thumbnail
-            artworkUri={target.artworkUri}
-            title={target.title}
-            size={58}
-            isMissing={target.missing}
-          />
-        }
-        title={target.title}
-        detail={joinDetails(
-          target.missing && 'Missing',
-          target.artistName,
-          target.year,
-          formatCount(target.trackIds.length, 'track'),
-        )}
-        numberOfLines={2}
-      />
+    <Sheet
+      title={options.length > 1 ? 'Join which album?' : 'Join this album?'}
+    >
+      {options.map(option => (
+        <NamesakeRow
+          key={option.targetId}
+          albumId={option.targetId}
+          {...(options.length > 1 && {
+            role: 'radio',
+            'aria-checked': option === selectedOption,
+            trailing: option === selectedOption && (
+              <Icon name="check" size={18} />
+            ),
+            onPress: () => setSelectedOption(option),
+          })}
+        />
+      ))}
+      {!isTrack && (
+        <>
+          <ListHeading>The album you are editing</ListHeading>
+          <NamesakeRow albumId={albumId} />
+        </>
+      )}
       <Text color="textSecondary" style={styles.message}>
         {texts.message}
         {hasNumberConflict && ` ${texts.numberWarning}`}
@@ -75,7 +81,7 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
             },
           ]}
           value={usesOwnScore}
-          onChange={setUsesOwnScore}
+          onChange={setScoreChoice}
           style={styles.choice}
         />
       )}
@@ -85,14 +91,14 @@ export function JoinSheet({ proposal, isTrack, onClose }) {
           label={texts.confirmLabel}
           onPress={() => onClose({ targetId, usesOwnScore })}
         />
-        {!isTrack && (
+        {(!isTrack || proposal.isByOtherArtist) && (
           <Button
-            label="Save without joining"
+            label={texts.separateLabel}
             onPress={() => onClose({ targetId, staysSeparate: true })}
           />
         )}
         <Button
-          variant={isTrack ? 'secondary' : 'plain'}
+          variant={isTrack && !proposal.isByOtherArtist ? 'secondary' : 'plain'}
           label="Cancel"
           onPress={() => onClose()}
         />

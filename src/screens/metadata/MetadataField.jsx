@@ -8,6 +8,8 @@ export const FIELD_LABELS = {
   artist: 'Artist',
   album: 'Album',
   year: 'Year',
+  genre: 'Genre',
+  disc: 'Disc',
   number: 'Track number',
   kind: 'Kind',
 };

@@ -1,23 +1,22 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmationSheet } from '../../components/overlay/ConfirmationSheet';
-import { ListRow } from '../../components/ui/ListRow';
+import { ListRow, SwitchRow } from '../../components/ui/ListRow';
 import { formatCount } from '../../utils/format';
 import { FIELD_LABELS, formatFieldText } from './MetadataField';
 
-const EFFECT_LABELS = { ...FIELD_LABELS, year: 'Year of the whole album' };
-
-function listEffects({
-  values,
-  originals,
-  joinedAlbums = [],
-  movedTrackCount = 0,
-}) {
+function listEffects(
+  { values, originals, joinedAlbums = [], movedTrackCount = 0 },
+  isTrack,
+) {
   return [
     ...Object.keys(values)
+      // A track's year belongs to its album.
+      .filter(name => !(isTrack && name === 'year'))
       .filter(name => values[name] !== originals[name])
       .map(name => ({
         title: formatFieldText(name, originals[name]),
-        detail: `${EFFECT_LABELS[name]}, instead of ${formatFieldText(name, values[name])}`,
+        detail: `${FIELD_LABELS[name]}, instead of ${formatFieldText(name, values[name])}`,
       })),
     ...joinedAlbums.map(({ title }) => ({
       title,
@@ -30,21 +29,31 @@ function listEffects({
   ].filter(Boolean);
 }
 
-/** Lists what a revert changes. Closes with true when confirmed. */
-export function RevertSheet({ metadata, onClose }) {
+/** Lists what a revert changes. Closes with `{ includesTracks }` when confirmed. */
+export function RevertSheet({ metadata, isTrack, onClose }) {
+  const { editedTrackCount = 0, isEdited } = metadata;
+  const [includesTracks, setIncludesTracks] = useState(!isEdited);
   return (
     <ConfirmationSheet
       title="Revert to original?"
       message="Ratings and notes are kept."
       details={
         <View style={styles.effects}>
-          {listEffects(metadata).map((effect, index) => (
+          {listEffects(metadata, isTrack).map((effect, index) => (
             <ListRow key={index} numberOfLines={2} {...effect} />
           ))}
+          {editedTrackCount > 0 && (
+            <SwitchRow
+              title={`Revert ${formatCount(editedTrackCount, 'edited track')}${isEdited ? ' too' : ''}`}
+              detail="Titles, artists, numbers and kinds"
+              value={includesTracks}
+              onChange={setIncludesTracks}
+            />
+          )}
         </View>
       }
       confirmLabel="Revert"
-      onClose={onClose}
+      onClose={isConfirmed => onClose(isConfirmed && { includesTracks })}
     />
   );
 }

@@ -36,9 +36,8 @@ export function TrackEditor({ trackId, metadata }) {
   const track = useSelector(state => selectTrack(state, trackId));
   const editor = useEditorScreen({
     metadata,
-    isTrack: true,
     createEditAction: edit => editTrack({ trackId, ...edit }),
-    revertAction: revertTrack(trackId),
+    createRevertAction: () => revertTrack(trackId),
   });
   const { dirtyFields } = useFormState({ control: editor.form.control });
 
@@ -59,14 +58,20 @@ export function TrackEditor({ trackId, metadata }) {
             nextName="year"
             hint={dirtyFields.album && 'Only this track moves to that album.'}
           />
+          <MetadataField
+            editor={editor}
+            name="year"
+            nextName="disc"
+            inputMode="numeric"
+            hint={dirtyFields.year && 'For the whole album.'}
+          />
           <View style={styles.columns}>
             <View style={styles.column}>
               <MetadataField
                 editor={editor}
-                name="year"
+                name="disc"
                 nextName="number"
                 inputMode="numeric"
-                hint={dirtyFields.year && 'For the whole album.'}
               />
             </View>
             <View style={styles.column}>

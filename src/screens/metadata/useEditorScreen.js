@@ -7,20 +7,23 @@ import { JoinSheet } from './JoinSheet';
 import { RevertSheet } from './RevertSheet';
 import { useMetadataForm } from './useMetadataForm';
 
-/** The form of the album or track editor, which closes after Save or Revert. */
+/** The form of the editor of `albumId`, or without one of a track. It closes after Save or Revert. */
 export function useEditorScreen({
   metadata,
-  isTrack = false,
+  albumId,
   createEditAction,
-  revertAction,
+  createRevertAction,
 }) {
+  const isTrack = albumId === undefined;
+  const hasEdits = metadata.isEdited || metadata.editedTrackCount > 0;
   const navigation = useNavigation();
   const { dismissToast, openSheet, showToast } = useOverlay();
   const [resultMessage, setResultMessage] = useState(null);
   const metadataForm = useMetadataForm({
     values: metadata.values,
     createEditAction,
-    requestDecision: proposal => openSheet(JoinSheet, { proposal, isTrack }),
+    requestDecision: proposal =>
+      openSheet(JoinSheet, { proposal, albumId, isTrack }),
     onSaved: () => setResultMessage('Changes saved'),
   });
   const { form, runEdit } = metadataForm;
@@ -38,15 +41,15 @@ export function useEditorScreen({
   }, [navigation, resultMessage, showToast]);
 
   async function revertEdits() {
-    if (!metadata.isEdited) {
+    if (!hasEdits) {
       form.reset(metadata.values, {
         keepDirtyValues: false,
         keepErrors: false,
       });
-    } else if (
-      (await openSheet(RevertSheet, { metadata })) &&
-      (await runEdit(revertAction)).isSuccess
-    ) {
+      return;
+    }
+    const choice = await openSheet(RevertSheet, { metadata, isTrack });
+    if (choice && (await runEdit(createRevertAction(choice))).isSuccess) {
       setResultMessage('Reverted to the original');
     }
   }
@@ -56,6 +59,6 @@ export function useEditorScreen({
     metadata,
     revertEdits,
     canSave: isOpen && isDirty,
-    canRevert: isOpen && (isDirty || metadata.isEdited),
+    canRevert: isOpen && (isDirty || hasEdits),
   };
 }

@@ -51,6 +51,7 @@ export function RankingFilters({
         onPress={() =>
           pickFilter('artistId', ArtistPickerSheet, {
             title: 'Artist',
+            includesGuests: entity === 'track',
             selectedId: artist?.id ?? null,
           })
         }

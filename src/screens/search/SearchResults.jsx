@@ -15,12 +15,14 @@ import { playAlbum } from '../../store/playback/thunks';
 import { selectSearchResults } from '../../store/search/selectors';
 import { sizes } from '../../theme/tokens';
 import { PlayableTrackRow } from '../playlist/PlayableTrackRow';
+import { ArtistResultRow } from './ArtistResultRow';
 import { NoteResultRow } from './NoteResultRow';
 
 const PREVIEW_ROW_COUNT = 3;
 const FIRST_PAGE_ROW_COUNT = 100;
 
 const GROUP_TITLES = {
+  artists: 'Artists',
   albums: 'Albums',
   tracks: 'Songs',
   notes: 'Notes',
@@ -38,6 +40,7 @@ const TrackResultRow = memo(function TrackResultRow({ trackId }) {
 });
 
 const ROW_RENDERERS = {
+  artists: id => <ArtistResultRow artistId={id} />,
   albums: id => <AlbumRow albumId={id} />,
   tracks: id => <TrackResultRow trackId={id} />,
   notes: (id, query) => <NoteResultRow noteId={id} query={query} />,

@@ -9,6 +9,10 @@ import { Caption } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreference } from '../../hooks/usePreference';
 import { useRunAction } from '../../hooks/useRunAction';
+import {
+  selectExcludedPaths,
+  selectHiddenAlbums,
+} from '../../store/library/visibilitySelectors';
 import { selectSkippedCount } from '../../store/scan/scanSlice';
 import { scanLibrary } from '../../store/scan/thunks';
 import { formatCount, formatInteger } from '../../utils/format';
@@ -20,6 +24,10 @@ export function LibrarySection() {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const skippedCount = useSelector(selectSkippedCount);
+  const excludedPathCount = useSelector(selectExcludedPaths).length;
+  const hiddenAlbumCount = useSelector(
+    state => selectHiddenAlbums(state).length,
+  );
   const [hidesMissingAlbums, setHidesMissingAlbums] =
     usePreference('hideMissingAlbums');
   const [scanCounts, setScanCounts] = useState(null);
@@ -46,6 +54,25 @@ export function LibrarySection() {
           detail="Songs that are only in the cloud, copy-protected or unreadable are left out."
         />
       )}
+      <ListRow
+        title="Folders"
+        detail="Leave out voice messages and other audio"
+        value={
+          excludedPathCount > 0
+            ? `${formatInteger(excludedPathCount)} left out`
+            : undefined
+        }
+        hasChevron
+        onPress={() => navigation.navigate('Directories')}
+      />
+      <ListRow
+        title="Hidden albums"
+        value={
+          hiddenAlbumCount > 0 ? formatInteger(hiddenAlbumCount) : undefined
+        }
+        hasChevron
+        onPress={() => navigation.navigate('HiddenAlbums')}
+      />
       <SwitchRow
         title="Hide missing albums"
         detail="Their ratings and notes are kept."

@@ -1,9 +1,9 @@
 // The Library grids. Each list holds objects with `id` and `sortKey`.
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  hasTracks,
   isAlbumMissing,
   isAlbumUnrated,
+  isAlbumVisible,
 } from '../../lib/library/albumStatus';
 import {
   compareAlbumsByRank,
@@ -20,9 +20,9 @@ import { selectPreference } from '../preferences/preferencesSlice';
 import { selectCatalogs, sortByYear } from './artistSelectors';
 
 const ALBUM_INDEXES = {
-  alphabetical: createSortedIndex(hasTracks, compareAlphabetically),
-  score: createSortedIndex(hasTracks, compareAlbumsByRank),
-  lastPlayed: createSortedIndex(hasTracks, compareByLastPlayed),
+  alphabetical: createSortedIndex(isAlbumVisible, compareAlphabetically),
+  score: createSortedIndex(isAlbumVisible, compareAlbumsByRank),
+  lastPlayed: createSortedIndex(isAlbumVisible, compareByLastPlayed),
 };
 
 const ARTIST_COMPARATORS = {
@@ -44,7 +44,8 @@ const omitMissingAlbums = memoizeByIdentity(albums =>
   albums.filter(album => !isAlbumMissing(album)),
 );
 
-export const selectHasAlbums = state => state.tables.albums.length > 0;
+export const selectHasAlbums = state =>
+  state.tables.albums.some(page => page.some(Boolean));
 
 /** `sort` is 'alphabetical', 'score' or 'lastPlayed'. */
 export const selectAlbumList = protectScoreSort((state, sort) => {

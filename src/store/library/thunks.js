@@ -1,3 +1,4 @@
+import { loadCreditIndex } from '../../lib/library/appearances';
 import { runInSlices } from '../../utils/tasks';
 import { selectHistoryReader } from '../history/selectors';
 import { selectTrackHasNote } from '../notes/selectors';
@@ -13,6 +14,7 @@ function* loadIndexes(state, currentTime) {
   yield* getRankedAlbums.load(state.tables.albums);
   yield* loadSmartPlaylistIndexes(state.tables);
   yield* selectHistoryReader(state, currentTime).loadIndexes();
+  yield* loadCreditIndex(state.tables);
 }
 
 /** Builds, in time slices, the indexes that would otherwise delay the first use of a screen. */

@@ -1,6 +1,7 @@
 import {
   applyAlbumEdit,
   applyAlbumSeparation,
+  clearAlbumAndTrackEdits,
   clearAlbumEdits,
 } from '../../lib/metadata/albumEdits';
 import {
@@ -21,6 +22,7 @@ export const editTrack = createEditThunk(applyTrackEdit);
 
 // Each takes an id.
 export const revertAlbum = createEditThunk(clearAlbumEdits);
+export const revertAlbumAndTracks = createEditThunk(clearAlbumAndTrackEdits);
 export const revertArtist = createEditThunk(clearArtistEdits);
 export const revertTrack = createEditThunk(clearTrackEdits);
 export const separateAlbum = createEditThunk(applyAlbumSeparation);

@@ -45,7 +45,7 @@ export const scanLibrary =
   (dispatch, _getState, { getInstance }) =>
     getInstance(createScanQueue)(dispatch);
 
-const scanInBackground = () => dispatch =>
+export const scanInBackground = () => dispatch =>
   dispatch(scanLibrary()).catch(ignoreError);
 
 const selectIsGranted = state => selectPermissionStatus(state) === 'granted';

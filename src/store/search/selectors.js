@@ -5,7 +5,7 @@ import { selectIsLocked } from '../lock/lockSlice';
 
 /**
  * `(state, searchIndex, query, limit)`: the ids of the best `limit` matches in each
- * of `{ albums, tracks, notes, playlists }`. `notes` is `LOCKED` while the app is locked.
+ * of `{ artists, albums, tracks, notes, playlists }`. `notes` is `LOCKED` while the app is locked.
  */
 export const selectSearchResults = createSelector(
   [
@@ -14,7 +14,8 @@ export const selectSearchResults = createSelector(
     (_state, _searchIndex, _query, limit) => limit,
     selectIsLocked,
   ],
-  ({ albums, tracks, notes, playlists }, query, limit, isLocked) => ({
+  ({ artists, albums, tracks, notes, playlists }, query, limit, isLocked) => ({
+    artists: findMatches(artists, query, limit),
     albums: findMatches(albums, query, limit),
     tracks: findMatches(tracks, query, limit),
     notes: isLocked ? LOCKED : findMatches(notes, query, limit),
