@@ -1,5 +1,5 @@
-import { TABLE_FORMATS } from '../../src/lib/backup/backupFormat';
 import { createDevCloud } from '../../dev/firebase/createDevCloud';
+import { TABLE_FORMATS } from '../../src/lib/backup/backupFormat';
 import { unlockWithPin } from '../../src/store/lock/thunks';
 import { selectPlaylistItems } from '../../src/store/playlists/selectors';
 import { createLockedStore, NOTE_TEXT, PIN } from '../lock/support/lockedStore';

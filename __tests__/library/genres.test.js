@@ -2,12 +2,12 @@ import { getAlbumGenres, listGenres } from '../../src/lib/library/genres';
 import { normalizeGenreText } from '../../src/lib/tags/genres';
 import { editAlbum, revertAlbum } from '../../src/store/metadata/thunks';
 import { createEditHarness } from '../metadata/support/editHarness';
+import { COASTLINE } from '../scan/support/messyLibraries';
 import {
   createRecords,
   shiftSourceIds,
   updateRecords,
 } from '../scan/support/scanHarness';
-import { COASTLINE } from '../scan/support/messyLibraries';
 import { getTableRows } from '../support/library';
 
 it.each([

@@ -169,6 +169,7 @@ describe('a track', () => {
       artist: 'Mara Venn feat. Oslo Kid',
       album: 'Tin Orchard',
       year: '2018',
+      disc: '2',
       number: '9',
       kind: 'interlude',
     };
@@ -185,6 +186,7 @@ describe('a track', () => {
     expect(app.readAlbum(albumId).score).toBeNull();
 
     await app.dispatch(revertTrack(trackId));
+    await app.dispatch(revertAlbum(albumId));
     expect(app.getTables()).toMatchObject({ albums, tracks });
   });
 

@@ -110,16 +110,13 @@ it('starts a namesake album when the offer is declined', async () => {
 });
 
 it('offers each namesake with its files, and moves the track to the chosen one', async () => {
-  const { getAlbum, getState, getTrack, saveEdit } = await createEditHarness([
+  const { dispatch, getAlbum, getState, getTrack } = await createEditHarness([
     ...TWO_FORMATS,
     STRAY_RECORD,
   ]);
   const targetId = getAlbum('1').id;
-  const proposal = await saveEdit(
-    editTrack,
-    { trackId: getTrack('9').id, texts: { album: 'Coastline' } },
-    { targetId },
-  );
+  const edit = { trackId: getTrack('9').id, texts: { album: 'Coastline' } };
+  const proposal = await dispatch(editTrack(edit));
   expect(
     [proposal, ...proposal.alternatives].map(option =>
       selectAlbumFiles(getState(), option.targetId),
@@ -128,6 +125,7 @@ it('offers each namesake with its files, and moves the track to the chosen one',
     { directories: ['Music/Coastline'], formats: ['FLAC'] },
     { directories: ['Music/Coastline'], formats: ['MP3'] },
   ]);
+  await dispatch(editTrack({ ...edit, decision: { targetId } }));
   expect(getTrack('9').overrideAlbumId).toBe(targetId);
 });
 

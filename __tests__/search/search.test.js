@@ -153,7 +153,7 @@ it('agrees with a linear scan on any query and limit', async () => {
   );
   const { store } = await createTestStore({
     records: albums.flatMap((album, index) =>
-      createAlbumRecords({ ...album, album: `Album ${index}` }),
+      createAlbumRecords({ ...album, album: `Set ${index}` }),
     ),
   });
   const { tables } = store.getState();

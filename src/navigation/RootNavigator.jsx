@@ -5,6 +5,7 @@ import { Provider as StoreProvider, useSelector, useStore } from 'react-redux';
 import { LockBoundary } from '../components/lock/LockBoundary';
 import { selectIsFocusMode } from '../store/playback/selectors';
 import { createRouteStore } from './createRouteStore';
+import { RemovedAlbumBoundary } from './RemovedAlbumBoundary';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -18,7 +19,11 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 function RouteStoreProvider({ navigation, children }) {
   const store = useStore();
   const [routeStore] = useState(() => createRouteStore(store, navigation));
-  return <StoreProvider store={routeStore}>{children}</StoreProvider>;
+  return (
+    <StoreProvider store={routeStore}>
+      <RemovedAlbumBoundary>{children}</RemovedAlbumBoundary>
+    </StoreProvider>
+  );
 }
 
 const renderRoute = ({ navigation, children }) => (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Thumbnail } from '../components/library/Artwork';
 import { TrackRating } from '../components/library/TrackRating';
+import { useRemoveMissing } from '../components/library/useRemoveMissing';
 import { MenuRows } from '../components/overlay/MenuSheet';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { Sheet } from '../components/overlay/Sheet';
@@ -10,6 +11,7 @@ import { TrackRatingHistory } from '../components/scoring/TrackRatingHistory';
 import { TrackScoringControls } from '../components/scoring/TrackScoringControls';
 import { Caption, Heading } from '../components/ui/Text';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
+import { selectMainArtistId } from '../store/library/artistSelectors';
 import { selectTrackHasNote } from '../store/notes/selectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
 import { formatCount, formatPosition, joinDetails } from '../utils/format';
@@ -30,6 +32,8 @@ export function TrackSheet({
   const { openSheet } = useOverlay();
   const track = useTrackMetadata(trackId);
   const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  const artistId = useSelector(state => selectMainArtistId(state, trackId));
+  const removeMissing = useRemoveMissing();
   if (track === null) {
     return null;
   }
@@ -66,12 +70,17 @@ export function TrackSheet({
       label: 'Go to album',
       onPress: () => showRoute('Album', { albumId: track.albumId }),
     },
-    hasAlbumLinks && {
+    (hasAlbumLinks || artistId !== track.albumArtistId) && {
       icon: 'account',
       label: 'Go to artist',
-      onPress: () => showRoute('Artist', { artistId: track.albumArtistId }),
+      onPress: () => showRoute('Artist', { artistId }),
     },
     ...extraOptions,
+    track.missing && {
+      icon: 'trash',
+      label: 'Remove for good',
+      onPress: () => removeMissing({ title: track.title, trackIds: [trackId] }),
+    },
   ];
 
   return (

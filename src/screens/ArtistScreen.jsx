@@ -89,38 +89,44 @@ export function ArtistScreen({ navigation, route }) {
     appearances.length > 0 && { id: 'heading', type: 'heading' },
     ...createItems('appearance', appearances),
   ].filter(Boolean);
-  const itemRenderers = {
-    album: (album, index) => (
-      <AlbumRow
-        albumId={album.id}
-        leading={
-          hasRanks && (
-            <RankNumber rank={isAlbumRanked(album) ? index + 1 : null} />
-          )
-        }
-        detail={joinDetails(
-          album.format,
-          getAlbumYear(album),
-          formatCount(album.trackIds.length, 'track'),
-        )}
-      />
-    ),
-    chart: () => (
-      <CatalogChart artists={[{ id: artistId, albums: sortByYear(albums) }]} />
-    ),
-    heading: () => <ListHeading>Appears on</ListHeading>,
-    appearance: album => (
-      <AppearanceRow albumId={album.id} artistId={artistId} />
-    ),
-  };
+
+  function renderItem({ item: { type, album }, index }) {
+    switch (type) {
+      case 'chart':
+        return (
+          <CatalogChart
+            artists={[{ id: artistId, albums: sortByYear(albums) }]}
+          />
+        );
+      case 'heading':
+        return <ListHeading>Appears on</ListHeading>;
+      case 'appearance':
+        return <AppearanceRow albumId={album.id} artistId={artistId} />;
+      default:
+        return (
+          <AlbumRow
+            albumId={album.id}
+            leading={
+              hasRanks && (
+                <RankNumber rank={isAlbumRanked(album) ? index + 1 : null} />
+              )
+            }
+            detail={joinDetails(
+              album.format,
+              getAlbumYear(album),
+              formatCount(album.trackIds.length, 'track'),
+            )}
+          />
+        );
+    }
+  }
+
   return (
     <DetailScreen title={artist.name}>
       <PageList
         data={items}
         getItemType={getItemType}
-        renderItem={({ item, index }) =>
-          itemRenderers[item.type](item.album, index)
-        }
+        renderItem={renderItem}
         ListHeaderComponent={
           <ArtistHeader
             artist={artist}

@@ -83,6 +83,8 @@ export const ROUTE_VISITS = {
     { steps: [enterQuery('song')], reveals: ['scores'] },
   ],
   Settings: [{}],
+  Directories: [{}],
+  HiddenAlbums: [{}],
   Snapshots: [{}],
   Account: [{}],
   ImportRatings: [{}],

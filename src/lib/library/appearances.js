@@ -58,7 +58,9 @@ export const getCreditedArtists = (tables, credit) =>
 /** The album's artist if the track credits them, or else the first that it credits. */
 export function getMainArtist(tables, track) {
   const albumArtist = getAlbumArtist(tables, getTrackAlbum(tables, track));
-  const artists = getCreditedArtists(tables, getTrackArtist(tables, track));
+  const credit = getTrackArtist(tables, track);
+  const artists =
+    credit === albumArtist ? [credit] : getCreditedArtists(tables, credit);
   return artists.includes(albumArtist) ? albumArtist : artists[0];
 }
 

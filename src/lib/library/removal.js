@@ -53,21 +53,14 @@ export function planRemoval(tables, trackIds) {
   return rowsByTable;
 }
 
-export function applyRemoval(transaction, trackIds) {
-  const { baseTables, tables } = transaction;
-  const { albums, ...rowsByTable } = planRemoval(baseTables, trackIds);
-  if (!rowsByTable.tracks.every(track => track.missing)) {
-    throw new UserError(
-      'This music is back on your device, so nothing was removed.',
-    );
-  }
-  Object.entries(rowsByTable).forEach(([tableName, rows]) =>
-    rows.forEach(({ id }) => transaction.deleteRow(tableName, id)),
+function deleteAlbums(transaction, albums) {
+  const { tables } = transaction;
+  const albumIds = getIds(albums);
+  getRows(tables.tracks, track => albumIds.has(track.formerAlbumId)).forEach(
+    ({ id }) => transaction.updateRow('tracks', id, { formerAlbumId: null }),
   );
   // A track that the user moved elsewhere still needs the album of its tags.
-  const albumIds = getIds(albums);
   const hasMovedTracks =
-    albums.length > 0 &&
     getRows(tables.tracks, track => albumIds.has(track.albumId)).length > 0;
   albums.forEach(({ id }) =>
     hasMovedTracks
@@ -78,4 +71,20 @@ export function applyRemoval(transaction, trackIds) {
         })
       : transaction.deleteRow('albums', id),
   );
+}
+
+export function applyRemoval(transaction, trackIds) {
+  const { baseTables } = transaction;
+  const { albums, ...rowsByTable } = planRemoval(baseTables, trackIds);
+  if (!rowsByTable.tracks.every(track => track.missing)) {
+    throw new UserError(
+      'This music is back on your device, so nothing was removed.',
+    );
+  }
+  Object.entries(rowsByTable).forEach(([tableName, rows]) =>
+    rows.forEach(({ id }) => transaction.deleteRow(tableName, id)),
+  );
+  if (albums.length > 0) {
+    deleteAlbums(transaction, albums);
+  }
 }

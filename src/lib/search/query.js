@@ -4,7 +4,7 @@ export const MIN_QUERY_LENGTH = 2;
 
 const IRREGULAR_TEXT_PATTERN = /['&+./-]|\s\s|[^\S ]/;
 // The punctuation in "R.E.M.", "AC/DC" and "Jay-Z".
-const INITIAL_PATTERN = /\b([a-z])\.(?![^a-z\s])/g;
+const LAST_INITIAL_PATTERN = /(\.[a-z])\.(?!\w)/g;
 const WORD_JOINER_PATTERN = /([a-z])[./-](?=\w)/g;
 const TRAILING_JOINER_PATTERN = /([a-z])[./-]$/;
 
@@ -17,7 +17,7 @@ export function normalizeText(text) {
   return IRREGULAR_TEXT_PATTERN.test(foldedText)
     ? foldedText
         .replace(/'/g, '')
-        .replace(INITIAL_PATTERN, '$1')
+        .replace(LAST_INITIAL_PATTERN, '$1')
         .replace(WORD_JOINER_PATTERN, '$1')
         .replace(/&/g, 'and')
         .replace(/\s{2,}|[^\S ]/g, ' ')

@@ -4,11 +4,13 @@ import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
 import { PlaylistPickerSheet } from '../../overlays/PlaylistPickerSheet';
 import { selectAlbum } from '../../store/library/entitySelectors';
+import { useVisibilityOptions } from './useVisibilityOptions';
 
 export function AlbumMenuButton({ albumId }) {
   const store = useStore();
   const navigation = useNavigation();
   const { openSheet, showMenu } = useOverlay();
+  const createVisibilityOptions = useVisibilityOptions();
   const createOptions = album => [
     {
       icon: 'note',
@@ -32,6 +34,7 @@ export function AlbumMenuButton({ albumId }) {
       label: 'Link to other files',
       onPress: () => navigation.navigate('LinkFiles', { albumId: album.id }),
     },
+    ...createVisibilityOptions(album),
   ];
 
   function showAlbumMenu() {

@@ -2,11 +2,11 @@ import { useRemoveMissing } from '../../components/library/useRemoveMissing';
 import { useRunAction } from '../../hooks/useRunAction';
 import { setAlbumHidden } from '../../store/library/visibilityThunks';
 
-/** The menu options that hide an album, show it again, or remove a missing one. */
-export function useVisibilityOptions(album) {
+/** Returns a function from an album to the menu options that hide, show or remove it. */
+export function useVisibilityOptions() {
   const runAction = useRunAction();
   const removeMissing = useRemoveMissing();
-  return [
+  return album => [
     {
       icon: 'hide',
       label: album.hidden ? 'Show album' : 'Hide album',
