@@ -30,7 +30,7 @@ test('leaves a folder out across a restart, and removes a missing album', async 
   await expect(getRowButton(page, 'Voice Notes')).toBeVisible();
   await pressButton(page, 'Settings');
   await pressRow(page, 'Folders');
-  await page.getByRole('switch', { name: 'Chat/Voice Notes 3 files' }).click();
+  await page.getByRole('switch', { name: 'Voice Notes 3 files' }).click();
   await selectTab(page, 'Library');
 
   await setRecords(page, voiceRecords);

@@ -95,6 +95,8 @@ const ACTIONS_BY_SCREEN = {
     createPressStep('Settings'),
   ],
   account: [createRowStep('Account')],
+  directories: [createPressStep('Back'), createRowStep('Folders')],
+  hiddenAlbums: [createPressStep('Back'), createRowStep('Hidden albums')],
   licenses: [createPressStep('Back'), createPressStep('Licences')],
   restore: [
     createPressStep('Back'),

@@ -17,6 +17,7 @@ import {
   formatAlbumScore,
   joinDetails,
 } from '../../utils/format';
+import { HiddenNotice } from './HiddenNotice';
 import { ImportedScoreOffer } from './ImportedScoreOffer';
 import { ResumeButton } from './ResumeButton';
 
@@ -56,7 +57,7 @@ export function AlbumHeader({ albumId }) {
           style={[styles.artistLink, !isLargeText && styles.fill]}
         >
           <Label numberOfLines={2} style={styles.artistName}>
-            {joinDetails(album.artistName, album.year)}
+            {joinDetails(album.artistName, album.year, album.format)}
           </Label>
         </TouchableRow>
         {album.missing && <Badge label="Missing" />}
@@ -106,6 +107,7 @@ export function AlbumHeader({ albumId }) {
         </View>
       </View>
       <SuggestionLine albumId={albumId} />
+      <HiddenNotice albumId={albumId} />
       <ImportedScoreOffer albumId={albumId} />
     </View>
   );

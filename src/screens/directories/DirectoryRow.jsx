@@ -4,6 +4,7 @@ import { IconButton } from '../../components/ui/Button';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { useRunAction } from '../../hooks/useRunAction';
 import { createPathMatcher } from '../../lib/library/excludedDirectories';
+import { getBaseName, getDirectory } from '../../lib/scan/paths';
 import { selectExcludedPaths } from '../../store/library/visibilitySelectors';
 import { setDirectoryExcluded } from '../../store/library/visibilityThunks';
 import { sizes } from '../../theme/tokens';
@@ -29,7 +30,7 @@ export function DirectoryRow({ node, depth, isExpanded, onExpand }) {
         {children.length > 0 && (
           <IconButton
             icon={isExpanded ? 'chevronDown' : 'chevronRight'}
-            label={`Folders in ${name}`}
+            label={`Folders in ${getBaseName(name)}`}
             aria-expanded={isExpanded}
             size={16}
             color="textSecondary"
@@ -40,10 +41,11 @@ export function DirectoryRow({ node, depth, isExpanded, onExpand }) {
       <View style={styles.switch}>
         <SwitchRow
           key={path}
-          title={name}
+          title={getBaseName(name)}
           detail={joinDetails(
             formatCount(fileCount, 'file'),
             isExcluded && 'Left out',
+            name.includes('/') && `in ${getDirectory(name)}`,
           )}
           disabled={isParentExcluded}
           value={!isExcluded}
