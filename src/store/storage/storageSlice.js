@@ -38,6 +38,7 @@ export const storageSlice = createSlice({
     hydrationFailed(state, { payload: code }) {
       state.isRecovering = false;
       state.readErrorCode = code;
+      state.persisted.recoveredTime = null;
     },
     writeErrorChanged(state, { payload: hasWriteError }) {
       state.hasWriteError = hasWriteError;
