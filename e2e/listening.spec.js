@@ -86,7 +86,7 @@ test('acceptance check 6: nothing plays after the last track until the user choo
 
     await pressButton(page, 'Back');
     await pressButton(page, 'Settings');
-    await expect(page.getByText(/Android.*30 minutes.*iPhone/)).toBeVisible();
+    await expect(page.getByText(/only while Verso is on screen/)).toBeVisible();
     await page
       .getByRole('switch', { name: 'Resume on audio connection' })
       .click();
@@ -145,7 +145,8 @@ test('acceptance check 12: pause, a restart and another album all keep the posit
   await expect(seekBar).toHaveAttribute('aria-valuetext', '1:30 of 3:00');
   await page.reload();
   await pressButton(page, 'Open current track');
-  await expectPlayback(page, 'Hallway', 'paused');
+  await expect(player.getByRole('heading').last()).toHaveText('Hallway');
+  await expect(getButton(player, 'Play')).toBeVisible();
   await expect(seekBar).toHaveAttribute('aria-valuetext', '1:30 of 3:00');
 
   await pressButton(player, 'Minimise player');
