@@ -4,7 +4,8 @@ import {
   undoOverride,
   undoRating,
 } from '../../src/store/ratings/thunks';
-import { createReviewApp } from '../reviewing/support/reviewApp';
+import { selectTimeline } from '../../src/store/timeline/selectors';
+import { createReviewApp, getDayTime } from '../reviewing/support/reviewApp';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
 
 let app;
@@ -48,18 +49,19 @@ it('leaves no trace of an undone rating', () => {
   );
 });
 
-it('removes an undone rating from the album’s later score events', async () => {
-  const eventCount = getTableRows(app.store, 'timelineEvents').length;
+it('keeps a later rating of the album, and shows only that on its timeline', async () => {
   const change = await rateTitle('Wick', 3);
   await app.rateTracks({ Duet: 7 });
 
   await app.store.dispatch(undoRating(change));
 
-  expect(
-    getTableRows(app.store, 'timelineEvents').slice(eventCount),
-  ).toMatchObject([
-    { entity: 'track', oldValue: 6, newValue: 7 },
-    { entity: 'album', oldValue: 7, newValue: 7.5 },
+  const { entries } = selectTimeline(app.store.getState(), 'album', {
+    currentTime: getDayTime(401),
+    entryCount: 10,
+  });
+  expect(entries).toMatchObject([
+    { oldValue: 7, newValue: 7.5 },
+    { newValue: 7 },
   ]);
 });
 

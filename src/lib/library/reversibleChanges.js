@@ -15,41 +15,6 @@ function readFields(tables, { tableName, id }) {
   );
 }
 
-const getEvents = (tables, startId, endId) =>
-  Array.from({ length: endId - startId }, (_item, index) =>
-    getRow(tables.timelineEvents, startId + index),
-  ).filter(Boolean);
-
-const deleteEvents = (transaction, events) =>
-  events.forEach(({ id }) => transaction.deleteRow('timelineEvents', id));
-
-/** The album's score events after `revertedEvent` count the reverted rating, so one replaces them. */
-function mergeLaterScoreEvents(transaction, revertedEvent) {
-  const { tables } = transaction;
-  const { id, entityId, kind, oldValue } = revertedEvent;
-  const laterEvents = getEvents(
-    tables,
-    id,
-    getNextId(tables.timelineEvents),
-  ).filter(
-    event =>
-      event.entity === 'album' &&
-      event.entityId === entityId &&
-      (event.kind === 'rated' || event.kind === 'rerated'),
-  );
-  const newValue = getRow(tables.albums, entityId).computedScore;
-  deleteEvents(transaction, laterEvents);
-  if (laterEvents.length > 0 && newValue !== oldValue) {
-    const lastEvent = laterEvents.at(-1);
-    transaction.restoreRow('timelineEvents', lastEvent);
-    transaction.updateRow('timelineEvents', lastEvent.id, {
-      kind,
-      oldValue,
-      newValue,
-    });
-  }
-}
-
 /**
  * Runs `applyChange`, which sets the rating or the override of `target`
  * (`{ tableName, id }`), and returns the argument of `revertChange`.
@@ -77,13 +42,11 @@ export function revertChange(transaction, change) {
     return;
   }
   const { tableName, id, oldFields, startEventId, endEventId } = change;
-  const events = getEvents(tables, startEventId, endEventId);
-  deleteEvents(transaction, events);
+  for (let eventId = startEventId; eventId < endEventId; eventId++) {
+    transaction.deleteRow('timelineEvents', eventId);
+  }
   const row = transaction.updateRow(tableName, id, oldFields);
   if (tableName === 'tracks') {
     updateAlbumSummary(transaction, getTrackAlbum(tables, row).id, null);
-    events
-      .filter(event => event.entity === 'album')
-      .forEach(event => mergeLaterScoreEvents(transaction, event));
   }
 }

@@ -11,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { InertView } from '../../components/ui/InertView';
 import { Label } from '../../components/ui/Text';
 import { useGuardedPress } from '../../components/ui/Touchable';
-import { selectTrack } from '../../store/library/entitySelectors';
+import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider } from '../../theme/ThemeContext';
@@ -74,12 +74,9 @@ export function ArtworkCard({
   onNoteClose,
 }) {
   const isNoteMounted = useExitDelay(isNoteOpen);
-  const artworkUri = useSelector(
-    state => selectTrack(state, trackId)?.artworkUri,
-  );
-  const albumTitle = useSelector(
-    state => selectTrack(state, trackId)?.albumTitle ?? '',
-  );
+  const { artworkUri, albumTitle } = useTrackMetadata(trackId) ?? {
+    albumTitle: '',
+  };
   const handlePress = useGuardedPress(onNoteOpen);
   const angle = useDerivedValue(() =>
     withTiming(isNoteOpen ? 180 : 0, { duration: FLIP_DURATION_MS }),

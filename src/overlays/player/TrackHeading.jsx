@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
 import { Heading, Text } from '../../components/ui/Text';
-import { selectTrack } from '../../store/library/entitySelectors';
+import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { sizes } from '../../theme/tokens';
 
 // The average glyph width of `title`.
@@ -13,10 +12,7 @@ const BUTTON_MARGIN = -13;
 
 /** A long title gets smaller type in the same height, so the controls stay still. */
 export function TrackHeading({ trackId, width, dimStyle, onOptionsPress }) {
-  const title = useSelector(state => selectTrack(state, trackId)?.title ?? '');
-  const artistName = useSelector(
-    state => selectTrack(state, trackId)?.artistName,
-  );
+  const { title, artistName } = useTrackMetadata(trackId) ?? { title: '' };
   const titleWidth = width - sizes.touchTarget - BUTTON_MARGIN;
   const isLongTitle = title.length * CHARACTER_WIDTH > titleWidth;
   return (
