@@ -1,17 +1,23 @@
 import { getAlbumScore } from './overrides';
 
-/** An album whose tracks all moved elsewhere keeps its row and is not listed. */
 export const hasTracks = album => album.trackIds.length > 0;
+
+/** "Not on this device". Such an album may have no tracks, and also `isAlbumMissing`. */
+export const isManualAlbum = album =>
+  album.manualAlbum && album.joinedAlbumId === null;
+
+/** An album whose tracks all moved elsewhere keeps its row and is not listed. */
+export const isAlbumListed = album => hasTracks(album) || isManualAlbum(album);
 
 /** Hidden by the user, on its own or with its directory. */
 export const isAlbumHidden = album => album.hidden || album.inExcludedDirectory;
 
 /** Whether Library and Search show the album. */
 export const isAlbumVisible = album =>
-  hasTracks(album) && !isAlbumHidden(album);
+  isAlbumListed(album) && !isAlbumHidden(album);
 
 export const isAlbumRanked = album =>
-  hasTracks(album) && getAlbumScore(album) !== null;
+  isAlbumListed(album) && getAlbumScore(album) !== null;
 
 export const isAlbumUnrated = album =>
   album.ratedTrackCount < album.includedTrackCount;

@@ -10,10 +10,12 @@ const MUSIC_TABLE_NAMES = ['albums', 'tracks'];
 const getIds = rows => new Set(rows.map(row => row.id));
 
 /** The albums that lose every track, and those that are joined to them. */
-function findEmptiedAlbums(tables, tracks) {
+function findEmptiedAlbums(tables, tracks, otherAlbums) {
   const trackIds = getIds(tracks);
   const albums = Array.from(
-    new Set(tracks.map(track => getTrackAlbum(tables, track))),
+    new Set(
+      tracks.map(track => getTrackAlbum(tables, track)).concat(otherAlbums),
+    ),
   ).filter(album => album.trackIds.every(id => trackIds.has(id)));
   return albums.concat(
     getRows(
@@ -24,10 +26,16 @@ function findEmptiedAlbums(tables, tracks) {
   );
 }
 
-/** Returns, for each table name, the rows that are deleted with the tracks `trackIds`. */
-export function planRemoval(tables, trackIds) {
+/**
+ * Returns, for each table name, the rows that are deleted with the tracks `trackIds`.
+ * Each of `albums` goes too, even if it has no tracks.
+ */
+export function planRemoval(tables, trackIds, albums = []) {
   const tracks = trackIds.map(id => getRow(tables.tracks, id)).filter(Boolean);
-  const rowsByTable = { tracks, albums: findEmptiedAlbums(tables, tracks) };
+  const rowsByTable = {
+    tracks,
+    albums: findEmptiedAlbums(tables, tracks, albums),
+  };
   const idsByTable = {
     tracks: getIds(tracks),
     albums: getIds(rowsByTable.albums),
@@ -60,10 +68,13 @@ function deleteAlbums(transaction, albums) {
     ({ id }) => transaction.updateRow('tracks', id, { formerAlbumId: null }),
   );
   // A track that the user moved elsewhere still needs the album of its tags.
-  const hasMovedTracks =
-    getRows(tables.tracks, track => albumIds.has(track.albumId)).length > 0;
+  const retainedIds = new Set(
+    getRows(tables.tracks, track => albumIds.has(track.albumId)).map(
+      track => track.albumId,
+    ),
+  );
   albums.forEach(({ id }) =>
-    hasMovedTracks
+    retainedIds.has(id)
       ? transaction.updateRow('albums', id, {
           manualScore: null,
           manualScoreCopied: false,
@@ -73,18 +84,22 @@ function deleteAlbums(transaction, albums) {
   );
 }
 
-export function applyRemoval(transaction, trackIds) {
-  const { baseTables } = transaction;
-  const { albums, ...rowsByTable } = planRemoval(baseTables, trackIds);
-  if (!rowsByTable.tracks.every(track => track.missing)) {
-    throw new UserError(
-      'This music is back on your device, so nothing was removed.',
-    );
-  }
+/** Takes the result of `planRemoval`. */
+export function removeRows(transaction, { albums, ...rowsByTable }) {
   Object.entries(rowsByTable).forEach(([tableName, rows]) =>
     rows.forEach(({ id }) => transaction.deleteRow(tableName, id)),
   );
   if (albums.length > 0) {
     deleteAlbums(transaction, albums);
   }
+}
+
+export function applyRemoval(transaction, trackIds) {
+  const rowsByTable = planRemoval(transaction.baseTables, trackIds);
+  if (!rowsByTable.tracks.every(track => track.missing)) {
+    throw new UserError(
+      'This music is back on your device, so nothing was removed.',
+    );
+  }
+  removeRows(transaction, rowsByTable);
 }

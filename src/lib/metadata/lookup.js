@@ -1,5 +1,5 @@
 // Finds artists and albums by the names that the user sees, ignoring case and accents.
-import { hasTracks } from '../library/albumStatus';
+import { hasTracks, isAlbumListed } from '../library/albumStatus';
 import {
   getAlbumArtist,
   getAlbumTitle,
@@ -28,8 +28,11 @@ function findRowsByName(table, getName, name) {
   );
 }
 
+/** An album without files is no target of a join or a move: a link gives it files. */
 export const findAlbumsByTitle = (tables, title) =>
-  findRowsByName(tables.albums, getAlbumTitle, title).filter(hasTracks);
+  findRowsByName(tables.albums, getAlbumTitle, title).filter(
+    album => hasTracks(album) && !album.manualAlbum,
+  );
 
 export const findAlbums = (tables, artistName, title) =>
   findAlbumsByTitle(tables, title).filter(album =>
@@ -45,7 +48,7 @@ function isArtistCredited(tables, artist) {
       track => getTrackArtist(tables, track) === artist,
     );
   return (
-    getRows(tables.albums, hasTracks).some(
+    getRows(tables.albums, isAlbumListed).some(
       album => isCredited(album) || hasPerformer(album),
     ) || getRows(tables.tracks, isCredited).length > 0
   );

@@ -35,7 +35,7 @@ export function createStoredLibrary(tables) {
   let notedTrackIds;
 
   return {
-    tracks: getRows(tables.tracks),
+    tracks: getRows(tables.tracks, track => !track.manualTrack),
     getArtistKey,
     getAlbumTags,
     getTrackArtistId,

@@ -60,11 +60,13 @@ export const selectAlbum = createViewSelector(
       score: getAlbumScore(album),
       computedScore: album.computedScore,
       isOverridden: album.manualScore !== null,
+      isImported: album.manualScoreImported,
       trackIds: album.trackIds,
       includedTrackCount: album.includedTrackCount,
       ratedTrackCount: album.ratedTrackCount,
       missingTrackCount: album.missingTrackCount,
       missing: isAlbumMissing(album),
+      isManual: album.manualAlbum,
     };
   },
 );
@@ -89,6 +91,7 @@ export const selectTrack = createViewSelector(
       kind: track.kind,
       excluded: track.excluded,
       missing: track.missing,
+      isManual: track.manualTrack,
       rating: track.rating,
       playCount: track.playCount,
     };

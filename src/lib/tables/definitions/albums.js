@@ -10,6 +10,7 @@ export const ALBUM_SOURCE_FIELDS = [
   'namedAfterDirectory',
   'inExcludedDirectory',
   'scanVersion',
+  'manualAlbum',
 ];
 
 export const albums = {
@@ -32,6 +33,8 @@ export const albums = {
     inExcludedDirectory: false,
     // The SCAN_VERSION of the last scan that found files of this album.
     scanVersion: 1,
+    // The user added or imported the album, and it never had files.
+    manualAlbum: false,
     hidden: false,
     overrideArtistId: null,
     overrideTitle: null,

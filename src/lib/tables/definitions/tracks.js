@@ -13,6 +13,7 @@ export const TRACK_SOURCE_FIELDS = [
   'durationMs',
   'path',
   'missing',
+  'manualTrack',
   'lastSeenKey',
   'formerAlbumId',
 ];
@@ -34,6 +35,8 @@ export const tracks = {
     durationMs: 0,
     path: null,
     missing: false,
+    // A missing track that the user added or imported, and that never had a file.
+    manualTrack: false,
     // While missing: the match key of the artist and album that the file last had.
     lastSeenKey: null,
     // The album row that re-tagging left without files. Only such tracks get it back.

@@ -1,0 +1,53 @@
+import { memoizeByIdentity } from '../../utils/collections';
+import { isAlbumListed } from '../library/albumStatus';
+import { getAlbumArtist, getArtistName } from '../library/overrides';
+import { getRows } from '../tables/table';
+import {
+  cleanText,
+  createArtistMatchKey,
+  isVariousArtists,
+  removeFeaturedArtists,
+  UNKNOWN_ARTIST,
+  VARIOUS_ARTISTS,
+} from '../tags/names';
+import { foldText } from '../text';
+
+function normalizeArtistName(text) {
+  const name = cleanText(text) || UNKNOWN_ARTIST;
+  return isVariousArtists(name) ? VARIOUS_ARTISTS : name;
+}
+
+export const createArtistKey = name =>
+  createArtistMatchKey(normalizeArtistName(name));
+
+// Later entries win: a shown name over a tagged one, and an artist with albums over one without.
+const getArtistIdsByName = memoizeByIdentity(({ tables }) => {
+  const artists = getRows(tables.artists);
+  const albumArtists = new Set(
+    getRows(tables.albums, isAlbumListed).map(album =>
+      getAlbumArtist(tables, album),
+    ),
+  );
+  return new Map([
+    ...artists.map(({ id, name }) => [foldText(name), id]),
+    ...Array.from(albumArtists, artist => [
+      foldText(getArtistName(artist)),
+      artist.id,
+    ]),
+  ]);
+});
+
+/** Returns the id of the artist named `text`. The names are indexed once per transaction. */
+export function upsertArtist(transaction, text) {
+  const name = normalizeArtistName(text);
+  const idsByName = getArtistIdsByName(transaction);
+  const key = foldText(name);
+  if (!idsByName.has(key)) {
+    idsByName.set(key, transaction.insertRow('artists', { name }).id);
+  }
+  return idsByName.get(key);
+}
+
+/** As in a scan, a featured artist is no part of an album's artist. */
+export const upsertAlbumArtist = (transaction, text) =>
+  upsertArtist(transaction, removeFeaturedArtists(cleanText(text)));
