@@ -1,8 +1,8 @@
 // The fixture is a backup of REGROUPED_RECORDS under the grouping rules of version 1.
-import { deserializeBackup } from '../../src/lib/backup/backupFile';
+import { createFakeFile } from '../../dev/createFakeFile';
+import { readBackup } from '../../src/lib/backup/backupFile';
 import { getTrackAlbum } from '../../src/lib/library/overrides';
 import { createSortKey } from '../../src/lib/text';
-import { runToCompletion } from '../../src/utils/tasks';
 import { createEditHarness } from '../metadata/support/editHarness';
 import { findDanglingReferences } from '../support/integrity';
 import { findArtist } from '../support/library';
@@ -18,9 +18,8 @@ describe.each([
   let harness;
   beforeAll(async () => {
     harness = await createEditHarness([]);
-    await harness.restoreTables(
-      runToCompletion(deserializeBackup(JSON.stringify(backup))).tables,
-    );
+    const file = createFakeFile({ bytes: Buffer.from(JSON.stringify(backup)) });
+    await harness.restoreTables((await readBackup(file)).tables);
     for (const records of scans) {
       await harness.scanRecords(records);
     }
