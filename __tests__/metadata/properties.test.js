@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FieldError } from '../../src/lib/metadata/fields';
+import { removeMissingTracks } from '../../src/store/library/visibilityThunks';
 import { linkFiles } from '../../src/store/link/thunks';
 import { selectAlbumMetadata } from '../../src/store/metadata/selectors';
 import {
@@ -14,6 +15,7 @@ import {
 import { selectTrackNotes } from '../../src/store/notes/selectors';
 import { saveNote } from '../../src/store/notes/thunks';
 import { overrideAlbumScore } from '../../src/store/ratings/thunks';
+import { findDanglingReferences } from '../support/integrity';
 import { createEditHarness } from './support/editHarness';
 
 const PARAMETERS = { seed: 5, numRuns: 60 };
@@ -180,8 +182,16 @@ const createStepsArbitrary = stepNames =>
         {
           title: titleArbitrary,
           album: titleArbitrary,
-          artist: fc.constantFrom('Mara Venn', 'Grey Kiln', 'oslo kid', 'New'),
+          artist: fc.constantFrom(
+            'Mara Venn',
+            'Grey Kiln',
+            'oslo kid',
+            'New',
+            'Various Artists',
+          ),
           year: fc.constantFrom('2019', '1999'),
+          genre: fc.constantFrom('Folk', ''),
+          disc: fc.constantFrom('1', '2'),
           number: fc.constantFrom('1', '7'),
           kind: fc.constant('hidden'),
         },
@@ -239,6 +249,35 @@ it('keeps every rating and note reachable and on its song, through edits, joins,
           missingCount: 0,
         });
         expectUserDataIntact(model);
+      },
+    ),
+    PARAMETERS,
+  ));
+
+it('removes only the chosen missing tracks, and leaves no reference to them', () =>
+  fc.assert(
+    fc.asyncProperty(
+      createStepsArbitrary([...REVERSIBLE_STEP_NAMES, 'ripAlbum', 'linkAlbum']),
+      fc.nat(20),
+      async (steps, albumIndex) => {
+        const model = await createModel();
+        for (const step of steps) {
+          await runStep(model, step);
+        }
+        await model.scanRecords([]);
+        const albums = model.listAlbums();
+        const [{ trackIds }] = albums.splice(albumIndex % albums.length, 1);
+        const describeAlbums = views =>
+          views.map(album => [
+            album,
+            model.listTracks(album.id),
+            model.listAlbumNotes(album.id),
+          ]);
+        const expectedAlbums = describeAlbums(albums);
+
+        await model.dispatch(removeMissingTracks(trackIds));
+        expect(describeAlbums(model.listAlbums())).toEqual(expectedAlbums);
+        expect(findDanglingReferences(model.getTables())).toEqual([]);
       },
     ),
     PARAMETERS,

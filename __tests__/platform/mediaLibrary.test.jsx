@@ -89,6 +89,10 @@ describe('Android', () => {
       { trackNumber: undefined, year: undefined },
     ],
     [{ durationMs: undefined }, { duration: undefined }],
+    [
+      { genre: 'Folk', addedTime: '1700000000' },
+      { genre: 'Folk', dateAdded: 1700000000000 },
+    ],
     [{ compilation: '1' }, { compilation: true }],
     [{ compilation: '0' }, { compilation: false }],
   ])('converts %j', async (fields, expectedFields) => {

@@ -142,7 +142,7 @@ it.each([
   [
     'is over the limit',
     library => library.setRecords(Array(MAX_TRACK_COUNT + 1).fill(RECORDS[0])),
-    /150,000/,
+    /150,000\. Missing tracks count too/,
   ],
 ])(
   'changes nothing when a scan %s',
