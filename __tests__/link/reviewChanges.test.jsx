@@ -46,3 +46,13 @@ it('keeps two albums apart', async () => {
   await screen.findByText('Nothing to review');
   expect(app.listAlbums()).toHaveLength(2);
 });
+
+it.each([
+  [/^Long Winter(?! \()/, /^Similar music is on this device/],
+  [/^Long Winter \(Deluxe/, /^This may be music you rated before/],
+])('is mentioned on the album %p', async (albumName, message) => {
+  await renderApp(app);
+  await pressButton(albumName);
+  await pressButton(message);
+  expect(await screen.findByText('Keep apart')).toBeVisible();
+});

@@ -33,9 +33,20 @@ async function playToAlbumEnd(page) {
 }
 
 async function linkMissingAlbum(page) {
-  await page.evaluate(() => {
+  await page.evaluate(async () => {
     const { mediaLibrary } = window.verso.services;
-    mediaLibrary.dropRecords(3);
+    const records = await mediaLibrary.scan({ onProgress() {} });
+    mediaLibrary.setRecords(
+      records.map(record =>
+        record.album === 'Tin Orchard' && record.trackNumber <= 3
+          ? {
+              ...record,
+              title: `${record.title} (Live)`,
+              duration: record.duration + 1,
+            }
+          : record,
+      ),
+    );
     mediaLibrary.emitChange();
   });
   await page.getByRole('searchbox').fill('tin orchard');
@@ -89,6 +100,11 @@ const ACTIONS_BY_SCREEN = {
     page => page.getByRole('searchbox').fill('night'),
   ],
   linkFiles: [linkMissingAlbum],
+  reviewChanges: [
+    createPressStep('Back'),
+    createRowStep('Similar music'),
+    page => getButton(page, 'Same song').first().waitFor(),
+  ],
   settings: [
     createPressStep('Back'),
     createTabStep('Library'),

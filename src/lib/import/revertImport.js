@@ -17,7 +17,7 @@ import { getEventTargetKey, getTargetKey, getTargetValue } from './targets';
  * overrides, notes and plays that were made or edited after it are kept.
  */
 export function* revertImport(transaction, undoData, timestamp) {
-  revertLinkedValues(transaction, undoData, timestamp);
+  yield* revertLinkedValues(transaction, undoData, timestamp);
   const { oldTables, newTables } = undoData;
   const { tables } = transaction;
   const forEachChange = (tableName, visitChange) =>

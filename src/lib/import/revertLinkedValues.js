@@ -100,8 +100,8 @@ function revertValue(transaction, row, events, { oldTables, newTables }) {
     });
 }
 
-/** Reverts the imported values of merged and split rows, and deletes their events. */
-export function revertLinkedValues(transaction, undoData, timestamp) {
+/** A task that reverts the imported values of merged and split rows, and deletes their events. */
+export function* revertLinkedValues(transaction, undoData, timestamp) {
   const { tables } = transaction;
   const { newTables } = undoData;
   const links = getRows(
@@ -152,5 +152,5 @@ export function revertLinkedValues(transaction, undoData, timestamp) {
       trackIds.add(row.id);
     }
   });
-  closeRatingHistories(transaction, trackIds, timestamp);
+  yield* closeRatingHistories(transaction, trackIds, timestamp);
 }

@@ -1,4 +1,3 @@
-import { runToCompletion } from '../../utils/tasks';
 import { getEarliestTime, getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import { copyJoinedScore, joinAlbum } from '../library/albumJoins';
@@ -7,7 +6,7 @@ import { deriveFields } from '../library/deriveFields';
 import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
 import { moveDependentRows } from '../tables/references';
 import { ALBUM_SOURCE_FIELDS, TRACK_SOURCE_FIELDS } from '../tables/schema';
-import { getRow, getRows } from '../tables/table';
+import { getRow, getRowsInBatches } from '../tables/table';
 import { recordLink } from './linkRecords';
 import { mergeEdits, pickFields } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
@@ -56,11 +55,11 @@ function readLinks(tables, pairs) {
 }
 
 /** Gives `album` the files of `newAlbum`, so that it keeps its id and history. */
-function replaceAlbumFiles(transaction, album, newAlbum) {
+function* replaceAlbumFiles(transaction, album, newAlbum) {
   const getFiles = ({ id }) =>
-    getRows(transaction.tables.tracks, track => track.albumId === id);
+    getRowsInBatches(transaction.tables.tracks, track => track.albumId === id);
   // Files that the user moved to other albums still carry the album's tags.
-  if (getFiles(album).some(track => !track.missing)) {
+  if ((yield* getFiles(album)).some(track => !track.missing)) {
     joinAlbum(transaction, album.id, newAlbum.id);
     return;
   }
@@ -70,14 +69,14 @@ function replaceAlbumFiles(transaction, album, newAlbum) {
     addedAt: getEarliestTime(album.addedAt, newAlbum.addedAt),
     lastPlayedAt: getLatestTime(album.lastPlayedAt, newAlbum.lastPlayedAt),
   });
-  getFiles(newAlbum).forEach(track =>
+  (yield* getFiles(newAlbum)).forEach(track =>
     transaction.updateRow('tracks', track.id, { albumId: album.id }),
   );
   joinAlbum(transaction, newAlbum.id, album.id, true);
 }
 
 /** One of the two `albums` is now joined to the other. Moves its notes and override there. */
-function mergeAlbums(transaction, albums, manualScore, at) {
+function* mergeAlbums(transaction, albums, manualScore, at) {
   const joinedAlbum = albums
     .map(({ id }) => transaction.requireRow('albums', id))
     .find(album => album.joinedAlbumId !== null);
@@ -93,7 +92,7 @@ function mergeAlbums(transaction, albums, manualScore, at) {
     manualScoreCopied: false,
     manualScoreImported: false,
   });
-  moveDependentRows(
+  yield* moveDependentRows(
     transaction,
     'albums',
     new Map([[joinedAlbum.id, joinedAlbum.joinedAlbumId]]),
@@ -101,18 +100,18 @@ function mergeAlbums(transaction, albums, manualScore, at) {
 }
 
 /**
- * Makes missing tracks of one album take over the files of tracks on another, or on
- * the same one. Each of `pairs` is `{ trackId, newTrackId, rating }`. `rating` and
- * `manualScore` name the value to keep, and are required only where two conflict.
+ * A task that makes missing tracks of one album take over the files of tracks on another,
+ * or on the same one. Each of `pairs` is `{ trackId, newTrackId, rating }`. `rating`
+ * and `manualScore` name the value to keep, and are required only where two conflict.
  * Returns `linkId`, for `revertLink`, and `replacedTrackIds`, the result of `mergeTracks`.
  */
-export function applyLinks(transaction, { pairs, manualScore }, { at }) {
+export function* applyLinks(transaction, { pairs, manualScore }, { at }) {
   const { baseTables } = transaction;
   const links = readLinks(baseTables, pairs);
   const album = getTrackAlbum(baseTables, links[0].track);
   const newAlbum = getTrackAlbum(baseTables, links[0].newTrack);
 
-  const replacedTrackIds = runToCompletion(mergeTracks(transaction, links, at));
+  const replacedTrackIds = yield* mergeTracks(transaction, links, at);
   links.forEach(({ track, newTrack }) =>
     transaction.updateRow('tracks', track.id, {
       ...pickFields(newTrack, TRACK_SOURCE_FIELDS),
@@ -123,14 +122,14 @@ export function applyLinks(transaction, { pairs, manualScore }, { at }) {
   if (mergesAlbums(album, newAlbum, links.length)) {
     // The edits of a single would not fit the box set that contains it.
     if (coversHalf(newAlbum, links.length)) {
-      replaceAlbumFiles(transaction, album, newAlbum);
+      yield* replaceAlbumFiles(transaction, album, newAlbum);
     } else {
       joinAlbum(transaction, album.id, newAlbum.id, true);
     }
-    mergeAlbums(transaction, [album, newAlbum], manualScore, at);
+    yield* mergeAlbums(transaction, [album, newAlbum], manualScore, at);
   }
   // The record must cover the score events of the link.
-  runToCompletion(deriveFields(transaction, at));
+  yield* deriveFields(transaction, at);
   const linkId = recordLink(transaction, {
     album,
     newAlbum,

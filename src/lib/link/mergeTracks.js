@@ -7,7 +7,7 @@ import { compareChronologically, isRatingEvent } from '../history/replay';
 import { getTrackTitle, NO_TRACK_OVERRIDES } from '../library/overrides';
 import { insertRatingEvent } from '../library/ratings';
 import { moveDependentRows } from '../tables/references';
-import { getRows } from '../tables/table';
+import { getRowsInBatches } from '../tables/table';
 import { mergeEdits, pickFields } from './mergeFields';
 
 export const hasRatingConflict = (track, newTrack) =>
@@ -41,9 +41,9 @@ function mergeRows(transaction, { track, newTrack, rating }) {
   transaction.deleteRow('tracks', newTrack.id);
 }
 
-/** Ends each merged history with the rating that its track has now. */
-export function closeRatingHistories(transaction, trackIds, at) {
-  const events = getRows(
+/** A task that ends each merged history with the rating that its track has now. */
+export function* closeRatingHistories(transaction, trackIds, at) {
+  const events = yield* getRowsInBatches(
     transaction.tables.timelineEvents,
     event => event.entity === 'track' && trackIds.has(event.entityId),
   );
@@ -69,10 +69,8 @@ export function* mergeTracks(transaction, merges, at) {
   );
   if (merges.length > 0) {
     yield* forEachInBatches(merges, merge => mergeRows(transaction, merge));
-    yield;
-    moveDependentRows(transaction, 'tracks', idsByNewId);
-    yield;
-    closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
+    yield* moveDependentRows(transaction, 'tracks', idsByNewId);
+    yield* closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
   }
   return idsByNewId;
 }

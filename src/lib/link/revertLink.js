@@ -1,7 +1,6 @@
 // Undoes a link. The missing music takes back what it had. Whatever the user has added
 // since was about the new files, and stays with them.
 import { mapValues } from '../../utils/collections';
-import { runToCompletion } from '../../utils/tasks';
 import { UserError } from '../errors';
 import { isOverrideEvent, isRatingEvent } from '../history/replay';
 import {
@@ -20,7 +19,7 @@ import {
   ROW_DEFAULTS,
   TRACK_SOURCE_FIELDS,
 } from '../tables/schema';
-import { getRow, getRows } from '../tables/table';
+import { getRow, getRowsInBatches } from '../tables/table';
 import { expandRow, hasMergedAlbums, listUndoableLinks } from './linkRecords';
 import { pickFields } from './mergeFields';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from './valueEvents';
@@ -94,22 +93,24 @@ function splitTrack(transaction, pair, laterEvents) {
 }
 
 /** Moves the tracks and albums that came to `album` with or after the link. */
-function moveLaterMembers(transaction, { album, newAlbum, changes }) {
-  Object.entries(changes.memberIds).forEach(([tableName, memberIds]) =>
-    getReferencesFrom(tableName)
-      .filter(({ targetName }) => targetName === 'albums')
-      .forEach(({ field }) =>
-        getRows(
-          transaction.tables[tableName],
-          row => row[field] === album.id && !memberIds.includes(row.id),
-        ).forEach(({ id }) =>
-          transaction.updateRow(tableName, id, { [field]: newAlbum.id }),
-        ),
-      ),
-  );
+function* moveLaterMembers(transaction, { album, newAlbum, changes }) {
+  const references = Object.keys(changes.memberIds)
+    .flatMap(getReferencesFrom)
+    .filter(({ targetName }) => targetName === 'albums');
+  for (const { tableName, field } of references) {
+    const rows = yield* getRowsInBatches(
+      transaction.tables[tableName],
+      row => row[field] === album.id,
+    );
+    rows
+      .filter(({ id }) => !changes.memberIds[tableName].includes(id))
+      .forEach(({ id }) =>
+        transaction.updateRow(tableName, id, { [field]: newAlbum.id }),
+      );
+  }
 }
 
-function splitAlbums(transaction, link, laterEvents, timestamp) {
+function* splitAlbums(transaction, link, laterEvents, timestamp) {
   const { album, newAlbum, changes } = link;
   const mergedId = changes.joinedAlbumId === album.id ? newAlbum.id : album.id;
   const laterJoin = transaction.requireRow('albums', mergedId);
@@ -123,9 +124,9 @@ function splitAlbums(transaction, link, laterEvents, timestamp) {
   ).forEach(row => transaction.updateRow('albums', row.id, row));
 
   if (mergedId === album.id) {
-    moveLaterMembers(transaction, link);
+    yield* moveLaterMembers(transaction, link);
     const newIds = new Map([[album.id, newAlbum.id]]);
-    moveDependentRows(transaction, 'albums', newIds, changes.nextIds);
+    yield* moveDependentRows(transaction, 'albums', newIds, changes.nextIds);
   }
   if (laterJoin.joinedAlbumId !== null) {
     const join = laterJoin.joinedByScan ? joinRetaggedAlbum : joinAlbum;
@@ -144,8 +145,8 @@ function restoreDependentRows(transaction, { movedRows, deletedRows }) {
     );
 }
 
-/** Returns `{ replacedTrackIds }`, a Map from each missing track's id to its file's. */
-export function revertLink(transaction, linkId, { at: timestamp }) {
+/** A task that returns `{ replacedTrackIds }`, a Map from each missing track's id to its file's. */
+export function* revertLink(transaction, linkId, { at: timestamp }) {
   const link = listUndoableLinks(transaction.tables).find(
     ({ id }) => id === linkId,
   );
@@ -153,7 +154,7 @@ export function revertLink(transaction, linkId, { at: timestamp }) {
     throw new UserError('This link can no longer be undone.');
   }
   const { album, newAlbum, pairs, changes } = link;
-  const events = getRows(
+  const events = yield* getRowsInBatches(
     transaction.tables.timelineEvents,
     ({ id }) => id >= changes.firstEventId,
   );
@@ -169,16 +170,21 @@ export function revertLink(transaction, linkId, { at: timestamp }) {
   );
   restoreDependentRows(transaction, changes);
   pairs.forEach(pair => splitTrack(transaction, pair, laterEvents));
-  moveDependentRows(transaction, 'tracks', replacedTrackIds, changes.nextIds);
+  yield* moveDependentRows(
+    transaction,
+    'tracks',
+    replacedTrackIds,
+    changes.nextIds,
+  );
   if (hasMergedAlbums(link)) {
-    splitAlbums(transaction, link, laterEvents, timestamp);
+    yield* splitAlbums(transaction, link, laterEvents, timestamp);
   }
 
   // Without later events, both timelines already end at the restored scores.
   const isOnAlbums = ({ entity, entityId }) =>
     entity === 'album' && [album.id, newAlbum.id].includes(entityId);
   if (!laterEvents.some(isOnAlbums)) {
-    runToCompletion(deriveFields(transaction, null));
+    yield* deriveFields(transaction, null);
   }
   return { replacedTrackIds };
 }

@@ -63,6 +63,15 @@ export function joinEmptiedAlbum(transaction, album) {
   );
 }
 
+/** Whether the album that `album` is joined to would keep any track without it. */
+const hasOtherTracks = (tables, album) =>
+  getRows(tables.tracks).some(track => {
+    const albumIds = getTrackJoinChain(tables, track).map(({ id }) => id);
+    return (
+      albumIds.includes(album.joinedAlbumId) && !albumIds.includes(album.id)
+    );
+  });
+
 /**
  * A task for the end of a scan, over the albums that the user moved tracks from. One
  * that has no other track left is joined, and an emptied one with new files is separated.
@@ -83,7 +92,8 @@ export function* updateEmptiedAlbums(transaction, at) {
     const originalAlbum = getOriginalAlbum(baseTables, track);
     if (
       isJoinedByUser(originalAlbum) &&
-      occupiedAlbumIds.has(originalAlbum.id)
+      occupiedAlbumIds.has(originalAlbum.id) &&
+      hasOtherTracks(tables, originalAlbum)
     ) {
       clearAlbumJoin(transaction, originalAlbum.id, at);
     }

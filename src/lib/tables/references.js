@@ -1,6 +1,7 @@
 // Operations that follow the `references` of the table definitions.
+import { forEachInBatches } from '../../utils/tasks';
 import { TABLE_DEFINITIONS } from './schema';
-import { forEachRow, getRow, getRows } from './table';
+import { forEachRow, getRow, getRows, getRowsInBatches } from './table';
 
 const REFERENCES = Object.entries(TABLE_DEFINITIONS).flatMap(
   ([tableName, { references = [] }]) =>
@@ -27,10 +28,13 @@ export function isDangling(tables, reference, row) {
   );
 }
 
-export const getReferringRows = (tables, reference, targetIds, firstId = 0) =>
+const createReferenceTest = (reference, targetIds) => row =>
+  targetIds.has(getTargetId(reference, row));
+
+export const getReferringRows = (tables, reference, targetIds) =>
   getRows(
     tables[reference.tableName],
-    row => row.id >= firstId && targetIds.has(getTargetId(reference, row)),
+    createReferenceTest(reference, targetIds),
   );
 
 /** Returns the Set of the ids of `targetName` that any row refers to. */
@@ -45,49 +49,45 @@ export function collectReferencedIds(tables, targetName) {
   return ids;
 }
 
-function deleteDuplicateRows(
-  { tables, deleteRow },
-  reference,
-  newIdsByOldId,
-  firstId,
-) {
+function* moveRows(transaction, reference, newIdsByOldId, firstId = 0) {
+  const { tables, updateRow, deleteRow } = transaction;
   const { tableName, field, uniqueWithin } = reference;
   const getKey = (row, targetId) => `${row[uniqueWithin]} ${targetId}`;
   const existingKeys = new Set(
-    getReferringRows(tables, reference, new Set(newIdsByOldId.values())).map(
-      row => getKey(row, row[field]),
-    ),
+    uniqueWithin &&
+      getReferringRows(tables, reference, new Set(newIdsByOldId.values())).map(
+        row => getKey(row, row[field]),
+      ),
   );
-  getReferringRows(tables, reference, newIdsByOldId, firstId)
-    .filter(row => existingKeys.has(getKey(row, newIdsByOldId.get(row[field]))))
-    .forEach(row => deleteRow(tableName, row.id));
+  const rows = yield* getRowsInBatches(
+    tables[tableName],
+    createReferenceTest(reference, newIdsByOldId),
+  );
+  yield* forEachInBatches(
+    rows.filter(row => row.id >= firstId),
+    row => {
+      const targetId = newIdsByOldId.get(row[field]);
+      if (existingKeys.has(getKey(row, targetId))) {
+        deleteRow(tableName, row.id);
+      } else {
+        updateRow(tableName, row.id, { [field]: targetId });
+      }
+    },
+  );
 }
 
 /**
- * Moves the rows that depend on each key of `newIdsByOldId` to its value, both ids of
- * `targetName`. Rows with an id below `firstIds[tableName]` stay.
+ * A task that moves the rows that depend on each key of `newIdsByOldId` to its value,
+ * both ids of `targetName`. Rows with an id below `firstIds[tableName]` stay.
  */
-export function moveDependentRows(
+export function* moveDependentRows(
   transaction,
   targetName,
   newIdsByOldId,
   firstIds = {},
 ) {
-  getDependentReferences(targetName).forEach(reference => {
-    const { tableName, field, uniqueWithin } = reference;
-    const firstId = firstIds[tableName];
-    if (uniqueWithin !== undefined) {
-      deleteDuplicateRows(transaction, reference, newIdsByOldId, firstId);
-    }
-    getReferringRows(
-      transaction.tables,
-      reference,
-      newIdsByOldId,
-      firstId,
-    ).forEach(row =>
-      transaction.updateRow(tableName, row.id, {
-        [field]: newIdsByOldId.get(row[field]),
-      }),
-    );
-  });
+  for (const reference of getDependentReferences(targetName)) {
+    const firstId = firstIds[reference.tableName];
+    yield* moveRows(transaction, reference, newIdsByOldId, firstId);
+  }
 }

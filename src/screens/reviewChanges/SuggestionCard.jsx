@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
@@ -22,7 +23,7 @@ import {
   formatSongFacts,
 } from './suggestionText';
 
-function MusicSummary({ label, isAlbum, album, track }) {
+function MusicSummary({ label, isAlbum, album, track, hasNamesake }) {
   const albumTitle = getAlbumTitle(album);
   return (
     <View style={styles.summary}>
@@ -39,7 +40,7 @@ function MusicSummary({ label, isAlbum, album, track }) {
         </Text>
         <Caption numberOfLines={2}>
           {isAlbum
-            ? formatAlbumFacts(album, track)
+            ? formatAlbumFacts(album, track, hasNamesake)
             : formatSongFacts(albumTitle, track)}
         </Caption>
       </View>
@@ -52,6 +53,7 @@ export function SuggestionCard({ suggestion }) {
   const runAction = useRunProtectedAction();
   const linkFiles = useLinkFiles();
   const { showToast } = useOverlay();
+  const [isLinking, setIsLinking] = useState(false);
   const { colors } = useTheme();
   const details = useSelector(state =>
     selectSuggestionDetails(state, suggestion),
@@ -61,6 +63,7 @@ export function SuggestionCard({ suggestion }) {
   }
   const { isAlbum, pairs } = suggestion;
   const { album, newAlbum, track, newTrack } = details;
+  const hasNamesake = album.sortKey === newAlbum.sortKey;
   const buttonStyle = [styles.button, { backgroundColor: colors.background }];
 
   const openPairs = () =>
@@ -70,6 +73,12 @@ export function SuggestionCard({ suggestion }) {
         ? { albumId: album.id, newId: newAlbum.id, isSuggestion: true }
         : { trackId: track.id, newId: newTrack.id, isSuggestion: true },
     );
+
+  async function handleAcceptPress() {
+    setIsLinking(true);
+    await linkFiles({ pairs });
+    setIsLinking(false);
+  }
 
   async function handleRejectPress() {
     const { isSuccess, result } = await runAction(rejectSuggestion(suggestion));
@@ -88,12 +97,14 @@ export function SuggestionCard({ suggestion }) {
         isAlbum={isAlbum}
         album={album}
         track={track}
+        hasNamesake={hasNamesake}
       />
       <MusicSummary
         label="New"
         isAlbum={isAlbum}
         album={newAlbum}
         track={newTrack}
+        hasNamesake={hasNamesake}
       />
       <TouchableRow
         accessibilityHint="Check the pairs"
@@ -109,11 +120,13 @@ export function SuggestionCard({ suggestion }) {
       <View style={styles.buttons}>
         <Button
           label={isAlbum ? 'Same album' : 'Same song'}
-          onPress={details.hasConflict ? openPairs : () => linkFiles({ pairs })}
+          isBusy={isLinking}
+          onPress={details.hasConflict ? openPairs : handleAcceptPress}
           style={buttonStyle}
         />
         <Button
           label="Keep apart"
+          disabled={isLinking}
           onPress={handleRejectPress}
           style={buttonStyle}
         />

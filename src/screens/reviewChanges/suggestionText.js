@@ -7,10 +7,12 @@ import {
   joinDetails,
 } from '../../utils/format';
 
-export const formatAlbumFacts = (album, track) =>
+/** Copies of one album differ only in their directory. */
+export const formatAlbumFacts = (album, { path }, hasNamesake) =>
   joinDetails(
     formatCount(album.trackIds.length, 'track'),
-    getFormat(track.path),
+    getFormat(path),
+    hasNamesake && path?.split('/').slice(-4, -1).join('/'),
   );
 
 export const formatSongFacts = (albumTitle, track) =>

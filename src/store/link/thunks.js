@@ -7,17 +7,28 @@ import { revertLink } from '../../lib/link/revertLink';
 import { findSuggestions } from '../../lib/link/suggestions';
 import { runInSlices } from '../../utils/tasks';
 import { waitForHydration } from '../storage/thunks';
-import { createWriteThunk } from '../tables/createWriteThunk';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
 import { WriteCause } from '../tables/tablesSlice';
 
-export const linkFiles = createWriteThunk(WriteCause.LINK_FILES, applyLinks, {
-  isProtected: true,
-});
+export const linkFiles = createSlicedWriteThunk(
+  WriteCause.LINK_FILES,
+  applyLinks,
+  {
+    isProtected: true,
+  },
+);
 
 /** Takes the `linkId` that `linkFiles` resolved with. */
-export const undoLink = createWriteThunk(WriteCause.LINK_FILES, revertLink, {
-  isProtected: true,
-});
+export const undoLink = createSlicedWriteThunk(
+  WriteCause.LINK_FILES,
+  revertLink,
+  {
+    isProtected: true,
+  },
+);
 
 /** Resolves to the argument of `undoRejection`. */
 export const rejectSuggestion = createWriteThunk(
