@@ -13,7 +13,6 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListHeading } from '../components/ui/ListHeading';
 import { Label } from '../components/ui/Text';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { isAlbumRanked } from '../lib/library/albumStatus';
 import { getAlbumYear } from '../lib/library/overrides';
 import {
@@ -29,7 +28,7 @@ import { AppearanceRow } from './artist/AppearanceRow';
 import { useRenameArtist } from './metadata/useRenameArtist';
 
 function ArtistHeader({ artist, onCompare }) {
-  const catalog = useFocusedSelector(state => selectCatalog(state, artist.id));
+  const catalog = useSelector(state => selectCatalog(state, artist.id));
   const renameArtist = useRenameArtist(artist.id);
   const isLocked = useSelector(selectIsLocked);
   const averageScore = isLocked ? null : (catalog?.averageScore ?? null);
@@ -74,9 +73,7 @@ const getItemType = item => item.type;
 export function ArtistScreen({ navigation, route }) {
   const { artistId } = route.params;
   const artist = useSelector(state => selectArtist(state, artistId));
-  const albums = useFocusedSelector(state =>
-    selectArtistAlbums(state, artistId),
-  );
+  const albums = useSelector(state => selectArtistAlbums(state, artistId));
   const hasRanks = !useSelector(selectIsLocked) && albums.some(isAlbumRanked);
   const appearances = useSelector(
     state => selectArtistAppearances(state, artistId),

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { ArtistPickerSheet } from '../components/library/ArtistPickerSheet';
 import { CatalogChart } from '../components/library/CatalogChart';
 import { PinGate } from '../components/lock/PinGate';
@@ -8,7 +9,6 @@ import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { LOCKED } from '../store/lock/guards';
 import { selectComparison } from '../store/rankings/compareSelectors';
 import { ArtistSuggestions } from './compare/ArtistSuggestions';
@@ -101,7 +101,7 @@ function Comparison({ artists, onChange }) {
 
 export function CompareScreen({ navigation, route }) {
   const artistIds = route.params?.artistIds ?? NO_ARTIST_IDS;
-  const artists = useFocusedSelector(
+  const artists = useSelector(
     useCallback(state => selectComparison(state, artistIds), [artistIds]),
   );
   return (

@@ -91,12 +91,12 @@ a {
 /* A covered stack screen gets `display: none`, where FlashList measures 0 px and mounts every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
+  visibility: hidden;
 }
 
-/* Phones detach covered screens and inactive tabs. This also keeps their layout cached. */
-[aria-hidden='true'][style*='display: none'],
+/* Phones detach an inactive tab; a browser would keep it focusable. */
 [style*='z-index: -1'] > [aria-hidden='true'] {
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 #page-message {

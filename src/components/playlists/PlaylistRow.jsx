@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { describeSummary } from '../../lib/playlists/summary';
 import { LOCKED } from '../../store/lock/guards';
 import {
@@ -20,7 +19,7 @@ export const PlaylistRow = memo(function PlaylistRow({ playlistId }) {
   const navigation = useNavigation();
   const time = useEvaluationTime();
   const playlist = useSelector(state => selectPlaylist(state, playlistId));
-  const summary = useFocusedSelector(
+  const summary = useSelector(
     state => playlist && selectPlaylistSummary(state, playlist, time),
   );
   return (

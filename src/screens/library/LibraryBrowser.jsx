@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { ScanProgress } from '../../components/library/ScanProgress';
 import { SuggestionLine } from '../../components/library/SuggestionLine';
@@ -8,7 +9,6 @@ import { Chip, ChipBar, ChipGroup } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { usePreference } from '../../hooks/usePreference';
 import { LOCKED } from '../../store/lock/guards';
@@ -39,7 +39,7 @@ export function LibraryBrowser() {
   const tab = LIBRARY_TABS.find(({ value }) => value === tabValue);
   const [sort, setSort] = usePreference(tab.sortPreference);
   const [shuffleSeed, setShuffleSeed] = usePreference('shuffleSeed');
-  const items = useFocusedSelector(state => tab.selectItems(state, sort));
+  const items = useSelector(state => tab.selectItems(state, sort));
 
   return (
     <>

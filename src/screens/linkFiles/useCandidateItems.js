@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import {
@@ -33,7 +32,7 @@ function useCandidateIds(tables, albumId, trackId) {
  * items, or null while loading.
  */
 export function useCandidateItems({ albumId, trackId, searchText }) {
-  const tables = useFocusedSelector(selectTables);
+  const tables = useSelector(selectTables);
   const albums = useSelector(state => selectAlbumList(state, 'alphabetical'));
   const candidateIds = useCandidateIds(tables, albumId, trackId);
   const searchIndex = useSearchIndex();

@@ -3,7 +3,6 @@ import { useSelector, useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRunAction } from '../../hooks/useRunAction';
 import {
   selectPlaylistItems,
@@ -22,9 +21,7 @@ import { ReorderableList } from './ReorderableList';
 
 // It selects the summary itself, so that a rating does not render every row again.
 function SummaryHeader({ playlist, onPlay }) {
-  const summary = useFocusedSelector(state =>
-    selectPlaylistSummary(state, playlist),
-  );
+  const summary = useSelector(state => selectPlaylistSummary(state, playlist));
   return (
     <PlaylistHeader playlist={playlist} summary={summary} onPlay={onPlay} />
   );

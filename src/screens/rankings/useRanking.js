@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
@@ -24,7 +23,7 @@ function useReplay(entity, time) {
   const runAction = useRunAction();
   const [replay, setReplay] = useState(null);
   const [progress, setProgress] = useState(0);
-  const tables = useFocusedSelector(
+  const tables = useSelector(
     useCallback(
       state => (time === null || selectIsLocked(state) ? null : state.tables),
       [time],
@@ -59,7 +58,7 @@ function useReplay(entity, time) {
  */
 export function useRanking(entity, filters, time) {
   const isLoading = !useLoadTrackRanking() && entity === 'track';
-  const currentRows = useFocusedSelector(
+  const currentRows = useSelector(
     useCallback(
       state => (isLoading ? null : selectRanking(state, entity, filters)),
       [entity, filters, isLoading],
