@@ -21,6 +21,7 @@ import { playAlbum } from '../store/playback/thunks';
 import { preferencesChanged } from '../store/preferences/preferencesSlice';
 import { sizes } from '../theme/tokens';
 import {
+  describeOverride,
   describeRatedCount,
   formatAlbumScore,
   joinDetails,
@@ -40,7 +41,7 @@ function AlbumSummary({ album }) {
         <Caption>
           {joinDetails(
             describeRatedCount(album),
-            album.isOverridden && 'overridden',
+            album.isOverridden && describeOverride(album),
           )}
         </Caption>
       </View>

@@ -14,7 +14,12 @@ import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import { selectMainArtistId } from '../store/library/artistSelectors';
 import { selectTrackHasNote } from '../store/notes/selectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
-import { formatCount, formatPosition, joinDetails } from '../utils/format';
+import {
+  describeAvailability,
+  formatCount,
+  formatPosition,
+  joinDetails,
+} from '../utils/format';
 import { PlaylistPickerSheet } from './PlaylistPickerSheet';
 
 /**
@@ -96,9 +101,9 @@ export function TrackSheet({
           <Heading numberOfLines={3}>{track.title}</Heading>
           <Caption>
             {joinDetails(
-              track.missing && 'Missing',
+              describeAvailability(track),
               track.artistName,
-              formatPosition(track.durationSec),
+              track.durationSec > 0 && formatPosition(track.durationSec),
               track.playCount > 0 && formatCount(track.playCount, 'play'),
             )}
           </Caption>

@@ -7,6 +7,7 @@ export const palettes = {
     textSecondary: '#5c5c5c',
     border: '#e2e2e2',
     control: '#8f8f8f',
+    cover: '#1c1c1c',
     backdrop: 'rgba(0, 0, 0, 0.4)',
   },
   dark: {
@@ -16,6 +17,7 @@ export const palettes = {
     textSecondary: '#a3a3a3',
     border: '#2e2e2e',
     control: '#6b6b6b',
+    cover: '#292929',
     backdrop: 'rgba(0, 0, 0, 0.6)',
   },
 };

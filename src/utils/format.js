@@ -19,6 +19,20 @@ export function formatScore(score, isOverridden = false) {
 export const formatAlbumScore = album =>
   formatScore(album.score, album.isOverridden);
 
+/** The mark of an album's own score. An imported one overrides nothing until tracks are rated. */
+export const describeOverride = ({ isImported, computedScore }) =>
+  isImported && computedScore === null ? 'imported' : 'overridden';
+
+export const NOT_ON_DEVICE = 'Not on this device';
+
+/** Why an album or a track can't be played, or null. */
+export function describeAvailability({ missing, isManual }) {
+  if (isManual) {
+    return NOT_ON_DEVICE;
+  }
+  return missing ? 'Missing' : null;
+}
+
 export const formatInteger = value =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 

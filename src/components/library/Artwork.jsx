@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkUri } from '../../hooks/useArtworkUri';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { getInitials } from '../../lib/text';
 import { useTheme } from '../../theme/ThemeContext';
 import { DISABLED_OPACITY, radii } from '../../theme/tokens';
-import { Text } from '../ui/Text';
+import { TypographicCover } from './TypographicCover';
 
 const MAX_THUMBNAIL_SIZE = 120;
 
 const getDefaultRadius = size =>
   size > MAX_THUMBNAIL_SIZE ? radii.artwork : radii.thumbnail;
 
-/** A square cover, or a grey tile with the initials of `title`. */
+/** A square cover, or a grey tile with its `title` and `artistName`. */
 export function Artwork({
   artworkUri,
   title,
+  artistName,
   size,
   radius,
   isMissing = false,
@@ -34,18 +34,17 @@ export function Artwork({
           width: size,
           height: size,
           borderRadius: radius ?? getDefaultRadius(size),
-          backgroundColor: colors.border,
+          backgroundColor: colors.cover,
         },
       ]}
     >
       {hasNoImage && (
-        <Text
-          color="textSecondary"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.3, lineHeight: size * 0.4 }}
-        >
-          {getInitials(title)}
-        </Text>
+        <TypographicCover
+          title={title}
+          artistName={artistName}
+          size={size}
+          isRound={radius >= size / 2}
+        />
       )}
       {!hasNoImage && imageUri !== undefined && (
         <Image

@@ -6,6 +6,7 @@ import { isAlbumUnrated } from '../../lib/library/albumStatus';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
+  describeOverride,
   formatAlbumScore,
   formatRatedCount,
   formatRating,
@@ -15,6 +16,7 @@ import { Badge } from '../ui/Badge';
 import { Caption, Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
 import { Thumbnail } from './Artwork';
+import { NotOnDeviceMark } from './NotOnDeviceMark';
 
 export const MEDIA_ROW_MIN_HEIGHT = 64;
 
@@ -28,10 +30,12 @@ export function MediaRow({
   titleLineCount = 1,
   detail,
   isMissing = false,
+  isManual = false,
   trailing,
   children,
   ...touchableProps
 }) {
+  const hasLostFiles = isMissing && !isManual;
   return (
     <TouchableRow {...touchableProps} style={styles.row}>
       {leading}
@@ -44,14 +48,15 @@ export function MediaRow({
       <View style={styles.texts}>
         <Text
           variant="rowTitle"
-          color={isMissing ? 'textSecondary' : 'textPrimary'}
+          color={hasLostFiles ? 'textSecondary' : 'textPrimary'}
           numberOfLines={titleLineCount}
         >
           {title}
         </Text>
         <Caption numberOfLines={1}>
-          {joinDetails(isMissing && 'Missing', detail)}
+          {joinDetails(hasLostFiles && 'Missing', detail)}
         </Caption>
+        {isManual && <NotOnDeviceMark />}
         {children}
       </View>
       {trailing}
@@ -68,7 +73,7 @@ export function AlbumScore({ album }) {
   return (
     <View style={styles.score}>
       <Text variant="rowScore">{formatAlbumScore(album)}</Text>
-      {album.isOverridden && <Badge label="overridden" />}
+      {album.isOverridden && <Badge label={describeOverride(album)} />}
       {!album.isOverridden && isPartlyRated && (
         <Caption>{formatRatedCount(album)}</Caption>
       )}
@@ -89,6 +94,7 @@ export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
         titleLineCount={2}
         detail={joinDetails(album.format, album.artistName, album.year)}
         isMissing={album.missing}
+        isManual={album.isManual}
         trailing={<AlbumScore album={album} />}
         onPress={() => navigation.navigate('Album', { albumId })}
         {...rowProps}
@@ -110,6 +116,7 @@ export const TrackRow = memo(function TrackRow({ trackId, ...rowProps }) {
         title={track.title}
         detail={joinDetails(track.artistName, track.albumTitle)}
         isMissing={track.missing}
+        isManual={track.isManual}
         trailing={
           !isLocked && (
             <Text variant="rowScore">{formatRating(track.rating)}</Text>

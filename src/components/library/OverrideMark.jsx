@@ -1,10 +1,11 @@
+import { describeOverride } from '../../utils/format';
 import { Text } from '../ui/Text';
 
 /** Marks an overridden score where a badge is too wide. */
-export function OverrideMark() {
+export function OverrideMark({ album }) {
   return (
     <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-      overridden
+      {describeOverride(album)}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import { selectCatalog } from '../../store/library/artistSelectors';
 import { selectAlbum, selectArtist } from '../../store/library/entitySelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
+  describeAvailability,
   formatAlbumScore,
   formatCount,
   formatRatedCount,
@@ -22,13 +23,14 @@ function Tile({
   detail,
   scoreText,
   countText,
-  isOverridden = false,
+  scoreMark,
   isMissing,
+  isManual,
   onPress,
   ...artworkProps
 }) {
   const isLocked = useSelector(selectIsLocked);
-  const color = isMissing ? 'textSecondary' : 'textPrimary';
+  const color = isMissing && !isManual ? 'textSecondary' : 'textPrimary';
   return (
     <Touchable
       onPress={onPress}
@@ -53,9 +55,12 @@ function Tile({
       </View>
       <View style={styles.detailRow}>
         <Caption numberOfLines={1} style={styles.title}>
-          {joinDetails(isMissing && 'Missing', detail)}
+          {joinDetails(
+            describeAvailability({ missing: isMissing, isManual }),
+            detail,
+          )}
         </Caption>
-        {isOverridden && <OverrideMark />}
+        {scoreMark}
       </View>
     </Touchable>
   );
@@ -76,11 +81,15 @@ export const AlbumTile = memo(function AlbumTile({
         artworkUri={album.artworkUri}
         size={size}
         title={album.title}
+        artistName={album.artistName}
         detail={joinDetails(album.format, album.artistName)}
         scoreText={!hasCount && album.score !== null && formatAlbumScore(album)}
         countText={hasCount && formatRatedCount(album)}
-        isOverridden={!hasCount && album.isOverridden}
+        scoreMark={
+          !hasCount && album.isOverridden && <OverrideMark album={album} />
+        }
         isMissing={album.missing}
+        isManual={album.isManual}
         onPress={() => navigation.navigate('Album', { albumId: id })}
       />
     )

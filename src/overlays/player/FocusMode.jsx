@@ -56,6 +56,7 @@ export function FocusMode({ track, isOpen, onClose }) {
         <Artwork
           artworkUri={track.artworkUri}
           title={track.albumTitle}
+          artistName={track.artistName}
           size={Math.min(width, height * ARTWORK_HEIGHT_FRACTION)}
           radius={0}
         />

@@ -13,6 +13,8 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { sizes } from '../../theme/tokens';
 import {
+  describeAvailability,
+  describeOverride,
   describeRatedCount,
   formatAlbumScore,
   joinDetails,
@@ -44,6 +46,7 @@ export function AlbumHeader({ albumId }) {
         <Artwork
           artworkUri={album.artworkUri}
           title={album.title}
+          artistName={album.artistName}
           size={artworkSize}
           isMissing={album.missing}
         />
@@ -60,9 +63,9 @@ export function AlbumHeader({ albumId }) {
             {joinDetails(album.artistName, album.year, album.format)}
           </Label>
         </TouchableRow>
-        {album.missing && <Badge label="Missing" />}
+        {album.missing && <Badge label={describeAvailability(album)} />}
         {album.isOverridden ? (
-          <Badge label="overridden" />
+          <Badge label={describeOverride(album)} />
         ) : (
           <Label>{describeRatedCount(album)}</Label>
         )}

@@ -11,11 +11,12 @@ import { TouchableRow } from '../../components/ui/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { TrackSheet } from '../../overlays/TrackSheet';
-import { selectTrack } from '../../store/library/entitySelectors';
+import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectTrackHasNote } from '../../store/notes/selectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { playAlbum } from '../../store/playback/thunks';
 import { sizes } from '../../theme/tokens';
+import { describeAvailability } from '../../utils/format';
 
 /** A tap plays the album from this track; the rating opens the track's sheet. */
 export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
@@ -27,14 +28,18 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
     state => selectCurrentTrackId(state) === trackId,
   );
   const isLargeText = useIsLargeText();
-  const color = track.missing ? 'textSecondary' : 'textPrimary';
+  // The header of an album without files says so for all its tracks.
+  const isUnavailable = useSelector(
+    state => track.missing && !selectAlbum(state, track.albumId)?.isManual,
+  );
+  const color = isUnavailable ? 'textSecondary' : 'textPrimary';
   const openTrackSheet = () => openSheet(TrackSheet, { trackId });
   const playFromTrack = () =>
     runAction(playAlbum({ albumId: track.albumId, trackId }));
   const badges = (
     <>
       {track.excluded && <Badge label="Excluded" />}
-      {track.missing && <Badge label="Missing" />}
+      {isUnavailable && <Badge label={describeAvailability(track)} />}
     </>
   );
 
@@ -72,7 +77,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
       </TouchableRow>
       <TrackOptionsButton
         track={track}
-        isDimmed={track.missing || track.excluded}
+        isDimmed={isUnavailable || track.excluded}
         isRatingHidden={track.excluded && track.rating === null}
         onPress={openTrackSheet}
         style={styles.options}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScoreBar } from '../../components/charts/ScoreBar';
 import { Artwork } from '../../components/library/Artwork';
+import { NotOnDeviceMark } from '../../components/library/NotOnDeviceMark';
 import { OverrideMark } from '../../components/library/OverrideMark';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Label, Text } from '../../components/ui/Text';
@@ -11,7 +12,12 @@ import { usePageLayout } from '../../hooks/usePageLayout';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { formatAlbumScore, formatCount, formatScore } from '../../utils/format';
+import {
+  describeOverride,
+  formatAlbumScore,
+  formatCount,
+  formatScore,
+} from '../../utils/format';
 
 const COLUMN_GAP = 14;
 
@@ -37,13 +43,14 @@ function BestAlbum({ artist, size }) {
   const scoreText = formatAlbumScore(album);
   return (
     <Touchable
-      aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}${album.isOverridden ? ', overridden' : ''}`}
+      aria-label={`Best album by ${artist.name}: ${album.title}, ${scoreText}${album.isOverridden ? `, ${describeOverride(album)}` : ''}`}
       onPress={() => navigation.navigate('Album', { albumId: album.id })}
       style={styles.fill}
     >
       <Artwork
         artworkUri={album.artworkUri}
         title={album.title}
+        artistName={album.artistName}
         size={size}
         isMissing={album.missing}
       />
@@ -51,7 +58,8 @@ function BestAlbum({ artist, size }) {
         {album.title}
       </Text>
       <Text variant="rowValue">{scoreText}</Text>
-      {album.isOverridden && <OverrideMark />}
+      {album.isOverridden && <OverrideMark album={album} />}
+      {album.isManual && <NotOnDeviceMark />}
     </Touchable>
   );
 }

@@ -57,6 +57,7 @@ function PastScore({ entity, row }) {
         ...row,
         score: getAlbumScore(row),
         isOverridden: row.manualScore !== null,
+        isImported: row.manualScoreImported,
       }}
     />
   ) : (

@@ -3,7 +3,7 @@ import { Thumbnail } from '../../components/library/Artwork';
 import { Badge } from '../../components/ui/Badge';
 import { Text } from '../../components/ui/Text';
 import { computeAlbumScore } from '../../lib/scoring';
-import { formatScore } from '../../utils/format';
+import { describeOverride, formatScore } from '../../utils/format';
 
 /** The album and its score under `config`, for the toolbar, where it stays in view. */
 export function LiveScore({ album, tracks, config }) {
@@ -16,7 +16,7 @@ export function LiveScore({ album, tracks, config }) {
       <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
         {album.title}
       </Text>
-      {album.isOverridden && <Badge label="overridden" />}
+      {album.isOverridden && <Badge label={describeOverride(album)} />}
       <Text variant="title">{formatScore(score, album.isOverridden)}</Text>
     </View>
   );

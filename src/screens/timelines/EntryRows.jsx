@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../components/library/Artwork';
+import { NotOnDeviceMark } from '../../components/library/NotOnDeviceMark';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -41,6 +42,7 @@ export function AlbumEntryRow({
           </Caption>
           <Caption>{label}</Caption>
         </View>
+        {album.isManual && <NotOnDeviceMark />}
         {children}
       </View>
     </TouchableRow>

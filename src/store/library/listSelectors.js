@@ -4,6 +4,7 @@ import {
   isAlbumMissing,
   isAlbumUnrated,
   isAlbumVisible,
+  isManualAlbum,
 } from '../../lib/library/albumStatus';
 import {
   compareAlbumsByRank,
@@ -19,10 +20,12 @@ import { selectIsLocked } from '../lock/lockSlice';
 import { selectPreference } from '../preferences/preferencesSlice';
 import { selectCatalogs, sortByYear } from './artistSelectors';
 
+const isScannedAlbum = album => isAlbumVisible(album) && !isManualAlbum(album);
+
 const ALBUM_INDEXES = {
-  alphabetical: createSortedIndex(isAlbumVisible, compareAlphabetically),
-  score: createSortedIndex(isAlbumVisible, compareAlbumsByRank),
-  lastPlayed: createSortedIndex(isAlbumVisible, compareByLastPlayed),
+  alphabetical: createSortedIndex(isScannedAlbum, compareAlphabetically),
+  score: createSortedIndex(isScannedAlbum, compareAlbumsByRank),
+  lastPlayed: createSortedIndex(isScannedAlbum, compareByLastPlayed),
 };
 
 const ARTIST_COMPARATORS = {
@@ -45,7 +48,9 @@ const omitMissingAlbums = memoizeByIdentity(albums =>
 );
 
 export const selectHasAlbums = state =>
-  state.tables.albums.some(page => page.some(Boolean));
+  state.tables.albums.some(page =>
+    page.some(album => album?.manualAlbum === false),
+  );
 
 /** `sort` is 'alphabetical', 'score' or 'lastPlayed'. */
 export const selectAlbumList = protectScoreSort((state, sort) => {
@@ -59,7 +64,11 @@ export const selectArtistList = protectScoreSort(
     [selectCatalogs, selectHidesMissing, (_state, sort) => sort],
     (catalogs, hidesMissing, sort) =>
       Array.from(catalogs.values())
-        .filter(catalog => !(hidesMissing && catalog.missing))
+        .filter(
+          catalog =>
+            catalog.albums.some(isScannedAlbum) &&
+            !(hidesMissing && catalog.missing),
+        )
         .sort(ARTIST_COMPARATORS[sort]),
   ),
 );
@@ -78,7 +87,9 @@ const UNRATED_SELECTORS = {
         sortByYear(albums)
           .filter(
             album =>
-              isAlbumUnrated(album) && !(hidesMissing && isAlbumMissing(album)),
+              isScannedAlbum(album) &&
+              isAlbumUnrated(album) &&
+              !(hidesMissing && isAlbumMissing(album)),
           )
           .map(({ id }) => ({ id, sortKey })),
       ),
