@@ -2,7 +2,11 @@ import dayjs from 'dayjs';
 import { hasTracks } from '../src/lib/library/albumStatus';
 import { insertNote } from '../src/lib/library/notes';
 import { getAlbumTracks } from '../src/lib/library/overrides';
-import { applyOverride, applyRating } from '../src/lib/library/ratings';
+import {
+  applyOverride,
+  applyRating,
+  confirmRating,
+} from '../src/lib/library/ratings';
 import { getRows } from '../src/lib/tables/table';
 import { createSlicedWriteThunk } from '../src/store/tables/createWriteThunk';
 import { forEachInBatches } from '../src/utils/tasks';
@@ -36,7 +40,7 @@ function createRandom() {
 }
 
 /** Returns the age in days of each listen to one album, oldest first. */
-function planAges(albumIndex, random) {
+function generateAges(albumIndex, random) {
   const recentAge = RECENT_AGES[albumIndex];
   const isFavorite = recentAge !== undefined;
   const firstAge = random.getInteger(isFavorite ? 800 : 20, HISTORY_DAY_COUNT);
@@ -49,14 +53,14 @@ function planAges(albumIndex, random) {
     .sort((left, right) => right - left);
 }
 
-/** Plans the listens to `albums`, oldest first, mostly in the evening. */
-function planListens(albums, endTime, random) {
+/** Returns the listens to `albums`, oldest first, mostly in the evening. */
+function generateAlbumPlays(albums, endTime, random) {
   const todayStart = dayjs(endTime).startOf('day').valueOf();
   return albums
     .flatMap((album, albumIndex) => {
       const isUnfinished = albumIndex % 5 === 3;
       const isOverridden = albumIndex % 12 === 1;
-      const opinion = {
+      const ratingProfile = {
         albumId: album.id,
         baseHalfPoints: Math.max(
           random.getInteger(11, 17),
@@ -68,9 +72,10 @@ function planListens(albums, endTime, random) {
           ? random.getInteger(1, album.trackIds.length)
           : album.trackIds.length,
       };
-      return planAges(albumIndex, random).map((age, listenIndex) => ({
-        ...opinion,
+      return generateAges(albumIndex, random).map((age, listenIndex) => ({
+        ...ratingProfile,
         hasOverride: isOverridden && listenIndex === 3,
+        confirmsRatings: age === 1,
         startTime: Math.min(
           endTime - 2 * HOUR_MS,
           todayStart -
@@ -107,9 +112,11 @@ function writePlay(transaction, track, startedAt, listen, random) {
     lastPlayedAt: startedAt,
     kind: track.title.startsWith('Interlude') ? 'interlude' : track.kind,
   });
-  applyRating(transaction, {
+  const rating = chooseRating(track, listen, random);
+  const isConfirmed = listen.confirmsRatings && rating === track.rating;
+  (isConfirmed ? confirmRating : applyRating)(transaction, {
     trackId,
-    rating: chooseRating(track, listen, random),
+    rating,
     at,
   });
   if (random.getBoolean(4)) {
@@ -154,7 +161,7 @@ export const loadSampleHistory = createSlicedWriteThunk(
     const albums = getRows(transaction.tables.albums, hasTracks).filter(
       (album, albumIndex) => albumIndex % 10 < 7 && album.ratedTrackCount === 0,
     );
-    return forEachInBatches(planListens(albums, at, random), listen =>
+    return forEachInBatches(generateAlbumPlays(albums, at, random), listen =>
       writeListen(transaction, listen, random),
     );
   },

@@ -88,6 +88,15 @@ const ACTIONS_BY_SCREEN = {
   rankings: [createTabStep('Rankings')],
   artistPicker: [createPressStep('All artists')],
   timelines: [closeSheet, createTabStep('Timelines')],
+  songTimeline: [createTabStep('Songs')],
+  monthPicker: [createPressStep('Jump to a month')],
+  year: [
+    closeSheet,
+    createPressStep('Your year'),
+    page => page.getByText('Albums heard').waitFor(),
+  ],
+  yearAlbums: [createRowStep('Albums heard')],
+  diary: [createPressStep('Back'), createRowStep('January')],
   playlists: [createTabStep('Playlists')],
   playlist: [createRowStep('Night train')],
   smartPlaylistEditor: [

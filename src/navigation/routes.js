@@ -47,6 +47,18 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/CompareScreen').CompareScreen,
   },
   {
+    name: 'Year',
+    getComponent: () => require('../screens/YearScreen').YearScreen,
+  },
+  {
+    name: 'YearAlbums',
+    getComponent: () => require('../screens/YearAlbumsScreen').YearAlbumsScreen,
+  },
+  {
+    name: 'Diary',
+    getComponent: () => require('../screens/DiaryScreen').DiaryScreen,
+  },
+  {
     name: 'MetadataEditor',
     isProtected: true,
     hidesTabBar: true,

@@ -68,7 +68,12 @@ export function TimelinesScreen({ navigation }) {
   const isLatest = endTime === LATEST.value;
   const header = (
     <>
-      <PageTitle title="Timelines" />
+      <PageTitle
+        title="Timelines"
+        action={
+          <Chip label="Your year" onPress={() => navigation.navigate('Year')} />
+        }
+      />
       <EntityTabs
         entity={entity}
         onChange={newEntity => showTimeline(newEntity, endTime)}
@@ -117,6 +122,7 @@ export function TimelinesScreen({ navigation }) {
         renderItem={({ item }) => (
           <TimelineRow {...item} entity={entity} currentTime={currentTime} />
         )}
+        resetKey={`${entity} ${endTime}`}
         getItemType={getItemType}
         onEndReached={() =>
           timeline?.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)

@@ -57,6 +57,14 @@ export const ROUTE_VISITS = {
     { reveals: ['notes'] },
     { unlockedSteps: [selectTab('Songs')], reveals: ['notes'] },
   ],
+  Year: [{}],
+  YearAlbums: [
+    {
+      params: { year: 2027, listName: 'ratings', rating: 7 },
+      reveals: ['order'],
+    },
+  ],
+  Diary: [{ params: { year: 2027, monthIndex: 0 } }],
   Playlists: [{}],
   Artist: [{ params: { artistId: 0 }, reveals: ['order'] }],
   Album: [{ params: { albumId: 0 }, reveals: ['notes'] }],
