@@ -76,7 +76,7 @@ const ACTIONS_BY_SCREEN = {
   albumNote: [createPressStep('Write about this album')],
   nowPlaying: [createPressStep('Done'), createRowStep('2 Norrsken')],
   sleepTimer: [createPressStep('Sleep timer')],
-  trackNote: [createPressStep('90 minutes'), createPressStep('Flip artwork')],
+  trackNote: [closeSheet, createPressStep('Flip artwork')],
   focusMode: [createPressStep('Done'), createPressStep('Focus mode')],
   trackList: [
     page => page.keyboard.press('Escape'),
