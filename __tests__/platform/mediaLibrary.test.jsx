@@ -175,6 +175,10 @@ describe('iOS', () => {
     [{ year: 1994, releaseTime: 1199145600 }, { year: 1994 }],
     [{ year: 0, releaseTime: 1199145600 }, { year: 2008 }],
     [{ releaseTime: 0 }, { year: 1970 }],
+    [
+      { genre: 'Folk', addedTime: 1700000000.5 },
+      { genre: 'Folk', dateAdded: 1700000000500 },
+    ],
     [{ albumId: '0' }, { artworkUri: undefined }],
   ])('converts %j', async (fields, expectedFields) => {
     installMediaModule({ rows: [createIosRow({ sourceId: '1', ...fields })] });

@@ -8,16 +8,25 @@ const joinDistinct = texts => Array.from(new Set(texts)).join('');
  * `needsTitleMatch`, a row's context counts only beside a word of its title.
  */
 export function createTextPage(entries, needsTitleMatch) {
-  const contexts = entries.map(entry => entry.context);
-  const artists = entries.map(entry => entry.artist);
-  const titleOffsets = [0];
-  entries.forEach((entry, rowIndex) =>
-    titleOffsets.push(titleOffsets[rowIndex] + entry.title.length),
-  );
+  // Consecutive rows usually share an artist and a context, so each run stores them once.
+  const artists = [];
+  const contexts = [];
+  const runIndexes = entries.map(({ artist, context }) => {
+    if (artist !== artists.at(-1) || context !== contexts.at(-1)) {
+      artists.push(artist);
+      contexts.push(context);
+    }
+    return artists.length - 1;
+  });
+  const titleOffsets = new Uint32Array(entries.length + 1);
+  entries.forEach((entry, rowIndex) => {
+    titleOffsets[rowIndex + 1] = titleOffsets[rowIndex] + entry.title.length;
+  });
   return {
-    ids: entries.map(entry => entry.id),
+    ids: new Uint32Array(entries.map(entry => entry.id)),
     titleText: entries.map(entry => entry.title).join(''),
     titleOffsets,
+    runIndexes: new Uint8Array(runIndexes),
     artists,
     artistText: joinDistinct(artists),
     contexts,
@@ -66,10 +75,13 @@ function findTieredMatches(pages, { tiers }, limit) {
   let lastOpenTier = tiers.length - 1;
   let openMatchCount = 0;
 
-  function rankRow({ ids, titleText, titleOffsets, artists }, rowIndex) {
+  function rankRow(
+    { ids, titleText, titleOffsets, runIndexes, artists },
+    rowIndex,
+  ) {
     const text =
       titleText.slice(titleOffsets[rowIndex], titleOffsets[rowIndex + 1]) +
-      artists[rowIndex];
+      artists[runIndexes[rowIndex]];
     let tier = lastOpenTier + 1;
     while (tier > 0 && containsAll(text, tiers[tier - 1])) {
       tier--;
@@ -99,19 +111,19 @@ function appendContextMatches(pages, { words }, limit, ids) {
   const wordStarts = words.map(word => ` ${word}`);
 
   function testRow(page, rowIndex) {
-    const { titleText, titleOffsets, artists, contexts } = page;
+    const { titleText, titleOffsets, runIndexes, artists, contexts } = page;
     const title = titleText.slice(
       titleOffsets[rowIndex],
       titleOffsets[rowIndex + 1],
     );
-    const text = title + artists[rowIndex];
+    const text = title + artists[runIndexes[rowIndex]];
     const otherWordStarts = wordStarts.filter(
       (_wordStart, index) => !text.includes(words[index]),
     );
     if (
       ids.length < limit &&
       otherWordStarts.length > 0 &&
-      containsAll(contexts[rowIndex], otherWordStarts) &&
+      containsAll(contexts[runIndexes[rowIndex]], otherWordStarts) &&
       (!page.needsTitleMatch || wordStarts.some(start => title.includes(start)))
     ) {
       ids.push(page.ids[rowIndex]);
