@@ -21,7 +21,7 @@ import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { deleteNote } from '../../src/store/notes/thunks';
 import {
   getFailure,
-  restoreSnapshot,
+  restoreSnapshotAt,
   restoreText,
   saveBackupText,
 } from '../backup/support/operations';
@@ -108,7 +108,7 @@ describe('overwrite confirmation', () => {
     ],
     [
       'Undo restore',
-      ({ store }) => runRestore(store).then(() => restoreSnapshot(store)),
+      ({ store }) => runRestore(store).then(() => restoreSnapshotAt(store)),
     ],
     [
       'a wipe',
