@@ -122,6 +122,7 @@ const ACTIONS_BY_SCREEN = {
   account: [createRowStep('Account')],
   directories: [createPressStep('Back'), createRowStep('Folders')],
   hiddenAlbums: [createPressStep('Back'), createRowStep('Hidden albums')],
+  snapshots: [createPressStep('Back'), createRowStep('Automatic copies')],
   licenses: [createPressStep('Back'), createPressStep('Licences')],
   restore: [
     createPressStep('Back'),

@@ -1,8 +1,4 @@
-import { MMKV } from 'react-native-mmkv';
-import {
-  createPrivateDirectory,
-  getPrivateDirectoryPath,
-} from './privateDirectory';
+import { openMmkvFile } from './openMmkvFile';
 
 /** Returns null while any value of firebase.config.js is empty. */
 export function createCloud({ firebaseOptions, functionsUrl }) {
@@ -10,16 +6,11 @@ export function createCloud({ firebaseOptions, functionsUrl }) {
     return null;
   }
 
-  const sessionDirectory = getPrivateDirectoryPath('session');
-  const sessionStorage = new MMKV({ id: 'session', path: sessionDirectory });
+  const sessionStorage = openMmkvFile('session', { isPrivate: true });
 
   const authStorage = {
     getItem: async key => sessionStorage.getString(key) ?? null,
-    async setItem(key, value) {
-      // MMKV creates the directory without the iOS backup exclusion.
-      await createPrivateDirectory(sessionDirectory);
-      sessionStorage.set(key, value);
-    },
+    setItem: async (key, value) => sessionStorage.set(key, value),
     removeItem: async key => sessionStorage.delete(key),
   };
 

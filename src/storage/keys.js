@@ -1,8 +1,8 @@
-/** Returns the MMKV services, given `openFile(id)`. */
+/** Returns the MMKV services, given `openFile(id, options)`. A private file is in no system backup. */
 export const openStorageFiles = openFile => ({
   replicaStorages: [openFile('verso'), openFile('replica')],
   cursorStorage: openFile('cursor'),
-  keyValueStorage: openFile('auxiliary'),
+  keyValueStorage: openFile('auxiliary', { isPrivate: true }),
 });
 
 // In each of `replicaStorages`.
