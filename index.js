@@ -9,6 +9,7 @@ import { createCloud } from './src/platform/createCloud';
 import { createNetwork } from './src/platform/createNetwork';
 import { createRandom } from './src/platform/createRandom';
 import { createSecureStorage } from './src/platform/createSecureStorage';
+import { createSharing } from './src/platform/createSharing';
 import { createTrackPlayer } from './src/platform/createTrackPlayer';
 import { createFileSystem } from './src/platform/fileSystem/createFileSystem';
 import { createMediaLibrary } from './src/platform/mediaLibrary/createMediaLibrary';
@@ -28,6 +29,7 @@ const services = {
   network: createNetwork(),
   random: createRandom(),
   secureStorage: createSecureStorage(),
+  sharing: createSharing(),
   trackPlayer: createTrackPlayer(),
 };
 addUncaughtErrorListener(error => logError(services, 'uncaught', error));

@@ -5,6 +5,7 @@ import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
 import { createFakeNetwork } from '../../dev/fakeNetwork';
 import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
+import { createFakeSharing } from '../../dev/fakeSharing';
 import { createFakeTrackPlayer } from '../../dev/fakeTrackPlayer';
 import { openStorageFiles } from '../../src/storage/keys';
 import { createAppStore } from '../../src/store/createAppStore';
@@ -53,6 +54,7 @@ export function createTestServices({
       getRandomBytes: byteCount => Uint8Array.from(randomBytes(byteCount)),
     },
     secureStorage: createFakeSecureStorage(),
+    sharing: createFakeSharing(),
     trackPlayer: createTestTrackPlayer(),
     ...overrides,
   };

@@ -7,11 +7,13 @@ import { createFakeSecureStorage } from '../fakeSecureStorage';
 import { createDevCloud } from '../firebase/createDevCloud';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { createBrowserMediaLibrary } from './createBrowserMediaLibrary';
+import { createBrowserSharing } from './createBrowserSharing';
 
 /** Returns the services of docs/services.md, persisted in `storage`. */
 export function createBrowserServices({ storage, source, parameters }) {
   const openKeyValueStorage = name =>
     createFakeKeyValueStorage(storage.openMap(name));
+  const fileSystem = createBrowserFileSystem(storage.openMap('privateFiles'));
 
   return {
     mediaLibrary: createBrowserMediaLibrary({
@@ -26,7 +28,8 @@ export function createBrowserServices({ storage, source, parameters }) {
       openKeyValueStorage(id === 'verso' ? 'keyValueStorage' : id),
     ),
     secureStorage: createFakeSecureStorage(storage.openMap('secureStorage')),
-    fileSystem: createBrowserFileSystem(storage.openMap('privateFiles')),
+    fileSystem,
+    sharing: createBrowserSharing(fileSystem),
     cloud:
       parameters.get('cloud') === 'off'
         ? null
