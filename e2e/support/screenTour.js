@@ -51,7 +51,7 @@ async function linkMissingAlbum(page) {
   });
   await page.getByRole('searchbox').fill('tin orchard');
   await pressRow(page, 'Tin Orchard Mara Venn · 2019');
-  await page.getByText('Missing').first().waitFor();
+  await page.getByRole('button', { name: /^Similar music/ }).waitFor();
   await pressButton(page, 'Album options');
   await pressButton(page.getByRole('dialog'), 'Link to other files');
 }
