@@ -1,4 +1,14 @@
+import { runInSlices } from '../src/utils/tasks';
 import { createFakeFile } from './createFakeFile';
+
+function* joinChunks(chunks) {
+  const texts = [];
+  for (const chunk of chunks) {
+    texts.push(chunk);
+    yield;
+  }
+  return texts.join('');
+}
 
 /**
  * Implements the `fileSystem` service in memory. `privateFiles` maps a file
@@ -23,15 +33,13 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     },
 
     async writePrivateFile(name, chunks) {
-      privateFiles.set(name, chunks.join(''));
+      privateFiles.set(name, await runInSlices(joinChunks(chunks)));
     },
 
     openPrivateFile: async name =>
       privateFiles.has(name)
         ? createFakeFile({ name, text: privateFiles.get(name) })
         : null,
-
-    readPrivateFile: async name => privateFiles.get(name) ?? null,
 
     listPrivateFiles: async () =>
       Array.from(privateFiles.keys(), name => ({

@@ -47,9 +47,9 @@ describe('private files', () => {
         async chunks => {
           await fileSystem.writePrivateFile('a.json', chunks);
 
-          expect(await fileSystem.readPrivateFile('a.json')).toBe(
-            chunks.join(''),
-          );
+          expect(
+            await readText(await fileSystem.openPrivateFile('a.json')),
+          ).toBe(chunks.join(''));
         },
       ),
       { seed: 8, numRuns: 50 },
@@ -60,7 +60,7 @@ describe('private files', () => {
 
     await fileSystem.writePrivateFile('a.json', chunks);
 
-    const text = await fileSystem.readPrivateFile('a.json');
+    const text = await readText(await fileSystem.openPrivateFile('a.json'));
     expect(text === chunks.join('')).toBe(true);
   });
 
@@ -117,7 +117,9 @@ describe('private files', () => {
     await expect(
       fileSystem.writePrivateFile('a.json', ['new']),
     ).rejects.toThrow('ENOSPC');
-    expect(await fileSystem.readPrivateFile('a.json')).toBe('old');
+    expect(await readText(await fileSystem.openPrivateFile('a.json'))).toBe(
+      'old',
+    );
 
     spy.mockRestore();
     await fileSystem.deletePrivateFile('a.json');
@@ -127,7 +129,7 @@ describe('private files', () => {
   it('reads an absent file as null and deletes it without an error', async () => {
     await fileSystem.deletePrivateFile('a.json');
 
-    expect(await fileSystem.readPrivateFile('a.json')).toBeNull();
+    expect(await fileSystem.openPrivateFile('a.json')).toBeNull();
   });
 
   it('deletes all private files and unread picked copies', async () => {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { readText } from '../../src/lib/files/readFile';
 import { installFileModule } from './support/fakeFileModule';
 
 const { nativeModule, listFiles } = installFileModule();
@@ -79,6 +80,7 @@ describe('uploadPrivateFile', () => {
 
   it('corrects the doubled byte count of Android', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
+    await fileSystem.writePrivateFile(name, ['four']);
     mockNetwork(() => {
       emitNetworkEvent('didSendNetworkData', 4, 4);
       emitNetworkEvent('didReceiveNetworkResponse', 200, {});
@@ -144,7 +146,9 @@ describe('downloadPrivateFile', () => {
   }
 
   async function expectOnlyContent(expectedText) {
-    expect(await fileSystem.readPrivateFile(name)).toBe(expectedText);
+    expect(await readText(await fileSystem.openPrivateFile(name))).toBe(
+      expectedText,
+    );
     expect(listFiles()).toHaveLength(1);
   }
 

@@ -1,4 +1,3 @@
-import { readText } from '../../lib/files/readFile';
 import { deleteDocumentCopies, pickFile, saveFile } from './documents';
 import {
   deletePrivateFile,
@@ -34,11 +33,6 @@ export function createFileSystem() {
 
     writePrivateFile: (name, chunks) =>
       replacePrivateFile(name, path => writeTextFile(path, chunks)),
-
-    async readPrivateFile(name) {
-      const file = await openPrivateFile(name);
-      return file === null ? null : readText(file);
-    },
 
     async deleteAllPrivateFiles() {
       await deletePrivateFiles();

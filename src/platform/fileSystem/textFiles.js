@@ -4,8 +4,8 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
 
-// Encoding one block fits a frame.
-const WRITE_BLOCK_BYTE_COUNT = 256 * 1024;
+// Generating and encoding one block fits a frame.
+const WRITE_BLOCK_BYTE_COUNT = 64 * 1024;
 
 async function appendText(path, text) {
   const bytes = new TextEncoder().encode(text);

@@ -4,7 +4,7 @@ import { str as computeChecksum } from 'crc-32';
 import { countUserData } from '../../lib/backup/countUserData';
 import { readTextBlocks } from '../../lib/files/readFile';
 import { mapValues } from '../../utils/collections';
-import { runInSlices, yieldToEventLoop } from '../../utils/tasks';
+import { yieldToEventLoop } from '../../utils/tasks';
 import { parsePage } from '../commitReader';
 import { assertSupportedVersion } from '../manifest';
 import { FORMAT_VERSION } from '../migrations/migrations';
@@ -20,24 +20,21 @@ function formatLine(label, json) {
   return `${computeChecksum(content)} ${content}\n`;
 }
 
-function* formatLines(header, storedTables) {
+/** Yields each line as the file system asks for it, so that the heap never holds them all. */
+function* formatLines(header, storedTables, onProgress) {
   const pageCounts = mapValues(storedTables, pages => pages.length);
   const totalCount = Object.values(pageCounts).reduce(
     (sum, pageCount) => sum + pageCount,
     0,
   );
-  const lines = [
-    formatLine(HEADER_LABEL, JSON.stringify({ ...header, pageCounts })),
-  ];
+  yield formatLine(HEADER_LABEL, JSON.stringify({ ...header, pageCounts }));
+  let lineCount = 0;
   for (const [name, pages] of Object.entries(storedTables)) {
     for (let index = 0; index < pages.length; index++) {
-      yield lines.length / totalCount;
-      lines.push(
-        formatLine(`${name}/${index}`, encodePage(name, pages[index])),
-      );
+      onProgress?.(lineCount++ / totalCount);
+      yield formatLine(`${name}/${index}`, encodePage(name, pages[index]));
     }
   }
-  return lines;
 }
 
 /** Resolves to the name of the new file. Unlike a backup, no content can be refused. */
@@ -53,10 +50,7 @@ export async function writeSnapshot(
     createdAt,
   });
   await yieldToEventLoop();
-  const lines = await runInSlices(
-    formatLines(header, storedTables),
-    onProgress,
-  );
+  const lines = formatLines(header, storedTables, onProgress);
   await fileSystem.writePrivateFile(fileName, lines);
   return fileName;
 }

@@ -14,6 +14,9 @@ const MAX_SNAPSHOT_ATTEMPT_COUNT = 5;
 
 const STORAGE_ADVICE = 'Storage may be full: free some space and try again.';
 
+const prepareCommit = ({ dispatch, runTask }, tables) =>
+  runTask('Preparing your data', dispatch(prepareTables(tables)));
+
 /** Replaces the tables and saves them, or puts the previous ones back and throws. */
 function commitTables({ dispatch, getState }, payload) {
   const previousState = getState();
@@ -49,6 +52,8 @@ async function attemptReplacement(context, { sourceSnapshot, ...payload }) {
       );
       unusedFileNames = [fileName];
     });
+    // After the snapshot, so that the heap never holds the text of both.
+    await prepareCommit(context, payload.tables);
     assertActive();
     if (getState().tables !== tables) {
       return false;
@@ -74,10 +79,9 @@ async function replaceReadableData(context, replacement) {
 }
 
 // `replaceTables` quarantines the unreadable data, which a snapshot cannot hold.
-async function replaceUnreadableData(
-  { dispatch, getState },
-  { tables, backupChanges },
-) {
+async function replaceUnreadableData(context, { tables, backupChanges }) {
+  const { dispatch, getState } = context;
+  await prepareCommit(context, tables);
   await dispatch(replaceTables({ tables, backupChanges })).catch(
     rethrowWithMessage(
       `Verso couldn’t keep a copy of the unreadable data. ${STORAGE_ADVICE}`,
@@ -94,11 +98,7 @@ async function replaceUnreadableData(
  * slice. `sourceSnapshot` is the snapshot that the tables came from, if any.
  */
 export async function replaceUserData(context, replacement) {
-  const { dispatch, getState, runTask } = context;
-  await runTask(
-    'Preparing your data',
-    dispatch(prepareTables(replacement.tables)),
-  );
+  const { dispatch, getState } = context;
   return selectIsHydrated(getState())
     ? dispatch(runSnapshotTask(() => replaceReadableData(context, replacement)))
     : replaceUnreadableData(context, replacement);
