@@ -121,6 +121,17 @@ it('writes one row for a move', async () => {
   expect(getItems().filter(item => !oldItems.has(item))).toHaveLength(1);
 });
 
+it('respaces only nearby items when repeated moves use up a gap', async () => {
+  const { getItems, moveItem } = await setUpPlaylist(50);
+  const distantItem = getItems()[60];
+
+  for (let moveCount = 0; moveCount < 20; moveCount++) {
+    await moveItem(99, 1);
+  }
+
+  expect(getItems()[80]).toBe(distantItem);
+});
+
 it('keeps the order through any moves, undone removals and a restart', async () => {
   const index = fc.nat(5);
   // Repeating a move more than 16 times exhausts the gap between two positions.

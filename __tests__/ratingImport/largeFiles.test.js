@@ -46,6 +46,12 @@ it.each([
   expect(readContent({ bytes })).rejects.toThrow(message),
 );
 
+it('refuses more text than the heap is sized for', () => {
+  const text = HEADER + `a,b,c,8,${'n'.repeat(100_000)}\n`.repeat(200);
+
+  return expect(readContent({ text })).rejects.toThrow('20,000,000 characters');
+});
+
 it('refuses a foreign file before it reaches the invalid byte at its end', () => {
   const bytes = Buffer.from(
     `[${'{"a":1},'.repeat(LOOKAHEAD_LENGTH / 2)}\xff`,

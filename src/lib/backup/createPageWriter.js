@@ -8,7 +8,6 @@ import {
   describeInvalidValue,
   describeMissingTarget,
 } from './createRowError';
-import { assertRowCount } from './tableRules';
 
 const MAX_CACHED_VALUE_COUNT = 1024;
 
@@ -48,7 +47,7 @@ function createColumns(tableName) {
  * after a comma. It throws a UserError for a row that a restore would refuse. Hermes
  * appends to a string twice as fast as it builds and stringifies objects.
  */
-export function createPageWriter(tables, tableName) {
+export function createPageWriter(tables, tableName, countRow) {
   const columns = createColumns(tableName);
   // A row that a weak reference leaves out needs no further check.
   const references = getReferencesFrom(tableName).sort(
@@ -128,8 +127,8 @@ export function createPageWriter(tables, tableName) {
       }
       json += '}';
       rowCount += 1;
+      countRow(row);
     }
-    assertRowCount(tableName, rowCount);
     return json;
   };
 }

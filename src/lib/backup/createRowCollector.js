@@ -5,15 +5,16 @@ import { getReferencesFrom, getTargetId } from '../tables/references';
 import { TABLE_FORMATS } from './backupFormat';
 import { createRowError, describeMissingTarget } from './createRowError';
 import { createRowParser } from './createRowParser';
+import { createSizeGuard } from './createSizeGuard';
 import { isTableRequired } from './migrations';
-import { assertRowCount, checkTableRules } from './tableRules';
+import { checkTableRules } from './tableRules';
 
 /** Validates the rows of a file as they arrive, with its tables in any order. */
 export function createRowCollector() {
-  // `{ rows, indexesById, earlyReferences, lateReferences }` by table name.
   const tables = {};
   // Rows that precede the file's version wait as JSON, which takes less memory.
   const pendingBatches = [];
+  const createRowCounter = createSizeGuard();
   let fileVersion = null;
 
   /** Replaces, in place, the file's id in each of `references` with its target's index. */
@@ -39,12 +40,12 @@ export function createRowCollector() {
       return;
     }
     const table = tables[tableName];
-    const { rows, indexesById, earlyReferences } = table;
+    const { rows, indexesById, earlyReferences, countRow } = table;
     table.parseRow ??= createRowParser(tableName, fileVersion, indexesById);
-    assertRowCount(tableName, rows.length + fileRows.length);
     yield* forEachInBatches(fileRows, fileRow => {
       const row = table.parseRow(fileRow, rows.length);
       resolveReferences(earlyReferences, row);
+      countRow(row);
       rows.push(row);
     });
   }
@@ -60,6 +61,7 @@ export function createRowCollector() {
     const isTargetRead = ({ targetName }) => targetName in tables;
     tables[tableName] = {
       rows: [],
+      countRow: createRowCounter(tableName),
       indexesById: new Map(),
       earlyReferences: references.filter(isTargetRead),
       lateReferences: references.filter(reference => !isTargetRead(reference)),

@@ -1,4 +1,4 @@
-// A field type is `{ schema, decode?, stringify? }`. `schema` validates a decoded
+// A field type is `{ schema, decode?, stringify?, isText? }`. `schema` validates a decoded
 // value of the file, and its messages complete "It must be …". `stringify` returns
 // the JSON of a stored value that differs from the file's; its result must be valid.
 import * as v from 'valibot';
@@ -22,17 +22,19 @@ const defineType = (isValid, requirement) => ({
   schema: v.custom(isValid, requirement),
 });
 
-const defineText = maxLength =>
-  defineType(
+const defineText = maxLength => ({
+  ...defineType(
     value => typeof value === 'string' && value.length <= maxLength,
     `text of at most ${formatInteger(maxLength)} characters`,
-  );
+  ),
+  isText: true,
+});
 
 export const defineEnum = values => ({
   schema: v.picklist(values, `one of ${values.join(', ')}`),
 });
 
-export const TEXT = { schema: v.string('text') };
+export const TEXT = { schema: v.string('text'), isText: true };
 export const NAME = defineText(MAX_NAME_LENGTH);
 export const NOTE_BODY = defineText(MAX_NOTE_LENGTH);
 export const BOOLEAN = { schema: v.boolean('true or false') };
@@ -81,6 +83,6 @@ export const RULES = {
 
 /** A row's own id, or one of the `references` of its table definition. */
 export const ID = {
-  ...TEXT,
+  schema: TEXT.schema,
   stringify: id => '"' + id + '"',
 };

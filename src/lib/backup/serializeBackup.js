@@ -2,6 +2,7 @@ import { assertFileSize, MAX_FILE_BYTE_COUNT } from '../limits';
 import { getNextId, getRow } from '../tables/table';
 import { BACKUP_FORMAT, TABLE_FORMATS } from './backupFormat';
 import { createPageWriter } from './createPageWriter';
+import { createSizeGuard } from './createSizeGuard';
 import { TIME } from './fieldTypes';
 import { countUtf8Bytes } from './jsonChunks';
 import { BACKUP_VERSION } from './migrations';
@@ -22,11 +23,16 @@ export function* serializeBackup(tables, createdAt) {
     (sum, name) => sum + tables[name].length,
     0,
   );
+  const createRowCounter = createSizeGuard();
   let pageCount = 0;
 
   function* writeRows(tableName) {
     const table = tables[tableName];
-    const writePage = createPageWriter(tables, tableName);
+    const writePage = createPageWriter(
+      tables,
+      tableName,
+      createRowCounter(tableName),
+    );
     let separator = '';
     for (const page of table) {
       yield pageCount++ / totalPageCount;

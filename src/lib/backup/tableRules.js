@@ -1,9 +1,6 @@
 // What a backup must satisfy beyond its fields' types and references. Writing checks
 // the same rules as reading.
-import { formatInteger } from '../../utils/format';
 import { forEachInBatches } from '../../utils/tasks';
-import { UserError } from '../errors';
-import { MAX_TRACK_COUNT } from '../limits';
 import { createRowError } from './createRowError';
 
 // Joins are resolved by recursion, so a longer chain could overflow the stack.
@@ -29,14 +26,6 @@ const ROW_RULES = {
       (trackId === null) !== (albumId === null),
   },
 };
-
-export function assertRowCount(tableName, rowCount) {
-  if (tableName === 'tracks' && rowCount > MAX_TRACK_COUNT) {
-    throw new UserError(
-      `This backup is over the limit of ${formatInteger(MAX_TRACK_COUNT)} tracks.`,
-    );
-  }
-}
 
 /** A task over the ids below `idCount`. `getRowById` returns null for a deleted row. */
 export function* checkTableRules(tableName, idCount, getRowById) {

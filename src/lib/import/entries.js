@@ -1,9 +1,9 @@
 import { formatInteger } from '../../utils/format';
 import { UserError } from '../errors';
-import { MAX_TRACK_COUNT } from '../limits';
+import { MAX_FILE_TEXT_LENGTH, MAX_TRACK_COUNT } from '../limits';
 
 // An export has one row for each note, so it can have more rows than tracks.
-const MAX_ENTRY_COUNT = MAX_TRACK_COUNT * 2;
+export const MAX_ENTRY_COUNT = MAX_TRACK_COUNT + 50_000;
 
 /**
  * Appends an entry: what one record of a file says about a track or, when `title`
@@ -16,20 +16,32 @@ export function appendEntry(entries, fields) {
       `The file is over the limit of ${formatInteger(MAX_ENTRY_COUNT)} rows.`,
     );
   }
+  const { artists, album, title = '', note = '' } = fields;
+  const totalTextLength = [...artists, album, title, note].reduce(
+    (sum, text) => sum + text.length,
+    entries[entries.length - 1]?.totalTextLength ?? 0,
+  );
+  if (totalTextLength > MAX_FILE_TEXT_LENGTH) {
+    throw new UserError(
+      `The file is over the limit of ${formatInteger(MAX_FILE_TEXT_LENGTH)} characters of names and notes.`,
+    );
+  }
   entries.push({
+    // Of this entry and all before it.
+    totalTextLength,
     id: entries.length,
     rowNumber: fields.rowNumber ?? null,
-    artists: fields.artists.filter(Boolean),
-    album: fields.album,
+    artists: artists.filter(Boolean),
+    album,
     year: fields.year,
-    title: fields.title ?? '',
+    title,
     disc: fields.disc ?? 0,
     number: fields.number ?? 0,
     durationSec: fields.durationSec ?? 0,
     fileId: fields.fileId ?? '',
     ratingText: fields.ratingText,
     dateText: fields.dateText ?? '',
-    note: fields.note ?? '',
+    note,
     noteDateText: fields.noteDateText ?? '',
     playCount: fields.playCount ?? 0,
     lastPlayedAt: fields.lastPlayedAt ?? null,
