@@ -1,1 +1,0 @@
-export { useSelector as useFocusedSelector } from 'react-redux';
