@@ -127,10 +127,6 @@ export const backupSlice = createSlice({
       })
       // A restore passes `backupChanges`, so they are saved atomically with its tables.
       .addCase(tablesReplaced, ({ operation, persisted }, { payload }) => {
-        // A recovery without loss yields the data that the status describes.
-        if (payload.recoveredTime === null) {
-          return;
-        }
         if (operation !== null) {
           operation.isCancelable = false;
         }
