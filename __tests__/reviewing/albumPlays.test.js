@@ -40,6 +40,30 @@ it('starts a new listen after a gap above 6 hours between plays and ratings', ()
   ]);
 });
 
+it('finds the same listens as a sort, for times in any order', () => {
+  const property = fc.property(
+    fc.array(fc.nat(40), { maxLength: 20 }),
+    steps => {
+      const times = steps.map(step => (step * MAX_ALBUM_PLAY_GAP_MS) / 3);
+      const sortedTimes = times.toSorted((left, right) => left - right);
+      const getEdges = offset =>
+        sortedTimes.filter(
+          (time, index) =>
+            !(
+              Math.abs(sortedTimes[index + offset] - time) <=
+              MAX_ALBUM_PLAY_GAP_MS
+            ),
+        );
+
+      const albumPlays = computePlays(createTracks(), [], times);
+
+      expect(albumPlays.map(play => play.startTime)).toEqual(getEdges(-1));
+      expect(albumPlays.map(play => play.endTime)).toEqual(getEdges(1));
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
+
 it.each([
   ['80% finished', [0], [], true],
   ['one short track repeated', [1, 1, 1, 1, 1], [], false],

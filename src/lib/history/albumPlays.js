@@ -1,4 +1,3 @@
-import { incrementCount } from '../../utils/collections';
 import { findPeriodIndex } from './periods';
 
 export const MAX_ALBUM_PLAY_GAP_MS = 6 * 60 * 60 * 1000;
@@ -6,8 +5,7 @@ export const MAX_ALBUM_PLAY_GAP_MS = 6 * 60 * 60 * 1000;
 const MIN_COMPLETE_PERCENT = 80;
 
 // A duration of 0 is unknown. Such a track counts as 1 s, so that it is not ignored.
-const sumDurations = tracks =>
-  tracks.reduce((sum, track) => sum + (track.durationSec || 1), 0);
+const getLengthSec = track => track.durationSec || 1;
 
 /** An album whose files have all gone keeps its past listens. */
 function getPlayableTracks(tracks) {
@@ -15,24 +13,46 @@ function getPlayableTracks(tracks) {
   return playableTracks.length > 0 ? playableTracks : tracks;
 }
 
-/** Returns a span for each run of `times` without a long gap. */
-function createSpans(times) {
+/** Groups events in any order into chronological spans without a long gap. */
+function createSpans({ playEvents, loggedPlays, ratingTimes }) {
   const spans = [];
-  let span = null;
-  times
-    .sort((left, right) => left - right)
-    .forEach(time => {
-      if (span === null || time - span.endTime > MAX_ALBUM_PLAY_GAP_MS) {
-        span = {
-          startTime: time,
-          endTime: time,
-          playCountsByTrackId: new Map(),
-          isLogged: false,
-        };
-        spans.push(span);
-      }
+  let index = 0;
+
+  function addTime(time) {
+    index = findPeriodIndex(spans, time - MAX_ALBUM_PLAY_GAP_MS, index);
+    const maxStartTime = time + MAX_ALBUM_PLAY_GAP_MS;
+    let span = spans[index];
+    if (span === undefined || span.startTime > maxStartTime) {
+      span = {
+        startTime: time,
+        endTime: time,
+        finishedIds: [],
+        isLogged: false,
+      };
+      spans.splice(index, 0, span);
+    } else if (time < span.startTime) {
+      span.startTime = time;
+    } else if (spans[index + 1]?.startTime <= maxStartTime) {
+      const [nextSpan] = spans.splice(index + 1, 1);
+      span.endTime = nextSpan.endTime;
+      span.finishedIds = span.finishedIds.concat(nextSpan.finishedIds);
+      span.isLogged ||= nextSpan.isLogged;
+    } else if (time > span.endTime) {
       span.endTime = time;
-    });
+    }
+    return span;
+  }
+
+  playEvents.forEach(({ trackId, startedAt, completed }) => {
+    const { finishedIds } = addTime(startedAt);
+    if (completed) {
+      finishedIds[finishedIds.length] = trackId;
+    }
+  });
+  ratingTimes.forEach(addTime);
+  loggedPlays.forEach(({ at }) => {
+    addTime(at).isLogged = true;
+  });
   return spans;
 }
 
@@ -46,44 +66,43 @@ export function findAlbumPlay(albumPlays, time, marginMs = 0) {
  * Returns the listens to the album of `tracks`, oldest first. Each spans its events
  * from `startTime` to `endTime`, and `durationSec` is the length of what was heard.
  */
-export function computeAlbumPlays(
-  tracks,
-  { playEvents, loggedPlays, ratingTimes },
-) {
-  const spans = createSpans(
-    ratingTimes.concat(
-      playEvents.map(event => event.startedAt),
-      loggedPlays.map(event => event.at),
-    ),
+export function computeAlbumPlays(tracks, events) {
+  const countersByTrackId = new Map(
+    tracks.map(({ id, durationSec }) => [
+      id,
+      { durationSec, playableSec: 0, lastSpan: null },
+    ]),
   );
-  playEvents.forEach(({ trackId, startedAt, completed }) => {
-    if (completed) {
-      incrementCount(
-        findAlbumPlay(spans, startedAt).playCountsByTrackId,
-        trackId,
-      );
-    }
+  let playableSec = 0;
+  getPlayableTracks(tracks).forEach(track => {
+    countersByTrackId.get(track.id).playableSec = getLengthSec(track);
+    playableSec += getLengthSec(track);
   });
-  loggedPlays.forEach(({ at }) => {
-    findAlbumPlay(spans, at).isLogged = true;
-  });
+  const albumSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
 
-  const playableTracks = getPlayableTracks(tracks);
-  const playableSec = sumDurations(playableTracks);
-  return spans.map(({ startTime, endTime, playCountsByTrackId, isLogged }) => {
-    const getPlayCount = track =>
-      playCountsByTrackId.get(track.id) ?? (isLogged ? 1 : 0);
-    const finishedSec = sumDurations(playableTracks.filter(getPlayCount));
+  return createSpans(events).map(span => {
+    const { startTime, endTime, finishedIds, isLogged } = span;
+    let finishedTrackCount = 0;
+    let finishedSec = 0;
+    let durationSec = 0;
+    for (let index = 0; index < finishedIds.length; index++) {
+      const counter = countersByTrackId.get(finishedIds[index]);
+      durationSec += counter.durationSec;
+      // A repeated track counts once towards a complete listen.
+      if (counter.lastSpan !== span) {
+        counter.lastSpan = span;
+        finishedTrackCount += 1;
+        finishedSec += counter.playableSec;
+      }
+    }
     return {
       startTime,
       endTime,
-      finishedTrackCount: playCountsByTrackId.size,
-      durationSec: tracks.reduce(
-        (sum, track) => sum + track.durationSec * getPlayCount(track),
-        0,
-      ),
+      finishedTrackCount,
+      durationSec: isLogged ? Math.max(durationSec, albumSec) : durationSec,
       isLogged,
-      isComplete: finishedSec * 100 >= playableSec * MIN_COMPLETE_PERCENT,
+      isComplete:
+        isLogged || finishedSec * 100 >= playableSec * MIN_COMPLETE_PERCENT,
     };
   });
 }

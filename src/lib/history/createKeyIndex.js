@@ -1,4 +1,4 @@
-import { getRow, PAGE_SIZE } from '../tables/table';
+import { PAGE_SIZE } from '../tables/table';
 
 const NO_ID = -1;
 const LOAD_PAGE_COUNT = 64;
@@ -72,8 +72,9 @@ export function createKeyIndex(getKey) {
       let id = lastIdsByKey[keys[keyIndex]] ?? NO_ID;
       for (; id !== NO_ID; id = previousIds[id]) {
         // A link outlives its deleted row.
-        const row = getRow(table, id);
-        if (row !== null) {
+        const rowIndex = id % PAGE_SIZE;
+        const row = table[(id - rowIndex) / PAGE_SIZE]?.[rowIndex];
+        if (row) {
           rows[rowCount++] = row;
         }
       }

@@ -1,21 +1,36 @@
 // A period is an inclusive `{ startTime, endTime }`.
-import dayjs from 'dayjs';
 import { forEachInBatches } from '../../utils/tasks';
 import { getTrackAlbum, resolveAlbum } from '../library/overrides';
 import { getRow } from '../tables/table';
-import { findInsertionIndex } from '../tables/updateSortedRows';
+
+// Day.js converts time zones ten times as often, and Hermes does that slowly.
+const START_GETTERS = {
+  day: (date, offset) => new Date(date).setHours(24 * offset, 0, 0, 0),
+  month: (date, offset) =>
+    new Date(date.getFullYear(), date.getMonth() + offset).getTime(),
+  year: (date, offset) => new Date(date.getFullYear() + offset, 0).getTime(),
+};
 
 /** The local 'day', 'month' or 'year' around `time`. */
 export const getPeriod = (time, unit) => ({
-  startTime: dayjs(time).startOf(unit).valueOf(),
-  endTime: dayjs(time).endOf(unit).valueOf(),
+  startTime: START_GETTERS[unit](new Date(time), 0),
+  endTime: START_GETTERS[unit](new Date(time), 1) - 1,
 });
 
-const compareEndTime = (period, time) => period.endTime - time;
-
-/** The index of the first of the chronological `periods` that ends at `time` or later. */
-export const findPeriodIndex = (periods, time) =>
-  findInsertionIndex(periods, time, compareEndTime);
+/**
+ * The index of the first of the chronological `periods` that ends at `time` or later.
+ * It searches from `startIndex`, since consecutive times are usually close.
+ */
+export function findPeriodIndex(periods, time, startIndex = periods.length) {
+  let index = startIndex;
+  while (index < periods.length && periods[index].endTime < time) {
+    index++;
+  }
+  while (index > 0 && periods[index - 1].endTime >= time) {
+    index--;
+  }
+  return index;
+}
 
 /** Adds to the chronological `periods` each `unit` that holds the `field` of an included row. */
 export function addPeriods(periods, table, { field, includeRow }, unit) {

@@ -45,9 +45,10 @@ function findScoreCause(baseTables, album, tracks) {
 
 /**
  * Recomputes the score and counts of an album. A change of its effective score
- * writes a timeline event with `eventTime` (`{ at, undated }`), unless that is null.
+ * writes a timeline event with `eventFields` (`{ at, undated, cause }`), unless
+ * that is null.
  */
-export function updateAlbumSummary(transaction, albumId, eventTime) {
+export function updateAlbumSummary(transaction, albumId, eventFields) {
   const { tables } = transaction;
   const album = transaction.requireRow('albums', albumId);
   const tracks = getAlbumTracks(tables, album);
@@ -57,15 +58,17 @@ export function updateAlbumSummary(transaction, albumId, eventTime) {
     transaction.updateRow('albums', albumId, summary),
   );
 
-  if (eventTime !== null && newValue !== oldValue && tracks.length > 0) {
+  if (eventFields !== null && newValue !== oldValue && tracks.length > 0) {
+    const { cause = findScoreCause(transaction.baseTables, album, tracks) } =
+      eventFields;
     transaction.insertRow('timelineEvents', {
       entity: 'album',
       entityId: albumId,
       kind: getRatingEventKind(oldValue),
       oldValue,
       newValue,
-      cause: findScoreCause(transaction.baseTables, album, tracks),
-      ...eventTime,
+      cause,
+      ...eventFields,
     });
   }
 }

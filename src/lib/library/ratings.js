@@ -106,6 +106,7 @@ export function applyRating(
   updateAlbumSummary(transaction, getTrackAlbum(transaction.tables, track).id, {
     at,
     undated,
+    cause: null,
   });
 }
 
