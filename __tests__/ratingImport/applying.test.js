@@ -24,6 +24,7 @@ import {
 import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { tablesReplaced } from '../../src/store/tables/tablesSlice';
+import { readTimeline } from '../reviewing/support/historyViews';
 import { DAY_MS, openStore, START_TIME } from '../support/createTestStore';
 import { createAlbumRecords, getTableRows } from '../support/library';
 import {
@@ -199,7 +200,7 @@ describe('Undo', () => {
       oldValue: null,
       newValue: 4,
     });
-    expect(getEvents('album').at(-1).newValue).toBe(5.5);
+    expect(readTimeline(app, 'album')).toEqual(['First rated 5.50']);
   });
 
   it('keeps an own rating that a link merged with an equal imported one', async () => {

@@ -105,11 +105,7 @@ export function* revertImport(transaction, undoData, timestamp) {
     0.85,
   );
 
-  // An album with later events is left to `deriveFields`, whose event makes its
-  // timeline end at the reverted score. The others get no event.
-  laterEvents
-    .filter(event => event.entity === 'album')
-    .forEach(event => albumIds.delete(event.entityId));
+  // `deriveFields` would record each reverted score as an event.
   yield* scaleProgress(
     forEachInBatches(Array.from(albumIds), albumId =>
       updateAlbumSummary(transaction, albumId, null),
