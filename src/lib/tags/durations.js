@@ -25,6 +25,9 @@ export const hasNearDuration = (left, right) =>
   hasDurations(left, right) &&
   getDurationDifferenceSec(left, right) <= NEAR_DURATION_SEC;
 
+export const hasDistantDuration = (left, right) =>
+  hasDurations(left, right) && !hasNearDuration(left, right);
+
 export const hasDurationConflict = (left, right) =>
   hasDurations(left, right) && !hasSameDuration(left, right);
 

@@ -15,7 +15,7 @@ const MIN_CORRECTABLE_WORD_LENGTH = 4;
 export const splitWords = titleKey =>
   titleKey.split(WORD_SEPARATOR_PATTERN).filter(Boolean);
 
-const removeLeadingNumber = titleKey =>
+export const removeLeadingNumber = titleKey =>
   titleKey.replace(LEADING_NUMBER_PATTERN, '');
 
 const getSignificantWords = titleKey =>

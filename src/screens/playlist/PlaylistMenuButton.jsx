@@ -3,6 +3,7 @@ import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
 import { useRunAction } from '../../hooks/useRunAction';
 import { getNameError } from '../../lib/limits';
+import { exportPlaylist } from '../../store/m3u/thunks';
 import {
   deletePlaylist,
   renamePlaylist,
@@ -27,6 +28,12 @@ export function PlaylistMenuButton({ playlist }) {
     }
   }
 
+  async function handleExport() {
+    if ((await runAction(exportPlaylist(playlist.id))).result) {
+      showToast('Playlist exported');
+    }
+  }
+
   async function handleDelete() {
     const { isSuccess, result } = await runAction(deletePlaylist(playlist.id));
     if (isSuccess) {
@@ -40,6 +47,7 @@ export function PlaylistMenuButton({ playlist }) {
 
   const options = [
     { icon: 'edit', label: 'Rename', onPress: handleRename },
+    { icon: 'upload', label: 'Export as M3U8', onPress: handleExport },
     { icon: 'trash', label: 'Delete playlist', onPress: handleDelete },
   ];
   return (
