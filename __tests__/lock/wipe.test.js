@@ -103,6 +103,7 @@ it('counts the protected data, and returns the library to its scanned state', as
     noteCount: 1,
     ratingCount: 1,
     overrideCount: 1,
+    manualAlbumCount: 0,
     timelineEventCount: 4,
     metadataEditCount: 4,
   });

@@ -150,9 +150,9 @@ describe('with two rated albums', () => {
   it('ranks them, and imports only the override back', async () => {
     const text = await saveExportText(app, 'album-rankings');
     expect(parseCells(text).map(String)).toEqual([
-      'Rank,Artist,Album,Year,Score,Computed Score,Manual Score,Rated Tracks,Tracks',
-      "1,'@home,'=Sum*,2019,9.1,,9.1,0,3",
-      '2,Mara Venn,Tin Orchard,2019,7.25,7.25,,2,3',
+      'Rank,Artist,Album,Year,Score,Computed Score,Manual Score,Rated Tracks,Tracks,Status',
+      "1,'@home,'=Sum*,2019,9.1,,9.1,0,3,",
+      '2,Mara Venn,Tin Orchard,2019,7.25,7.25,,2,3,',
     ]);
 
     const targetApp = await createApp(records);

@@ -66,6 +66,13 @@ export const STACK_ROUTES = [
       require('../screens/MetadataEditorScreen').MetadataEditorScreen,
   },
   {
+    name: 'ManualAlbum',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () =>
+      require('../screens/ManualAlbumScreen').ManualAlbumScreen,
+  },
+  {
     name: 'LinkFiles',
     isProtected: true,
     hidesTabBar: true,
@@ -80,6 +87,12 @@ export const STACK_ROUTES = [
   {
     name: 'Playlist',
     getComponent: () => require('../screens/PlaylistScreen').PlaylistScreen,
+  },
+  {
+    name: 'ImportPlaylist',
+    hidesTabBar: true,
+    getComponent: () =>
+      require('../screens/ImportPlaylistScreen').ImportPlaylistScreen,
   },
   {
     name: 'SmartPlaylistEditor',

@@ -9,7 +9,11 @@ import {
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
 import { sizes } from '../theme/tokens';
-import { formatCount, formatDuration, joinDetails } from '../utils/format';
+import {
+  describeTrackCount,
+  formatDuration,
+  joinDetails,
+} from '../utils/format';
 import { AlbumHeader, useArtworkSize } from './album/AlbumHeader';
 import { AlbumHistory } from './album/AlbumHistory';
 import { AlbumMenuButton } from './album/AlbumMenuButton';
@@ -36,8 +40,8 @@ function AlbumFooter({ albumId, tracks }) {
     <>
       <Caption style={styles.length}>
         {joinDetails(
-          formatCount(tracks.length, 'track'),
-          formatDuration(durationSec),
+          describeTrackCount(tracks.length),
+          durationSec > 0 && formatDuration(durationSec),
         )}
       </Caption>
       <AlbumHistory albumId={albumId} />

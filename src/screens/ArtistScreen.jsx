@@ -25,6 +25,7 @@ import { selectArtist } from '../store/library/entitySelectors';
 import { selectIsLocked } from '../store/lock/lockSlice';
 import { formatCount, formatScore, joinDetails } from '../utils/format';
 import { AppearanceRow } from './artist/AppearanceRow';
+import { AddAlbumButton } from './manualAlbum/AddAlbumButton';
 import { useRenameArtist } from './metadata/useRenameArtist';
 
 function ArtistHeader({ artist, onCompare }) {
@@ -111,7 +112,8 @@ export function ArtistScreen({ navigation, route }) {
             detail={joinDetails(
               album.format,
               getAlbumYear(album),
-              formatCount(album.trackIds.length, 'track'),
+              album.trackIds.length > 0 &&
+                formatCount(album.trackIds.length, 'track'),
             )}
           />
         );
@@ -131,6 +133,9 @@ export function ArtistScreen({ navigation, route }) {
               navigation.navigate('Compare', { artistIds: [id] })
             }
           />
+        }
+        ListFooterComponent={
+          <AddAlbumButton artist={artist.name} style={styles.addButton} />
         }
         ListEmptyComponent={
           <EmptyState
@@ -154,4 +159,5 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
+  addButton: { alignSelf: 'flex-start', marginTop: 14 },
 });

@@ -43,6 +43,12 @@ export function PlaylistsScreen({ navigation }) {
           detail: 'Fills itself from your ratings, notes and plays',
           onPress: () => navigation.navigate('SmartPlaylistEditor'),
         },
+        {
+          icon: 'download',
+          label: 'Import playlist',
+          detail: 'From an M3U or M3U8 file',
+          onPress: () => navigation.navigate('ImportPlaylist'),
+        },
       ],
     });
 

@@ -74,7 +74,16 @@ export function RankingsScreen({ navigation }) {
     <View style={styles.header}>
       <PageTitle
         title="Rankings"
-        action={<Chip label="Compare" onPress={openCompare} />}
+        action={
+          <>
+            <Chip
+              icon="add"
+              aria-label="Add an album"
+              onPress={() => navigation.navigate('ManualAlbum')}
+            />
+            <Chip label="Compare" onPress={openCompare} />
+          </>
+        }
       />
       <EntityTabs entity={entity} onChange={setEntity} />
       <View style={styles.filters}>

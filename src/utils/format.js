@@ -40,6 +40,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+export const describeTrackCount = trackCount =>
+  trackCount === 0 ? 'No track list' : formatCount(trackCount, 'track');
+
 /** "4:08", or "1:04:08" from one hour. */
 export function formatPosition(positionSec) {
   const padField = value => String(value).padStart(2, '0');

@@ -76,6 +76,8 @@ export const ROUTE_VISITS = {
   Compare: [{}, { params: { artistIds: [0, 1] }, reveals: ['order'] }],
   MetadataEditor: [{ params: { albumId: 0 } }, { params: { trackId: 0 } }],
   LinkFiles: [{ params: { albumId: 0 } }],
+  ManualAlbum: [{}],
+  ImportPlaylist: [{}],
   ReviewChanges: [{}],
   Playlist: [
     { params: { playlistId: 0 }, reveals: ['scores'] },

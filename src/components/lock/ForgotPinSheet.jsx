@@ -24,6 +24,7 @@ const COUNT_LABELS = {
   noteCount: 'Notes',
   ratingCount: 'Ratings',
   overrideCount: 'Score overrides',
+  manualAlbumCount: 'Albums not on this device',
   timelineEventCount: 'Timeline entries',
   metadataEditCount: 'Metadata edits',
 };

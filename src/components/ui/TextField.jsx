@@ -47,6 +47,7 @@ export function TextField({ label, hint, error, ...inputProps }) {
         {...inputProps}
         style={[
           styles.frame,
+          inputProps.multiline && styles.multiline,
           { borderColor: error ? colors.textPrimary : colors.control },
         ]}
       />
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  multiline: { height: 150, paddingVertical: 12, textAlignVertical: 'top' },
   error: { flexDirection: 'row', gap: 6 },
   errorMessage: { flex: 1 },
 });

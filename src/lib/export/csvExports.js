@@ -1,5 +1,6 @@
 // Each export is a task that returns the chunks of a file, or none without data.
 import Papa from 'papaparse';
+import { NOT_ON_DEVICE } from '../../utils/format';
 import { forEachInBatches } from '../../utils/tasks';
 import { isOverrideEvent } from '../history/replay';
 import { isAlbumRanked } from '../library/albumStatus';
@@ -28,6 +29,7 @@ const RANKING_HEADINGS = [
   'Manual Score',
   'Rated Tracks',
   'Tracks',
+  'Status',
 ];
 
 // Quotes keep text whole where a spreadsheet also splits on semicolons or tabs.
@@ -64,6 +66,7 @@ export function* exportAlbumRankings(tables) {
       album.manualScore,
       album.ratedTrackCount,
       album.includedTrackCount,
+      album.manualAlbum ? NOT_ON_DEVICE : null,
     ];
     chunks.push(formatRows([row]));
   });
@@ -76,7 +79,8 @@ function formatAlbumRatings(
 ) {
   // The first row holds the rating, and each further note has a row of its own.
   function createRows(track, rating, ratedAt, rowNotes) {
-    const fileTrack = track ?? tracks[0]?.track;
+    const fileTrack =
+      track ?? tracks.find(item => !item.track.manualTrack)?.track;
     const rowCount = Math.max(rowNotes.length, rating === null ? 0 : 1);
     return Array.from({ length: rowCount }, (_, index) => [
       artistName,

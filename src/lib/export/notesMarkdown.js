@@ -3,6 +3,7 @@ import {
   formatRating,
   formatScore,
   joinDetails,
+  NOT_ON_DEVICE,
 } from '../../utils/format';
 import {
   getAlbumScore,
@@ -58,6 +59,7 @@ function formatAlbumHeading(album) {
     getAlbumTitle(album),
     getAlbumYear(album),
     score !== null && `score ${formatScore(score, album.manualScore !== null)}`,
+    album.manualAlbum && NOT_ON_DEVICE,
   );
 }
 

@@ -1,6 +1,6 @@
 import { getLatestTime } from '../../utils/times';
-import { getRow } from '../tables/table';
-import { getTrackAlbum, resolveAlbum } from './overrides';
+import { getRow, getRows } from '../tables/table';
+import { getAlbumTracks, getTrackAlbum, resolveAlbum } from './overrides';
 
 /** Returns the id of the new play event. */
 export function insertPlayEvent(transaction, trackId, at) {
@@ -35,4 +35,28 @@ export function insertLoggedPlay(transaction, { albumId, at }) {
     lastPlayedAt: getLatestTime(album.lastPlayedAt, at),
   });
   return transaction.insertRow('loggedPlays', { albumId: album.id, at });
+}
+
+export function getLoggedPlays(tables, albumId) {
+  const album = resolveAlbum(tables, albumId);
+  return getRows(
+    tables.loggedPlays,
+    play => resolveAlbum(tables, play.albumId) === album,
+  );
+}
+
+/** Returns the deleted row. */
+export function deleteLoggedPlay(transaction, loggedPlayId) {
+  const { tables } = transaction;
+  const play = transaction.deleteRow('loggedPlays', loggedPlayId);
+  const album = resolveAlbum(tables, play.albumId);
+  if (album.lastPlayedAt === play.at) {
+    transaction.updateRow('albums', album.id, {
+      lastPlayedAt: [
+        ...getAlbumTracks(tables, album).map(track => track.lastPlayedAt),
+        ...getLoggedPlays(tables, album.id).map(({ at }) => at),
+      ].reduce(getLatestTime, null),
+    });
+  }
+  return play;
 }

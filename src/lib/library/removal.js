@@ -14,7 +14,10 @@ function findEmptiedAlbums(tables, tracks, otherAlbums) {
   const trackIds = getIds(tracks);
   const albums = Array.from(
     new Set(
-      tracks.map(track => getTrackAlbum(tables, track)).concat(otherAlbums),
+      tracks
+        .map(track => getTrackAlbum(tables, track))
+        .filter(album => !album.manualAlbum)
+        .concat(otherAlbums),
     ),
   ).filter(album => album.trackIds.every(id => trackIds.has(id)));
   return albums.concat(
@@ -28,7 +31,7 @@ function findEmptiedAlbums(tables, tracks, otherAlbums) {
 
 /**
  * Returns, for each table name, the rows that are deleted with the tracks `trackIds`.
- * Each of `albums` goes too, even if it has no tracks.
+ * A manual album outlives its tracks, unless it is one of `albums`.
  */
 export function planRemoval(tables, trackIds, albums = []) {
   const tracks = trackIds.map(id => getRow(tables.tracks, id)).filter(Boolean);
@@ -76,6 +79,7 @@ function deleteAlbums(transaction, albums) {
   albums.forEach(({ id }) =>
     retainedIds.has(id)
       ? transaction.updateRow('albums', id, {
+          manualAlbum: false,
           manualScore: null,
           manualScoreCopied: false,
           manualScoreImported: false,

@@ -3,7 +3,12 @@ import { UserError } from '../errors';
 import { copyJoinedScore, joinAlbum } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
 import { deriveFields } from '../library/deriveFields';
-import { getTrackAlbum, NO_ALBUM_OVERRIDES } from '../library/overrides';
+import {
+  getTrackAlbum,
+  NO_ALBUM_OVERRIDES,
+  resolveAlbum,
+} from '../library/overrides';
+import { getYearOverride } from '../manualAlbums/arrivingFiles';
 import { moveDependentRows } from '../tables/references';
 import { ALBUM_SOURCE_FIELDS, TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRow, getRowsInBatches } from '../tables/table';
@@ -13,11 +18,16 @@ import { mergeTracks } from './mergeTracks';
 
 const coversHalf = (album, pairCount) => pairCount * 2 >= album.trackIds.length;
 
-/** As in a scan, an album follows the majority of its tracks. */
-export const mergesAlbums = (album, newAlbum, pairCount) =>
-  isAlbumMissing(album) &&
-  (pairCount * 2 > album.trackIds.length ||
-    (coversHalf(album, pairCount) && coversHalf(newAlbum, pairCount)));
+/**
+ * As in a scan, an album follows the majority of its tracks. A manual album may list
+ * only some of its tracks, so it follows only where the whole album is linked.
+ */
+export const mergesAlbums = (album, newAlbum, pairCount, isAlbum) =>
+  album.manualAlbum
+    ? isAlbum
+    : isAlbumMissing(album) &&
+      (pairCount * 2 > album.trackIds.length ||
+        (coversHalf(album, pairCount) && coversHalf(newAlbum, pairCount)));
 
 const getManualScores = albums =>
   new Set(
@@ -25,33 +35,42 @@ const getManualScores = albums =>
   );
 
 /** Whether linking `pairCount` tracks merges two albums with different overrides. */
-export const hasScoreConflict = (album, newAlbum, pairCount) =>
+export const hasScoreConflict = (album, newAlbum, pairCount, isAlbum) =>
   getManualScores([album, newAlbum]).size > 1 &&
-  mergesAlbums(album, newAlbum, pairCount);
+  mergesAlbums(album, newAlbum, pairCount, isAlbum);
 
-function readLinks(tables, pairs) {
+function readLinks(tables, { pairs, albumId, newAlbumId }) {
   const links = pairs.map(({ trackId, newTrackId, rating }) => ({
     track: getRow(tables.tracks, trackId),
     newTrack: getRow(tables.tracks, newTrackId),
     rating,
   }));
   const trackIds = pairs.flatMap(pair => [pair.trackId, pair.newTrackId]);
-  if (pairs.length === 0 || new Set(trackIds).size < trackIds.length) {
+  if (
+    (pairs.length === 0 && albumId === undefined) ||
+    new Set(trackIds).size < trackIds.length
+  ) {
     throw new RangeError(
       `pairs must be non-empty and one to one, received track ids [${trackIds}]`,
     );
   }
-  const isOneAlbum = side =>
-    new Set(links.map(link => getTrackAlbum(tables, link[side]))).size === 1;
-  if (
-    !links.every(
-      ({ track, newTrack }) => track?.missing && newTrack?.missing === false,
-    ) ||
-    !['track', 'newTrack'].every(isOneAlbum)
-  ) {
+  const findAlbum = track => track && getTrackAlbum(tables, track);
+  const album = resolveAlbum(tables, albumId) ?? findAlbum(links[0]?.track);
+  const newAlbum =
+    resolveAlbum(tables, newAlbumId) ?? findAlbum(links[0]?.newTrack);
+  const isCurrent = ({ track, newTrack }) =>
+    track?.missing &&
+    newTrack?.missing === false &&
+    findAlbum(track) === album &&
+    findAlbum(newTrack) === newAlbum;
+  const canLink =
+    links.length > 0
+      ? links.every(isCurrent)
+      : album?.manualAlbum && newAlbum && !isAlbumMissing(newAlbum);
+  if (!canLink) {
     throw new UserError('Your music has changed. Check the pairs again.');
   }
-  return links;
+  return { links, album, newAlbum };
 }
 
 /** Gives `album` the files of `newAlbum`, so that it keeps its id and history. */
@@ -66,6 +85,9 @@ function* replaceAlbumFiles(transaction, album, newAlbum) {
   transaction.updateRow('albums', album.id, {
     ...pickFields(newAlbum, ALBUM_SOURCE_FIELDS),
     ...mergeEdits(album, newAlbum, NO_ALBUM_OVERRIDES),
+    ...(album.manualAlbum && {
+      overrideYear: getYearOverride(album, newAlbum),
+    }),
     addedAt: getEarliestTime(album.addedAt, newAlbum.addedAt),
     lastPlayedAt: getLatestTime(album.lastPlayedAt, newAlbum.lastPlayedAt),
   });
@@ -103,13 +125,12 @@ function* mergeAlbums(transaction, albums, manualScore, at) {
  * A task that makes missing tracks of one album take over the files of tracks on another,
  * or on the same one. Each of `pairs` is `{ trackId, newTrackId, rating }`. `rating`
  * and `manualScore` name the value to keep, and are required only where two conflict.
+ * `albumId` and `newAlbumId` link whole albums, and a manual album then needs no pair.
  * Returns `linkId`, for `revertLink`, and `replacedTrackIds`, the result of `mergeTracks`.
  */
-export function* applyLinks(transaction, { pairs, manualScore }, { at }) {
-  const { baseTables } = transaction;
-  const links = readLinks(baseTables, pairs);
-  const album = getTrackAlbum(baseTables, links[0].track);
-  const newAlbum = getTrackAlbum(baseTables, links[0].newTrack);
+export function* applyLinks(transaction, request, { at }) {
+  const { albumId, manualScore } = request;
+  const { links, album, newAlbum } = readLinks(transaction.baseTables, request);
 
   const replacedTrackIds = yield* mergeTracks(transaction, links, at);
   links.forEach(({ track, newTrack }) =>
@@ -119,9 +140,9 @@ export function* applyLinks(transaction, { pairs, manualScore }, { at }) {
       overrideAlbumId: newTrack.overrideAlbumId,
     }),
   );
-  if (mergesAlbums(album, newAlbum, links.length)) {
+  if (mergesAlbums(album, newAlbum, links.length, albumId !== undefined)) {
     // The edits of a single would not fit the box set that contains it.
-    if (coversHalf(newAlbum, links.length)) {
+    if (album.manualAlbum || coversHalf(newAlbum, links.length)) {
       yield* replaceAlbumFiles(transaction, album, newAlbum);
     } else {
       joinAlbum(transaction, album.id, newAlbum.id, true);

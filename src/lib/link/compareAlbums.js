@@ -15,6 +15,7 @@ const MIN_DURATION_SHARE = 0.8;
 const describePair = (tables, track, newTrack) => ({
   trackId: track.id,
   newTrackId: newTrack.id,
+  isManualTrack: track.manualTrack,
   hasSimilarTitle: hasSimilarTitle(track, newTrack),
   hasGenericTitle: [track.sortKey, newTrack.sortKey].some(isGenericTitleKey),
   hasSameDuration: hasSameDuration(track, newTrack),
@@ -50,7 +51,7 @@ const isLikelySameSong = (pair, isEdition) =>
   pair.hasSimilarTitle
     ? pair.hasSameDuration ||
       (pair.hasSameArtist && (pair.hasNearDuration || pair.hasSamePath)) ||
-      (isEdition && pair.hasSamePosition)
+      (isEdition && (pair.hasSamePosition || pair.isManualTrack))
     : pair.hasSameDuration &&
       (pair.hasSamePath || (isEdition && pair.hasSamePosition));
 

@@ -4,7 +4,10 @@ import { hasScoreConflict, mergesAlbums } from './applyLinks';
 import { hasRatingConflict } from './mergeTracks';
 
 /** Returns the rows of a suggestion and what it would carry over, or null if it is outdated. */
-export function describeSuggestion(tables, { albumId, newAlbumId, pairs }) {
+export function describeSuggestion(
+  tables,
+  { isAlbum, albumId, newAlbumId, pairs },
+) {
   const tracks = pairs.map(pair => getRow(tables.tracks, pair.trackId));
   const newTracks = pairs.map(pair => getRow(tables.tracks, pair.newTrackId));
   if (
@@ -15,13 +18,16 @@ export function describeSuggestion(tables, { albumId, newAlbumId, pairs }) {
   }
   const album = resolveAlbum(tables, albumId);
   const newAlbum = resolveAlbum(tables, newAlbumId);
-  const isMerge = mergesAlbums(album, newAlbum, pairs.length);
+  if (pairs.length === 0 && !(album?.manualAlbum && newAlbum)) {
+    return null;
+  }
+  const isMerge = mergesAlbums(album, newAlbum, pairs.length, isAlbum);
   const trackIds = new Set(tracks.map(track => track.id));
   return {
     album,
     newAlbum,
     track: tracks[0],
-    newTrack: newTracks[0],
+    newTrack: newTracks[0] ?? getRow(tables.tracks, newAlbum.trackIds[0]),
     ratings: tracks.map(track => track.rating).filter(value => value !== null),
     noteCount: getRows(
       tables.notes,
@@ -31,7 +37,7 @@ export function describeSuggestion(tables, { albumId, newAlbumId, pairs }) {
     ).length,
     manualScore: isMerge ? album.manualScore : null,
     hasConflict:
-      hasScoreConflict(album, newAlbum, pairs.length) ||
+      hasScoreConflict(album, newAlbum, pairs.length, isAlbum) ||
       tracks.some((track, index) => hasRatingConflict(track, newTracks[index])),
   };
 }

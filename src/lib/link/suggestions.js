@@ -2,6 +2,7 @@
 // Suggestions are derived from the tables; only the answers are stored.
 import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
 import { getAlbumTracks, resolveAlbum } from '../library/overrides';
+import { suggestManualAlbums } from '../manualAlbums/suggestAlbums';
 import { diffTables, getRow, getRows, getRowsInBatches } from '../tables/table';
 import { compareAlbums, getSuggestionId } from './compareAlbums';
 import { createSimilarAlbumFinder } from './similarAlbums';
@@ -9,7 +10,14 @@ import { createSimilarAlbumFinder } from './similarAlbums';
 // A write that changes none of these, such as a rating or a play, keeps the comparisons.
 const COMPARED_FIELDS = {
   artists: ['joinedArtistId'],
-  albums: ['trackIds', 'sortKey', 'artistId', 'overrideArtistId'],
+  albums: [
+    'trackIds',
+    'sortKey',
+    'artistId',
+    'overrideArtistId',
+    'hidden',
+    'inExcludedDirectory',
+  ],
   tracks: ['missing', 'sortKey', 'path', 'durationMs', 'disc', 'number'],
 };
 
@@ -61,7 +69,10 @@ export function* findSuggestions(tables, previousResult) {
       : { findSimilarAlbums: null, suggestionsByAlbumId: new Map() };
   const albums = yield* getRowsInBatches(
     tables.albums,
-    album => album.missingTrackCount > 0 && !isAlbumHidden(album),
+    album =>
+      album.missingTrackCount > 0 &&
+      !album.manualAlbum &&
+      !isAlbumHidden(album),
   );
   const { hasTrackData, hasAlbumData } = createUserDataDetector(tables);
   const rejectedIds = new Set(
@@ -71,7 +82,10 @@ export function* findSuggestions(tables, previousResult) {
     rejectedIds.has(suggestion.id) ||
     rejectedIds.has(getSuggestionId(suggestion));
 
-  const suggestions = [];
+  cache.manualSuggestions ??= yield* suggestManualAlbums(tables);
+  const suggestions = cache.manualSuggestions.filter(
+    suggestion => !isRejected(suggestion),
+  );
   for (const album of albums) {
     yield;
     const missingTracks = getAlbumTracks(tables, album).filter(

@@ -1,12 +1,14 @@
 import { mapValues } from '../../utils/collections';
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { isJoinedByUser } from '../library/albumJoins';
+import { isManualAlbum } from '../library/albumStatus';
 import { deriveFields } from '../library/deriveFields';
 import {
   hasOverrides,
   NO_ALBUM_OVERRIDES,
   NO_TRACK_OVERRIDES,
 } from '../library/overrides';
+import { deleteAllManualRows } from '../manualAlbums/rows';
 import { collectReferencedIds } from '../tables/references';
 import { ROW_DEFAULTS, TABLE_DEFINITIONS } from '../tables/schema';
 import { getRows } from '../tables/table';
@@ -29,6 +31,7 @@ export function countProtectedData(tables) {
     noteCount: countRows('notes'),
     ratingCount: countRows('tracks', track => track.rating !== null),
     overrideCount: countRows('albums', album => album.manualScore !== null),
+    manualAlbumCount: countRows('albums', isManualAlbum),
     timelineEventCount: countRows('timelineEvents'),
     metadataEditCount:
       countRows('artists', artist => isEdited('artists', artist)) +
@@ -78,6 +81,7 @@ export function* eraseProtectedData(tables) {
       );
     }
   }
+  deleteAllManualRows(transaction);
   // An album or artist that only an edit referred to still holds the typed name.
   deleteUnreferencedRows(
     transaction,

@@ -51,3 +51,13 @@ export function deleteManualAlbums(transaction, albumIds) {
   const trackIds = albums.flatMap(album => album.trackIds);
   removeRows(transaction, planRemoval(transaction.tables, trackIds, albums));
 }
+
+/** Deletes every manual album, and the manual tracks of albums that have files. */
+export function deleteAllManualRows(transaction) {
+  const { tables } = transaction;
+  const trackIds = getRows(tables.tracks, track => track.manualTrack).map(
+    track => track.id,
+  );
+  const albums = getRows(tables.albums, album => album.manualAlbum);
+  removeRows(transaction, planRemoval(tables, trackIds, albums));
+}

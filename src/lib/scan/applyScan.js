@@ -1,6 +1,7 @@
 import { forEachInBatches, scaleProgress } from '../../utils/tasks';
 import { assertTrackCount } from '../limits';
 import { mergeTracks } from '../link/mergeTracks';
+import { assignManualTracks } from '../manualAlbums/arrivingFiles';
 import { updateEmptiedAlbums } from '../metadata/membership';
 import { matchFiles } from './matchFiles';
 import { upsertRow, writeGroups } from './writeGroups';
@@ -30,6 +31,11 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
     missingCount: 0,
     returnedCount: merges.filter(({ newTrack }) => newTrack.missing).length,
   };
+  yield* assignManualTracks(
+    transaction.baseTables,
+    rowIdsByAlbum,
+    tracksByFile,
+  );
   const replacedTrackIds = yield* mergeTracks(transaction, merges, at);
   const scannedAlbumIds = new Set(rowIdsByAlbum.values());
 
@@ -42,7 +48,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
 
   function writeFile(file) {
     const track = tracksByFile.get(file);
-    counts.returnedCount += track?.missing ? 1 : 0;
+    counts.returnedCount += track?.missing && !track.manualTrack ? 1 : 0;
     upsertRow(transaction, 'tracks', track?.id, {
       sourceId: file.sourceId,
       albumId: rowIdsByAlbum.get(file.album),
@@ -58,6 +64,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
       durationMs: file.durationMs,
       path: file.path,
       missing: false,
+      manualTrack: false,
       lastSeenKey: null,
       formerAlbumId: track === undefined ? null : getFormerAlbumId(track),
     });

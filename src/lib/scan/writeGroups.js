@@ -3,6 +3,10 @@ import { forEachInBatches } from '../../utils/tasks';
 import { getEarliestTime } from '../../utils/times';
 import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
+import {
+  assignManualAlbums,
+  keepTypedArtists,
+} from '../manualAlbums/arrivingFiles';
 import { getRow, getRows } from '../tables/table';
 import { UNKNOWN_ALBUM_KEY } from '../tags/names';
 import { assignRows } from './assignRows';
@@ -101,6 +105,12 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
     isNameUnique: false,
     isOriginOf,
   });
+  yield* assignManualAlbums(
+    transaction,
+    albums,
+    rowIdsByAlbum,
+    matches.tracksByFile,
+  );
   yield* forEachInBatches(albums, album => {
     const id = rowIdsByAlbum.get(album);
     // A restored album can lack a sourceId too.
@@ -176,5 +186,6 @@ export function* writeGroups(transaction, { artists, albums }, matches, at) {
       joinRetaggedAlbum(transaction, id, findHighestCount(countsByAlbumId));
     }
   });
+  yield* keepTypedArtists(transaction);
   return { artistIdsByKey, rowIdsByAlbum, remapArtistId };
 }

@@ -74,7 +74,7 @@ export function ArtworkCard({
   onNoteClose,
 }) {
   const isNoteMounted = useExitDelay(isNoteOpen);
-  const { artworkUri, albumTitle } = useTrackMetadata(trackId) ?? {
+  const { artworkUri, albumTitle, artistName } = useTrackMetadata(trackId) ?? {
     albumTitle: '',
   };
   const handlePress = useGuardedPress(onNoteOpen);
@@ -95,6 +95,7 @@ export function ArtworkCard({
           <Artwork
             artworkUri={artworkUri}
             title={albumTitle}
+            artistName={artistName}
             size={artworkSize}
           />
         </Pressable>

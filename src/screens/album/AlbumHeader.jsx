@@ -19,6 +19,7 @@ import {
   formatAlbumScore,
   joinDetails,
 } from '../../utils/format';
+import { ManualAlbumActions } from '../manualAlbum/ManualAlbumActions';
 import { HiddenNotice } from './HiddenNotice';
 import { ImportedScoreOffer } from './ImportedScoreOffer';
 import { ResumeButton } from './ResumeButton';
@@ -67,48 +68,52 @@ export function AlbumHeader({ albumId }) {
         {album.isOverridden ? (
           <Badge label={describeOverride(album)} />
         ) : (
-          <Label>{describeRatedCount(album)}</Label>
+          !album.isManual && <Label>{describeRatedCount(album)}</Label>
         )}
       </View>
       <ScoredTitle
         title={album.title}
         scoreText={album.score !== null && formatAlbumScore(album)}
       />
-      <View style={styles.buttons}>
-        {album.missing ? (
-          <Button
-            variant="primary"
-            icon="link"
-            label="Link to other files"
-            disabled={album.trackIds.length === 0}
-            onPress={() => navigation.navigate('LinkFiles', { albumId })}
-            style={styles.linkButton}
-          />
-        ) : (
-          <>
+      {album.isManual ? (
+        <ManualAlbumActions albumId={albumId} />
+      ) : (
+        <View style={styles.buttons}>
+          {album.missing ? (
             <Button
               variant="primary"
-              icon="play"
-              label="Play"
-              onPress={() => restartAlbum(albumId)}
-              style={styles.playButton}
+              icon="link"
+              label="Link to other files"
+              disabled={album.trackIds.length === 0}
+              onPress={() => navigation.navigate('LinkFiles', { albumId })}
+              style={styles.linkButton}
             />
-            <ResumeButton albumId={albumId} style={styles.resumeButton} />
-          </>
-        )}
-        <View style={[styles.buttons, styles.secondaryButtons]}>
-          <Button
-            label="Edit metadata"
-            onPress={() => navigation.navigate('MetadataEditor', { albumId })}
-            style={styles.button}
-          />
-          <Button
-            label="Scoring"
-            onPress={() => navigation.navigate('Scoring', { albumId })}
-            style={styles.button}
-          />
+          ) : (
+            <>
+              <Button
+                variant="primary"
+                icon="play"
+                label="Play"
+                onPress={() => restartAlbum(albumId)}
+                style={styles.playButton}
+              />
+              <ResumeButton albumId={albumId} style={styles.resumeButton} />
+            </>
+          )}
+          <View style={[styles.buttons, styles.secondaryButtons]}>
+            <Button
+              label="Edit metadata"
+              onPress={() => navigation.navigate('MetadataEditor', { albumId })}
+              style={styles.button}
+            />
+            <Button
+              label="Scoring"
+              onPress={() => navigation.navigate('Scoring', { albumId })}
+              style={styles.button}
+            />
+          </View>
         </View>
-      </View>
+      )}
       <SuggestionLine albumId={albumId} />
       <HiddenNotice albumId={albumId} />
       <ImportedScoreOffer albumId={albumId} />

@@ -4,6 +4,7 @@ import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
 import { PlaylistPickerSheet } from '../../overlays/PlaylistPickerSheet';
 import { selectAlbum } from '../../store/library/entitySelectors';
+import { LogListenSheet } from '../manualAlbum/LogListenSheet';
 import { useVisibilityOptions } from './useVisibilityOptions';
 
 export function AlbumMenuButton({ albumId }) {
@@ -18,6 +19,16 @@ export function AlbumMenuButton({ albumId }) {
       onPress: () => navigation.navigate('Note', { albumId: album.id }),
     },
     {
+      icon: 'clock',
+      label: 'Log a listen',
+      onPress: () => openSheet(LogListenSheet, { albumId: album.id }),
+    },
+    album.isManual && {
+      icon: 'ranking',
+      label: 'Scoring',
+      onPress: () => navigation.navigate('Scoring', { albumId: album.id }),
+    },
+    !album.isManual && {
       icon: 'listAdd',
       label: 'Add to playlist',
       onPress: () =>
@@ -29,9 +40,9 @@ export function AlbumMenuButton({ albumId }) {
       onPress: () =>
         navigation.navigate('Artist', { artistId: album.artistId }),
     },
-    album.missingTrackCount > 0 && {
+    (album.isManual || album.missingTrackCount > 0) && {
       icon: 'link',
-      label: 'Link to other files',
+      label: album.isManual ? 'Link to files' : 'Link to other files',
       onPress: () => navigation.navigate('LinkFiles', { albumId: album.id }),
     },
     ...createVisibilityOptions(album),

@@ -23,7 +23,9 @@ export function PairReview({ albumId, trackId, newId, routeCount }) {
   // 'reviewing', 'linking' or 'linked'
   const [status, setStatus] = useState('reviewing');
   const { pairs, manualScore } = draft;
-  const countText = formatCount(pairs.length, 'track');
+  const linkedText = draft.isManualAlbum
+    ? 'album'
+    : formatCount(pairs.length, 'track');
 
   useConfirmDiscard(
     draft.hasChangedPairs && status === 'reviewing',
@@ -37,7 +39,11 @@ export function PairReview({ albumId, trackId, newId, routeCount }) {
 
   async function handleLinkPress() {
     setStatus('linking');
-    const isSuccess = await linkFiles({ pairs, manualScore });
+    const isSuccess = await linkFiles({
+      pairs,
+      manualScore,
+      ...(isAlbum && { albumId, newAlbumId: newId }),
+    });
     setStatus(isSuccess ? 'linked' : 'reviewing');
   }
 
@@ -61,8 +67,8 @@ export function PairReview({ albumId, trackId, newId, routeCount }) {
       toolbar={
         <ToolbarButton
           icon="link"
-          label={`Link ${countText}`}
-          disabled={pairs.length === 0 || draft.unresolvedChoiceCount > 0}
+          label={`Link ${linkedText}`}
+          disabled={!draft.canLink || draft.unresolvedChoiceCount > 0}
           onPress={handleLinkPress}
         />
       }
@@ -78,11 +84,13 @@ export function PairReview({ albumId, trackId, newId, routeCount }) {
         )}
         ListHeaderComponent={<ReviewHeader draft={draft} />}
         ListEmptyComponent={
-          <EmptyState
-            icon="check"
-            title="Nothing to link"
-            message="The missing files are back on this device."
-          />
+          !draft.isManualAlbum && (
+            <EmptyState
+              icon="check"
+              title="Nothing to link"
+              message="The missing files are back on this device."
+            />
+          )
         }
       />
     </DetailScreen>

@@ -5,7 +5,7 @@ import { PageTitle } from '../../components/nav/Screen';
 import { Notice } from '../../components/ui/Notice';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { selectAlbum } from '../../store/library/entitySelectors';
-import { formatCount, joinDetails } from '../../utils/format';
+import { formatCount, joinDetails, NOT_ON_DEVICE } from '../../utils/format';
 import { COLUMN_GAP, ConflictChoice } from './PairRow';
 
 function AlbumColumn({ label, albumId }) {
@@ -13,7 +13,7 @@ function AlbumColumn({ label, albumId }) {
   return (
     album && (
       <View style={styles.column}>
-        <Label>{label}</Label>
+        <Label>{album.isManual ? NOT_ON_DEVICE : label}</Label>
         <View style={styles.artwork}>
           <Artwork
             artworkUri={album.artworkUri}
@@ -35,11 +35,12 @@ function AlbumColumn({ label, albumId }) {
 
 export function ReviewHeader({ draft }) {
   const { missing, replacement, unresolvedChoiceCount } = draft;
+  const hasRows = draft.rows.length > 0;
   return (
     <>
       <PageTitle
-        title="Check the pairs"
-        description="Each pair becomes one track on the new album, with the notes and plays of both. You can undo this in Review changes."
+        title={hasRows ? 'Check the pairs' : 'Check the albums'}
+        description={`${hasRows ? 'Each pair becomes one track on the new album' : 'The two become one album'}, with the notes and plays of both. You can undo this in Review changes.`}
       />
       {draft.hasChoices && (
         <Notice

@@ -41,9 +41,11 @@ export function useLinkDraft(isAlbum, id, newId) {
       newTrackId: row.newTrack.id,
       rating: row.rating,
     }));
+  const isManualAlbum = isAlbum && missing.album.manualAlbum;
+  const canLink = pairs.length > 0 || isManualAlbum;
   const hasScoreChoice =
-    pairs.length > 0 &&
-    hasScoreConflict(missing.album, replacement.album, pairs.length);
+    canLink &&
+    hasScoreConflict(missing.album, replacement.album, pairs.length, isAlbum);
 
   const conflictRows = rows.filter(row => row.hasConflict);
 
@@ -52,6 +54,8 @@ export function useLinkDraft(isAlbum, id, newId) {
     replacement,
     rows,
     pairs,
+    isManualAlbum,
+    canLink,
     hasScoreChoice,
     manualScore,
     setManualScore,

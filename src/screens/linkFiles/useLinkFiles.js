@@ -10,10 +10,13 @@ export function useLinkFiles() {
   return async link => {
     const { isSuccess, result } = await runAction(linkFiles(link));
     if (isSuccess) {
-      showToast(`${formatCount(link.pairs.length, 'track')} linked`, {
-        label: 'Undo',
-        onPress: () => runAction(undoLink(result.linkId)),
-      });
+      showToast(
+        `${link.pairs.length > 0 ? formatCount(link.pairs.length, 'track') : 'Album'} linked`,
+        {
+          label: 'Undo',
+          onPress: () => runAction(undoLink(result.linkId)),
+        },
+      );
     }
     return isSuccess;
   };

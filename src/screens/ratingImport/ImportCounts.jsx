@@ -8,6 +8,7 @@ const NOUNS = {
   scoreCount: 'album score',
   noteCount: 'note',
   playedTrackCount: 'play count',
+  playlistTrackCount: 'track',
 };
 
 /** The non-zero counts of what an import writes. */

@@ -6,16 +6,15 @@ import { PageList } from '../../components/nav/PageScroll';
 import { PageTitle } from '../../components/nav/Screen';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Button } from '../../components/ui/Button';
-import { ChipGroup } from '../../components/ui/Chip';
-import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 import { countChanges, getChanges, hasChanges } from '../../lib/import/changes';
 import { selectReplacesConflicts } from '../../store/ratingImport/ratingImportSlice';
 import { applyImport } from '../../store/ratingImport/thunks';
-import { formatInteger, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
 import { ImportCounts } from './ImportCounts';
 import { ImportFailure } from './ImportFailure';
 import { ImportOptions } from './ImportOptions';
+import { ListPicker } from './ListPicker';
 import { PREVIEW_LISTS } from './previewLists';
 
 export function ImportPreview({ preview, isPlanning }) {
@@ -45,18 +44,12 @@ export function ImportPreview({ preview, isPlanning }) {
       <ImportFailure />
       <ImportCounts counts={counts} />
       <ImportOptions preview={preview} replacesConflicts={replacesConflicts} />
-      <Section title="In the file">
-        <ChipGroup
-          label="In the file"
-          options={lists.map(({ name, label }) => ({
-            value: name,
-            label: `${label} ${formatInteger(plan[name].length)}`,
-          }))}
-          value={list.name}
-          onChange={setListName}
-        />
-        <Caption style={styles.description}>{list.description}</Caption>
-      </Section>
+      <ListPicker
+        plan={plan}
+        lists={lists}
+        list={list}
+        onChange={setListName}
+      />
     </>
   );
 
@@ -84,6 +77,5 @@ export function ImportPreview({ preview, isPlanning }) {
 }
 
 const styles = StyleSheet.create({
-  description: { marginTop: 4, marginBottom: 6 },
   hint: { textAlign: 'center' },
 });

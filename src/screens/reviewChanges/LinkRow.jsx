@@ -10,7 +10,7 @@ export function LinkRow({ link: { id, linkedAt, album, newAlbum, pairs } }) {
   const runAction = useRunAction();
   const { showToast } = useOverlay();
   const [title, newTitle] =
-    pairs.length > 1
+    pairs.length !== 1 || album.manualAlbum
       ? [album, newAlbum].map(getAlbumTitle)
       : [pairs[0].track, pairs[0].newTrack].map(getTrackTitle);
 
@@ -24,7 +24,7 @@ export function LinkRow({ link: { id, linkedAt, album, newAlbum, pairs } }) {
     <ListRow
       title={title === newTitle ? title : `${title} → ${newTitle}`}
       detail={joinDetails(
-        formatCount(pairs.length, 'track'),
+        pairs.length > 0 && formatCount(pairs.length, 'track'),
         formatDate(linkedAt),
       )}
       numberOfLines={2}

@@ -11,10 +11,12 @@ import { Caption, Label, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useOverlay } from '../../hooks/useOverlay';
 import { getAlbumTitle, getTrackTitle } from '../../lib/library/overrides';
+import { selectAlbum } from '../../store/library/entitySelectors';
 import { selectSuggestionDetails } from '../../store/link/selectors';
 import { rejectSuggestion, undoRejection } from '../../store/link/thunks';
 import { LOCKED } from '../../store/lock/guards';
 import { useTheme } from '../../theme/ThemeContext';
+import { describeAvailability, joinDetails } from '../../utils/format';
 import { useLinkFiles } from '../linkFiles/useLinkFiles';
 import {
   formatAlbumFacts,
@@ -24,6 +26,8 @@ import {
 } from './suggestionText';
 
 function MusicSummary({ label, isAlbum, album, track, hasNamesake }) {
+  const { artistName, year } =
+    useSelector(state => selectAlbum(state, album.id)) ?? {};
   const albumTitle = getAlbumTitle(album);
   return (
     <View style={styles.summary}>
@@ -31,13 +35,16 @@ function MusicSummary({ label, isAlbum, album, track, hasNamesake }) {
         artworkUri={album.artworkUri}
         title={albumTitle}
         size={56}
-        isMissing={track.missing}
+        isMissing={track?.missing}
       />
       <View style={styles.texts}>
         <Label>{label}</Label>
         <Text variant="rowTitle" numberOfLines={2}>
           {isAlbum ? albumTitle : getTrackTitle(track)}
         </Text>
+        {isAlbum && (
+          <Caption numberOfLines={1}>{joinDetails(artistName, year)}</Caption>
+        )}
         <Caption numberOfLines={2}>
           {isAlbum
             ? formatAlbumFacts(album, track, hasNamesake)
@@ -76,7 +83,7 @@ export function SuggestionCard({ suggestion }) {
 
   async function handleAcceptPress() {
     setIsLinking(true);
-    await linkFiles({ pairs });
+    await linkFiles(isAlbum ? suggestion : { pairs });
     setIsLinking(false);
   }
 
@@ -93,7 +100,10 @@ export function SuggestionCard({ suggestion }) {
   return (
     <Card style={styles.card}>
       <MusicSummary
-        label="Missing"
+        label={describeAvailability({
+          missing: true,
+          isManual: track?.manualTrack ?? true,
+        })}
         isAlbum={isAlbum}
         album={album}
         track={track}

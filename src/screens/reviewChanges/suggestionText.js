@@ -1,6 +1,7 @@
 import { getTrackNumber } from '../../lib/library/overrides';
 import { getFormat } from '../../lib/scan/paths';
 import {
+  describeTrackCount,
   formatCount,
   formatPosition,
   formatRating,
@@ -8,23 +9,26 @@ import {
 } from '../../utils/format';
 
 /** Copies of one album differ only in their directory. */
-export const formatAlbumFacts = (album, { path }, hasNamesake) =>
+export const formatAlbumFacts = (album, track, hasNamesake) =>
   joinDetails(
-    formatCount(album.trackIds.length, 'track'),
-    getFormat(path),
-    hasNamesake && path?.split('/').slice(-4, -1).join('/'),
+    describeTrackCount(album.trackIds.length),
+    getFormat(track?.path),
+    hasNamesake && track?.path?.split('/').slice(-4, -1).join('/'),
   );
 
 export const formatSongFacts = (albumTitle, track) =>
   joinDetails(
     getTrackNumber(track) > 0 && `Track ${getTrackNumber(track)}`,
-    formatPosition(track.durationSec),
+    track.durationSec > 0 && formatPosition(track.durationSec),
     albumTitle,
   );
 
 function formatSongEvidence(pair) {
   if (!pair.hasSimilarTitle) {
     return `Same ${pair.hasSamePosition ? 'position' : 'file name'} and length${pair.hasGenericTitle ? '' : ', but another title'}.`;
+  }
+  if (pair.isManualTrack) {
+    return 'The titles are alike.';
   }
   if (!pair.hasSameDuration) {
     return 'Same title, but another length.';
@@ -45,10 +49,17 @@ function formatAlbumEvidence(pairs, trackCount) {
     : `${titleCount} of ${trackCount} titles and ${formatCount(lengthCount, 'length')} agree.`;
 }
 
-export const formatEvidence = ({ isAlbum, pairs }, { album }) =>
-  isAlbum
-    ? formatAlbumEvidence(pairs, album.trackIds.length)
+export function formatEvidence({ isAlbum, pairs }, { album }) {
+  const trackCount = album.trackIds.length;
+  if (album.manualAlbum) {
+    return trackCount > 0
+      ? `The names are alike, and ${pairs.length} of ${trackCount} titles agree.`
+      : 'The names are alike.';
+  }
+  return isAlbum
+    ? formatAlbumEvidence(pairs, trackCount)
     : formatSongEvidence(pairs[0]);
+}
 
 function formatRatings(ratings) {
   const article = Math.floor(ratings[0]) === 8 ? 'An' : 'A';

@@ -19,7 +19,11 @@ const describeComputedScore = ({ computedScore }) =>
     : `The tracks give ${formatScore(computedScore)}`;
 
 // The value is saved once, so that stepping to it writes one timeline event.
-function OverrideSheet({ album, onClose }) {
+export function OverrideSheet({
+  album,
+  confirmLabel = 'Save override',
+  onClose,
+}) {
   const [score, setScore] = useState(
     Math.round((album.score ?? MAX_RATING / 2) * 10) / 10,
   );
@@ -36,7 +40,7 @@ function OverrideSheet({ album, onClose }) {
         onChange={setScore}
       />
       <SheetButtons
-        confirmLabel="Save override"
+        confirmLabel={confirmLabel}
         onConfirm={() => onClose(score)}
         onCancel={onClose}
       />

@@ -14,6 +14,7 @@ import { LOCKED } from '../../store/lock/guards';
 import { playAlbum } from '../../store/playback/thunks';
 import { selectSearchResults } from '../../store/search/selectors';
 import { sizes } from '../../theme/tokens';
+import { AddAlbumButton } from '../manualAlbum/AddAlbumButton';
 import { PlayableTrackRow } from '../playlist/PlayableTrackRow';
 import { ArtistResultRow } from './ArtistResultRow';
 import { NoteResultRow } from './NoteResultRow';
@@ -140,7 +141,9 @@ export const SearchResults = memo(function SearchResults({
           icon="search"
           title="Nothing found"
           message="Check the spelling, or try fewer words."
-        />
+        >
+          <AddAlbumButton />
+        </EmptyState>
       }
       ListFooterComponent={
         results.notes === LOCKED ? (

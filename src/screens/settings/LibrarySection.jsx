@@ -55,6 +55,12 @@ export function LibrarySection() {
         />
       )}
       <ListRow
+        title="Add an album"
+        detail="Rate a record that isn’t on this device"
+        hasChevron
+        onPress={() => navigation.navigate('ManualAlbum')}
+      />
+      <ListRow
         title="Folders"
         detail="Leave out voice messages and other audio"
         value={

@@ -12,7 +12,7 @@ import { protectSelector } from '../lock/guards';
 import { selectTables } from '../tables/tablesSlice';
 
 const hasMissingTracks = memoizeByIdentity(albumPage =>
-  albumPage.some(album => album?.missingTrackCount > 0),
+  albumPage.some(album => album?.missingTrackCount > 0 || album?.manualAlbum),
 );
 
 export const selectHasMissingTracks = state =>

@@ -1,0 +1,162 @@
+// The steps of a scan that give new files to albums and tracks that never had any.
+// What they leave is at most a suggestion: see suggestAlbums.js.
+import { groupItems } from '../../utils/collections';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
+import { isManualAlbum } from '../library/albumStatus';
+import {
+  getAlbumArtist,
+  getAlbumTitle,
+  getAlbumTracks,
+  getArtistName,
+  resolveAlbum,
+} from '../library/overrides';
+import { hasYearConflict } from '../scan/editions';
+import { getRow, getRows } from '../tables/table';
+import {
+  createAlbumMatchKey,
+  isVariousArtists,
+  UNKNOWN_ALBUM_KEY,
+  UNKNOWN_ARTIST_KEY,
+} from '../tags/names';
+import { createArtistKey, upsertArtist } from './artists';
+import { pairManualTracks } from './pairTracks';
+
+// One artist can release several albums under such a title.
+const REUSED_TITLE_PATTERN =
+  /^(?:the )?(?:greatest hits|(?:very )?best of.*|live|demos?|ep|singles|untitled)$/;
+// A track list this long that shares no song with the files describes another album.
+const MIN_CONTRADICTING_TRACK_COUNT = 3;
+
+const getShownArtistName = (tables, album) =>
+  getArtistName(getAlbumArtist(tables, album));
+
+const hasSameArtist = (tables, row, { artist }) =>
+  artist.key !== UNKNOWN_ARTIST_KEY &&
+  [getRow(tables.artists, row.artistId).name, getShownArtistName(tables, row)]
+    .map(createArtistKey)
+    .includes(createArtistKey(artist.name));
+
+const hasReusedTitle = ({ artist, titleKey }) =>
+  titleKey === artist.key ||
+  REUSED_TITLE_PATTERN.test(titleKey) ||
+  isVariousArtists(artist.name);
+
+function keepUniquePairs(pairs) {
+  const pairsByRow = groupItems(pairs, pair => pair.row);
+  const pairsByAlbum = groupItems(pairs, pair => pair.album);
+  return pairs.filter(
+    ({ row, album }) =>
+      pairsByRow.get(row).length + pairsByAlbum.get(album).length === 2,
+  );
+}
+
+/** `rows` and the scanned `albums` share a title. A year counts only where names can't decide. */
+function pairNamesakes(tables, rows, albums) {
+  const pairs = rows.flatMap(row =>
+    albums
+      .filter(album => hasSameArtist(tables, row, album))
+      .map(album => ({ row, album })),
+  );
+  const uniquePairs = new Set(keepUniquePairs(pairs));
+  return keepUniquePairs(
+    pairs.filter(
+      pair =>
+        !hasYearConflict(pair.row, pair.album) ||
+        (uniquePairs.has(pair) && !hasReusedTitle(pair.album)),
+    ),
+  );
+}
+
+const hasOtherTracks = (tables, row, album) =>
+  row.trackIds.length >= MIN_CONTRADICTING_TRACK_COUNT &&
+  pairManualTracks(getAlbumTracks(tables, row), album.files).length === 0;
+
+/** The typed year outlasts files that have none. */
+export const getYearOverride = (manualAlbum, { year, overrideYear = null }) =>
+  manualAlbum.overrideYear ??
+  overrideYear ??
+  (year === null ? manualAlbum.year : null);
+
+/** A task that gives each wholly new one of the scanned `albums` the manual album of its names. */
+export function* assignManualAlbums(
+  transaction,
+  albums,
+  rowIdsByAlbum,
+  tracksByFile,
+) {
+  const { baseTables } = transaction;
+  const rowsByTitle = yield* groupInBatches(
+    albums.length > rowIdsByAlbum.size
+      ? getRows(baseTables.albums, isManualAlbum)
+      : [],
+    row => createAlbumMatchKey(getAlbumTitle(row)),
+  );
+  rowsByTitle.delete(UNKNOWN_ALBUM_KEY);
+  const albumsByTitle = yield* groupInBatches(albums, album =>
+    rowsByTitle.has(album.titleKey) && !album.inExcludedDirectory
+      ? album.titleKey
+      : null,
+  );
+  const isNew = album =>
+    !rowIdsByAlbum.has(album) &&
+    !album.files.some(file => tracksByFile.has(file));
+
+  for (const [titleKey, namesakes] of albumsByTitle) {
+    yield;
+    pairNamesakes(baseTables, rowsByTitle.get(titleKey), namesakes)
+      .filter(
+        ({ row, album }) =>
+          isNew(album) && !hasOtherTracks(baseTables, row, album),
+      )
+      .forEach(({ row, album }) => {
+        rowIdsByAlbum.set(album, row.id);
+        transaction.updateRow('albums', row.id, {
+          manualAlbum: false,
+          overrideYear: getYearOverride(row, album),
+        });
+      });
+  }
+}
+
+/** A task that adds to `tracksByFile` each new file that is a manual track of its album. */
+export const assignManualTracks = (tables, rowIdsByAlbum, tracksByFile) => {
+  const assignedTracks = new Set();
+  return forEachInBatches(Array.from(rowIdsByAlbum), ([{ files }, rowId]) => {
+    const row = resolveAlbum(tables, rowId);
+    const tracks =
+      row?.missingTrackCount > 0
+        ? getAlbumTracks(tables, row).filter(track => track.manualTrack)
+        : [];
+    if (tracks.length === 0) {
+      return;
+    }
+    pairManualTracks(tracks, files).forEach(({ track, file }) => {
+      // Two joined albums list the same tracks.
+      if (!tracksByFile.has(file) && !assignedTracks.has(track)) {
+        assignedTracks.add(track);
+        tracksByFile.set(file, track);
+      }
+    });
+  });
+};
+
+/** A task that keeps the typed artist of manual albums when re-tagged files rename that row. */
+export function keepTypedArtists(transaction) {
+  const { baseTables, tables } = transaction;
+  const albums =
+    tables.artists === baseTables.artists
+      ? []
+      : getRows(tables.albums, isManualAlbum);
+  return forEachInBatches(albums, album => {
+    const name = getShownArtistName(baseTables, album);
+    const newName = getShownArtistName(tables, album);
+    if (
+      name !== newName &&
+      createArtistKey(name) !== createArtistKey(newName)
+    ) {
+      transaction.updateRow('albums', album.id, {
+        artistId: upsertArtist(transaction, name),
+      });
+    }
+  });
+}
