@@ -20,6 +20,7 @@ const listLosses = plan =>
     ['Timeline entries', plan.timelineEvents],
     ['Plays', plan.playEvents],
     ['Playlist entries', plan.playlistItems],
+    ['List entries', plan.albumListItems],
   ].filter(([, rows]) => rows.length > 0);
 
 /**

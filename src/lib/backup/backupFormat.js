@@ -117,6 +117,16 @@ export const TABLE_FORMATS = {
       position: INTEGER,
     },
   },
+  albumLists: {
+    rowLabel: 'List',
+    required: { id: ID, name: NAME, createdAt: TIME },
+    optional: { numbered: BOOLEAN },
+  },
+  albumListItems: {
+    rowLabel: 'List entry',
+    required: { albumId: ID, position: INTEGER, addedAt: TIME },
+    optional: { albumListId: ID },
+  },
   timelineEvents: {
     rowLabel: 'Timeline entry',
     required: {

@@ -1,5 +1,6 @@
 // Comparators over rows. Each ends with the id, so none ties. Those that sort
 // whole tables avoid helper calls, which Hermes does not inline.
+import { createSortKey } from '../text';
 import {
   getAlbumScore,
   getAlbumYear,
@@ -19,6 +20,12 @@ export function compareAlphabetically(left, right) {
   }
   return left.sortKey === right.sortKey ? left.id - right.id : 1;
 }
+
+/** Returns copies of `rows` with a `sortKey`, from A to Z by `name`. */
+export const sortByName = rows =>
+  rows
+    .map(row => ({ ...row, sortKey: createSortKey(row.name) }))
+    .sort(compareAlphabetically);
 
 export const compareByLastPlayed = (left, right) =>
   (right.lastPlayedAt ?? -1) - (left.lastPlayedAt ?? -1) ||

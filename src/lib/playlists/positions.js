@@ -8,10 +8,16 @@ export const compareByPosition = (left, right) =>
   left.position - right.position || left.id - right.id;
 
 /**
- * Positions the item `itemId` at `index` among the sorted `otherItems` of its playlist.
+ * Positions the row `itemId` of `tableName` at `index` among the sorted `otherItems` of its list.
  * Without a gap there, it respaces the fewest following items that give wide gaps again.
  */
-export function positionItem(transaction, itemId, otherItems, index) {
+export function positionItem(
+  transaction,
+  tableName,
+  itemId,
+  otherItems,
+  index,
+) {
   const startIndex = clampNumber(index, 0, otherItems.length);
   const lowPosition = otherItems[startIndex - 1]?.position ?? 0;
   const itemIds = [itemId];
@@ -30,7 +36,7 @@ export function positionItem(transaction, itemId, otherItems, index) {
   }
   const step = getStep();
   itemIds.forEach((id, itemIndex) =>
-    transaction.updateRow('playlistItems', id, {
+    transaction.updateRow(tableName, id, {
       position: lowPosition + (itemIndex + 1) * step,
     }),
   );

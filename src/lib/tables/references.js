@@ -28,6 +28,21 @@ export function isDangling(tables, reference, row) {
   );
 }
 
+/** Restores deleted `rows`, except those whose target was deleted or merged since. */
+export function restoreReferringRows(transaction, tableName, rows) {
+  const references = getReferencesFrom(tableName).filter(
+    ({ isWeak }) => !isWeak,
+  );
+  rows
+    .filter(
+      row =>
+        !references.some(reference =>
+          isDangling(transaction.tables, reference, row),
+        ),
+    )
+    .forEach(row => transaction.restoreRow(tableName, row));
+}
+
 const createReferenceTest = (reference, targetIds) => row =>
   targetIds.has(getTargetId(reference, row));
 

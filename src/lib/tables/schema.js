@@ -1,4 +1,5 @@
 import { mapValues } from '../../utils/collections';
+import { albumListItems, albumLists } from './definitions/albumLists';
 import { albums } from './definitions/albums';
 import { artists } from './definitions/artists';
 import { excludedDirectories } from './definitions/excludedDirectories';
@@ -39,6 +40,8 @@ export const TABLE_DEFINITIONS = {
   notes,
   playlists,
   playlistItems,
+  albumLists,
+  albumListItems,
   timelineEvents,
   playEvents,
   loggedPlays,

@@ -3,6 +3,7 @@ import { hasTracks } from '../../lib/library/albumStatus';
 import {
   compareAlbumsByYear,
   compareAlphabetically,
+  sortByName,
 } from '../../lib/library/order';
 import { resolveArtist } from '../../lib/library/overrides';
 import { compareByPosition } from '../../lib/playlists/positions';
@@ -14,7 +15,6 @@ import {
 import { summarizePlaylist } from '../../lib/playlists/summary';
 import { createGroupIndex, createSortedIndex } from '../../lib/tables/indexes';
 import { getRow, getRows } from '../../lib/tables/table';
-import { createSortKey } from '../../lib/text';
 import { memoizeByIdentity } from '../../utils/collections';
 import { LOCKED } from '../lock/guards';
 import { selectIsLocked } from '../lock/lockSlice';
@@ -28,10 +28,7 @@ export const selectPlaylist = (state, playlistId) =>
 /** From A to Z. */
 export const selectPlaylists = createSelector(
   [state => state.tables.playlists],
-  playlists =>
-    getRows(playlists)
-      .map(playlist => ({ ...playlist, sortKey: createSortKey(playlist.name) }))
-      .sort(compareAlphabetically),
+  playlists => sortByName(getRows(playlists)),
 );
 
 export const selectManualPlaylists = createSelector(

@@ -3,7 +3,7 @@ import {
   assertSmartCriteria,
   parsePlaylistName,
 } from '../../lib/playlists/validation';
-import { getRow } from '../../lib/tables/table';
+import { restoreReferringRows } from '../../lib/tables/references';
 import { createWriteThunk } from '../tables/createWriteThunk';
 import { selectAbsentTrackIds, selectPlaylistItems } from './selectors';
 
@@ -56,12 +56,8 @@ export const deletePlaylist = createWriteThunk(
   }),
 );
 
-// A link may have merged an item's track into another since the removal.
-function restoreItems(transaction, items) {
-  items
-    .filter(item => getRow(transaction.tables.tracks, item.trackId) !== null)
-    .forEach(item => transaction.restoreRow('playlistItems', item));
-}
+const restoreItems = (transaction, items) =>
+  restoreReferringRows(transaction, 'playlistItems', items);
 
 export const restorePlaylist = createWriteThunk(
   'restorePlaylist',
@@ -110,6 +106,6 @@ export const movePlaylistItem = createWriteThunk(
     const otherItems = selectPlaylistItems(state, playlistId).filter(
       item => item.id !== itemId,
     );
-    positionItem(transaction, itemId, otherItems, toIndex);
+    positionItem(transaction, 'playlistItems', itemId, otherItems, toIndex);
   },
 );
