@@ -56,7 +56,11 @@ export function RankingsScreen({ navigation }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [asOf, setAsOf] = useState(TODAY);
   const asOfTime = asOf.getTime(useCurrentTime('day'));
-  const { rows, currentRows, progress } = useRanking(entity, filters, asOfTime);
+  const { rows, currentRows, progress, selectCount } = useRanking(
+    entity,
+    filters,
+    asOfTime,
+  );
   if (currentRows === LOCKED || rows === LOCKED) {
     return (
       <TabScreen>
@@ -91,6 +95,7 @@ export function RankingsScreen({ navigation }) {
           entity={entity}
           filters={filters}
           asOf={asOf}
+          selectCount={selectCount}
           onFiltersChange={setFilters}
           onAsOfChange={setAsOf}
         />

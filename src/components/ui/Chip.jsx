@@ -5,13 +5,29 @@ import { Icon } from './Icon';
 import { Caption, Label } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, isSelected = false, ...touchableProps }) {
+/** `isFilled` marks a selection among many chips, where an outline is easily missed. */
+export function Chip({
+  label,
+  icon,
+  isSelected = false,
+  isFilled = false,
+  capsuleStyle,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
-  const color = isSelected ? 'textPrimary' : 'textSecondary';
+  const selectedColor = isFilled ? 'background' : 'textPrimary';
+  const color = isSelected ? selectedColor : 'textSecondary';
   const borderColor = isSelected ? colors.textPrimary : colors.border;
   return (
     <Touchable {...touchableProps} style={styles.touchTarget}>
-      <View style={[styles.capsule, { borderColor }]}>
+      <View
+        style={[
+          styles.capsule,
+          { borderColor },
+          isFilled && { backgroundColor: borderColor },
+          capsuleStyle,
+        ]}
+      >
         {label !== undefined && (
           <Caption color={color} numberOfLines={1} style={styles.label}>
             {label}
@@ -20,6 +36,22 @@ export function Chip({ label, icon, isSelected = false, ...touchableProps }) {
         {icon && <Icon name={icon} size={14} color={color} />}
       </View>
     </Touchable>
+  );
+}
+
+/** A selected chip whose cross is a button of its own. It shrinks to fit its row. */
+export function ClearableChip({ clearLabel, onClear, ...chipProps }) {
+  return (
+    <View style={styles.clearable}>
+      <Chip {...chipProps} isSelected capsuleStyle={styles.clearableCapsule} />
+      <Touchable
+        aria-label={clearLabel}
+        onPress={onClear}
+        style={styles.clearButton}
+      >
+        <Icon name="close" size={14} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -87,6 +119,18 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  clearable: { flexShrink: 1 },
+  clearableCapsule: { minWidth: 88, paddingRight: 34 },
+  clearButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: 44,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 13,
+  },
   group: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import {
 } from './overrides';
 
 const UNKNOWN_YEAR = Number.MAX_SAFE_INTEGER;
+const UNKNOWN_TIME = Number.MAX_SAFE_INTEGER;
 const UNKNOWN_NUMBER = Number.MAX_SAFE_INTEGER;
 
 /** Orders non-negative numbers from high to low, with null last. */
@@ -39,6 +40,26 @@ export const compareAlbumsByRank = (left, right) =>
 export const compareAlbumsByYear = (left, right) =>
   (getAlbumYear(left) ?? UNKNOWN_YEAR) -
     (getAlbumYear(right) ?? UNKNOWN_YEAR) || compareAlphabetically(left, right);
+
+export const compareAlbumsByNewestYear = (left, right) =>
+  (right.overrideYear ?? right.year ?? -1) -
+    (left.overrideYear ?? left.year ?? -1) ||
+  compareAlphabetically(left, right);
+
+export const compareByRecentlyAdded = (left, right) =>
+  (right.addedAt ?? -1) - (left.addedAt ?? -1) ||
+  compareAlphabetically(left, right);
+
+/** Rows that were never played come last. */
+export const compareByLongestUnheard = (left, right) =>
+  (left.lastPlayedAt ?? UNKNOWN_TIME) - (right.lastPlayedAt ?? UNKNOWN_TIME) ||
+  compareAlphabetically(left, right);
+
+/** The distinct release years of `albums`, latest first. */
+export const listYears = albums =>
+  Array.from(new Set(albums.map(getAlbumYear)))
+    .filter(year => year !== null)
+    .sort(compareDescending);
 
 export const compareTracksByRank = (left, right) =>
   (right.rating ?? -1) - (left.rating ?? -1) ||

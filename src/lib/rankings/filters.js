@@ -1,31 +1,25 @@
+import { getActiveFields, NO_ALBUM_FILTER } from '../albumFilter/criteria';
 import { isAlbumFullyRated } from '../library/albumStatus';
 import { getCreditedArtists, isAlbumRecredited } from '../library/appearances';
 import {
   getAlbumArtist,
-  getAlbumYear,
   getTrackArtist,
   resolveAlbum,
   resolveArtist,
 } from '../library/overrides';
 import { forEachRow } from '../tables/table';
 
-/** `years` is an inclusive `{ first, last }`. `isFullyRated` applies to albums only. */
+/** `isFullyRated` applies to albums only. The other fields test a song by its album. */
 export const NO_FILTERS = Object.freeze({
+  ...NO_ALBUM_FILTER,
   artistId: null,
-  years: null,
   isFullyRated: false,
 });
 
-export const hasActiveFilter = (entity, { artistId, years, isFullyRated }) =>
-  artistId !== null || years !== null || (entity === 'album' && isFullyRated);
-
-function isInYears(album, years) {
-  if (years === null) {
-    return true;
-  }
-  const year = getAlbumYear(album);
-  return year !== null && year >= years.first && year <= years.last;
-}
+export const hasActiveFilter = (entity, filters) =>
+  filters.artistId !== null ||
+  (entity === 'album' && filters.isFullyRated) ||
+  getActiveFields(filters).length > 0;
 
 /** Returns an array that holds `predicate(row)` at each row's id. */
 function evaluateRows(table, predicate) {
@@ -36,22 +30,23 @@ function evaluateRows(table, predicate) {
   return resultsById;
 }
 
-export function filterAlbums(tables, albums, filters) {
-  const { artistId, years, isFullyRated } = filters;
+/** `testAlbum` is the result of `createAlbumTest` for `filters`. */
+export function filterAlbums(tables, albums, filters, testAlbum) {
+  const { artistId, isFullyRated } = filters;
   if (!hasActiveFilter('album', filters)) {
     return albums;
   }
   const artist = resolveArtist(tables, artistId);
   return albums.filter(
     album =>
-      isInYears(album, years) &&
+      (testAlbum === null || testAlbum(album)) &&
       (!isFullyRated || isAlbumFullyRated(album)) &&
       (artistId === null || getAlbumArtist(tables, album) === artist),
   );
 }
 
 /** An artist's tracks are those on their albums and those credited to them elsewhere. */
-export function filterTracks(tables, tracks, { artistId, years }) {
+export function filterTracks(tables, tracks, { artistId }, testAlbum) {
   // Each album and artist is evaluated once, rather than once for each track.
   const evaluateAlbums = predicate =>
     evaluateRows(tables.albums, ({ id }) =>
@@ -76,8 +71,8 @@ export function filterTracks(tables, tracks, { artistId, years }) {
       return albumMatches[albumId] || (hasOwnCredit && isCredited(track));
     });
   }
-  if (years !== null) {
-    const albumMatches = evaluateAlbums(album => isInYears(album, years));
+  if (testAlbum !== null) {
+    const albumMatches = evaluateAlbums(testAlbum);
     matchingTracks = matchingTracks.filter(
       track => albumMatches[track.overrideAlbumId ?? track.albumId],
     );

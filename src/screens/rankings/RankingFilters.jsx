@@ -1,4 +1,5 @@
 import { useStore, useSelector } from 'react-redux';
+import { AlbumFilterChip } from '../../components/albumFilter/AlbumFilterChip';
 import { ArtistPickerSheet } from '../../components/library/ArtistPickerSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Chip, ChipBar } from '../../components/ui/Chip';
@@ -13,6 +14,7 @@ export function RankingFilters({
   entity,
   filters,
   asOf,
+  selectCount,
   onFiltersChange,
   onAsOfChange,
 }) {
@@ -44,6 +46,13 @@ export function RankingFilters({
 
   return (
     <ChipBar>
+      <AlbumFilterChip
+        filter={filters}
+        omittedField="years"
+        noun={entity === 'album' ? 'album' : 'song'}
+        selectCount={selectCount}
+        onChange={onFiltersChange}
+      />
       <Chip
         label={artist?.name ?? 'All artists'}
         accessibilityHint="Filters by artist"

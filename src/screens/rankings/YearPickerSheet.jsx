@@ -3,16 +3,13 @@ import { useSelector } from 'react-redux';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Chip } from '../../components/ui/Chip';
 import { Caption } from '../../components/ui/Text';
+import { formatYearRange } from '../../lib/albumFilter/criteria';
 import { selectRatedYears } from '../../store/rankings/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { groupItems } from '../../utils/collections';
 
-export function formatYears(years) {
-  if (years === null) {
-    return 'All years';
-  }
-  return years.first === years.last ? String(years.first) : `${years.first}s`;
-}
+export const formatYears = years =>
+  years === null ? 'All years' : formatYearRange(years);
 
 /** Closes with the `{ first, last }` of a year or decade, or with null for all years. */
 export function YearPickerSheet({ selectedYears, onClose }) {

@@ -55,6 +55,7 @@ function useReplay(entity, time) {
 /**
  * Returns the `rows` ranked at `time` (null for today), today's `currentRows` and the
  * `progress` of a replay. Each list is null while it loads, or `LOCKED`.
+ * `selectCount(state, filters)` counts the rows under other filters.
  */
 export function useRanking(entity, filters, time) {
   const isLoading = !useLoadTrackRanking() && entity === 'track';
@@ -73,5 +74,10 @@ export function useRanking(entity, filters, time) {
     rows: time === null ? currentRows : pastRows,
     currentRows,
     progress,
+    selectCount: (state, otherFilters) =>
+      (replayedRows === null
+        ? selectRanking(state, entity, otherFilters)
+        : selectPastRanking(state, entity, replayedRows, otherFilters)
+      ).length ?? 0,
   };
 }

@@ -17,7 +17,7 @@ const EMPTY_TABLE = Object.freeze([]);
 const selectLoadedTable = (state, tableName) =>
   selectIsHydrated(state) ? state.tables[tableName] : EMPTY_TABLE;
 
-export const selectAlbumList = (state, albumListId) =>
+export const selectAlbumListById = (state, albumListId) =>
   albumListId === LISTEN_LATER.id
     ? LISTEN_LATER
     : getRow(selectLoadedTable(state, 'albumLists'), albumListId);

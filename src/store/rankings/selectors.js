@@ -3,10 +3,9 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isAlbumRanked } from '../../lib/library/albumStatus';
 import {
   compareAlbumsByRank,
-  compareDescending,
   compareTracksByRank,
+  listYears,
 } from '../../lib/library/order';
-import { getAlbumYear } from '../../lib/library/overrides';
 import {
   filterAlbums,
   filterTracks,
@@ -14,6 +13,7 @@ import {
 } from '../../lib/rankings/filters';
 import { createSortedIndex } from '../../lib/tables/indexes';
 import { getRows } from '../../lib/tables/table';
+import { selectAlbumTest } from '../library/filterSelectors';
 import { protectSelector } from '../lock/guards';
 
 export const getRankedAlbums = createSortedIndex(
@@ -26,10 +26,22 @@ export const getRankedTracks = createSortedIndex(
   compareTracksByRank,
 );
 
-const memoizeFilter = filterRows =>
-  lruMemoize((artists, albums, rows, filters) =>
-    filterRows({ artists, albums }, rows, filters),
+function memoizeFilter(filterRows) {
+  const getMatches = lruMemoize(
+    (artists, albums, ...parameters) =>
+      filterRows({ artists, albums }, ...parameters),
+    // The screen's filters, and the draft in the filter sheet.
+    { maxSize: 2 },
   );
+  return (state, rows, filters) =>
+    getMatches(
+      state.tables.artists,
+      state.tables.albums,
+      rows,
+      filters,
+      selectAlbumTest(state, filters),
+    );
+}
 
 const FILTERS = {
   album: memoizeFilter(filterAlbums),
@@ -42,31 +54,30 @@ const PAST_FILTERS = {
 };
 
 export const selectRanking = protectSelector(
-  ({ tables }, entity, filters = NO_FILTERS) => {
+  (state, entity, filters = NO_FILTERS) => {
+    const { tables } = state;
     const rows =
       entity === 'album'
         ? getRankedAlbums(tables.albums)
         : getRankedTracks(tables.tracks);
-    return FILTERS[entity](tables.artists, tables.albums, rows, filters);
+    return FILTERS[entity](state, rows, filters);
   },
 );
 
 /** Filters `pastRows`, the result of `replayRanking`. */
 export const selectPastRanking = protectSelector(
-  ({ tables }, entity, pastRows, filters) =>
-    PAST_FILTERS[entity](tables.artists, tables.albums, pastRows, filters),
+  (state, entity, pastRows, filters) =>
+    PAST_FILTERS[entity](state, pastRows, filters),
 );
 
 /** The release years of albums with a score or a rated track, latest first. */
 export const selectRatedYears = createSelector(
   [state => state.tables.albums],
-  albums => {
-    const years = getRows(
-      albums,
-      album => isAlbumRanked(album) || album.ratedTrackCount > 0,
-    ).map(getAlbumYear);
-    return Array.from(new Set(years))
-      .filter(year => year !== null)
-      .sort(compareDescending);
-  },
+  albums =>
+    listYears(
+      getRows(
+        albums,
+        album => isAlbumRanked(album) || album.ratedTrackCount > 0,
+      ),
+    ),
 );

@@ -1,0 +1,77 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createAlbumTest } from '../../lib/albumFilter/criteria';
+import { isAlbumRanked, isAlbumVisible } from '../../lib/library/albumStatus';
+import { createAlbumTotalsIndex } from '../../lib/library/albumTotals';
+import { listGenres } from '../../lib/library/genres';
+import { listYears } from '../../lib/library/order';
+import { resolveAlbum } from '../../lib/library/overrides';
+import { forEachRow, getRows } from '../../lib/tables/table';
+import { incrementCount } from '../../utils/collections';
+import { selectIsLocked } from '../lock/lockSlice';
+import { selectBookmark, selectUnfinishedAlbumId } from '../playback/selectors';
+import { selectIsHydrated } from '../storage/storageSlice';
+
+export const getAlbumTotals = createAlbumTotalsIndex();
+
+const countLoggedPlays = lruMemoize((albums, loggedPlays) => {
+  const countsByAlbumId = new Map();
+  forEachRow(loggedPlays ?? [], ({ albumId }) =>
+    incrementCount(countsByAlbumId, resolveAlbum({ albums }, albumId).id),
+  );
+  return countsByAlbumId;
+});
+
+/** Returns `albumId => playCount`, which includes the listens logged by hand. */
+export const selectPlayCountGetter = createSelector(
+  [
+    state => getAlbumTotals(state.tables),
+    state =>
+      countLoggedPlays(
+        state.tables.albums,
+        selectIsHydrated(state) ? state.tables.loggedPlays : null,
+      ),
+  ],
+  ({ playCounts }, loggedCounts) =>
+    albumId =>
+      playCounts[albumId] + (loggedCounts.get(albumId) ?? 0),
+);
+
+/** The Set of the albums that can be resumed. */
+export const selectUnfinishedAlbumIds = createSelector(
+  [
+    state => state.tables,
+    state => state.playback.persisted,
+    selectUnfinishedAlbumId,
+  ],
+  (tables, persisted, currentAlbumId) =>
+    new Set(
+      Object.keys(persisted.bookmarksByAlbumId)
+        .map(Number)
+        .filter(id => selectBookmark({ tables, playback: { persisted } }, id))
+        .concat(currentAlbumId ?? []),
+    ),
+);
+
+/** `(state, filter)` to the result of `createAlbumTest`. */
+export const selectAlbumTest = createSelector(
+  [
+    (_state, filter) => filter,
+    selectIsLocked,
+    (state, filter) => filter.lengthRange && getAlbumTotals(state.tables),
+    (state, filter) => filter.isUnfinished && selectUnfinishedAlbumIds(state),
+  ],
+  (filter, isLocked, totals, unfinishedAlbumIds) =>
+    createAlbumTest(filter, { isLocked, totals, unfinishedAlbumIds }),
+);
+
+/** The `{ genres, years }` that a filter can choose from. */
+export const selectFilterOptions = createSelector(
+  [state => state.tables.albums],
+  table => {
+    const albums = getRows(
+      table,
+      album => isAlbumVisible(album) || isAlbumRanked(album),
+    );
+    return { genres: listGenres(albums), years: listYears(albums) };
+  },
+);
