@@ -1,4 +1,4 @@
-import { runInSlices } from '../src/utils/tasks';
+import { runInSlices, yieldToEventLoop } from '../src/utils/tasks';
 import { createFakeFile } from './createFakeFile';
 
 function* joinChunks(chunks) {
@@ -33,6 +33,8 @@ export function createFakeFileSystem(privateFiles = new Map()) {
     },
 
     async writePrivateFile(name, chunks) {
+      // A phone creates the file before it asks for the first chunk.
+      await yieldToEventLoop();
       privateFiles.set(name, await runInSlices(joinChunks(chunks)));
     },
 

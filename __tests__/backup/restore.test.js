@@ -134,20 +134,20 @@ describe('Undo restore', () => {
     expect(findTrack(app.store, 'Hallway').rating).toBe(4.5);
   });
 
-  it('keeps the snapshots of the last five restores, and no other file', async () => {
+  it('keeps the snapshots of the last five restores and of the day’s first, and no other file', async () => {
     const privateFiles = new Map();
     const app = await createRatedApp({
       fileSystem: createFakeFileSystem(privateFiles),
     });
-    for (let rating = 0; rating <= MAX_UNDO_SNAPSHOT_COUNT; rating++) {
+    for (let rating = 0; rating <= MAX_UNDO_SNAPSHOT_COUNT + 1; rating++) {
       await rateByTitle(app.store, 'Hallway', rating);
       await restoreText(app, BACKUP_TEXT);
     }
 
     await restoreSnapshotAt(app.store, { index: MAX_UNDO_SNAPSHOT_COUNT - 1 });
 
-    expect(findTrack(app.store, 'Hallway').rating).toBe(1);
-    expect(privateFiles.size).toBe(MAX_UNDO_SNAPSHOT_COUNT);
+    expect(findTrack(app.store, 'Hallway').rating).toBe(2);
+    expect(privateFiles.size).toBe(MAX_UNDO_SNAPSHOT_COUNT + 1);
   });
 
   it('changes nothing when the snapshot file is absent', async () => {

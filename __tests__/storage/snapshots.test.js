@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import {
   findExpiredSnapshots,
+  MAX_UNDO_SNAPSHOT_COUNT,
   SNAPSHOT_BUDGET_BYTES,
 } from '../../src/storage/snapshots/retention';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
@@ -128,6 +129,18 @@ describe('daily snapshots', () => {
 
     await restoreSnapshotAt(store);
     expect(findTrack(store, 'Hallway').rating).toBe(3);
+  });
+
+  it('can be restored many times without losing the data before the first restore', async () => {
+    const { store } = await createAppWithSnapshots();
+    await rateByTitle(store, 'Glass Road', 3);
+
+    for (let count = 0; count <= MAX_UNDO_SNAPSHOT_COUNT; count++) {
+      await restoreSnapshotAt(store, { index: getSnapshots(store).length - 1 });
+      await store.dispatch(saveDueSnapshot());
+    }
+
+    expect(getSnapshots(store).map(item => item.ratingCount)).toContain(3);
   });
 
   it('are refused when damaged', async () => {

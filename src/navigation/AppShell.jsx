@@ -14,7 +14,10 @@ import { selectHasAlbums } from '../store/library/listSelectors';
 import { selectIsPlayerOpen } from '../store/playback/selectors';
 import { selectPermissionStatus } from '../store/scan/scanSlice';
 import { refreshPermission, startLibrarySync } from '../store/scan/thunks';
-import { startDailySnapshots } from '../store/snapshots/dailySnapshots';
+import {
+  appStateChanged,
+  startDailySnapshots,
+} from '../store/snapshots/dailySnapshots';
 import {
   selectIsHydrated,
   selectIsRecovering,
@@ -45,6 +48,7 @@ export function AppShell() {
   useEffect(() => dispatch(startDailySnapshots()), [dispatch]);
   useAppStateChange(isActive => {
     dispatch(retrySave());
+    dispatch(appStateChanged(isActive));
     if (isActive) {
       dispatch(refreshPermission());
     }

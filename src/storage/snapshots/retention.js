@@ -10,14 +10,13 @@ const PERIOD_COUNTS = { day: 4, week: 4, month: 6 };
 
 export const isDailySnapshot = snapshot => snapshot.kind === SnapshotKind.DAILY;
 
-/** The newest of `snapshots` in each of the last `periodCount` periods of one `unit`. */
-const pickOnePerPeriod = (snapshots, unit, periodCount) =>
+/** Returns an array of `snapshots` for each retained period of one `unit`. */
+const groupByRecentPeriod = (snapshots, unit) =>
   Array.from(
     groupItems(snapshots, ({ createdAt }) =>
       dayjs(createdAt).startOf(unit).valueOf(),
     ).values(),
-    ([newestSnapshot]) => newestSnapshot,
-  ).slice(0, periodCount);
+  ).slice(0, PERIOD_COUNTS[unit]);
 
 /** Returns those of `snapshots`, which are newest first, that are to be deleted. */
 export function findExpiredSnapshots(snapshots) {
@@ -28,8 +27,10 @@ export function findExpiredSnapshots(snapshots) {
   );
   const candidates = new Set([
     ...undoSnapshots.slice(0, MAX_UNDO_SNAPSHOT_COUNT),
-    ...Object.entries(PERIOD_COUNTS).flatMap(([unit, periodCount]) =>
-      pickOnePerPeriod(dailySnapshots, unit, periodCount),
+    // In a series of restores, only the first one's snapshot has the user's latest changes.
+    ...groupByRecentPeriod(undoSnapshots, 'day').map(group => group.at(-1)),
+    ...Object.keys(PERIOD_COUNTS).flatMap(unit =>
+      groupByRecentPeriod(dailySnapshots, unit).map(group => group[0]),
     ),
   ]);
 

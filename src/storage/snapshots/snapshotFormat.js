@@ -1,10 +1,9 @@
 // A snapshot is a text file with one line for its header and one for each page:
 // `<CRC-32 of the rest of the line> <name>/<page index> <JSON>`.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { str as computeChecksum } from 'crc-32';
 import { countUserData } from '../../lib/backup/countUserData';
-import { readTextBlocks } from '../../lib/files/readFile';
 import { mapValues } from '../../utils/collections';
-import { yieldToEventLoop } from '../../utils/tasks';
 import { parsePage } from '../commitReader';
 import { assertSupportedVersion } from '../manifest';
 import { FORMAT_VERSION } from '../migrations/migrations';
@@ -37,7 +36,10 @@ function* formatLines(header, storedTables, onProgress) {
   }
 }
 
-/** Resolves to the name of the new file. Unlike a backup, no content can be refused. */
+/**
+ * Resolves to the name of the new file. Unlike a backup, no content can be refused.
+ * It awaits no timer, so that it also finishes in the background.
+ */
 export async function writeSnapshot(
   fileSystem,
   { kind, commitNumber, createdAt, storedTables, onProgress },
@@ -49,7 +51,6 @@ export async function writeSnapshot(
     commitNumber,
     createdAt,
   });
-  await yieldToEventLoop();
   const lines = formatLines(header, storedTables, onProgress);
   await fileSystem.writePrivateFile(fileName, lines);
   return fileName;
@@ -57,8 +58,11 @@ export async function writeSnapshot(
 
 /** Adds each line of `file` to `linesByLabel`. */
 function readLines(file, linesByLabel) {
+  // Not `fatal`: invalid UTF-8 must fail the checksum of its own line only.
+  const decoder = new TextDecoder();
   let partialLine = '';
-  return readTextBlocks(file, text => {
+  return file.readBlocks(bytes => {
+    const text = decoder.decode(bytes, { stream: true });
     const lines = (partialLine + text).split('\n');
     partialLine = lines.pop();
     lines.forEach(line =>

@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, createAction } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import { convertUndoCopies } from '../../storage/migrations/convertUndoCopies';
 import { isDailySnapshot } from '../../storage/snapshots/retention';
@@ -24,6 +24,9 @@ import {
 // Keeps the work away from the interaction that caused it.
 export const SNAPSHOT_DELAY_MS = 5000;
 const RETRY_DELAY_MS = 60 * 60 * 1000;
+
+/** Payload: whether the app is in the foreground. */
+export const appStateChanged = createAction('snapshots/appStateChanged');
 
 function selectIsSnapshotDue(state, time) {
   const { hasNewChanges, isSuperseded } = state.snapshots.persisted;
@@ -86,29 +89,47 @@ export const startDailySnapshots =
   () =>
   (dispatch, getState, { clock }) => {
     const logError = error => dispatch(recordError('snapshot', error));
+    let isAppActive = true;
+    let isRunning = false;
     let timeoutId = null;
     let retryTime = -Infinity;
 
     async function runAttempt() {
+      clearTimeout(timeoutId);
+      timeoutId = null;
+      isRunning = true;
       await dispatch(saveDueSnapshot()).catch(error => {
         retryTime = clock.getMonotonicTime() + RETRY_DELAY_MS;
         logError(error);
       });
-      timeoutId = null;
+      isRunning = false;
       scheduleAttempt();
     }
 
     function scheduleAttempt() {
       if (
-        timeoutId === null &&
-        clock.getMonotonicTime() >= retryTime &&
-        selectIsSnapshotDue(getState(), clock.getTime())
+        isRunning ||
+        clock.getMonotonicTime() < retryTime ||
+        !selectIsSnapshotDue(getState(), clock.getTime())
       ) {
-        timeoutId = setTimeout(runAttempt, SNAPSHOT_DELAY_MS);
+        return;
+      }
+      if (isAppActive) {
+        timeoutId ??= setTimeout(runAttempt, SNAPSHOT_DELAY_MS);
+      } else {
+        // Android runs no timer in the background.
+        runAttempt();
       }
     }
 
     const listenerRemovers = [
+      addListener({
+        actionCreator: appStateChanged,
+        effect({ payload: isActive }) {
+          isAppActive = isActive;
+          scheduleAttempt();
+        },
+      }),
       addListener({
         predicate: (_action, state, previousState) =>
           state.lock.persisted !== previousState.lock.persisted,
