@@ -132,7 +132,11 @@ export function openReplicaSet({ replicaStorages, keyValueStorage }, onError) {
     /** Readers for the files that have pages but no valid manifest. */
     createSalvageReaders: () =>
       replicas
-        .filter(replica => replica.getManifest() === null)
+        .filter(
+          replica =>
+            replica.getManifest() === null &&
+            replica.getReadError()?.code !== 'newer-version',
+        )
         .map(replica => createPageKeyReader(replica.keyValueStorage))
         .filter(reader =>
           ['albums', 'tracks', 'notes'].some(

@@ -32,7 +32,7 @@ export function countProtectedData(tables) {
     ratingCount: countRows('tracks', track => track.rating !== null),
     overrideCount: countRows('albums', album => album.manualScore !== null),
     manualAlbumCount: countRows('albums', isManualAlbum),
-    timelineEventCount: countRows('timelineEvents'),
+    timelineEventCount: countRows('timelineEvents') + countRows('loggedPlays'),
     metadataEditCount:
       countRows('artists', artist => isEdited('artists', artist)) +
       countRows(

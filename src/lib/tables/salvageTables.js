@@ -1,7 +1,12 @@
 import { mapValues } from '../../utils/collections';
 import { deriveFields } from '../library/deriveFields';
 import { getReferencesFrom, isDangling } from './references';
-import { createEmptyTables, ROW_FACTORIES, TABLE_NAMES } from './schema';
+import {
+  createEmptyTables,
+  ROW_FACTORIES,
+  TABLE_DEFINITIONS,
+  TABLE_NAMES,
+} from './schema';
 import { getNextId, getRow, getRows, PAGE_SIZE } from './table';
 import { createTransaction } from './transaction';
 
@@ -60,10 +65,11 @@ export function* salvageTables(damagedTables) {
   const { tables } = transaction;
   Object.assign(
     tables,
-    mapValues(damagedTables, (pages, tableName) =>
-      pages.map(
+    mapValues(TABLE_DEFINITIONS, ({ hasUndeclaredIds }, tableName) =>
+      (hasUndeclaredIds ? [] : damagedTables[tableName]).map(
         (page, pageIndex) =>
-          page ??
+          // The transaction edits these pages in place, and a commit skips a page object that it has read.
+          page?.slice() ??
           emptyTables[tableName][pageIndex] ??
           new Array(PAGE_SIZE).fill(null),
       ),

@@ -31,6 +31,8 @@ export { TRACK_KINDS, TRACK_SOURCE_FIELDS } from './definitions/tracks';
  *     same value there already refers to the new target;
  *   - with `isWeak`, the row outlives a deleted target so that Undo can restore
  *     that; a backup leaves it out.
+ * - `hasUndeclaredIds` marks rows with ids that `references` cannot list. A salvage
+ *   drops them, because a new row can then take the id of a lost one.
  * - `onWipe` is `{ deleteRows: true }` or `{ resetFields }`. Without it, rows are kept.
  */
 export const TABLE_DEFINITIONS = {

@@ -79,10 +79,13 @@ async function replaceReadableData(context, replacement) {
 }
 
 // `replaceTables` quarantines the unreadable data, which a snapshot cannot hold.
-async function replaceUnreadableData(context, { tables, backupChanges }) {
+async function replaceUnreadableData(
+  context,
+  { tables, settings, backupChanges },
+) {
   const { dispatch, getState } = context;
   await prepareCommit(context, tables);
-  await dispatch(replaceTables({ tables, backupChanges })).catch(
+  await dispatch(replaceTables({ tables, settings, backupChanges })).catch(
     rethrowWithMessage(
       `Verso couldn’t keep a copy of the unreadable data. ${STORAGE_ADVICE}`,
     ),
@@ -96,6 +99,7 @@ async function replaceUnreadableData(context, { tables, backupChanges }) {
  * Replaces all tables with `replacement.tables` once a copy of the current data is
  * stored, and rejects unless they were saved. `backupChanges` go to the backup
  * slice. `sourceSnapshot` is the snapshot that the tables came from, if any.
+ * `settings` holds the `persisted` fields that a salvage recovered, by slice name.
  */
 export async function replaceUserData(context, replacement) {
   const { dispatch, getState } = context;

@@ -49,6 +49,7 @@ export const restoreReadableRows = createRestoreThunk(
     return {
       createdAt: null,
       tables: salvage.tables,
+      settings: { lock: salvage.lock },
       backupChanges: { firstChangeAt: clock.getTime() },
     };
   },

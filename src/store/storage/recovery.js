@@ -117,8 +117,8 @@ const sumCounts = ({ ratingCount, noteCount, playlistCount }) =>
   ratingCount + noteCount + playlistCount;
 
 /**
- * Resolves to `{ tables, counts }` of the damaged copy with the most readable user
- * data, or to null. Copies are never mixed, because their row ids can differ.
+ * Resolves to `{ tables, lock, counts }` of the damaged copy with the most readable
+ * user data, or to null. Copies are never mixed, because their row ids can differ.
  */
 export const findSalvage = () => async (dispatch, getState, services) => {
   const sources = [
@@ -137,7 +137,8 @@ export const findSalvage = () => async (dispatch, getState, services) => {
         tables.albums.length > 0 &&
         (salvage === null || sumCounts(counts) > sumCounts(salvage.counts))
       ) {
-        salvage = { tables, counts };
+        const lock = await dispatch(getRecoveredLock(contents.settings.lock));
+        salvage = { tables, lock, counts };
       }
     }
   }

@@ -9,6 +9,7 @@ export const links = {
     pairs: null,
     changes: null,
   }),
+  hasUndeclaredIds: true,
   onWipe: { deleteRows: true },
 };
 
