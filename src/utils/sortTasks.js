@@ -1,5 +1,5 @@
 // Tasks that sort arrays too long to sort within one frame.
-import { forEachInBatches, scaleProgress } from './tasks';
+import { forEachInBatches } from './tasks';
 
 const MAX_NATIVE_SORT_LENGTH = 512;
 
@@ -22,23 +22,17 @@ export function* mergeInBatches(leftItems, rightItems, compareItems) {
 /** A task that returns a sorted copy of `items`. */
 export function* sortInBatches(items, compareItems) {
   if (items.length <= MAX_NATIVE_SORT_LENGTH) {
-    yield 0;
+    yield;
     return items.slice().sort(compareItems);
   }
   const middleIndex = Math.floor(items.length / 2);
-  const leftItems = yield* scaleProgress(
-    sortInBatches(items.slice(0, middleIndex), compareItems),
-    0,
-    0.45,
+  const leftItems = yield* sortInBatches(
+    items.slice(0, middleIndex),
+    compareItems,
   );
-  const rightItems = yield* scaleProgress(
-    sortInBatches(items.slice(middleIndex), compareItems),
-    0.45,
-    0.9,
+  const rightItems = yield* sortInBatches(
+    items.slice(middleIndex),
+    compareItems,
   );
-  return yield* scaleProgress(
-    mergeInBatches(leftItems, rightItems, compareItems),
-    0.9,
-    1,
-  );
+  return yield* mergeInBatches(leftItems, rightItems, compareItems);
 }

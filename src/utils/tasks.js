@@ -1,5 +1,5 @@
 // A task is a generator object that yields wherever it may be interrupted. A
-// yielded number is its progress in [0, 1].
+// yielded number is the progress of its current loop, in [0, 1].
 const TIME_SLICE_MS = 12;
 const BATCH_SIZE = 128;
 const MIN_PROGRESS_STEP = 0.02;
@@ -7,14 +7,16 @@ const MIN_PROGRESS_STEP = 0.02;
 export const yieldToEventLoop = () =>
   new Promise(resolve => setTimeout(resolve, 0));
 
-/** Runs `task` in time slices that leave room for rendering and input. */
+/** Runs `task` in time slices that leave room for rendering and input. Progress never decreases. */
 export async function runInSlices(task, onProgress) {
   let sliceStartTime = Date.now();
+  let progress = 0;
   let step = task.next();
   while (!step.done) {
     if (Math.abs(Date.now() - sliceStartTime) >= TIME_SLICE_MS) {
-      if (step.value !== undefined) {
-        onProgress?.(step.value);
+      if (step.value > progress) {
+        progress = step.value;
+        onProgress?.(progress);
       }
       await yieldToEventLoop();
       sliceStartTime = Date.now();

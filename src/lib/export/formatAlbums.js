@@ -1,4 +1,4 @@
-import { groupInBatches, scaleProgress } from '../../utils/tasks';
+import { groupInBatches } from '../../utils/tasks';
 import { compareAlbumsByYear, compareAlphabetically } from '../library/order';
 import {
   getAlbumArtist,
@@ -19,14 +19,12 @@ const sortOldestFirst = (notes = []) =>
  * `{ track, notes }` in play order, and notes are oldest first.
  */
 export function* formatAlbums(tables, formatAlbum) {
-  const groupRows = (rows, getKey) =>
-    scaleProgress(groupInBatches(rows, getKey), 0, 0);
   const notes = getRows(tables.notes);
-  const notesByTrackId = yield* groupRows(notes, note => note.trackId);
-  const notesByAlbum = yield* groupRows(notes, note =>
+  const notesByTrackId = yield* groupInBatches(notes, note => note.trackId);
+  const notesByAlbum = yield* groupInBatches(notes, note =>
     resolveAlbum(tables, note.albumId),
   );
-  const albumsByArtist = yield* groupRows(
+  const albumsByArtist = yield* groupInBatches(
     getRows(tables.albums, album => album.joinedAlbumId === null),
     album => getAlbumArtist(tables, album),
   );

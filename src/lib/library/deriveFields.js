@@ -1,5 +1,5 @@
 import { isShallowEqual } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import { diffTables, getRow, getRows } from '../tables/table';
 import { createSortKey } from '../text';
 import { sortAlbumTracks } from './albumOrder';
@@ -91,13 +91,13 @@ export function* deriveFields(transaction, at) {
   const albumChanges = getRowChanges(transaction, 'albums');
   const trackChanges = getRowChanges(transaction, 'tracks');
 
-  yield* scaleProgress(deriveSortKeys(artistChanges, getArtistName), 0, 0.05);
-  yield* scaleProgress(deriveSortKeys(albumChanges, getAlbumTitle), 0.05, 0.1);
-  yield* scaleProgress(deriveSortKeys(trackChanges, getTrackTitle), 0.1, 0.7);
-  const tracksByAlbumId = yield* scaleProgress(
-    collectAffectedAlbums(transaction, albumChanges, trackChanges),
-    0.7,
-    0.7,
+  yield* deriveSortKeys(artistChanges, getArtistName);
+  yield* deriveSortKeys(albumChanges, getAlbumTitle);
+  yield* deriveSortKeys(trackChanges, getTrackTitle);
+  const tracksByAlbumId = yield* collectAffectedAlbums(
+    transaction,
+    albumChanges,
+    trackChanges,
   );
 
   const hasNewWeights = tables.scoringConfig !== baseTables.scoringConfig;
@@ -113,5 +113,5 @@ export function* deriveFields(transaction, at) {
     }
     updateAlbumSummary(transaction, album.id, eventTime);
   };
-  yield* scaleProgress(forEachInBatches(albums, deriveAlbum), 0.7, 1);
+  yield* forEachInBatches(albums, deriveAlbum);
 }

@@ -1,4 +1,4 @@
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import { assertTrackCount } from '../limits';
 import { mergeTracks } from '../link/mergeTracks';
 import { assignManualTracks } from '../manualAlbums/arrivingFiles';
@@ -13,18 +13,19 @@ import { upsertRow, writeGroups } from './writeGroups';
  * `replacedTrackIds`, the result of `mergeTracks`.
  */
 export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
-  const matches = yield* scaleProgress(
-    matchFiles(transaction.baseTables, library, areSourceIdsUntrusted),
-    0,
-    0.4,
+  const matches = yield* matchFiles(
+    transaction.baseTables,
+    library,
+    areSourceIdsUntrusted,
   );
   const { storedLibrary, tracksByFile, unmatchedTracks, merges } = matches;
   // Missing tracks count too: a backup of more rows could not be restored.
   assertTrackCount(library.files.length + unmatchedTracks.length);
-  const { artistIdsByKey, rowIdsByAlbum, remapArtistId } = yield* scaleProgress(
-    writeGroups(transaction, library, matches, at),
-    0.45,
-    0.45,
+  const { artistIdsByKey, rowIdsByAlbum, remapArtistId } = yield* writeGroups(
+    transaction,
+    library,
+    matches,
+    at,
   );
   const counts = {
     addedCount: library.files.length - tracksByFile.size,
@@ -82,8 +83,8 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
     });
   }
 
-  yield* scaleProgress(forEachInBatches(library.files, writeFile), 0.5, 0.95);
-  yield* scaleProgress(forEachInBatches(unmatchedTracks, markMissing), 0.95, 1);
-  yield* scaleProgress(updateEmptiedAlbums(transaction, at), 1, 1);
+  yield* forEachInBatches(library.files, writeFile);
+  yield* forEachInBatches(unmatchedTracks, markMissing);
+  yield* updateEmptiedAlbums(transaction, at);
   return { counts, replacedTrackIds };
 }

@@ -6,11 +6,7 @@ import {
   incrementCount,
   memoizeByValue,
 } from '../../utils/collections';
-import {
-  forEachInBatches,
-  groupInBatches,
-  scaleProgress,
-} from '../../utils/tasks';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { getEarliestTime } from '../../utils/times';
 import { normalizeGenreText } from '../tags/genres';
 import {
@@ -45,11 +41,7 @@ function* countArtistSpellings(files) {
         ),
     );
   };
-  yield* scaleProgress(
-    forEachInBatches(Array.from(filesByTags.values()), countSpellings),
-    1,
-    1,
-  );
+  yield* forEachInBatches(Array.from(filesByTags.values()), countSpellings);
   return getSpellingCounts;
 }
 
@@ -131,17 +123,12 @@ function createAlbum(files, getArtist, getGenreText) {
  * - file: `{ sourceId, path, title, artist, album, disc, number, durationSec }`
  */
 export function* groupSourceRecords(records) {
-  const files = yield* scaleProgress(normalizeRecords(records), 0, 0.6);
+  const files = yield* normalizeRecords(records);
   yield* inferAlbumTags(files);
-  const getSpellingCounts = yield* scaleProgress(
-    countArtistSpellings(files),
-    0.6,
-    0.7,
-  );
-  const filesByTitle = yield* scaleProgress(
-    groupInBatches(files, file => file.tags.albumTitleKey),
-    0.7,
-    0.75,
+  const getSpellingCounts = yield* countArtistSpellings(files);
+  const filesByTitle = yield* groupInBatches(
+    files,
+    file => file.tags.albumTitleKey,
   );
 
   const library = { artists: [], albums: [], files: [] };
@@ -169,10 +156,6 @@ export function* groupSourceRecords(records) {
   }
   const addAlbums = titleFiles =>
     splitByArtist(titleFiles).forEach(addEditions);
-  yield* scaleProgress(
-    forEachInBatches(Array.from(filesByTitle.values()), addAlbums),
-    0.75,
-    1,
-  );
+  yield* forEachInBatches(Array.from(filesByTitle.values()), addAlbums);
   return library;
 }

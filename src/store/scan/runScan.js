@@ -24,6 +24,8 @@ import {
 
 const NO_CHANGES = { addedCount: 0, missingCount: 0, returnedCount: 0 };
 
+const PHASE_NAMES = ['read', 'compare', 'group', 'cache', 'write'];
+
 const DENIED_MESSAGE = 'Verso needs music access to scan your library.';
 const FAILED_MESSAGE = 'Your music couldn’t be read. Nothing was changed.';
 const CANCELED_MESSAGE = 'The scan stopped because your data was replaced.';
@@ -60,10 +62,13 @@ function createScanMonitor(dispatch, getState) {
     }
   }
 
-  /** Awaits `runStep(onProgress)`, shown from `start` to `end`; rejects once the tables are replaced. */
-  async function runPhase(start, end, runStep) {
+  /** Awaits `runStep(onProgress)`, shown as one of `PHASE_NAMES`; rejects once the tables are replaced. */
+  async function runPhase(phaseName, runStep) {
     const result = await runStep(fraction =>
-      reportProgress(start + Math.min(fraction, 1) * (end - start)),
+      reportProgress(
+        (PHASE_NAMES.indexOf(phaseName) + Math.min(fraction, 1)) /
+          PHASE_NAMES.length,
+      ),
     );
     assertActive();
     return result;
@@ -98,15 +103,14 @@ const readRecords =
 const applyRecords =
   ({ records, unplayableCount }, runPhase) =>
   async (dispatch, getState, { keyValueStorage }) => {
-    const runTask = (start, end, task) =>
-      runPhase(start, end, onProgress => runInSlices(task, onProgress));
+    const runTask = (phaseName, task) =>
+      runPhase(phaseName, onProgress => runInSlices(task, onProgress));
     const countSkipped = trackCount =>
       unplayableCount + records.length - trackCount;
 
     const cache = selectScanCache(getState());
     const isUnchanged = await runTask(
-      0.5,
-      0.55,
+      'compare',
       matchesScanCache(keyValueStorage, cache, records),
     );
     if (isUnchanged) {
@@ -116,18 +120,17 @@ const applyRecords =
       };
     }
 
-    const library = await runTask(0.55, 0.65, groupSourceRecords(records));
+    const library = await runTask('group', groupSourceRecords(records));
     const trackCount = library.files.length;
     const persistedChanges = {
       skippedCount: countSkipped(trackCount),
       areSourceIdsUntrusted: false,
       cache: await runTask(
-        0.65,
-        0.7,
+        'cache',
         writeScanCache(keyValueStorage, records, trackCount),
       ),
     };
-    return runPhase(0.7, 1, onProgress =>
+    return runPhase('write', onProgress =>
       dispatch(writeScan({ library, persistedChanges }, onProgress)),
     );
   };
@@ -148,7 +151,7 @@ export const runScan = () => async (dispatch, getState) => {
   );
   dispatch(scanStarted());
   try {
-    const deviceLibrary = await runPhase(0, 0.5, onProgress =>
+    const deviceLibrary = await runPhase('read', onProgress =>
       dispatch(readRecords(onProgress)),
     );
     const { counts, persistedChanges } = await dispatch(
