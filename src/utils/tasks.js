@@ -14,7 +14,7 @@ export async function runInSlices(task, onProgress) {
   let step = task.next();
   while (!step.done) {
     if (Math.abs(Date.now() - sliceStartTime) >= TIME_SLICE_MS) {
-      if (step.value > progress) {
+      if (step.value >= progress) {
         progress = step.value;
         onProgress?.(progress);
       }
