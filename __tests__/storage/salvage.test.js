@@ -46,6 +46,8 @@ async function createLinkedApp() {
     runTransaction(({ insertRow }, at) => {
       insertRow('loggedPlays', { albumId: 0, at });
       insertRow('rejectedLinks', { trackId: 0, newTrackId: 1 });
+      insertRow('albumLists', { name: 'Winter' });
+      insertRow('albumListItems', { albumListId: 0, albumId: 0 });
       insertRow('excludedDirectories', { path: 'Podcasts' });
     }),
   );
@@ -87,7 +89,7 @@ describe('a salvage', () => {
       const storedTables = getTables(await openStore(services));
       expect(findDanglingReferences(storedTables)).toEqual([]);
       expect(storedTables).toEqual(getTables(store));
-      ['notes', 'loggedPlays', 'excludedDirectories']
+      ['notes', 'loggedPlays', 'albumLists', 'excludedDirectories']
         .filter(name => name !== tableName)
         .forEach(name =>
           expect(storedTables[name]).toEqual(getTables(intactStore)[name]),
@@ -152,9 +154,13 @@ it('counts logged plays before a wipe, which erases them with the links', async 
 
   const wipedStore = await openStore(services);
   expect(
-    ['links', 'loggedPlays', 'rejectedLinks', 'excludedDirectories'].map(
-      name => getTableRows(wipedStore, name).length,
-    ),
-  ).toEqual([0, 0, 1, 1]);
+    [
+      'links',
+      'loggedPlays',
+      'rejectedLinks',
+      'albumListItems',
+      'excludedDirectories',
+    ].map(name => getTableRows(wipedStore, name).length),
+  ).toEqual([0, 0, 1, 1, 1]);
   expect(findDanglingReferences(getTables(wipedStore))).toEqual([]);
 });
