@@ -1,5 +1,5 @@
 import { mapValues } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import { isJoinedByUser } from '../library/albumJoins';
 import { isManualAlbum } from '../library/albumStatus';
 import { deriveFields } from '../library/deriveFields';
@@ -74,11 +74,7 @@ export function* eraseProtectedData(tables) {
   );
   for (const [tableName, { onWipe }] of Object.entries(TABLE_DEFINITIONS)) {
     if (onWipe?.resetFields) {
-      yield* scaleProgress(
-        resetFields(transaction, tableName, onWipe.resetFields),
-        0,
-        0,
-      );
+      yield* resetFields(transaction, tableName, onWipe.resetFields);
     }
   }
   deleteAllManualRows(transaction);
