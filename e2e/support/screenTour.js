@@ -2,6 +2,7 @@ import {
   closeSheet,
   downloadText,
   getButton,
+  getSlider,
   openAlbum,
   openTrackSheet,
   pickFile,
@@ -11,7 +12,12 @@ import {
 } from './actions';
 import { waitForScan } from './app';
 import { enableLock } from './lock';
-import { expectAudio, finishTrack, getAlbumEndSheet } from './player';
+import {
+  dragSlider,
+  expectAudio,
+  finishTrack,
+  getAlbumEndSheet,
+} from './player';
 
 const RATINGS_CSV = `Artist,Album,Track,Rating
 Björna,Cold Lantern,Wick,9.5
@@ -28,6 +34,7 @@ const createScrollStep = name => page =>
 async function playToAlbumEnd(page) {
   await pressRow(page.getByRole('dialog', { name: 'Track list' }), '8 ');
   await expectAudio(page, 'Blue Flame');
+  await dragSlider(getSlider(page, 'Rating'), 0.95);
   await finishTrack(page);
   await getAlbumEndSheet(page).waitFor();
 }
@@ -65,7 +72,15 @@ const ACTIONS_BY_SCREEN = {
   library: [createPressStep('Allow music access'), waitForScan],
   artists: [createTabStep('Artists')],
   album: [createTabStep('Albums'), page => openAlbum(page, 'Cold Lantern')],
-  trackSheet: [page => openTrackSheet(page, 'Norrsken')],
+  linerNotes: [
+    createRowStep('Liner notes'),
+    page => getButton(page, 'Share').waitFor(),
+  ],
+  rateTracks: [createPressStep('Back'), createPressStep('Rate tracks')],
+  trackSheet: [
+    createPressStep('Done'),
+    page => openTrackSheet(page, 'Norrsken'),
+  ],
   playlistPicker: [createPressStep('Add to playlist')],
   scoring: [closeSheet, createPressStep('Scoring')],
   metadataEditor: [createPressStep('Back'), createPressStep('Edit metadata')],

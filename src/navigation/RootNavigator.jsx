@@ -80,11 +80,12 @@ export function RootNavigator({ tabControllerRef }) {
       <Stack.Screen name="Tabs">
         {() => <TabNavigator controllerRef={tabControllerRef} />}
       </Stack.Screen>
-      {STACK_ROUTES.map(({ name, getComponent, isProtected }) => (
+      {STACK_ROUTES.map(({ name, getComponent, isProtected, options }) => (
         <Stack.Screen
           key={name}
           name={name}
           getComponent={getComponent}
+          options={options}
           layout={isProtected ? renderProtectedRoute : renderRoute}
         />
       ))}

@@ -33,6 +33,18 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/AlbumScreen').AlbumScreen,
   },
   {
+    name: 'LinerNotes',
+    hidesTabBar: true,
+    // The page animates itself, as the back of the album's cover.
+    options: { animation: 'fade' },
+    getComponent: () => require('../screens/LinerNotesScreen').LinerNotesScreen,
+  },
+  {
+    name: 'RateTracks',
+    hidesTabBar: true,
+    getComponent: () => require('../screens/RateTracksScreen').RateTracksScreen,
+  },
+  {
     name: 'Note',
     hidesTabBar: true,
     getComponent: () => require('../screens/NoteScreen').NoteScreen,

@@ -1,181 +1,148 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
-import { Thumbnail } from '../components/library/Artwork';
-import { TrackRating } from '../components/library/TrackRating';
+import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector, useStore } from 'react-redux';
 import { Sheet } from '../components/overlay/Sheet';
 import { SheetList } from '../components/overlay/SheetList';
-import { Button } from '../components/ui/Button';
-import { Caption, Heading, Label, Text } from '../components/ui/Text';
+import {
+  TRACK_RATING_ROW_HEIGHT,
+  TrackRatingRow,
+} from '../components/player/TrackRatingRow';
+import { useStopPreviewOnUnmount } from '../components/player/useStopPreviewOnUnmount';
+import { Label } from '../components/ui/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
-import { useOverlay } from '../hooks/useOverlay';
-import { useRunAction } from '../hooks/useRunAction';
-import {
-  selectAlbum,
-  selectAlbumTracks,
-} from '../store/library/entitySelectors';
-import { selectAbbreviatedTitle } from '../store/library/titleSelectors';
-import { playerMinimized } from '../store/playback/playbackSlice';
-import { playAlbum } from '../store/playback/thunks';
-import { preferencesChanged } from '../store/preferences/preferencesSlice';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { selectAlbum } from '../store/library/entitySelectors';
+import { durations } from '../theme/motion';
 import { sizes } from '../theme/tokens';
+import { AlbumEndActions } from './albumEnd/AlbumEndActions';
+import { AlbumEndHeading } from './albumEnd/AlbumEndHeading';
 import {
-  describeOverride,
-  describeRatedCount,
-  formatAlbumScore,
-  joinDetails,
-} from '../utils/format';
+  RATING_CHANGE_ROW_HEIGHT,
+  RatingChangeRow,
+} from './albumEnd/RatingChangeRow';
+import { ScoreComparison } from './albumEnd/ScoreComparison';
+import { selectAlbumEndContent } from './albumEnd/selectAlbumEndContent';
 
-// Estimates that decide whether the sliders fit without scrolling.
-const FIXED_CONTENT_HEIGHT = 440;
-const ROW_HEIGHT = 92;
+const SCORES_ITEM = { id: 'scores', type: 'scores' };
+const HEADING_ITEM = { id: 'heading', type: 'heading' };
 
-function AlbumSummary({ album }) {
-  return (
-    <View style={styles.summary}>
-      <Thumbnail artworkUri={album.artworkUri} title={album.title} size={64} />
-      <View style={styles.fill}>
-        <Label>End of album</Label>
-        <Heading numberOfLines={2}>{album.title}</Heading>
-        <Caption>
-          {joinDetails(
-            describeRatedCount(album),
-            album.isOverridden && describeOverride(album),
-          )}
-        </Caption>
-      </View>
-      {album.score !== null && (
-        <Text variant="pageTitle">{formatAlbumScore(album)}</Text>
-      )}
-    </View>
-  );
+// Upper bounds at the default text size. The second leaves room for one open scale.
+const FIXED_CONTENT_HEIGHT = 370;
+const COMPARISON_HEIGHT = 160;
+const HEADING_HEIGHT = 36;
+
+const getItemType = item => item.type;
+
+const prependItem = (item, items) => (items.length > 0 ? [item, ...items] : []);
+
+const estimateHeight = ({ changeItems, unratedItems }) =>
+  FIXED_CONTENT_HEIGHT +
+  (changeItems.length > 0 ? COMPARISON_HEIGHT : 0) +
+  changeItems.length * RATING_CHANGE_ROW_HEIGHT +
+  (unratedItems.length > 0 ? HEADING_HEIGHT : 0) +
+  unratedItems.length * TRACK_RATING_ROW_HEIGHT;
+
+/** Runs from 0 to 1 once the sheet has risen. */
+function useRevealProgress() {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(
+      withDelay(
+        durations.reveal,
+        withTiming(1, { duration: durations.reveal }),
+      ),
+    );
+  }, [progress]);
+  return progress;
 }
 
-function formatTrackNumber({ disc, number }, hasMultipleDiscs) {
-  if (!number) {
-    return '';
-  }
-  return hasMultipleDiscs ? `${disc}·${number}` : String(number);
-}
-
-function UnratedTrack({ track, hasMultipleDiscs }) {
-  const title = useSelector(state => selectAbbreviatedTitle(state, track.id));
+// It keeps its line when the last track is rated, so that no scale moves.
+function UnratedHeading({ albumId }) {
+  const isFullyRated = useSelector(state => {
+    const album = selectAlbum(state, albumId);
+    return album?.ratedTrackCount === album?.includedTrackCount;
+  });
   return (
-    <View style={styles.track}>
-      <TrackRating
-        isCompact
-        trackId={track.id}
-        label={`Rating for ${track.title}`}
-        heading={
-          <View style={styles.trackHeading}>
-            <Caption style={styles.number}>
-              {formatTrackNumber(track, hasMultipleDiscs)}
-            </Caption>
-            <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
-              {title}
-            </Text>
-          </View>
-        }
-      />
-    </View>
+    <Label role="heading" style={styles.heading}>
+      {isFullyRated ? 'All rated' : 'Still unrated'}
+    </Label>
   );
 }
 
 export function AlbumEndSheet({ albumId }) {
-  const dispatch = useDispatch();
   const store = useStore();
-  const navigation = useNavigation();
-  const runAction = useRunAction();
-  // This sheet can open above others, which would cover the destination.
-  const { closeSheets } = useOverlay();
-  const { height } = useWindowDimensions();
+  const currentTime = useCurrentTime('day');
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const bottomOffset = useTabBarOffset();
-  const album = useSelector(state => selectAlbum(state, albumId));
-  // Read once, so that a slider stays in place after its first rating.
-  const [tracks] = useState(() => selectAlbumTracks(store.getState(), albumId));
-  if (album === null) {
-    return null;
-  }
-  const unratedTracks = tracks.filter(
-    track => track.rating === null && !track.excluded,
+  const revealProgress = useRevealProgress();
+  // Read once, so that a scale stays in place after its first rating.
+  const [content] = useState(() =>
+    selectAlbumEndContent(store.getState(), albumId, currentTime),
   );
-  const hasMultipleDiscs = tracks.some(track => track.disc !== tracks[0].disc);
+  const [adjustedTrackId, setAdjustedTrackId] = useState(null);
+  useStopPreviewOnUnmount();
+
+  const { changeItems, unratedItems, minRating } = content;
+  const items = [
+    ...prependItem(SCORES_ITEM, changeItems),
+    ...prependItem(HEADING_ITEM, unratedItems),
+  ].map(item =>
+    item.id === adjustedTrackId ? { ...item, type: 'scale' } : item,
+  );
+  // At full height only the rows scroll, so the buttons stay in view.
   const isFullHeight =
-    unratedTracks.length > 1 &&
-    FIXED_CONTENT_HEIGHT + unratedTracks.length * ROW_HEIGHT > height;
+    items.length > 0 &&
+    estimateHeight(content) * Math.max(1, fontScale) >
+      height - insets.top - insets.bottom;
 
-  function navigateTo(...route) {
-    closeSheets();
-    dispatch(playerMinimized());
-    navigation.navigate(...route);
-  }
-
-  function handlePickPress() {
-    dispatch(preferencesChanged({ libraryTab: 'albums' }));
-    navigateTo('Tabs', { screen: 'Library' }, { pop: true });
-  }
-
-  function handleReplayPress() {
-    closeSheets();
-    runAction(playAlbum({ albumId }));
-  }
+  const renderersByType = {
+    scores: () => (
+      <ScoreComparison albumId={albumId} revealProgress={revealProgress} />
+    ),
+    change: ({ id, oldRating }) => (
+      <RatingChangeRow
+        trackId={id}
+        oldRating={oldRating}
+        minRating={minRating}
+        revealProgress={revealProgress}
+        onPress={() => setAdjustedTrackId(id)}
+      />
+    ),
+    heading: () => <UnratedHeading albumId={albumId} />,
+    scale: ({ id }) => <TrackRatingRow trackId={id} />,
+  };
 
   return (
     <Sheet label="End of album" isFullHeight={isFullHeight}>
-      <AlbumSummary album={album} />
-      {unratedTracks.length > 0 && (
-        <Label role="heading" style={styles.listTitle}>
-          Still unrated
-        </Label>
-      )}
+      <AlbumEndHeading
+        albumId={albumId}
+        hasComparison={changeItems.length > 0}
+      />
       <View style={[styles.list, isFullHeight && styles.fill]}>
         <SheetList
           isVirtualized={isFullHeight}
-          data={unratedTracks}
+          data={items}
+          getItemType={getItemType}
           renderItem={({ item }) => (
-            <UnratedTrack track={item} hasMultipleDiscs={hasMultipleDiscs} />
+            <View style={styles.item}>{renderersByType[item.type](item)}</View>
           )}
         />
       </View>
-      <View
-        style={[
-          styles.buttons,
-          isFullHeight && { paddingBottom: bottomOffset },
-        ]}
-      >
-        <Button
-          variant="primary"
-          label="Pick album"
-          onPress={handlePickPress}
-        />
-        <View style={isFullHeight ? styles.buttonRow : styles.buttonColumn}>
-          <Button
-            label="Go to artist"
-            onPress={() => navigateTo('Artist', { artistId: album.artistId })}
-            style={isFullHeight && styles.fill}
-          />
-          <Button
-            label="Replay"
-            onPress={handleReplayPress}
-            style={isFullHeight && styles.fill}
-          />
-        </View>
-      </View>
+      <AlbumEndActions
+        albumId={albumId}
+        style={isFullHeight && { paddingBottom: bottomOffset }}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  listTitle: { marginTop: 22 },
   // The gutter is inside the list, which would clip a thumb at 0 or 10.
   list: { marginHorizontal: -sizes.gutter },
-  track: { paddingHorizontal: sizes.gutter },
-  trackHeading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  number: { minWidth: 12 },
-  buttons: { gap: 10, marginTop: 20 },
-  buttonColumn: { gap: 10 },
-  buttonRow: { flexDirection: 'row', gap: 10 },
+  item: { paddingHorizontal: sizes.gutter },
+  heading: { paddingTop: 12, paddingBottom: 8 },
 });

@@ -14,7 +14,7 @@ import {
   selectIsPlayerOpen,
 } from '../store/playback/selectors';
 import { startPlayback } from '../store/playback/startPlayback';
-import { ThemeProvider } from '../theme/ThemeContext';
+import { ThemeProvider, useTheme } from '../theme/ThemeContext';
 import { FocusMode } from './player/FocusMode';
 import { NowPlaying } from './player/NowPlaying';
 import { useAlbumEndSheet } from './player/useAlbumEndSheet';
@@ -29,6 +29,7 @@ import { useSleepResumeSheet } from './player/useSleepResumeSheet';
 export function PlayerOverlay({ isPreloaded }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { scheme } = useTheme();
   const track = useTrackMetadata(useSelector(selectCurrentTrackId));
   const isOpen = useSelector(selectIsPlayerOpen);
   const isFocusMode = useSelector(selectIsFocusMode);
@@ -64,6 +65,7 @@ export function PlayerOverlay({ isPreloaded }) {
           <NowPlaying
             isOpen={isOpen}
             isCovered={isFocusMode}
+            noteScheme={scheme}
             onClose={() => dispatch(playerMinimized())}
             onFocusModePress={() => dispatch(focusModeChanged(true))}
           />

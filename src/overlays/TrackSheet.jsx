@@ -12,14 +12,17 @@ import { TrackScoringControls } from '../components/scoring/TrackScoringControls
 import { Caption, Heading } from '../components/ui/Text';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import { selectMainArtistId } from '../store/library/artistSelectors';
-import { selectTrackHasNote } from '../store/notes/selectors';
+import { selectTrackHasVisibleNote } from '../store/notes/selectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
+import { selectIsInFreshListen } from '../store/ratings/listenSelectors';
+import { freshListenEnded } from '../store/ratings/ratingsSlice';
 import {
   describeAvailability,
   formatCount,
   formatPosition,
   joinDetails,
 } from '../utils/format';
+import { RatingLabel } from './player/RatingLabel';
 import { PlaylistPickerSheet } from './PlaylistPickerSheet';
 
 /**
@@ -36,8 +39,11 @@ export function TrackSheet({
   const navigation = useNavigation();
   const { openSheet } = useOverlay();
   const track = useTrackMetadata(trackId);
-  const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  const hasNote = useSelector(state =>
+    selectTrackHasVisibleNote(state, trackId),
+  );
   const artistId = useSelector(state => selectMainArtistId(state, trackId));
+  const isFresh = useSelector(state => selectIsInFreshListen(state, trackId));
   const removeMissing = useRemoveMissing();
   if (track === null) {
     return null;
@@ -80,6 +86,12 @@ export function TrackSheet({
       label: 'Go to artist',
       onPress: () => showRoute('Artist', { artistId }),
     },
+    isFresh && {
+      icon: 'hide',
+      label: 'End fresh listen',
+      detail: 'Shows your earlier ratings and notes',
+      onPress: () => dispatch(freshListenEnded(track.albumId)),
+    },
     ...extraOptions,
     track.missing && {
       icon: 'trash',
@@ -109,12 +121,15 @@ export function TrackSheet({
           </Caption>
         </View>
       </View>
-      <TrackRating trackId={trackId} />
+      <TrackRating
+        trackId={trackId}
+        heading={<RatingLabel trackId={trackId} />}
+      />
       <View style={styles.menu}>
         <MenuRows options={options} onClose={onClose} />
       </View>
       <TrackScoringControls trackId={trackId} />
-      <TrackRatingHistory trackId={trackId} />
+      {!isFresh && <TrackRatingHistory trackId={trackId} />}
     </Sheet>
   );
 }

@@ -8,13 +8,10 @@ import {
   selectAlbum,
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
+import { selectIsFreshListen } from '../store/ratings/listenSelectors';
 import { sizes } from '../theme/tokens';
-import {
-  describeTrackCount,
-  formatDuration,
-  joinDetails,
-} from '../utils/format';
-import { AlbumHeader, useArtworkSize } from './album/AlbumHeader';
+import { useArtworkSize } from './album/AlbumCover';
+import { AlbumHeader } from './album/AlbumHeader';
 import { AlbumHistory } from './album/AlbumHistory';
 import { AlbumMenuButton } from './album/AlbumMenuButton';
 import { AlbumNotes } from './album/AlbumNotes';
@@ -24,26 +21,19 @@ const renderTrack = track => <AlbumTrackRow trackId={track.id} />;
 
 // A rating changes none of these fields, so it does not render the list.
 const selectTrackItems = (state, albumId) =>
-  selectAlbumTracks(state, albumId).map(({ id, disc, durationSec }) => ({
-    id,
-    disc,
-    durationSec,
-  }));
+  selectAlbumTracks(state, albumId).map(({ id, disc }) => ({ id, disc }));
 
 const areItemsEqual = (leftItems, rightItems) =>
   leftItems.length === rightItems.length &&
   leftItems.every((item, index) => shallowEqual(item, rightItems[index]));
 
-function AlbumFooter({ albumId, tracks }) {
-  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
-  return (
+function AlbumFooter({ albumId, isFresh }) {
+  return isFresh ? (
+    <Caption style={styles.freshText}>
+      Your earlier ratings, score and notes come back when the album ends.
+    </Caption>
+  ) : (
     <>
-      <Caption style={styles.length}>
-        {joinDetails(
-          describeTrackCount(tracks.length),
-          durationSec > 0 && formatDuration(durationSec),
-        )}
-      </Caption>
       <AlbumHistory albumId={albumId} />
       <AlbumNotes albumId={albumId} />
     </>
@@ -63,6 +53,7 @@ export function AlbumScreen({ route }) {
     state => selectTrackItems(state, albumId),
     areItemsEqual,
   );
+  const isFresh = useSelector(state => selectIsFreshListen(state, albumId));
   const artworkSize = useArtworkSize();
   const isLoading = tracks.length < trackCount;
   return (
@@ -75,12 +66,14 @@ export function AlbumScreen({ route }) {
         key={albumId}
         tracks={tracks}
         renderTrack={renderTrack}
-        ListHeaderComponent={<AlbumHeader albumId={albumId} />}
+        ListHeaderComponent={
+          <AlbumHeader albumId={albumId} isFresh={isFresh} />
+        }
         ListFooterComponent={
           isLoading ? (
             <Spinner />
           ) : (
-            <AlbumFooter albumId={albumId} tracks={tracks} />
+            <AlbumFooter albumId={albumId} isFresh={isFresh} />
           )
         }
       />
@@ -89,5 +82,5 @@ export function AlbumScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  length: { marginTop: 10 },
+  freshText: { marginTop: 10 },
 });

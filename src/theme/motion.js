@@ -1,5 +1,5 @@
 // Reanimated skips these animations when the system asks for reduced motion.
-export const durations = { press: 120, fade: 200, exit: 220 };
+export const durations = { press: 120, fade: 200, exit: 220, reveal: 500 };
 
 export const springs = {
   release: { mass: 1, stiffness: 320, damping: 24 },
@@ -7,3 +7,5 @@ export const springs = {
 };
 
 export const PRESSED_SCALE = 0.95;
+
+export const PERSPECTIVE = 1100;

@@ -38,6 +38,7 @@ const defineText = (fontFamily, fontSize, lineHeight, trackingEm = 0) => ({
 });
 
 export const typography = {
+  display: defineText(fonts.regular, 46, 52, -0.03),
   pageTitle: defineText(fonts.regular, 34, 40, -0.03),
   pageScore: defineText(fonts.semibold, 34, 40, -0.03),
   title: defineText(fonts.semibold, 26, 32, -0.015),
@@ -70,6 +71,8 @@ export const sizes = {
   touchTarget: 48,
   header: 52,
   tabBar: 56,
+  miniPlayer: 52,
+  barGap: 6,
   maxContentWidth: 640,
 };
 
@@ -78,6 +81,7 @@ export const CONTROL_MAX_FONT_SCALE = 1.3;
 
 /** These `typography` entries start large, and scale only this far. */
 export const maxFontScales = {
+  display: 1.1,
   pageTitle: 1.4,
   pageScore: 1.4,
   title: 1.4,

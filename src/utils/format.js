@@ -36,12 +36,22 @@ export function describeAvailability({ missing, isManual }) {
 export const formatInteger = value =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 
+export const formatRank = rank => `No. ${formatInteger(rank)}`;
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 export const describeTrackCount = trackCount =>
   trackCount === 0 ? 'No track list' : formatCount(trackCount, 'track');
+
+/** "3", "2·3" on an album with several discs, or "" without a number. */
+export function formatTrackNumber({ disc, number }, hasMultipleDiscs) {
+  if (!number) {
+    return '';
+  }
+  return hasMultipleDiscs ? `${disc}·${number}` : String(number);
+}
 
 /** "4:08", or "1:04:08" from one hour. */
 export function formatPosition(positionSec) {
@@ -65,6 +75,17 @@ export function formatDuration(durationSec) {
 export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
 export const formatMonth = time => dayjs(time).format('MMMM YYYY');
+
+/** "earlier today", "3 July" within this month, or "July 2024". */
+export function describePastTime(time, currentTime) {
+  const date = dayjs(time);
+  if (date.isSame(currentTime, 'day')) {
+    return 'earlier today';
+  }
+  return date.isSame(currentTime, 'month')
+    ? date.format('D MMMM')
+    : formatMonth(time);
+}
 
 export const formatDateTime = time => dayjs(time).format('D MMM YYYY, HH:mm');
 

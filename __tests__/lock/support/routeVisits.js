@@ -68,6 +68,8 @@ export const ROUTE_VISITS = {
   Playlists: [{}],
   Artist: [{ params: { artistId: 0 }, reveals: ['order'] }],
   Album: [{ params: { albumId: 0 }, reveals: ['notes'] }],
+  LinerNotes: [{ params: { albumId: 0 }, reveals: ['notes'] }],
+  RateTracks: [{ params: { albumId: 0 } }],
   Note: [
     { params: { trackId: 0 }, reveals: ['notes'] },
     { params: { albumId: 0 }, reveals: ['notes'] },

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { selectTrack } from '../../store/library/entitySelectors';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
+import { selectVisibleRating } from '../../store/ratings/listenSelectors';
 import { getHeardTrackId } from '../../store/ratings/thunks';
 import { useActiveInput } from '../player/useActiveInput';
 import { RatingSlider } from '../ui/RatingSlider';
@@ -32,8 +32,8 @@ export function TrackRating({
   // A quick tap is released before `touchedTrackId` has rendered.
   const lastTouchedIdRef = useRef(trackId);
   const displayedTrackId = touchedTrackId ?? trackId;
-  const displayedRating = useSelector(
-    state => selectTrack(state, displayedTrackId)?.rating ?? null,
+  const displayedRating = useSelector(state =>
+    selectVisibleRating(state, displayedTrackId),
   );
   useActiveInput(touchedTrackId !== null);
 

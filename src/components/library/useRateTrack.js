@@ -4,8 +4,13 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { replacesEarlierRating } from '../../lib/library/reversibleRatings';
 import { truncateText } from '../../lib/text';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
+import { selectIsInFreshListen } from '../../store/ratings/listenSelectors';
 import { selectIsChangeCurrent } from '../../store/ratings/selectors';
-import { rateTrack, undoRating } from '../../store/ratings/thunks';
+import {
+  rateTrack,
+  revertFreshRating,
+  undoRating,
+} from '../../store/ratings/thunks';
 import { formatRating } from '../../utils/format';
 
 const MAX_TITLE_LENGTH = 36;
@@ -17,15 +22,19 @@ const quoteTitle = title =>
 
 function describeChange(oldRating, newRating) {
   const newText = newRating === null ? 'not rated' : formatRating(newRating);
-  return oldRating === null
-    ? `rated ${newText}`
+  if (oldRating === null) {
+    return `rated ${newText}`;
+  }
+  return oldRating === newRating
+    ? `Still ${newText}`
     : `${formatRating(oldRating)} → ${newText}`;
 }
 
 /**
  * Returns a function that takes the argument of `rateTrack`. It offers Undo after
- * replacing an earlier listen's rating, after clearing one, and with `namesTrack`,
- * which suits a track that is no longer on screen.
+ * replacing or confirming an earlier listen's rating, after clearing one, and with
+ * `namesTrack`, which suits a track that is no longer on screen. A fresh listen
+ * never shows or clears the earlier rating.
  */
 export function useRateTrack() {
   const store = useStore();
@@ -33,13 +42,22 @@ export function useRateTrack() {
   const { showToast } = useOverlay();
 
   return async ({ namesTrack = false, ...request }) => {
-    const { isSuccess, result: change } = await runAction(rateTrack(request));
     const { trackId, rating } = request;
-    if (!isSuccess || rating === change.oldFields.rating) {
+    const isFresh = selectIsInFreshListen(store.getState(), trackId);
+    if (isFresh && rating === null) {
+      await runAction(revertFreshRating(trackId));
       return;
     }
-    if (namesTrack || rating === null || replacesEarlierRating(change)) {
-      const text = describeChange(change.oldFields.rating, rating);
+    const { isSuccess, result: change } = await runAction(
+      rateTrack({ ...request, canConfirm: !request.isStep }),
+    );
+    const oldRating = change?.oldFields.rating;
+    if (!isSuccess || (rating === oldRating && !change.isConfirmed)) {
+      return;
+    }
+    const isRevision = rating === null || replacesEarlierRating(change);
+    if (namesTrack || (isRevision && !isFresh)) {
+      const text = describeChange(isFresh ? null : oldRating, rating);
       const title = selectAbbreviatedTitle(store.getState(), trackId);
       showToast(namesTrack ? `${quoteTitle(title)} ${text}` : text, {
         label: 'Undo',

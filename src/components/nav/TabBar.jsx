@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTabBarOffset } from '../../hooks/useBottomClearance';
 import { useTheme } from '../../theme/ThemeContext';
 import { fonts, radii, sizes } from '../../theme/tokens';
-import { NowPlayingButton } from '../player/NowPlayingButton';
+import { MiniPlayer } from '../player/MiniPlayer';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-// Four labels and the playing album share the width of a small phone.
+// Four labels share the width of a small phone.
 const LABEL_MAX_FONT_SCALE = 1.1;
 
 function Tab({ name, icon, isActive, onPress }) {
@@ -37,16 +37,14 @@ function Tab({ name, icon, isActive, onPress }) {
 export function TabBar({ tabs, activeTabName, onTabPress }) {
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
+  const capsuleStyle = [
+    styles.capsule,
+    { backgroundColor: colors.surface, borderColor: colors.border },
+  ];
   return (
     <View style={[styles.bar, { bottom }]}>
-      <NowPlayingButton />
-      <View
-        role="tablist"
-        style={[
-          styles.tabList,
-          { backgroundColor: colors.surface, borderColor: colors.border },
-        ]}
-      >
+      <MiniPlayer style={capsuleStyle} />
+      <View role="tablist" style={[capsuleStyle, styles.tabList]}>
         {tabs.map(({ name, icon }) => (
           <Tab
             key={name}
@@ -66,20 +64,18 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: sizes.barMargin,
     right: sizes.barMargin,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: 8,
+    alignItems: 'center',
+    gap: sizes.barGap,
     pointerEvents: 'box-none',
   },
-  tabList: {
-    flex: 1,
+  capsule: {
+    width: '100%',
     maxWidth: 420,
-    height: sizes.tabBar,
     flexDirection: 'row',
-    paddingHorizontal: 6,
     borderRadius: radii.capsule,
     borderWidth: 1,
   },
+  tabList: { height: sizes.tabBar, paddingHorizontal: 6 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   activeLabel: { fontFamily: fonts.semibold },
 });

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useReducer } from 'react';
+import { useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -7,6 +7,7 @@ import { getNoteError } from '../../lib/limits';
 import { LOCKED } from '../../store/lock/guards';
 import {
   selectAlbumNotes,
+  selectFirstVisibleNoteId,
   selectTrackNotes,
 } from '../../store/notes/selectors';
 import {
@@ -36,6 +37,11 @@ function describeDraft({ body, savedBody }, note, hasWriteError) {
     : joinDetails('Saved', formatDateTime(note.updatedAt));
 }
 
+const getReadingStyle = body => ({
+  minHeight: isBlank(body) ? sizes.touchTarget : 5 * typography.note.lineHeight,
+  maxHeight: '40%',
+});
+
 function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
   const todayStart = useCurrentTime('day');
   const hasWriteError = useSelector(selectHasWriteError);
@@ -50,6 +56,11 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
   const note = notes.find(({ id }) => id === draft.noteId);
   const isEarlierNote = note !== undefined && !isFromToday(note);
   const error = getNoteError(draft.body);
+  const otherNotes = notes.filter(otherNote => otherNote !== note);
+  // Until the user writes, the other notes get the height of the page.
+  const [isReading, setIsReading] = useState(
+    !autoFocus && noteId === undefined && otherNotes.length > 0,
+  );
 
   return (
     <View style={styles.editor}>
@@ -66,7 +77,11 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
         value={draft.body}
         onBlur={draft.saveDraft}
         onChangeText={draft.changeBody}
-        style={styles.input}
+        onFocus={() => setIsReading(false)}
+        style={[
+          styles.input,
+          isReading ? getReadingStyle(draft.body) : styles.writingInput,
+        ]}
       />
       <View style={styles.footer}>
         <View style={styles.status}>
@@ -88,7 +103,8 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
         )}
       </View>
       <OtherNotes
-        notes={notes.filter(otherNote => otherNote !== note)}
+        notes={otherNotes}
+        isExpanded={isReading}
         offersNewNote={isEarlierNote && !notes.some(isFromToday)}
         onOpenNote={onOpenNote}
       />
@@ -98,7 +114,7 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
 
 /**
  * Edits the note `noteId`, or else today's note or a blank one, of `trackId` or
- * `albumId`. It fills its parent. `isCompact` is passed to the PIN entry.
+ * `albumId`. It fills its parent. `isCompact` suits the back of the artwork.
  */
 export function NoteEditor({ trackId, albumId, noteId, isCompact }) {
   const isHydrated = useSelector(selectIsHydrated);
@@ -107,6 +123,9 @@ export function NoteEditor({ trackId, albumId, noteId, isCompact }) {
     isTrackNote
       ? selectTrackNotes(state, trackId)
       : selectAlbumNotes(state, albumId),
+  );
+  const firstVisibleId = useSelector(state =>
+    selectFirstVisibleNoteId(state, { trackId, albumId }),
   );
   const [selection, openNote] = useReducer(
     ({ key }, openedNoteId) => ({ key: key + 1, noteId: openedNoteId }),
@@ -120,14 +139,20 @@ export function NoteEditor({ trackId, albumId, noteId, isCompact }) {
   if (!isHydrated) {
     return <Spinner />;
   }
+  const visibleNotes = notes.filter(
+    ({ id }) => id >= firstVisibleId || id === noteId,
+  );
+  // A chosen note, or a track's page of notes, is opened to be read.
+  const isOpenedToRead =
+    typeof noteId === 'number' ||
+    (isTrackNote && !isCompact && visibleNotes.length > 0);
   return (
     <DraftEditor
       key={`${trackId} ${albumId} ${selection.key}`}
       owner={isTrackNote ? { trackId } : { albumId }}
-      notes={notes}
+      notes={visibleNotes}
       noteId={selection.noteId}
-      // A note opened from Search or a timeline is there to be read.
-      autoFocus={selection.key > 0 || typeof noteId !== 'number'}
+      autoFocus={selection.key > 0 || !isOpenedToRead}
       onOpenNote={openNote}
     />
   );
@@ -138,11 +163,10 @@ const styles = StyleSheet.create({
   date: { marginBottom: 4 },
   input: {
     ...typography.note,
-    flex: 1,
-    minHeight: 3 * typography.note.lineHeight,
     padding: 0,
     textAlignVertical: 'top',
   },
+  writingInput: { flex: 1, minHeight: 3 * typography.note.lineHeight },
   footer: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import { Label, Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
 
 /** The notes beneath the editor. `onOpenNote` receives a note's id, or null for a new one. */
-export function OtherNotes({ notes, offersNewNote, onOpenNote }) {
+export function OtherNotes({ notes, isExpanded, offersNewNote, onOpenNote }) {
   const { colors } = useTheme();
   if (notes.length === 0 && !offersNewNote) {
     return null;
@@ -17,7 +17,11 @@ export function OtherNotes({ notes, offersNewNote, onOpenNote }) {
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      style={[styles.list, { borderColor: colors.border }]}
+      style={[
+        styles.list,
+        !isExpanded && styles.shortList,
+        { borderColor: colors.border },
+      ]}
     >
       {offersNewNote && (
         <ListRow
@@ -45,7 +49,8 @@ export function OtherNotes({ notes, offersNewNote, onOpenNote }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: '42%', borderTopWidth: 1 },
+  list: { borderTopWidth: 1 },
+  shortList: { flexGrow: 0, maxHeight: '42%' },
   note: {
     minHeight: sizes.touchTarget,
     alignItems: 'flex-start',

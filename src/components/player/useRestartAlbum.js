@@ -6,8 +6,10 @@ import { playAlbum, restartAlbum } from '../../store/playback/thunks';
 export function useRestartAlbum() {
   const runAction = useRunAction();
   const { showToast } = useOverlay();
-  return async albumId => {
-    const { result: location } = await runAction(restartAlbum(albumId));
+  return async (albumId, options) => {
+    const { result: location } = await runAction(
+      restartAlbum(albumId, options),
+    );
     if (location) {
       showToast('Started over', {
         label: 'Undo',

@@ -10,6 +10,7 @@ const STROKED_PATHS = {
   add: 'M12 5v14M5 12h14',
   album: drawCircle(12, 12, 9) + drawCircle(12, 12, 2.5),
   arrowDown: 'M12 5v14M6 13l6 6 6-6',
+  arrowRight: 'M4 12h16M14 6l6 6-6 6',
   arrowUp: 'M12 19V5M6 11l6-6 6 6',
   backspace: 'M9 5h12v14H9l-6-7zM12 9.5l5 5M17 9.5l-5 5',
   check: 'M5 12.5l4.5 4.5L19 7.5',

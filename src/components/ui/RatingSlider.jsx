@@ -16,9 +16,9 @@ const describeRating = rating =>
     ? 'Not rated'
     : `${formatRating(rating)} out of ${MAX_RATING}`;
 
-function Axis() {
+function Axis({ isCompact }) {
   return (
-    <View aria-hidden style={styles.axis}>
+    <View aria-hidden style={[styles.axis, isCompact && styles.compactAxis]}>
       {AXIS_VALUES.map(axisValue => (
         <Text
           key={axisValue}
@@ -46,12 +46,14 @@ function ClearButton({ shouldIgnoreTap, onClear }) {
 }
 
 /**
- * A rating in half steps, or null. `heading` is an element, and `isCompact` suits a
- * list row; see `SliderBase` for the rest.
+ * A rating in half steps, or null. `heading` and `accessory` are elements, and
+ * `isCompact` suits a list row; see `SliderBase` for the rest.
  */
 export function RatingSlider({
   heading,
+  accessory,
   isCompact = false,
+  canClear = true,
   value,
   shouldIgnoreTap,
   onClear,
@@ -59,20 +61,22 @@ export function RatingSlider({
 }) {
   const dragValue = useSharedValue(null);
   return (
-    <View style={isCompact && styles.compact}>
+    <View>
       <View style={styles.header}>
         <View style={styles.heading}>
           {heading ?? <Label>Your rating</Label>}
         </View>
-        {value !== null && (
+        {canClear && value !== null && (
           <ClearButton shouldIgnoreTap={shouldIgnoreTap} onClear={onClear} />
         )}
+        {accessory}
         <SliderText
           aria-hidden
-          variant={isCompact ? 'sectionTitle' : 'pageTitle'}
+          variant={isCompact ? 'rowScore' : 'pageTitle'}
           dragValue={dragValue}
           value={value}
           formatValue={formatRating}
+          style={isCompact && styles.compactValue}
         />
       </View>
       <SliderBase
@@ -88,13 +92,14 @@ export function RatingSlider({
       >
         <RatingScale dragValue={dragValue} value={value} />
       </SliderBase>
-      {!isCompact && <Axis />}
+      <Axis isCompact={isCompact} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  compact: { marginBottom: -4 },
+  compactValue: { minWidth: 40, paddingBottom: 3, textAlign: 'right' },
+  compactAxis: { marginTop: -6, pointerEvents: 'none' },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -102,32 +102,15 @@ export function computeBaseline(history, startTime, endTime) {
   };
 }
 
-/**
- * Returns what `albumPlay` changed: the score points before and after it (null where
- * there is none), and `{ trackId, oldRating, newRating }` for each track rated in it.
- */
-export function compareAlbumPlay(history, albumPlay) {
-  const { startTime, endTime } = albumPlay;
-  const points = getScorePoints(history);
-  const findPoint = time =>
-    points.filter(point => point.time === null || point.time <= time).at(-1) ??
-    null;
-  const changesByTrackId = groupItems(
-    history.steps
-      .filter(step => step.albumPlay === albumPlay)
-      .flatMap(step => step.trackChanges),
-    change => change.trackId,
-  );
-  return {
-    albumPlay,
-    oldPoint: findPoint(startTime - 1),
-    newPoint: findPoint(endTime),
-    trackChanges: history.tracks
-      .filter(track => changesByTrackId.has(track.id))
-      .map(({ id }) => ({
-        trackId: id,
-        oldRating: changesByTrackId.get(id)[0].oldRating,
-        newRating: changesByTrackId.get(id).at(-1).newRating,
-      })),
-  };
+/** The `{ ratingsByTrackId, manualScore }` after `changes`, a subset of the history's. */
+export function getValuesAfter({ startValues }, changes) {
+  const values = copyValues(startValues);
+  changes.forEach(({ trackId, newValue }) => {
+    if (trackId === null) {
+      values.manualScore = newValue;
+    } else {
+      values.ratingsByTrackId.set(trackId, newValue);
+    }
+  });
+  return values;
 }

@@ -7,16 +7,18 @@ import { compareAlbumsByRank, compareTracksByRank } from '../library/order';
 import { getValuesAt } from './albumHistory';
 import { forEachHistory } from './periods';
 
-/** A copy of the album's row with the score and counts of `time`. */
-export function getAlbumAt(history, time) {
+/** A copy of the album's row with the score and counts of earlier values. */
+export function getPastAlbum(history, { ratingsByTrackId, manualScore }) {
   const { album, tracks, config } = history;
-  const { ratingsByTrackId, manualScore } = getValuesAt(history, time);
   return {
     ...album,
     ...summarizeTracks(tracks, config, ({ id }) => ratingsByTrackId.get(id)),
     manualScore,
   };
 }
+
+export const getAlbumAt = (history, time) =>
+  getPastAlbum(history, getValuesAt(history, time));
 
 function getChangedTracksAt(history, time) {
   const { ratingsByTrackId } = getValuesAt(history, time);

@@ -12,26 +12,51 @@ const canAmendStep = (tables, lastChange, { trackId, isStep, at }) =>
   Math.abs(at - lastChange.at) <= MAX_STEP_INTERVAL_MS &&
   lastChange.endEventId === getNextId(tables.timelineEvents);
 
+/** Whether `change` replaced a rating from before this album play. An undated one counts. */
+export const replacesEarlierRating = ({ oldFields: { rating, ratedAt }, at }) =>
+  rating !== null &&
+  (ratedAt === null || Math.abs(at - ratedAt) > MAX_ALBUM_PLAY_GAP_MS);
+
+/** Whether one of `changes` set the stored rating of `trackId`. */
+export const hasCurrentChange = (tables, changes, trackId) =>
+  changes.some(
+    change => change.id === trackId && isChangeCurrent(tables, change),
+  );
+
+function isConfirmation(transaction, request, freshChanges) {
+  const { trackId, rating, canConfirm, at } = request;
+  const track = transaction.requireRow('tracks', trackId);
+  if (rating === null || rating !== track.rating) {
+    return false;
+  }
+  return freshChanges === undefined
+    ? canConfirm && replacesEarlierRating({ oldFields: track, at })
+    : !hasCurrentChange(transaction.tables, freshChanges, trackId);
+}
+
 /**
  * Like `applyRating`, and returns a change for `revertChange`, which is also the
  * `lastChange` of the next call. `request.isStep` marks a key press or screen-reader
  * increment. It replaces a step that directly precedes it, so that a series of steps
  * is one change on the timeline.
+ *
+ * An earlier listen's value is recorded again with `request.canConfirm`, and during
+ * a fresh listen, whose changes so far are `freshChanges`.
  */
-export function applyReversibleRating(transaction, request, lastChange) {
+export function applyReversibleRating(
+  transaction,
+  request,
+  { lastChange, freshChanges },
+) {
   const { trackId, isStep, at } = request;
   if (canAmendStep(transaction.tables, lastChange, request)) {
     revertChange(transaction, lastChange);
   }
+  const isConfirmed = isConfirmation(transaction, request, freshChanges);
   const change = recordChange(
     transaction,
     { tableName: 'tracks', id: trackId },
-    () => applyRating(transaction, request),
+    () => (isConfirmed ? confirmRating : applyRating)(transaction, request),
   );
-  return { ...change, isStep, at };
+  return { ...change, isConfirmed, isStep, at };
 }
-
-/** Whether `change` replaced a rating from before this album play. An undated one counts. */
-export const replacesEarlierRating = ({ oldFields: { rating, ratedAt }, at }) =>
-  rating !== null &&
-  (ratedAt === null || Math.abs(at - ratedAt) > MAX_ALBUM_PLAY_GAP_MS);

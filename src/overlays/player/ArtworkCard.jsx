@@ -13,14 +13,13 @@ import { Label } from '../../components/ui/Text';
 import { useGuardedPress } from '../../components/ui/Touchable';
 import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
-import { durations } from '../../theme/motion';
+import { durations, PERSPECTIVE } from '../../theme/motion';
 import { ThemeProvider } from '../../theme/ThemeContext';
 import { palettes, radii } from '../../theme/tokens';
 import { useExitDelay } from './useExitDelay';
 
 // The note faces away after half of this, which is when it unmounts.
 const FLIP_DURATION_MS = 2 * durations.exit;
-const PERSPECTIVE = 1100;
 
 function CardFace({ angle, angleOffset, isActive, children }) {
   const rotationStyle = useAnimatedStyle(() => {
@@ -42,11 +41,13 @@ function CardFace({ angle, angleOffset, isActive, children }) {
   );
 }
 
-function NoteCard({ trackId, onClose }) {
+function NoteCard({ trackId, scheme, onClose }) {
   const title = useSelector(state => selectAbbreviatedTitle(state, trackId));
   return (
-    <ThemeProvider scheme="light">
-      <View style={styles.note}>
+    <ThemeProvider scheme={scheme}>
+      <View
+        style={[styles.note, { backgroundColor: palettes[scheme].surface }]}
+      >
         <View style={styles.noteHeader}>
           <Label role="heading" numberOfLines={3} style={styles.fill}>
             {title}
@@ -69,6 +70,7 @@ export function ArtworkCard({
   trackId,
   artworkSize,
   noteTrackId,
+  noteScheme,
   isNoteOpen,
   onNoteOpen,
   onNoteClose,
@@ -102,7 +104,11 @@ export function ArtworkCard({
       </CardFace>
       <CardFace angle={angle} angleOffset={-180} isActive={isNoteOpen}>
         {isNoteMounted && (
-          <NoteCard trackId={noteTrackId} onClose={onNoteClose} />
+          <NoteCard
+            trackId={noteTrackId}
+            scheme={noteScheme}
+            onClose={onNoteClose}
+          />
         )}
       </CardFace>
     </>
@@ -118,7 +124,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: 5,
     borderRadius: radii.artwork,
-    backgroundColor: palettes.light.surface,
     overflow: 'hidden',
   },
   noteHeader: { flexDirection: 'row', alignItems: 'center' },

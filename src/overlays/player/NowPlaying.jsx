@@ -25,6 +25,7 @@ import { ArtworkCard } from './ArtworkCard';
 import { FullScreenDialog } from './FullScreenDialog';
 import { PlaybackFailure } from './PlaybackFailure';
 import { PlayerHeader } from './PlayerHeader';
+import { RatingLabel } from './RatingLabel';
 import { SeekBar } from './SeekBar';
 import { TrackHeading } from './TrackHeading';
 import { TransportControls } from './TransportControls';
@@ -32,7 +33,13 @@ import { useDimming } from './useDimming';
 import { CARD_MARGIN, usePlayerLayout } from './usePlayerLayout';
 
 /** Each part selects its own data, so a rating renders only the rating slider. */
-export function NowPlaying({ isOpen, isCovered, onClose, onFocusModePress }) {
+export function NowPlaying({
+  isOpen,
+  isCovered,
+  noteScheme,
+  onClose,
+  onFocusModePress,
+}) {
   const { openSheet } = useOverlay();
   const requestUnlock = useRequestUnlock();
   const trackId = useSelector(selectCurrentTrackId);
@@ -103,6 +110,7 @@ export function NowPlaying({ isOpen, isCovered, onClose, onFocusModePress }) {
             trackId={trackId}
             artworkSize={layout.artworkSize}
             noteTrackId={note.trackId}
+            noteScheme={noteScheme}
             isNoteOpen={note.isOpen}
             onNoteOpen={openNote}
             onNoteClose={closeNote}
@@ -140,6 +148,7 @@ export function NowPlaying({ isOpen, isCovered, onClose, onFocusModePress }) {
               <View style={styles.rating}>
                 <TrackRating
                   trackId={trackId}
+                  heading={<RatingLabel trackId={trackId} />}
                   followsPlayback
                   shouldIgnoreTap={shouldIgnoreTap}
                   onTouchChange={setIsTouched}

@@ -12,6 +12,7 @@ import {
   selectIsDiscStart,
   selectQueuedPlaylist,
 } from '../../store/playback/selectors';
+import { selectVisibleRating } from '../../store/ratings/listenSelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { formatRating } from '../../utils/format';
@@ -28,6 +29,7 @@ export function QueueRow({
   const { colors } = useTheme();
   const { openSheet } = useOverlay();
   const track = useSelector(state => selectTrack(state, trackId));
+  const rating = useSelector(state => selectVisibleRating(state, trackId));
   const isPlaylist = useSelector(selectQueuedPlaylist) !== null;
   const isRatingLocked = useSelector(selectIsLocked) && isPlaylist;
   const isDiscStart = useSelector(state => selectIsDiscStart(state, index));
@@ -35,7 +37,7 @@ export function QueueRow({
     return null;
   }
   const ratingText =
-    track.rating === null || isRatingLocked ? null : formatRating(track.rating);
+    rating === null || isRatingLocked ? null : formatRating(rating);
 
   return (
     <View>

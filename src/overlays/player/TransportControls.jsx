@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
-import { selectTrackHasNote } from '../../store/notes/selectors';
+import { selectTrackHasVisibleNote } from '../../store/notes/selectors';
 import { selectPlaybackStatus } from '../../store/playback/selectors';
 import {
   skipToNext,
@@ -21,7 +21,9 @@ export function TransportControls({
   const { colors } = useTheme();
   const status = useSelector(selectPlaybackStatus);
   const isPlaying = status === 'playing';
-  const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  const hasNote = useSelector(state =>
+    selectTrackHasVisibleNote(state, trackId),
+  );
 
   return (
     <View style={styles.row}>

@@ -8,13 +8,17 @@ import {
   selectEndedAlbumId,
   selectIsInputActive,
 } from '../../store/playback/selectors';
+import { listenEnded } from '../../store/ratings/ratingsSlice';
+import { selectIsHydrated } from '../../store/storage/storageSlice';
 import { AlbumEndSheet } from '../AlbumEndSheet';
 
 /** Opens the End of album sheet once the app is visible and no input is in progress. */
 export function useAlbumEndSheet() {
   const dispatch = useDispatch();
   const { openSheet } = useOverlay();
-  const albumId = useSelector(selectEndedAlbumId);
+  const albumId = useSelector(state =>
+    selectIsHydrated(state) ? selectEndedAlbumId(state) : null,
+  );
   // Constant until an album ends, so that a touch does not render the player.
   const isInputActive = useSelector(
     state => albumId !== null && selectIsInputActive(state),
@@ -26,6 +30,8 @@ export function useAlbumEndSheet() {
 
   const showSheet = useEffectEvent(async () => {
     isSheetOpenRef.current = true;
+    // A fresh listen lasts through a rating or a note that outlasts the music.
+    dispatch(listenEnded(albumId));
     await openSheet(AlbumEndSheet, { albumId }, { isUnasked: true });
     dispatch(albumEndAcknowledged());
     isSheetOpenRef.current = false;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -5,25 +6,44 @@ import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
 import { TrackOptionsButton } from '../../components/library/TrackOptionsButton';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Badge } from '../../components/ui/Badge';
-import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/Button';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { TrackSheet } from '../../overlays/TrackSheet';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
-import { selectTrackHasNote } from '../../store/notes/selectors';
+import { selectTrackHasVisibleNote } from '../../store/notes/selectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { playAlbum } from '../../store/playback/thunks';
+import { selectIsRatingHidden } from '../../store/ratings/listenSelectors';
 import { sizes } from '../../theme/tokens';
-import { describeAvailability } from '../../utils/format';
+import { describeAvailability, formatPosition } from '../../utils/format';
+
+function NoteButton({ trackId, title }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="note"
+      label={`Notes on ${title}`}
+      size={15}
+      onPress={() => navigation.navigate('Note', { trackId })}
+      style={styles.noteButton}
+    />
+  );
+}
 
 /** A tap plays the album from this track; the rating opens the track's sheet. */
 export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
   const runAction = useRunAction();
   const { openSheet } = useOverlay();
   const track = useSelector(state => selectTrack(state, trackId));
-  const hasNote = useSelector(state => selectTrackHasNote(state, trackId));
+  const hasNote = useSelector(state =>
+    selectTrackHasVisibleNote(state, trackId),
+  );
+  const isRatingHidden = useSelector(state =>
+    selectIsRatingHidden(state, trackId),
+  );
   const isCurrent = useSelector(
     state => selectCurrentTrackId(state) === trackId,
   );
@@ -36,19 +56,27 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
   const openTrackSheet = () => openSheet(TrackSheet, { trackId });
   const playFromTrack = () =>
     runAction(playAlbum({ albumId: track.albumId, trackId }));
+  const pressProps = {
+    onPress: track.missing ? openTrackSheet : playFromTrack,
+    onLongPress: openTrackSheet,
+  };
   const badges = (
     <>
       {track.excluded && <Badge label="Excluded" />}
       {isUnavailable && <Badge label={describeAvailability(track)} />}
     </>
   );
+  const duration = track.durationSec > 0 && (
+    <Caption style={styles.duration}>
+      {formatPosition(track.durationSec)}
+    </Caption>
+  );
 
   return (
     <View style={styles.row}>
       <TouchableRow
-        onPress={track.missing ? openTrackSheet : playFromTrack}
-        onLongPress={openTrackSheet}
-        style={styles.main}
+        {...pressProps}
+        style={[styles.main, !hasNote && styles.fill]}
       >
         {isCurrent ? (
           <CurrentTrackIcon style={styles.number} />
@@ -68,17 +96,30 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
           )}
           {isLargeText && <View style={styles.badges}>{badges}</View>}
         </View>
-        {hasNote && (
-          <View role="img" aria-label="Has a note">
-            <Icon name="note" size={15} color="textSecondary" />
-          </View>
-        )}
         {!isLargeText && badges}
+        {!hasNote && duration}
       </TouchableRow>
+      {hasNote && (
+        <>
+          <NoteButton trackId={trackId} title={track.title} />
+          <TouchableRow
+            {...pressProps}
+            // It extends the row past the note button, and is no control of its own.
+            accessible={false}
+            role="none"
+            tabIndex={-1}
+            style={styles.fill}
+          >
+            {duration}
+          </TouchableRow>
+        </>
+      )}
       <TrackOptionsButton
-        track={track}
+        track={isRatingHidden ? { ...track, rating: null } : track}
         isDimmed={isUnavailable || track.excluded}
-        isRatingHidden={track.excluded && track.rating === null}
+        isRatingHidden={
+          track.excluded && (isRatingHidden || track.rating === null)
+        }
         onPress={openTrackSheet}
         style={styles.options}
       />
@@ -88,9 +129,12 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row' },
-  main: { flex: 1, gap: 8, paddingVertical: 6 },
+  fill: { flexGrow: 1 },
+  main: { flexShrink: 1, gap: 6, paddingVertical: 6 },
+  noteButton: { width: 44, alignSelf: 'center' },
+  duration: { flexShrink: 0, marginLeft: 'auto' },
   number: { minWidth: 20 },
   texts: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  options: { minWidth: 68, justifyContent: 'flex-end', paddingLeft: 12 },
+  options: { minWidth: 74, justifyContent: 'flex-end', paddingLeft: 12 },
 });

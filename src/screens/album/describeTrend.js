@@ -1,18 +1,8 @@
 import dayjs from 'dayjs';
-import { formatScore } from '../../utils/format';
+import { describePastTime, formatScore } from '../../utils/format';
 
-function describeStart(time, currentTime) {
-  if (time === null) {
-    return 'your first ratings';
-  }
-  const date = dayjs(time);
-  if (date.isSame(currentTime, 'day')) {
-    return 'earlier today';
-  }
-  return date.format(
-    date.isSame(currentTime, 'month') ? 'D MMMM' : 'MMMM YYYY',
-  );
-}
+const describeStart = (time, currentTime) =>
+  time === null ? 'your first ratings' : describePastTime(time, currentTime);
 
 /** Takes a result of `selectScoreHistory` with at least one point. */
 export function describeTrend({ points, baseline }, currentTime) {

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getAlbumAt } from '../../lib/history/pastRankings';
+import { getPastAlbum } from '../../lib/history/pastRankings';
 import { isAlbumRanked } from '../../lib/library/albumStatus';
 import { compareAlbumsByRank } from '../../lib/library/order';
 import { findInsertionIndex } from '../../lib/tables/updateSortedRows';
 import { protectSelector } from '../lock/guards';
 import { getRankedAlbums } from '../rankings/selectors';
-import { selectAlbumHistory } from './selectors';
+import { selectAlbumHistory, selectLastAlbumPlayChanges } from './selectors';
 
 /**
  * `(state, albumId, currentTime) => { oldRank, newRank }`: the album's rank among
@@ -14,10 +14,13 @@ import { selectAlbumHistory } from './selectors';
  */
 export const selectLastAlbumPlayRanks = protectSelector(
   createSelector(
-    [selectAlbumHistory, state => getRankedAlbums(state.tables.albums)],
-    (history, rankedAlbums) => {
-      const albumPlay = history?.albumPlays.at(-1);
-      if (albumPlay === undefined) {
+    [
+      selectAlbumHistory,
+      selectLastAlbumPlayChanges,
+      state => getRankedAlbums(state.tables.albums),
+    ],
+    (history, changes, rankedAlbums) => {
+      if (changes === null) {
         return null;
       }
       const otherAlbums = rankedAlbums.filter(album => album !== history.album);
@@ -26,7 +29,7 @@ export const selectLastAlbumPlayRanks = protectSelector(
           ? findInsertionIndex(otherAlbums, album, compareAlbumsByRank) + 1
           : null;
       return {
-        oldRank: getRank(getAlbumAt(history, albumPlay.startTime - 1)),
+        oldRank: getRank(getPastAlbum(history, changes.oldValues)),
         newRank: getRank(history.album),
       };
     },

@@ -2,14 +2,15 @@
 // `currentTime` is any time today, usually `useCurrentTime('day')`.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
-  compareAlbumPlay,
   computeBaseline,
   getScorePoints,
 } from '../../lib/history/albumHistory';
 import { createHistoryIndex } from '../../lib/history/createHistoryIndex';
+import { compareListen } from '../../lib/history/listenComparison';
 import { resolveAlbum } from '../../lib/library/overrides';
 import { forEachRow, getRow } from '../../lib/tables/table';
 import { selectAlbumTracks } from '../library/entitySelectors';
+import { selectListen } from '../ratings/listenSelectors';
 import { selectIsHydrated } from '../storage/storageSlice';
 
 const getHistoryReader = lruMemoize(createHistoryIndex());
@@ -38,11 +39,29 @@ export const selectAlbumPlays = createHistorySelector(
   history => history.albumPlays,
 );
 
-/** The result of `compareAlbumPlay` for the album's latest listen, or null without one. */
-export const selectLastAlbumPlayChanges = createHistorySelector(history =>
-  history.albumPlays.length === 0
-    ? null
-    : compareAlbumPlay(history, history.albumPlays.at(-1)),
+/** The album's listens in which anything was heard, oldest first. */
+export const selectHeardAlbumPlays = createHistorySelector(history =>
+  history.albumPlays.filter(
+    ({ finishedTrackCount, isLogged }) => finishedTrackCount > 0 || isLogged,
+  ),
+);
+
+/**
+ * The result of `compareListen` for the album's latest listen, or null without one.
+ * Ratings given before playback started count as earlier ones, and a fresh listen
+ * spans any pause.
+ */
+export const selectLastAlbumPlayChanges = createSelector(
+  [selectAlbumHistory, selectListen],
+  (history, listen) => {
+    const albumPlay = history?.albumPlays.at(-1);
+    return albumPlay === undefined
+      ? null
+      : compareListen(history, {
+          startTime: listen?.isFresh ? -Infinity : albumPlay.startTime,
+          startEventId: listen?.startEventId ?? 0,
+        });
+  },
 );
 
 /** The chart's `points`, and the `baseline` that the trend compares today's score with. */

@@ -104,3 +104,9 @@ export const selectAlbumTracks = createViewSelector(
   (trackIds, state) =>
     trackIds.map(trackId => selectTrack(state, trackId)).filter(Boolean),
 );
+
+export function selectHasMultipleDiscs(state, albumId) {
+  const trackIds = resolveAlbum(state.tables, albumId)?.trackIds ?? [];
+  const getDisc = index => selectTrack(state, trackIds.at(index))?.disc;
+  return getDisc(0) !== getDisc(-1);
+}

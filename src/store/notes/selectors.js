@@ -4,6 +4,10 @@ import { createGroupIndex } from '../../lib/tables/indexes';
 import { getRow } from '../../lib/tables/table';
 import { memoizeByIdentity } from '../../utils/collections';
 import { protectSelector } from '../lock/guards';
+import {
+  selectFreshListen,
+  selectTrackFreshListen,
+} from '../ratings/listenSelectors';
 
 const ALBUM_NOTES_KEY = 'albums';
 
@@ -20,6 +24,16 @@ const sortNewestFirst = memoizeByIdentity(notes =>
 export const selectTrackHasNote = (state, trackId) =>
   getNoteGroup(state.tables.notes, trackId).length > 0;
 
+/** The lowest id of a note of `trackId` or `albumId` that no fresh listen hides. */
+export const selectFirstVisibleNoteId = (state, { trackId, albumId }) =>
+  (selectTrackFreshListen(state, trackId) ?? selectFreshListen(state, albumId))
+    ?.startNoteId ?? 0;
+
+export const selectTrackHasVisibleNote = (state, trackId) =>
+  getNoteGroup(state.tables.notes, trackId).some(
+    note => note.id >= selectFirstVisibleNoteId(state, { trackId }),
+  );
+
 export const selectIsNoteStored = (state, noteId) =>
   getRow(state.tables.notes, noteId) !== null;
 
@@ -28,8 +42,11 @@ export const selectNote = protectSelector((state, noteId) =>
 );
 
 /** Newest first. */
+export const getTrackNotes = (notesTable, trackId) =>
+  sortNewestFirst(getNoteGroup(notesTable, trackId));
+
 export const selectTrackNotes = protectSelector((state, trackId) =>
-  sortNewestFirst(getNoteGroup(state.tables.notes, trackId)),
+  getTrackNotes(state.tables.notes, trackId),
 );
 
 /** Newest first, with the notes of every album joined to this one. */

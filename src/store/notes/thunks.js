@@ -1,5 +1,7 @@
+import { formatReview } from '../../lib/history/linerNotes';
 import { insertNote, splitNoteBody, updateNote } from '../../lib/library/notes';
 import { getRows } from '../../lib/tables/table';
+import { assertUnlocked } from '../lock/guards';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
 /**
@@ -39,3 +41,15 @@ export const restoreNote = createWriteThunk(
     );
   },
 );
+
+/** Shares the result of `selectLinerNotes` as plain text. */
+export const shareReview =
+  linerNotes =>
+  async (_dispatch, getState, { sharing }) => {
+    assertUnlocked(getState());
+    const { title, artistName } = linerNotes.album;
+    await sharing.shareText({
+      title: `${title} by ${artistName}`,
+      text: formatReview(linerNotes),
+    });
+  };

@@ -1,7 +1,7 @@
 // Each command changes the slice at once and resolves when the audio has followed.
 import { UserError } from '../../lib/errors';
 import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
-import { getRow } from '../../lib/tables/table';
+import { getNextId, getRow } from '../../lib/tables/table';
 import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
 import {
@@ -85,15 +85,22 @@ const startQueue = selectQueue =>
             trackId: selectCurrentTrackId(state),
             positionSec: getPositionSec(dispatch),
           };
+    const nextRowIds = {
+      timelineEvents: getNextId(state.tables.timelineEvents),
+      notes: getNextId(state.tables.notes),
+    };
     await changeTrack(
       dispatch,
-      queueStarted({ ...queue, bookmark }),
+      queueStarted({ ...queue, bookmark, nextRowIds }),
       positionSec,
     );
   });
 
-/** Plays an album from its start, or from `trackId`, which continues at its bookmark. */
-export const playAlbum = ({ albumId, trackId, positionSec }) =>
+/**
+ * Plays an album from its start, or from `trackId`, which continues at its bookmark.
+ * `isFresh` starts a fresh listen.
+ */
+export const playAlbum = ({ albumId, trackId, positionSec, isFresh = false }) =>
   startQueue(state => {
     const tracks = selectAlbumTracks(state, albumId) ?? [];
     const startIndex = tracks.findIndex(({ id }) => id === trackId);
@@ -106,27 +113,30 @@ export const playAlbum = ({ albumId, trackId, positionSec }) =>
     return {
       albumId: track?.albumId,
       trackId: track?.id,
+      isFresh,
       positionSec: trackId === undefined ? 0 : (positionSec ?? bookmarkedSec),
     };
   });
 
 /** Plays an album from its start. Resolves to the `playAlbum` argument that undoes it, or null. */
-export const restartAlbum = albumId => async (dispatch, getState) => {
-  const state = getState();
-  const location =
-    selectUnfinishedAlbumId(state) === albumId
-      ? {
-          trackId: selectCurrentTrackId(state),
-          positionSec: getPositionSec(dispatch),
-        }
-      : selectBookmark(state, albumId);
-  await dispatch(playAlbum({ albumId }));
-  const isDiscarded =
-    location !== null &&
-    (location.trackId !== selectCurrentTrackId(getState()) ||
-      location.positionSec > RESTART_THRESHOLD_SEC);
-  return isDiscarded ? { albumId, ...location } : null;
-};
+export const restartAlbum =
+  (albumId, { isFresh } = {}) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const location =
+      selectUnfinishedAlbumId(state) === albumId
+        ? {
+            trackId: selectCurrentTrackId(state),
+            positionSec: getPositionSec(dispatch),
+          }
+        : selectBookmark(state, albumId);
+    await dispatch(playAlbum({ albumId, isFresh }));
+    const isDiscarded =
+      location !== null &&
+      (location.trackId !== selectCurrentTrackId(getState()) ||
+        location.positionSec > RESTART_THRESHOLD_SEC);
+    return isDiscarded ? { albumId, ...location } : null;
+  };
 
 /** Plays a snapshot of `trackIds`, without its missing tracks. */
 export const playPlaylist = ({ playlistId, name, trackIds, startIndex = 0 }) =>

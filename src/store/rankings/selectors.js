@@ -6,6 +6,7 @@ import {
   compareTracksByRank,
   listYears,
 } from '../../lib/library/order';
+import { resolveAlbum } from '../../lib/library/overrides';
 import {
   filterAlbums,
   filterTracks,
@@ -13,6 +14,7 @@ import {
 } from '../../lib/rankings/filters';
 import { createSortedIndex } from '../../lib/tables/indexes';
 import { getRows } from '../../lib/tables/table';
+import { findInsertionIndex } from '../../lib/tables/updateSortedRows';
 import { selectAlbumTest } from '../library/filterSelectors';
 import { protectSelector } from '../lock/guards';
 
@@ -63,6 +65,19 @@ export const selectRanking = protectSelector(
     return FILTERS[entity](state, rows, filters);
   },
 );
+
+/** The album's `{ rank, rankedCount }` in the whole library, or null if it is not ranked. */
+export const selectAlbumRank = protectSelector(({ tables }, albumId) => {
+  const album = resolveAlbum(tables, albumId);
+  if (album === null || !isAlbumRanked(album)) {
+    return null;
+  }
+  const rankedAlbums = getRankedAlbums(tables.albums);
+  return {
+    rank: findInsertionIndex(rankedAlbums, album, compareAlbumsByRank) + 1,
+    rankedCount: rankedAlbums.length,
+  };
+});
 
 /** Filters `pastRows`, the result of `replayRanking`. */
 export const selectPastRanking = protectSelector(

@@ -9,12 +9,14 @@ import {
   revertChange,
 } from '../../lib/library/reversibleChanges';
 import { applyReversibleRating } from '../../lib/library/reversibleRatings';
+import { selectTrack } from '../library/entitySelectors';
 import { selectCurrentTrackId } from '../playback/selectors';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
 } from '../tables/createWriteThunk';
 import { WriteCause } from '../tables/tablesSlice';
+import { selectTrackFreshListen } from './listenSelectors';
 
 const REACTION_TIME_MS = 1000;
 
@@ -29,16 +31,39 @@ export const getHeardTrackId =
     return isRecent ? finishedTrack.trackId : selectCurrentTrackId(getState());
   };
 
-/** `isStep` marks a key press or a screen-reader increment. Resolves to the argument of `undoRating`. */
+/** `applyReversibleRating` describes the flags. Resolves to the argument of `undoRating`. */
 export const rateTrack = createWriteThunk(
   WriteCause.RATE_TRACK,
-  (transaction, { trackId, rating, isStep = false }, { at, state }) =>
-    applyReversibleRating(
+  (
+    transaction,
+    { trackId, rating, isStep = false, canConfirm = false },
+    { at, state },
+  ) => {
+    const freshListen = selectTrackFreshListen(state, trackId);
+    const change = applyReversibleRating(
       transaction,
-      { trackId, rating, isStep, at },
-      state.ratings.lastChange,
-    ),
+      { trackId, rating, isStep, canConfirm, at },
+      {
+        lastChange: state.ratings.lastChange,
+        freshChanges: freshListen?.changes,
+      },
+    );
+    return {
+      ...change,
+      freshAlbumId: freshListen && selectTrack(state, trackId).albumId,
+    };
+  },
   { isAppendOnly: true },
+);
+
+/** Reverts every rating that a fresh listen gave the track, so that its hidden one stays. */
+export const revertFreshRating = createWriteThunk(
+  'revertFreshRating',
+  (transaction, trackId, { state }) =>
+    selectTrackFreshListen(state, trackId)
+      ?.changes.filter(change => change.id === trackId)
+      .reverse()
+      .forEach(change => revertChange(transaction, change)),
 );
 
 /** Leaves no event of the rating. It does nothing once the track is rated again. */

@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useTrackMetadata } from '../../hooks/useTrackMetadata';
+import { selectHasMultipleDiscs } from '../../store/library/entitySelectors';
+import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
+import {
+  selectPreviewTrackId,
+  togglePreview,
+} from '../../store/playback/preview';
+import { selectLastRatedTrackId } from '../../store/ratings/selectors';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii } from '../../theme/tokens';
+import { formatTrackNumber } from '../../utils/format';
+import { TrackRating } from '../library/TrackRating';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Caption, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The height at the default text size. */
+export const TRACK_RATING_ROW_HEIGHT = 106;
+
+function PreviewButton({ trackId, title }) {
+  const { colors } = useTheme();
+  const runAction = useRunAction();
+  const isActive = useSelector(
+    state => selectPreviewTrackId(state) === trackId,
+  );
+  return (
+    <Touchable
+      aria-label={`${isActive ? 'Stop the' : 'Hear a'} reminder of ${title}`}
+      onPress={() => runAction(togglePreview(trackId))}
+      style={styles.previewButton}
+    >
+      <View
+        style={[
+          styles.previewIcon,
+          isActive && { backgroundColor: colors.textPrimary },
+        ]}
+      >
+        <Icon
+          name={isActive ? 'pause' : 'play'}
+          size={16}
+          color={isActive ? 'background' : 'textSecondary'}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A track with its numbered scale and its reminder. The list calls `useStopPreviewOnUnmount`. */
+export function TrackRatingRow({ trackId }) {
+  const { colors } = useTheme();
+  const track = useTrackMetadata(trackId);
+  const title = useSelector(state => selectAbbreviatedTitle(state, trackId));
+  const hasMultipleDiscs = useSelector(state =>
+    selectHasMultipleDiscs(state, track?.albumId),
+  );
+  const isLastRated = useSelector(
+    state => selectLastRatedTrackId(state) === trackId,
+  );
+  if (track === null) {
+    return null;
+  }
+  return (
+    <View style={[styles.row, { borderColor: colors.border }]}>
+      <View style={styles.content}>
+        <TrackRating
+          isCompact
+          trackId={trackId}
+          label={`Rating for ${track.title}`}
+          canClear={isLastRated}
+          heading={
+            <View style={styles.heading}>
+              <Caption style={styles.number}>
+                {formatTrackNumber(track, hasMultipleDiscs)}
+              </Caption>
+              <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {track.excluded && <Badge label="Excluded" />}
+            </View>
+          }
+          accessory={
+            !track.missing && (
+              <PreviewButton trackId={trackId} title={track.title} />
+            )
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 8, borderTopWidth: 1 },
+  // The header's touch targets are taller than its text.
+  content: { marginTop: -8 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 6,
+    paddingTop: 20,
+  },
+  number: { minWidth: 20 },
+  title: { flexShrink: 1 },
+  previewButton: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  previewIcon: { padding: 7, borderRadius: radii.capsule },
+});

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AlbumHeading } from '../components/library/AlbumHeading';
+import { PageList } from '../components/nav/PageScroll';
+import { DetailScreen } from '../components/nav/Screen';
+import {
+  TRACK_RATING_ROW_HEIGHT,
+  TrackRatingRow,
+} from '../components/player/TrackRatingRow';
+import { useStopPreviewOnUnmount } from '../components/player/useStopPreviewOnUnmount';
+import { Button } from '../components/ui/Button';
+import { Caption } from '../components/ui/Text';
+import { usePageLayout } from '../hooks/usePageLayout';
+import { selectAlbum } from '../store/library/entitySelectors';
+import { selectIsFreshListen } from '../store/ratings/listenSelectors';
+import {
+  describeOverride,
+  describeRatedCount,
+  formatAlbumScore,
+  joinDetails,
+} from '../utils/format';
+
+const renderTrack = ({ item: trackId }) => <TrackRatingRow trackId={trackId} />;
+
+function ScoreHeading({ albumId }) {
+  const { gutter } = usePageLayout();
+  const album = useSelector(state => selectAlbum(state, albumId));
+  const isFresh = useSelector(state => selectIsFreshListen(state, albumId));
+  return (
+    <View style={{ paddingHorizontal: gutter }}>
+      <AlbumHeading
+        album={album}
+        label="Rate tracks"
+        scoreText={!isFresh && formatAlbumScore(album)}
+      >
+        <Caption>
+          {isFresh
+            ? 'Listening fresh'
+            : joinDetails(
+                describeRatedCount(album),
+                album.isOverridden && describeOverride(album),
+              )}
+        </Caption>
+      </AlbumHeading>
+    </View>
+  );
+}
+
+/** Params: `{ albumId }`. */
+export function RateTracksScreen({ navigation, route }) {
+  const { albumId } = route.params;
+  const trackIds = useSelector(state => selectAlbum(state, albumId)?.trackIds);
+  useStopPreviewOnUnmount();
+  return (
+    <DetailScreen
+      toolbar={
+        <Button
+          variant="plain"
+          label="Done"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      }
+    >
+      <ScoreHeading albumId={albumId} />
+      <PageList
+        data={trackIds}
+        keyExtractor={String}
+        minItemHeight={TRACK_RATING_ROW_HEIGHT}
+        renderItem={renderTrack}
+      />
+    </DetailScreen>
+  );
+}

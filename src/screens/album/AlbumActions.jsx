@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useRestartAlbum } from '../../components/player/useRestartAlbum';
+import { Button } from '../../components/ui/Button';
+import { freshListenEnded } from '../../store/ratings/ratingsSlice';
+import { useTheme } from '../../theme/ThemeContext';
+import { ResumeButton } from './ResumeButton';
+
+const LINKS = [
+  { label: 'Rate tracks', routeName: 'RateTracks' },
+  { label: 'Scoring', routeName: 'Scoring' },
+  { label: 'Edit metadata', routeName: 'MetadataEditor' },
+];
+
+function PlayButtons({ albumId, hasRatings, isFresh }) {
+  const dispatch = useDispatch();
+  const restartAlbum = useRestartAlbum();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant="primary"
+        icon="play"
+        label="Play"
+        onPress={() => restartAlbum(albumId)}
+        style={styles.button}
+      />
+      {hasRatings && !isFresh && (
+        <Button
+          label="Listen fresh"
+          accessibilityHint="Plays the album with your earlier ratings and notes hidden"
+          onPress={() => restartAlbum(albumId, { isFresh: true })}
+          style={styles.button}
+        />
+      )}
+      {isFresh && (
+        <Button
+          label="End fresh listen"
+          onPress={() => dispatch(freshListenEnded(albumId))}
+          style={styles.button}
+        />
+      )}
+      <ResumeButton albumId={albumId} style={styles.resumeButton} />
+    </View>
+  );
+}
+
+function AlbumLinks({ albumId }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.links, { borderColor: colors.border }]}>
+      {LINKS.map(({ label, routeName }) => (
+        <Button
+          key={routeName}
+          variant="plain"
+          label={label}
+          onPress={() => navigation.navigate(routeName, { albumId })}
+          style={styles.link}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function AlbumActions({ album, isFresh }) {
+  const navigation = useNavigation();
+  const albumId = album.id;
+  return (
+    <>
+      {album.missing ? (
+        <Button
+          variant="primary"
+          icon="link"
+          label="Link to other files"
+          disabled={album.trackIds.length === 0}
+          onPress={() => navigation.navigate('LinkFiles', { albumId })}
+        />
+      ) : (
+        <PlayButtons
+          albumId={albumId}
+          hasRatings={album.score !== null || album.ratedTrackCount > 0}
+          isFresh={isFresh}
+        />
+      )}
+      <AlbumLinks albumId={albumId} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { minWidth: '48%', flexGrow: 1, paddingHorizontal: 10 },
+  resumeButton: { width: '100%' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+  },
+  link: { flexGrow: 1, paddingHorizontal: 6 },
+});

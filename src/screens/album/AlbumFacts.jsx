@@ -1,0 +1,62 @@
+import { useDeferredValue } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Caption, Label } from '../../components/ui/Text';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { selectHeardAlbumPlays } from '../../store/history/selectors';
+import { selectAlbumTracks } from '../../store/library/entitySelectors';
+import { LOCKED } from '../../store/lock/guards';
+import { selectAlbumRank } from '../../store/rankings/selectors';
+import {
+  describePastTime,
+  describeRatedCount,
+  describeTrackCount,
+  formatDuration,
+  formatInteger,
+  formatRank,
+  joinDetails,
+} from '../../utils/format';
+
+export function AlbumRank({ albumId }) {
+  const ranking = useSelector(
+    state => selectAlbumRank(state, albumId),
+    shallowEqual,
+  );
+  return (
+    ranking !== null &&
+    ranking !== LOCKED && (
+      <Label>{`${formatRank(ranking.rank)} of ${formatInteger(ranking.rankedCount)}`}</Label>
+    )
+  );
+}
+
+/** "8 tracks · 28 min · last heard July 2024". A partly rated album starts "3 of 8 rated". */
+export function AlbumFacts({ album, isFresh }) {
+  const currentTime = useCurrentTime('day');
+  const durationSec = useSelector(state =>
+    selectAlbumTracks(state, album.id)?.reduce(
+      (sum, track) => sum + track.durationSec,
+      0,
+    ),
+  );
+  // The page's first render does not wait for the replay of the history.
+  const readsHistory = useDeferredValue(true, false);
+  const lastHeardTime = useSelector(state =>
+    readsHistory
+      ? selectHeardAlbumPlays(state, album.id, currentTime)?.at(-1)?.endTime
+      : undefined,
+  );
+  const isPartlyRated =
+    album.ratedTrackCount < album.includedTrackCount && !album.isManual;
+  return (
+    <Caption>
+      {joinDetails(
+        isPartlyRated && !isFresh
+          ? describeRatedCount(album)
+          : describeTrackCount(album.trackIds.length),
+        durationSec > 0 && formatDuration(durationSec),
+        lastHeardTime !== undefined &&
+          `last heard ${describePastTime(lastHeardTime, currentTime)}`,
+      )}
+    </Caption>
+  );
+}
