@@ -98,22 +98,26 @@ export function AlbumEndSheet({ albumId }) {
     estimateHeight(content) * Math.max(1, fontScale) >
       height - insets.top - insets.bottom;
 
-  const renderersByType = {
-    scores: () => (
-      <ScoreComparison albumId={albumId} revealProgress={revealProgress} />
-    ),
-    change: ({ id, oldRating }) => (
-      <RatingChangeRow
-        trackId={id}
-        oldRating={oldRating}
-        minRating={minRating}
-        revealProgress={revealProgress}
-        onPress={() => setAdjustedTrackId(id)}
-      />
-    ),
-    heading: () => <UnratedHeading albumId={albumId} />,
-    scale: ({ id }) => <TrackRatingRow trackId={id} />,
-  };
+  function renderContent({ id, type, oldRating }) {
+    switch (type) {
+      case 'scores':
+        return <ScoreComparison albumId={albumId} revealProgress={revealProgress} />;
+      case 'heading':
+        return <UnratedHeading albumId={albumId} />;
+      case 'scale':
+        return <TrackRatingRow trackId={id} />;
+      default:
+        return (
+          <RatingChangeRow
+            trackId={id}
+            oldRating={oldRating}
+            minRating={minRating}
+            revealProgress={revealProgress}
+            onPress={() => setAdjustedTrackId(id)}
+          />
+        );
+    }
+  }
 
   return (
     <Sheet label="End of album" isFullHeight={isFullHeight}>
@@ -127,7 +131,7 @@ export function AlbumEndSheet({ albumId }) {
           data={items}
           getItemType={getItemType}
           renderItem={({ item }) => (
-            <View style={styles.item}>{renderersByType[item.type](item)}</View>
+            <View style={styles.item}>{renderContent(item)}</View>
           )}
         />
       </View>

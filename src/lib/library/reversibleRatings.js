@@ -1,7 +1,7 @@
 import { MAX_ALBUM_PLAY_GAP_MS } from '../history/albumPlays';
 import { getNextId } from '../tables/table';
-import { applyRating } from './ratings';
-import { recordChange, revertChange } from './reversibleChanges';
+import { applyRating, confirmRating } from './ratings';
+import { isChangeCurrent, recordChange, revertChange } from './reversibleChanges';
 
 const MAX_STEP_INTERVAL_MS = 3000;
 

@@ -45,14 +45,14 @@ export function AlbumFacts({ album, isFresh }) {
       ? selectHeardAlbumPlays(state, album.id, currentTime)?.at(-1)?.endTime
       : undefined,
   );
-  const isPartlyRated =
-    album.ratedTrackCount < album.includedTrackCount && !album.isManual;
+  const isFullyRated =
+    album.ratedTrackCount > 0 && album.ratedTrackCount === album.includedTrackCount;
   return (
     <Caption>
       {joinDetails(
-        isPartlyRated && !isFresh
-          ? describeRatedCount(album)
-          : describeTrackCount(album.trackIds.length),
+        isFullyRated || isFresh || album.isManual
+          ? describeTrackCount(album.trackIds.length)
+          : describeRatedCount(album),
         durationSec > 0 && formatDuration(durationSec),
         lastHeardTime !== undefined &&
           `last heard ${describePastTime(lastHeardTime, currentTime)}`,
