@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
 import { Thumbnail } from '../../src/components/library/Artwork';
 import { Toast } from '../../src/components/overlay/Toast';
+import { createTestStore } from '../support/createTestStore';
 
 jest.mock('../../src/hooks/useArtworkUri', () => ({
   useArtworkUri: () => null,
@@ -11,14 +13,22 @@ it.each([
   [{}, 'bottom'],
   [{ isSheetOpen: true }, 'top'],
   [{ isPlayerOpen: true }, 'top'],
-])('anchors a toast with %j to the %s edge', (toastProps, expectedEdge) => {
-  render(<Toast message="Saved" onDismiss={() => {}} {...toastProps} />);
+])(
+  'anchors a toast with %j to the %s edge',
+  async (toastProps, expectedEdge) => {
+    const { store } = await createTestStore({ records: [] });
+    render(
+      <StoreProvider store={store}>
+        <Toast message="Saved" onDismiss={() => {}} {...toastProps} />
+      </StoreProvider>,
+    );
 
-  const style = StyleSheet.flatten(screen.root.props.style);
-  expect(['top', 'bottom'].filter(edge => edge in style)).toEqual([
-    expectedEdge,
-  ]);
-});
+    const style = StyleSheet.flatten(screen.root.props.style);
+    expect(['top', 'bottom'].filter(edge => edge in style)).toEqual([
+      expectedEdge,
+    ]);
+  },
+);
 
 it.each([
   { width: 320, fontScale: 1, expectedCount: 1 },

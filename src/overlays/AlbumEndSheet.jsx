@@ -101,7 +101,9 @@ export function AlbumEndSheet({ albumId }) {
   function renderContent({ id, type, oldRating }) {
     switch (type) {
       case 'scores':
-        return <ScoreComparison albumId={albumId} revealProgress={revealProgress} />;
+        return (
+          <ScoreComparison albumId={albumId} revealProgress={revealProgress} />
+        );
       case 'heading':
         return <UnratedHeading albumId={albumId} />;
       case 'scale':

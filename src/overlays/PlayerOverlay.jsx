@@ -83,7 +83,12 @@ export function PlayerOverlay({ isPreloaded }) {
 }
 
 const styles = StyleSheet.create({
-  player: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  // The closed player lies below the window, and would make a browser's root scrollable.
+  player: {
+    ...StyleSheet.absoluteFillObject,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   // Phones use the opacity; `visibility` is for the browser.
   hidden: { opacity: 0, visibility: 'hidden' },
 });

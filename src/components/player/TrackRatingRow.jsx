@@ -19,7 +19,7 @@ import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** The height at the default text size. */
-export const TRACK_RATING_ROW_HEIGHT = 106;
+export const TRACK_RATING_ROW_HEIGHT = 108;
 
 function PreviewButton({ trackId, title }) {
   const { colors } = useTheme();

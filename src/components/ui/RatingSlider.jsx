@@ -99,7 +99,7 @@ export function RatingSlider({
 
 const styles = StyleSheet.create({
   compactValue: { minWidth: 40, paddingBottom: 3, textAlign: 'right' },
-  compactAxis: { marginTop: -6, pointerEvents: 'none' },
+  compactAxis: { marginTop: -4, pointerEvents: 'none' },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,7 +1,11 @@
 import { MAX_ALBUM_PLAY_GAP_MS } from '../history/albumPlays';
 import { getNextId } from '../tables/table';
 import { applyRating, confirmRating } from './ratings';
-import { isChangeCurrent, recordChange, revertChange } from './reversibleChanges';
+import {
+  isChangeCurrent,
+  recordChange,
+  revertChange,
+} from './reversibleChanges';
 
 const MAX_STEP_INTERVAL_MS = 3000;
 

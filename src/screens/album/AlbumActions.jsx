@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useRestartAlbum } from '../../components/player/useRestartAlbum';
 import { Button } from '../../components/ui/Button';
+import { useOverlay } from '../../hooks/useOverlay';
 import { freshListenEnded } from '../../store/ratings/ratingsSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { ResumeButton } from './ResumeButton';
@@ -16,6 +17,14 @@ const LINKS = [
 function PlayButtons({ albumId, hasRatings, isFresh }) {
   const dispatch = useDispatch();
   const restartAlbum = useRestartAlbum();
+  const { dismissToast } = useOverlay();
+
+  function handleFreshPress() {
+    // A toast can name an earlier rating.
+    dismissToast();
+    restartAlbum(albumId, { isFresh: true });
+  }
+
   return (
     <View style={styles.buttons}>
       <Button
@@ -29,7 +38,7 @@ function PlayButtons({ albumId, hasRatings, isFresh }) {
         <Button
           label="Listen fresh"
           accessibilityHint="Plays the album with your earlier ratings and notes hidden"
-          onPress={() => restartAlbum(albumId, { isFresh: true })}
+          onPress={handleFreshPress}
           style={styles.button}
         />
       )}

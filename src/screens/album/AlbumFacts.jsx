@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Caption, Label } from '../../components/ui/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { selectHeardAlbumPlays } from '../../store/history/selectors';
+import { selectLastHeardTime } from '../../store/history/selectors';
 import { selectAlbumTracks } from '../../store/library/entitySelectors';
 import { LOCKED } from '../../store/lock/guards';
 import { selectAlbumRank } from '../../store/rankings/selectors';
@@ -41,12 +41,11 @@ export function AlbumFacts({ album, isFresh }) {
   // The page's first render does not wait for the replay of the history.
   const readsHistory = useDeferredValue(true, false);
   const lastHeardTime = useSelector(state =>
-    readsHistory
-      ? selectHeardAlbumPlays(state, album.id, currentTime)?.at(-1)?.endTime
-      : undefined,
+    readsHistory ? selectLastHeardTime(state, album.id, currentTime) : null,
   );
   const isFullyRated =
-    album.ratedTrackCount > 0 && album.ratedTrackCount === album.includedTrackCount;
+    album.ratedTrackCount > 0 &&
+    album.ratedTrackCount === album.includedTrackCount;
   return (
     <Caption>
       {joinDetails(
@@ -54,7 +53,7 @@ export function AlbumFacts({ album, isFresh }) {
           ? describeTrackCount(album.trackIds.length)
           : describeRatedCount(album),
         durationSec > 0 && formatDuration(durationSec),
-        lastHeardTime !== undefined &&
+        lastHeardTime !== null &&
           `last heard ${describePastTime(lastHeardTime, currentTime)}`,
       )}
     </Caption>

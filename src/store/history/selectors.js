@@ -39,11 +39,12 @@ export const selectAlbumPlays = createHistorySelector(
   history => history.albumPlays,
 );
 
-/** The album's listens in which anything was heard, oldest first. */
-export const selectHeardAlbumPlays = createHistorySelector(history =>
-  history.albumPlays.filter(
-    ({ finishedTrackCount, isLogged }) => finishedTrackCount > 0 || isLogged,
-  ),
+/** The end of the latest listen in which anything was heard, or null. */
+export const selectLastHeardTime = createHistorySelector(
+  history =>
+    history.albumPlays.findLast(
+      ({ finishedTrackCount, isLogged }) => finishedTrackCount > 0 || isLogged,
+    )?.endTime ?? null,
 );
 
 /**
