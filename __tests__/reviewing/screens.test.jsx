@@ -101,7 +101,7 @@ it('marks an override on its tile and in Compare, and never shows “0 of 0 rate
     /overridden/,
   );
   await pressButton('Live at Dusk');
-  expect(screen.getByText('No tracks to rate')).toBeOnTheScreen();
+  expect(screen.getByText(/^No tracks to rate/)).toBeOnTheScreen();
 
   await pressByRole('tab', 'Rankings');
   await pressButton('Compare');
