@@ -1,5 +1,6 @@
 import { areSimilarTitles } from '../../src/lib/tags/titles';
 import { foldText } from '../../src/lib/text';
+import { loadSuggestions } from '../../src/store/link/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { playAlbum } from '../../src/store/playback/thunks';
 import { overrideAlbumScore, rateTrack } from '../../src/store/ratings/thunks';
@@ -76,6 +77,42 @@ describe('other music gets nothing', () => {
       expect(
         await app.scanRecords([{ ...ache, artist: 'Grey Kiln', duration }]),
       ).toEqual({ ...NO_CHANGES, addedCount: 1, missingCount: 1 });
+    },
+  );
+
+  it('when other audio arrives under the same tags and path', async () => {
+    const app = await createUsedLibrary(ORIGINAL);
+    const records = ORIGINAL.with(0, { ...ORIGINAL[0], duration: 500 });
+    await app.scanRecords(records);
+    expect(app.getRatings(records)).toEqual([null, 2, 3]);
+    expect(await app.dispatch(loadSuggestions())).toMatchObject([
+      { pairs: [{ trackId: 0, hasSamePath: true }] },
+    ]);
+  });
+
+  it.each([
+    ['added in the same scan', false, ''],
+    ['scanned before', true, ''],
+    ['with the album that MediaStore reports', false, 'Audio'],
+  ])(
+    'from an untagged file of the same name in another directory, %s',
+    async (_caseName, isScannedBefore, album) => {
+      const createBook = (directory, durationsByTitle) =>
+        createRip(`${directory}/Audio`, durationsByTitle, {
+          artist: '',
+          album,
+        });
+      const first = createBook('Dune', { 'Chapter 1': 601, 'Chapter 2': 700 });
+      const second = createBook('Emma', { 'Chapter 1': 602, 'Chapter 2': 500 });
+      const app = await createUsedLibrary(first);
+      if (isScannedBefore) {
+        await app.scanRecords([...first, ...second]);
+      }
+      await app.scanRecords(second);
+      expect(app.listAlbums()).toMatchObject([
+        { missingTrackCount: 2, score: 9.5 },
+        { missingTrackCount: 0, score: null },
+      ]);
     },
   );
 
@@ -196,6 +233,20 @@ describe('everything is kept', () => {
       expectEverythingKept(records, [...records, ...copy], copy),
   );
 
+  it('when untagged files with real titles move to another directory', () =>
+    expectEverythingKept(
+      ...['Inbox', 'Demos'].map(directory =>
+        createRip(directory, { Wick: SONGS.Wick }, { artist: '', album: '' }),
+      ),
+    ));
+
+  it('when a scan sees a file while it is being copied again', () =>
+    expectEverythingKept(
+      ORIGINAL,
+      ORIGINAL.with(0, { ...ORIGINAL[0], duration: 31 }),
+      ORIGINAL,
+    ));
+
   it('when the copy is deleted instead', () =>
     expectEverythingKept(ORIGINAL, [...ORIGINAL, ...COPY], ORIGINAL));
 });
@@ -258,6 +309,22 @@ describe('tracks stored without durationMs', () => {
     expect(await app.scanRecords(ORIGINAL.toReversed())).toEqual(NO_CHANGES);
     expect(app.getTracks()[0].durationMs).toBe(192_417);
   });
+
+  it.each([217, 201.3])(
+    'give nothing to other audio when files of 200 s and %d s swap tags and names',
+    async duration => {
+      const records = createRip('Phone', { Oak: 200, Yew: duration });
+      const app = await createUpgradedLibrary(records);
+      const swappedRecords = updateRecords(records, (record, index) => ({
+        ...records[1 - index],
+        sourceId: record.sourceId,
+        duration: record.duration,
+      }));
+      await app.scanRecords(swappedRecords);
+      expect(app.getRatings(swappedRecords)).toEqual([null, null]);
+      expect(await app.dispatch(loadSuggestions())).not.toEqual([]);
+    },
+  );
 
   it('need their title as well as equal seconds', async () => {
     const app = await createUpgradedLibrary(ORIGINAL);

@@ -103,6 +103,13 @@ describe('the same song', () => {
     expect(await getRatingsAfterScan([record], [FIRST])).toEqual([1]);
   });
 
+  it('keeps one row for a file that was scanned while it was being copied', async () => {
+    const { scanRecords } = await createScanHarness([
+      { ...FIRST, duration: 31 },
+    ]);
+    expect(await scanRecords([FIRST])).toEqual(NO_CHANGES);
+  });
+
   it('is missing, then playable, over scans of 3, 0 and 3 records', async () => {
     const { rateAllTracks, scanRecords, getTracks, getTables } =
       await createScanHarness(RECORDS);
@@ -214,7 +221,6 @@ describe('re-tagged files', () => {
     ],
     ['tags and path', OTHER_SONG],
     ['tags and id', { ...OTHER_SONG, path: THIRD.path, sourceId: '907' }],
-    ['duration', { duration: 500 }],
   ])('keeps a rating through a new %s', async (_caseName, changes) => {
     expect(
       await getRatingsAfterScan(RECORDS, [

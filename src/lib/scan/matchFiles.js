@@ -6,6 +6,7 @@ import { matchSameFiles } from './rules/sameFile';
 import { matchSameSongs } from './rules/sameSong';
 import { createScannedSong, createStoredSong, isUnmatched } from './songs';
 import { createStoredLibrary } from './storedLibrary';
+import { createSwapDetector } from './swaps';
 import { takeOverCopies } from './takeOverCopies';
 
 // Each rule is a task that pairs some of the songs that the earlier ones left. What
@@ -78,8 +79,10 @@ export function* matchFiles(tables, library, areSourceIdsUntrusted) {
       merges: [],
     };
   }
+  const songs = yield* matchUnchangedFiles(storedLibrary, library.files);
   const matching = {
-    ...(yield* matchUnchangedFiles(storedLibrary, library.files)),
+    ...songs,
+    isSwapped: yield* createSwapDetector(songs),
     storedLibrary,
     areSourceIdsUntrusted,
   };

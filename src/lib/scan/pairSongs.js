@@ -1,5 +1,5 @@
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
-import { getDurationDifferenceSec } from '../tags/durations';
+import { hasEqualDuration } from '../tags/durations';
 import { compareStrings } from '../text';
 import { countCommonSegments, getExtension } from './paths';
 import { isUnmatched, setMatch } from './songs';
@@ -21,17 +21,17 @@ export const hasUnmatchedPair = ({ storedSongs, scannedSongs }) =>
 /** Evidence that tells duplicates apart, strongest first. */
 function computeMatchScores(stored, scanned) {
   const hasPaths = stored.path !== null && scanned.path !== null;
-  const hasEqualDuration = getDurationDifferenceSec(stored, scanned) === 0;
+  const isDurationEqual = hasEqualDuration(stored, scanned);
   return [
     // A whole number of seconds may have been rounded.
-    hasEqualDuration && stored.durationMs % 1000 > 0,
+    isDurationEqual && stored.durationMs % 1000 > 0,
     stored.position === scanned.position,
     hasPaths && stored.path === scanned.path,
     hasPaths && countCommonSegments(stored.path, scanned.path),
     hasPaths && getExtension(stored.path) === getExtension(scanned.path),
     stored.year === scanned.year,
     stored.albumKey === scanned.albumKey,
-    hasEqualDuration,
+    isDurationEqual,
     stored.sourceId === scanned.sourceId,
     !stored.source.missing,
   ].map(Number);
@@ -80,11 +80,16 @@ function pairDuplicates(candidates, hasRatingOrNote) {
   });
 }
 
-function pairBucket(storedSongs, scannedSongs, canPair, hasRatingOrNote) {
+function pairBucket(
+  storedSongs,
+  scannedSongs,
+  canPair,
+  { storedLibrary, isSwapped },
+) {
   const candidates = [];
   storedSongs.forEach(stored =>
     scannedSongs.forEach(scanned => {
-      if (canPair(stored, scanned)) {
+      if (canPair(stored, scanned) && !isSwapped(stored, scanned)) {
         candidates.push({ stored, scanned, scores: null });
       }
     }),
@@ -92,7 +97,7 @@ function pairBucket(storedSongs, scannedSongs, canPair, hasRatingOrNote) {
   if (candidates.length === 1) {
     setMatch(candidates[0].stored, candidates[0].scanned);
   } else if (candidates.length > 1) {
-    pairDuplicates(candidates, hasRatingOrNote);
+    pairDuplicates(candidates, storedLibrary.hasRatingOrNote);
   }
 }
 
@@ -111,7 +116,6 @@ export function* pairSongs(
   if (!hasUnmatchedPair(matching)) {
     return;
   }
-  const { storedLibrary } = matching;
   const storedByKey = yield* groupUnmatched(matching.storedSongs, getKey);
   const scannedByKey = yield* groupUnmatched(matching.scannedSongs, getKey);
   const largeBuckets = [];
@@ -119,14 +123,9 @@ export function* pairSongs(
     const storedSongs = storedByKey.get(key) ?? [];
     const scannedSongs = scannedByKey.get(key);
     if (storedSongs.length * scannedSongs.length > MAX_CANDIDATE_COUNT) {
-      largeBuckets.push({ storedSongs, scannedSongs, storedLibrary });
+      largeBuckets.push({ ...matching, storedSongs, scannedSongs });
     } else {
-      pairBucket(
-        storedSongs,
-        scannedSongs,
-        canPair,
-        storedLibrary.hasRatingOrNote,
-      );
+      pairBucket(storedSongs, scannedSongs, canPair, matching);
     }
   });
 

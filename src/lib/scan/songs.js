@@ -51,9 +51,10 @@ export function setMatch(stored, scanned) {
 export const getLastSeenKey = song =>
   song.source.lastSeenKey ?? song.releaseKey;
 
+export const hasArtist = song => song.artistKey !== UNKNOWN_ARTIST_KEY;
+
 export const hasArtistAndAlbum = song =>
-  song.artistKey !== UNKNOWN_ARTIST_KEY &&
-  song.albumTitleKey !== UNKNOWN_ALBUM_KEY;
+  hasArtist(song) && song.albumTitleKey !== UNKNOWN_ALBUM_KEY;
 
 export const hasSamePath = (stored, scanned) =>
   stored.path !== null && stored.path === scanned.path;

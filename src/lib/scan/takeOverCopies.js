@@ -5,6 +5,7 @@ import { isAlbumHidden } from '../library/albumStatus';
 import { getPosition } from '../tags/numbers';
 import { matchSameSongs } from './rules/sameSong';
 import { createScannedSong, hasArtistAndAlbum, isUnmatched } from './songs';
+import { createSwapDetector } from './swaps';
 
 /** A task that returns a song for each already scanned file that rule 1 could pair with `lostSongs`. */
 function* listPossibleCopies(lostSongs, albums, tracksByFile) {
@@ -67,9 +68,13 @@ export function* takeOverCopies(
   if (lostSongs.length === 0) {
     return [];
   }
-  yield* matchSameSongs({
+  const songs = {
     storedSongs: lostSongs,
     scannedSongs: yield* listPossibleCopies(lostSongs, albums, tracksByFile),
+  };
+  yield* matchSameSongs({
+    ...songs,
+    isSwapped: yield* createSwapDetector(songs),
     storedLibrary,
     unchangedTracksByFile: new Map(),
   });

@@ -8,7 +8,7 @@ export const NEAR_DURATION_SEC = 10;
 const hasDurations = (left, right) =>
   left.durationSec > 0 && right.durationSec > 0;
 
-export const getDurationDifferenceSec = (left, right) =>
+const getDurationDifferenceSec = (left, right) =>
   left.durationMs > 0 && right.durationMs > 0
     ? Math.abs(left.durationMs - right.durationMs) / 1000
     : Math.abs(left.durationSec - right.durationSec);
@@ -16,6 +16,10 @@ export const getDurationDifferenceSec = (left, right) =>
 /** Holds through any re-tagging, and for fewer than one in 10,000 unrelated songs. */
 export const hasIdenticalDuration = (left, right) =>
   left.durationMs > 0 && left.durationMs === right.durationMs;
+
+/** In milliseconds where both have them, or else in seconds. Two unknown durations are equal. */
+export const hasEqualDuration = (left, right) =>
+  getDurationDifferenceSec(left, right) === 0;
 
 export const hasSameDuration = (left, right) =>
   hasDurations(left, right) &&

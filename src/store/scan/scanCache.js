@@ -4,7 +4,7 @@ import { serializeRecords } from '../../lib/scan/serializeRecords';
 import { getScanCacheKey, SCAN_CACHE_REVISION_KEY } from '../../storage/keys';
 
 // Increment when src/lib/scan/ gives another result for the same records.
-const RULES_VERSION = 3;
+const RULES_VERSION = 4;
 const CHUNK_RECORD_COUNT = 256;
 
 const getChunkKey = recordIndex =>

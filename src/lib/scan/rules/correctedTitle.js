@@ -2,11 +2,13 @@
 import { hasSameDuration } from '../../tags/durations';
 import { joinKeys } from '../../tags/names';
 import { pairSongs } from '../pairSongs';
-import { getLastSeenKey, hasSimilarTitle } from '../songs';
+import { getLastSeenKey, hasArtist, hasSimilarTitle } from '../songs';
 
 export const matchCorrectedTitles = matching =>
   pairSongs(matching, {
     getKey: song => joinKeys(getLastSeenKey(song), song.position),
     canPair: (stored, scanned) =>
-      hasSameDuration(stored, scanned) && hasSimilarTitle(stored, scanned),
+      hasArtist(scanned) &&
+      hasSameDuration(stored, scanned) &&
+      hasSimilarTitle(stored, scanned),
   });

@@ -44,7 +44,7 @@ const sortUnmatchedAlbums = albums =>
     .map(songs => songs.sort(compareSongs));
 
 /** A task over two arrays of albums, each an array of songs. An album with two candidates gets none. */
-function* pairAlbums(storedAlbums, scannedAlbums) {
+function* pairAlbums(storedAlbums, scannedAlbums, isSwapped) {
   const storedByKey = yield* groupInBatches(
     sortUnmatchedAlbums(storedAlbums),
     songs => joinKeys(songs.length, songs[0].durationSec),
@@ -65,13 +65,20 @@ function* pairAlbums(storedAlbums, scannedAlbums) {
     if (byStored.get(stored).length + byScanned.get(scanned).length === 2) {
       stored.forEach(
         (song, index) =>
-          canPair(song, scanned[index]) && setMatch(song, scanned[index]),
+          canPair(song, scanned[index]) &&
+          !isSwapped(song, scanned[index]) &&
+          setMatch(song, scanned[index]),
       );
     }
   });
 }
 
-export function* matchSameAlbums({ storedSongs, scannedSongs, storedLibrary }) {
+export function* matchSameAlbums({
+  storedSongs,
+  scannedSongs,
+  storedLibrary,
+  isSwapped,
+}) {
   const scannedByAlbum = yield* groupInBatches(
     scannedSongs,
     song => song.source.album,
@@ -96,6 +103,7 @@ export function* matchSameAlbums({ storedSongs, scannedSongs, storedLibrary }) {
   yield* pairAlbums(
     storedAlbums.map(songs => songs.filter(song => !song.source.missing)),
     scannedAlbums,
+    isSwapped,
   );
-  yield* pairAlbums(storedAlbums, scannedAlbums);
+  yield* pairAlbums(storedAlbums, scannedAlbums, isSwapped);
 }

@@ -1,10 +1,7 @@
 // "Track 01" without an artist and album is identified only by the files around it.
 import { groupItems } from '../../../utils/collections';
 import { forEachInBatches, groupInBatches } from '../../../utils/tasks';
-import {
-  getDurationDifferenceSec,
-  hasDurationConflict,
-} from '../../tags/durations';
+import { hasDurationConflict, hasEqualDuration } from '../../tags/durations';
 import { joinKeys } from '../../tags/names';
 import { getBaseName, getDirectory, splitDiscDirectory } from '../paths';
 
@@ -38,9 +35,6 @@ export function* describeDirectories(songs) {
     describeDirectory,
   );
 }
-
-const hasEqualDuration = (left, right) =>
-  getDurationDifferenceSec(left, right) === 0;
 
 const getNamesakes = (directory, song) =>
   directory.songsByTitle.get(song.titleKey) ?? [];

@@ -2,38 +2,23 @@
 import { incrementCount, memoizeByValue } from '../../../utils/collections';
 import { groupInBatches } from '../../../utils/tasks';
 import {
-  getDurationDifferenceSec,
   hasDurationConflict,
+  hasEqualDuration,
   hasIdenticalDuration,
   hasNearDuration,
 } from '../../tags/durations';
 import { joinKeys } from '../../tags/names';
 import { hasYearConflict } from '../editions';
 import { hasUnmatchedPair, pairSongs } from '../pairSongs';
-import { getLastSeenKey, hasArtistAndAlbum, hasSamePath } from '../songs';
+import {
+  getLastSeenKey,
+  hasArtist,
+  hasArtistAndAlbum,
+  hasSamePath,
+} from '../songs';
 import { describeDirectories, hasSameDirectory } from './sameDirectory';
 
 const getTagKey = song => joinKeys(getLastSeenKey(song), song.titleKey);
-
-/**
- * A task that returns `(stored, scanned) => boolean`: whether either song is the same
- * file as a third one, because songs of similar length have swapped titles.
- */
-function* createSwapDetector({ storedSongs, scannedSongs }) {
-  const getDurationMs = song => song.durationMs || null;
-  const storedByDuration = yield* groupInBatches(storedSongs, getDurationMs);
-  const scannedByDuration = yield* groupInBatches(scannedSongs, getDurationMs);
-  const isRetitled = (song, othersByDuration) =>
-    (othersByDuration.get(song.durationMs) ?? []).some(
-      other =>
-        (other.sourceId === song.sourceId || hasSamePath(song, other)) &&
-        other.releaseKey === song.releaseKey,
-    );
-  return (stored, scanned) =>
-    !hasIdenticalDuration(stored, scanned) &&
-    (isRetitled(stored, scannedByDuration) ||
-      isRetitled(scanned, storedByDuration));
-}
 
 /** A task that returns `(stored, scanned) => boolean`: whether half of their albums has matched. */
 function* createAlbumMatchDetector({ scannedSongs, unchangedTracksByFile }) {
@@ -58,12 +43,12 @@ function isSameSong(stored, scanned) {
     return false;
   }
   if (!scanned.isGeneric) {
-    return true;
+    // Without an artist, the album may be a directory name and the title "Chapter 1".
+    return hasArtist(scanned) || hasEqualDuration(stored, scanned);
   }
   // Two albums of one name can both open with an "Intro" of similar length.
   return hasArtistAndAlbum(scanned)
-    ? !hasYearConflict(stored, scanned) ||
-        getDurationDifferenceSec(stored, scanned) === 0
+    ? !hasYearConflict(stored, scanned) || hasEqualDuration(stored, scanned)
     : hasSameDirectory(stored, scanned);
 }
 
@@ -93,33 +78,27 @@ const PASSES = [
   },
 ];
 
-// A scan can see a file while it is still being copied or downloaded.
-const isRewrittenFile = (stored, scanned) =>
+// A scan can see a file while it is still being copied or downloaded. It can also be
+// other audio under the same tags, so a rating or note needs the user's answer.
+const isRewrittenFile = (stored, scanned, { hasRatingOrNote }) =>
   hasSamePath(stored, scanned) &&
   hasArtistAndAlbum(scanned) &&
   !scanned.isGeneric &&
-  !hasYearConflict(stored, scanned);
+  !hasYearConflict(stored, scanned) &&
+  !hasRatingOrNote(stored.source);
 
 export function* matchSameSongs(matching) {
   yield* describeDirectories(matching.storedSongs);
   yield* describeDirectories(matching.scannedSongs);
-  const isSwapped = yield* createSwapDetector(matching);
-  const runPass = ({ getKey, canPair }) =>
-    pairSongs(matching, {
-      getKey,
-      canPair: (stored, scanned) =>
-        canPair(stored, scanned) && !isSwapped(stored, scanned),
-    });
-
   for (const pass of PASSES) {
-    yield* runPass(pass);
+    yield* pairSongs(matching, pass);
   }
   if (hasUnmatchedPair(matching)) {
     const isAlbumMatched = yield* createAlbumMatchDetector(matching);
-    yield* runPass({
+    yield* pairSongs(matching, {
       getKey: song => joinKeys(getTagKey(song), song.position),
       canPair: (stored, scanned) =>
-        isRewrittenFile(stored, scanned) ||
+        isRewrittenFile(stored, scanned, matching.storedLibrary) ||
         (hasNearDuration(stored, scanned) &&
           (!scanned.isGeneric || hasArtistAndAlbum(scanned)) &&
           isAlbumMatched(stored, scanned)),
