@@ -2,7 +2,7 @@ import {
   previewRemoval,
   removeMissingTracks,
 } from '../../src/store/library/visibilityThunks';
-import { editTrack } from '../../src/store/metadata/thunks';
+import { editTrack, revertTrack } from '../../src/store/metadata/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { createEditHarness } from '../metadata/support/editHarness';
 import { COASTLINE } from '../scan/support/messyLibraries';
@@ -83,6 +83,26 @@ it('keeps a track that was moved off the removed album', async () => {
   await dispatch(removeMissingTracks([trackIds[0]]));
   expect(summarizeLibrary()).toEqual(['Mara Venn / Extras: Ash, Yew']);
   expect(findDanglingReferences(getTables())).toEqual([]);
+});
+
+it('keeps the source album of a moved track when it was joined to the removed album', async () => {
+  const { dispatch, getTables, saveEdit, summarizeLibrary, trackIds } =
+    await createHarness();
+  await saveEdit(editTrack, {
+    trackId: trackIds[1],
+    texts: { album: 'Extras' },
+  });
+  await saveEdit(editTrack, {
+    trackId: trackIds[0],
+    texts: { album: 'Single' },
+  });
+  await dispatch(removeMissingTracks([trackIds[0]]));
+  expect(findDanglingReferences(getTables())).toEqual([]);
+  await dispatch(revertTrack(trackIds[1]));
+  expect(summarizeLibrary()).toEqual([
+    'Mara Venn / Coastline: Yew',
+    'Mara Venn / Extras: Ash',
+  ]);
 });
 
 it('removes nothing when a file returned after the preview', async () => {

@@ -20,23 +20,26 @@ const skipPassThroughNodes = node =>
     ? skipPassThroughNodes(node.children[0])
     : node;
 
-const describeChildren = parent =>
-  parent.children
-    .map(skipPassThroughNodes)
-    .map(node => {
-      const name =
-        parent.path === ''
-          ? formatDirectory(node.path)
-          : node.path.slice(parent.path.length + 1);
-      return {
-        path: node.path,
-        name,
-        sortKey: createSortKey(name),
-        fileCount: node.fileCount,
-        children: describeChildren(node),
-      };
-    })
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey));
+function* describeChildren(parent) {
+  const children = [];
+  for (const node of parent.children.map(skipPassThroughNodes)) {
+    yield;
+    const name =
+      parent.path === ''
+        ? formatDirectory(node.path)
+        : node.path.slice(parent.path.length + 1);
+    children.push({
+      path: node.path,
+      name,
+      sortKey: createSortKey(name),
+      fileCount: node.fileCount,
+      children: yield* describeChildren(node),
+    });
+  }
+  return children.sort((left, right) =>
+    compareStrings(left.sortKey, right.sortKey),
+  );
+}
 
 /**
  * A task that returns the top directories of the files in `tracks`, each as
@@ -64,7 +67,7 @@ export function* buildDirectoryTree(tracks, requiredPaths) {
     addFiles(path, files.length),
   );
   requiredPaths.forEach(path => addFiles(path, 0));
-  return describeChildren(getNode(''));
+  return yield* describeChildren(getNode(''));
 }
 
 /** The visible rows of a tree: each node as `{ id, node, depth }`, before its children if `isExpanded`. */

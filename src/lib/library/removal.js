@@ -1,11 +1,14 @@
 // Deletes missing music, with every row that refers to it.
+import { runToCompletion } from '../../utils/tasks';
 import { UserError } from '../errors';
-import { getReferencesFrom, getReferringRows } from '../tables/references';
+import { getReferencesFrom, getTargetId } from '../tables/references';
 import { TABLE_NAMES } from '../tables/schema';
-import { getRow, getRows } from '../tables/table';
+import { getRow, getRows, getRowsInBatches } from '../tables/table';
 import { getTrackAlbum, resolveAlbum } from './overrides';
 
-const MUSIC_TABLE_NAMES = ['albums', 'tracks'];
+const DEPENDENT_TABLE_NAMES = TABLE_NAMES.filter(
+  name => name !== 'albums' && name !== 'tracks',
+);
 
 const getIds = rows => new Set(rows.map(row => row.id));
 
@@ -30,10 +33,10 @@ function findEmptiedAlbums(tables, tracks, otherAlbums) {
 }
 
 /**
- * Returns, for each table name, the rows that are deleted with the tracks `trackIds`.
+ * A task that returns, for each table name, the rows that are deleted with `trackIds`.
  * A manual album outlives its tracks, unless it is one of `albums`.
  */
-export function planRemoval(tables, trackIds, albums = []) {
+export function* collectRemovedRows(tables, trackIds, albums = []) {
   const tracks = trackIds.map(id => getRow(tables.tracks, id)).filter(Boolean);
   const rowsByTable = {
     tracks,
@@ -43,42 +46,37 @@ export function planRemoval(tables, trackIds, albums = []) {
     tracks: getIds(tracks),
     albums: getIds(rowsByTable.albums),
   };
-  TABLE_NAMES.filter(name => !MUSIC_TABLE_NAMES.includes(name)).forEach(
-    tableName => {
-      const references = getReferencesFrom(tableName).filter(
-        ({ targetName }) => idsByTable[targetName]?.size > 0,
-      );
-      rowsByTable[tableName] = Array.from(
-        new Set(
-          references.flatMap(reference =>
-            getReferringRows(
-              tables,
-              reference,
-              idsByTable[reference.targetName],
-            ),
-          ),
-        ),
-      );
-    },
-  );
+  for (const tableName of DEPENDENT_TABLE_NAMES) {
+    const references = getReferencesFrom(tableName).filter(
+      ({ targetName }) => idsByTable[targetName]?.size > 0,
+    );
+    rowsByTable[tableName] = yield* getRowsInBatches(tables[tableName], row =>
+      references.some(reference =>
+        idsByTable[reference.targetName].has(getTargetId(reference, row)),
+      ),
+    );
+  }
   return rowsByTable;
 }
 
-function deleteAlbums(transaction, albums) {
-  const { tables } = transaction;
+function* deleteAlbums(transaction, albums) {
   const albumIds = getIds(albums);
-  getRows(tables.tracks, track => albumIds.has(track.formerAlbumId)).forEach(
-    ({ id }) => transaction.updateRow('tracks', id, { formerAlbumId: null }),
+  const getReferringTracks = field =>
+    getRowsInBatches(transaction.tables.tracks, track =>
+      albumIds.has(track[field]),
+    );
+  (yield* getReferringTracks('formerAlbumId')).forEach(({ id }) =>
+    transaction.updateRow('tracks', id, { formerAlbumId: null }),
   );
   // A track that the user moved elsewhere still needs the album of its tags.
   const retainedIds = new Set(
-    getRows(tables.tracks, track => albumIds.has(track.albumId)).map(
-      track => track.albumId,
-    ),
+    (yield* getReferringTracks('albumId')).map(track => track.albumId),
   );
   albums.forEach(({ id }) =>
     retainedIds.has(id)
       ? transaction.updateRow('albums', id, {
+          joinedAlbumId: null,
+          joinedByScan: false,
           manualAlbum: false,
           manualScore: null,
           manualScoreCopied: false,
@@ -88,22 +86,32 @@ function deleteAlbums(transaction, albums) {
   );
 }
 
-/** Takes the result of `planRemoval`. */
-export function removeRows(transaction, { albums, ...rowsByTable }) {
+/** A task over the result of `collectRemovedRows`. */
+function* deleteRows(transaction, { albums, ...rowsByTable }) {
   Object.entries(rowsByTable).forEach(([tableName, rows]) =>
     rows.forEach(({ id }) => transaction.deleteRow(tableName, id)),
   );
   if (albums.length > 0) {
-    deleteAlbums(transaction, albums);
+    yield* deleteAlbums(transaction, albums);
   }
 }
 
-export function applyRemoval(transaction, trackIds) {
-  const rowsByTable = planRemoval(transaction.baseTables, trackIds);
+// The two tasks, for a write that does not run in time slices.
+export const planRemoval = (tables, trackIds, albums) =>
+  runToCompletion(collectRemovedRows(tables, trackIds, albums));
+
+export const removeRows = (transaction, rowsByTable) =>
+  runToCompletion(deleteRows(transaction, rowsByTable));
+
+export function* applyRemoval(transaction, trackIds) {
+  const rowsByTable = yield* collectRemovedRows(
+    transaction.baseTables,
+    trackIds,
+  );
   if (!rowsByTable.tracks.every(track => track.missing)) {
     throw new UserError(
       'This music is back on your device, so nothing was removed.',
     );
   }
-  removeRows(transaction, rowsByTable);
+  yield* deleteRows(transaction, rowsByTable);
 }

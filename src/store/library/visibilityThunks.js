@@ -4,12 +4,15 @@ import {
   getExcludedPaths,
 } from '../../lib/library/excludedDirectories';
 import { resolveAlbum } from '../../lib/library/overrides';
-import { applyRemoval, planRemoval } from '../../lib/library/removal';
+import { applyRemoval, collectRemovedRows } from '../../lib/library/removal';
 import { runInSlices } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import { scanInBackground } from '../scan/thunks';
 import { waitForHydration } from '../storage/thunks';
-import { createWriteThunk } from '../tables/createWriteThunk';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
 
 export const setAlbumHidden = createWriteThunk(
   'setAlbumHidden',
@@ -43,11 +46,11 @@ export const loadDirectoryTree = () => async (dispatch, getState) => {
 export const previewRemoval = trackIds => async (dispatch, getState) => {
   await dispatch(waitForHydration());
   assertUnlocked(getState());
-  return planRemoval(getState().tables, trackIds);
+  return runInSlices(collectRemovedRows(getState().tables, trackIds));
 };
 
 /** Takes the ids of missing tracks. An album goes with its last track. */
-export const removeMissingTracks = createWriteThunk(
+export const removeMissingTracks = createSlicedWriteThunk(
   'removeMissingTracks',
   applyRemoval,
   { isProtected: true },
