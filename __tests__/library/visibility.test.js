@@ -8,6 +8,7 @@ import {
   setAlbumHidden,
   setDirectoryExcluded,
 } from '../../src/store/library/visibilityThunks';
+import { editAlbum, editTrack } from '../../src/store/metadata/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { createEditHarness } from '../metadata/support/editHarness';
 import { COASTLINE } from '../scan/support/messyLibraries';
@@ -94,6 +95,31 @@ it.each([
     expect(listAlbumNotes(listAlbums()[0].id)).toEqual(['Windy']);
   },
 );
+
+it('lists an album that is joined to one in an excluded directory', async () => {
+  const { dispatch, getAlbum, saveEdit, summarizeLibrary } =
+    await createEditHarness([{ ...records[0], album: 'Coast' }, records[1]]);
+  await saveEdit(editAlbum, {
+    albumId: getAlbum('1').id,
+    texts: { title: 'Coastline' },
+  });
+  await dispatch(
+    setDirectoryExcluded({ path: `${ROOT}/Chat`, isExcluded: true }),
+  );
+  expect(summarizeLibrary()).toEqual([expect.stringContaining('Oak')]);
+});
+
+it('lists an album created in the editor once its file leaves the excluded directory', async () => {
+  const { dispatch, saveEdit, scanRecords, summarizeLibrary } =
+    await createEditHarness([records[1]]);
+  await saveEdit(editTrack, { trackId: 0, texts: { album: 'Single' } });
+  await dispatch(
+    setDirectoryExcluded({ path: `${ROOT}/Chat`, isExcluded: true }),
+  );
+  expect(summarizeLibrary()).toEqual([]);
+  await scanRecords([{ ...records[1], path: `${ROOT}/Music/2.mp3` }]);
+  expect(summarizeLibrary()).toEqual(['Mara Venn / Single: Yew']);
+});
 
 it('hides an album without paths from Library, Unrated and Search', async () => {
   const { dispatch, getAlbum, getState, store, summarizeLibrary } =

@@ -1,8 +1,16 @@
 // MODEL_SEED_COUNT=500 runs more sequences.
 import { createIntegerGenerator } from '../../dev/createIntegerGenerator';
+import { hasTracks } from '../../src/lib/library/albumStatus';
 import { FieldError } from '../../src/lib/metadata/fields';
-import { getRow } from '../../src/lib/tables/table';
+import { getDirectory } from '../../src/lib/scan/paths';
+import { getRow, getRows } from '../../src/lib/tables/table';
 import { selectTrack } from '../../src/store/library/entitySelectors';
+import { selectHiddenAlbums } from '../../src/store/library/visibilitySelectors';
+import {
+  removeMissingTracks,
+  setAlbumHidden,
+  setDirectoryExcluded,
+} from '../../src/store/library/visibilityThunks';
 import { selectUndoableLinks } from '../../src/store/link/selectors';
 import {
   linkFiles,
@@ -14,6 +22,8 @@ import { selectAlbumMetadata } from '../../src/store/metadata/selectors';
 import {
   editAlbum,
   editTrack,
+  revertAlbum,
+  revertTrack,
   separateAlbum,
 } from '../../src/store/metadata/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
@@ -73,13 +83,30 @@ function linkPairs(app, pairs) {
   );
 }
 
+function changeFiles({ app, device, pickItem, getInteger }) {
+  for (let count = getInteger(1, 2); count > 0; count--) {
+    pickItem(Object.values(device.changes))();
+  }
+  return app.scanRecords(device.getFiles());
+}
+
 const LOSSLESS_STEPS = {
-  changeFiles({ app, device, pickItem, getInteger }) {
-    for (let count = getInteger(1, 2); count > 0; count--) {
-      pickItem(Object.values(device.changes))();
+  changeFiles,
+  async changeFilesWhileHidden(model, { albumId }) {
+    await model.app.dispatch(setAlbumHidden({ albumId, hidden: true }));
+    await changeFiles(model);
+    for (const { id } of selectHiddenAlbums(model.app.getState())) {
+      await model.app.dispatch(setAlbumHidden({ albumId: id, hidden: false }));
     }
-    return app.scanRecords(device.getFiles());
   },
+  async changeFilesWhileExcluded(model, { id }) {
+    const path = getDirectory(getRow(model.app.getTables().tracks, id).path);
+    await model.app.dispatch(setDirectoryExcluded({ path, isExcluded: true }));
+    await changeFiles(model);
+    await model.app.dispatch(setDirectoryExcluded({ path, isExcluded: false }));
+  },
+  revertTrack: ({ app }, { id }) => app.dispatch(revertTrack(id)),
+  revertAlbum: ({ app }, { albumId }) => app.dispatch(revertAlbum(albumId)),
   joinAlbum({ app, pickItem }, { albumId }) {
     const { title, artistName: artist } = pickItem(app.listAlbums());
     return app.saveEdit(
@@ -130,7 +157,14 @@ const LOSSLESS_STEPS = {
   },
 };
 
-const REVERTING_STEPS = {
+const DESTRUCTIVE_STEPS = {
+  removeMissingTracks({ app }, { albumId }) {
+    const tracks = app.listTracks(albumId).filter(track => track.missing);
+    return (
+      tracks.length < app.getTracks().length &&
+      app.dispatch(removeMissingTracks(tracks.map(track => track.id)))
+    );
+  },
   undoImport: ({ app }) =>
     selectImportUndoData(app.getState()) && app.dispatch(undoImport()),
   async restoreBackup({ app, device, backups, pickItem }) {
@@ -139,7 +173,7 @@ const REVERTING_STEPS = {
   },
 };
 
-const STEPS = { ...WRITE_STEPS, ...LOSSLESS_STEPS, ...REVERTING_STEPS };
+const STEPS = { ...WRITE_STEPS, ...LOSSLESS_STEPS, ...DESTRUCTIVE_STEPS };
 const STEP_NAMES = [
   ...Object.keys(STEPS),
   ...Array(10).fill('changeFiles'),
@@ -163,7 +197,7 @@ it.each([...Array(SEED_COUNT).keys(), REGRESSION_SEED])(
       const name = pickItem(STEP_NAMES);
       const track = selectTrack(app.getState(), pickItem(app.getTracks()).id);
       const expectedData =
-        name in REVERTING_STEPS
+        name in DESTRUCTIVE_STEPS
           ? []
           : oracle.listIrreplaceableData(app.getTables());
 
@@ -180,7 +214,11 @@ it.each([...Array(SEED_COUNT).keys(), REGRESSION_SEED])(
         misplaced: oracle.findMisplacedData(tables),
         lost: expectedData.filter(value => !keptData.includes(value)),
         dangling: findDanglingReferences(tables),
-      }).toEqual({ step, misplaced: [], lost: [], dangling: [] });
+        excluded: getRows(
+          tables.albums,
+          album => hasTracks(album) && album.inExcludedDirectory,
+        ),
+      }).toEqual({ step, misplaced: [], lost: [], dangling: [], excluded: [] });
     }
   },
 );

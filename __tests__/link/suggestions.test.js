@@ -1,4 +1,5 @@
 import { proposePairs } from '../../src/lib/link/proposePairs';
+import { setDirectoryExcluded } from '../../src/store/library/visibilityThunks';
 import {
   findLinkCandidates,
   linkFiles,
@@ -99,6 +100,17 @@ it('asks only once the missing music has a rating or note', async () => {
   expect(await app.dispatch(loadSuggestions())).toEqual([]);
   await app.dispatch(rateTrack({ trackId: 0, rating: 0 }));
   expect(await app.dispatch(loadSuggestions())).toHaveLength(1);
+});
+
+it('suggests no album while its directory is excluded', async () => {
+  const app = await createUsedLibrary(ORIGINAL);
+  await app.scanRecords(DELUXE);
+  for (const isExcluded of [true, false]) {
+    await app.dispatch(setDirectoryExcluded({ path: 'Deluxe', isExcluded }));
+    expect(await app.dispatch(loadSuggestions())).toHaveLength(
+      isExcluded ? 0 : 1,
+    );
+  }
 });
 
 it('proposes no pair of a song and its reprise, in a link either', async () => {

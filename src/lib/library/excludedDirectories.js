@@ -1,5 +1,7 @@
+import { forEachInBatches, runToCompletion } from '../../utils/tasks';
 import { getRow, getRows } from '../tables/table';
-import { hasTracks } from './albumStatus';
+import { hasTracks, isAlbumMissing } from './albumStatus';
+import { deriveFields } from './deriveFields';
 
 export const getExcludedPaths = tables =>
   getRows(tables.excludedDirectories).map(({ path }) => path);
@@ -25,6 +27,29 @@ export function markExcludedRecords(tables, records) {
       );
 }
 
+/** A task. The missing tracks of an album count only if it has no files. */
+function markExcludedAlbums(transaction) {
+  const { tables } = transaction;
+  const isPathExcluded = createPathMatcher(getExcludedPaths(tables));
+  return forEachInBatches(getRows(tables.albums, hasTracks), album => {
+    const inExcludedDirectory = album.trackIds.every(trackId => {
+      const { path, missing } = getRow(tables.tracks, trackId);
+      return isPathExcluded(path) || (missing && !isAlbumMissing(album));
+    });
+    if (inExcludedDirectory !== album.inExcludedDirectory) {
+      transaction.updateRow('albums', album.id, { inExcludedDirectory });
+    }
+  });
+}
+
+/** A task for the end of a scan, whose groups lack the user's joins and moved tracks. */
+export function* updateExcludedAlbums(transaction, timestamp) {
+  if (getExcludedPaths(transaction.tables).length > 0) {
+    yield* deriveFields(transaction, timestamp);
+    yield* markExcludedAlbums(transaction);
+  }
+}
+
 /**
  * Leaves a directory out or takes it back, with each album that lies wholly in it.
  * The next scan splits or rejoins the albums that lie partly in it.
@@ -37,13 +62,5 @@ export function applyDirectoryExclusion(transaction, { path, isExcluded }) {
   if (isExcluded) {
     transaction.insertRow('excludedDirectories', { path });
   }
-  const isPathExcluded = createPathMatcher(getExcludedPaths(tables));
-  const isTrackExcluded = trackId =>
-    isPathExcluded(getRow(tables.tracks, trackId).path);
-  getRows(tables.albums, hasTracks).forEach(album => {
-    const inExcludedDirectory = album.trackIds.every(isTrackExcluded);
-    if (inExcludedDirectory !== album.inExcludedDirectory) {
-      transaction.updateRow('albums', album.id, { inExcludedDirectory });
-    }
-  });
+  runToCompletion(markExcludedAlbums(transaction));
 }

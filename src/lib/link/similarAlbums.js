@@ -1,7 +1,7 @@
 // Finds the few playable albums worth comparing with missing music.
 import { incrementCount } from '../../utils/collections';
 import { groupInBatches } from '../../utils/tasks';
-import { isAlbumMissing } from '../library/albumStatus';
+import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
 import { getAlbumArtist, getTrackAlbum } from '../library/overrides';
 import { getRows, getRowsInBatches } from '../tables/table';
 import { listSameDurationsSec } from '../tags/durations';
@@ -26,11 +26,14 @@ export function getEditionKey(tables, album) {
 }
 
 /**
- * A task that indexes the playable music, and returns
+ * A task that indexes the playable music that is not hidden, and returns
  * `(album, missingTracks) => albumIds`.
  */
 export function* createSimilarAlbumFinder(tables) {
-  const tracks = yield* getRowsInBatches(tables.tracks, row => !row.missing);
+  const tracks = yield* getRowsInBatches(
+    tables.tracks,
+    row => !row.missing && !isAlbumHidden(getTrackAlbum(tables, row)),
+  );
   const tracksByTitle = yield* groupInBatches(tracks, track =>
     isGenericTitleKey(track.sortKey) ? null : getBaseTitle(track.sortKey),
   );
@@ -39,7 +42,10 @@ export function* createSimilarAlbumFinder(tables) {
     joinKeys(getPosition(track), track.durationSec),
   );
   const albumsByEdition = yield* groupInBatches(
-    getRows(tables.albums, album => !isAlbumMissing(album)),
+    getRows(
+      tables.albums,
+      album => !isAlbumMissing(album) && !isAlbumHidden(album),
+    ),
     album => getEditionKey(tables, album),
   );
 

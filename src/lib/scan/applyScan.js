@@ -1,4 +1,5 @@
 import { forEachInBatches } from '../../utils/tasks';
+import { updateExcludedAlbums } from '../library/excludedDirectories';
 import { assertTrackCount } from '../limits';
 import { mergeTracks } from '../link/mergeTracks';
 import { assignManualTracks } from '../manualAlbums/arrivingFiles';
@@ -86,5 +87,6 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
   yield* forEachInBatches(library.files, writeFile);
   yield* forEachInBatches(unmatchedTracks, markMissing);
   yield* updateEmptiedAlbums(transaction, at);
+  yield* updateExcludedAlbums(transaction, at);
   return { counts, replacedTrackIds };
 }
