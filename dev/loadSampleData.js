@@ -2,15 +2,17 @@ import { hasTracks } from '../src/lib/library/albumStatus';
 import { getRows } from '../src/lib/tables/table';
 import { waitForHydration } from '../src/store/storage/thunks';
 import { loadSampleHistory } from './sampleHistory';
+import { loadSampleManualAlbum } from './sampleManualAlbum';
 import { loadSamplePlaylists } from './samplePlaylists';
 
-/** Adds the sample history and playlists. Idempotent. Resolves to the library's album count. */
+/** Adds the sample history, playlists and manual album. Idempotent. Resolves to the library's album count. */
 export const loadSampleData = () => async (dispatch, getState) => {
   await dispatch(waitForHydration());
-  const albums = getRows(getState().tables.albums, hasTracks);
+  const albums = getRows(getState().tables.albums, album => hasTracks(album) && !album.manualAlbum);
   if (albums.length > 0) {
     await dispatch(loadSampleHistory());
     await dispatch(loadSamplePlaylists(albums));
+    await dispatch(loadSampleManualAlbum());
   }
   return albums.length;
 };

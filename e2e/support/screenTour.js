@@ -25,6 +25,9 @@ Björna,Cold Lantern,Halo,7.3
 Oslo Kid,...Fables,,8
 Nobody,Nothing,,6`;
 
+const PLAYLIST_M3U = `Björna/Cold Lantern/Wick.flac
+Nobody/Nothing/01 Nowhere.flac`;
+
 const createPressStep = name => page => pressButton(page, name);
 const createRowStep = title => page => pressRow(page, title);
 const createTabStep = name => page => selectTab(page, name);
@@ -102,6 +105,9 @@ const ACTIONS_BY_SCREEN = {
   compare: [createPressStep('Compare'), createRowStep('Grey Kiln')],
   rankings: [createTabStep('Rankings')],
   artistPicker: [createPressStep('All artists')],
+  addAlbum: [closeSheet, createPressStep('Add an album')],
+  manualAlbum: [createPressStep('Back'), page => page.getByRole('button', { name: 'Quarry Songs' }).click()],
+  logListen: [createPressStep('Log a listen')],
   timelines: [closeSheet, createTabStep('Timelines')],
   songTimeline: [createTabStep('Songs')],
   monthPicker: [createPressStep('Jump to a month')],
@@ -113,7 +119,12 @@ const ACTIONS_BY_SCREEN = {
   yearAlbums: [createRowStep('Albums heard')],
   diary: [createPressStep('Back'), createRowStep('January')],
   playlists: [createTabStep('Playlists')],
-  playlist: [createRowStep('Night train')],
+  importPlaylist: [createPressStep('New playlist'), createRowStep('Import playlist')],
+  playlistPreview: [
+    page => pickFile(page, 'Choose a file', { name: 'Winter.m3u8', text: PLAYLIST_M3U }),
+    page => getButton(page, 'Apply import').waitFor(),
+  ],
+  playlist: [createPressStep('Back'), createRowStep('Night train')],
   smartPlaylistEditor: [
     createPressStep('Back'),
     createRowStep('Loved but not heard'),
