@@ -8,7 +8,10 @@ import { loadSamplePlaylists } from './samplePlaylists';
 /** Adds the sample history, playlists and manual album. Idempotent. Resolves to the library's album count. */
 export const loadSampleData = () => async (dispatch, getState) => {
   await dispatch(waitForHydration());
-  const albums = getRows(getState().tables.albums, album => hasTracks(album) && !album.manualAlbum);
+  const albums = getRows(
+    getState().tables.albums,
+    album => hasTracks(album) && !album.manualAlbum,
+  );
   if (albums.length > 0) {
     await dispatch(loadSampleHistory());
     await dispatch(loadSamplePlaylists(albums));

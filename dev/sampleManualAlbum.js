@@ -1,7 +1,10 @@
 import dayjs from 'dayjs';
 import { insertLoggedPlay } from '../src/lib/library/plays';
 import { applyOverride } from '../src/lib/library/ratings';
-import { insertManualAlbum, insertManualTrack } from '../src/lib/manualAlbums/rows';
+import {
+  insertManualAlbum,
+  insertManualTrack,
+} from '../src/lib/manualAlbums/rows';
 import { parseTrackList } from '../src/lib/manualAlbums/trackList';
 import { getRows } from '../src/lib/tables/table';
 import { createWriteThunk } from '../src/store/tables/createWriteThunk';
@@ -18,12 +21,18 @@ B2 Flooded Workings 8:51`;
 export const loadSampleManualAlbum = createWriteThunk(
   'loadSampleManualAlbum',
   (transaction, _argument, { at: currentTime }) => {
-    if (getRows(transaction.tables.albums).some(({ title }) => title === ALBUM.title)) {
+    if (
+      getRows(transaction.tables.albums).some(
+        ({ title }) => title === ALBUM.title,
+      )
+    ) {
       return;
     }
     const at = dayjs(currentTime).subtract(20, 'month').valueOf();
     const { id: albumId } = insertManualAlbum(transaction, ALBUM);
-    parseTrackList(TRACK_LIST).forEach(track => insertManualTrack(transaction, albumId, track));
+    parseTrackList(TRACK_LIST).forEach(track =>
+      insertManualTrack(transaction, albumId, track),
+    );
     insertLoggedPlay(transaction, { albumId, at });
     applyOverride(transaction, { albumId, manualScore: 7.8, at });
   },

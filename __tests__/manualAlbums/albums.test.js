@@ -1,6 +1,8 @@
 import { resolveAlbum } from '../../src/lib/library/overrides';
 import { parseListenDate } from '../../src/lib/manualAlbums/listenDate';
 import { saveExport } from '../../src/store/export/thunks';
+import { selectHiddenAlbums } from '../../src/store/library/visibilitySelectors';
+import { setAlbumHidden } from '../../src/store/library/visibilityThunks';
 import { wipeProtectedData } from '../../src/store/lock/wipe';
 import {
   deleteManualAlbum,
@@ -96,6 +98,12 @@ it.each([
   const tables = app.getTables();
   await expect(editAlbum(texts)).rejects.toThrow(expectedMessage);
   expect(app.getTables()).toBe(tables);
+});
+
+it('lists a hidden album that has no tracks', async () => {
+  const { id } = app.listAlbums()[1];
+  await app.dispatch(setAlbumHidden({ albumId: id, hidden: true }));
+  expect(selectHiddenAlbums(app.store.getState())).toMatchObject([{ id }]);
 });
 
 it('deletes an album with all its rows, and Undo restores each', async () => {

@@ -106,7 +106,10 @@ const ACTIONS_BY_SCREEN = {
   rankings: [createTabStep('Rankings')],
   artistPicker: [createPressStep('All artists')],
   addAlbum: [closeSheet, createPressStep('Add an album')],
-  manualAlbum: [createPressStep('Back'), page => page.getByRole('button', { name: 'Quarry Songs' }).click()],
+  manualAlbum: [
+    createPressStep('Back'),
+    page => page.getByRole('button', { name: 'Quarry Songs' }).click(),
+  ],
   logListen: [createPressStep('Log a listen')],
   timelines: [closeSheet, createTabStep('Timelines')],
   songTimeline: [createTabStep('Songs')],
@@ -119,9 +122,16 @@ const ACTIONS_BY_SCREEN = {
   yearAlbums: [createRowStep('Albums heard')],
   diary: [createPressStep('Back'), createRowStep('January')],
   playlists: [createTabStep('Playlists')],
-  importPlaylist: [createPressStep('New playlist'), createRowStep('Import playlist')],
+  importPlaylist: [
+    createPressStep('New playlist'),
+    createRowStep('Import playlist'),
+  ],
   playlistPreview: [
-    page => pickFile(page, 'Choose a file', { name: 'Winter.m3u8', text: PLAYLIST_M3U }),
+    page =>
+      pickFile(page, 'Choose a file', {
+        name: 'Winter.m3u8',
+        text: PLAYLIST_M3U,
+      }),
     page => getButton(page, 'Apply import').waitFor(),
   ],
   playlist: [createPressStep('Back'), createRowStep('Night train')],

@@ -5,6 +5,7 @@ import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
+import { IconButton } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Spinner } from '../components/ui/Spinner';
@@ -79,14 +80,14 @@ export function RankingsScreen({ navigation }) {
       <PageTitle
         title="Rankings"
         action={
-          <>
-            <Chip
+          <View style={styles.actions}>
+            <IconButton
               icon="add"
-              aria-label="Add an album"
+              label="Add an album"
               onPress={() => navigation.navigate('ManualAlbum')}
             />
             <Chip label="Compare" onPress={openCompare} />
-          </>
+          </View>
         }
       />
       <EntityTabs entity={entity} onChange={setEntity} />
@@ -145,6 +146,7 @@ export function RankingsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 4 },
+  actions: { flexDirection: 'row', marginLeft: -12 },
   filters: { marginTop: 4 },
   columnLabels: {
     flexDirection: 'row',

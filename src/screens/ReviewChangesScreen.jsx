@@ -66,7 +66,7 @@ export function ReviewChangesScreen({ route }) {
               title="Review changes"
               description={
                 suggestions.length > 0 &&
-                'Some of your rated music is gone, and similar music has appeared. Nothing has been moved.'
+                'Some of your rated music has no files, and similar music is on this device. Nothing has been moved.'
               }
             />
           }

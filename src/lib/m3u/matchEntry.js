@@ -128,11 +128,14 @@ export function* createEntryMatcher(tables) {
       directoryKeys,
     );
 
+    const pathTrackSet = new Set(pathTracks);
+    const namedTrackSet = new Set(namedTracks);
+
     function createResult(candidates, isTrusted) {
       const tracks = narrowTracks(Array.from(new Set(candidates)), [
-        track => namedTracks.includes(track),
+        track => namedTrackSet.has(track),
         track => hasSameDuration(track, entry),
-        track => pathTracks.includes(track),
+        track => pathTrackSet.has(track),
         track =>
           directoryKeys.includes(
             foldText(getAlbumTitle(getTrackAlbum(tables, track))),
@@ -159,7 +162,7 @@ export function* createEntryMatcher(tables) {
         ? titleTracks
         : pathTracks.concat(titleTracks),
       track =>
-        pathTracks.includes(track)
+        pathTrackSet.has(track)
           ? hasSameDuration(track, entry) ||
             (entry.label === '' &&
               segmentCount > directoryKeys.length &&

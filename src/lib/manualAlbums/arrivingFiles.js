@@ -7,6 +7,7 @@ import {
   getAlbumArtist,
   getAlbumTitle,
   getAlbumTracks,
+  getAlbumYear,
   getArtistName,
   resolveAlbum,
 } from '../library/overrides';
@@ -61,7 +62,7 @@ function pairNamesakes(tables, rows, albums) {
   return keepUniquePairs(
     pairs.filter(
       pair =>
-        !hasYearConflict(pair.row, pair.album) ||
+        !hasYearConflict({ year: getAlbumYear(pair.row) }, pair.album) ||
         (uniquePairs.has(pair) && !hasReusedTitle(pair.album)),
     ),
   );

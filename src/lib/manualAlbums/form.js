@@ -103,6 +103,8 @@ export function applyTexts(transaction, { albumId, texts }) {
           : album.artistId,
         title: names.title,
         year: names.year,
+        // A track's editor can have set it.
+        overrideYear: null,
       })
     : insertManualAlbum(transaction, names);
   if (isChanged('trackList')) {

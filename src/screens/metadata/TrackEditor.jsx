@@ -51,13 +51,19 @@ export function TrackEditor({ trackId, metadata }) {
           albumTitle={track.albumTitle}
         >
           <MetadataField editor={editor} name="title" nextName="artist" />
-          <MetadataField editor={editor} name="artist" nextName="album" />
           <MetadataField
             editor={editor}
-            name="album"
-            nextName="year"
-            hint={dirtyFields.album && 'Only this track moves to that album.'}
+            name="artist"
+            nextName={track.isManual ? 'year' : 'album'}
           />
+          {!track.isManual && (
+            <MetadataField
+              editor={editor}
+              name="album"
+              nextName="year"
+              hint={dirtyFields.album && 'Only this track moves to that album.'}
+            />
+          )}
           <MetadataField
             editor={editor}
             name="year"

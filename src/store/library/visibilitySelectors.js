@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { hasTracks } from '../../lib/library/albumStatus';
+import { isAlbumListed } from '../../lib/library/albumStatus';
 import { getExcludedPaths } from '../../lib/library/excludedDirectories';
 import { compareAlphabetically } from '../../lib/library/order';
 import { getRows } from '../../lib/tables/table';
@@ -13,7 +13,7 @@ export const selectExcludedPaths = createSelector(
 export const selectHiddenAlbums = createSelector(
   [state => state.tables.albums],
   albums =>
-    getRows(albums, album => album.hidden && hasTracks(album)).sort(
+    getRows(albums, album => album.hidden && isAlbumListed(album)).sort(
       compareAlphabetically,
     ),
 );
