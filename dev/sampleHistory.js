@@ -158,7 +158,10 @@ export const loadSampleHistory = createSlicedWriteThunk(
   'loadSampleHistory',
   (transaction, _argument, { at }) => {
     const random = createRandom();
-    const albums = getRows(transaction.tables.albums, hasTracks).filter(
+    const albums = getRows(
+      transaction.tables.albums,
+      album => hasTracks(album) && !album.manualAlbum,
+    ).filter(
       (album, albumIndex) => albumIndex % 10 < 7 && album.ratedTrackCount === 0,
     );
     return forEachInBatches(generateAlbumPlays(albums, at, random), listen =>
