@@ -14,6 +14,7 @@ import {
   SCORE,
   SHORT_THRESHOLD,
   TEXT,
+  TIE,
   TIME,
   WEIGHT,
 } from './fieldTypes';
@@ -59,6 +60,7 @@ export const TABLE_FORMATS = {
       joinedByScan: BOOLEAN,
       manualScoreCopied: BOOLEAN,
       manualScoreImported: BOOLEAN,
+      tie: TIE,
     },
   },
   tracks: {
@@ -90,6 +92,7 @@ export const TABLE_FORMATS = {
       numberedZero: BOOLEAN,
       overrideDisc: INTEGER,
       overrideNumber: INTEGER,
+      tie: TIE,
     },
   },
   notes: {

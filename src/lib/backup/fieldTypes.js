@@ -81,6 +81,19 @@ export const RULES = {
   ),
 };
 
+const TIE_REQUIREMENT = 'a score with a low and a high position';
+const TIE_NUMBER = v.custom(
+  value => Number.isFinite(value) && value >= 0,
+  TIE_REQUIREMENT,
+);
+
+export const TIE = {
+  schema: v.strictObject(
+    { score: TIE_NUMBER, low: TIE_NUMBER, high: v.nullable(TIE_NUMBER) },
+    TIE_REQUIREMENT,
+  ),
+};
+
 /** A row's own id, or one of the `references` of its table definition. */
 export const ID = {
   schema: TEXT.schema,

@@ -23,13 +23,16 @@ export function joinAlbum(
   targetAlbumId,
   joinedByScan = false,
 ) {
-  const canJoin =
-    transaction.requireRow('albums', albumId).joinedAlbumId === null &&
-    resolveAlbum(transaction.tables, targetAlbumId).id !== albumId;
+  const album = transaction.requireRow('albums', albumId);
+  const target = resolveAlbum(transaction.tables, targetAlbumId);
+  const canJoin = album.joinedAlbumId === null && target.id !== albumId;
   if (canJoin) {
     transaction.updateRow('albums', albumId, {
       joinedAlbumId: targetAlbumId,
       joinedByScan,
+    });
+    transaction.updateRow('albums', target.id, {
+      tie: target.tie ?? album.tie,
     });
   }
   return canJoin;

@@ -32,8 +32,20 @@ export const compareByLastPlayed = (left, right) =>
   (right.lastPlayedAt ?? -1) - (left.lastPlayedAt ?? -1) ||
   compareAlphabetically(left, right);
 
+/** Orders two `tie` values of rows that both have `score`. One that does not apply is last. */
+function compareTies(left, right, score) {
+  const hasLeft = left?.score === score;
+  const hasRight = right?.score === score;
+  return hasLeft && hasRight
+    ? (left.high ?? UNKNOWN_NUMBER) - (right.high ?? UNKNOWN_NUMBER) ||
+        left.low - right.low
+    : hasRight - hasLeft;
+}
+
 export const compareAlbumsByRank = (left, right) =>
   (getAlbumScore(right) ?? -1) - (getAlbumScore(left) ?? -1) ||
+  (left.tie !== right.tie &&
+    compareTies(left.tie, right.tie, getAlbumScore(left))) ||
   right.ratedTrackCount - left.ratedTrackCount ||
   compareAlphabetically(left, right);
 
@@ -63,6 +75,7 @@ export const listYears = albums =>
 
 export const compareTracksByRank = (left, right) =>
   (right.rating ?? -1) - (left.rating ?? -1) ||
+  (left.tie !== right.tie && compareTies(left.tie, right.tie, left.rating)) ||
   compareAlphabetically(left, right);
 
 const getSortNumber = track =>

@@ -33,6 +33,7 @@ function mergeRows(transaction, { track, newTrack, rating }) {
     ...pickFields(chooseRatedTrack(track, newTrack, rating), [
       'rating',
       'ratedAt',
+      'tie',
     ]),
     ...mergeEdits(track, newTrack, { ...NO_TRACK_OVERRIDES, excluded: false }),
     playCount: track.playCount + newTrack.playCount,

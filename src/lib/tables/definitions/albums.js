@@ -48,6 +48,8 @@ export const albums = {
     manualScoreCopied: false,
     manualScore: null,
     manualScoreImported: false,
+    // The order among equal scores; see lib/rankings/ties.js.
+    tie: null,
     lastPlayedAt: null,
     sortKey: '',
     computedScore: null,
@@ -80,6 +82,7 @@ export const albums = {
       'manualScore',
       'manualScoreCopied',
       'manualScoreImported',
+      'tie',
     ],
   },
 };

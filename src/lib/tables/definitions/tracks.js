@@ -50,6 +50,8 @@ export const tracks = {
     excluded: false,
     rating: null,
     ratedAt: null,
+    // The order among equal ratings; see lib/rankings/ties.js.
+    tie: null,
     playCount: 0,
     lastPlayedAt: null,
     sortKey: '',
@@ -73,6 +75,7 @@ export const tracks = {
       'kind',
       'rating',
       'ratedAt',
+      'tie',
     ],
   },
 };
