@@ -6,5 +6,8 @@ export function createFakeSharing() {
     async shareText(item) {
       sharedItems.push(item);
     },
+    async shareImage(item) {
+      sharedItems.push(item);
+    },
   };
 }

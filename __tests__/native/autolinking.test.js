@@ -32,7 +32,13 @@ it('links every native library on both platforms', () => {
     )
     .map(library => library.name);
 
-  expect(linkedNames).toContain('react-native-track-player');
+  expect(linkedNames).toEqual(
+    expect.arrayContaining([
+      'react-native-share',
+      'react-native-track-player',
+      'react-native-view-shot',
+    ]),
+  );
   expect(linkedNames).toEqual(NATIVE_LIBRARIES);
   expect(config.project.android.applicationId).toBe('app.verso.player');
 });

@@ -68,7 +68,10 @@ it('sets the bundle id and the package version in both configurations', () => {
 it('asks for the music library and background audio only', () => {
   expect(
     Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription')),
-  ).toEqual(['NSAppleMusicUsageDescription']);
+  ).toEqual([
+    'NSAppleMusicUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
   expect(infoPlist.NSAppleMusicUsageDescription).toContain(appName);
   expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   expect(readProjectFile('ios/Podfile')).toContain(

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
 import { saveNote } from '../../src/store/notes/thunks';
 import { selectScoringConfig } from '../../src/store/ratings/selectors';
 import { findAlbum, getTableRows } from '../support/library';
-import { pressButton, pressByRole, renderApp } from '../support/renderApp';
+import {
+  pressButton,
+  pressByRole,
+  renderApp,
+  waitForSheetRemoval,
+} from '../support/renderApp';
 import { createReviewApp } from './support/reviewApp';
 
 const NOTE_BODY = 'A winter record.';
@@ -24,16 +29,6 @@ async function renderRatedApp() {
   await renderApp(app);
   return app;
 }
-
-const waitForSheetRemoval = () =>
-  waitFor(
-    () =>
-      expect(
-        screen.queryAllByLabelText('Close', { includeHiddenElements: true })
-          .length,
-      ).toBe(0),
-    { timeout: 10_000 },
-  );
 
 it('filters Rankings by a searched artist, by full rating and by decade', async () => {
   await renderRatedApp();

@@ -1,5 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { App } from '../../App';
 import { startPlayback } from '../../src/store/playback/startPlayback';
 import { scanLibrary } from '../../src/store/scan/thunks';
@@ -28,3 +34,13 @@ export async function pressByRole(role, name) {
 }
 
 export const pressButton = name => pressByRole('button', name);
+
+export const waitForSheetRemoval = () =>
+  waitFor(
+    () =>
+      expect(
+        screen.queryAllByLabelText('Close', { includeHiddenElements: true })
+          .length,
+      ).toBe(0),
+    { timeout: 10_000 },
+  );

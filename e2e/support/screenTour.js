@@ -104,7 +104,17 @@ const ACTIONS_BY_SCREEN = {
   artist: [createPressStep('Go to artist')],
   compare: [createPressStep('Compare'), createRowStep('Grey Kiln')],
   rankings: [createTabStep('Rankings')],
-  artistPicker: [createPressStep('All artists')],
+  shareImage: [createPressStep('Share as image')],
+  ties: [
+    createPressStep('Back'),
+    createTabStep('Songs'),
+    createPressStep('Settle ties'),
+  ],
+  artistPicker: [
+    createPressStep('Done'),
+    createTabStep('Albums'),
+    createPressStep('All artists'),
+  ],
   addAlbum: [closeSheet, createPressStep('Add an album')],
   manualAlbum: [
     createPressStep('Back'),

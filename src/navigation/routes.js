@@ -59,6 +59,18 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/CompareScreen').CompareScreen,
   },
   {
+    name: 'Ties',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () => require('../screens/TiesScreen').TiesScreen,
+  },
+  {
+    name: 'ShareImage',
+    isProtected: true,
+    hidesTabBar: true,
+    getComponent: () => require('../screens/ShareImageScreen').ShareImageScreen,
+  },
+  {
     name: 'Year',
     getComponent: () => require('../screens/YearScreen').YearScreen,
   },

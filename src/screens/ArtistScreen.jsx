@@ -9,6 +9,7 @@ import { RankNumber } from '../components/library/RankNumber';
 import { ScoredTitle } from '../components/library/ScoredTitle';
 import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
+import { ShareImageButton } from '../components/share/ShareImageButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListHeading } from '../components/ui/ListHeading';
@@ -121,7 +122,17 @@ export function ArtistScreen({ navigation, route }) {
   }
 
   return (
-    <DetailScreen title={artist.name}>
+    <DetailScreen
+      title={artist.name}
+      toolbar={
+        albums.length > 0 && (
+          <ShareImageButton
+            heading={artist.name}
+            selectAlbums={state => selectArtistAlbums(state, artistId)}
+          />
+        )
+      }
+    >
       <PageList
         data={items}
         getItemType={getItemType}

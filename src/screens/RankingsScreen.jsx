@@ -16,6 +16,7 @@ import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';
 import { LOCKED } from '../store/lock/guards';
 import { formatDate } from '../utils/format';
 import { EmptyRanking } from './rankings/EmptyRanking';
+import { RankingActions } from './rankings/RankingActions';
 import { RankingFilters } from './rankings/RankingFilters';
 import { RankingRow } from './rankings/RankingRow';
 import { useRanking } from './rankings/useRanking';
@@ -101,6 +102,14 @@ export function RankingsScreen({ navigation }) {
           onAsOfChange={setAsOf}
         />
       </View>
+      {rows?.length > 0 && (
+        <RankingActions
+          entity={entity}
+          rows={rows}
+          filters={filters}
+          time={asOfTime}
+        />
+      )}
       {isPast && rows?.length > 0 && (
         <View style={styles.columnLabels}>
           <Label>{`As of ${formatDate(asOfTime)}`}</Label>

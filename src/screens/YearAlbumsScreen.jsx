@@ -28,11 +28,20 @@ function AlbumList({ title, description, items, getRowProps }) {
 
 /** The albums behind one figure of the year page. */
 export function YearAlbumsScreen({ route: { params } }) {
+  const getList = summary => LIST_GETTERS[params.listName](summary, params);
+
+  function getImage(summary) {
+    const { title, items } = getList(summary);
+    return { heading: `${title} · ${summary.year}`, items, isList: true };
+  }
+
   return (
-    <YearPage title={`Your ${params.year}`} year={params.year}>
-      {summary => (
-        <AlbumList {...LIST_GETTERS[params.listName](summary, params)} />
-      )}
+    <YearPage
+      title={`Your ${params.year}`}
+      year={params.year}
+      getImage={getImage}
+    >
+      {summary => <AlbumList {...getList(summary)} />}
     </YearPage>
   );
 }

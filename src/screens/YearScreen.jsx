@@ -67,9 +67,15 @@ function YearSummary({ summary, navigation }) {
   );
 }
 
+const getImage = ({ year, lists }) => ({
+  heading: `My ${year}`,
+  // A year can have ratings or parts of listens, and no album heard through.
+  items: lists.heard.length > 0 ? lists.heard : lists.all,
+});
+
 export function YearScreen({ navigation, route }) {
   return (
-    <YearPage title="Your year" year={route.params?.year}>
+    <YearPage title="Your year" year={route.params?.year} getImage={getImage}>
       {summary => <YearSummary summary={summary} navigation={navigation} />}
     </YearPage>
   );

@@ -57,6 +57,13 @@ export const ROUTE_VISITS = {
     { reveals: ['notes'] },
     { unlockedSteps: [selectTab('Songs')], reveals: ['notes'] },
   ],
+  Ties: [{ params: { entity: 'album' } }],
+  ShareImage: [
+    {
+      params: { heading: 'Top', albumCount: 1, entries: [{ albumId: 0 }] },
+      reveals: ['scores'],
+    },
+  ],
   Year: [{}],
   YearAlbums: [
     {

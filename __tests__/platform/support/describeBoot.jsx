@@ -37,6 +37,8 @@ export function describeBoot({ os, version, createRow }) {
     RNCNetInfo: createNativeModule(),
     RNDocumentPicker: createNativeModule(),
     RNKeychainManager: createNativeModule(),
+    RNShare: createNativeModule({ getConstants: () => ({}) }),
+    RNViewShot: createNativeModule(),
     TrackPlayerModule: createNativeModule(),
     VersoAudioRoute: createNativeModule(),
     VersoClock: { getMonotonicTime: () => performance.now() },

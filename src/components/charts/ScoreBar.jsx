@@ -1,52 +1,31 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { MAX_RATING } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
-import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/tokens';
-import { formatScore } from '../../utils/format';
-import { Text } from '../ui/Text';
 
-const FULL_HEIGHT = 210;
-const MIN_HEIGHT = 2;
+const HEIGHT = 8;
+const SEGMENT_GAP = 3;
 
-/** A bar from 0 to `score` under its value; a null `score` has no bar. `label` is its text alternative. */
-export function ScoreBar({ label, score, width, isHighlighted }) {
+/** One segment for each point of the rating scale, filled up to `score`, which may be null. */
+export function ScoreBar({ score, width }) {
   const { colors } = useTheme();
-  const height = Math.max(
-    MIN_HEIGHT,
-    Math.round((score / MAX_RATING) * FULL_HEIGHT),
-  );
+  const segmentWidth = (width + SEGMENT_GAP) / MAX_RATING - SEGMENT_GAP;
+  const lineProps = {
+    x1: 0,
+    y1: HEIGHT / 2,
+    y2: HEIGHT / 2,
+    strokeWidth: HEIGHT,
+    strokeDasharray: [segmentWidth, SEGMENT_GAP],
+  };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.bar, { width }]}
-    >
-      <Text
-        variant="title"
-        color={score === null ? 'textSecondary' : 'textPrimary'}
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {formatScore(score)}
-      </Text>
+    <Svg width={width} height={HEIGHT} aria-hidden>
+      <Line {...lineProps} x2={width} stroke={colors.border} />
       {score !== null && (
-        <Svg width={width} height={height} aria-hidden>
-          {/* The lower corners fall outside the canvas, so only the top is rounded. */}
-          <Rect
-            width={width}
-            height={height + radii.thumbnail}
-            rx={radii.thumbnail}
-            fill={isHighlighted ? colors.textPrimary : colors.control}
-          />
-        </Svg>
+        <Line
+          {...lineProps}
+          x2={score * segmentWidth + Math.floor(score) * SEGMENT_GAP}
+          stroke={colors.textPrimary}
+        />
       )}
-    </View>
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { justifyContent: 'flex-end', overflow: 'hidden' },
-});

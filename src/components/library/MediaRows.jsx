@@ -29,6 +29,7 @@ export function MediaRow({
   title,
   titleLineCount = 1,
   detail,
+  detailLineCount = 1,
   isMissing = false,
   isManual = false,
   trailing,
@@ -53,7 +54,7 @@ export function MediaRow({
         >
           {title}
         </Text>
-        <Caption numberOfLines={1}>
+        <Caption numberOfLines={detailLineCount}>
           {joinDetails(hasLostFiles && 'Missing', detail)}
         </Caption>
         {isManual && <NotOnDeviceMark />}
@@ -65,14 +66,14 @@ export function MediaRow({
 }
 
 /** The score of `album`, over its "overridden" badge or its rated count. The lock hides it. */
-export function AlbumScore({ album }) {
+export function AlbumScore({ album, variant = 'rowScore' }) {
   const isPartlyRated = album.ratedTrackCount > 0 && isAlbumUnrated(album);
   if (useSelector(selectIsLocked)) {
     return null;
   }
   return (
     <View style={styles.score}>
-      <Text variant="rowScore">{formatAlbumScore(album)}</Text>
+      <Text variant={variant}>{formatAlbumScore(album)}</Text>
       {album.isOverridden && <Badge label={describeOverride(album)} />}
       {!album.isOverridden && isPartlyRated && (
         <Caption>{formatRatedCount(album)}</Caption>

@@ -9,15 +9,21 @@ import {
 } from '../library/overrides';
 import { forEachRow } from '../tables/table';
 
-/** `isFullyRated` applies to albums only. The other fields test a song by its album. */
+/**
+ * `isFullyRated` applies to albums only. The other fields test a song by its album.
+ * `firstHeardYear` takes effect through `firstHeardIds`, the result of `loadFirstHeardIds`.
+ */
 export const NO_FILTERS = Object.freeze({
   ...NO_ALBUM_FILTER,
   artistId: null,
   isFullyRated: false,
+  firstHeardYear: null,
+  firstHeardIds: null,
 });
 
 export const hasActiveFilter = (entity, filters) =>
   filters.artistId !== null ||
+  filters.firstHeardYear !== null ||
   (entity === 'album' && filters.isFullyRated) ||
   getActiveFields(filters).length > 0;
 
@@ -30,8 +36,14 @@ function evaluateRows(table, predicate) {
   return resultsById;
 }
 
-/** `testAlbum` is the result of `createAlbumTest` for `filters`. */
-export function filterAlbums(tables, albums, filters, testAlbum) {
+const addFirstHeardTest = (testAlbum, { firstHeardIds }) =>
+  firstHeardIds === null
+    ? testAlbum
+    : album => firstHeardIds.has(album.id) && (testAlbum?.(album) ?? true);
+
+/** `testCriteria` is the result of `createAlbumTest` for `filters`. */
+export function filterAlbums(tables, albums, filters, testCriteria) {
+  const testAlbum = addFirstHeardTest(testCriteria, filters);
   const { artistId, isFullyRated } = filters;
   if (!hasActiveFilter('album', filters)) {
     return albums;
@@ -46,7 +58,9 @@ export function filterAlbums(tables, albums, filters, testAlbum) {
 }
 
 /** An artist's tracks are those on their albums and those credited to them elsewhere. */
-export function filterTracks(tables, tracks, { artistId }, testAlbum) {
+export function filterTracks(tables, tracks, filters, testCriteria) {
+  const testAlbum = addFirstHeardTest(testCriteria, filters);
+  const { artistId } = filters;
   // Each album and artist is evaluated once, rather than once for each track.
   const evaluateAlbums = predicate =>
     evaluateRows(tables.albums, ({ id }) =>

@@ -63,10 +63,10 @@ function* groupByRating(items) {
     count: 0,
     items: [],
   }));
-  yield* forEachInBatches(items, ({ id, rank, ratings }) =>
+  yield* forEachInBatches(items, ({ id, album, rank, ratings }) =>
     groupItems(ratings, Math.floor).forEach(({ length: count }, rating) => {
       bins[rating].count += count;
-      bins[rating].items.push({ id, rank, count });
+      bins[rating].items.push({ id, album, rank, count });
     }),
   );
   const usedBins = bins.filter(bin => bin.count > 0);
@@ -100,6 +100,7 @@ export function* summarizeYear(reader, year) {
     isEmpty: items.length === 0,
     durationSec: items.reduce((sum, item) => sum + item.durationSec, 0),
     lists: {
+      all: items,
       heard: items.filter(item => item.playCount > 0),
       firstListens: items.filter(item => item.isFirstListen),
       hours: yield* sortByValue(items, item => item.durationSec),

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useShareImage } from '../../components/share/useShareImage';
 import { IconButton } from '../../components/ui/Button';
+import { resolveAlbum } from '../../lib/library/overrides';
 import { PlaylistPickerSheet } from '../../overlays/PlaylistPickerSheet';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { LogListenSheet } from '../manualAlbum/LogListenSheet';
@@ -12,6 +14,7 @@ export function AlbumMenuButton({ albumId }) {
   const navigation = useNavigation();
   const { openSheet, showMenu } = useOverlay();
   const createVisibilityOptions = useVisibilityOptions();
+  const shareImage = useShareImage();
   const createOptions = album => [
     {
       icon: 'note',
@@ -33,6 +36,15 @@ export function AlbumMenuButton({ albumId }) {
       label: 'Add to playlist',
       onPress: () =>
         openSheet(PlaylistPickerSheet, { trackIds: album.trackIds }),
+    },
+    {
+      icon: 'upload',
+      label: 'Share as image',
+      onPress: () =>
+        shareImage({
+          heading: 'My ratings',
+          selectAlbums: ({ tables }) => [resolveAlbum(tables, album.id)],
+        }),
     },
     {
       icon: 'account',

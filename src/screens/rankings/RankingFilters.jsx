@@ -4,8 +4,10 @@ import { ArtistPickerSheet } from '../../components/library/ArtistPickerSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRunAction } from '../../hooks/useRunAction';
 import { createDateOptions, TODAY } from '../../lib/rankings/dateOptions';
 import { selectEarliestEventTime } from '../../store/history/selectors';
+import { loadYears } from '../../store/history/thunks';
 import { selectArtist } from '../../store/library/entitySelectors';
 import { formatYears, YearPickerSheet } from './YearPickerSheet';
 
@@ -19,6 +21,8 @@ export function RankingFilters({
   onAsOfChange,
 }) {
   const store = useStore();
+  const runAction = useRunAction();
+  const { firstHeardYear } = filters;
   const todayStart = useCurrentTime('day');
   const { openSheet, showMenu } = useOverlay();
   const artist = useSelector(state => selectArtist(state, filters.artistId));
@@ -27,6 +31,21 @@ export function RankingFilters({
     const value = await openSheet(Picker, pickerProps);
     if (value !== undefined) {
       onFiltersChange({ ...filters, [field]: value });
+    }
+  }
+
+  async function pickFirstHeardYear() {
+    const { isSuccess, result: years } = await runAction(loadYears(todayStart));
+    if (isSuccess) {
+      showMenu({
+        title: 'First heard in',
+        selectedValue: String(firstHeardYear),
+        options: [null, ...years].map(year => ({
+          label: String(year ?? 'Any year'),
+          value: String(year),
+          onPress: () => onFiltersChange({ ...filters, firstHeardYear: year }),
+        })),
+      });
     }
   }
 
@@ -72,6 +91,16 @@ export function RankingFilters({
         onPress={() =>
           pickFilter('years', YearPickerSheet, { selectedYears: filters.years })
         }
+      />
+      <Chip
+        label={
+          firstHeardYear === null
+            ? 'First heard'
+            : `First heard in ${firstHeardYear}`
+        }
+        accessibilityHint="Filters by the year in which you first heard an album"
+        isSelected={firstHeardYear !== null}
+        onPress={pickFirstHeardYear}
       />
       {entity === 'album' && (
         <Chip

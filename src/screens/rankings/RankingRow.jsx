@@ -10,6 +10,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { getAlbumScore } from '../../lib/library/overrides';
 import { formatCount, formatRating } from '../../utils/format';
+import { TopRankingRow } from './TopRankingRow';
 
 const NARROW_WINDOW_WIDTH = 360;
 const NARROW_ARTWORK_SIZE = 44;
@@ -82,6 +83,11 @@ export const RankingRow = memo(function RankingRow({
         <PastScore entity={entity} row={row} />
         <RankMovement rank={rank} currentRank={currentRank} />
       </View>
+    );
+  }
+  if (rank === 1) {
+    return (
+      <TopRankingRow entity={entity} id={row.id} trailing={rowProps.trailing} />
     );
   }
   return entity === 'album' ? (

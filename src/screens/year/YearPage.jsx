@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { PinGate } from '../../components/lock/PinGate';
 import { DetailScreen } from '../../components/nav/Screen';
+import { ShareImageButton } from '../../components/share/ShareImageButton';
 import { Spinner } from '../../components/ui/Spinner';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -9,7 +10,12 @@ import { loadYear } from '../../store/history/thunks';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 
 /** Loads the year again after each change of the tables, and shows the last result meanwhile. */
-function YearContent({ year, children: renderSummary }) {
+function YearContent({
+  year,
+  getImage,
+  children: renderSummary,
+  ...screenProps
+}) {
   const runAction = useRunAction();
   const currentTime = useCurrentTime('day');
   const tables = useSelector(state => state.tables);
@@ -28,19 +34,36 @@ function YearContent({ year, children: renderSummary }) {
   }, [currentTime, runAction, tables, year]);
 
   const isReady = summary !== null && summary.year === (year ?? summary.year);
-  return isReady ? renderSummary(summary) : <Spinner />;
+  const image = isReady ? getImage?.(summary) : undefined;
+  return (
+    <DetailScreen
+      {...screenProps}
+      toolbar={
+        image?.items.length > 0 && (
+          <ShareImageButton
+            heading={image.heading}
+            selectAlbums={() => image.items.map(item => item.album)}
+            isList={image.isList}
+            isPast
+          />
+        )
+      }
+    >
+      {isReady ? renderSummary(summary) : <Spinner />}
+    </DetailScreen>
+  );
 }
 
-/** A `DetailScreen` behind the PIN. `children` is a function of the result of `loadYear`. */
-export function YearPage({ year, children, ...screenProps }) {
-  const isLocked = useSelector(selectIsLocked);
-  return (
-    <DetailScreen {...screenProps}>
-      {isLocked ? (
-        <PinGate />
-      ) : (
-        <YearContent year={year}>{children}</YearContent>
-      )}
+/**
+ * A `DetailScreen` behind the PIN. `children` is a function of the result of `loadYear`.
+ * So is `getImage`, which returns the `{ heading, items, isList }` to share.
+ */
+export function YearPage(pageProps) {
+  return useSelector(selectIsLocked) ? (
+    <DetailScreen>
+      <PinGate />
     </DetailScreen>
+  ) : (
+    <YearContent {...pageProps} />
   );
 }

@@ -12,16 +12,24 @@ const getSummary = lruMemoize((reader, year) =>
   runInSlices(summarizeYear(reader, year)),
 );
 
+const loadReader = currentTime => async (dispatch, getState) => {
+  await dispatch(waitForHydration());
+  assertUnlocked(getState());
+  return selectHistoryReader(getState(), currentTime);
+};
+
+/** Resolves to the years that have data, latest first. */
+export const loadYears = currentTime => async dispatch =>
+  getYears(await dispatch(loadReader(currentTime)));
+
 /**
  * Resolves to the result of `summarizeYear`, with the `years` that have data. `year`
  * defaults to the latest of those, or else to that of `currentTime`.
  */
 export const loadYear =
   ({ year, currentTime }) =>
-  async (dispatch, getState) => {
-    await dispatch(waitForHydration());
-    assertUnlocked(getState());
-    const reader = selectHistoryReader(getState(), currentTime);
+  async dispatch => {
+    const reader = await dispatch(loadReader(currentTime));
     const years = await getYears(reader);
     const shownYear = year ?? years[0] ?? new Date(currentTime).getFullYear();
     return { ...(await getSummary(reader, shownYear)), years };

@@ -6,6 +6,7 @@ import {
   compareAlphabetically,
 } from '../../lib/library/order';
 import { getArtistName, resolveArtist } from '../../lib/library/overrides';
+import { countTrackRatings } from '../../lib/rankings/ratingSpread';
 import { foldText } from '../../lib/text';
 import {
   selectAppearances,
@@ -45,13 +46,18 @@ export const selectPerformerOptions = createSelector(
 );
 
 /**
- * The catalogs of `artistIds`, each with its `name`, its `albums` by year and its
+ * The catalogs of `artistIds`, each with its `name`, `albums` by year, `ratingCounts` and
  * `bestAlbum`. Joined artists appear once; those without albums are left out.
  */
 export const selectComparison = protectSelector(
   createSelector(
-    [selectCatalogs, selectArtistTable, (_state, artistIds) => artistIds],
-    (catalogs, artists, artistIds) =>
+    [
+      selectCatalogs,
+      selectArtistTable,
+      state => state.tables.tracks,
+      (_state, artistIds) => artistIds,
+    ],
+    (catalogs, artists, tracks, artistIds) =>
       Array.from(
         new Set(
           artistIds.map(artistId =>
@@ -64,6 +70,7 @@ export const selectComparison = protectSelector(
           ...catalog,
           name: getCatalogName(artists, catalog),
           albums: sortByYear(catalog.albums),
+          ratingCounts: countTrackRatings(tracks, catalog.albums),
           bestAlbum:
             catalog.albums.filter(isAlbumRanked).sort(compareAlbumsByRank)[0] ??
             null,

@@ -1,6 +1,8 @@
+import { rethrowWithMessage } from '../../lib/errors';
 import { computePastRanking } from '../../lib/history/pastRankings';
 import { runInSlices } from '../../utils/tasks';
 import { selectHistoryReader } from '../history/selectors';
+import { loadYear } from '../history/thunks';
 import { assertUnlocked } from '../lock/guards';
 import { waitForHydration } from '../storage/thunks';
 import { getRankedAlbums, getRankedTracks } from './selectors';
@@ -28,4 +30,26 @@ export const replayRanking =
       computePastRanking(reader, entity, time, rankedRows),
       onProgress,
     );
+  };
+
+/** Takes the argument of `loadYear`. Resolves to the Set of its first listens and discoveries. */
+export const loadFirstHeardIds = request => async dispatch => {
+  const { lists } = await dispatch(loadYear(request));
+  return new Set(
+    [...lists.firstListens, ...lists.discoveries].map(item => item.id),
+  );
+};
+
+/** Takes the argument of `sharing.shareImage`. */
+export const shareImage =
+  image =>
+  async (_dispatch, getState, { sharing }) => {
+    assertUnlocked(getState());
+    await sharing
+      .shareImage(image)
+      .catch(
+        rethrowWithMessage(
+          'The image couldn’t be shared. Try again, or choose fewer albums.',
+        ),
+      );
   };

@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
+import { saveNote } from '../../src/store/notes/thunks';
+import { createReviewApp } from '../reviewing/support/reviewApp';
+import { createTestStore } from '../support/createTestStore';
+import {
+  createAlbumRecords,
+  findAlbum,
+  getTableRows,
+} from '../support/library';
+import {
+  pressButton,
+  pressByRole,
+  renderApp,
+  waitForSheetRemoval,
+} from '../support/renderApp';
+
+/** Cold Lantern (first rated in 2025), Afterglaze and Live at Dusk all score 7. */
+async function openRankings() {
+  const app = await createReviewApp();
+  app.setDay(-400);
+  await app.rateTracks({ Wick: 5, Duet: 6 });
+  app.setDay(0);
+  await app.rateTracks({ Wick: 8, Slip: 7, Encore: 7 });
+  await renderApp(app);
+  await pressByRole('tab', 'Rankings');
+  return app;
+}
+
+const getButton = name => screen.getByRole('button', { name });
+const getPreview = () => screen.getByLabelText(/^Preview/);
+
+async function saveText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await pressButton('Save');
+  await waitForSheetRemoval();
+}
+
+it('settles a tie with Skip and Undo, and shares that order under an edited heading', async () => {
+  const { services } = await openRankings();
+  await pressButton('Settle ties');
+  expect(screen.getByText('3 albums at 7.00')).toBeOnTheScreen();
+
+  await pressButton(/Cold Lantern/);
+  await pressButton('Undo');
+  await pressButton('Skip');
+  await pressButton(/Live at Dusk/);
+  await pressButton('See the ranking');
+  await pressButton('Share as image');
+  await pressButton('Edit heading');
+  await saveText('Heading', 'Winter');
+
+  expect(getPreview()).toHaveTextContent(
+    /^Winter.*1Live at Dusk.*7\.00.*2Afterglaze.*3Cold Lantern/,
+  );
+  await pressByRole('checkbox', 'Scores');
+  expect(getPreview()).not.toHaveTextContent(/7\.00/);
+  screen
+    .getAllByTestId('imageCover')
+    .forEach(cover => fireEvent(cover, 'load'));
+  await pressButton('Share');
+  expect(services.sharing.sharedItems.map(item => item.title)).toEqual([
+    'Winter',
+  ]);
+});
+
+it('filters by the year first heard, and makes one album a card without its note', async () => {
+  const { store } = await openRankings();
+  const albumId = findAlbum(store, 'Cold Lantern').id;
+  await act(() => store.dispatch(saveNote({ albumId, body: 'Private' })));
+
+  await pressButton('First heard');
+  await pressByRole('radio', '2025');
+  await waitForSheetRemoval();
+  expect(await screen.findByText('1 album')).toBeOnTheScreen();
+  await pressByRole('tab', 'Songs');
+  expect(await screen.findByText('2 songs')).toBeOnTheScreen();
+  await pressByRole('tab', 'Albums');
+  await pressButton('Share as image');
+
+  expect(getPreview()).toHaveTextContent(
+    /^First heard in 2025.*7\.001Wick8\.02Duet6\.0$/,
+  );
+  expect(getPreview()).not.toHaveTextContent(/Private/);
+  await act(async () => store.dispatch(lockEnabledChanged(true)));
+  expect(
+    screen.queryByLabelText(/^Preview/, { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+it('enables Share once every cover has loaded or failed, and reports a failed share', async () => {
+  const app = await createTestStore({
+    records: ['One', 'Two'].flatMap(album =>
+      createAlbumRecords({ album, tracks: [album] }),
+    ),
+    sharing: { shareImage: () => Promise.reject(new Error('out of memory')) },
+  });
+  await renderApp(app);
+  await pressByRole('tab', 'Artists');
+  await pressButton(/Mara Venn/);
+  await pressButton('Share as image');
+  const covers = await screen.findAllByTestId('imageCover');
+
+  fireEvent(covers[0], 'load');
+  expect(getButton('Share')).toBeDisabled();
+  fireEvent(covers[1], 'error');
+  await pressButton('Share');
+
+  expect(screen.getByText(/The image couldn’t be shared/)).toBeOnTheScreen();
+  expect(getButton('Share')).toBeEnabled();
+});
+
+it('shows each compared artist’s spread of track ratings, without excluded tracks', async () => {
+  const app = await openRankings();
+  await act(() =>
+    app.rateTracks({ Hallway: 7, 'Glass Road': 0, 'First Frost': 3 }),
+  );
+  await act(() => app.updateTrack('First Frost', { excluded: true }));
+
+  await pressButton('Compare');
+  await pressButton(/Björna/);
+  await pressButton(/Mara Venn/);
+
+  expect(
+    screen.getByLabelText('Track ratings of Mara Venn: 1 at 0.0, 2 at 7.0'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Thumbnail } from '../../components/library/Artwork';
+import { AlbumScore } from '../../components/library/MediaRows';
+import { Caption, Text } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
+import { usePageLayout } from '../../hooks/usePageLayout';
+import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
+import { useTheme } from '../../theme/ThemeContext';
+import {
+  describeAvailability,
+  formatRating,
+  joinDetails,
+} from '../../utils/format';
+
+const MAX_ARTWORK_SIZE = 180;
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+/** Number one of a ranking. `trailing` replaces its score. */
+export function TopRankingRow({ entity, id, trailing }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { contentWidth } = usePageLayout();
+  const track = useSelector(state =>
+    entity === 'track' ? selectTrack(state, id) : null,
+  );
+  const album = useSelector(state =>
+    selectAlbum(state, entity === 'track' ? track?.albumId : id),
+  );
+  if (album === null) {
+    return null;
+  }
+  const item = track ?? album;
+  const score = track ? (
+    <Text variant="title">{formatRating(track.rating)}</Text>
+  ) : (
+    <AlbumScore album={album} variant="title" />
+  );
+  return (
+    <TouchableRow
+      onPress={() => navigation.navigate('Album', { albumId: album.id })}
+      style={[styles.row, { borderColor: colors.border }]}
+    >
+      <Thumbnail
+        artworkUri={album.artworkUri}
+        title={album.title}
+        artistName={album.artistName}
+        size={Math.min(MAX_ARTWORK_SIZE, Math.round(contentWidth * 0.44))}
+        isMissing={item.missing}
+      />
+      <View style={styles.texts}>
+        <View style={styles.figures}>
+          <Text variant="pageScore">1</Text>
+          {trailing ?? score}
+        </View>
+        <Text
+          variant={
+            item.title.length > MAX_LARGE_TITLE_LENGTH
+              ? 'rowScore'
+              : 'sectionTitle'
+          }
+          numberOfLines={3}
+        >
+          {item.title}
+        </Text>
+        <Caption numberOfLines={2}>
+          {joinDetails(
+            describeAvailability(item),
+            album.format,
+            item.artistName,
+            track ? album.title : album.year,
+          )}
+        </Caption>
+      </View>
+    </TouchableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'stretch',
+    gap: 16,
+    marginBottom: 8,
+    paddingTop: 4,
+    paddingBottom: 16,
+    borderBottomWidth: 1,
+  },
+  texts: { flex: 1, gap: 2 },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    marginBottom: 'auto',
+  },
+});
