@@ -27,7 +27,7 @@ const records = [
       { title: 'Gull', artist: 'Oslo Kid' },
     ],
   },
-].flatMap(createAlbumRecords);
+].flatMap(album => createAlbumRecords(album));
 
 async function createHarness() {
   const { store, rateAllTracks } = await createScanHarness(records);

@@ -17,7 +17,7 @@ const ANDROID_RECORDS = [
   },
   { artist: 'Oslo Kid', album: 'Dune', tracks: ['100% Sand'] },
 ]
-  .flatMap(createAlbumRecords)
+  .flatMap(album => createAlbumRecords(album))
   .map(record => ({
     ...record,
     path: `/storage/emulated/0/Music/${record.artist}/${record.album}/0${record.trackNumber} ${record.title}.flac`,

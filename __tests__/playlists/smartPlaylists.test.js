@@ -187,7 +187,7 @@ it('agrees with a filter and a stable sort on any rules and order', async () => 
     ),
   }));
   const { store } = await createTestStore({
-    records: albums.flatMap(createAlbumRecords).reverse(),
+    records: albums.flatMap(album => createAlbumRecords(album)).reverse(),
   });
   const rating = fc.nat(20).map(halfPoints => halfPoints / 2);
   const dayCount = fc.integer({ min: 1, max: 6 });

@@ -32,7 +32,11 @@ export async function createManualApp() {
     ...app,
     dispatch,
     addFiles: (...albums) =>
-      app.scanRecords(OTHER_RECORDS.concat(albums.flatMap(createAlbumRecords))),
+      app.scanRecords(
+        OTHER_RECORDS.concat(
+          albums.flatMap(album => createAlbumRecords(album)),
+        ),
+      ),
 
     /** `ratings` go to the tracks in order. Resolves to the album's id. */
     async addAlbum({ ratings = [], manualScore = null, ...texts } = {}) {
