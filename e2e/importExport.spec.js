@@ -120,6 +120,8 @@ RATING;artist;Album;Track;Note;Date
   await selectOption(page, 'Day first');
   await selectOption(page, 'Invalid 1');
   await expect(getVisibleText(page, 'Row 6')).toBeVisible();
+  await expectCount(page, '1 new album');
+  await page.getByRole('switch', { name: 'Keep albums without files' }).click();
   await selectOption(page, 'Not found 1');
   await expect(getVisibleText(page, 'Soot')).toBeVisible();
   await selectOption(page, 'Ambiguous 1');

@@ -1,7 +1,9 @@
 import { createFakeFile } from '../../dev/createFakeFile';
 import { formatItunesLibrary } from '../../dev/formatItunesLibrary';
-import { LOOKAHEAD_LENGTH } from '../../src/lib/import/csvRows';
 import { readRatingFile } from '../../src/lib/import/readRatingFile';
+import { createSheetSource } from '../../src/lib/import/sheets/createSheetSource';
+import { LOOKAHEAD_LENGTH } from '../../src/lib/import/sheets/csvRows';
+import { runToCompletion } from '../../src/utils/tasks';
 
 const HEADER = 'Artist,Album,Track,Rating,Note\r\n';
 
@@ -18,7 +20,7 @@ it('keeps quoted cells whole in a sheet several times the lookahead', async () =
 
   const { entries } = await readContent({ text });
 
-  expect(entries.map(entry => entry.note)).toEqual(notes);
+  expect(entries.flatMap(entry => entry.notes)).toEqual(notes);
   expect(entries.at(-1).rowNumber).toBe(401);
 });
 
@@ -52,11 +54,25 @@ it('refuses more text than the heap is sized for', () => {
   return expect(readContent({ text })).rejects.toThrow('20,000,000 characters');
 });
 
+it('reads a sheet whose other columns exceed that text, but never a truncated column', async () => {
+  const text = `Artist,Album,Rating,Lyrics\n${`a,b,8,${'n'.repeat(100_000)}\n`.repeat(210)}`;
+  const source = await readContent({ text });
+  expect(source.entries).toHaveLength(210);
+
+  const layout = {
+    ...source.layout,
+    roles: ['artist', 'album', 'rating', 'note'],
+  };
+  expect(() => runToCompletion(createSheetSource(source, layout))).toThrow(
+    'too large',
+  );
+});
+
 it('refuses a foreign file before it reaches the invalid byte at its end', () => {
   const bytes = Buffer.from(
     `[${'{"a":1},'.repeat(LOOKAHEAD_LENGTH / 2)}\xff`,
     'latin1',
   );
 
-  return expect(readContent({ bytes })).rejects.toThrow('Rating column');
+  return expect(readContent({ bytes })).rejects.toThrow('can’t find columns');
 });

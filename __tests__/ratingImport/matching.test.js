@@ -43,8 +43,9 @@ The Birches feat. Oslo Kid;Salt & Wire (Disc 1);It's  late;8
 The Birches;Salt & Wire;Ember (Live);9
 Grey Kiln;Salt & Wire;Ember;9`,
   );
-  expect(getRatings(app)).toEqual([7, 8, null]);
-  expect(plan.unmatched).toHaveLength(2);
+  expect(getRatings(app)).toEqual([7, 8, null, 9]);
+  expect(getAmbiguityReasons(plan)).toEqual(['similar']);
+  expect(plan.insertions).toHaveLength(1);
 });
 
 it('matches both edited and source names', async () => {
@@ -180,3 +181,60 @@ describe('the year of an album', () => {
     expect(getColumn(app, 'albums', 'manualScore')).toEqual(expectedScores);
   });
 });
+
+describe('another spelling', () => {
+  const importRows = (app, ...rows) =>
+    importText(app, ['Artist;Album;Rating;Year;Track', ...rows].join('\n'));
+
+  it.each([
+    ['Mara Venn;Tin Orchard', 'Mara Venn;Tin Orchard (Deluxe Edition)'],
+    ['Mara Venn;Tin Orchard', 'Mara Venn;Tin Orchard - EP'],
+    ['Mara Venn;Tin Orchard EP', 'Mara Venn;Tin Orchard [2011 Remaster]'],
+    ['VA;Night Bus', 'Various;Night Bus'],
+    ['Ash, Birch;Duets', 'Ash & Birch;Duets'],
+  ])('matches %s and %s, either way round', async (...names) => {
+    for (const [fileNames, tagNames] of [names, [names[1], names[0]]]) {
+      const [artist, album] = tagNames.split(';');
+      const app = await createApp(createAlbumRecords({ artist, album }));
+      await importRows(app, `${fileNames};8`, `${fileNames};7;;Hallway`);
+      expect(getColumn(app, 'albums', 'manualScore')).toEqual([8]);
+      expect(getRatings(app)).toEqual([null, 7, null]);
+    }
+  });
+
+  it.each([
+    ['two editions fit', ['Tin (Deluxe)', 'Tin - EP'], ['Tin;8'], [null, null]],
+    ['another row has the exact title', ['Tin'], ['Tin - EP;6', 'Tin;8'], [8]],
+    ['an EP is from another year', ['Tin'], ['Tin - EP;6;2015'], [null]],
+    ['it names another recording', ['Tin'], ['Tin (Live Edition);6'], [null]],
+  ])('is asked about when %s', async (_name, albums, rows, expectedScores) => {
+    const app = await createApp(
+      albums.flatMap(album => createAlbumRecords({ album, tracks: [album] })),
+    );
+    const plan = await importRows(app, ...rows.map(row => `Mara Venn;${row}`));
+    expect(plan.ambiguous).toHaveLength(1);
+    expect(getColumn(app, 'albums', 'manualScore')).toEqual(expectedScores);
+  });
+});
+
+it.each([
+  ['Artist,Song,Rating', ''],
+  ['Artist,Title,Rating', ''],
+  ['Artist,Album,Title,Rating', ','],
+])(
+  'gives a title without an album to the one song that fits, under %s',
+  async (header, albumCell) => {
+    const app = await createApp([
+      ...createAlbumRecords({ tracks: ['Tin Orchard', 'Hallway', 'Ash'] }),
+      ...createAlbumRecords({ album: 'Live', tracks: ['Ash'] }),
+    ]);
+    const rows = ['Tin Orchard,9', 'Hallway,8', 'Ash,7', 'Soot,6'].map(
+      row => `Mara Venn,${albumCell}${row}`,
+    );
+    const plan = await importText(app, [header, ...rows].join('\n'));
+    expect(getRatings(app)).toEqual([9, 8, null, null]);
+    expect(getColumn(app, 'albums', 'manualScore')).toEqual([null, null]);
+    expect(plan.ambiguous).toMatchObject([{ candidateIds: [2, 3] }]);
+    expect(plan.unmatched).toMatchObject([{ entry: { title: 'Soot' } }]);
+  },
+);

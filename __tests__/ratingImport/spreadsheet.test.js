@@ -28,7 +28,10 @@ it('gives the same plan for any column order, case, separator and padding', asyn
     ['Mara Venn', 'Tin Orchard', '', '8.2', '', ''],
   ];
   const getChanges = async text =>
-    (await previewText(app, text)).plan.additions;
+    (await previewText(app, text)).plan.additions.map(change => ({
+      ...change,
+      entries: change.entries.length,
+    }));
   const expectedChanges = await getChanges(Papa.unparse(rows));
   expect(expectedChanges).toMatchObject([
     { entity: 'track', newValue: 7.5, notes: [{ body: 'a, "b";\nc' }] },
@@ -101,7 +104,10 @@ it.each([
   ['Tracks', 'Hallway', 'track'],
   ['Tracks', '3', 'album'],
   ['Track,Name', '2,Hallway', 'track'],
-  ['Track', '2', undefined],
+  ['Track', '2', 'track'],
+  ['Track Number', '2', 'track'],
+  ['Track,Track Number', ',2', 'track'],
+  ['Titel', 'Hallway', 'track'],
 ])(
   'with the columns %s and the cells %s rates the entity %s',
   async (headings, cells, expectedEntity) => {

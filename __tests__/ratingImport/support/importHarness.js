@@ -52,6 +52,10 @@ export async function saveExportText({ store, services }, exportName) {
 export const getColumn = ({ store }, tableName, field) =>
   getTableRows(store, tableName).map(row => row[field]);
 
+export const getPreview = ({ store }) => selectImportPreview(store.getState());
+
+export const getScores = app => getColumn(app, 'albums', 'manualScore');
+
 export const getRatings = app => getColumn(app, 'tracks', 'rating');
 
 /** The records of an album inside `directory`, so that its tags can repeat another's. */

@@ -53,6 +53,8 @@ export const TABLE_FORMATS = {
       inExcludedDirectory: BOOLEAN,
       scanVersion: COUNT,
       manualAlbum: BOOLEAN,
+      importedArtist: NAME,
+      importedTitle: NAME,
       hidden: BOOLEAN,
       overrideGenre: NAME,
       overrideArtistId: ID,
@@ -99,7 +101,7 @@ export const TABLE_FORMATS = {
     rowLabel: 'Note',
     required: { id: ID, body: NOTE_BODY, createdAt: TIME, updatedAt: TIME },
     optional: { trackId: ID },
-    sparse: { albumId: ID },
+    sparse: { albumId: ID, originalChecksum: INTEGER },
   },
   playlists: {
     rowLabel: 'Playlist',

@@ -1,5 +1,5 @@
 // A `file` is the `{ name, byteCount, readBlocks }` of the `fileSystem` service.
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { UserError } from '../errors';
 
@@ -8,20 +8,23 @@ export class EncodingError extends UserError {}
 /**
  * Awaits `onText(text)` for each block of `file`, without a byte order mark. A
  * block can end anywhere but inside a character. Rejects with an EncodingError
- * for invalid UTF-8.
+ * for text that is not UTF-8, or the encoding that its byte order mark names.
  */
 export async function readTextBlocks(file, onText) {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  function decodeBlock(bytes) {
+  let decoder = null;
+  function decodeBlock(bytes, stream) {
+    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
+      fatal: true,
+    });
     try {
-      return decoder.decode(bytes, { stream: bytes !== undefined });
+      return decoder.decode(bytes, { stream });
     } catch (cause) {
       throw new EncodingError('This file isn’t UTF-8 text.', { cause });
     }
   }
-  await file.readBlocks(bytes => onText(decodeBlock(bytes)));
+  await file.readBlocks(bytes => onText(decodeBlock(bytes, true)));
   // Fails if the file ends inside a character.
-  decodeBlock();
+  decodeBlock(new Uint8Array(0), false);
 }
 
 /** Resolves to the whole text, so the caller must bound the size of `file`. */

@@ -11,6 +11,7 @@ import { getTrackAlbum, resolveAlbum } from '../library/overrides';
 import { applyOverride, writeTrackRating } from '../library/ratings';
 import { getRow, getRows } from '../tables/table';
 import { countChanges, getChanges, isValueImported } from './changes';
+import { insertNewTargets } from './newTargets';
 import {
   compareTimes,
   getEventTargetKey,
@@ -75,6 +76,11 @@ export function* applyPlan(
 ) {
   const { tables } = transaction;
   const getEventTime = at => ({ at: at ?? importTime, undated: at === null });
+  const insertions = yield* scaleProgress(
+    insertNewTargets(transaction, plan.insertions),
+    0,
+    0,
+  );
   const { timesByTarget, scoreTimesByAlbumId } = yield* scaleProgress(
     collectLastEventTimes(tables),
     0,
@@ -117,7 +123,7 @@ export function* applyPlan(
     }
   }
   yield* scaleProgress(
-    forEachInBatches(getChanges(plan), applyChange),
+    forEachInBatches(getChanges({ ...plan, insertions }), applyChange),
     0.1,
     0.4,
   );
@@ -150,7 +156,11 @@ export function* applyPlan(
     (isBackdated ? [writeGroups.flat()] : writeGroups).forEach(group => {
       group.forEach(writeValue);
       const at = isBackdated ? importTime : group[0].at;
-      updateAlbumSummary(transaction, albumId, getEventTime(at));
+      // The ratings change the score, also on tracks that the import has added.
+      updateAlbumSummary(transaction, albumId, {
+        ...getEventTime(at),
+        cause: null,
+      });
     });
   }
 

@@ -1,4 +1,5 @@
-export const getChanges = plan => plan.additions.concat(plan.conflicts);
+export const getChanges = plan =>
+  plan.additions.concat(plan.conflicts, plan.insertions);
 
 /** Whether an import writes the rating or override of a change. */
 export const isValueImported = ({ oldValue, newValue }, replacesConflicts) =>
@@ -6,12 +7,26 @@ export const isValueImported = ({ oldValue, newValue }, replacesConflicts) =>
   newValue !== oldValue &&
   (oldValue === null || replacesConflicts);
 
+/** The number of new albums, and of new tracks on albums that exist. */
+export const countNewTargets = newTargets => ({
+  albumCount: new Set(newTargets.map(({ album }) => album).filter(Boolean))
+    .size,
+  trackCount: newTargets.filter(({ album }) => album === null).length,
+});
+
+/** The number of a file's entries in a list of a plan. */
+export const countEntries = items =>
+  items.reduce((count, item) => count + (item.entries?.length ?? 1), 0);
+
 export function countChanges(changes, replacesConflicts) {
   const counts = {
     ratingCount: 0,
     scoreCount: 0,
     noteCount: 0,
     playedTrackCount: 0,
+    newAlbumCount: countNewTargets(
+      changes.map(change => change.newTarget).filter(Boolean),
+    ).albumCount,
   };
   changes.forEach(change => {
     if (isValueImported(change, replacesConflicts)) {

@@ -1,29 +1,62 @@
 import { runInSlices } from '../../utils/tasks';
-import { matchEntries } from './matchEntries';
+import { classifyTitles } from './matching/classifyTitles';
+import { createLibraryIndex } from './matching/libraryIndex';
+import { matchEntries } from './matching/matchEntries';
 import { planImport } from './planImport';
 import { readRatingFile } from './readRatingFile';
+import { createSheetSource } from './sheets/createSheetSource';
 
-/** A task that returns `preview` with the plan that follows from its options. */
+const INFERRED_OPTION_NAMES = ['layout', 'scale', 'albumScale', 'dateOrder'];
+
+/** A task that matches `parsedSource`. An option keeps its value while the file suggests the same one. */
+function* replaceSource(tables, preview, parsedSource) {
+  const index = yield* createLibraryIndex(tables);
+  const roles = parsedSource.layout?.roles ?? [];
+  const source =
+    roles.includes('albumOrTitle') && !roles.includes('albumRating')
+      ? {
+          ...parsedSource,
+          entries: yield* classifyTitles(index, parsedSource.entries),
+        }
+      : parsedSource;
+  const options = { ...preview.options, chosenIds: {} };
+  INFERRED_OPTION_NAMES.filter(
+    name => source[name] !== preview.source?.[name],
+  ).forEach(name => (options[name] = source[name]));
+  const matches = yield* matchEntries(tables, index, source);
+  return { ...preview, source, options, matches };
+}
+
+/** A task that returns `preview` with the source and plan that follow from its options. */
 export function* planPreview(tables, preview, currentTime) {
-  return { ...preview, plan: yield* planImport(tables, preview, currentTime) };
+  const { source, options } = preview;
+  const newPreview =
+    options.layout === source.layout
+      ? preview
+      : yield* replaceSource(
+          tables,
+          preview,
+          yield* createSheetSource(source, options.layout),
+        );
+  return {
+    ...newPreview,
+    plan: yield* planImport(tables, newPreview, currentTime),
+  };
 }
 
-function* matchAndPlan(tables, { fileName, source }, currentTime) {
-  const matches = yield* matchEntries(tables, source.entries);
-  const { scale, dateOrder } = source;
-  const options = { scale, dateOrder, chosenIds: {} };
-  return yield* planPreview(
-    tables,
-    { fileName, source, matches, options },
-    currentTime,
-  );
-}
-
-/** Resolves to `{ fileName, source, matches, options, plan }`. Progress follows the reading. */
+/**
+ * Resolves to `{ fileName, source, matches, options, plan }`. `options` is `{ layout, scale,
+ * albumScale, dateOrder, keepsUnmatched, chosenIds }`. Progress follows the reading.
+ */
 export async function createPreview(tables, file, currentTime, onProgress) {
   const source = await readRatingFile(file, onProgress);
-  return runInSlices(
-    matchAndPlan(tables, { fileName: file.name, source }, currentTime),
-    () => onProgress(1),
-  );
+  function* matchAndPlan() {
+    const preview = { fileName: file.name, options: { keepsUnmatched: true } };
+    return yield* planPreview(
+      tables,
+      yield* replaceSource(tables, preview, source),
+      currentTime,
+    );
+  }
+  return runInSlices(matchAndPlan(), () => onProgress(1));
 }

@@ -29,6 +29,11 @@ const UNAMBIGUOUS_FORMATS = [
   'MMM D YY',
   'YYYY MMM D',
   'YYYYMMDD',
+  // A year or a month becomes its first day.
+  'YYYY',
+  'YYYY M',
+  'M YYYY',
+  'MMM YYYY',
 ];
 
 // "7th" becomes "7", and "january" becomes "Jan".
@@ -37,10 +42,11 @@ const normalizeToken = token =>
     ? token.replace(/\D+$/, '')
     : token[0].toUpperCase() + token.slice(1, 3);
 
+export const removeTimeOfDay = text => text.replace(TIME_SUFFIX_PATTERN, '');
+
 /** Returns the time of `text` in the first of `formats` that fits, or NaN. */
 function parseDay(text, formats) {
-  const tokens = text
-    .replace(TIME_SUFFIX_PATTERN, '')
+  const tokens = removeTimeOfDay(text)
     .toLowerCase()
     .replace(WEEKDAY_PREFIX_PATTERN, '')
     .match(/\d+(?:st|nd|rd|th)?|[a-z]+/g);
@@ -112,10 +118,11 @@ export function parseDate(fullText, dateOrder) {
  */
 export function* inferDateOrder(entries, defaultOrder = null) {
   const orders = new Set();
-  yield* forEachInBatches(entries, ({ dateText, noteDateText }) => {
-    if (dateText !== '' || noteDateText !== '') {
-      orders.add(getDateOrder(dateText)).add(getDateOrder(noteDateText));
-    }
+  const addOrder = text => text !== '' && orders.add(getDateOrder(text));
+  yield* forEachInBatches(entries, entry => {
+    addOrder(entry.dateText);
+    addOrder(entry.noteDateText);
+    addOrder(entry.playDateText);
   });
   orders.delete(null);
   const hasAmbiguousDates = orders.delete('ambiguous');

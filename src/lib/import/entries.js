@@ -3,29 +3,46 @@ import { UserError } from '../errors';
 import { MAX_FILE_TEXT_LENGTH, MAX_TRACK_COUNT } from '../limits';
 
 // An export has one row for each note, so it can have more rows than tracks.
-export const MAX_ENTRY_COUNT = MAX_TRACK_COUNT + 50_000;
+export const MAX_ROW_COUNT = MAX_TRACK_COUNT + 50_000;
 
-/**
- * Appends an entry: what one record of a file says about a track or, when `title`
- * is '', about an album. Ratings and dates stay text, because their meaning depends
- * on the scale and the date order. `error` is a user-facing message.
- */
-export function appendEntry(entries, fields) {
-  if (entries.length === MAX_ENTRY_COUNT) {
+const NO_TEXTS = [];
+
+export const SKIP_MESSAGES = {
+  unrated: 'It has no rating or note.',
+  notMusic: 'It is a podcast or video.',
+  heading: 'It is a heading.',
+};
+
+export function assertRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
     throw new UserError(
-      `The file is over the limit of ${formatInteger(MAX_ENTRY_COUNT)} rows.`,
+      `The file is over the limit of ${formatInteger(MAX_ROW_COUNT)} rows.`,
     );
   }
-  const { artists, album, title = '', note = '' } = fields;
-  const totalTextLength = [...artists, album, title, note].reduce(
-    (sum, text) => sum + text.length,
-    entries[entries.length - 1]?.totalTextLength ?? 0,
-  );
-  if (totalTextLength > MAX_FILE_TEXT_LENGTH) {
+}
+
+export function assertTextLength(textLength) {
+  if (textLength > MAX_FILE_TEXT_LENGTH) {
     throw new UserError(
       `The file is over the limit of ${formatInteger(MAX_FILE_TEXT_LENGTH)} characters of names and notes.`,
     );
   }
+}
+
+/**
+ * Appends an entry: what one record of a file says about a track or, without `title`
+ * and `number`, about an album. Ratings and dates stay text, because their meaning
+ * depends on the scale and the date order. `error` is a user-facing message.
+ */
+export function appendEntry(entries, fields) {
+  const { artists = NO_TEXTS, album, title = '', notes = NO_TEXTS } = fields;
+  const totalTextLength = artists
+    .concat(album, title, notes)
+    .reduce(
+      (sum, text) => sum + text.length,
+      entries[entries.length - 1]?.totalTextLength ?? 0,
+    );
+  assertTextLength(totalTextLength);
   entries.push({
     // Of this entry and all before it.
     totalTextLength,
@@ -33,20 +50,27 @@ export function appendEntry(entries, fields) {
     rowNumber: fields.rowNumber ?? null,
     artists: artists.filter(Boolean),
     album,
-    year: fields.year,
+    year: fields.year ?? null,
     title,
     disc: fields.disc ?? 0,
     number: fields.number ?? 0,
     durationSec: fields.durationSec ?? 0,
     fileId: fields.fileId ?? '',
-    ratingText: fields.ratingText,
+    ratingText: fields.ratingText ?? '',
+    hasAlbumScale: fields.hasAlbumScale ?? false,
     dateText: fields.dateText ?? '',
-    note,
+    notes,
     noteDateText: fields.noteDateText ?? '',
     playCount: fields.playCount ?? 0,
     lastPlayedAt: fields.lastPlayedAt ?? null,
+    playDateText: fields.playDateText ?? '',
     error: fields.error ?? null,
   });
 }
 
-export const getEntryEntity = entry => (entry.title === '' ? 'album' : 'track');
+export const getEntryEntity = entry =>
+  entry.title === '' && entry.number === 0 ? 'album' : 'track';
+
+/** The title of the entry's track, or '' for an album. */
+export const getEntryTitle = ({ title, number }) =>
+  title === '' && number > 0 ? `Track ${number}` : title;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { memoizeByValue } from '../../utils/collections';
 import { getNoteError } from '../limits';
-import { parseDate } from './dates';
+import { parseDate, removeTimeOfDay } from './dates';
 import { getEntryEntity } from './entries';
 import { parseRating } from './ratingValues';
 
@@ -14,22 +14,29 @@ function getNamesError(entry) {
   if (entry.artists.length === 0) {
     return 'This row has no artist.';
   }
-  return entry.album === '' ? 'This row has no album.' : null;
+  return entry.album === '' && entry.title === ''
+    ? 'This row has no album.'
+    : null;
 }
 
+const getPlayCountError = ({ playCount }) =>
+  Number.isSafeInteger(playCount) ? null : 'A play count is a whole number.';
+
 /**
- * Returns `entry => { rating, ratedAt, notedAt, error }`, with null for each absent
- * value. `error` is the user-facing message for an invalid entry.
+ * Returns `entry => { rating, ratedAt, notedAt, playedAt, error }`, with null for each
+ * absent value. `error` is the user-facing message for an invalid entry.
  */
-export function createValueReader(source, { scale, dateOrder }, currentTime) {
+export function createValueReader(source, options, currentTime) {
+  const { scale, albumScale, dateOrder } = options;
   const latestTime = dayjs(currentTime).add(1, 'day').endOf('day').valueOf();
+  const createRatingParser = (entity, columnScale) =>
+    createCellParser(text =>
+      parseRating(text, entity, columnScale, source.starScale),
+    );
   const ratingParsers = {
-    album: createCellParser(text =>
-      parseRating(text, 'album', scale, source.starScale),
-    ),
-    track: createCellParser(text =>
-      parseRating(text, 'track', scale, source.starScale),
-    ),
+    album: createRatingParser('album', scale),
+    track: createRatingParser('track', scale),
+    albumColumn: createRatingParser('album', albumScale),
   };
   const parseTime = createCellParser(text => {
     const date = parseDate(text, dateOrder);
@@ -42,20 +49,29 @@ export function createValueReader(source, { scale, dateOrder }, currentTime) {
   });
 
   return entry => {
-    const rating = ratingParsers[getEntryEntity(entry)](entry.ratingText);
+    const parserName = entry.hasAlbumScale
+      ? 'albumColumn'
+      : getEntryEntity(entry);
+    const rating = ratingParsers[parserName](entry.ratingText);
     const ratingTime = parseTime(entry.dateText);
     const noteTime = parseTime(entry.noteDateText || entry.dateText);
+    const playTime = parseTime(
+      entry.playDateText && removeTimeOfDay(entry.playDateText),
+    );
     return {
       rating: rating.value ?? null,
       ratedAt: ratingTime.value,
       notedAt: noteTime.value,
+      playedAt: playTime.value,
       error:
         entry.error ??
         getNamesError(entry) ??
         rating.error ??
         ratingTime.error ??
         noteTime.error ??
-        getNoteError(entry.note),
+        playTime.error ??
+        entry.notes.map(getNoteError).find(Boolean) ??
+        getPlayCountError(entry),
     };
   };
 }

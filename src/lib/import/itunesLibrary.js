@@ -12,7 +12,7 @@ import {
   parseTrackNumber,
   parseYear,
 } from '../tags/numbers';
-import { appendEntry } from './entries';
+import { appendEntry, assertRowCount, SKIP_MESSAGES } from './entries';
 import { readItunesTracks } from './itunesTracks';
 
 const NON_MUSIC_KEYS = ['Podcast', 'Movie', 'TV Show', 'Music Video'];
@@ -35,18 +35,23 @@ function readPlays(fields) {
 /** A task that returns the source for the text window of a Library.xml. */
 export function* parseItunesLibrary(input) {
   const entries = [];
+  const skippedEntries = [];
   const getAlbumYears = memoizeByValue(() => new Set());
 
   yield* readItunesTracks(input, fields => {
-    if (NON_MUSIC_KEYS.some(key => fields.get(key) === true)) {
-      return;
-    }
     const artist = cleanText(fields.get('Artist')) || UNKNOWN_ARTIST;
     const albumArtist =
       cleanText(fields.get('Album Artist')) ||
       (fields.get('Compilation') === true ? VARIOUS_ARTISTS : '');
     const artists = [albumArtist, artist];
     const album = cleanText(fields.get('Album')) || UNKNOWN_ALBUM;
+    const title = cleanText(fields.get('Name')) || UNKNOWN_TITLE;
+    const skipTrack = error =>
+      appendEntry(skippedEntries, { artists, album, title, error });
+    if (NON_MUSIC_KEYS.some(key => fields.get(key) === true)) {
+      skipTrack(SKIP_MESSAGES.notMusic);
+      return;
+    }
     const year = parseYear(fields.get('Year'));
     const { number } = parseTrackNumber(fields.get('Track Number'));
     const ratingText = getRatingText(fields, 'Rating');
@@ -57,13 +62,16 @@ export function* parseItunesLibrary(input) {
         artists,
         album,
         year,
-        title: cleanText(fields.get('Name')) || UNKNOWN_TITLE,
+        title,
         disc: parseDiscNumber(fields.get('Disc Number')),
         number,
         durationSec: parseDuration(fields.get('Total Time') / 1000),
         ratingText,
         ...readPlays(fields),
       });
+      assertRowCount(entries.length);
+    } else {
+      skipTrack(SKIP_MESSAGES.unrated);
     }
 
     // Every track repeats its album's rating. A first track from another year
@@ -84,5 +92,10 @@ export function* parseItunesLibrary(input) {
       }
     }
   });
-  return { formatName: 'iTunes or Apple Music', scale: 100, entries };
+  return {
+    formatName: 'iTunes or Apple Music',
+    scale: 100,
+    entries,
+    skippedEntries,
+  };
 }

@@ -1,79 +1,17 @@
-import { incrementCount } from '../../utils/collections';
-import {
-  forEachInBatches,
-  groupInBatches,
-  scaleProgress,
-} from '../../utils/tasks';
-import { getLatestTime } from '../../utils/times';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { resolveAlbum } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
+import { countNewTargets } from './changes';
+import { createChange, resolveRatings } from './createChange';
 import { getEntryEntity } from './entries';
 import { createValueReader } from './entryValues';
-import { compareTimes, getTargetKey, getTargetValue } from './targets';
+import { groupNewTargets, hasAlbumName, NEW_TARGET_ID } from './newTargets';
+import { BLANK_ROWS, getTargetKey } from './targets';
 
-const createNoteKey = body => body.normalize('NFC').replace(/\s+/g, ' ').trim();
-
-const collectRatings = records =>
-  records
-    .filter(record => record.rating !== null)
-    .map(record => ({ value: record.rating, at: record.ratedAt }))
-    .sort(compareTimes);
-
-const hasContradiction = ratings =>
-  ratings.some(
-    ({ at, value }, index) =>
-      index > 0 &&
-      at === ratings[index - 1].at &&
-      value !== ratings[index - 1].value,
-  );
-
-/** Returns the ratings of one target, or null when they contradict and no choice settles it. */
-function resolveRatings(records, chosenIds) {
-  const ratings = collectRatings(records);
-  if (!hasContradiction(ratings)) {
-    return ratings;
+function getListName({ newTarget, oldValue, newValue, notes, plays }) {
+  if (newTarget !== null) {
+    return 'insertions';
   }
-  const chosenRatings = collectRatings(
-    records.filter(record => chosenIds[record.id] === record.entityId),
-  );
-  return chosenRatings.length === 0 || hasContradiction(chosenRatings)
-    ? null
-    : chosenRatings;
-}
-
-/** In an export, a repeated text is a note of its own; elsewhere it is a repeated row. */
-function collectNewNotes(records, storedNotes, isOwnExport) {
-  const notedRecords = records.filter(({ entry }) => entry.note !== '');
-  if (notedRecords.length === 0) {
-    return notedRecords;
-  }
-  const countsByKey = new Map();
-  storedNotes.forEach(note =>
-    incrementCount(countsByKey, createNoteKey(note.body)),
-  );
-  return notedRecords
-    .filter(({ entry }) => {
-      const key = createNoteKey(entry.note);
-      const isKnown = countsByKey.get(key) > 0;
-      incrementCount(countsByKey, key, isOwnExport ? -1 : 1);
-      return !isKnown;
-    })
-    .map(({ entry, notedAt }) => ({ body: entry.note, at: notedAt }));
-}
-
-/** The higher count wins: a sum would grow with each import of the same file. */
-function collectNewPlays(records, track) {
-  let { playCount, lastPlayedAt } = track;
-  records.forEach(({ entry }) => {
-    playCount = Math.max(playCount, entry.playCount);
-    lastPlayedAt = getLatestTime(lastPlayedAt, entry.lastPlayedAt);
-  });
-  return playCount === track.playCount && lastPlayedAt === track.lastPlayedAt
-    ? null
-    : { playCount, lastPlayedAt };
-}
-
-function getListName({ oldValue, newValue, notes, plays }) {
   const hasNewValue = newValue !== null && newValue !== oldValue;
   if (hasNewValue && oldValue !== null) {
     return 'conflicts';
@@ -83,75 +21,88 @@ function getListName({ oldValue, newValue, notes, plays }) {
     : 'unchanged';
 }
 
-/**
- * A task that sorts the entries of `source` into lists, without writing.
- *
- * - `additions`, `conflicts` and `unchanged` hold one change for each track or album:
- *   `{ id, entity, entityId, oldValue, newValue, ratings, notes, plays }`.
- * - `unmatched`, `ambiguous` and `invalid` hold one record for each entry:
- *   `{ id, entry, entity, entityId, rating, ratedAt, notedAt, error, ambiguityReason, candidateIds }`.
- *
- * `options` is `{ scale, dateOrder, chosenIds }`; `chosenIds` maps an entry's id to
- * the candidate that the user chose.
- */
-export function* planImport(tables, { source, matches, options }, currentTime) {
+const hasRatingOrNote = ({ rating, entry }) =>
+  rating !== null || entry.notes.length > 0;
+
+/** A task that returns the record of each entry, by what becomes of it. */
+function* createRecords(tables, { source, matches, options }, currentTime) {
   const readValues = createValueReader(source, options, currentTime);
-  const plan = {
-    additions: [],
-    conflicts: [],
-    unchanged: [],
+  const records = {
+    matched: [],
+    insertable: [],
     unmatched: [],
     ambiguous: [],
     invalid: [],
   };
-  const getTargetRow = ({ entity, entityId }) =>
-    getRow(tables[`${entity}s`], entityId);
 
-  const matchedRecords = [];
-  function addRecord(entry) {
-    const { entityId, candidateIds, ambiguityReason } = matches[entry.id];
-    const { rating, ratedAt, notedAt, error } = readValues(entry);
+  function getGroupName({ entry, entity, entityId, ambiguityReason, error }) {
+    if (error !== null) {
+      return 'invalid';
+    }
+    if (entityId !== null && entityId !== NEW_TARGET_ID) {
+      return getRow(tables[`${entity}s`], entityId) ? 'matched' : 'unmatched';
+    }
+    if (entityId === null && ambiguityReason !== null) {
+      return 'ambiguous';
+    }
+    return hasAlbumName(entry) ? 'insertable' : 'unmatched';
+  }
+
+  yield* forEachInBatches(source.entries, entry => {
+    const match = matches[entry.id];
+    const { rating, ratedAt, notedAt, playedAt, error } = readValues(entry);
     const record = {
       id: entry.id,
       entry,
       entity: getEntryEntity(entry),
-      entityId: options.chosenIds[entry.id] ?? entityId,
-      candidateIds,
-      ambiguityReason,
+      entityId: options.chosenIds[entry.id] ?? match.entityId,
+      albumId: match.albumId,
+      candidateIds: match.candidateIds,
+      ambiguityReason: match.ambiguityReason,
       rating,
       ratedAt,
       notedAt,
+      playedAt,
       error,
     };
-    if (error !== null) {
-      plan.invalid.push(record);
-    } else if (getTargetRow(record) === null) {
-      plan[ambiguityReason === null ? 'unmatched' : 'ambiguous'].push(record);
-    } else {
-      matchedRecords.push(record);
-    }
-  }
-  yield* scaleProgress(forEachInBatches(source.entries, addRecord), 0, 0.4);
+    records[getGroupName(record)].push(record);
+  });
+  return records;
+}
 
-  const recordsByTarget = yield* scaleProgress(
-    groupInBatches(matchedRecords, ({ entity, entityId }) =>
-      getTargetKey(entity, entityId),
-    ),
-    0.4,
-    0.5,
+/**
+ * A task that puts each entry of `source` in exactly one list, without writing.
+ *
+ * - `additions`, `insertions`, `conflicts` and `unchanged` hold a change (see
+ *   `createChange`) for each track or album. Those of `insertions` have no row yet.
+ * - `unmatched`, `ambiguous`, `invalid` and `skipped` hold a record for each entry.
+ * - `absentCounts` counts the rows that `keepsUnmatched` adds when it is set.
+ *
+ * `options.chosenIds` maps an entry's id to the candidate that the user chose, or to
+ * `NEW_TARGET_ID`.
+ */
+export function* planImport(tables, preview, currentTime) {
+  const { source, options } = preview;
+  const { matched, insertable, ...recordLists } = yield* createRecords(
+    tables,
+    preview,
+    currentTime,
   );
-  const notesByTarget = yield* scaleProgress(
-    groupInBatches(getRows(tables.notes), note =>
-      note.trackId === null
-        ? getTargetKey('album', resolveAlbum(tables, note.albumId).id)
-        : getTargetKey('track', note.trackId),
-    ),
-    0.5,
-    0.55,
-  );
+  const plan = {
+    ...recordLists,
+    additions: [],
+    insertions: [],
+    conflicts: [],
+    unchanged: [],
+    skipped: source.skippedEntries.map(entry => ({
+      id: entry.id,
+      entry,
+      error: entry.error,
+    })),
+  };
 
-  function addChange(targetKey) {
-    let records = recordsByTarget.get(targetKey);
+  function addChange(targetRecords, row, storedNotes, newTarget) {
+    let records = targetRecords;
     let ratings = resolveRatings(records, options.chosenIds);
     if (ratings === null) {
       records
@@ -162,28 +113,42 @@ export function* planImport(tables, { source, matches, options }, currentTime) {
       records = records.filter(record => record.rating === null);
       ratings = [];
     }
-    if (records.length === 0) {
-      return;
+    if (records.length > 0) {
+      const change = createChange(
+        { records, ratings, row, storedNotes, newTarget },
+        source.isOwnExport,
+      );
+      plan[getListName(change)].push(change);
     }
-    const { id, entity, entityId } = records[0];
-    const row = getTargetRow(records[0]);
-    const storedNotes = notesByTarget.get(targetKey) ?? [];
-    const change = {
-      id,
-      entity,
-      entityId,
-      oldValue: getTargetValue(entity, row),
-      newValue: ratings[ratings.length - 1]?.value ?? null,
-      ratings,
-      notes: collectNewNotes(records, storedNotes, source.isOwnExport),
-      plays: entity === 'track' ? collectNewPlays(records, row) : null,
-    };
-    plan[getListName(change)].push(change);
   }
-  yield* scaleProgress(
-    forEachInBatches(Array.from(recordsByTarget.keys()), addChange),
-    0.55,
-    1,
+
+  const recordsByTarget = yield* groupInBatches(
+    matched,
+    ({ entity, entityId }) => getTargetKey(entity, entityId),
   );
-  return plan;
+  const notesByTarget = yield* groupInBatches(getRows(tables.notes), note =>
+    note.trackId === null
+      ? getTargetKey('album', resolveAlbum(tables, note.albumId).id)
+      : getTargetKey('track', note.trackId),
+  );
+  yield* forEachInBatches(Array.from(recordsByTarget.keys()), targetKey => {
+    const records = recordsByTarget.get(targetKey);
+    const row = getRow(tables[`${records[0].entity}s`], records[0].entityId);
+    addChange(records, row, notesByTarget.get(targetKey) ?? [], null);
+  });
+
+  const absentTargets = [];
+  const targets = yield* groupNewTargets(insertable, source);
+  yield* forEachInBatches(targets, ({ records, newTarget }) => {
+    const hasUserData = records.some(hasRatingOrNote);
+    if (hasUserData) {
+      absentTargets.push(newTarget);
+    }
+    if (hasUserData && options.keepsUnmatched) {
+      addChange(records, BLANK_ROWS[records[0].entity], [], newTarget);
+    } else {
+      records.forEach(record => plan.unmatched.push(record));
+    }
+  });
+  return { ...plan, absentCounts: countNewTargets(absentTargets) };
 }

@@ -1,5 +1,5 @@
 import { memoizeByValue } from '../../utils/collections';
-import { forEachInBatches, scaleProgress } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import {
   isValidOverride,
   isValidRating,
@@ -63,9 +63,11 @@ export function parseRating(text, entity, defaultScale, starScale) {
       };
 }
 
-// One mistyped value does not make the scale 100.
-function chooseScale(counts) {
-  if (counts[100] > counts[5] + counts[10]) {
+// One mistyped value does not make the scale 100. It takes half of the values, or a
+// fifth where the format has that scale.
+function chooseScale(counts, expectedScale) {
+  const weight = expectedScale === 100 ? 4 : 1;
+  if (counts[100] * weight > counts[5] + counts[10]) {
     return 100;
   }
   return counts[5] > 0 && counts[10] === 0 ? 5 : 10;
@@ -75,7 +77,7 @@ function chooseScale(counts) {
  * A task that returns `{ scale, starScale }`. `scale` is 5, 10 or 100. `starScale`
  * is 5 when ratings of at most 5 stars stand among numbers of a larger scale, or null.
  */
-export function* inferScales(entries) {
+export function* inferScales(entries, expectedScale) {
   const counts = { 5: 0, 10: 0, 100: 0 };
   let largestStarScale = 0;
   const parseText = memoizeByValue(parseNumber);
@@ -90,7 +92,7 @@ export function* inferScales(entries) {
       }
     }
   };
-  yield* scaleProgress(forEachInBatches(entries, countEntry), 1, 1);
-  const scale = chooseScale(counts);
+  yield* forEachInBatches(entries, countEntry);
+  const scale = chooseScale(counts, expectedScale);
   return { scale, starScale: largestStarScale === 5 && scale > 5 ? 5 : null };
 }

@@ -9,8 +9,14 @@ import { getTrackAlbum } from '../library/overrides';
 import { pickFields } from '../link/mergeFields';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getRow } from '../tables/table';
+import { removeNewTargets } from './removeNewTargets';
 import { revertLinkedValues } from './revertLinkedValues';
-import { getEventTargetKey, getTargetKey, getTargetValue } from './targets';
+import {
+  BLANK_ROWS,
+  getEventTargetKey,
+  getTargetKey,
+  getTargetValue,
+} from './targets';
 
 /**
  * A task that reverts the import that turned `oldTables` into `newTables`. Ratings,
@@ -45,7 +51,8 @@ export function* revertImport(transaction, undoData, timestamp) {
   );
 
   const albumIds = new Set();
-  const createRowReverter = entity => (row, newRow, oldRow) => {
+  const createRowReverter = entity => (row, newRow, previousRow) => {
+    const oldRow = previousRow ?? BLANK_ROWS[entity];
     const oldValue = getTargetValue(entity, oldRow);
     const newValue = getTargetValue(entity, newRow);
     const events = laterEventsByTarget.get(getTargetKey(entity, row.id));
@@ -113,4 +120,5 @@ export function* revertImport(transaction, undoData, timestamp) {
     0.85,
     1,
   );
+  yield* removeNewTargets(transaction, undoData);
 }

@@ -7,13 +7,14 @@ import { pickFields } from '../link/mergeFields';
 import { closeRatingHistories } from '../link/mergeTracks';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getNextId, getRow, getRows } from '../tables/table';
-import { getEventTargetKey, getTargetKey } from './targets';
+import { BLANK_ROWS, getEventTargetKey, getTargetKey } from './targets';
 
 /** Takes the import out of the rows that `link` recorded, and its plays out of the merged tracks. */
 function revertLinkRecord(transaction, link, { oldTables, newTables }) {
   function revertRow(entity, recordedRow) {
-    const [oldRow, newRow] = [oldTables, newTables].map(tables =>
-      getRow(tables[`${entity}s`], recordedRow.id),
+    const [oldRow, newRow] = [oldTables, newTables].map(
+      tables =>
+        getRow(tables[`${entity}s`], recordedRow.id) ?? BLANK_ROWS[entity],
     );
     const row = expandRow(`${entity}s`, recordedRow);
     if (oldRow !== newRow && hasSameValue(entity, row, newRow)) {

@@ -5,6 +5,13 @@ import {
   isOverrideEvent,
   isRatingEvent,
 } from '../history/replay';
+import { ROW_FACTORIES } from '../tables/schema';
+
+/** The state of a target before the import that adds it. */
+export const BLANK_ROWS = {
+  album: ROW_FACTORIES.albums(),
+  track: ROW_FACTORIES.tracks(),
+};
 
 export const getTargetKey = (entity, entityId) =>
   entityId * 2 + (entity === 'album' ? 1 : 0);

@@ -1,6 +1,13 @@
+import CRC32 from 'crc-32';
 import { UserError } from '../errors';
 import { getNoteError, MAX_NOTE_LENGTH } from '../limits';
 import { truncateText } from '../text';
+
+/** Equal for bodies that differ only in spacing or Unicode form. */
+export const createNoteKey = body =>
+  body.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+export const computeNoteChecksum = body => CRC32.str(createNoteKey(body));
 
 function assertNoteLength(body) {
   const message = getNoteError(body);
@@ -66,5 +73,10 @@ export function updateNote(transaction, { noteId, body, at }) {
   const note = transaction.requireRow('notes', noteId);
   return body === note.body
     ? note
-    : transaction.updateRow('notes', noteId, { body, updatedAt: at });
+    : transaction.updateRow('notes', noteId, {
+        body,
+        updatedAt: at,
+        originalChecksum:
+          note.originalChecksum ?? computeNoteChecksum(note.body),
+      });
 }

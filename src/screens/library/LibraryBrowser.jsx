@@ -13,6 +13,7 @@ import { usePageLayout } from '../../hooks/usePageLayout';
 import { usePreference } from '../../hooks/usePreference';
 import { LOCKED } from '../../store/lock/guards';
 import { sizes } from '../../theme/tokens';
+import { ImportOffer } from '../ratingImport/ImportOffer';
 import { LIBRARY_TABS } from './libraryTabs';
 import { TileGrid } from './TileGrid';
 import { useLibraryError } from './useLibraryError';
@@ -79,6 +80,7 @@ export function LibraryBrowser() {
           header={
             <>
               <SuggestionLine />
+              <ImportOffer />
               <LibraryNotices />
             </>
           }

@@ -45,6 +45,10 @@ export function EmptyRanking({
         label="Choose an album"
         onPress={() => navigation.navigate('Library')}
       />
+      <Button
+        label="Import ratings"
+        onPress={() => navigation.navigate('ImportRatings')}
+      />
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumRow, TrackRow } from '../../components/library/MediaRows';
+import { MenuRows } from '../../components/overlay/MenuSheet';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Caption, Text } from '../../components/ui/Text';
 import { cleanText } from '../../lib/tags/names';
@@ -43,8 +44,11 @@ function AlbumCandidate({ id, onPress }) {
   );
 }
 
-/** Closes with the id of the track or album that the user chooses for `record`. */
-export function CandidateSheet({ record, onClose }) {
+/**
+ * Closes with the id of the track or album that the user chooses for `record`, or with
+ * the `value` of `otherOption`, an option of `MenuRows`.
+ */
+export function CandidateSheet({ record, otherOption, onClose }) {
   const { entry, entity, rating, candidateIds } = record;
   const Candidate = entity === 'track' ? TrackCandidate : AlbumCandidate;
   return (
@@ -60,6 +64,7 @@ export function CandidateSheet({ record, onClose }) {
       {candidateIds.map(id => (
         <Candidate key={id} id={id} onPress={() => onClose(id)} />
       ))}
+      <MenuRows options={[otherOption]} onClose={onClose} />
     </Sheet>
   );
 }

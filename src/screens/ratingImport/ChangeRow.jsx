@@ -5,7 +5,12 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Caption, Text } from '../../components/ui/Text';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { selectReplacesConflicts } from '../../store/ratingImport/ratingImportSlice';
-import { formatCount, formatRating, joinDetails } from '../../utils/format';
+import {
+  formatCount,
+  formatInteger,
+  formatRating,
+  joinDetails,
+} from '../../utils/format';
 
 /** The value after the import, over the value that loses or whatever else is added. */
 function ChangeValues({ change: { oldValue, newValue, notes, plays } }) {
@@ -31,27 +36,48 @@ function ChangeValues({ change: { oldValue, newValue, notes, plays } }) {
   );
 }
 
-/** A track or album of the library, with what the file holds for it. */
+function describeRows(entries) {
+  const numbers = entries.map(entry => entry.rowNumber).filter(Boolean);
+  if (numbers.length > 2) {
+    return formatCount(numbers.length, 'row');
+  }
+  const noun = numbers.length === 1 ? 'Row' : 'Rows';
+  return (
+    numbers.length > 0 && `${noun} ${numbers.map(formatInteger).join(' and ')}`
+  );
+}
+
+function describeNewTarget({ newTarget: { album, track }, entries: [entry] }) {
+  return track
+    ? { title: track.title, artistName: track.artist, albumTitle: entry.album }
+    : { title: album.title, artistName: album.artist };
+}
+
+/** A track or album, with what the file holds for it. */
 export function ChangeRow({ change }) {
   const selectTarget = change.entity === 'track' ? selectTrack : selectAlbum;
-  const target = useSelector(state => selectTarget(state, change.entityId));
+  const storedTarget = useSelector(state =>
+    change.newTarget ? null : selectTarget(state, change.entityId),
+  );
+  const target = change.newTarget ? describeNewTarget(change) : storedTarget;
   return (
     target && (
       <View accessible>
         <ListRow
           leading={
             <Thumbnail
-              artworkUri={target.artworkUri}
+              artworkUri={target.artworkUri ?? null}
               title={target.albumTitle ?? target.title}
               size={48}
             />
           }
           title={target.title}
-          detail={
-            change.entity === 'track'
-              ? joinDetails(target.artistName, target.albumTitle)
-              : joinDetails('Album', target.artistName)
-          }
+          detail={joinDetails(
+            describeRows(change.entries),
+            change.entity === 'album' && 'Album',
+            target.artistName,
+            target.albumTitle,
+          )}
           numberOfLines={1}
           trailing={<ChangeValues change={change} />}
         />

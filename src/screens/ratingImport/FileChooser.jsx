@@ -23,9 +23,13 @@ const SOURCES = [
     detail: 'Album scores with their dates, from the CSV export.',
   },
   {
+    title: 'Discogs',
+    detail: 'Album scores and notes, from the export of your collection.',
+  },
+  {
     title: 'Your spreadsheet, or a Verso export',
     detail:
-      'A CSV file with the columns Artist, Album and Rating. Track, Note and Date are optional.',
+      'An Excel or CSV file, in any layout. You can say what each column holds.',
   },
 ];
 

@@ -8,6 +8,7 @@ const NOUNS = {
   scoreCount: 'album score',
   noteCount: 'note',
   playedTrackCount: 'play count',
+  newAlbumCount: 'new album',
   playlistTrackCount: 'track',
 };
 

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ChipField } from '../../components/ui/Chip';
 import { SwitchRow } from '../../components/ui/ListRow';
+import { hasChanges } from '../../lib/import/changes';
 import { conflictRuleChanged } from '../../store/ratingImport/ratingImportSlice';
 import { updateImportOptions } from '../../store/ratingImport/thunks';
 import { formatCount } from '../../utils/format';
@@ -16,6 +17,15 @@ const DATE_ORDER_OPTIONS = [
   { value: 'monthFirst', label: 'Month first' },
 ];
 
+function describeAbsentCounts({ albumCount, trackCount }) {
+  const texts = [
+    albumCount > 0 && formatCount(albumCount, 'album'),
+    trackCount > 0 &&
+      formatCount(trackCount, albumCount > 0 ? 'other track' : 'track'),
+  ];
+  return `${texts.filter(Boolean).join(' and ')} not on this device`;
+}
+
 export function ImportOptions({ preview, replacesConflicts }) {
   const dispatch = useDispatch();
   const { source, options, plan } = preview;
@@ -23,10 +33,19 @@ export function ImportOptions({ preview, replacesConflicts }) {
     <>
       {source.isScaleAdjustable && (
         <ChipField
-          label="Scale"
+          label={source.albumScale ? 'Track scale' : 'Scale'}
           options={SCALE_OPTIONS}
           value={options.scale}
           onChange={scale => dispatch(updateImportOptions({ scale }))}
+          style={styles.chips}
+        />
+      )}
+      {source.isScaleAdjustable && source.albumScale !== null && (
+        <ChipField
+          label="Album scale"
+          options={SCALE_OPTIONS}
+          value={options.albumScale}
+          onChange={albumScale => dispatch(updateImportOptions({ albumScale }))}
           style={styles.chips}
         />
       )}
@@ -37,6 +56,16 @@ export function ImportOptions({ preview, replacesConflicts }) {
           value={options.dateOrder}
           onChange={dateOrder => dispatch(updateImportOptions({ dateOrder }))}
           style={styles.chips}
+        />
+      )}
+      {hasChanges(plan.absentCounts) && (
+        <SwitchRow
+          title="Keep albums without files"
+          detail={describeAbsentCounts(plan.absentCounts)}
+          value={options.keepsUnmatched}
+          onChange={keepsUnmatched =>
+            dispatch(updateImportOptions({ keepsUnmatched }))
+          }
         />
       )}
       {plan.conflicts.length > 0 && (

@@ -1,16 +1,17 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionBar } from '../../components/nav/ActionBar';
 import { PageList } from '../../components/nav/PageScroll';
 import { PageTitle } from '../../components/nav/Screen';
-import { useOverlay } from '../../components/overlay/OverlayContext';
-import { Button } from '../../components/ui/Button';
-import { Caption } from '../../components/ui/Text';
+import { useOverlay } from '../../hooks/useOverlay';
 import { countChanges, getChanges, hasChanges } from '../../lib/import/changes';
-import { selectReplacesConflicts } from '../../store/ratingImport/ratingImportSlice';
+import {
+  columnStepChanged,
+  selectReplacesConflicts,
+} from '../../store/ratingImport/ratingImportSlice';
 import { applyImport } from '../../store/ratingImport/thunks';
 import { joinDetails } from '../../utils/format';
+import { ColumnSummary } from './ColumnSummary';
+import { ImportAction } from './ImportAction';
 import { ImportCounts } from './ImportCounts';
 import { ImportFailure } from './ImportFailure';
 import { ImportOptions } from './ImportOptions';
@@ -22,10 +23,7 @@ export function ImportPreview({ preview, isPlanning }) {
   const dispatch = useDispatch();
   const replacesConflicts = useSelector(selectReplacesConflicts);
   const [listName, setListName] = useState(null);
-  const counts = useMemo(
-    () => countChanges(getChanges(plan), replacesConflicts),
-    [plan, replacesConflicts],
-  );
+  const counts = countChanges(getChanges(plan), replacesConflicts);
   const needsDateOrder = source.hasAmbiguousDates && options.dateOrder === null;
 
   // The Undo of a chosen match applies to this preview alone.
@@ -43,6 +41,12 @@ export function ImportPreview({ preview, isPlanning }) {
       />
       <ImportFailure />
       <ImportCounts counts={counts} />
+      {source.layout && (
+        <ColumnSummary
+          source={source}
+          onPress={() => dispatch(columnStepChanged('edit'))}
+        />
+      )}
       <ImportOptions preview={preview} replacesConflicts={replacesConflicts} />
       <ListPicker
         plan={plan}
@@ -60,22 +64,13 @@ export function ImportPreview({ preview, isPlanning }) {
         renderItem={list.renderItem}
         ListHeaderComponent={header}
       />
-      <ActionBar>
-        {needsDateOrder && (
-          <Caption style={styles.hint}>Choose the date order first.</Caption>
-        )}
-        <Button
-          variant="primary"
-          label="Apply import"
-          isBusy={isPlanning}
-          disabled={needsDateOrder || !hasChanges(counts)}
-          onPress={() => dispatch(applyImport())}
-        />
-      </ActionBar>
+      <ImportAction
+        label="Apply import"
+        isBusy={isPlanning}
+        disabled={!hasChanges(counts)}
+        disabledReason={needsDateOrder ? 'Choose the date order first.' : null}
+        onPress={() => dispatch(applyImport())}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { textAlign: 'center' },
-});

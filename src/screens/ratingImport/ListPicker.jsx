@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { ChipGroup } from '../../components/ui/Chip';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
+import { countEntries } from '../../lib/import/changes';
 import { formatInteger } from '../../utils/format';
 
 /** Chooses which of `lists`, each `{ name, label, description }`, a preview shows of `plan`. */
@@ -12,7 +13,7 @@ export function ListPicker({ plan, lists, list, onChange }) {
         label="In the file"
         options={lists.map(({ name, label }) => ({
           value: name,
-          label: `${label} ${formatInteger(plan[name].length)}`,
+          label: `${label} ${formatInteger(countEntries(plan[name]))}`,
         }))}
         value={list.name}
         onChange={onChange}

@@ -1,16 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { getEntryTitle } from '../../lib/import/entries';
+import { hasAlbumName, NEW_TARGET_ID } from '../../lib/import/newTargets';
 import { cleanText, UNKNOWN_TITLE } from '../../lib/tags/names';
+import { selectImportPreview } from '../../store/ratingImport/ratingImportSlice';
 import { chooseCandidate } from '../../store/ratingImport/thunks';
 import { formatInteger, formatRating, joinDetails } from '../../utils/format';
 import { CandidateSheet } from './CandidateSheet';
 
 const AMBIGUITY_MESSAGES = {
   several: 'Your library has this name more than once.',
+  similar: 'Your library has a similar name.',
   duration: 'The track in your library has another length.',
   position: 'The track in your library has another number.',
   year: 'The album in your library is from another year.',
@@ -20,18 +24,19 @@ const AMBIGUITY_MESSAGES = {
 };
 
 function RecordContent({ record: { entry, rating, error, ambiguityReason } }) {
+  const title = getEntryTitle(entry);
   const message = error ?? AMBIGUITY_MESSAGES[ambiguityReason];
   return (
     <>
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={1}>
-          {cleanText(entry.title || entry.album) || UNKNOWN_TITLE}
+          {cleanText(title || entry.album) || UNKNOWN_TITLE}
         </Text>
         <Caption numberOfLines={1}>
           {joinDetails(
             entry.rowNumber && `Row ${formatInteger(entry.rowNumber)}`,
             cleanText(entry.artists[0]),
-            entry.title && cleanText(entry.album),
+            title && cleanText(entry.album),
           )}
         </Caption>
         {message && <Caption color="textPrimary">{message}</Caption>}
@@ -62,9 +67,22 @@ export function RecordRow({ record }) {
 export function AmbiguousRow({ record }) {
   const dispatch = useDispatch();
   const { openSheet, showToast } = useOverlay();
+  const keepsUnmatched = useSelector(
+    state => selectImportPreview(state)?.options.keepsUnmatched,
+  );
+  const isInLibrary =
+    record.ambiguityReason === 'several' || typeof record.entityId === 'number';
 
   async function handlePress() {
-    const entityId = await openSheet(CandidateSheet, { record });
+    const otherOption = keepsUnmatched &&
+      !isInLibrary &&
+      hasAlbumName(record.entry) && {
+        icon: 'plus',
+        label: 'Keep it without files',
+        detail: `Adds it as a separate ${record.entity}, not on this device`,
+        value: NEW_TARGET_ID,
+      };
+    const entityId = await openSheet(CandidateSheet, { record, otherOption });
     if (entityId !== undefined) {
       dispatch(chooseCandidate(record.id, entityId));
       showToast('Added to the import', {

@@ -14,6 +14,13 @@ export const PREVIEW_LISTS = [
     renderItem: renderChangeRow,
   },
   {
+    name: 'insertions',
+    label: 'Without files',
+    description:
+      'Added as “Not on this device”. They join their files if those arrive.',
+    renderItem: renderChangeRow,
+  },
+  {
     name: 'conflicts',
     label: 'Different',
     description: 'You rated these differently in Verso.',
@@ -43,5 +50,11 @@ export const PREVIEW_LISTS = [
     label: 'Unchanged',
     description: 'Verso already has these.',
     renderItem: renderChangeRow,
+  },
+  {
+    name: 'skipped',
+    label: 'Skipped',
+    description: 'These hold nothing to import.',
+    renderItem: renderRecordRow,
   },
 ];

@@ -12,6 +12,7 @@ export const preferencesSlice = createSlice({
       shuffleSeed: 1,
       hideMissingAlbums: false,
       resumeOnConnect: false,
+      isImportOfferDismissed: false,
     },
   },
   reducers: {

@@ -12,6 +12,8 @@ const CLOSED_STATE = {
   failure: null,
   // `{ fileName, source, matches, options, plan }`
   preview: null,
+  // Why the columns show in place of the preview: 'question', 'edit' or null.
+  columnStep: null,
   replacesConflicts: false,
   // The counts of the import that the screen has just applied.
   appliedCounts: null,
@@ -41,7 +43,13 @@ export const ratingImportSlice = createSlice({
     },
     previewChanged(state, { payload: preview }) {
       state.step = null;
+      if (state.preview === null && preview.source.columnQuestion) {
+        state.columnStep = 'question';
+      }
       state.preview = Object.freeze(preview);
+    },
+    columnStepChanged(state, { payload: columnStep }) {
+      state.columnStep = columnStep;
     },
     conflictRuleChanged(state, { payload: replacesConflicts }) {
       state.replacesConflicts = replacesConflicts;
@@ -70,6 +78,7 @@ export const ratingImportSlice = createSlice({
     selectImportStep: state => state.step,
     selectImportFailure: state => state.failure,
     selectImportPreview: state => state.preview,
+    selectColumnStep: state => state.columnStep,
     selectReplacesConflicts: state => state.replacesConflicts,
     selectAppliedCounts: state => state.appliedCounts,
     selectImportUndoData: state => state.undoData,
@@ -81,6 +90,7 @@ export const {
   stepProgressed,
   stepFailed,
   previewChanged,
+  columnStepChanged,
   conflictRuleChanged,
   importApplied,
   importClosed,
@@ -90,6 +100,7 @@ export const {
   selectImportStep,
   selectImportFailure,
   selectImportPreview,
+  selectColumnStep,
   selectReplacesConflicts,
   selectAppliedCounts,
   selectImportUndoData,

@@ -49,7 +49,7 @@ export const pickImportFile =
     );
   };
 
-/** Plans the import again with changes to `scale`, `dateOrder` or `chosenIds`. */
+/** Plans the import again with changes to the preview's options. */
 export const updateImportOptions =
   optionChanges =>
   async (dispatch, getState, { clock }) => {
@@ -72,7 +72,7 @@ export const updateImportOptions =
     );
   };
 
-/** Assigns an ambiguous entry to one of its candidates, or with null to none. */
+/** Assigns an ambiguous entry to one of its candidates, to `NEW_TARGET_ID`, or with null to none. */
 export const chooseCandidate = (entryId, entityId) => (dispatch, getState) =>
   dispatch(
     updateImportOptions({

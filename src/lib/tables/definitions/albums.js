@@ -35,6 +35,9 @@ export const albums = {
     scanVersion: 1,
     // The user added or imported the album, and it never had files.
     manualAlbum: false,
+    // The names under which an import added it, so that it is found after a rename.
+    importedArtist: null,
+    importedTitle: null,
     hidden: false,
     overrideArtistId: null,
     overrideTitle: null,

@@ -7,6 +7,8 @@ export const notes = {
     body: '',
     createdAt: 0,
     updatedAt: 0,
+    // Of `body` before its first edit, so that an import does not add that text again.
+    originalChecksum: null,
   }),
   checksumFields: ['trackId', 'albumId', 'body'],
   references: [

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { formatInteger } from '../../utils/format';
-import { UserError } from '../errors';
+import { formatInteger } from '../../../utils/format';
+import { UserError } from '../../errors';
 
 const CHUNK_LENGTH = 8192;
 

@@ -2,13 +2,13 @@ import {
   getAlbumYear,
   getTrackAlbum,
   getTrackNumber,
-} from '../library/overrides';
-import { splitDiscLabel } from '../tags/discLabels';
+} from '../../library/overrides';
+import { splitDiscLabel } from '../../tags/discLabels';
 import {
   createMatchKey,
   isGenericTitleKey,
   UNKNOWN_ALBUM_KEY,
-} from '../tags/names';
+} from '../../tags/names';
 
 // Encoders and players measure one recording differently by up to this much.
 const DURATION_TOLERANCE_SEC = 3;
@@ -25,15 +25,17 @@ const matchDurations = (entry, track) =>
     ? null
     : Math.abs(entry.durationSec - track.durationSec) <= DURATION_TOLERANCE_SEC;
 
-const matchNumbers = (entry, track) =>
+export const matchNumbers = (entry, track) =>
   entry.number === 0 || getTrackNumber(track) === 0
     ? null
     : entry.number === track.number || entry.number === track.overrideNumber;
 
-function matchDiscs(entry, track) {
+export function matchDiscs(entry, track) {
   const disc = Math.max(entry.disc, splitDiscLabel(entry.album).disc);
   return disc === 0 ? null : disc === track.disc || disc === track.overrideDisc;
 }
+
+const isEpTitle = title => /\be\.?p\b/i.test(title);
 
 const hasUnknownAlbum = entry =>
   createMatchKey(entry.album) === UNKNOWN_ALBUM_KEY;
@@ -42,6 +44,7 @@ const hasUnknownAlbum = entry =>
  * Returns these functions of an entry, for each entity:
  *
  * - `findRows`: the rows with its names.
+ * - `findLooseRows`: the same, but for edition and punctuation.
  * - `findFileRows`: the rows with the file that a Verso export names.
  * - `isRenamed`: whether such a row has other names, but is recognisably the same.
  * - `isConsistent`: whether no other value of a row with its names differs.
@@ -49,21 +52,30 @@ const hasUnknownAlbum = entry =>
  */
 export const createMatchRules = (tables, index) => ({
   album: {
-    findRows: index.findAlbums,
+    findRows: index.exact.findAlbums,
+    findLooseRows: index.loose.findAlbums,
     findFileRows: entry =>
       index.findFileTracks(entry).map(track => getTrackAlbum(tables, track)),
     isRenamed: (entry, album) =>
       index.hasAlbumTitle(album, entry) || index.hasArtist(album, entry),
     isConsistent: (entry, album) => matchYears(entry, album) !== false,
-    // A reissue has another year too, but an artist can have several self-titled albums.
+    // A reissue has another year too, but an artist can have several self-titled albums,
+    // or name an album after an EP.
     findAmbiguityReason: (entry, album) =>
       matchYears(entry, album) === false &&
-      index.hasArtist(album, { artists: [entry.album] })
+      (index.hasArtist(album, { artists: [entry.album] }) ||
+        (!index.hasAlbumTitle(album, entry) &&
+          isEpTitle(entry.album) !== isEpTitle(album.title)))
         ? 'year'
         : null,
+    // An import adds one album for each year of a name, and one for its rows without a year.
+    tieBreakers: [
+      (entry, album) => album.manualAlbum && album.year === entry.year,
+    ],
   },
   track: {
-    findRows: index.findTracks,
+    findRows: index.exact.findTracks,
+    findLooseRows: index.loose.findTracks,
     findFileRows: entry =>
       index
         .findFileTracks(entry)
@@ -75,7 +87,7 @@ export const createMatchRules = (tables, index) => ({
         index.hasAlbumTitle(getTrackAlbum(tables, track), entry)),
     isConsistent: (entry, track) =>
       matchDurations(entry, track) !== false &&
-      matchNumbers(entry, track) !== false &&
+      (entry.title === '' || matchNumbers(entry, track) !== false) &&
       matchDiscs(entry, track) !== false,
     findAmbiguityReason(entry, track) {
       const hasSameDuration = matchDurations(entry, track);
@@ -86,8 +98,15 @@ export const createMatchRules = (tables, index) => ({
       if (isGeneric && hasUnknownAlbum(entry)) {
         return 'untagged';
       }
+      // A number fits a track of any album, so nothing confirms a namesake of another year.
+      if (
+        entry.title === '' &&
+        matchYears(entry, getTrackAlbum(tables, track)) === false
+      ) {
+        return 'year';
+      }
       const hasOtherPosition =
-        matchNumbers(entry, track) === false ||
+        (entry.title !== '' && matchNumbers(entry, track) === false) ||
         matchDiscs(entry, track) === false;
       return hasOtherPosition && (isGeneric || !hasSameDuration)
         ? 'position'

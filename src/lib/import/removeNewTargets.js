@@ -1,0 +1,69 @@
+import { isManualAlbum } from '../library/albumStatus';
+import { getAlbumTracks, getTrackAlbum } from '../library/overrides';
+import { planRemoval, removeRows } from '../library/removal';
+import { collectReferencedIds } from '../tables/references';
+import { getNextId, getRow, getRows } from '../tables/table';
+
+// A row of any other table that refers to a track or album is the user's work.
+const DERIVED_TABLE_NAMES = ['tracks', 'timelineEvents', 'rejectedLinks'];
+
+/**
+ * A task that deletes the albums, tracks and artists that an import added, once its values
+ * are reverted. Those that have since gained files or data of the user's stay.
+ */
+export function* removeNewTargets(transaction, { oldTables, newTables }) {
+  const { tables } = transaction;
+  const getAddedRows = tableName => {
+    const startId = getNextId(oldTables[tableName]);
+    const endId = getNextId(newTables[tableName]);
+    return getRows(tables[tableName], ({ id }) => id >= startId && id < endId);
+  };
+  const addedTracks = new Set(getAddedRows('tracks'));
+  const addedAlbums = getAddedRows('albums');
+  if (addedTracks.size + addedAlbums.length === 0) {
+    return;
+  }
+
+  const userTables = { ...tables };
+  DERIVED_TABLE_NAMES.forEach(tableName => (userTables[tableName] = []));
+  const usedTrackIds = collectReferencedIds(userTables, 'tracks');
+  yield;
+  const usedAlbumIds = collectReferencedIds(userTables, 'albums');
+  yield;
+
+  // A track list that the user has completed keeps all its tracks.
+  const isInTypedList = track =>
+    getAlbumTracks(tables, getTrackAlbum(tables, track)).some(
+      ({ id, manualTrack }) =>
+        manualTrack && getRow(newTables.tracks, id) === null,
+    );
+  const trackIds = new Set(
+    Array.from(addedTracks)
+      .filter(
+        track =>
+          track.manualTrack &&
+          track.rating === null &&
+          !usedTrackIds.has(track.id) &&
+          !isInTypedList(track),
+      )
+      .map(track => track.id),
+  );
+  const albums = addedAlbums.filter(
+    album =>
+      isManualAlbum(album) &&
+      album.manualScore === null &&
+      !usedAlbumIds.has(album.id) &&
+      album.trackIds.every(id => trackIds.has(id)),
+  );
+  yield;
+  removeRows(transaction, planRemoval(tables, Array.from(trackIds), albums));
+  yield;
+
+  // The undo data of a later link can hold any artist's id.
+  if (tables.links === newTables.links) {
+    const usedArtistIds = collectReferencedIds(tables, 'artists');
+    getAddedRows('artists')
+      .filter(({ id }) => !usedArtistIds.has(id))
+      .forEach(({ id }) => transaction.deleteRow('artists', id));
+  }
+}

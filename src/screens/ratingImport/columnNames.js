@@ -1,0 +1,4 @@
+export const NOT_IMPORTED = 'Not imported';
+
+export const getColumnName = ({ heading, index }) =>
+  heading || `Column ${index + 1}`;
