@@ -1,6 +1,7 @@
 import { hasTracks } from '../src/lib/library/albumStatus';
 import { getRows } from '../src/lib/tables/table';
 import { waitForHydration } from '../src/store/storage/thunks';
+import { loadSampleAlbumLists } from './sampleAlbumLists';
 import { loadSampleHistory } from './sampleHistory';
 import { loadSampleManualAlbum } from './sampleManualAlbum';
 import { loadSamplePlaylists } from './samplePlaylists';
@@ -16,6 +17,7 @@ export const loadSampleData = () => async (dispatch, getState) => {
     await dispatch(loadSampleHistory());
     await dispatch(loadSamplePlaylists(albums));
     await dispatch(loadSampleManualAlbum());
+    await dispatch(loadSampleAlbumLists(albums));
   }
   return albums.length;
 };

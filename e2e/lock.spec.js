@@ -17,6 +17,7 @@ async function openLockedLibrary(page) {
   await pressButton(page, 'Settings');
   await enableLock(page);
   await selectTab(page, 'Library');
+  await page.getByRole('button', { name: /^Order/ }).click();
   await page.getByRole('radio', { name: 'Score' }).click();
 }
 

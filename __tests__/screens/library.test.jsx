@@ -55,13 +55,16 @@ it('remembers the tab and its order across a restart', async () => {
   const app = await createTestStore({ records });
   await renderApp(app);
   await pressByRole('tab', 'Unrated');
+  await pressButton('Order: By artist');
   await pressByRole('radio', 'Shuffled');
   screen.unmount();
 
   await renderApp({ ...app, store: await openStore(app.services) });
 
   expect(screen.getByRole('tab', { name: 'Unrated' })).toBeSelected();
-  expect(screen.getByRole('radio', { name: 'Shuffled' })).toBeChecked();
+  expect(
+    screen.getByRole('button', { name: 'Order: Shuffled' }),
+  ).toBeOnTheScreen();
 });
 
 it('rates and clears a track of a two-disc album with a screen reader', async () => {

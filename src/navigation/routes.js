@@ -119,6 +119,15 @@ export const STACK_ROUTES = [
       require('../screens/ImportPlaylistScreen').ImportPlaylistScreen,
   },
   {
+    name: 'AlbumList',
+    getComponent: () => require('../screens/AlbumListScreen').AlbumListScreen,
+  },
+  {
+    name: 'PickAlbum',
+    hidesTabBar: true,
+    getComponent: () => require('../screens/PickAlbumScreen').PickAlbumScreen,
+  },
+  {
     name: 'SmartPlaylistEditor',
     hidesTabBar: true,
     getComponent: () =>

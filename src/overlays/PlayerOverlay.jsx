@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useListenLaterToast } from '../components/albumLists/useListenLaterToast';
 import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import {
@@ -38,6 +39,7 @@ export function PlayerOverlay({ isPreloaded }) {
 
   useAlbumEndSheet();
   useFailureToast();
+  useListenLaterToast();
   useSleepResumeSheet();
   useAppStateChange(isActive => isActive && dispatch(startPlayback()));
   useEffect(() => {

@@ -6,7 +6,7 @@ import {
   SheetList,
 } from '../components/overlay/SheetList';
 import { Mosaic } from '../components/playlists/Mosaic';
-import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
+import { useCreatePlaylist } from '../components/playlists/useNamePrompts';
 import { Badge } from '../components/ui/Badge';
 import { ListRow } from '../components/ui/ListRow';
 import { Spinner } from '../components/ui/Spinner';

@@ -11,9 +11,11 @@ import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
 import { ShareImageButton } from '../components/share/ShareImageButton';
 import { Button } from '../components/ui/Button';
+import { ChipGroup } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListHeading } from '../components/ui/ListHeading';
 import { Label } from '../components/ui/Text';
+import { usePreference } from '../hooks/usePreference';
 import { isAlbumRanked } from '../lib/library/albumStatus';
 import { getAlbumYear } from '../lib/library/overrides';
 import {
@@ -28,6 +30,11 @@ import { formatCount, formatScore, joinDetails } from '../utils/format';
 import { AppearanceRow } from './artist/AppearanceRow';
 import { AddAlbumButton } from './manualAlbum/AddAlbumButton';
 import { useRenameArtist } from './metadata/useRenameArtist';
+
+const SORT_OPTIONS = [
+  { value: 'rank', label: 'Ranked' },
+  { value: 'year', label: 'Release order' },
+];
 
 function ArtistHeader({ artist, onCompare }) {
   const catalog = useSelector(state => selectCatalog(state, artist.id));
@@ -81,15 +88,16 @@ export function ArtistScreen({ navigation, route }) {
     state => selectArtistAppearances(state, artistId),
     shallowEqual,
   );
+  const [sort, setSort] = usePreference('artistAlbumSort');
   const hasChart = hasRanks && albums.filter(isAlbumCharted).length > 1;
   const items = [
-    ...createItems('album', albums),
+    ...createItems('album', sort === 'year' ? sortByYear(albums) : albums),
     hasChart && { id: 'chart', type: 'chart' },
     appearances.length > 0 && { id: 'heading', type: 'heading' },
     ...createItems('appearance', appearances),
   ].filter(Boolean);
 
-  function renderItem({ item: { type, album }, index }) {
+  function renderItem({ item: { type, album } }) {
     switch (type) {
       case 'chart':
         return (
@@ -107,7 +115,9 @@ export function ArtistScreen({ navigation, route }) {
             albumId={album.id}
             leading={
               hasRanks && (
-                <RankNumber rank={isAlbumRanked(album) ? index + 1 : null} />
+                <RankNumber
+                  rank={isAlbumRanked(album) ? albums.indexOf(album) + 1 : null}
+                />
               )
             }
             detail={joinDetails(
@@ -138,12 +148,22 @@ export function ArtistScreen({ navigation, route }) {
         getItemType={getItemType}
         renderItem={renderItem}
         ListHeaderComponent={
-          <ArtistHeader
-            artist={artist}
-            onCompare={id =>
-              navigation.navigate('Compare', { artistIds: [id] })
-            }
-          />
+          <>
+            <ArtistHeader
+              artist={artist}
+              onCompare={id =>
+                navigation.navigate('Compare', { artistIds: [id] })
+              }
+            />
+            {hasRanks && albums.length > 1 && (
+              <ChipGroup
+                label="Order"
+                options={SORT_OPTIONS}
+                value={sort}
+                onChange={setSort}
+              />
+            )}
+          </>
         }
         ListFooterComponent={
           <AddAlbumButton artist={artist.name} style={styles.addButton} />

@@ -1,24 +1,62 @@
 import { useSelector } from 'react-redux';
+import { AlbumListRow } from '../components/albumLists/AlbumListRow';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
 import { useOverlay } from '../components/overlay/OverlayContext';
 import { PlaylistRow } from '../components/playlists/PlaylistRow';
-import { useCreatePlaylist } from '../components/playlists/useCreatePlaylist';
+import {
+  useCreateAlbumList,
+  useCreatePlaylist,
+} from '../components/playlists/useNamePrompts';
 import { Button } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
+import { ListHeading } from '../components/ui/ListHeading';
 import { Spinner } from '../components/ui/Spinner';
+import { LISTEN_LATER } from '../lib/albumLists/items';
+import { selectAlbumLists } from '../store/albumLists/selectors';
 import { selectPlaylists } from '../store/playlists/selectors';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import { TemplateList } from './playlists/TemplateList';
 
-const renderItem = ({ item }) => <PlaylistRow playlistId={item.id} />;
+const ITEM_RENDERERS = {
+  heading: title => <ListHeading>{title}</ListHeading>,
+  albumList: id => <AlbumListRow albumListId={id} />,
+  playlist: id => <PlaylistRow playlistId={id} />,
+};
+
+const renderItem = ({ item }) => ITEM_RENDERERS[item.type](item.value);
+
+const getItemType = item => item.type;
+
+const createItem = (type, value) => ({ id: `${type} ${value}`, type, value });
+
+const createGroupItems = (title, type, rows) =>
+  rows.length === 0
+    ? []
+    : [
+        createItem('heading', title),
+        ...rows.map(row => createItem(type, row.id)),
+      ];
 
 export function PlaylistsScreen({ navigation }) {
   const { showMenu } = useOverlay();
   const createPlaylist = useCreatePlaylist();
+  const createAlbumList = useCreateAlbumList();
   const isHydrated = useSelector(selectIsHydrated);
   const playlists = useSelector(selectPlaylists);
+  const albumLists = [LISTEN_LATER, ...useSelector(selectAlbumLists)];
+  const items = [
+    ...createGroupItems('Albums', 'albumList', albumLists),
+    ...createGroupItems('Songs', 'playlist', playlists),
+  ];
+
+  async function openNewAlbumList() {
+    const albumList = await createAlbumList();
+    if (albumList !== null) {
+      navigation.navigate('AlbumList', { albumListId: albumList.id });
+    }
+  }
 
   async function openNewPlaylist() {
     const playlist = await createPlaylist();
@@ -31,6 +69,12 @@ export function PlaylistsScreen({ navigation }) {
     showMenu({
       title: 'New playlist',
       options: [
+        {
+          icon: 'grid',
+          label: 'Album list',
+          detail: 'Whole albums, played one at a time',
+          onPress: openNewAlbumList,
+        },
         {
           icon: 'list',
           label: 'Playlist',
@@ -69,7 +113,8 @@ export function PlaylistsScreen({ navigation }) {
   return (
     <TabScreen>
       <PageList
-        data={isHydrated ? playlists : null}
+        data={isHydrated ? items : null}
+        getItemType={getItemType}
         renderItem={renderItem}
         ListHeaderComponent={
           <PageTitle
@@ -84,9 +129,15 @@ export function PlaylistsScreen({ navigation }) {
             }
           />
         }
-        ListEmptyComponent={isHydrated ? emptyState : null}
         ListFooterComponent={
-          isHydrated ? <TemplateList playlists={playlists} /> : <Spinner />
+          isHydrated ? (
+            <>
+              {playlists.length === 0 && emptyState}
+              <TemplateList playlists={playlists} />
+            </>
+          ) : (
+            <Spinner />
+          )
         }
       />
     </TabScreen>

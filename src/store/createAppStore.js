@@ -4,6 +4,8 @@ import {
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
 import { memoizeByIdentity } from '../utils/collections';
+import { startListenLaterSync } from './albumLists/listenLater';
+import { listPlaybackSlice } from './albumLists/listPlaybackSlice';
 import { backupSlice } from './backup/backupSlice';
 import { withLinkedTracks } from './link/withLinkedTracks';
 import { startAttemptStorage } from './lock/attemptStorage';
@@ -28,6 +30,7 @@ const reducer = combineSlices(
   scanSlice,
   ratingsSlice,
   withLinkedTracks(playbackSlice),
+  listPlaybackSlice,
   lockSlice,
   backupSlice,
   ratingImportSlice,
@@ -59,6 +62,7 @@ export function createAppStore(services) {
       }).prepend(createListenerMiddleware({ extra: extraArgument }).middleware),
   });
   store.dispatch(startAttemptStorage());
+  store.dispatch(startListenLaterSync());
   store.subscribe(() => persistence.saveState(store));
   Object.assign(extraArgument, store.dispatch(hydrateStore()));
   return store;

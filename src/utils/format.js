@@ -87,6 +87,8 @@ export function describePastTime(time, currentTime) {
     : formatMonth(time);
 }
 
+export const formatShortMonth = time => dayjs(time).format('MMM YYYY');
+
 export const formatDateTime = time => dayjs(time).format('D MMM YYYY, HH:mm');
 
 /** Joins the truthy parts: "Mara Venn · 2019". */

@@ -1,3 +1,4 @@
+import { createAlbumList } from '../../../src/store/albumLists/thunks';
 import { setPin } from '../../../src/store/lock/thunks';
 import { saveNote } from '../../../src/store/notes/thunks';
 import {
@@ -5,6 +6,7 @@ import {
   createPlaylist,
   saveSmartPlaylist,
 } from '../../../src/store/playlists/thunks';
+import { selectRanking } from '../../../src/store/rankings/selectors';
 import { rateTrack } from '../../../src/store/ratings/thunks';
 import { createTestStore } from '../../support/createTestStore';
 import { createAlbumRecords, getTableRows } from '../../support/library';
@@ -30,7 +32,8 @@ const RECORDS = [
 /**
  * Returns a locked `{ store, services }` whose ratings are 'ascending' or
  * 'descending' by track id. Track 0 and album 0 have a note. Playlist 0 is manual,
- * 1 is ordered by rating and 2 is filtered by rating.
+ * 1 is ordered by rating and 2 is filtered by rating. Album list 0 is the user's own,
+ * and 1 is a saved ranking.
  */
 export async function createRankedApp(ratingOrder) {
   const app = await createTestStore({ records: RECORDS });
@@ -57,6 +60,13 @@ export async function createRankedApp(ratingOrder) {
     const rules = [{ field, op: 'gte', value }];
     await dispatch(saveSmartPlaylist({ name: 'Smart', rules, order }));
   }
+  await dispatch(createAlbumList({ name: 'Own', albumIds: [2, 0, 1] }));
+  const albumIds = selectRanking(app.store.getState(), 'album').map(
+    album => album.id,
+  );
+  await dispatch(
+    createAlbumList({ name: 'Best', albumIds, fromRanking: true }),
+  );
   await dispatch(setPin(PIN));
   return app;
 }

@@ -9,7 +9,10 @@ import { pressButton, pressByRole } from '../../support/renderApp';
 
 // Each function returns a step of a visit.
 const selectTab = name => () => pressByRole('tab', name);
-const selectOption = name => () => pressByRole('radio', name);
+const selectOrder = name => async () => {
+  await pressButton(/^Order/);
+  await pressByRole('radio', name);
+};
 const pressNamedButton = name => () => pressButton(name);
 
 const enterQuery = text => async () => {
@@ -42,10 +45,10 @@ export const ROUTE_VISITS = {
   Library: [
     { steps: [selectTab('Unrated')] },
     { steps: [selectTab('Albums')], reveals: ['scores'] },
-    { steps: [selectTab('Albums'), selectOption('Score')], reveals: ['order'] },
+    { steps: [selectTab('Albums'), selectOrder('Score')], reveals: ['order'] },
     { steps: [selectTab('Artists')], reveals: ['scores'] },
     {
-      steps: [selectTab('Artists'), selectOption('Score')],
+      steps: [selectTab('Artists'), selectOrder('Score')],
       reveals: ['order'],
     },
   ],
@@ -93,6 +96,11 @@ export const ROUTE_VISITS = {
     { params: { playlistId: 1 }, reveals: ['order'] },
     { params: { playlistId: 2 }, reveals: ['order'] },
   ],
+  AlbumList: [
+    { params: { albumListId: 0 }, reveals: ['scores'] },
+    { params: { albumListId: 1 }, reveals: ['order'] },
+  ],
+  PickAlbum: [{}],
   SmartPlaylistEditor: [
     { params: { playlistId: 1 } },
     { params: { playlistId: 2 } },

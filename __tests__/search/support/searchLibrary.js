@@ -8,6 +8,7 @@ export const NO_RESULTS = {
   albums: [],
   tracks: [],
   notes: [],
+  albumLists: [],
   playlists: [],
 };
 

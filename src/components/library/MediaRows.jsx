@@ -17,6 +17,7 @@ import { Caption, Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
 import { Thumbnail } from './Artwork';
 import { NotOnDeviceMark } from './NotOnDeviceMark';
+import { useAlbumPressProps } from './useAlbumPressProps';
 
 export const MEDIA_ROW_MIN_HEIGHT = 64;
 
@@ -84,7 +85,7 @@ export function AlbumScore({ album, variant = 'rowScore' }) {
 
 /** Opens the album. Any prop of `MediaRow` can be replaced. */
 export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
-  const navigation = useNavigation();
+  const pressProps = useAlbumPressProps(albumId);
   const album = useSelector(state => selectAlbum(state, albumId));
   return (
     album && (
@@ -97,7 +98,7 @@ export const AlbumRow = memo(function AlbumRow({ albumId, ...rowProps }) {
         isMissing={album.missing}
         isManual={album.isManual}
         trailing={<AlbumScore album={album} />}
-        onPress={() => navigation.navigate('Album', { albumId })}
+        {...pressProps}
         {...rowProps}
       />
     )

@@ -68,7 +68,7 @@ function WipeSummary() {
       <Caption>
         {hasReadError
           ? 'Your saved data can’t be read, so all of it is erased.'
-          : 'Your music, playlists and play counts stay.'}{' '}
+          : 'Lists saved from Rankings go too. Your music, playlists and play counts stay.'}{' '}
         You’ll be signed out. No cloud backup or saved file is deleted.
       </Caption>
     </View>

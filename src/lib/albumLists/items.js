@@ -3,12 +3,14 @@
 import { isAlbumListed } from '../library/albumStatus';
 import { resolveAlbum } from '../library/overrides';
 import { POSITION_STEP, positionItem } from '../playlists/positions';
+import { getRow, getRows } from '../tables/table';
 
 /** Stands in for a row of `albumLists`. */
 export const LISTEN_LATER = Object.freeze({
   id: -1,
   name: 'Listen later',
   numbered: false,
+  fromRanking: false,
 });
 
 export const getItemListId = item => item.albumListId ?? LISTEN_LATER.id;
@@ -71,4 +73,15 @@ export function moveAlbum(transaction, items, { albumId, toIndex }) {
     positionItem(transaction, 'albumListItems', item.id, currentItems, index);
     otherItems.splice(index, 0, item);
   });
+}
+
+export const getRankingLists = tables =>
+  getRows(tables.albumLists, albumList => albumList.fromRanking);
+
+export function deleteRankingLists({ tables, deleteRow }) {
+  getRows(
+    tables.albumListItems,
+    item => getRow(tables.albumLists, item.albumListId)?.fromRanking,
+  ).forEach(({ id }) => deleteRow('albumListItems', id));
+  getRankingLists(tables).forEach(({ id }) => deleteRow('albumLists', id));
 }

@@ -125,7 +125,7 @@ export const TABLE_FORMATS = {
   albumLists: {
     rowLabel: 'List',
     required: { id: ID, name: NAME, createdAt: TIME },
-    optional: { numbered: BOOLEAN },
+    optional: { numbered: BOOLEAN, fromRanking: BOOLEAN },
   },
   albumListItems: {
     rowLabel: 'List entry',

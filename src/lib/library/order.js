@@ -1,5 +1,6 @@
 // Comparators over rows. Each ends with the id, so none ties. Those that sort
 // whole tables avoid helper calls, which Hermes does not inline.
+import { groupItems } from '../../utils/collections';
 import { createSortKey } from '../text';
 import {
   getAlbumScore,
@@ -66,6 +67,14 @@ export const compareByRecentlyAdded = (left, right) =>
 export const compareByLongestUnheard = (left, right) =>
   (left.lastPlayedAt ?? UNKNOWN_TIME) - (right.lastPlayedAt ?? UNKNOWN_TIME) ||
   compareAlphabetically(left, right);
+
+/** A stable bucket sort by `getCount(id)`, highest first, for counts with few distinct values. */
+export const sortByCount = (rows, getCount) =>
+  [].concat(
+    ...Array.from(groupItems(rows, row => getCount(row.id)))
+      .sort(([leftCount], [rightCount]) => rightCount - leftCount)
+      .map(([, bucket]) => bucket),
+  );
 
 /** The distinct release years of `albums`, latest first. */
 export const listYears = albums =>

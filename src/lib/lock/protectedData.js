@@ -1,5 +1,6 @@
 import { mapValues } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
+import { deleteRankingLists } from '../albumLists/items';
 import { isJoinedByUser } from '../library/albumJoins';
 import { isManualAlbum } from '../library/albumStatus';
 import { deriveFields } from '../library/deriveFields';
@@ -78,6 +79,7 @@ export function* eraseProtectedData(tables) {
     }
   }
   deleteAllManualRows(transaction);
+  deleteRankingLists(transaction);
   // An album or artist that only an edit referred to still holds the typed name.
   deleteUnreferencedRows(
     transaction,

@@ -1,7 +1,7 @@
 import { formatCount, formatDuration, joinDetails } from '../../utils/format';
 import { getTrackAlbum } from '../library/overrides';
 
-const MOSAIC_TILE_COUNT = 4;
+export const MOSAIC_TILE_COUNT = 4;
 
 /** Returns the count and length of `tracks`, and their first few distinct albums. */
 export function summarizePlaylist(tables, tracks) {

@@ -1,6 +1,6 @@
 import { mapValues } from '../../utils/collections';
 import { diffTables, getRows } from '../tables/table';
-import { SHARED_FIELDS, SOURCES } from './sources';
+import { createListenLaterEntry, SHARED_FIELDS, SOURCES } from './sources';
 import { createTextPage } from './textPages';
 
 /** For each table, whether it gained a row and whether a shared field of another changed. */
@@ -54,5 +54,6 @@ export function* buildSearchIndex(tables, oldIndex = null) {
     }
     textPages[tableName] = pages;
   }
+  textPages.albumLists.push(createTextPage([createListenLaterEntry()], false));
   return { tables, textPages };
 }

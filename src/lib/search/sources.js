@@ -1,5 +1,6 @@
 // What Search reads from each table.
 import { memoizeByIdentity } from '../../utils/collections';
+import { LISTEN_LATER } from '../albumLists/items';
 import { isAlbumHidden, isAlbumVisible } from '../library/albumStatus';
 import { collectAppearances } from '../library/appearances';
 import { getAlbumGenres } from '../library/genres';
@@ -44,6 +45,9 @@ const createEntry = ({ id }, title, artist = null, context = '') => ({
   artist: artist === null ? '' : encodeArtistRow(artist),
   context,
 });
+
+export const createListenLaterEntry = () =>
+  createEntry(LISTEN_LATER, LISTEN_LATER.name);
 
 function createTrackEntry(tables, track) {
   const album = getTrackAlbum(tables, track);
@@ -102,6 +106,11 @@ export const SOURCES = {
   notes: {
     dependencies: ['albums', 'tracks'],
     createRowEntry: createNoteEntry,
+  },
+  albumLists: {
+    dependencies: [],
+    createRowEntry: (_tables, albumList) =>
+      createEntry(albumList, albumList.name),
   },
   playlists: {
     dependencies: [],

@@ -23,7 +23,7 @@ export function createTextPage(entries, needsTitleMatch) {
     titleOffsets[rowIndex + 1] = titleOffsets[rowIndex] + entry.title.length;
   });
   return {
-    ids: new Uint32Array(entries.map(entry => entry.id)),
+    ids: new Int32Array(entries.map(entry => entry.id)),
     titleText: entries.map(entry => entry.title).join(''),
     titleOffsets,
     runIndexes: new Uint8Array(runIndexes),

@@ -1,20 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { ScanProgress } from '../../components/library/ScanProgress';
 import { SuggestionLine } from '../../components/library/SuggestionLine';
 import { PinGate } from '../../components/lock/PinGate';
 import { Button } from '../../components/ui/Button';
-import { Chip, ChipBar, ChipGroup } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { usePreference } from '../../hooks/usePreference';
+import {
+  describeFilter,
+  NO_ALBUM_FILTER,
+} from '../../lib/albumFilter/criteria';
 import { LOCKED } from '../../store/lock/guards';
+import { selectIsLocked } from '../../store/lock/lockSlice';
+import {
+  libraryFilterChanged,
+  selectLibraryFilter,
+} from '../../store/preferences/preferencesSlice';
 import { sizes } from '../../theme/tokens';
+import { AddAlbumButton } from '../manualAlbum/AddAlbumButton';
 import { ImportOffer } from '../ratingImport/ImportOffer';
+import { GridHeading } from './GridHeading';
 import { LIBRARY_TABS } from './libraryTabs';
+import { LibraryToolbar } from './LibraryToolbar';
 import { TileGrid } from './TileGrid';
 import { useLibraryError } from './useLibraryError';
 
@@ -35,12 +46,39 @@ function LibraryNotices() {
 }
 
 export function LibraryBrowser() {
+  const dispatch = useDispatch();
   const { gutter } = usePageLayout();
   const [tabValue, setTabValue] = usePreference('libraryTab');
   const tab = LIBRARY_TABS.find(({ value }) => value === tabValue);
-  const [sort, setSort] = usePreference(tab.sortPreference);
-  const [shuffleSeed, setShuffleSeed] = usePreference('shuffleSeed');
-  const items = useSelector(state => tab.selectItems(state, sort));
+  const [sort] = usePreference(tab.sortPreference);
+  const [shuffleSeed] = usePreference('shuffleSeed');
+  const filter = useSelector(state =>
+    tab.isFilterable ? selectLibraryFilter(state) : NO_ALBUM_FILTER,
+  );
+  const filterText = describeFilter(filter, useSelector(selectIsLocked));
+  const items = useSelector(state => tab.selectItems(state, sort, filter));
+  // Albums without files are not a part of the unfiltered list.
+  const totalCount = useSelector(
+    state => (filter.isManual ? items : tab.selectItems(state, sort)).length,
+  );
+  const setFilter = newFilter => dispatch(libraryFilterChanged(newFilter));
+
+  const emptyState =
+    filterText === '' ? (
+      <EmptyState {...tab.emptyState} />
+    ) : (
+      <EmptyState
+        icon="filter"
+        title="No albums match"
+        message={`Nothing here fits “${filterText}”.`}
+      >
+        <Button
+          label="Show all albums"
+          onPress={() => setFilter(NO_ALBUM_FILTER)}
+        />
+        {filter.isManual && <AddAlbumButton />}
+      </EmptyState>
+    );
 
   return (
     <>
@@ -51,27 +89,14 @@ export function LibraryBrowser() {
           value={tabValue}
           onChange={setTabValue}
         />
-        <ChipBar>
-          <ChipGroup
-            label="Order"
-            options={tab.sortOptions}
-            value={sort}
-            onChange={setSort}
-          />
-          {sort === 'shuffled' && (
-            <Chip
-              icon="shuffle"
-              aria-label="Reshuffle"
-              onPress={() => setShuffleSeed(shuffleSeed + 1)}
-            />
-          )}
-        </ChipBar>
+        <LibraryToolbar tab={tab} filter={filter} onFilterChange={setFilter} />
       </View>
       {items === LOCKED ? (
         <PinGate />
       ) : (
         <TileGrid
-          orderKey={`${tabValue} ${sort} ${shuffleSeed}`}
+          orderKey={`${tabValue} ${sort} ${shuffleSeed} ${filterText}`}
+          sort={sort}
           items={items}
           renderTile={tab.renderTile}
           hasIndex={
@@ -82,9 +107,14 @@ export function LibraryBrowser() {
               <SuggestionLine />
               <ImportOffer />
               <LibraryNotices />
+              <GridHeading
+                noun={tab.noun}
+                itemCount={items.length}
+                totalCount={totalCount}
+              />
             </>
           }
-          emptyState={<EmptyState {...tab.emptyState} />}
+          emptyState={emptyState}
         />
       )}
     </>
@@ -95,7 +125,6 @@ const styles = StyleSheet.create({
   controls: {
     gap: 2,
     paddingTop: 8,
-    paddingBottom: 4,
   },
   scanProgress: {
     position: 'absolute',
@@ -103,5 +132,5 @@ const styles = StyleSheet.create({
     left: sizes.gutter,
     right: sizes.gutter,
   },
-  notice: { marginBottom: 16 },
+  notice: { marginVertical: 4 },
 });

@@ -1,20 +1,22 @@
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { getTileHeight } from '../../components/library/Tiles';
 import { PageList } from '../../components/nav/PageScroll';
 import { Deferred } from '../../components/ui/Deferred';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { AlphabetIndex } from './AlphabetIndex';
+import { useColumnCount } from './useColumnCount';
 
-const COLUMN_GAP = 14;
-const MIN_COLUMN_WIDTH = 160;
-const TILE_TEXT_HEIGHT = 62;
+const GAPS_BY_COLUMN_COUNT = { 1: 14, 2: 14, 3: 11, 4: 8 };
+// Keeps the touch area of the index off the covers.
+const INDEX_CLEARANCE = 12;
 const MIN_INDEXED_ITEM_COUNT = 40;
 
 /** A grid of tiles that returns to the top when `orderKey` changes. */
 export function TileGrid({
   orderKey,
   items,
+  sort,
   renderTile,
   hasIndex,
   header,
@@ -22,31 +24,32 @@ export function TileGrid({
 }) {
   const listRef = useRef(null);
   const { contentWidth, gutter } = usePageLayout();
-  const { fontScale } = useWindowDimensions();
-  const gridWidth = contentWidth + COLUMN_GAP;
-  const columnCount = Math.max(
-    useIsLargeText() ? 1 : 2,
-    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
-  );
-  const tileSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
-  const renderItem = ({ item }) => renderTile(item.id, tileSize);
+  const [columnCount] = useColumnCount();
+  const gap = GAPS_BY_COLUMN_COUNT[columnCount];
+  const showsIndex = hasIndex && items.length >= MIN_INDEXED_ITEM_COUNT;
+  const clearance = showsIndex ? INDEX_CLEARANCE : 0;
+  const size = Math.floor((contentWidth - clearance + gap) / columnCount - gap);
+  const renderItem = ({ item }) => renderTile({ id: item.id, size, sort });
 
   return (
     <View style={styles.grid}>
       <PageList
         ref={listRef}
         data={items}
-        resetKey={orderKey}
-        minItemHeight={tileSize + TILE_TEXT_HEIGHT}
+        resetKey={`${orderKey} ${columnCount}`}
+        minItemHeight={getTileHeight(size)}
         renderItem={renderItem}
         numColumns={columnCount}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={{ paddingHorizontal: gap / 2 }}
         ListEmptyComponent={emptyState}
         showsVerticalScrollIndicator={!hasIndex}
-        contentStyle={{ paddingHorizontal: gutter - COLUMN_GAP / 2 }}
+        contentStyle={{
+          paddingLeft: gutter - gap / 2,
+          paddingRight: gutter - gap / 2 + clearance,
+        }}
       />
-      {hasIndex && items.length >= MIN_INDEXED_ITEM_COUNT && (
+      {showsIndex && (
         <Deferred>
           <AlphabetIndex
             items={items}
@@ -62,5 +65,4 @@ export function TileGrid({
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  header: { paddingHorizontal: COLUMN_GAP / 2 },
 });

@@ -17,6 +17,14 @@ const SORT_OPTIONS = [
   { value: 'lastPlayed', label: 'Last played' },
 ];
 
+const ALBUM_SORT_OPTIONS = [
+  ...SORT_OPTIONS,
+  { value: 'recentlyAdded', label: 'Recently added' },
+  { value: 'year', label: 'Release year' },
+  { value: 'longestUnheard', label: 'Longest unheard' },
+  { value: 'mostPlayed', label: 'Most played' },
+];
+
 const ALL_MISSING_STATE = {
   icon: 'album',
   title: 'No music on this device',
@@ -24,16 +32,17 @@ const ALL_MISSING_STATE = {
     'Your albums are hidden, or their files are missing. Their ratings and notes are kept: Settings can show them again.',
 };
 
-const renderArtistTile = (id, size) => <ArtistTile id={id} size={size} />;
-const renderAlbumTile = (id, size) => <AlbumTile id={id} size={size} />;
-const renderUnratedTile = (id, size) => (
-  <AlbumTile id={id} size={size} showsRatedCount />
+const renderArtistTile = tileProps => <ArtistTile {...tileProps} />;
+const renderAlbumTile = tileProps => <AlbumTile {...tileProps} />;
+const renderUnratedTile = tileProps => (
+  <AlbumTile {...tileProps} showsRatedCount />
 );
 
 export const LIBRARY_TABS = [
   {
     value: 'artists',
     label: 'Artists',
+    noun: 'artist',
     sortPreference: 'artistSort',
     sortOptions: SORT_OPTIONS,
     selectItems: selectArtistList,
@@ -43,8 +52,10 @@ export const LIBRARY_TABS = [
   {
     value: 'albums',
     label: 'Albums',
+    noun: 'album',
+    isFilterable: true,
     sortPreference: 'albumSort',
-    sortOptions: SORT_OPTIONS,
+    sortOptions: ALBUM_SORT_OPTIONS,
     selectItems: selectAlbumList,
     renderTile: renderAlbumTile,
     emptyState: ALL_MISSING_STATE,
@@ -52,6 +63,8 @@ export const LIBRARY_TABS = [
   {
     value: 'unrated',
     label: 'Unrated',
+    noun: 'album',
+    isFilterable: true,
     sortPreference: 'unratedSort',
     sortOptions: [
       { value: 'artist', label: 'By artist', hasIndex: true },

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { DragHandle } from '../../components/reorder/DragHandle';
+import { ReorderableList } from '../../components/reorder/ReorderableList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useRunUndoableAction } from '../../hooks/useRunUndoableAction';
 import {
   selectPlaylistItems,
   selectPlaylistSummary,
@@ -14,10 +16,8 @@ import {
   removePlaylistItems,
   restorePlaylistItems,
 } from '../../store/playlists/thunks';
-import { DragHandle } from './DragHandle';
 import { PlayableTrackRow } from './PlayableTrackRow';
 import { PlaylistHeader } from './PlaylistHeader';
-import { ReorderableList } from './ReorderableList';
 
 // It selects the summary itself, so that a rating does not render every row again.
 function SummaryHeader({ playlist, onPlay }) {
@@ -30,24 +30,19 @@ function SummaryHeader({ playlist, onPlay }) {
 export function ManualTrackList({ playlist, onPlay }) {
   const navigation = useNavigation();
   const store = useStore();
-  const { showToast } = useOverlay();
+  const runUndoableAction = useRunUndoableAction();
   const runAction = useRunAction();
   const items = useSelector(state => selectPlaylistItems(state, playlist.id));
 
   const playFromIndex = index =>
     onPlay(selectPlaylistTracks(store.getState(), playlist), index);
 
-  async function removeItem(itemId) {
-    const { isSuccess, result } = await runAction(
+  const removeItem = itemId =>
+    runUndoableAction(
       removePlaylistItems([itemId]),
+      'Removed from playlist',
+      restorePlaylistItems,
     );
-    if (isSuccess) {
-      showToast('Removed from playlist', {
-        label: 'Undo',
-        onPress: () => runAction(restorePlaylistItems(result)),
-      });
-    }
-  }
 
   const renderItem = ({ item, index }) => (
     <PlayableTrackRow

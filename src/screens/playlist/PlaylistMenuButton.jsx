@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useRenamePrompt } from '../../components/playlists/useNamePrompts';
 import { IconButton } from '../../components/ui/Button';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
-import { getNameError } from '../../lib/limits';
+import { useRunUndoableAction } from '../../hooks/useRunUndoableAction';
 import { exportPlaylist } from '../../store/m3u/thunks';
 import {
   deletePlaylist,
@@ -12,21 +13,12 @@ import {
 
 export function PlaylistMenuButton({ playlist }) {
   const navigation = useNavigation();
-  const { requestText, showMenu, showToast } = useOverlay();
+  const { showMenu, showToast } = useOverlay();
   const runAction = useRunAction();
-
-  async function handleRename() {
-    const name = await requestText({
-      title: 'Rename playlist',
-      label: 'Name',
-      initialValue: playlist.name,
-      confirmLabel: 'Save',
-      getError: getNameError,
-    });
-    if (name !== undefined) {
-      await runAction(renamePlaylist({ playlistId: playlist.id, name }));
-    }
-  }
+  const runUndoableAction = useRunUndoableAction();
+  const handleRename = useRenamePrompt('Rename playlist', playlist.name, name =>
+    renamePlaylist({ playlistId: playlist.id, name }),
+  );
 
   async function handleExport() {
     if ((await runAction(exportPlaylist(playlist.id))).result) {
@@ -35,13 +27,9 @@ export function PlaylistMenuButton({ playlist }) {
   }
 
   async function handleDelete() {
-    const { isSuccess, result } = await runAction(deletePlaylist(playlist.id));
-    if (isSuccess) {
+    const action = deletePlaylist(playlist.id);
+    if (await runUndoableAction(action, 'Playlist deleted', restorePlaylist)) {
       navigation.goBack();
-      showToast('Playlist deleted', {
-        label: 'Undo',
-        onPress: () => runAction(restorePlaylist(result)),
-      });
     }
   }
 

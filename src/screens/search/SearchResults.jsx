@@ -1,6 +1,7 @@
 import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { AlbumListRow } from '../../components/albumLists/AlbumListRow';
 import { AlbumRow } from '../../components/library/MediaRows';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { PageList } from '../../components/nav/PageScroll';
@@ -27,6 +28,7 @@ const GROUP_TITLES = {
   albums: 'Albums',
   tracks: 'Songs',
   notes: 'Notes',
+  albumLists: 'Lists',
   playlists: 'Playlists',
 };
 
@@ -45,6 +47,7 @@ const ROW_RENDERERS = {
   albums: id => <AlbumRow albumId={id} />,
   tracks: id => <TrackResultRow trackId={id} />,
   notes: (id, query) => <NoteResultRow noteId={id} query={query} />,
+  albumLists: id => <AlbumListRow albumListId={id} />,
   playlists: id => <PlaylistRow playlistId={id} />,
 };
 

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Artwork } from '../../components/library/Artwork';
 import { OverrideMark } from '../../components/library/OverrideMark';
+import { useAlbumPressProps } from '../../components/library/useAlbumPressProps';
 import { Caption, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePageLayout } from '../../hooks/usePageLayout';
@@ -14,14 +14,11 @@ export const DISCOVERY_COUNT = 3;
 const GAP = 10;
 
 function Discovery({ item, size }) {
-  const navigation = useNavigation();
+  const pressProps = useAlbumPressProps(item.id);
   const album = useSelector(state => selectAlbum(state, item.id));
   return (
     album && (
-      <Touchable
-        onPress={() => navigation.navigate('Album', { albumId: album.id })}
-        style={{ width: size }}
-      >
+      <Touchable {...pressProps} style={{ width: size }}>
         <Artwork
           artworkUri={album.artworkUri}
           title={album.title}

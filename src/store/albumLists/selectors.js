@@ -10,6 +10,8 @@ import { resolveAlbum } from '../../lib/library/overrides';
 import { compareByPosition } from '../../lib/playlists/positions';
 import { createGroupIndex } from '../../lib/tables/indexes';
 import { getRow, getRows } from '../../lib/tables/table';
+import { LOCKED } from '../lock/guards';
+import { selectIsLocked } from '../lock/lockSlice';
 import { selectIsHydrated } from '../storage/storageSlice';
 
 const EMPTY_TABLE = Object.freeze([]);
@@ -38,6 +40,12 @@ export const selectListAlbums = createSelector(
   [state => state.tables.albums, selectAlbumListItems],
   (albums, items) => resolveItems({ albums }, items),
 );
+
+/** Like `selectListAlbums`, or `LOCKED` where the list would reveal a ranking. */
+export const selectVisibleListAlbums = (state, albumListId) =>
+  selectIsLocked(state) && selectAlbumListById(state, albumListId)?.fromRanking
+    ? LOCKED
+    : selectListAlbums(state, albumListId);
 
 export const selectIsInList = (state, albumListId, albumId) =>
   selectListAlbums(state, albumListId).includes(

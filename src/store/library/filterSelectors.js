@@ -13,6 +13,14 @@ import { selectIsHydrated } from '../storage/storageSlice';
 
 export const getAlbumTotals = createAlbumTotalsIndex();
 
+export const selectAlbumDuration = (state, albumId) =>
+  getAlbumTotals(state.tables).durationsSec[albumId];
+
+export function selectTotalDuration(state, albums) {
+  const { durationsSec } = getAlbumTotals(state.tables);
+  return albums.reduce((sum, album) => sum + durationsSec[album.id], 0);
+}
+
 const countLoggedPlays = lruMemoize((albums, loggedPlays) => {
   const countsByAlbumId = new Map();
   forEachRow(loggedPlays ?? [], ({ albumId }) =>

@@ -9,6 +9,6 @@ export const recordPlayStart = createWriteThunk(
 );
 
 export const recordPlayCompletion = createWriteThunk(
-  'recordPlayCompletion',
+  WriteCause.RECORD_PLAY_COMPLETION,
   applyPlayCompletion,
 );

@@ -6,6 +6,7 @@ export const WriteCause = Object.freeze({
   APPLY_IMPORT: 'applyImport',
   LINK_FILES: 'linkFiles',
   RATE_TRACK: 'rateTrack',
+  RECORD_PLAY_COMPLETION: 'recordPlayCompletion',
   RECORD_PLAY_START: 'recordPlayStart',
   SCAN: 'scan',
   UNDO_IMPORT: 'undoImport',

@@ -1,5 +1,12 @@
 export const albumLists = {
-  createRow: () => ({ id: 0, name: '', numbered: false, createdAt: 0 }),
+  createRow: () => ({
+    id: 0,
+    name: '',
+    numbered: false,
+    // Saved from a ranking: the lock hides the list, and the wipe deletes it.
+    fromRanking: false,
+    createdAt: 0,
+  }),
 };
 
 export const albumListItems = {

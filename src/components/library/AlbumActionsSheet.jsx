@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectAlbum } from '../../store/library/entitySelectors';
+import { joinDetails } from '../../utils/format';
+import { useAlbumListOptions } from '../albumLists/useAlbumListOptions';
+import { MenuRows } from '../overlay/MenuSheet';
+import { Sheet } from '../overlay/Sheet';
+import { useRestartAlbum } from '../player/useRestartAlbum';
+import { Caption, Heading } from '../ui/Text';
+import { Thumbnail } from './Artwork';
+
+export function AlbumActionsSheet({ albumId, albumListId, onClose }) {
+  const navigation = useNavigation();
+  const restartAlbum = useRestartAlbum();
+  const listOptions = useAlbumListOptions(albumId, albumListId);
+  const album = useSelector(state => selectAlbum(state, albumId));
+  if (album === null) {
+    return <Sheet title="This album was removed" />;
+  }
+
+  const options = [
+    !album.missing && {
+      icon: 'play',
+      label: 'Play',
+      onPress: () => restartAlbum(album.id),
+    },
+    ...listOptions,
+    album.trackIds.length > 0 && {
+      icon: 'ranking',
+      label: 'Rate tracks',
+      onPress: () => navigation.navigate('RateTracks', { albumId: album.id }),
+    },
+  ];
+  return (
+    <Sheet label={album.title}>
+      <View style={styles.header}>
+        <Thumbnail
+          artworkUri={album.artworkUri}
+          title={album.title}
+          size={56}
+          isMissing={album.missing}
+        />
+        <View style={styles.texts}>
+          <Heading numberOfLines={2}>{album.title}</Heading>
+          <Caption numberOfLines={1}>
+            {joinDetails(album.artistName, album.year)}
+          </Caption>
+        </View>
+      </View>
+      <MenuRows options={options} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginBottom: 10,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { useSelector } from 'react-redux';
+import { PinGate } from '../components/lock/PinGate';
+import { DetailScreen } from '../components/nav/Screen';
+import { ReorderableList } from '../components/reorder/ReorderableList';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Spinner } from '../components/ui/Spinner';
+import { useBrowseAlbums } from '../hooks/useBrowseAlbums';
+import { useRunAction } from '../hooks/useRunAction';
+import { LISTEN_LATER } from '../lib/albumLists/items';
+import {
+  selectAlbumListById,
+  selectVisibleListAlbums,
+} from '../store/albumLists/selectors';
+import { moveListAlbum } from '../store/albumLists/thunks';
+import { LOCKED } from '../store/lock/guards';
+import { selectIsHydrated } from '../store/storage/storageSlice';
+import { AlbumListHeader } from './albumList/AlbumListHeader';
+import { AlbumListMenuButton } from './albumList/AlbumListMenuButton';
+import { ListAlbumRow } from './albumList/ListAlbumRow';
+
+function EmptyAlbumList({ isListenLater }) {
+  const browseAlbums = useBrowseAlbums();
+  return (
+    <EmptyState
+      icon={isListenLater ? 'bookmark' : 'gridAdd'}
+      title="Nothing here yet"
+      message={
+        isListenLater
+          ? 'Tap the bookmark on an album. It stays here until you have heard it through.'
+          : 'Press and hold any album, and choose “Add to list”.'
+      }
+    >
+      <Button variant="primary" label="Browse albums" onPress={browseAlbums} />
+    </EmptyState>
+  );
+}
+
+export function AlbumListScreen({ route }) {
+  const { albumListId } = route.params;
+  const runAction = useRunAction();
+  const isHydrated = useSelector(selectIsHydrated);
+  // null while the screen of a deleted list slides away.
+  const albumList = useSelector(state =>
+    selectAlbumListById(state, albumListId),
+  );
+  const albums = useSelector(state =>
+    selectVisibleListAlbums(state, albumListId),
+  );
+  if (!isHydrated || albumList === null) {
+    return <DetailScreen>{!isHydrated && <Spinner />}</DetailScreen>;
+  }
+  if (albums === LOCKED) {
+    return (
+      <DetailScreen>
+        <PinGate />
+      </DetailScreen>
+    );
+  }
+
+  return (
+    <DetailScreen
+      title={albumList.name}
+      toolbar={
+        albumList !== LISTEN_LATER && (
+          <AlbumListMenuButton albumList={albumList} />
+        )
+      }
+    >
+      <ReorderableList
+        key={albumListId}
+        data={albums}
+        renderItem={({ item, index }) => (
+          <ListAlbumRow
+            albumList={albumList}
+            albumId={item.id}
+            index={index}
+            isMovable={albums.length > 1}
+          />
+        )}
+        onMove={(album, toIndex) =>
+          runAction(moveListAlbum({ albumListId, albumId: album.id, toIndex }))
+        }
+        ListHeaderComponent={
+          <AlbumListHeader albumList={albumList} albums={albums} />
+        }
+        ListEmptyComponent={
+          <EmptyAlbumList isListenLater={albumList === LISTEN_LATER} />
+        }
+      />
+    </DetailScreen>
+  );
+}
