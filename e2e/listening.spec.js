@@ -56,6 +56,7 @@ test('plays an album of tagged files through, rates it and ranks it after a relo
   await tapRating(getSlider(sheet, 'Rating for Glass Road'), 10);
   await expect(sheet).toContainText('8.17');
   await pressButton(sheet, 'Pick album');
+  await pressButton(page, 'Browse all albums');
   await expect(page.getByRole('tab', { name: 'Albums' })).toBeVisible();
   await page.reload();
 

@@ -261,7 +261,7 @@ test.describe('a double tap acts once', () => {
     const records = ['Tin Orchard', 'U', 'V', 'W', 'X', 'Y'].flatMap(album =>
       createAlbumRecords({ album, tracks: ['First Frost'] }),
     );
-    const albumsTab = page.getByRole('tab', { name: 'Albums' });
+    const pickHeading = page.getByRole('heading', { name: 'Pick an album' });
     await startAlbum(page, { records });
     await pressButton(page, 'Next track');
     await getButton(page, 'Pick album').click({ trial: true });
@@ -269,10 +269,10 @@ test.describe('a double tap acts once', () => {
     await doubleTap(
       page,
       await getPoint(getButton(page, 'Pick album'), { x: 0.25, y: 0.2 }),
-      albumsTab,
+      pickHeading,
     );
 
-    await expect(albumsTab).toBeVisible();
+    await expect(pickHeading).toBeVisible();
   });
 
   test('on Clear override', async ({ page }) => {

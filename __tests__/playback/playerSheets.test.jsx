@@ -89,7 +89,7 @@ it('closes a track sheet beneath the End of album sheet with Pick album', async 
   await pressButton('Pick album');
 
   expect(screen.queryByText('Edit metadata')).toBeNull();
-  expect(screen.getByRole('tab', { name: 'Albums' })).toBeOnTheScreen();
+  expect(screen.getByText('Browse all albums')).toBeOnTheScreen();
 });
 
 it('returns to the player with Done on a note opened from it', async () => {

@@ -2,6 +2,7 @@ import {
   closeSheet,
   downloadText,
   getButton,
+  getRowButton,
   getSlider,
   openAlbum,
   openTrackSheet,
@@ -73,7 +74,9 @@ async function linkMissingAlbum(page) {
 const ACTIONS_BY_SCREEN = {
   onboarding: [page => getButton(page, 'Allow music access').waitFor()],
   library: [createPressStep('Allow music access'), waitForScan],
-  artists: [createTabStep('Artists')],
+  albumFilter: [createPressStep('Filter')],
+  pickAlbum: [closeSheet, createPressStep('Pick an album')],
+  artists: [createPressStep('Back'), createTabStep('Artists')],
   album: [createTabStep('Albums'), page => openAlbum(page, 'Cold Lantern')],
   linerNotes: [
     createRowStep('Liner notes'),
@@ -144,7 +147,13 @@ const ACTIONS_BY_SCREEN = {
       }),
     page => getButton(page, 'Apply import').waitFor(),
   ],
-  playlist: [createPressStep('Back'), createRowStep('Night train')],
+  albumList: [createPressStep('Back'), createRowStep('Desert island')],
+  albumActions: [page => getRowButton(page, 'Options for').first().click()],
+  albumListPicker: [
+    createPressStep('Add to list'),
+    page => getButton(page, 'New list').waitFor(),
+  ],
+  playlist: [closeSheet, createPressStep('Back'), createRowStep('Night train')],
   smartPlaylistEditor: [
     createPressStep('Back'),
     createRowStep('Loved but not heard'),

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { ListenLaterButton } from '../components/albumLists/ListenLaterButton';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { DetailScreen } from '../components/nav/Screen';
 import { Spinner } from '../components/ui/Spinner';
@@ -60,7 +61,12 @@ export function AlbumScreen({ route }) {
     <DetailScreen
       title={title}
       titleOffset={artworkSize + sizes.header}
-      toolbar={<AlbumMenuButton albumId={albumId} />}
+      toolbar={
+        <View style={styles.toolbar}>
+          <ListenLaterButton albumId={albumId} />
+          <AlbumMenuButton albumId={albumId} />
+        </View>
+      }
     >
       <AlbumTrackList
         key={albumId}
@@ -82,5 +88,6 @@ export function AlbumScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row' },
   freshText: { marginTop: 10 },
 });

@@ -8,12 +8,12 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { playerMinimized } from '../../store/playback/playbackSlice';
 import { playAlbum } from '../../store/playback/thunks';
-import { preferencesChanged } from '../../store/preferences/preferencesSlice';
 import { useTheme } from '../../theme/ThemeContext';
 
 export function AlbumEndActions({ albumId, style }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
+  const playId = useSelector(state => state.playback.playId);
   const navigation = useNavigation();
   const runAction = useRunAction();
   // The sheet can open above others, which would cover the destination.
@@ -27,8 +27,7 @@ export function AlbumEndActions({ albumId, style }) {
   }
 
   function handlePickPress() {
-    dispatch(preferencesChanged({ libraryTab: 'albums' }));
-    navigateTo('Tabs', { screen: 'Library' }, { pop: true });
+    navigateTo('PickAlbum', { playId }, { pop: true });
   }
 
   function handleReplayPress() {

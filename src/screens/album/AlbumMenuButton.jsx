@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
+import { AlbumListPickerSheet } from '../../components/albumLists/AlbumListPickerSheet';
 import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useShareImage } from '../../components/share/useShareImage';
 import { IconButton } from '../../components/ui/Button';
@@ -30,6 +31,11 @@ export function AlbumMenuButton({ albumId }) {
       icon: 'ranking',
       label: 'Scoring',
       onPress: () => navigation.navigate('Scoring', { albumId: album.id }),
+    },
+    {
+      icon: 'gridAdd',
+      label: 'Add to list',
+      onPress: () => openSheet(AlbumListPickerSheet, { albumId: album.id }),
     },
     !album.isManual && {
       icon: 'listAdd',
