@@ -68,7 +68,8 @@ test('jumps through a large library with the A–Z index', async ({ page }) => {
   await page
     .getByRole('slider', { name: 'Jump to letter' })
     .getByText('S')
-    .tap();
+    // The index, not its letter, is the target of the touch.
+    .tap({ force: true });
 
   await expect(artistsUnderS.first()).toBeInViewport();
 });

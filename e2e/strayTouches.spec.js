@@ -298,6 +298,22 @@ test.describe('a double tap acts once', () => {
     await expect(heading).toBeVisible();
   });
 
+  test('on a menu above a text field', async ({ page }) => {
+    const nameField = page.getByRole('textbox', { name: 'Name' });
+    await openApp(page);
+    await selectTab(page, 'Playlists');
+    await pressRow(page, 'Best tracks');
+    const point = await getPoint(nameField);
+    await pressButton(page, 'Add rule');
+    await page.getByRole('dialog').getByRole('heading').click({ trial: true });
+
+    await doubleTap(page, point, nameField);
+    await expect(nameField).not.toBeFocused();
+
+    await nameField.tap();
+    await expect(nameField).toBeFocused();
+  });
+
   test('on a chip in Compare', async ({ page }) => {
     const chips = getButton(page, /^Remove /);
     const records = ['Aster', 'Birch'].flatMap(artist =>

@@ -96,3 +96,17 @@ it('rates the new track at once after Next', async () => {
     4,
   ]);
 });
+
+it('rates nothing with the tap that stops a scrolling list on iOS', async () => {
+  const getHandlers = () => screen.getByLabelText('Rating').props;
+
+  // A scrolling list captures the responder, so the scale receives no request.
+  getHandlers().onTouchStart();
+  await touchScale(3);
+  expect(getRating('First Frost')).toBe(8);
+
+  getHandlers().onStartShouldSetResponderCapture();
+  getHandlers().onTouchStart();
+  await touchScale(3);
+  expect(getRating('First Frost')).toBe(3);
+});

@@ -58,7 +58,7 @@ export function SliderBase(props) {
     style,
     children,
   } = props;
-  const { gesture, handleLayout } = useSliderGesture(props);
+  const { gesture, viewProps } = useSliderGesture(props);
 
   function handleStepInput(event) {
     const stepCount =
@@ -82,7 +82,7 @@ export function SliderBase(props) {
         aria-valuetext={formatValue(value)}
         onAccessibilityAction={handleStepInput}
         onKeyDown={handleStepInput}
-        onLayout={handleLayout}
+        {...viewProps}
         style={style}
       >
         {children}

@@ -4,14 +4,17 @@ import { useTheme } from '../../theme/ThemeContext';
 import { fonts, radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Caption, Label } from './Text';
+import { useGuardedFocus } from './useGuardedFocus';
 
 /** A text input with the theme's font, cursor and selection, and no frame. */
 export function Input({
   component: Component = TextInput,
   style,
+  onFocus,
   ...inputProps
 }) {
   const { colors, scheme } = useTheme();
+  const focusProps = useGuardedFocus(onFocus);
   return (
     <Component
       cursorColor={colors.textPrimary}
@@ -19,6 +22,7 @@ export function Input({
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.control}
       {...inputProps}
+      {...focusProps}
       style={[styles.input, { color: colors.textPrimary }, style]}
     />
   );

@@ -6,6 +6,7 @@ import {
   useReducer,
   useState,
 } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -28,7 +29,23 @@ function createTouchHandlers(claimTap, onDragEnd) {
   let props;
   let initialProps;
   let isDragging = false;
+  let hasResponderRequest = false;
+  let isCapturedByAncestor = false;
   return {
+    // iOS delivers the tap that stops a scrolling list to the view under the finger.
+    // The list captures the responder, which gesture-handler does not consult.
+    responderProps: Platform.select({
+      ios: {
+        onStartShouldSetResponderCapture() {
+          hasResponderRequest = true;
+          return false;
+        },
+        onTouchStart() {
+          isCapturedByAncestor = !hasResponderRequest;
+          hasResponderRequest = false;
+        },
+      },
+    }),
     setProps(currentProps) {
       props = currentProps;
     },
@@ -42,7 +59,10 @@ function createTouchHandlers(claimTap, onDragEnd) {
     },
     handleRelease(touchKind, value) {
       const isAcceptedTap =
-        touchKind === 'tap' && !props.shouldIgnoreTap?.() && claimTap();
+        touchKind === 'tap' &&
+        !isCapturedByAncestor &&
+        !props.shouldIgnoreTap?.() &&
+        claimTap();
       if (isAcceptedTap || touchKind === 'drag') {
         initialProps.onChange(value);
       }
@@ -111,7 +131,7 @@ function createGesture(scale, { dragValue, touch, width }, handlers) {
   return Gesture.Race(pan, tap);
 }
 
-/** Returns the gesture and the layout handler for the `props` of a `SliderBase`. */
+/** Returns the gesture and the view's handlers for the `props` of a `SliderBase`. */
 export function useSliderGesture(props) {
   const { dragValue, maximum, step } = props;
   const tapGuard = useContext(TapGuardContext);
@@ -133,6 +153,9 @@ export function useSliderGesture(props) {
       { dragValue, touch, width },
       handlers,
     ),
-    handleLayout: event => width.set(event.nativeEvent.layout.width || 1),
+    viewProps: {
+      ...handlers.responderProps,
+      onLayout: event => width.set(event.nativeEvent.layout.width || 1),
+    },
   };
 }

@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useContext, useId, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SLIDER_ACCESSIBILITY_PROPS } from '../../components/ui/SliderBase';
+import { TapGuardContext } from '../../components/ui/TapGuardContext';
 import { Text } from '../../components/ui/Text';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { getAlphabetSections } from '../../lib/library/alphabet';
@@ -17,6 +17,9 @@ const INDICATOR_SIZE = 56;
 export function AlphabetIndex({ items, onSelect }) {
   const { colors } = useTheme();
   const bottom = useBottomClearance();
+  const tapGuard = useContext(TapGuardContext);
+  const controlId = useId();
+  const topPageYRef = useRef(0);
   const sections = useMemo(() => getAlphabetSections(items), [items]);
   const [availableHeight, setAvailableHeight] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -36,74 +39,77 @@ export function AlphabetIndex({ items, onSelect }) {
     onSelect(sections[index].itemIndex);
   }
 
-  function handleTouch({ y }) {
-    const index = clampIndex(Math.floor(y / letterHeight));
+  function handleMove({ nativeEvent }) {
+    const offsetY = nativeEvent.pageY - topPageYRef.current;
+    const index = clampIndex(Math.floor(offsetY / letterHeight));
     if (!isDragging || index !== sectionIndex) {
       setIsDragging(true);
       selectSection(index);
     }
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(handleTouch)
-    .onUpdate(handleTouch)
-    .onFinalize(() => setIsDragging(false));
+  function handleGrant(event) {
+    // On Android, a later `locationY` is relative to the view then under the finger.
+    topPageYRef.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    handleMove(event);
+  }
 
   return (
     <View
       onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
       style={[styles.frame, { bottom }]}
     >
-      <GestureDetector gesture={gesture}>
-        <View
-          {...SLIDER_ACCESSIBILITY_PROPS}
-          aria-label="Jump to letter"
-          aria-valuemin={0}
-          aria-valuemax={sections.length - 1}
-          aria-valuenow={sectionIndex}
-          aria-valuetext={sections[sectionIndex].label}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectSection(
-              clampIndex(
-                sectionIndex +
-                  (nativeEvent.actionName === 'increment' ? 1 : -1),
-              ),
-            )
-          }
-          style={styles.letters}
-        >
-          {sections.map(({ label }, index) => (
-            <View key={label} style={[styles.letter, { height: letterHeight }]}>
-              {index % labelInterval === 0 && (
-                <Text
-                  variant="footnote"
-                  color="textSecondary"
-                  allowFontScaling={false}
-                >
-                  {label}
-                </Text>
-              )}
-            </View>
-          ))}
-          {isDragging && (
-            <View
-              style={[
-                styles.indicator,
-                {
-                  top: sectionIndex * letterHeight,
-                  backgroundColor: colors.textPrimary,
-                },
-              ]}
-            >
-              <Text variant="title" color="background" allowFontScaling={false}>
-                {sections[sectionIndex].label}
+      <View
+        {...SLIDER_ACCESSIBILITY_PROPS}
+        aria-label="Jump to letter"
+        aria-valuemin={0}
+        aria-valuemax={sections.length - 1}
+        aria-valuenow={sectionIndex}
+        aria-valuetext={sections[sectionIndex].label}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectSection(
+            clampIndex(
+              sectionIndex + (nativeEvent.actionName === 'increment' ? 1 : -1),
+            ),
+          )
+        }
+        onStartShouldSetResponder={() => tapGuard.claimTap(controlId)}
+        onResponderGrant={handleGrant}
+        onResponderMove={handleMove}
+        onResponderRelease={() => setIsDragging(false)}
+        onResponderTerminate={() => setIsDragging(false)}
+        onResponderTerminationRequest={() => false}
+        style={styles.letters}
+      >
+        {sections.map(({ label }, index) => (
+          <View key={label} style={[styles.letter, { height: letterHeight }]}>
+            {index % labelInterval === 0 && (
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                allowFontScaling={false}
+              >
+                {label}
               </Text>
-            </View>
-          )}
-        </View>
-      </GestureDetector>
+            )}
+          </View>
+        ))}
+        {isDragging && (
+          <View
+            style={[
+              styles.indicator,
+              {
+                top: sectionIndex * letterHeight,
+                backgroundColor: colors.textPrimary,
+              },
+            ]}
+          >
+            <Text variant="title" color="background" allowFontScaling={false}>
+              {sections[sectionIndex].label}
+            </Text>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -116,9 +122,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  letters: { paddingLeft: 8 },
+  letters: {
+    paddingLeft: 8,
+    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
+  },
   letter: {
     width: sizes.gutter,
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
   },
