@@ -104,6 +104,21 @@ describe('note editor', () => {
     ]);
   });
 
+  it('deletes an emptied note when the unlock expires, and offers Undo', async () => {
+    await act(() => store.dispatch(setPin(PIN)));
+    await act(() => store.dispatch(unlockWithPin(PIN)));
+    await typeNote('Dull');
+    await advanceTimers(1000);
+    fireEvent.changeText(screen.getByLabelText('Note'), '');
+
+    await act(async () => store.dispatch(unlockEnded()));
+    expect(getNoteBodies()).toEqual([]);
+
+    await pressButton('Undo');
+    expect(getNoteBodies()).toEqual(['Dull']);
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
   it('names the limit for a long paste, and keeps all of it on leaving', async () => {
     const body = `a${'🎻'.repeat(12_000)}`;
     await typeNote(body);

@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'react-redux';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useRunAction } from '../../hooks/useRunAction';
 import { splitNoteBody } from '../../lib/library/notes';
 import { getNoteError } from '../../lib/limits';
-import { selectIsLocked } from '../../store/lock/lockSlice';
 import { selectIsNoteStored } from '../../store/notes/selectors';
-import { deleteNote, restoreNote, saveNote } from '../../store/notes/thunks';
+import {
+  deleteEmptiedNote,
+  deleteNote,
+  restoreNote,
+  saveNote,
+} from '../../store/notes/thunks';
 import { useOverlay } from '../overlay/OverlayContext';
 
 const AUTOSAVE_DEBOUNCE_MS = 1000;
@@ -17,7 +20,7 @@ export const isBlank = body => body.trim() === '';
 
 function createDraftActions(
   initialDraft,
-  { owner, store, runAction, showToast, onDraftChange, onRestore },
+  { owner, runAction, showToast, onDraftChange, onRestore },
 ) {
   let draft = initialDraft;
   let debounceTimeoutId;
@@ -70,12 +73,8 @@ function createDraftActions(
 
   const writeValidBody = () => getNoteError(draft.body) === null && writeBody();
 
-  async function deleteWithUndo() {
-    await writeValidBody();
-    if (draft.noteId === null || selectIsLocked(store.getState())) {
-      return null;
-    }
-    const { result: note } = await runAction(deleteNote(draft.noteId));
+  async function deleteWithUndo(deleteAction) {
+    const { result: note } = await runAction(deleteAction);
     if (note) {
       updateDraft({ noteId: null, body: '', savedBody: '' });
       showToast('Note deleted', {
@@ -92,7 +91,14 @@ function createDraftActions(
     if (!isBlank(draft.body)) {
       await writeBody();
     } else if (draft.noteId !== null) {
-      emptiedNote = await deleteWithUndo();
+      emptiedNote = await deleteWithUndo(deleteEmptiedNote(draft));
+    }
+  }
+
+  async function writeAndDelete() {
+    await writeValidBody();
+    if (draft.noteId !== null) {
+      await deleteWithUndo(deleteNote(draft.noteId));
     }
   }
 
@@ -108,7 +114,7 @@ function createDraftActions(
     },
     /** Also saves text over the limit and deletes an emptied note: there may be no later chance. */
     flushDraft: () => enqueueWrite(writeOrDelete),
-    deleteDraft: () => enqueueWrite(deleteWithUndo),
+    deleteDraft: () => enqueueWrite(writeAndDelete),
   };
 }
 
@@ -118,7 +124,6 @@ function createDraftActions(
  * `{ trackId }` or `{ albumId }`; without `initialNote` the first save adds a note.
  */
 export function useNoteDraft({ owner, initialNote, onRestore }) {
-  const store = useStore();
   const runAction = useRunAction();
   const { showToast } = useOverlay();
   const [draft, setDraft] = useState({
@@ -129,7 +134,6 @@ export function useNoteDraft({ owner, initialNote, onRestore }) {
   const [actions] = useState(() =>
     createDraftActions(draft, {
       owner,
-      store,
       runAction,
       showToast,
       onDraftChange: setDraft,

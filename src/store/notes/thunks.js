@@ -1,6 +1,6 @@
 import { formatReview } from '../../lib/history/linerNotes';
 import { insertNote, splitNoteBody, updateNote } from '../../lib/library/notes';
-import { getRows } from '../../lib/tables/table';
+import { getRow, getRows } from '../../lib/tables/table';
 import { assertUnlocked } from '../lock/guards';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
@@ -25,6 +25,18 @@ export const deleteNote = createWriteThunk(
   'deleteNote',
   (transaction, noteId) => transaction.deleteRow('notes', noteId),
   { isProtected: true },
+);
+
+/**
+ * `deleteNote` for the editor of an emptied note, which also runs when the unlock
+ * expires. It reveals no text: it does nothing unless the note's body is `savedBody`.
+ */
+export const deleteEmptiedNote = createWriteThunk(
+  'deleteNote',
+  (transaction, { noteId, savedBody }) =>
+    getRow(transaction.tables.notes, noteId)?.body === savedBody
+      ? transaction.deleteRow('notes', noteId)
+      : null,
 );
 
 export const restoreNote = createWriteThunk(
