@@ -40,3 +40,21 @@ it.each([
 ])('keeps %s titles whole', (_description, titles) => {
   expect(abbreviateTitles(titles)).toEqual(titles);
 });
+
+it('keeps the number of each work of an album', () => {
+  const titles = [
+    'No. 1 in F major, BWV 1046',
+    'No. 2 in F major, BWV 1047',
+  ].flatMap(work =>
+    ['I. Allegro', 'III. Allegro'].map(
+      movement => `Brandenburg Concerto ${work}: ${movement}`,
+    ),
+  );
+
+  expect(abbreviateTitles(titles)).toEqual([
+    'Brandenburg… No. 1… I. Allegro',
+    'Brandenburg… No. 1… III. Allegro',
+    'Brandenburg… No. 2… I. Allegro',
+    'Brandenburg… No. 2… III. Allegro',
+  ]);
+});
