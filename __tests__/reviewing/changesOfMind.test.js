@@ -155,6 +155,16 @@ it('takes an override on an unrated album as its first score', async () => {
   expect(readTrend(app, 'Cold Lantern')).toMatch(/^Unchanged at 7.0 /);
 });
 
+it('takes an override during the first listen as part of the first score', async () => {
+  await app.rateTracks({ 'First Frost': 10 });
+  await app.overrideScore('Tin Orchard', 7);
+  await app.rateTracks({ Hallway: 5, 'Glass Road': 6 });
+  app.setDay(365);
+
+  expect(readTimeline(app, 'album')).toEqual(['First rated 7.0']);
+  expect(readTrend(app, 'Tin Orchard')).toMatch(/^Unchanged at 7.0 /);
+});
+
 it('shows a confirmed rating, and omits changes that cancel out', async () => {
   await app.rateTracks({ Slip: 8 });
   app.setDay(100);

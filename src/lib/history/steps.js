@@ -1,6 +1,6 @@
 // A step is one unit of an album's history: one override, or the ratings of one
 // listen. The ratings up to the one that first completes the album are a step of
-// their own.
+// their own, together with any override between them.
 import { computeAlbumScore } from '../scoring';
 import { findAlbumPlay } from './albumPlays';
 
@@ -134,15 +134,24 @@ export function computeSteps(scoring, startValues, changes, albumPlays) {
     }
   }
 
+  function getNextChange(index) {
+    const nextChange = changes[index + 1];
+    return !hasFirstScore && nextChange?.trackId === null
+      ? getNextChange(index + 1)
+      : nextChange;
+  }
+
   changes.forEach((change, index) => {
     if (change.trackId === null) {
       values.manualScore = change.newValue;
-      closeStep(change, null);
+      if (pendingByTrackId.size === 0) {
+        closeStep(change, null);
+      }
       return;
     }
     const albumPlay = findAlbumPlay(albumPlays, change.time);
     applyRatingChange(change, albumPlay);
-    const nextChange = changes[index + 1];
+    const nextChange = getNextChange(index);
     const isContinued =
       nextChange?.time <= albumPlay.endTime && nextChange.trackId !== null;
     if (!isContinued || (!hasFirstScore && unratedCount === 0)) {
