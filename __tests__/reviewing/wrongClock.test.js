@@ -1,4 +1,5 @@
 import { applyRating } from '../../src/lib/library/ratings';
+import { prepareHistory } from '../../src/store/history/prepareHistory';
 import { formatDate } from '../../src/utils/format';
 import { findTrack } from '../support/library';
 import { getEntries, readPastScores } from './support/historyViews';
@@ -74,4 +75,39 @@ it('keeps the dates of a long history while the clock is years behind', async ()
   app.services.clock.setTime(0);
 
   expect(readDates('album')).toEqual(['6 on 7 Jan 2028', '9 on 7 Jan 2027']);
+});
+
+describe('a launch', () => {
+  async function playAndLaunch(dayOffsets) {
+    for (const dayOffset of dayOffsets) {
+      app.setDay(dayOffset);
+      await app.writeTables(({ insertRow }, startedAt) =>
+        insertRow('playEvents', {
+          trackId: findTrack(app.store, 'Wick').id,
+          startedAt,
+        }),
+      );
+      await app.store.dispatch(prepareHistory());
+    }
+  }
+
+  it('stores a correction after a month of plays, so that it outlasts the wrong date', async () => {
+    await writeRating('Slip', 9, FUTURE_TIME);
+    await writeRating('Slip', 6, getDayTime(1));
+
+    await playAndLaunch([2, 40]);
+    app.setDay(4000);
+
+    expect(readDates('track')).toEqual(['6 on 8 Jan 2027', '9 on 8 Jan 2027']);
+  });
+
+  it('stores nothing under a clock that is behind', async () => {
+    await writeRating('Slip', 9, getDayTime(0));
+    await writeRating('Encore', 5, getDayTime(-1000));
+
+    await playAndLaunch([0, -500, -490]);
+    app.setDay(1);
+
+    expect(readDates('track')).toEqual(['9 on 7 Jan 2027', '5 on 12 Apr 2024']);
+  });
 });

@@ -254,6 +254,24 @@ it.each([1, 2, 3, 4])(
   },
 );
 
+it('follows each later listen of a year that it has loaded', async () => {
+  const script = generateScript(5);
+  const [year] = YEARS;
+  const { store } = await createTestStore({ records: RECORDS });
+  const albums = getTableRows(store, 'albums');
+  let summary;
+  for (const listen of script) {
+    await store.dispatch(
+      runTransaction(transaction =>
+        writeListen(transaction, albums[listen.albumId], listen),
+      ),
+    );
+    summary = await store.dispatch(loadYear({ year, currentTime: START_TIME }));
+  }
+
+  expect(readFigures(summary)).toEqual(computeFigures(script, year));
+});
+
 it('refuses while the app is locked', async () => {
   const { store } = await createLockedStore();
 

@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { prepareHistory } from '../store/history/prepareHistory';
 import { selectHasAlbums } from '../store/library/listSelectors';
 import { preloadIndexes } from '../store/library/thunks';
 import { selectIsLocked } from '../store/lock/lockSlice';
@@ -16,7 +17,7 @@ const waitForIdle = () => new Promise(resolve => requestIdleCallback(resolve));
 
 /**
  * Builds the indexes, then mounts the player and the tabs and evaluates modules, one
- * per idle period. Returns whether the player is to be mounted.
+ * per idle period, and prepares the history. Returns whether the player is to be mounted.
  */
 export function usePreloading(tabControllerRef) {
   const store = useStore();
@@ -39,6 +40,7 @@ export function usePreloading(tabControllerRef) {
         await waitForIdle();
         loadModule();
       }
+      await store.dispatch(prepareHistory());
     }
     if (hasAlbums) {
       preloadInterface();

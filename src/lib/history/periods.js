@@ -1,7 +1,7 @@
 // A period is an inclusive `{ startTime, endTime }`.
 import { forEachInBatches } from '../../utils/tasks';
-import { getTrackAlbum, resolveAlbum } from '../library/overrides';
-import { getRow } from '../tables/table';
+import { getRows } from '../tables/table';
+import { HISTORY_SOURCES } from './datedSources';
 
 // Day.js converts time zones ten times as often, and Hermes does that slowly.
 const START_GETTERS = {
@@ -32,51 +32,33 @@ export function findPeriodIndex(periods, time, startIndex = periods.length) {
   return index;
 }
 
-/** Adds to the chronological `periods` each `unit` that holds the `field` of an included row. */
-export function addPeriods(periods, table, { field, includeRow }, unit) {
-  let startTime = 0;
-  let endTime = -1;
+/** Adds to the chronological `periods` each `unit` that holds a row of `source` in `table`. */
+export function addPeriods(periods, table, source, unit) {
+  const { field, includeRow, getBounds } = source;
+  let index = periods.length;
+
+  function addPeriod(time) {
+    index = findPeriodIndex(periods, time, index);
+    if (index === periods.length || periods[index].startTime > time) {
+      periods.splice(index, 0, getPeriod(time, unit));
+    }
+    return periods[index];
+  }
+
   table.forEach(page => {
-    for (let rowIndex = 0; rowIndex < page.length; rowIndex++) {
-      const time = page[rowIndex]?.[field];
-      if ((time < startTime || time > endTime) && includeRow(page[rowIndex])) {
-        const index = findPeriodIndex(periods, time);
-        if (index === periods.length || periods[index].startTime > time) {
-          periods.splice(index, 0, getPeriod(time, unit));
-        }
-        ({ startTime, endTime } = periods[index]);
-      }
+    const { startTime, endTime, newestRow } = getBounds(page);
+    const hasPeriodsBetween =
+      newestRow !== null &&
+      addPeriod(startTime).endTime + 1 < addPeriod(endTime).startTime;
+    if (hasPeriodsBetween) {
+      getRows([page], includeRow).forEach(row => addPeriod(row[field]));
     }
   });
   return periods;
 }
 
-const findTrackAlbum = (tables, trackId) =>
-  getTrackAlbum(tables, getRow(tables.tracks, trackId));
-
-export const getEventAlbum = (tables, { entity, entityId }) =>
-  (entity === 'track' ? findTrackAlbum : resolveAlbum)(tables, entityId);
-
-/** The dated rows that make up each album's history. */
-export const HISTORY_SOURCES = {
-  timelineEvents: {
-    field: 'at',
-    includeRow: ({ entity, kind, undated }) =>
-      !undated &&
-      (entity === 'track' ? kind !== 'noted' : kind === 'overridden'),
-    getAlbum: getEventAlbum,
-  },
-  playEvents: {
-    field: 'startedAt',
-    includeRow: () => true,
-    getAlbum: (tables, { trackId }) => findTrackAlbum(tables, trackId),
-  },
-  loggedPlays: {
-    field: 'at',
-    includeRow: () => true,
-    getAlbum: (tables, { albumId }) => resolveAlbum(tables, albumId),
-  },
-};
+export const isOverlapping = (left, right) =>
+  left.startTime <= right.endTime && left.endTime >= right.startTime;
 
 /** A task that calls `visitHistory` for each album with a row of `tableNames` in `period`. */
 export function* forEachHistory(reader, tableNames, period, visitHistory) {
@@ -84,8 +66,12 @@ export function* forEachHistory(reader, tableNames, period, visitHistory) {
   const { startTime, endTime } = period;
   const albums = new Set();
   for (const tableName of tableNames) {
-    const { field, includeRow, getAlbum } = HISTORY_SOURCES[tableName];
+    const { field, includeRow, getAlbum, getBounds } =
+      HISTORY_SOURCES[tableName];
     const visitPage = page => {
+      if (!isOverlapping(getBounds(page), period)) {
+        return;
+      }
       for (let rowIndex = 0; rowIndex < page.length; rowIndex++) {
         const time = page[rowIndex]?.[field];
         if (

@@ -25,36 +25,28 @@ const isSameImport = (event, otherEvent) =>
 
 /**
  * Returns a memoised `table => readEvent`. Each call of `readEvent` returns the next
- * included event up to `endTime`, newest first, and null after the last. It sorts only
+ * event of the dated source up to `endTime`, newest first, and null after the last. It sorts only
  * the pages that it reaches, and skips repeats among the undated events of one import.
  */
-export function createEventOrder(includeEvent, endTime) {
+export function createEventOrder({ includeRow, getBounds }, endTime) {
   const cursorsByPageIndex = [];
   let sortedCursors = [];
   let indexedTable = [];
 
   const getSortedEvents = memoizeByIdentity(page =>
-    getRows([page], event => event.at <= endTime && includeEvent(event))
+    getRows([page], event => event.at <= endTime && includeRow(event))
       .filter((event, index, events) => !isSameImport(event, events[index + 1]))
       .sort(compareNewestFirst),
   );
 
   function createCursor(page) {
-    let newestEvent = null;
-    let newestTime = -Infinity;
-    for (let rowIndex = page.length - 1; rowIndex >= 0; rowIndex--) {
-      const event = page[rowIndex];
-      if (
-        event !== null &&
-        event.at > newestTime &&
-        event.at <= endTime &&
-        includeEvent(event)
-      ) {
-        newestEvent = event;
-        newestTime = event.at;
-      }
+    const bounds = getBounds(page);
+    if (bounds.newestRow === null || bounds.startTime > endTime) {
+      return null;
     }
-    return newestEvent && { page, index: 0, event: newestEvent };
+    const event =
+      bounds.endTime <= endTime ? bounds.newestRow : getSortedEvents(page)[0];
+    return { page, index: 0, event };
   }
 
   function indexTable(table) {

@@ -1,20 +1,31 @@
 import { incrementCount, memoizeByIdentity } from '../../utils/collections';
+import { forEachInBatches } from '../../utils/tasks';
+import { createDatedSource } from '../history/datedSources';
 import { addPeriods } from '../history/periods';
 import { getRows } from '../tables/table';
 import { createEventOrder } from './createEventOrder';
 import { createAlbumEntries, createTrackEntries } from './entries';
 
 const TIMELINES = {
-  album: {
-    includeEvent: event =>
+  album: createDatedSource({
+    field: 'at',
+    includeRow: event =>
       event.entity === 'album' || (event.kind !== 'noted' && !event.undated),
     createEntries: createAlbumEntries,
-  },
-  track: {
-    includeEvent: event => event.entity === 'track',
+  }),
+  track: createDatedSource({
+    field: 'at',
+    includeRow: event => event.entity === 'track',
     createEntries: createTrackEntries,
-  },
+  }),
 };
+
+/** A task that does the pass over all `events` that a first read of a timeline needs. */
+export function* loadTimelineBounds(events) {
+  for (const { getBounds } of Object.values(TIMELINES)) {
+    yield* forEachInBatches(events, getBounds);
+  }
+}
 
 const getImportCounts = memoizeByIdentity(page => {
   const countsByTime = new Map();
@@ -33,20 +44,15 @@ export const countImportedEvents = (events, time) =>
 
 /** The period of each month with an event of the timeline of `entity`, oldest first. */
 export const collectMonths = (events, entity) =>
-  addPeriods(
-    [],
-    events,
-    { field: 'at', includeRow: TIMELINES[entity].includeEvent },
-    'month',
-  );
+  addPeriods([], events, TIMELINES[entity], 'month');
 
 /**
  * Returns `(historyReader, entryCount) => { entries, hasMore }` for the newest entries
  * of `entity` up to `endTime`. It replays only the albums that it reaches.
  */
 export function createTimelineReader(entity, endTime) {
-  const { includeEvent, createEntries } = TIMELINES[entity];
-  const orderEvents = createEventOrder(includeEvent, endTime);
+  const { createEntries } = TIMELINES[entity];
+  const orderEvents = createEventOrder(TIMELINES[entity], endTime);
 
   return (historyReader, entryCount) => {
     const readEvent = orderEvents(historyReader.tables.timelineEvents);

@@ -2,7 +2,8 @@
 // Each function returns the entries at the time of `event`, newest first.
 import { getValuesAt } from '../history/albumHistory';
 import { findAlbumPlay, MAX_ALBUM_PLAY_GAP_MS } from '../history/albumPlays';
-import { getEventAlbum, getPeriod } from '../history/periods';
+import { getEventAlbum } from '../history/datedSources';
+import { getPeriod } from '../history/periods';
 import { isOverrideEvent, isRatingEvent } from '../history/replay';
 import { computeScore, StepKind } from '../history/steps';
 import { getRow } from '../tables/table';

@@ -1,16 +1,11 @@
 import { groupItems } from '../../utils/collections';
 import { sortInBatches } from '../../utils/sortTasks';
 import { forEachInBatches } from '../../utils/tasks';
-import {
-  addPeriods,
-  findPeriodIndex,
-  forEachHistory,
-  getPeriod,
-  HISTORY_SOURCES,
-} from '../history/periods';
+import { HISTORY_SOURCES } from '../history/datedSources';
+import { addPeriods, findPeriodIndex, getPeriod } from '../history/periods';
 import { compareAlbumsByRank } from '../library/order';
 import { MAX_RATING } from '../scoring';
-import { summarizeAlbumYear } from './summarizeAlbumYear';
+import { collectAlbumYears } from './collectAlbumYears';
 
 const MONTH_COUNT = 12;
 
@@ -84,17 +79,14 @@ function* groupByRating(items) {
  * Scores are those at the end of the year.
  */
 export function* summarizeYear(reader, year) {
-  const period = getPeriod(new Date(year, 0), 'year');
-  const unsortedItems = [];
-  yield* forEachHistory(reader, Object.keys(HISTORY_SOURCES), period, history =>
-    unsortedItems.push(summarizeAlbumYear(history, period)),
+  const sortedItems = yield* sortInBatches(
+    yield* collectAlbumYears(reader, year),
+    (left, right) => compareAlbumsByRank(left.album, right.album),
   );
-  const items = yield* sortInBatches(unsortedItems, (left, right) =>
-    compareAlbumsByRank(left.album, right.album),
-  );
-  items.forEach((item, index) => {
-    item.rank = index + 1;
-  });
+  const items = sortedItems.map((item, index) => ({
+    ...item,
+    rank: index + 1,
+  }));
   return {
     year,
     isEmpty: items.length === 0,

@@ -1,4 +1,5 @@
 import { loadCreditIndex } from '../../lib/library/appearances';
+import { loadTimelineBounds } from '../../lib/timeline/createTimelineReader';
 import { runInSlices } from '../../utils/tasks';
 import { selectHistoryReader } from '../history/selectors';
 import { selectTrackHasNote } from '../notes/selectors';
@@ -13,7 +14,9 @@ function* loadIndexes(state, currentTime) {
   selectTrackHasNote(state, 0);
   yield* getRankedAlbums.load(state.tables.albums);
   yield* loadSmartPlaylistIndexes(state.tables);
-  yield* selectHistoryReader(state, currentTime).loadIndexes();
+  const historyReader = selectHistoryReader(state, currentTime);
+  yield* historyReader.loadIndexes();
+  yield* loadTimelineBounds(historyReader.tables.timelineEvents);
   yield* loadCreditIndex(state.tables);
 }
 
