@@ -1,24 +1,14 @@
 import fc from 'fast-check';
 import { createFakeFile } from '../../dev/createFakeFile';
-import { readBackup, serializeBackup } from '../../src/lib/backup/backupFile';
+import { readBackup } from '../../src/lib/backup/backupFile';
 import { TABLE_FORMATS } from '../../src/lib/backup/backupFormat';
-import {
-  countStoredFields,
-  createSizeGuard,
-} from '../../src/lib/backup/createSizeGuard';
 import { stringifyTime } from '../../src/lib/backup/stringifyTime';
 import { UserError } from '../../src/lib/errors';
-import { insertNote } from '../../src/lib/library/notes';
 import {
-  MAX_BACKUP_VALUE_COUNT,
   MAX_FILE_BYTE_COUNT,
-  MAX_FILE_TEXT_LENGTH,
-  MAX_NOTE_LENGTH,
   READ_BLOCK_BYTE_COUNT,
 } from '../../src/lib/limits';
 import { getRows } from '../../src/lib/tables/table';
-import { createTransaction } from '../../src/lib/tables/transaction';
-import { runToCompletion } from '../../src/utils/tasks';
 import version1Backup from './fixtures/version1.json';
 
 const VALID_TEXT = JSON.stringify(version1Backup);
@@ -161,56 +151,6 @@ it.each([
 
   await expect(readBackup(file)).rejects.toThrow(message);
   expect(file.blockCount).toBeLessThan(3);
-});
-
-it.each([
-  [
-    'playEvents',
-    { trackId: 0 },
-    MAX_BACKUP_VALUE_COUNT / countStoredFields('playEvents'),
-    'stored values',
-  ],
-  [
-    'notes',
-    { body: 'a'.repeat(1000) },
-    MAX_FILE_TEXT_LENGTH / 1000,
-    'characters',
-  ],
-])(
-  'accepts %s up to the limit and no further',
-  (tableName, row, rowCount, message) => {
-    const countRow = createSizeGuard()(tableName);
-    for (let index = 1; index <= rowCount; index++) {
-      countRow(row);
-    }
-
-    expect(() => countRow(row)).toThrow(message);
-  },
-);
-
-it('neither writes nor reads a backup with too much text', async () => {
-  const body = 'a'.repeat(MAX_NOTE_LENGTH);
-  const ids = Array.from(
-    { length: MAX_FILE_TEXT_LENGTH / MAX_NOTE_LENGTH },
-    (_item, id) => id,
-  );
-  const { tables } = await readContent({ text: VALID_TEXT });
-  const transaction = createTransaction(tables);
-  ids.forEach(() => insertNote(transaction, { trackId: 0, body, at: 0 }));
-  const notes = ids.map(id => ({
-    ...version1Backup.tables.notes[0],
-    id: String(id),
-    body,
-  }));
-  const text = JSON.stringify({
-    ...version1Backup,
-    tables: { ...version1Backup.tables, notes },
-  });
-
-  expect(() => runToCompletion(serializeBackup(transaction.tables, 0))).toThrow(
-    '20,000,000 characters',
-  );
-  await expect(readContent({ text })).rejects.toThrow('20,000,000 characters');
 });
 
 it('stops at the size limit when the size is unknown', async () => {

@@ -3,8 +3,10 @@ import { UserError } from './errors';
 
 // `npm run bench:limits` runs files at these limits within a 512 MB heap.
 export const MAX_TRACK_COUNT = 150_000;
-// The sum over all tables of rows times stored fields.
-export const MAX_BACKUP_VALUE_COUNT = 8_000_000;
+// The sum of the row and text weights in backup/createSizeGuard.js.
+export const MAX_BACKUP_WEIGHT = 8_000_000;
+export const MAX_BACKUP_TEXT_LENGTH = 30_000_000;
+// The names and notes of an import.
 export const MAX_FILE_TEXT_LENGTH = 20_000_000;
 export const MAX_FILE_SIZE_MB = 256;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 2 ** 20;

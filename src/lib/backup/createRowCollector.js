@@ -14,7 +14,7 @@ export function createRowCollector() {
   const tables = {};
   // Rows that precede the file's version wait as JSON, which takes less memory.
   const pendingBatches = [];
-  const createRowCounter = createSizeGuard();
+  let createRowCounter = null;
   let fileVersion = null;
 
   /** Replaces, in place, the file's id in each of `references` with its target's index. */
@@ -40,12 +40,13 @@ export function createRowCollector() {
       return;
     }
     const table = tables[tableName];
-    const { rows, indexesById, earlyReferences, countRow } = table;
+    const { rows, indexesById, earlyReferences } = table;
     table.parseRow ??= createRowParser(tableName, fileVersion, indexesById);
+    table.countRow ??= createRowCounter(tableName);
     yield* forEachInBatches(fileRows, fileRow => {
       const row = table.parseRow(fileRow, rows.length);
       resolveReferences(earlyReferences, row);
-      countRow(row);
+      table.countRow(row);
       rows.push(row);
     });
   }
@@ -61,7 +62,6 @@ export function createRowCollector() {
     const isTargetRead = ({ targetName }) => targetName in tables;
     tables[tableName] = {
       rows: [],
-      countRow: createRowCounter(tableName),
       indexesById: new Map(),
       earlyReferences: references.filter(isTargetRead),
       lateReferences: references.filter(reference => !isTargetRead(reference)),
@@ -71,6 +71,7 @@ export function createRowCollector() {
 
   function* setVersion(version) {
     fileVersion = version;
+    createRowCounter ??= createSizeGuard(version);
     while (pendingBatches.length > 0) {
       const { tableName, json } = pendingBatches.shift();
       yield* addRows(tableName, JSON.parse(json));

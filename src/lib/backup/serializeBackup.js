@@ -23,7 +23,7 @@ export function* serializeBackup(tables, createdAt) {
     (sum, name) => sum + tables[name].length,
     0,
   );
-  const createRowCounter = createSizeGuard();
+  const createRowCounter = createSizeGuard(BACKUP_VERSION);
   let pageCount = 0;
 
   function* writeRows(tableName) {
