@@ -100,6 +100,59 @@ describe('signing in', () => {
   });
 });
 
+describe('a failed start-up request', () => {
+  async function launchDuringOutage(sessionStorage) {
+    const device = createDevice({ sessionStorage });
+    const body = '{"error":{"code":503,"message":"UNAVAILABLE"}}';
+    mockNextResponse(503, body);
+    mockNextResponse(503, body);
+    await expectErrorCode(device.backupClient.readBackupInfo(), 'server-error');
+    return device;
+  }
+
+  it('keeps the session after a 503, in that launch and the next', async () => {
+    const { sessionStorage } = await createSignedInDevice();
+
+    const { backupClient } = await launchDuringOutage(sessionStorage);
+
+    const generation = await backupClient.uploadBackup(createUpload());
+    expect(
+      await createDevice({ sessionStorage }).backupClient.readBackupInfo(),
+    ).toMatchObject({ generation });
+  });
+
+  it('ends the session once the account is deleted', async () => {
+    const { login, sessionStorage } = await createSignedInDevice();
+    const otherDevice = createDevice();
+    await otherDevice.accountClient.signIn(login);
+    const { accountClient } = await launchDuringOutage(
+      otherDevice.sessionStorage,
+    );
+
+    await accountClient.deleteAccount(login.password);
+
+    await expectErrorCode(
+      createDevice({ sessionStorage }).backupClient.readBackupInfo(),
+      'session-ended',
+    );
+    expect(sessionStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('ends the session after a password reset', async () => {
+    const { accountClient, login, sessionStorage } =
+      await createSignedInDevice();
+    // Tokens are revoked with a resolution of one second.
+    await delay(1100);
+    await accountClient.sendPasswordReset(login.email);
+    await completePasswordReset(login.email, 'new-password');
+
+    await expectErrorCode(
+      createDevice({ sessionStorage }).backupClient.readBackupInfo(),
+      'session-ended',
+    );
+  });
+});
+
 describe('signing out', () => {
   it('removes the stored session at once, without a request', async () => {
     const { accountClient, backupClient, sessionStorage } =

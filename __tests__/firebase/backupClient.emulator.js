@@ -198,7 +198,8 @@ describe('transfer failures', () => {
   );
 
   it('aborts a transfer only once its progress stalls', async () => {
-    jest.useFakeTimers();
+    // Writing the temporary file waits for a timer.
+    jest.useFakeTimers({ advanceTimers: true });
     const transferStarted = new Promise(resolve => {
       device.fileSystem.uploadPrivateFile = options => {
         resolve(options);

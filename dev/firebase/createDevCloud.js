@@ -31,6 +31,7 @@ export function createDevCloud({
     firebaseOptions: { apiKey: API_KEY, projectId: PROJECT_ID },
     functionsUrl,
     sessionStorage,
+    tokenUrl: `${authUrl}/securetoken.googleapis.com/v1/token`,
     createAuth(firebaseApp) {
       const { getApps, initializeApp } = require('firebase/app');
       const { connectAuthEmulator, initializeAuth } = require('firebase/auth');

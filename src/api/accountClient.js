@@ -2,6 +2,11 @@ import * as v from 'valibot';
 import { callCloudFunction } from './callCloudFunction';
 
 export function createAccountClient({ cloud, session }) {
+  const signIn = ({ email, password }) =>
+    session.signIn(({ sdk, auth }) =>
+      sdk.signInWithEmailAndPassword(auth, email.trim(), password),
+    );
+
   return {
     isConfigured: Boolean(cloud),
 
@@ -17,10 +22,7 @@ export function createAccountClient({ cloud, session }) {
       ),
 
     /** Resolves to `{ uid, email }`. */
-    signIn: ({ email, password }) =>
-      session.signIn(({ sdk, auth }) =>
-        sdk.signInWithEmailAndPassword(auth, email.trim(), password),
-      ),
+    signIn,
 
     /** Also resolves for an unknown `email`, so as not to reveal accounts. */
     sendPasswordReset: email =>
@@ -36,12 +38,10 @@ export function createAccountClient({ cloud, session }) {
 
     /** Deletes the account with all its backups, then signs out. */
     async deleteAccount(password) {
-      await session.runWithUser(({ sdk, user }) =>
-        sdk.reauthenticateWithCredential(
-          user,
-          sdk.EmailAuthProvider.credential(user.email, password),
-        ),
-      );
+      const { uid, email } = session.requireAccount();
+      // The server requires a recent sign-in.
+      await signIn({ email, password });
+      session.requireAccount(uid);
       await session.runWithUser(({ user, signal }) =>
         callCloudFunction({
           url: `${cloud.functionsUrl}/deleteAccount`,

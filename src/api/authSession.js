@@ -1,5 +1,6 @@
 import { convertAuthError } from './authErrors';
 import { CloudError, CloudErrorCode, isSessionEndingError } from './CloudError';
+import { createStoredUser } from './createStoredUser';
 import { runWithTimeout } from './runWithTimeout';
 import { ACCOUNT_KEY, readStoredAccount } from './storedAccount';
 
@@ -47,14 +48,33 @@ export function createAuthSession(cloud) {
     sessionStorage.trim();
   }
 
+  /**
+   * Firebase deletes its stored user when its start-up request fails with any JSON
+   * error, such as a 503, and does not say why. This puts the record back, so that
+   * only a refusal of the token ends the session.
+   */
+  async function preserveStoredUser(auth, storedEntries) {
+    const initialSignOutCount = signOutCount;
+    await auth.authStateReady();
+    if (!auth.currentUser && signOutCount === initialSignOutCount) {
+      storedEntries.forEach(entry => cloud.sessionStorage.set(...entry));
+    }
+  }
+
   function loadFirebase() {
     assertConfigured();
     if (!firebase) {
       if (!getAccount()) {
         clearStoredSession();
       }
+      const { sessionStorage } = cloud;
+      const storedEntries = sessionStorage
+        .getAllKeys()
+        .map(key => [key, sessionStorage.getString(key)]);
       const app = require('firebase/app').initializeApp(cloud.firebaseOptions);
-      firebase = { sdk: require('firebase/auth'), auth: cloud.createAuth(app) };
+      const auth = cloud.createAuth(app);
+      const startup = preserveStoredUser(auth, storedEntries);
+      firebase = { sdk: require('firebase/auth'), auth, startup };
     }
     return firebase;
   }
@@ -104,23 +124,21 @@ export function createAuthSession(cloud) {
   }
 
   /**
-   * Runs `operation({ sdk, user, signal })` as the signed-in user, and signs
+   * Runs `operation({ user, signal })` as the signed-in user, and signs
    * out when the server has ended the session.
    */
   async function runWithUser(operation, cancelSignal) {
     const { uid } = requireAccount();
     const initialSignOutCount = signOutCount;
     try {
-      return await runWithAuth(async ({ sdk, auth, signal }) => {
-        await auth.authStateReady();
+      return await runWithAuth(async ({ auth, signal }) => {
+        await firebase.startup;
         requireAccount(uid);
-        if (auth.currentUser?.uid !== uid) {
-          throw new CloudError(
-            CloudErrorCode.SESSION_ENDED,
-            'Firebase discarded the stored user',
-          );
-        }
-        return operation({ sdk, user: auth.currentUser, signal });
+        const user =
+          auth.currentUser?.uid === uid
+            ? auth.currentUser
+            : createStoredUser(cloud, uid);
+        return operation({ user, signal });
       }, cancelSignal);
     } catch (error) {
       if (isSessionEndingError(error) && signOutCount === initialSignOutCount) {

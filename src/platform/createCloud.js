@@ -18,6 +18,7 @@ export function createCloud({ firebaseOptions, functionsUrl }) {
     firebaseOptions,
     functionsUrl,
     sessionStorage,
+    tokenUrl: 'https://securetoken.googleapis.com/v1/token',
     createAuth(firebaseApp) {
       const {
         getReactNativePersistence,
