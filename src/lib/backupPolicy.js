@@ -16,6 +16,7 @@ const MAX_CLOCK_SKEW_MS = 24 * HOUR_MS;
 export const DeferralCause = Object.freeze({
   UNKNOWN_BACKUP: 'unknownBackup',
   LARGER_BACKUP: 'largerBackup',
+  STATUS_LOST: 'statusLost',
   OFFLINE: 'offline',
   METERED: 'metered',
   ERROR: 'error',
@@ -23,7 +24,8 @@ export const DeferralCause = Object.freeze({
 
 export const isConflictCause = cause =>
   cause === DeferralCause.UNKNOWN_BACKUP ||
-  cause === DeferralCause.LARGER_BACKUP;
+  cause === DeferralCause.LARGER_BACKUP ||
+  cause === DeferralCause.STATUS_LOST;
 
 export const isFutureTime = (time, currentTime) =>
   time - currentTime > MAX_CLOCK_SKEW_MS;
@@ -48,5 +50,5 @@ export const isRetryDue = (deferral, connectionType, currentTime) =>
   hasElapsed(deferral.lastAttemptAt, RETRY_INTERVAL_MS, currentTime);
 
 export const needsAttention = deferral =>
-  isConflictCause(deferral.cause) ||
+  deferral.hasConflict ||
   deferral.lastAttemptAt - deferral.firstAttemptAt >= ATTENTION_DELAY_MS;

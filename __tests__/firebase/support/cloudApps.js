@@ -4,11 +4,14 @@ import {
   readCloudBackupInfo,
   signIn,
 } from '../../../src/store/account/thunks';
+import { runAutomaticBackup } from '../../../src/store/backup/automaticBackup';
 import { selectLastBackupAt } from '../../../src/store/backup/backupSlice';
 import { backUpToCloud } from '../../../src/store/backup/backupThunks';
 import { restoreFromCloud } from '../../../src/store/backup/restoreThunks';
+import { selectReportedDeferral } from '../../../src/store/backup/statusSelectors';
 import { createRatedApp, createUnratedApp } from '../../support/apps';
 import { START_TIME } from '../../support/createTestStore';
+import { rateByTitle } from '../../support/writes';
 import { createLogin } from './devices';
 
 /** Returns the argument of `confirmOverwrite`, or undefined when it was not called. */
@@ -47,4 +50,24 @@ export function dropNextUploadResponse({ fileSystem }) {
     await uploadPrivateFile(options);
     throw new Error('connection reset');
   };
+}
+
+export const getReportedCause = ({ store }) =>
+  selectReportedDeferral(store.getState())?.cause;
+
+/** Runs an automatic backup after `durationMs`, and returns whether it uploaded. */
+export async function isUploadedAfter({ store, services }, durationMs) {
+  const { clock, fileSystem } = services;
+  const { uploadPrivateFile } = fileSystem;
+  const uploadSpy = jest.fn(uploadPrivateFile);
+  fileSystem.uploadPrivateFile = uploadSpy;
+  clock.advanceTime(durationMs);
+  await store.dispatch(runAutomaticBackup());
+  return uploadSpy.mock.calls.length > 0;
+}
+
+export async function createChangedApp() {
+  const app = await createBackedUpApp();
+  await rateByTitle(app.store, 'Hallway', 5);
+  return app;
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CloudErrorCode } from '../../api/CloudError';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
-import { isConflictCause, isFutureTime } from '../../lib/backupPolicy';
+import { isFutureTime } from '../../lib/backupPolicy';
 import { CLOUD_ERROR_MESSAGES } from '../../store/account/cloudErrorMessages';
 import {
   reminderDismissed,
@@ -112,7 +112,7 @@ export function BackupReminder({ style }) {
     return (
       <OperationNotice
         name="backUpToCloud"
-        buttonLabel={isConflictCause(deferral.cause) ? 'Review' : 'Back up'}
+        buttonLabel={deferral.hasConflict ? 'Review' : 'Back up'}
         title={ATTENTION_TITLE}
         detail={describeDeferral(deferral)}
         style={style}

@@ -5,6 +5,8 @@ const MESSAGE_BY_CAUSE = {
     'Your cloud backup wasn’t made from the data now on this device, so Verso hasn’t replaced it.',
   [DeferralCause.LARGER_BACKUP]:
     'Your cloud backup holds more ratings or notes than this device, so Verso hasn’t replaced it.',
+  [DeferralCause.STATUS_LOST]:
+    'Automatic backup stopped when the data on this device was damaged. Your cloud backup may hold more.',
   [DeferralCause.OFFLINE]: 'Your backup is waiting for a connection.',
   [DeferralCause.METERED]: `Your backup is over ${MAX_METERED_SIZE_MB} MB, and is waiting for Wi-Fi.`,
 };

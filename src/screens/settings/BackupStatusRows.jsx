@@ -51,12 +51,12 @@ export function LastBackupRow() {
 }
 
 function describeAutomaticBackup({ syncedAt, deferral }) {
-  if (syncedAt === null) {
-    return 'Starts after your first cloud backup or restore.';
+  if (deferral !== null) {
+    return describeDeferral(deferral);
   }
-  return deferral === null
-    ? `Once a day after a change. Above ${MAX_METERED_SIZE_MB} MB it waits for Wi-Fi.`
-    : describeDeferral(deferral);
+  return syncedAt === null
+    ? 'Starts after your first cloud backup or restore.'
+    : `Once a day after a change. Above ${MAX_METERED_SIZE_MB} MB it waits for Wi-Fi.`;
 }
 
 export function AutomaticBackupRow() {

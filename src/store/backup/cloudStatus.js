@@ -1,4 +1,5 @@
 // What this install knows of one account's cloud backup. The functions change a draft.
+import { DeferralCause, isConflictCause } from '../../lib/backupPolicy';
 
 const MAX_PENDING_UPLOAD_COUNT = 5;
 
@@ -13,7 +14,7 @@ export const INITIAL_CLOUD_STATUS = Object.freeze({
   firstChangeAt: null,
   // `{ uploadId, createdAt }` of uploads that the server may have stored.
   pendingUploads: [],
-  // `{ cause, detail, firstAttemptAt, lastAttemptAt }` while automatic backups do not succeed.
+  // `{ cause, detail, hasConflict, firstAttemptAt, lastAttemptAt }` while automatic backups do not succeed.
   deferral: null,
 });
 
@@ -58,9 +59,15 @@ export function applyBackupInfo(status, info) {
 }
 
 export function applyDeferral(status, { cause, detail, time }) {
+  // An attempt that may not have reached the server leaves an earlier conflict open.
+  const isInconclusive =
+    cause === DeferralCause.OFFLINE || cause === DeferralCause.ERROR;
   status.deferral = {
     cause,
     detail,
+    hasConflict: isInconclusive
+      ? Boolean(status.deferral?.hasConflict)
+      : isConflictCause(cause),
     firstAttemptAt: Math.min(status.deferral?.firstAttemptAt ?? time, time),
     lastAttemptAt: time,
   };

@@ -1,3 +1,4 @@
+import { DeferralCause } from '../../lib/backupPolicy';
 import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
 import {
@@ -8,7 +9,12 @@ import {
 import { selectHasWriteError, selectIsHydrated } from '../storage/storageSlice';
 import { prepareTables, replaceTables } from '../storage/thunks';
 import { tablesReplaced } from '../tables/tablesSlice';
-import { selectBackupRecord } from './backupSlice';
+import {
+  automaticBackupDeferred,
+  selectAccount,
+  selectBackupRecord,
+  selectCloudStatus,
+} from './backupSlice';
 
 const MAX_SNAPSHOT_ATTEMPT_COUNT = 5;
 
@@ -78,6 +84,20 @@ async function replaceReadableData(context, replacement) {
   throw new UserError('Your data kept changing meanwhile. Please try again.');
 }
 
+/** The account's status is lost with unreadable data, which stops automatic backups. */
+function reportLostCloudStatus({ clock, dispatch, getState }) {
+  const account = selectAccount(getState());
+  if (account !== null && selectCloudStatus(getState()).syncedAt === null) {
+    dispatch(
+      automaticBackupDeferred({
+        uid: account.uid,
+        time: clock.getTime(),
+        cause: DeferralCause.STATUS_LOST,
+      }),
+    );
+  }
+}
+
 // `replaceTables` quarantines the unreadable data, which a snapshot cannot hold.
 async function replaceUnreadableData(
   context,
@@ -90,6 +110,7 @@ async function replaceUnreadableData(
       `Verso couldn’t keep a copy of the unreadable data. ${STORAGE_ADVICE}`,
     ),
   );
+  reportLostCloudStatus(context);
   if (selectHasWriteError(getState())) {
     throw new UserError(`The restored data isn’t saved yet. ${STORAGE_ADVICE}`);
   }
