@@ -4,6 +4,7 @@ import { name as appName } from './app.json';
 import { firebaseConfig } from './firebase.config';
 import { addUncaughtErrorListener } from './src/platform/addUncaughtErrorListener';
 import { createAudioRoute } from './src/platform/createAudioRoute';
+import { createBackgroundTasks } from './src/platform/createBackgroundTasks';
 import { createClock } from './src/platform/createClock';
 import { createCloud } from './src/platform/createCloud';
 import { createNetwork } from './src/platform/createNetwork';
@@ -22,6 +23,7 @@ import { startPlayback } from './src/store/playback/startPlayback';
 const services = {
   ...openStorageFiles(openMmkvFile),
   audioRoute: createAudioRoute(),
+  backgroundTasks: createBackgroundTasks(),
   clock: createClock(),
   cloud: createCloud(firebaseConfig),
   fileSystem: createFileSystem(),

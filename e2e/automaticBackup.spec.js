@@ -79,3 +79,25 @@ test('backs up by itself while locked, but never over another phone’s backup',
     page.getByText('This device has the newer rating or note'),
   ).toBeVisible();
 });
+
+test('starts a due backup as soon as the app is left', async ({ page }) => {
+  await openApp(page);
+  await createAccount(page);
+  await backUpToCloud(page);
+  await pressButton(page, 'Back');
+  await advanceClock(page, DAY_MS);
+  await rateWick(page, 7.5);
+  const upload = page.waitForResponse(
+    response => response.request().method() === 'PUT',
+  );
+
+  const taskCount = await page.evaluate(async () => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+    await new Promise(resolve => setTimeout(resolve, 0));
+    return window.verso.services.backgroundTasks.getTaskCount();
+  });
+
+  expect(taskCount).toBe(1);
+  expect((await upload).ok()).toBe(true);
+});

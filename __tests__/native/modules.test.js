@@ -110,8 +110,11 @@ it('declares every Swift method in Objective-C with the same selector and types'
 
 it('uses the same argument and result types in Kotlin and Swift', () => {
   const kotlinInterfaces = getKotlinInterfaces();
+  const sharedInterfaces = Object.entries(getSwiftInterfaces()).filter(
+    ([name]) => name in kotlinInterfaces,
+  );
 
-  for (const [name, { methods }] of Object.entries(getSwiftInterfaces())) {
+  for (const [name, { methods }] of sharedInterfaces) {
     for (const [methodName, method] of Object.entries(methods)) {
       expect(method).toMatchObject(kotlinInterfaces[name].methods[methodName]);
     }

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 // As on iOS, no state has `isInternetReachable`, which makes NetInfo test it.
@@ -14,11 +15,15 @@ NativeModules.RNCNetInfo = {
   configure() {},
   getCurrentState: async () => nativeState,
 };
+NativeModules.VersoNetwork = {
+  isPathMetered: async () => Boolean(nativeState.isHotspot),
+};
 const { createNetwork } = require('../../src/platform/createNetwork');
 
 it.each([
   ['unmetered', createState('wifi', false)],
   ['metered', createState('wifi', true)],
+  ['metered', { ...createState('wifi', false), isHotspot: true }],
   ['metered', createState('cellular', true)],
   ['metered', createState('unknown')],
   ['none', createState('none')],
@@ -45,5 +50,7 @@ it('notifies a listener of changes, but not of reads', async () => {
     createState('wifi', false),
   );
 
-  expect(listener.mock.calls).toEqual([['metered'], ['unmetered']]);
+  await waitFor(() =>
+    expect(listener.mock.calls).toEqual([['metered'], ['unmetered']]),
+  );
 });

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createFakeAudioRoute } from '../../dev/fakeAudioRoute';
+import { createFakeBackgroundTasks } from '../../dev/fakeBackgroundTasks';
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
@@ -44,6 +45,7 @@ export function createTestServices({
 } = {}) {
   return {
     audioRoute: createFakeAudioRoute(),
+    backgroundTasks: createFakeBackgroundTasks(),
     clock: createFakeClock(),
     cloud: null,
     fileSystem: createFakeFileSystem(),

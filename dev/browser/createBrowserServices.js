@@ -1,6 +1,7 @@
 import * as trackPlayer from 'react-native-track-player';
 import { openStorageFiles } from '../../src/storage/keys';
 import { createFakeAudioRoute } from '../fakeAudioRoute';
+import { createFakeBackgroundTasks } from '../fakeBackgroundTasks';
 import { createFakeKeyValueStorage } from '../fakeKeyValueStorage';
 import { createFakeNetwork } from '../fakeNetwork';
 import { createFakeSecureStorage } from '../fakeSecureStorage';
@@ -37,6 +38,7 @@ export function createBrowserServices({ storage, source, parameters }) {
             sessionStorage: openKeyValueStorage('cloudSession'),
           }),
     network: createFakeNetwork(),
+    backgroundTasks: createFakeBackgroundTasks(),
     clock: {
       getTime: () => Date.now(),
       getMonotonicTime: () => performance.now(),

@@ -2,6 +2,7 @@
 // rates and writes notes, reporting each action before it starts and once it is saved.
 import { writeSync } from 'node:fs';
 import { createIntegerGenerator } from '../../dev/createIntegerGenerator';
+import { createFakeBackgroundTasks } from '../../dev/fakeBackgroundTasks';
 import { createFakeFileSystem } from '../../dev/fakeFileSystem';
 import { createFakeMediaLibrary } from '../../dev/fakeMediaLibrary';
 import { createFakeSecureStorage } from '../../dev/fakeSecureStorage';
@@ -65,6 +66,7 @@ async function runApp() {
   );
   const { dispatch, getState } = createAppStore({
     ...storageFiles,
+    backgroundTasks: createFakeBackgroundTasks(),
     clock: { getTime: Date.now, getMonotonicTime: () => performance.now() },
     cloud: null,
     // Snapshots end with the process, so only the replicas can pass the test.

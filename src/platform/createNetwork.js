@@ -1,10 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
+import { isPathMetered } from './iosNetworkPath';
 
-function parseConnectionType({ type, details }) {
+async function resolveConnectionType({ type, details }) {
   if (type === 'none') {
     return 'none';
   }
-  return details?.isConnectionExpensive === false ? 'unmetered' : 'metered';
+  const isMetered =
+    details?.isConnectionExpensive !== false ||
+    (Platform.OS === 'ios' && (await isPathMetered()));
+  return isMetered ? 'metered' : 'unmetered';
 }
 
 export function createNetwork() {
@@ -13,18 +18,24 @@ export function createNetwork() {
 
   return {
     // `fetch` returns a cached state, which iOS does not update in the background.
-    getConnectionType: async () => parseConnectionType(await NetInfo.refresh()),
+    getConnectionType: () => NetInfo.refresh().then(resolveConnectionType),
 
     addChangeListener(listener) {
       let previousType;
+      let latestState;
       // NetInfo also notifies on each `refresh`, with an unchanged state.
-      return NetInfo.addEventListener(state => {
-        const connectionType = parseConnectionType(state);
-        if (connectionType !== previousType) {
+      const removeListener = NetInfo.addEventListener(async state => {
+        latestState = state;
+        const connectionType = await resolveConnectionType(state);
+        if (state === latestState && connectionType !== previousType) {
           previousType = connectionType;
           listener(connectionType);
         }
       });
+      return () => {
+        latestState = null;
+        removeListener();
+      };
     },
   };
 }

@@ -41,6 +41,7 @@ export function describeBoot({ os, version, createRow }) {
     RNViewShot: createNativeModule(),
     TrackPlayerModule: createNativeModule(),
     VersoAudioRoute: createNativeModule(),
+    VersoBackgroundTask: createNativeModule(),
     VersoClock: { getMonotonicTime: () => performance.now() },
   });
 
@@ -64,6 +65,8 @@ export function describeBoot({ os, version, createRow }) {
     expect(mediaModule.getArtworkFileUri).toHaveBeenCalled();
     expect(NativeModules.TrackPlayerModule.setupPlayer).not.toHaveBeenCalled();
     expect(NativeModules.VersoAudioRoute.addListener).toHaveBeenCalledTimes(1);
+    // A running task would keep Android's timers running in the background.
+    expect(NativeModules.VersoBackgroundTask.startTask).not.toHaveBeenCalled();
     expect(consoleError).not.toHaveBeenCalled();
   });
 }

@@ -4,6 +4,7 @@ import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useServices } from '../../hooks/useServices';
 import {
   backupCheckRequested,
+  runAutomaticBackup,
   startAutomaticBackup,
 } from '../../store/backup/automaticBackup';
 
@@ -15,5 +16,8 @@ export function useAutomaticBackup() {
     () => (cloud ? dispatch(startAutomaticBackup()) : undefined),
     [cloud, dispatch],
   );
-  useAppStateChange(isActive => isActive && dispatch(backupCheckRequested()));
+  // A debounced check would not run in the background, where timers stop.
+  useAppStateChange(isActive =>
+    dispatch(isActive ? backupCheckRequested() : runAutomaticBackup()),
+  );
 }

@@ -6,11 +6,13 @@ const createEntryList = () => [];
 const publishWaitingNames = entries =>
   waitingOperationsChanged(entries.slice(1).map(({ name }) => name));
 
-async function runEntries(dispatch, entries) {
+async function runEntries(dispatch, entries, backgroundTasks) {
   while (entries.length > 0) {
     const { controller, runOperation, resolve, reject } = entries[0];
     try {
-      resolve(await runOperation(controller.signal));
+      resolve(
+        await backgroundTasks.runTask(() => runOperation(controller.signal)),
+      );
     } catch (error) {
       reject(error);
     }
@@ -50,7 +52,7 @@ export const cancelAllOperations = () => cancelMatchingOperations(() => true);
  */
 export const enqueueOperation =
   ({ name, isBackground = false }, runOperation) =>
-  (dispatch, _getState, { getInstance }) => {
+  (dispatch, _getState, { backgroundTasks, getInstance }) => {
     const entries = getInstance(createEntryList);
     const duplicate = entries.find(
       entry => entry.name === name && !entry.controller.signal.aborted,
@@ -68,7 +70,7 @@ export const enqueueOperation =
     });
     entries.push(entry);
     if (entries.length === 1) {
-      runEntries(dispatch, entries);
+      runEntries(dispatch, entries, backgroundTasks);
     } else {
       dispatch(publishWaitingNames(entries));
     }
