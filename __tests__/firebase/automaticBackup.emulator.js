@@ -19,7 +19,6 @@ import {
   getReportedCause,
   isUploadedAfter,
   readRatingCount,
-  runBackup,
 } from './support/cloudApps';
 import { createLogin } from './support/devices';
 import { deferNextFetch, disconnectNetwork } from './support/interceptFetch';

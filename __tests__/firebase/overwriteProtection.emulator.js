@@ -41,6 +41,13 @@ async function backUpNewerRating({ store }) {
 const backUpOtherPhone = async ({ login }) =>
   runBackup(await createSecondStore(login), true);
 
+async function salvageData(app) {
+  deleteManifests(app.services);
+  app.store = createAppStore(app.services);
+  const confirmRestore = async () => true;
+  await app.store.dispatch(restoreReadableRows({ confirmRestore }));
+}
+
 const DIVERGENCES = {
   'another phone’s backup': backUpOtherPhone,
   async 'another phone’s backup, with the clock set back'(app) {
@@ -58,12 +65,6 @@ const DIVERGENCES = {
     await app.store.dispatch(saveDueSnapshot());
     discardReplicas(app.services);
     app.store = await openStore(app.services);
-  },
-  async 'a salvage'(app) {
-    deleteManifests(app.services);
-    app.store = createAppStore(app.services);
-    const confirmRestore = async () => true;
-    await app.store.dispatch(restoreReadableRows({ confirmRestore }));
   },
   async 'a system restore of older storage files'(app) {
     const storageFiles = copyStorageFiles(app.services);
@@ -91,6 +92,7 @@ const DIVERGENCES = {
 
 it.each([
   ...Object.entries(DIVERGENCES).map(entry => [...entry, 'unknownBackup']),
+  ['a salvage', salvageData, 'statusLost'],
   [
     'a deleted note',
     ({ store }) => store.dispatch(deleteNote(0)),
