@@ -128,7 +128,9 @@ test('restores on a phone where every source id names another song', async ({
   expect(oldTables.notes.length).toBeGreaterThan(0);
   expect((await saveBackupFile(page)).tables).toEqual({
     ...oldTables,
-    tracks: oldTables.tracks.map(relocateFile),
+    tracks: oldTables.tracks.map(track =>
+      track.manualTrack ? track : relocateFile(track),
+    ),
   });
   await openAlbum(page, 'Amber Lantern');
   await expect(getButton(page, 'Options for Taper, rated 3.5')).toBeVisible();
