@@ -4,6 +4,7 @@ import { assignRole } from '../../src/lib/import/sheets/roles';
 import { selectColumnStep } from '../../src/store/ratingImport/ratingImportSlice';
 import {
   applyImport,
+  chooseCandidate,
   updateImportOptions,
 } from '../../src/store/ratingImport/thunks';
 import { formatDate } from '../../src/utils/format';
@@ -193,13 +194,14 @@ describe('the column step', () => {
     expect(getScores(app)).toEqual([9, 7.5]);
   });
 
-  it('changes the roles of a known layout, and keeps the chosen scale', async () => {
+  it('changes the roles of a known layout, and keeps the chosen scale and match', async () => {
     await previewText(
       app,
-      'Artist,Album,Rating,Comment,Verdict\nGrey Kiln,Flue,4,Shelf 3,Dry',
+      'Artist,Album,Rating,Comment,Verdict\nGrey Kiln,Flue (Live),4,Shelf 3,Dry',
     );
     expect(getColumnStep()).toBeNull();
     await app.store.dispatch(updateImportOptions({ scale: 10 }));
+    await app.store.dispatch(chooseCandidate(0, 1));
     await chooseRole(3, null);
     await chooseRole(4, 'note');
     await app.store.dispatch(applyImport());

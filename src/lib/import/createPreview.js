@@ -8,6 +8,24 @@ import { createSheetSource } from './sheets/createSheetSource';
 
 const INFERRED_OPTION_NAMES = ['layout', 'scale', 'albumScale', 'dateOrder'];
 
+const getEntryKey = ({ rowNumber, artists, album, title, number }) =>
+  JSON.stringify([rowNumber, artists, album, title, number]);
+
+/** The choices of `preview`, for those of `entries` whose row still has the same names. */
+function moveChosenIds({ source, options }, entries) {
+  const idsByKey = new Map(
+    Object.entries(options.chosenIds).map(([entryId, chosenId]) => [
+      getEntryKey(source.entries[entryId]),
+      chosenId,
+    ]),
+  );
+  return Object.fromEntries(
+    entries
+      .filter(entry => idsByKey.size > 0 && idsByKey.has(getEntryKey(entry)))
+      .map(entry => [entry.id, idsByKey.get(getEntryKey(entry))]),
+  );
+}
+
 /** A task that matches `parsedSource`. An option keeps its value while the file suggests the same one. */
 function* replaceSource(tables, preview, parsedSource) {
   const index = yield* createLibraryIndex(tables);
@@ -19,7 +37,10 @@ function* replaceSource(tables, preview, parsedSource) {
           entries: yield* classifyTitles(index, parsedSource.entries),
         }
       : parsedSource;
-  const options = { ...preview.options, chosenIds: {} };
+  const options = {
+    ...preview.options,
+    chosenIds: moveChosenIds(preview, source.entries),
+  };
   INFERRED_OPTION_NAMES.filter(
     name => source[name] !== preview.source?.[name],
   ).forEach(name => (options[name] = source[name]));
@@ -51,7 +72,10 @@ export function* planPreview(tables, preview, currentTime) {
 export async function createPreview(tables, file, currentTime, onProgress) {
   const source = await readRatingFile(file, onProgress);
   function* matchAndPlan() {
-    const preview = { fileName: file.name, options: { keepsUnmatched: true } };
+    const preview = {
+      fileName: file.name,
+      options: { keepsUnmatched: true, chosenIds: {} },
+    };
     return yield* planPreview(
       tables,
       yield* replaceSource(tables, preview, source),

@@ -1,6 +1,6 @@
 import { isManualAlbum } from '../library/albumStatus';
 import { getAlbumTracks, getTrackAlbum } from '../library/overrides';
-import { planRemoval, removeRows } from '../library/removal';
+import { collectRemovedRows, removeRows } from '../library/removal';
 import { collectReferencedIds } from '../tables/references';
 import { getNextId, getRow, getRows } from '../tables/table';
 
@@ -18,9 +18,9 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
     const endId = getNextId(newTables[tableName]);
     return getRows(tables[tableName], ({ id }) => id >= startId && id < endId);
   };
-  const addedTracks = new Set(getAddedRows('tracks'));
+  const addedTracks = getAddedRows('tracks');
   const addedAlbums = getAddedRows('albums');
-  if (addedTracks.size + addedAlbums.length === 0) {
+  if (addedTracks.length + addedAlbums.length === 0) {
     return;
   }
 
@@ -38,7 +38,7 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
         manualTrack && getRow(newTables.tracks, id) === null,
     );
   const trackIds = new Set(
-    Array.from(addedTracks)
+    addedTracks
       .filter(
         track =>
           track.manualTrack &&
@@ -55,8 +55,10 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
       !usedAlbumIds.has(album.id) &&
       album.trackIds.every(id => trackIds.has(id)),
   );
-  yield;
-  removeRows(transaction, planRemoval(tables, Array.from(trackIds), albums));
+  removeRows(
+    transaction,
+    yield* collectRemovedRows(tables, Array.from(trackIds), albums),
+  );
   yield;
 
   // The undo data of a later link can hold any artist's id.

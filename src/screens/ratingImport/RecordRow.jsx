@@ -77,7 +77,7 @@ export function AmbiguousRow({ record }) {
     const otherOption = keepsUnmatched &&
       !isInLibrary &&
       hasAlbumName(record.entry) && {
-        icon: 'plus',
+        icon: 'add',
         label: 'Keep it without files',
         detail: `Adds it as a separate ${record.entity}, not on this device`,
         value: NEW_TARGET_ID,
