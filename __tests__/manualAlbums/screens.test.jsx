@@ -27,6 +27,10 @@ it('adds an album, logs a listen, deletes the album and undoes that', async () =
   await pressButton('Save');
   await screen.findByText('Not on this device');
 
+  await pressButton('Score album');
+  await pressButton('Save score');
+  await screen.findByText('your score');
+
   await pressButton('Log a listen');
   await pressByRole('radio', 'Yesterday');
   await pressButton('Log listen');
@@ -50,9 +54,9 @@ it('ranks an imported album, and keeps it out of the Library', async () => {
   await screen.findByRole('button', { name: /Long Winter/ });
   expect(screen.queryByRole('button', { name: /Tin Orchard/ })).toBeNull();
   await pressByRole('tab', 'Rankings');
-  expect(
-    await screen.findByRole('button', { name: /Tin Orchard/ }),
-  ).toHaveTextContent(/Not on this device8.0imported/);
+  const rankedRow = await screen.findByRole('button', { name: /Tin Orchard/ });
+  expect(rankedRow).toHaveTextContent(/8\.0imported/);
+  expect(rankedRow).toHaveTextContent(/Not on this device/);
   await pressByRole('tab', 'Timelines');
   expect(
     await screen.findByRole('button', { name: /Tin Orchard/ }),

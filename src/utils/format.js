@@ -19,9 +19,13 @@ export function formatScore(score, isOverridden = false) {
 export const formatAlbumScore = album =>
   formatScore(album.score, album.isOverridden);
 
-/** The mark of an album's own score. An imported one overrides nothing until tracks are rated. */
-export const describeOverride = ({ isImported, computedScore }) =>
-  isImported && computedScore === null ? 'imported' : 'overridden';
+/** The mark of an album's own score. It overrides nothing until tracks are rated. */
+export function describeOverride({ isImported, isManual, computedScore }) {
+  if (computedScore === null && (isImported || isManual)) {
+    return isImported ? 'imported' : 'your score';
+  }
+  return 'overridden';
+}
 
 export const NOT_ON_DEVICE = 'Not on this device';
 
