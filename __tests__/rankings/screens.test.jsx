@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectListAlbums } from '../../src/store/albumLists/selectors';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
 import { saveNote } from '../../src/store/notes/thunks';
 import { createReviewApp } from '../reviewing/support/reviewApp';
@@ -108,6 +109,24 @@ it('enables Share once every cover has loaded or failed, and reports a failed sh
 
   expect(screen.getByText(/The image couldn’t be shared/)).toBeOnTheScreen();
   expect(getButton('Share')).toBeEnabled();
+});
+
+it('saves the ranking as a numbered list', async () => {
+  const { store } = await openRankings();
+
+  await pressButton('Save as list');
+  await saveText('Name', 'Sevens');
+
+  const list = getTableRows(store, 'albumLists').at(-1);
+  expect(list).toMatchObject({
+    name: 'Sevens',
+    numbered: true,
+    fromRanking: true,
+  });
+  expect(
+    selectListAlbums(store.getState(), list.id).map(album => album.title),
+  ).toEqual(['Cold Lantern', 'Afterglaze', 'Live at Dusk']);
+  expect(screen.getByRole('heading', { name: 'Sevens' })).toBeOnTheScreen();
 });
 
 it('shows each compared artist’s spread of track ratings, without excluded tracks', async () => {

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { exportAlbumRankings } from '../../src/lib/export/csvExports';
 import { selectArtistAlbums } from '../../src/store/library/artistSelectors';
+import { linkFiles } from '../../src/store/link/thunks';
 import { LOCKED, LockedError } from '../../src/store/lock/guards';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
+import { editAlbum } from '../../src/store/metadata/thunks';
 import { selectRanking } from '../../src/store/rankings/selectors';
 import {
   answerTie,
@@ -20,6 +22,7 @@ import {
   getTableRows,
   getTables,
 } from '../support/library';
+import { editAndJoin } from '../support/writes';
 
 const createIds = count => Array.from({ length: count }, (_item, id) => id);
 
@@ -196,6 +199,34 @@ it('uses the order on the artist page and in the export, after a restore and a r
     2, 0, 1,
   ]);
   expect(getRankedIds(store, 'track')).toEqual([1, 2, 0]);
+});
+
+it('keeps an album’s position through a link and a join', async () => {
+  const { store, services } = await createTiedApp([8, 8, null]);
+  await answerQuestions(store, [1, 0]);
+  await answerQuestions(store, [1, 0], { entity: 'track' });
+  const records = await services.mediaLibrary.scan({ onProgress() {} });
+  services.mediaLibrary.setRecords([
+    records[0],
+    records[2],
+    ...createAlbumRecords({
+      album: 'New rip',
+      tracks: [{ title: 'Other', duration: 400 }],
+    }),
+  ]);
+  await store.dispatch(scanLibrary());
+
+  await store.dispatch(linkFiles({ pairs: [{ trackId: 1, newTrackId: 3 }] }));
+  expect(getRankedIds(store)).toEqual([1, 0]);
+  expect(getRankedIds(store, 'track')).toEqual([1, 0]);
+
+  await store.dispatch(
+    editAndJoin(editAlbum, {
+      albumId: 1,
+      texts: { artist: 'Mara Venn', title: 'Album 102', year: '2019' },
+    }),
+  );
+  expect(getRankedIds(store)).toEqual([2, 0]);
 });
 
 it('neither asks nor accepts an answer while locked', async () => {

@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PinGate } from '../components/lock/PinGate';
 import { DetailScreen } from '../components/nav/Screen';
 import { ReorderableList } from '../components/reorder/ReorderableList';
+import { ShareImageButton } from '../components/share/ShareImageButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Spinner } from '../components/ui/Spinner';
@@ -62,9 +64,18 @@ export function AlbumListScreen({ route }) {
     <DetailScreen
       title={albumList.name}
       toolbar={
-        albumList !== LISTEN_LATER && (
-          <AlbumListMenuButton albumList={albumList} />
-        )
+        <View style={styles.toolbar}>
+          {albums.length > 0 && (
+            <ShareImageButton
+              heading={albumList.name}
+              selectAlbums={() => albums}
+              isNumbered={Boolean(albumList.numbered)}
+            />
+          )}
+          {albumList !== LISTEN_LATER && (
+            <AlbumListMenuButton albumList={albumList} />
+          )}
+        </View>
       }
     >
       <ReorderableList
@@ -91,3 +102,7 @@ export function AlbumListScreen({ route }) {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row' },
+});

@@ -32,7 +32,7 @@ export function YearAlbumsScreen({ route: { params } }) {
 
   function getImage(summary) {
     const { title, items } = getList(summary);
-    return { heading: `${title} · ${summary.year}`, items, isList: true };
+    return { heading: `${title} · ${summary.year}`, items, isNumbered: true };
   }
 
   return (

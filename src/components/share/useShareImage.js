@@ -6,15 +6,15 @@ import { useRequestUnlock } from '../lock/useRequestUnlock';
 
 /**
  * Returns a function that opens the image editor on the album rows of `selectAlbums(state)`.
- * It reads them after the PIN, because the lock changes their order. With `isList`, albums
- * without a score are numbered too; `isPast` marks rows that hold earlier scores.
+ * It reads them after the PIN, because the lock changes their order. Without `isNumbered`,
+ * the albums that have a score are numbered. `isPast` marks rows that hold earlier scores.
  */
 export function useShareImage() {
   const store = useStore();
   const navigation = useNavigation();
   const requestUnlock = useRequestUnlock();
 
-  return async ({ heading, selectAlbums, isList = false, isPast = false }) => {
+  return async ({ heading, selectAlbums, isNumbered, isPast = false }) => {
     if (!(await requestUnlock())) {
       return;
     }
@@ -27,7 +27,7 @@ export function useShareImage() {
         const score = getAlbumScore(album);
         return {
           albumId: album.id,
-          rank: isList || score !== null ? index + 1 : null,
+          rank: (isNumbered ?? score !== null) ? index + 1 : null,
           score,
           isOverridden: album.manualScore !== null,
         };

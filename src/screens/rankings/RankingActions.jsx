@@ -10,6 +10,7 @@ import { hasEqualScores } from '../../lib/rankings/ties';
 import { selectArtist } from '../../store/library/entitySelectors';
 import { sizes } from '../../theme/tokens';
 import { formatCount, formatDate, joinDetails } from '../../utils/format';
+import { SaveListButton } from './SaveListButton';
 import { formatYears } from './YearPickerSheet';
 
 function useRankingName(
@@ -56,6 +57,7 @@ export function RankingActions({ entity, rows, filters, time }) {
       )}
       {entity === 'album' && (
         <>
+          <SaveListButton defaultName={name} rows={rows} />
           <ShareImageButton
             heading={name}
             selectAlbums={() => rows}

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Thumbnail } from '../../components/library/Artwork';
 import { AlbumScore } from '../../components/library/MediaRows';
+import { useAlbumPressProps } from '../../components/library/useAlbumPressProps';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { usePageLayout } from '../../hooks/usePageLayout';
@@ -19,7 +19,6 @@ const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** Number one of a ranking. `trailing` replaces its score. */
 export function TopRankingRow({ entity, id, trailing }) {
-  const navigation = useNavigation();
   const { colors } = useTheme();
   const { contentWidth } = usePageLayout();
   const track = useSelector(state =>
@@ -28,6 +27,7 @@ export function TopRankingRow({ entity, id, trailing }) {
   const album = useSelector(state =>
     selectAlbum(state, entity === 'track' ? track?.albumId : id),
   );
+  const pressProps = useAlbumPressProps(album?.id);
   if (album === null) {
     return null;
   }
@@ -39,7 +39,7 @@ export function TopRankingRow({ entity, id, trailing }) {
   );
   return (
     <TouchableRow
-      onPress={() => navigation.navigate('Album', { albumId: album.id })}
+      {...(track ? { onPress: pressProps.onPress } : pressProps)}
       style={[styles.row, { borderColor: colors.border }]}
     >
       <Thumbnail
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     marginBottom: 'auto',

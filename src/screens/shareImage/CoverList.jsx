@@ -7,14 +7,16 @@ import { ImageCover, ImageFigure, ImageText, useUnit } from './imageParts';
 const FIRST_ROW_SIZES = { cover: 240, title: 46, artist: 30, figure: 56 };
 const ROW_SIZES = { cover: 104, title: 31, artist: 25, figure: 36 };
 
-function ListEntry({ entry, sizes, hasScores }) {
+function ListEntry({ entry, sizes, hasRanks, hasScores }) {
   const album = useSelector(state => selectAlbum(state, entry.albumId));
   const unit = useUnit();
   return (
     <View style={[styles.row, { gap: 24 * unit }]}>
-      <ImageFigure size={sizes.figure} style={{ minWidth: 48 * unit }}>
-        {entry.rank}
-      </ImageFigure>
+      {hasRanks && (
+        <ImageFigure size={sizes.figure} style={{ minWidth: 48 * unit }}>
+          {entry.rank}
+        </ImageFigure>
+      )}
       <ImageCover album={album} size={sizes.cover} />
       <View style={styles.names}>
         <ImageText size={sizes.title} font="medium" numberOfLines={2}>
@@ -42,6 +44,7 @@ export function CoverList({ entries, hasScores }) {
           key={entry.albumId}
           entry={entry}
           sizes={index === 0 ? FIRST_ROW_SIZES : ROW_SIZES}
+          hasRanks={entries[0].rank !== null}
           hasScores={hasScores}
         />
       ))}

@@ -43,7 +43,7 @@ function YearContent({
           <ShareImageButton
             heading={image.heading}
             selectAlbums={() => image.items.map(item => item.album)}
-            isList={image.isList}
+            isNumbered={image.isNumbered}
             isPast
           />
         )
@@ -56,7 +56,7 @@ function YearContent({
 
 /**
  * A `DetailScreen` behind the PIN. `children` is a function of the result of `loadYear`.
- * So is `getImage`, which returns the `{ heading, items, isList }` to share.
+ * So is `getImage`, which returns the `{ heading, items, isNumbered }` to share.
  */
 export function YearPage(pageProps) {
   return useSelector(selectIsLocked) ? (

@@ -1,6 +1,7 @@
 import { rethrowWithMessage } from '../../lib/errors';
 import { computePastRanking } from '../../lib/history/pastRankings';
 import { runInSlices } from '../../utils/tasks';
+import { createAlbumList } from '../albumLists/thunks';
 import { selectHistoryReader } from '../history/selectors';
 import { loadYear } from '../history/thunks';
 import { assertUnlocked } from '../lock/guards';
@@ -39,6 +40,17 @@ export const loadFirstHeardIds = request => async dispatch => {
     [...lists.firstListens, ...lists.discoveries].map(item => item.id),
   );
 };
+
+/** Resolves to the id of a numbered list of the album `rows`. */
+export const saveRankingAsList =
+  ({ name, rows }) =>
+  async (dispatch, getState) => {
+    assertUnlocked(getState());
+    const albumIds = rows.map(row => row.id);
+    return dispatch(
+      createAlbumList({ name, albumIds, numbered: true, fromRanking: true }),
+    );
+  };
 
 /** Takes the argument of `sharing.shareImage`. */
 export const shareImage =
