@@ -51,6 +51,18 @@ it('compares with ratings that were given a minute before playback', async () =>
   });
 });
 
+it('records the same value once in an ordinary listen', async () => {
+  const { player, trackIds } = await setUpRatedAlbum();
+  const eventCount = getTableRows(player.store, 'timelineEvents').length;
+  const request = { trackId: trackIds[0], rating: 6.5, canConfirm: true };
+  await player.dispatch(rateTrack(request));
+  await player.dispatch(rateTrack(request));
+
+  expect(
+    getTableRows(player.store, 'timelineEvents').slice(eventCount),
+  ).toMatchObject([{ entityId: trackIds[0], oldValue: 6.5, newValue: 6.5 }]);
+});
+
 it('leaves an abandoned ordinary listen out of the next one', async () => {
   const { player, albumId, trackIds } = await setUpRatedAlbum();
   await player.startAlbum();

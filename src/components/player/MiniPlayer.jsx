@@ -31,6 +31,13 @@ const RING_PROPS = {
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING_PROPS.r;
 
+const BUTTON_LABELS_BY_STATUS = {
+  playing: 'Pause',
+  paused: 'Continue listening',
+  failed: 'Retry track',
+  ended: 'Listen again',
+};
+
 function ProgressRing() {
   const { colors } = useTheme();
   const { positionSec, durationSec } = useProgress();
@@ -92,14 +99,14 @@ function TrackButton({ track }) {
 export function MiniPlayer({ style }) {
   const runAction = useRunAction();
   const track = useTrackMetadata(useSelector(selectCurrentTrackId));
-  const isPlaying = useSelector(selectPlaybackStatus) === 'playing';
+  const status = useSelector(selectPlaybackStatus);
   return (
     track !== null && (
       <View style={[style, styles.bar]}>
         <TrackButton track={track} />
         <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={isPlaying ? 'Pause' : 'Continue listening'}
+          icon={status === 'playing' ? 'pause' : 'play'}
+          label={BUTTON_LABELS_BY_STATUS[status]}
           onPress={() => runAction(togglePlayback())}
         />
       </View>

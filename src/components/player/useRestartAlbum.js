@@ -1,6 +1,7 @@
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { playAlbum, restartAlbum } from '../../store/playback/thunks';
+import { freshListenEnded } from '../../store/ratings/ratingsSlice';
 
 /** Returns a function that plays an album from its start, with Undo for a discarded position. */
 export function useRestartAlbum() {
@@ -13,7 +14,12 @@ export function useRestartAlbum() {
     if (location) {
       showToast('Started over', {
         label: 'Undo',
-        onPress: () => runAction(playAlbum(location)),
+        onPress() {
+          if (options?.isFresh) {
+            runAction(freshListenEnded(albumId));
+          }
+          runAction(playAlbum(location));
+        },
         selectValue: state => state.playback.persisted.queueRevision,
       });
     }
