@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useTrackMetadata } from '../../hooks/useTrackMetadata';
@@ -10,7 +11,7 @@ import {
 } from '../../store/playback/preview';
 import { selectLastRatedTrackId } from '../../store/ratings/selectors';
 import { useTheme } from '../../theme/ThemeContext';
-import { radii } from '../../theme/tokens';
+import { radii, typography } from '../../theme/tokens';
 import { formatTrackNumber } from '../../utils/format';
 import { TrackRating } from '../library/TrackRating';
 import { Badge } from '../ui/Badge';
@@ -20,6 +21,8 @@ import { Touchable } from '../ui/Touchable';
 
 /** The height at the default text size. */
 export const TRACK_RATING_ROW_HEIGHT = 108;
+
+const MAX_TITLE_LINE_COUNT = 2;
 
 function PreviewButton({ trackId, title }) {
   const { colors } = useTheme();
@@ -46,6 +49,30 @@ function PreviewButton({ trackId, title }) {
         />
       </View>
     </Touchable>
+  );
+}
+
+/** While `isNarrowed` by the Clear button it keeps its line count, so that no scale moves. */
+function TrackTitle({ title, isNarrowed }) {
+  const { fontScale } = useWindowDimensions();
+  const [lineCount, setLineCount] = useState(MAX_TITLE_LINE_COUNT);
+  const lineHeight = typography.rowTitle.lineHeight * fontScale;
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (!isNarrowed) {
+      setLineCount(layout.height > 1.5 * lineHeight ? MAX_TITLE_LINE_COUNT : 1);
+    }
+  }
+
+  return (
+    <Text
+      variant="rowTitle"
+      numberOfLines={isNarrowed ? lineCount : MAX_TITLE_LINE_COUNT}
+      onLayout={handleLayout}
+      style={styles.title}
+    >
+      {title}
+    </Text>
   );
 }
 
@@ -76,9 +103,7 @@ export function TrackRatingRow({ trackId }) {
               <Caption style={styles.number}>
                 {formatTrackNumber(track, hasMultipleDiscs)}
               </Caption>
-              <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
+              <TrackTitle title={title} isNarrowed={isLastRated} />
               {track.excluded && <Badge label="Excluded" />}
             </View>
           }

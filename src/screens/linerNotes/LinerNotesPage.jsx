@@ -84,6 +84,7 @@ export function LinerNotesPage({ linerNotes }) {
           />
         )}
         ListHeaderComponent={<PageHeader linerNotes={linerNotes} />}
+        tabIndex={0}
         initialNumToRender={16}
         onScroll={handleScroll}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
