@@ -1,9 +1,10 @@
 import { createFakeFile } from '../../dev/createFakeFile';
 import { formatItunesLibrary } from '../../dev/formatItunesLibrary';
 import { readRatingFile } from '../../src/lib/import/readRatingFile';
-import { createSheetSource } from '../../src/lib/import/sheets/createSheetSource';
 import { LOOKAHEAD_LENGTH } from '../../src/lib/import/sheets/csvRows';
-import { runToCompletion } from '../../src/utils/tasks';
+import { selectImportFailure } from '../../src/store/ratingImport/ratingImportSlice';
+import { updateImportOptions } from '../../src/store/ratingImport/thunks';
+import { createApp, getPreview, previewText } from './support/importHarness';
 
 const HEADER = 'Artist,Album,Track,Rating,Note\r\n';
 
@@ -56,16 +57,16 @@ it('refuses more text than the heap is sized for', () => {
 
 it('reads a sheet whose other columns exceed that text, but never a truncated column', async () => {
   const text = `Artist,Album,Rating,Lyrics\n${`a,b,8,${'n'.repeat(100_000)}\n`.repeat(210)}`;
-  const source = await readContent({ text });
+  const app = await createApp();
+  const { source } = await previewText(app, text);
   expect(source.entries).toHaveLength(210);
 
-  const layout = {
-    ...source.layout,
-    roles: ['artist', 'album', 'rating', 'note'],
-  };
-  expect(() => runToCompletion(createSheetSource(source, layout))).toThrow(
-    'too large',
+  const roles = ['artist', 'album', 'rating', 'note'];
+  await app.store.dispatch(
+    updateImportOptions({ layout: { ...source.layout, roles } }),
   );
+  expect(selectImportFailure(app.store.getState())).toMatch('too large');
+  expect(getPreview(app).options.layout).toBe(source.layout);
 });
 
 it('refuses a foreign file before it reaches the invalid byte at its end', () => {

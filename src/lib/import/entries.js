@@ -1,3 +1,4 @@
+import { isShallowEqual } from '../../utils/collections';
 import { formatInteger } from '../../utils/format';
 import { UserError } from '../errors';
 import { MAX_FILE_TEXT_LENGTH, MAX_TRACK_COUNT } from '../limits';
@@ -36,11 +37,13 @@ export function assertTextLength(textLength) {
  */
 export function appendEntry(entries, fields) {
   const { artists = NO_TEXTS, album, title = '', notes = NO_TEXTS } = fields;
+  const previousEntry = entries[entries.length - 1];
+  const names = artists.filter(Boolean);
   const totalTextLength = artists
     .concat(album, title, notes)
     .reduce(
       (sum, text) => sum + text.length,
-      entries[entries.length - 1]?.totalTextLength ?? 0,
+      previousEntry?.totalTextLength ?? 0,
     );
   assertTextLength(totalTextLength);
   entries.push({
@@ -48,8 +51,12 @@ export function appendEntry(entries, fields) {
     totalTextLength,
     id: entries.length,
     rowNumber: fields.rowNumber ?? null,
-    artists: artists.filter(Boolean),
-    album,
+    // The tracks of an album share its names, which saves memory.
+    artists:
+      previousEntry && isShallowEqual(previousEntry.artists, names)
+        ? previousEntry.artists
+        : names,
+    album: previousEntry?.album === album ? previousEntry.album : album,
     year: fields.year ?? null,
     title,
     disc: fields.disc ?? 0,

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import {
   tablesChanged,
   tablesReplaced,
@@ -40,6 +40,12 @@ export const ratingImportSlice = createSlice({
     stepFailed(state, { payload: message }) {
       state.step = null;
       state.failure = message;
+      // The columns show the layout that the plan has.
+      if (state.preview !== null) {
+        const preview = original(state.preview);
+        const options = { ...preview.options, layout: preview.source.layout };
+        state.preview = Object.freeze({ ...preview, options });
+      }
     },
     previewChanged(state, { payload: preview }) {
       state.step = null;

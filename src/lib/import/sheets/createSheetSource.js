@@ -107,10 +107,10 @@ function getColumnQuestion(layout, columns, sampleRows, entries) {
 /** A task that returns the source that `layout`, one of `layouts` or an edit of one, makes of `sheets`. */
 export function* createSheetSource({ sheets, layouts }, layout) {
   const { sheetIndex, headerIndex, hasHeader, format, roles } = layout;
-  const { rows, truncatedIndexes } = sheets[sheetIndex];
-  if (truncatedIndexes?.some(index => roles[index])) {
+  const { rows, isOversized } = sheets[sheetIndex];
+  if (isOversized && layout !== layouts[0]) {
     throw new UserError(
-      'The file is too large to read further columns. Remove those that you don’t need, and choose it again.',
+      'The file is too large to change its columns here. Rename its headings, then choose it again.',
     );
   }
   const headings = hasHeader ? rows[headerIndex].cells : [];
@@ -136,7 +136,7 @@ export function* createSheetSource({ sheets, layouts }, layout) {
     isScaleAdjustable: format.scale === undefined,
     isOwnExport: format.isOwnExport,
     hasPressingYears: format.hasPressingYears,
-    sheets,
+    sheets: isOversized ? [{ ...sheets[0], rows: [] }] : sheets,
     layouts,
     layout,
     columns,

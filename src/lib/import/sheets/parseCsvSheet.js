@@ -37,36 +37,32 @@ function findDelimitedLayout(text) {
 }
 
 /**
- * Returns the visitor that appends rows to `sheet`. Columns without one of `roles` are
- * kept while memory allows, so that the user can give them one; then they are truncated.
+ * Returns the visitor that appends rows to `sheet`. Once they are too large to keep for a
+ * change of `roles`, it sets `sheet.isOversized` and truncates the cells without a role.
  */
 function createRowCollector(sheet, roles) {
-  const listIndexes = isIncluded =>
-    Array.from(roles.keys()).filter(index => isIncluded(roles[index]));
-  const textIndexes = listIndexes(role => TEXT_ROLES.includes(role));
-  const unreadIndexes = listIndexes(role => role === null);
-  const sumLengths = (cells, indexes, overhead) =>
-    indexes.reduce(
-      (sum, index) =>
-        cells[index] ? sum + cells[index].length + overhead : sum,
-      0,
-    );
+  const textFlags = roles.map(role => TEXT_ROLES.includes(role));
   let textLength = 0;
-  let unreadLength = 0;
+  let totalLength = 0;
+
+  function measureCell(cell, index, cells) {
+    if (cell !== '') {
+      textLength += textFlags[index] ? cell.length : 0;
+      totalLength += cell.length + CELL_OVERHEAD_LENGTH;
+      if (sheet.isOversized && !roles[index]) {
+        cells[index] = cell[0];
+      }
+    }
+  }
 
   return (cells, rowNumber) => {
-    if (!cells.some(isFilledCell)) {
-      return;
+    if (cells.some(isFilledCell)) {
+      cells.forEach(measureCell);
+      assertRowCount(sheet.rows.length);
+      assertTextLength(textLength);
+      sheet.isOversized = totalLength > MAX_FILE_TEXT_LENGTH;
+      sheet.rows.push({ rowNumber, cells });
     }
-    textLength += sumLengths(cells, textIndexes, 0);
-    unreadLength += sumLengths(cells, unreadIndexes, CELL_OVERHEAD_LENGTH);
-    assertRowCount(sheet.rows.length);
-    assertTextLength(textLength);
-    if (unreadLength > MAX_FILE_TEXT_LENGTH) {
-      sheet.truncatedIndexes = unreadIndexes;
-      unreadIndexes.forEach(index => (cells[index] &&= cells[index][0]));
-    }
-    sheet.rows.push({ rowNumber, cells });
   };
 }
 
@@ -83,7 +79,7 @@ export function* parseCsvSheet(input) {
   }
   checkText(leadingText);
   const { delimiter, roles } = findDelimitedLayout(leadingText);
-  const sheet = { name: '', rows: [] };
+  const sheet = { name: '', rows: [], isOversized: false };
   yield* readRows(
     input,
     { delimiter, checkText },
