@@ -1,5 +1,6 @@
 import { countUserData } from '../../lib/backup/countUserData';
 import { findLastEditTime } from '../../lib/library/findLastEditTime';
+import { yieldToEventLoop } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
@@ -41,6 +42,7 @@ export const createRestoreThunk = (name, loadSource) =>
       await replaceUserData(context, source);
 
       reportProgress('Matching the music on this device', 1);
+      await yieldToEventLoop();
       return dispatch(scanLibrary()).then(
         () => ({ isScanned: true }),
         () => ({ isScanned: false }),

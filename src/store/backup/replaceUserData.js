@@ -1,6 +1,7 @@
 import { DeferralCause } from '../../lib/backupPolicy';
 import { rethrowWithMessage, UserError } from '../../lib/errors';
 import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
+import { yieldToEventLoop } from '../../utils/tasks';
 import {
   pruneSnapshots,
   runSnapshotTask,
@@ -60,6 +61,8 @@ async function attemptReplacement(context, { sourceSnapshot, ...payload }) {
     });
     // After the snapshot, so that the heap never holds the text of both.
     await prepareCommit(context, payload.tables);
+    // The commit cannot be interrupted, so it gets a time slice of its own.
+    await yieldToEventLoop();
     assertActive();
     if (getState().tables !== tables) {
       return false;
