@@ -73,6 +73,7 @@ export function ImageCover({ album, size }) {
 
   return (
     <View
+      testID="artwork"
       style={[
         styles.cover,
         {
