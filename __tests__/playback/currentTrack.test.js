@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 const getTrackIds = titles => titles.map(title => findTrack(store, title).id);
-const getPositionSec = () => player.trackPlayer.getSnapshot().position;
+const getTrackPositionSec = () => player.trackPlayer.getSnapshot().position;
 const startPlaylist = (titles, startIndex) =>
   player.dispatch(
     playPlaylist({
@@ -57,7 +57,7 @@ describe('choosing the current track', () => {
       await chooseTrack();
 
       player.expectPlayback('Hallway', 'playing');
-      expect(getPositionSec()).toBe(20);
+      expect(getTrackPositionSec()).toBe(20);
       expect(selectIsPlayerOpen(store.getState())).toBe(true);
       expect(getTableRows(store, 'playEvents')).toHaveLength(1);
     },

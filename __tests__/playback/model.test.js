@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { selectTrack } from '../../src/store/library/entitySelectors';
 import { togglePreview } from '../../src/store/playback/preview';
-import { getPositionSec } from '../../src/store/playback/session';
+import { getTrackPositionSec } from '../../src/store/playback/session';
 import {
   resumeFromSleepOrigin,
   startSleepTimer,
@@ -90,7 +90,7 @@ function readModel() {
   return {
     ...playback,
     playEvents: tables.playEvents,
-    positionSec: getPositionSec(player.store.dispatch),
+    positionSec: getTrackPositionSec(player.store.dispatch),
   };
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AlbumEndSheet } from '../../../src/overlays/AlbumEndSheet';
 import { PlaylistPickerSheet } from '../../../src/overlays/PlaylistPickerSheet';
-import { QueueSheet } from '../../../src/overlays/QueueSheet';
+import { PlayerTracksSheet } from '../../../src/overlays/PlayerTracksSheet';
 import { TrackSheet } from '../../../src/overlays/TrackSheet';
 import { playAlbum, playPlaylist } from '../../../src/store/playback/thunks';
 import { getTableRows } from '../../support/library';
@@ -125,15 +125,15 @@ export const OVERLAY_VISITS = {
   AlbumEndSheet: [
     { sheet: [AlbumEndSheet, { albumId: 0 }], isSingleAlbum: true },
   ],
-  QueueSheet: [
+  PlayerTracksSheet: [
     {
       action: playAlbum({ albumId: 0 }),
       isSingleAlbum: true,
-      sheet: [QueueSheet],
+      sheet: [PlayerTracksSheet],
     },
     {
       action: playRankedPlaylist,
-      sheet: [QueueSheet],
+      sheet: [PlayerTracksSheet],
       reveals: ['order', 'scores'],
     },
   ],

@@ -19,7 +19,7 @@ import {
   selectPlaybackStatus,
 } from '../../store/playback/selectors';
 import { sizes } from '../../theme/tokens';
-import { QueueSheet } from '../QueueSheet';
+import { PlayerTracksSheet } from '../PlayerTracksSheet';
 import { TrackSheet } from '../TrackSheet';
 import { ArtworkCard } from './ArtworkCard';
 import { FullScreenDialog } from './FullScreenDialog';
@@ -75,7 +75,7 @@ export function NowPlaying({
     callback();
   };
 
-  const openQueue = () => openSheet(QueueSheet).then(registerInput);
+  const openQueue = () => openSheet(PlayerTracksSheet).then(registerInput);
   const openTrackOptions = () =>
     openSheet(TrackSheet, { trackId, hasAlbumLinks: true }).then(registerInput);
 

@@ -9,7 +9,7 @@ import {
   selectCurrentTrack,
   selectPlaybackStatus,
 } from '../../store/playback/selectors';
-import { getPositionSec } from '../../store/playback/session';
+import { getTrackPositionSec } from '../../store/playback/session';
 import {
   resumeFromSleepOrigin,
   selectSleepOrigin,
@@ -28,7 +28,7 @@ function createOptions({ dispatch, getState }, origin) {
       label: 'Resume where it stopped',
       detail: describeLocation(
         selectCurrentTrack(state),
-        getPositionSec(dispatch),
+        getTrackPositionSec(dispatch),
       ),
       onPress: () => dispatch(resumeCurrentTrack()),
     },

@@ -28,7 +28,7 @@ import {
   selectPlaybackStatus,
   selectQueuedPlaylist,
 } from '../playback/selectors';
-import { getPositionSec } from '../playback/session';
+import { getTrackPositionSec } from '../playback/session';
 
 /** All of `albums` if `album` is not among them, as after it has left Listen later. */
 const getLaterAlbums = (albums, album) =>
@@ -95,7 +95,7 @@ export const createAlbumPicker =
     const state = getState();
     const moment = {
       currentTime: clock.getTime(),
-      positionSec: getPositionSec(dispatch),
+      positionSec: getTrackPositionSec(dispatch),
     };
     return memoizeByValue(lengthRange =>
       selectPicks(state, lengthRange, moment),

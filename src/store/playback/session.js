@@ -11,7 +11,7 @@ export const getPlaybackSession =
   (_dispatch, _getState, { getInstance }) =>
     getInstance(createSession);
 
-export const getPositionSec = dispatch =>
+export const getTrackPositionSec = dispatch =>
   dispatch(getPlaybackSession()).progressStore.getProgress().positionSec;
 
 export const waitForPlayer = dispatch =>

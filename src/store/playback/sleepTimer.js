@@ -12,7 +12,7 @@ import {
   selectQueueIndex,
   selectQueueTrackIds,
 } from './selectors';
-import { getPositionSec } from './session';
+import { getTrackPositionSec } from './session';
 import { playFromIndex } from './thunks';
 
 export const SLEEP_DURATIONS_MIN = [15, 30, 45, 60, 90];
@@ -44,7 +44,7 @@ export const startSleepTimer =
         origin: {
           trackId: selectCurrentTrackId(getState()),
           index: selectQueueIndex(getState()),
-          positionSec: getPositionSec(dispatch),
+          positionSec: getTrackPositionSec(dispatch),
         },
       }),
     );

@@ -25,10 +25,15 @@ import {
   selectQueueTrackIds,
   selectUnfinishedAlbumId,
 } from './selectors';
-import { getPlaybackSession, getPositionSec, waitForPlayer } from './session';
+import {
+  getPlaybackSession,
+  getTrackPositionSec,
+  waitForPlayer,
+} from './session';
 import { withTrustedSources } from './withTrustedSources';
 
-const RESTART_THRESHOLD_SEC = 3;
+// A position up to this counts as the start of the track.
+const TRACK_START_TOLERANCE_SEC = 3;
 
 function changeTrack(dispatch, action, positionSec = 0) {
   dispatch(action);
@@ -83,7 +88,7 @@ const startQueue = selectQueue =>
         : {
             albumId,
             trackId: selectCurrentTrackId(state),
-            positionSec: getPositionSec(dispatch),
+            positionSec: getTrackPositionSec(dispatch),
           };
     const nextRowIds = {
       timelineEvents: getNextId(state.tables.timelineEvents),
@@ -127,14 +132,14 @@ export const restartAlbum =
       selectUnfinishedAlbumId(state) === albumId
         ? {
             trackId: selectCurrentTrackId(state),
-            positionSec: getPositionSec(dispatch),
+            positionSec: getTrackPositionSec(dispatch),
           }
         : selectBookmark(state, albumId);
     await dispatch(playAlbum({ albumId, isFresh }));
     const isDiscarded =
       location !== null &&
       (location.trackId !== selectCurrentTrackId(getState()) ||
-        location.positionSec > RESTART_THRESHOLD_SEC);
+        location.positionSec > TRACK_START_TOLERANCE_SEC);
     return isDiscarded ? { albumId, ...location } : null;
   };
 
@@ -184,7 +189,7 @@ export const jumpToIndex = index => (dispatch, getState) =>
   );
 
 // A paused player stays paused on the new track.
-const skipToIndex = index => (dispatch, getState) => {
+const loadAdjacentTrack = index => (dispatch, getState) => {
   const isPaused = selectPlaybackStatus(getState()) === 'paused';
   return dispatch(
     loadIndex(index, { status: isPaused ? 'paused' : 'playing' }),
@@ -194,7 +199,7 @@ const skipToIndex = index => (dispatch, getState) => {
 /** Moves to the next playable track, or ends the queue. */
 export const skipToNext = () => (dispatch, getState) => {
   const index = selectAdjacentIndex(getState(), 1);
-  dispatch(index === null ? queueEnded() : skipToIndex(index));
+  dispatch(index === null ? queueEnded() : loadAdjacentTrack(index));
   return waitForPlayer(dispatch);
 };
 
@@ -217,9 +222,9 @@ export const seekToPosition = positionSec => (dispatch, getState) => {
 export const skipToPrevious = () => (dispatch, getState) => {
   const index = selectAdjacentIndex(getState(), -1);
   return dispatch(
-    index === null || getPositionSec(dispatch) > RESTART_THRESHOLD_SEC
+    index === null || getTrackPositionSec(dispatch) > TRACK_START_TOLERANCE_SEC
       ? seekToPosition(0)
-      : skipToIndex(index),
+      : loadAdjacentTrack(index),
   );
 };
 

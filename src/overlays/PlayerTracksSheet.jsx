@@ -65,7 +65,7 @@ function TrackListSheet({ trackIds, onClose }) {
 }
 
 /** The player's track list: jumps to a track, or rates it in place. */
-export function QueueSheet({ onClose }) {
+export function PlayerTracksSheet({ onClose }) {
   const trackIds = useSelector(selectVisibleQueueTrackIds);
 
   // Navigation minimises the player, and this sheet would cover the new screen.
