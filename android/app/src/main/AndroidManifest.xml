@@ -24,7 +24,7 @@
         android:name="android.permission.USE_FINGERPRINT"
         tools:node="remove" />
 
-    <!-- largeHeap: reading a backup file holds its bytes and its text on the Java heap. -->
+    <!-- largeHeap: sharing an image holds several copies of its Base64 text on the Java heap. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
