@@ -3,10 +3,11 @@ import { Profiler } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../../App';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
+import { selectEndedAlbumId } from '../../src/store/playback/selectors';
 import { PIN } from '../lock/support/lockedStore';
 import { emitAppState } from '../support/appState';
-import { createAlbumRecords } from '../support/library';
-import { setUpPlayback } from '../support/playback';
+import { createAlbumRecords, getTableRows } from '../support/library';
+import { relaunchPlayback, setUpPlayback } from '../support/playback';
 import { pressButton } from '../support/renderApp';
 
 const handleRender = jest.fn();
@@ -63,6 +64,23 @@ it('renders nothing during an hour of playback in the background, and then catch
   await emitAppState('active');
   expect(screen.getByRole('heading', { name: 'Part 13' })).toBeOnTheScreen();
   expect(screen.getByText('1:00')).toBeOnTheScreen();
+});
+
+it('plays to the end and saves each play with the app unmounted and timers stopped', async () => {
+  await playInBackground();
+  screen.unmount();
+
+  await player.emitEvent('RemoteNext');
+  await player.playFor(14 * 300, 150);
+
+  player.expectPlayback('Part 14', 'ended');
+  jest.useRealTimers();
+  const { store } = await relaunchPlayback(player);
+  expect(getTableRows(store, 'playEvents').map(row => row.completed)).toEqual([
+    false,
+    ...Array(13).fill(true),
+  ]);
+  expect(selectEndedAlbumId(store.getState())).not.toBeNull();
 });
 
 it('runs no timer while paused in the background', async () => {

@@ -1,3 +1,4 @@
+import { stopPreview, togglePreview } from '../../src/store/playback/preview';
 import {
   selectCurrentTrackId,
   selectEndedAlbumId,
@@ -17,9 +18,12 @@ import {
   relaunchPlayback,
   setUpPlayback,
 } from '../support/playback';
+import { mockWarnings } from '../support/warnings';
 import { editRow } from '../support/writes';
 
 let player;
+
+mockWarnings();
 
 beforeEach(async () => {
   player = await setUpPlayback();
@@ -118,6 +122,59 @@ describe('system controls', () => {
     await player.setInterrupted(false);
     await player.pressHeadsetButton();
     player.expectPlayback('First Frost', 'playing');
+  });
+
+  it.each([
+    ['RemoteNext', 'Glass Road'],
+    ['RemotePrevious', 'First Frost'],
+  ])(
+    'keeps a failed track on the lock screen, where %s leaves it',
+    async (eventName, expectedTitle) => {
+      const url = `file:///${findTrack(player.store, 'Hallway').sourceId}`;
+      player.trackPlayer.corruptUrls.add(url);
+      await player.setBackground(true);
+
+      await player.finishTrack();
+      player.expectPlayback('Hallway', 'failed');
+      // Before Android 13, the notification shows Next only for an upcoming item.
+      const { queue, index } = player.trackPlayer.getSnapshot();
+      expect(queue.slice(index)).toMatchObject([
+        { url },
+        { title: 'Glass Road' },
+      ]);
+
+      await player.emitEvent(eventName);
+      player.expectPlayback(expectedTitle, 'playing');
+    },
+  );
+
+  it.each(['add', 'skip', 'remove'])(
+    'plays the right track after %s rejects in the background',
+    async methodName => {
+      await player.emitEvent('RemoteNext');
+      await player.setBackground(true);
+      jest
+        .spyOn(player.trackPlayer.default, methodName)
+        .mockRejectedValueOnce(new Error(`${methodName} failed`));
+      await player.emitEvent('RemotePrevious');
+      player.expectPlayback('First Frost', 'failed');
+
+      await player.emitEvent('RemoteNext');
+      player.expectPlayback('Hallway', 'playing');
+      await player.finishTrack();
+      player.expectPlayback('Glass Road', 'playing');
+    },
+  );
+
+  it('does not apply a lock screen seek in a preview to the queue', async () => {
+    await player.advanceTime(20);
+    await player.dispatch(togglePreview(findTrack(player.store, 'Slip').id));
+
+    await player.emitEvent('RemoteSeek', { position: 150 });
+    await player.dispatch(stopPreview());
+
+    player.expectPlayback('First Frost', 'playing');
+    expect(player.trackPlayer.getSnapshot().position).toBe(20);
   });
 
   it('does not update the notification for progress or a rating', async () => {

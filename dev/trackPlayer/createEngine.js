@@ -147,10 +147,15 @@ export function createEngine({ isIos, emitEvent }) {
     getActiveTrack,
     getActiveTrackIndex: () => native.index,
     getPlaybackState: () => ({
-      state: native.state,
+      // Android still reports Playing while a call suppresses the audio.
+      state:
+        !isIos && native.playWhenReady && native.state === State.Paused
+          ? State.Playing
+          : native.state,
       ...(native.state === State.Error && { error: DECODE_ERROR }),
     }),
     getPlayWhenReady: () => native.playWhenReady,
+    getQueue: () => native.queue,
     getProgress: () => ({
       position: native.position,
       duration: getActiveTrack()?.duration ?? 0,

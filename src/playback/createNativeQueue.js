@@ -4,6 +4,8 @@ const ARTWORK_PIXEL_SIZE = 512;
 
 const MAX_PLAYED_ITEM_COUNT = 16;
 
+const UNKNOWN_ITEM = { sourceId: null };
+
 const hasSameSource = (left, right) =>
   left !== undefined && left.sourceId === right?.sourceId;
 
@@ -81,6 +83,12 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
     }
   }
 
+  /** Reads the length and the active index, which a rejected call may or may not have changed. */
+  async function resyncItems() {
+    items = (await player.getQueue()).map(() => UNKNOWN_ITEM);
+    activeIndex = (await player.getActiveTrackIndex()) ?? -1;
+  }
+
   /** Makes `item` active, at its start. Rejects when its file is unavailable. */
   async function loadItem(item) {
     await removePlayedItems();
@@ -127,6 +135,7 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
   return {
     clearItems,
     loadItem,
+    resyncItems,
     updateItems,
     getActiveIndex: () => activeIndex,
     isActiveItem: item => hasSameSource(item, items[activeIndex]),

@@ -119,7 +119,10 @@ export function createReconciler({
   async function unloadTrack() {
     loadedPlayId = null;
     await transport.pauseAudio();
-    await queue.clearItems();
+    // An empty queue has no lock screen controls, and so no Next to pass a failed track.
+    if (trackPlayer.isAppActive() || !handlers.hasTrackFailed()) {
+      await queue.clearItems();
+    }
   }
 
   async function applyTarget(target) {
@@ -163,6 +166,7 @@ export function createReconciler({
     } catch (error) {
       console.warn(error);
       handlers.onTrackFailed(target?.playId, error);
+      await queue.resyncItems().catch(handlers.onError);
       await unloadTrack().catch(handlers.onError);
     }
   }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AlbumEndSheet } from '../../../src/overlays/AlbumEndSheet';
-import { PlaylistPickerSheet } from '../../../src/overlays/PlaylistPickerSheet';
 import { PlayerTracksSheet } from '../../../src/overlays/PlayerTracksSheet';
+import { PlaylistPickerSheet } from '../../../src/overlays/PlaylistPickerSheet';
 import { TrackSheet } from '../../../src/overlays/TrackSheet';
 import { playAlbum, playPlaylist } from '../../../src/store/playback/thunks';
 import { getTableRows } from '../../support/library';

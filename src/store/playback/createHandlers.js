@@ -11,7 +11,11 @@ import {
 } from './playbackSlice';
 import { selectPlayerTarget } from './playerTarget';
 import { recordPlayCompletion, recordPlayStart } from './playThunks';
-import { selectAdjacentIndex, selectStopsAtTrackEnd } from './selectors';
+import {
+  selectAdjacentIndex,
+  selectPlaybackStatus,
+  selectStopsAtTrackEnd,
+} from './selectors';
 import { getFadeVolume, refreshSleepTimer } from './sleepTimer';
 import { seekToPosition, skipToNext, skipToPrevious } from './thunks';
 
@@ -36,6 +40,13 @@ const finishTrack =
     );
   };
 
+// During a preview, `positionSec` refers to the previewed track, not to the queue's.
+const applyRemoteSeek = positionSec => (dispatch, getState) => {
+  if (getState().playback.preview === null) {
+    dispatch(seekToPosition(positionSec));
+  }
+};
+
 /** The store's side of `startPlaybackService`. */
 export function createHandlers(dispatch, getState) {
   // After the queue ends, only a choice on screen starts playback.
@@ -52,11 +63,12 @@ export function createHandlers(dispatch, getState) {
       selectIsHydrated(getState()) ? selectPlayerTarget(getState()) : null,
     getResumeOnConnect: () => selectPreference(getState(), 'resumeOnConnect'),
     getVolume: () => dispatch(getFadeVolume()),
+    hasTrackFailed: () => selectPlaybackStatus(getState()) === 'failed',
     onPlay: () => dispatch(playbackResumed()),
     onPause: () => dispatch(playbackPaused()),
     onNext: handleUnlessEnded(skipToNext),
     onPrevious: handleUnlessEnded(skipToPrevious),
-    onSeek: handleUnlessEnded(seekToPosition),
+    onSeek: handleUnlessEnded(applyRemoteSeek),
     onProgress: () => dispatch(refreshSleepTimer()),
     onError,
     onTrackFailed(playId, error) {
