@@ -64,7 +64,7 @@ it('gives each of at most four albums a reason of its own', async () => {
 
 it('limits the picks by length', () => {
   expect(describePicks(LENGTH_RANGES[0])).toEqual([
-    'Damson: Added 2 days ago, never played / Grey Kiln · 20 min',
+    'Damson: Added 2 days ago / Grey Kiln · 20 min · unplayed',
   ]);
 });
 
@@ -97,6 +97,6 @@ it('uses no score and no saved ranking while locked', async () => {
 
   expect(describePicks()).toEqual([
     'Damson: Next by Grey Kiln / 2000 · 20 min',
-    'Elm: Added 1 day ago, never played / Oslo Kid · 1 h 0 min',
+    'Elm: Added 1 day ago / Oslo Kid · 1 h 0 min · unplayed',
   ]);
 });

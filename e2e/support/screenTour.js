@@ -148,7 +148,7 @@ const ACTIONS_BY_SCREEN = {
     page => getButton(page, 'Apply import').waitFor(),
   ],
   albumList: [createPressStep('Back'), createRowStep('Desert island')],
-  albumActions: [page => getRowButton(page, 'Options for').first().click()],
+  albumActions: [page => getRowButton(page, '1 ').click({ delay: 800 })],
   albumListPicker: [
     createPressStep('Add to list'),
     page => getButton(page, 'New list').waitFor(),

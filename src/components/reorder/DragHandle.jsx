@@ -44,8 +44,11 @@ function useDragGesture(index) {
   );
 }
 
-/** Drags the row at `index`. A tap, or a screen reader, offers the moves by name. */
-export function DragHandle({ index, title }) {
+/**
+ * Drags the row at `index`. A tap, or a screen reader, offers the moves by name; the
+ * tap's menu ends with `extraOptions`.
+ */
+export function DragHandle({ index, title, extraOptions = [] }) {
   const { showMenu } = useOverlay();
   const { items, activeGestureTag, onMove } = useContext(ReorderContext);
   const gesture = useDragGesture(index);
@@ -77,7 +80,10 @@ export function DragHandle({ index, title }) {
   async function handlePress() {
     // A browser follows a mouse drag with a click.
     if (activeGestureTag.get() === null) {
-      const toIndex = await showMenu({ title, options: moves });
+      const toIndex = await showMenu({
+        title,
+        options: [...moves, ...extraOptions],
+      });
       if (toIndex !== undefined) {
         moveRow(toIndex);
       }

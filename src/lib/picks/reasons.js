@@ -1,6 +1,7 @@
 // Each reason is `(context, isEligible) => { albumId, reason, detail } | null`, the best
 // eligible album with its user-facing texts. `pickAlbums` documents `context`.
 import dayjs from 'dayjs';
+import { memoizeByIdentity } from '../../utils/collections';
 import {
   formatCount,
   formatDuration,
@@ -35,17 +36,20 @@ const formatLength = ({ durationsSec }, { id }) =>
 const describeAlbum = (context, album) =>
   joinDetails(getAlbumArtistName(context, album), formatLength(context, album));
 
-/** `getAlbums(context)` lists the candidates, best first. `isFirst` marks the best of all. */
-const defineReason = (getAlbums, describePick) => (context, isEligible) => {
-  const albums = getAlbums(context);
-  const album = albums.find(isEligible);
-  return album === undefined
-    ? null
-    : {
-        albumId: album.id,
-        ...describePick(context, album, album === albums[0]),
-      };
-};
+/** `listAlbums(context)` returns the candidates, best first. `isFirst` marks the best of all. */
+function defineReason(listAlbums, describePick) {
+  const getAlbums = memoizeByIdentity(listAlbums);
+  return (context, isEligible) => {
+    const albums = getAlbums(context);
+    const album = albums.find(isEligible);
+    return album === undefined
+      ? null
+      : {
+          albumId: album.id,
+          ...describePick(context, album, album === albums[0]),
+        };
+  };
+}
 
 export const findNextInList = defineReason(
   context => context.queuedList?.laterAlbums ?? [],
@@ -130,10 +134,10 @@ export const findUnfinished = defineReason(
 
 function describeAddition({ addedAt }, currentTime) {
   if (addedAt === null) {
-    return 'Never played';
+    return 'In your library';
   }
   const age = formatAge(dayjs(addedAt).startOf('day'), currentTime);
-  return `Added ${age === null ? 'today' : `${age} ago`}, never played`;
+  return `Added ${age === null ? 'today' : `${age} ago`}`;
 }
 
 export const findUnplayed = defineReason(
@@ -141,6 +145,6 @@ export const findUnplayed = defineReason(
     context.albumsByRecentlyAdded.filter(album => album.lastPlayedAt === null),
   (context, album) => ({
     reason: describeAddition(album, context.currentTime),
-    detail: describeAlbum(context, album),
+    detail: joinDetails(describeAlbum(context, album), 'unplayed'),
   }),
 );

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useToggleListAlbum } from '../../components/albumLists/useListMembership';
 import { AlbumRow } from '../../components/library/MediaRows';
 import { RankNumber } from '../../components/library/RankNumber';
 import { useAlbumPressProps } from '../../components/library/useAlbumPressProps';
@@ -16,12 +17,19 @@ import {
   joinDetails,
 } from '../../utils/format';
 
-const COVER_WIDTH_FRACTION = 0.24;
+const COVER_WIDTH_FRACTION = 0.27;
 const MAX_COVER_SIZE = 112;
+const FOUR_LINE_HEIGHT = 84;
 
-/** Every row has three lines of text, because a drag needs equal heights. */
+/** A drag needs equal row heights, so a title wraps only where the cover is taller than the text. */
 export function ListAlbumRow({ albumList, albumId, index, isMovable }) {
   const { contentWidth } = usePageLayout();
+  const { fontScale } = useWindowDimensions();
+  const coverSize = Math.min(
+    MAX_COVER_SIZE,
+    Math.round(contentWidth * COVER_WIDTH_FRACTION),
+  );
+  const toggleListAlbum = useToggleListAlbum();
   const pressProps = useAlbumPressProps(albumId, albumList.id);
   const album = useSelector(state => selectAlbum(state, albumId));
   const durationSec = useSelector(state => selectAlbumDuration(state, albumId));
@@ -34,11 +42,8 @@ export function ListAlbumRow({ albumList, albumId, index, isMovable }) {
             {...pressProps}
             albumId={albumId}
             leading={albumList.numbered && <RankNumber rank={index + 1} />}
-            artworkSize={Math.min(
-              MAX_COVER_SIZE,
-              Math.round(contentWidth * COVER_WIDTH_FRACTION),
-            )}
-            titleLineCount={1}
+            artworkSize={coverSize}
+            titleLineCount={coverSize >= FOUR_LINE_HEIGHT * fontScale ? 2 : 1}
             detail={album.artistName}
             trailing={null}
           >
@@ -52,14 +57,27 @@ export function ListAlbumRow({ albumList, albumId, index, isMovable }) {
             )}
           </AlbumRow>
         </View>
-        <IconButton
-          icon="more"
-          label={`Options for ${album.title}`}
-          color="textSecondary"
-          onPress={pressProps.onLongPress}
-          style={styles.options}
-        />
-        {isMovable && <DragHandle index={index} title={album.title} />}
+        {isMovable ? (
+          <DragHandle
+            index={index}
+            title={album.title}
+            extraOptions={[
+              {
+                icon: 'remove',
+                label: 'Remove from list',
+                onPress: () => toggleListAlbum(albumList, albumId),
+              },
+            ]}
+          />
+        ) : (
+          <IconButton
+            icon="more"
+            label={`Options for ${album.title}`}
+            color="textSecondary"
+            onPress={pressProps.onLongPress}
+            style={styles.options}
+          />
+        )}
       </View>
     )
   );
@@ -68,5 +86,5 @@ export function ListAlbumRow({ albumList, albumId, index, isMovable }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   album: { flex: 1 },
-  options: { width: 44, alignSelf: 'center', alignItems: 'flex-end' },
+  options: { alignSelf: 'center', alignItems: 'flex-end' },
 });

@@ -15,11 +15,19 @@ const FIXED_CONTENT_HEIGHT = 326;
 const MIN_COVER_SIZE = 84;
 const MAX_COVER_SIZE = 132;
 
+// A no-break space keeps each number on the line of its unit.
+const bindUnits = text => text.replace(/(\d) /g, '$1\u00a0');
+
 /** Takes one result of `pickAlbums`. The covers shrink so that all picks fit the window. */
 export function PickRow({ albumId, albumListId, reason, detail }) {
   const { top, bottom } = useSafeAreaInsets();
   const availableHeight =
     useWindowDimensions().height - top - bottom - FIXED_CONTENT_HEIGHT;
+  const coverSize = clampNumber(
+    Math.floor(availableHeight / MAX_PICK_COUNT),
+    MIN_COVER_SIZE,
+    MAX_COVER_SIZE,
+  );
   const pressProps = useAlbumPressProps(albumId, albumListId);
   const album = useSelector(state => selectAlbum(state, albumId));
   return (
@@ -30,18 +38,17 @@ export function PickRow({ albumId, albumListId, reason, detail }) {
           title={album.title}
           artistName={album.artistName}
           radius={radii.artwork}
-          size={clampNumber(
-            Math.floor(availableHeight / MAX_PICK_COUNT),
-            MIN_COVER_SIZE,
-            MAX_COVER_SIZE,
-          )}
+          size={coverSize}
         />
         <View style={styles.texts}>
           <Label numberOfLines={2}>{reason}</Label>
-          <Text variant="sectionTitle" numberOfLines={2}>
+          <Text
+            variant={coverSize > MIN_COVER_SIZE ? 'sectionTitle' : 'rowScore'}
+            numberOfLines={2}
+          >
             {album.title}
           </Text>
-          <Caption numberOfLines={2}>{detail}</Caption>
+          <Caption numberOfLines={2}>{bindUnits(detail)}</Caption>
         </View>
       </TouchableRow>
     )

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumRow } from '../../components/library/MediaRows';
+import { useAlbumPressProps } from '../../components/library/useAlbumPressProps';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Caption } from '../../components/ui/Text';
@@ -55,8 +56,8 @@ function NoteRow({ noteId }) {
 }
 
 function ChangeRow(entry) {
-  const navigation = useNavigation();
   const { trackId, albumId } = entry;
+  const pressProps = useAlbumPressProps(albumId);
   const { subject, EntryRow } = useSubject(trackId, albumId);
   const { label, spokenText, prefix, valueText } = describeChange(entry);
   return (
@@ -66,7 +67,7 @@ function ChangeRow(entry) {
         subject={subject}
         label={label}
         trailing={<ValueChange prefix={prefix} valueText={valueText} />}
-        onPress={() => navigation.navigate('Album', { albumId })}
+        {...pressProps}
       />
     )
   );
