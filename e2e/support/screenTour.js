@@ -197,7 +197,13 @@ const ACTIONS_BY_SCREEN = {
       }),
     page => getButton(page, 'Apply import').waitFor(),
   ],
-  pinGate: [createPressStep('Back'), enableLock, createTabStep('Rankings')],
+  importColumns: [createPressStep(/^Columns/)],
+  pinGate: [
+    createPressStep('Continue'),
+    createPressStep('Back'),
+    enableLock,
+    createTabStep('Rankings'),
+  ],
   forgotPin: [createRowStep('Forgot PIN')],
 };
 

@@ -34,6 +34,7 @@ const isDoubleTap = (firstTouch, secondTouch) =>
  */
 export function createTapGuard() {
   let currentTouch = null;
+  let consumedTouch = null;
   let lastTap = null;
 
   function acceptTap(controlId) {
@@ -66,9 +67,15 @@ export function createTapGuard() {
     // A mouse counts its own clicks, by the system's double-click setting.
     const isSingleClick = isClick && release.detail === 1;
     return (
+      currentTouch !== consumedTouch &&
       isSameTarget(currentTouch, release) &&
       (isSingleClick ? acceptTap(controlId) : claimTap(controlId))
     );
+  }
+
+  /** After a long press, a browser reports the release as a click on what the press opened. */
+  function consumeTouch() {
+    consumedTouch = currentTouch;
   }
 
   /** The root view's `onStartShouldSetResponderCapture`. It never takes the touch. */
@@ -80,5 +87,5 @@ export function createTapGuard() {
     return false;
   }
 
-  return { claimPress, claimTap, recordTouchStart };
+  return { claimPress, claimTap, consumeTouch, recordTouchStart };
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../hooks/useOverlay';
 import { albumChosen } from '../../store/albumLists/listPlaybackSlice';
+import { TapGuardContext } from '../ui/TapGuardContext';
 import { AlbumActionsSheet } from './AlbumActionsSheet';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Album actions' }];
@@ -13,9 +15,11 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Album actions' }];
 export function useAlbumPressProps(albumId, albumListId = null) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const tapGuard = useContext(TapGuardContext);
   const { openSheet } = useOverlay();
 
   function showActions() {
+    tapGuard.consumeTouch();
     dispatch(albumChosen({ albumId, albumListId }));
     openSheet(AlbumActionsSheet, { albumId, albumListId });
   }

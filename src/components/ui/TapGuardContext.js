@@ -6,4 +6,5 @@ const acceptInput = () => true;
 export const TapGuardContext = createContext({
   claimPress: acceptInput,
   claimTap: acceptInput,
+  consumeTouch() {},
 });
