@@ -1,4 +1,4 @@
-import * as trackPlayer from 'react-native-track-player';
+import { createTrackPlayer } from '../../src/platform/createTrackPlayer';
 import { openStorageFiles } from '../../src/storage/keys';
 import { createFakeAudioRoute } from '../fakeAudioRoute';
 import { createFakeBackgroundTasks } from '../fakeBackgroundTasks';
@@ -22,7 +22,7 @@ export function createBrowserServices({ storage, source, parameters }) {
       isAccessDenied: parameters.get('permission') === 'denied',
       deviceSettings: storage.openMap('deviceSettings'),
     }),
-    trackPlayer,
+    trackPlayer: createTrackPlayer(),
     audioRoute: createFakeAudioRoute(),
     // Format 1 stored its one file under this name.
     ...openStorageFiles(id =>
