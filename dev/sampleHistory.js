@@ -105,7 +105,7 @@ function chooseRating(track, { baseHalfPoints, trend }, random) {
 /** Returns the time at which the track ends. */
 function writePlay(transaction, track, startedAt, listen, random) {
   const trackId = track.id;
-  const at = startedAt + track.durationSec * 1000;
+  const timestamp = startedAt + track.durationSec * 1000;
   transaction.insertRow('playEvents', { trackId, startedAt, completed: true });
   transaction.updateRow('tracks', trackId, {
     playCount: track.playCount + 1,
@@ -117,12 +117,16 @@ function writePlay(transaction, track, startedAt, listen, random) {
   (isConfirmed ? confirmRating : applyRating)(transaction, {
     trackId,
     rating,
-    at,
+    timestamp,
   });
   if (random.getBoolean(4)) {
-    insertNote(transaction, { trackId, body: random.getNoteBody('track'), at });
+    insertNote(transaction, {
+      trackId,
+      body: random.getNoteBody('track'),
+      timestamp,
+    });
   }
-  return at;
+  return timestamp;
 }
 
 function writeListen(transaction, listen, random) {
@@ -130,25 +134,29 @@ function writeListen(transaction, listen, random) {
   const album = transaction.updateRow('albums', albumId, {
     lastPlayedAt: startTime,
   });
-  const at = getAlbumTracks(transaction.tables, album)
+  const timestamp = getAlbumTracks(transaction.tables, album)
     .slice(0, trackCount)
     .reduce(
       (time, track) => writePlay(transaction, track, time, listen, random),
       startTime,
     );
   if (random.getBoolean(12)) {
-    insertNote(transaction, { albumId, body: random.getNoteBody('album'), at });
+    insertNote(transaction, {
+      albumId,
+      body: random.getNoteBody('album'),
+      timestamp,
+    });
   }
   if (hasOverride) {
     insertNote(transaction, {
       albumId,
       body: random.getNoteBody('override'),
-      at,
+      timestamp,
     });
     applyOverride(transaction, {
       albumId,
       manualScore: random.getInteger(88, 97) / 10,
-      at,
+      timestamp,
     });
   }
 }
@@ -156,7 +164,7 @@ function writeListen(transaction, listen, random) {
 /** Adds three years of seeded plays, ratings and notes to 70% of the albums, unless rated. */
 export const loadSampleHistory = createSlicedWriteThunk(
   'loadSampleHistory',
-  (transaction, _argument, { at }) => {
+  (transaction, _argument, { timestamp }) => {
     const random = createRandom();
     const albums = getRows(
       transaction.tables.albums,
@@ -164,8 +172,9 @@ export const loadSampleHistory = createSlicedWriteThunk(
     ).filter(
       (album, albumIndex) => albumIndex % 10 < 7 && album.ratedTrackCount === 0,
     );
-    return forEachInBatches(generateAlbumPlays(albums, at, random), listen =>
-      writeListen(transaction, listen, random),
+    return forEachInBatches(
+      generateAlbumPlays(albums, timestamp, random),
+      listen => writeListen(transaction, listen, random),
     );
   },
 );

@@ -20,7 +20,7 @@ B2 Flooded Workings 8:51`;
 /** Adds a record that is owned only on vinyl, with a score and a logged listen. Idempotent. */
 export const loadSampleManualAlbum = createWriteThunk(
   'loadSampleManualAlbum',
-  (transaction, _argument, { at: currentTime }) => {
+  (transaction, _argument, { timestamp: currentTime }) => {
     if (
       getRows(transaction.tables.albums).some(
         ({ title }) => title === ALBUM.title,
@@ -28,12 +28,12 @@ export const loadSampleManualAlbum = createWriteThunk(
     ) {
       return;
     }
-    const at = dayjs(currentTime).subtract(20, 'month').valueOf();
+    const timestamp = dayjs(currentTime).subtract(20, 'month').valueOf();
     const { id: albumId } = insertManualAlbum(transaction, ALBUM);
     parseTrackList(TRACK_LIST).forEach(track =>
       insertManualTrack(transaction, albumId, track),
     );
-    insertLoggedPlay(transaction, { albumId, at });
-    applyOverride(transaction, { albumId, manualScore: 7.8, at });
+    insertLoggedPlay(transaction, { albumId, timestamp });
+    applyOverride(transaction, { albumId, manualScore: 7.8, timestamp });
   },
 );

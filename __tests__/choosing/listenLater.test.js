@@ -71,10 +71,10 @@ it('needs a whole new listen for an album added again the same evening', async (
 });
 
 it('counts a logged listen, unless it dates from before the album was added', async () => {
-  const logPlay = at =>
+  const logPlay = timestamp =>
     player.dispatch(
       runTransaction(transaction =>
-        insertLoggedPlay(transaction, { albumId: 0, at }),
+        insertLoggedPlay(transaction, { albumId: 0, timestamp }),
       ),
     );
 

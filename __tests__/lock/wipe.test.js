@@ -65,7 +65,7 @@ function applyEdits(store, transaction) {
   updateRow('albums', findAlbum(store, 'Afterglaze').id, {
     joinedAlbumId: albumId,
   });
-  applyOverride(transaction, { albumId, manualScore: 0, at: 1 });
+  applyOverride(transaction, { albumId, manualScore: 0, timestamp: 1 });
 }
 
 async function createSignedInStore() {

@@ -8,6 +8,7 @@ import {
   deleteManualAlbum,
   logListen,
   removeListen,
+  restoreListen,
   restoreManualAlbum,
   saveManualAlbum,
 } from '../../src/store/manualAlbums/thunks';
@@ -131,8 +132,10 @@ it('logs one listen a day, and removing it restores the last-played time', async
   const play = await logToday();
   await expect(logToday()).rejects.toThrow('already logged');
   expect(getLastPlayedAt()).toBe(START_TIME);
-  await app.dispatch(removeListen(play.id));
+  const removedPlay = await app.dispatch(removeListen(play.id));
   expect(getLastPlayedAt()).toBe(START_TIME - DAY_MS);
+  await app.dispatch(restoreListen(removedPlay));
+  expect(getLastPlayedAt()).toBe(START_TIME);
 });
 
 it.each([

@@ -100,7 +100,7 @@ it('keeps a logged listen through a join, a restore and a restart', async () => 
   const albumId = findAlbum(app.store, 'Afterglaze').id;
   const joinedAlbumId = findAlbum(app.store, 'Live at Dusk').id;
   await app.writeTables(transaction => {
-    insertLoggedPlay(transaction, { albumId, at: getDayTime(-5) });
+    insertLoggedPlay(transaction, { albumId, timestamp: getDayTime(-5) });
     transaction.updateRow('albums', albumId, { joinedAlbumId });
   });
 
@@ -126,8 +126,11 @@ it('compares the ratings, score and rank before and after the latest listen', as
   app.setDay(400);
   await app.rateTracks({ Hallway: 2 });
   await app.rateTracks({ Hallway: 9 });
-  await app.writeTables((transaction, at) =>
-    confirmRating(transaction, { trackId: getTrackId('First Frost'), at }),
+  await app.writeTables((transaction, timestamp) =>
+    confirmRating(transaction, {
+      trackId: getTrackId('First Frost'),
+      timestamp,
+    }),
   );
   const parameters = [
     app.store.getState(),

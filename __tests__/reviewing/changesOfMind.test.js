@@ -171,10 +171,10 @@ it('shows a confirmed rating, and omits changes that cancel out', async () => {
   await app.rateTracks({ Slip: 3 });
   await app.rateTracks({ Slip: 8 });
   app.setDay(200);
-  await app.writeTables((transaction, at) =>
+  await app.writeTables((transaction, timestamp) =>
     confirmRating(transaction, {
       trackId: findTrack(app.store, 'Slip').id,
-      at,
+      timestamp,
     }),
   );
 

@@ -99,7 +99,11 @@ it('replays under today’s exclusions, so that they show no movement', async ()
 
 it('starts from undated imports, whenever they were made', async () => {
   await app.rateTracks({ Wick: 10 });
-  await importRating('Duet', { rating: 4, at: getDayTime(10), undated: true });
+  await importRating('Duet', {
+    rating: 4,
+    timestamp: getDayTime(10),
+    undated: true,
+  });
 
   expect(getHistory('Cold Lantern')).toEqual([
     [null, 4],

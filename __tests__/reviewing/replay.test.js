@@ -73,7 +73,7 @@ it('replays each day to its live ranking, despite later imports, joins and weigh
       const changesByDay = valuesByDay.map((changes, day) =>
         changes.map(change => ({
           ...change,
-          at: getDayTime(day === 0 ? 100 : day),
+          timestamp: getDayTime(day === 0 ? 100 : day),
           undated: day === 0,
         })),
       );
@@ -139,7 +139,7 @@ it('reads the newest entries of the whole timeline, however event times and ids 
       ...(index % 40 === 39
         ? { albumId: 2, manualScore: index < 40 ? 9.5 : null }
         : { trackId: index % TRACK_COUNT, rating: index % 11 }),
-      at: getDayTime(dayOffset) + index * intervalMs,
+      timestamp: getDayTime(dayOffset) + index * intervalMs,
       undated,
     }));
   const property = fc.asyncProperty(

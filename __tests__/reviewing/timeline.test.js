@@ -88,14 +88,14 @@ it('shows the undated events of one import as one entry, across pages', async ()
       applyRating(transaction, {
         trackId: 0,
         rating: index % 10,
-        at: getDayTime(0),
+        timestamp: getDayTime(0),
         undated: true,
       });
     }
     applyRating(transaction, {
       trackId: 1,
       rating: 5,
-      at: getDayTime(0) + 1,
+      timestamp: getDayTime(0) + 1,
       undated: true,
     });
   });
@@ -119,7 +119,7 @@ it('reads no old event to show a new rating', async () => {
       applyRating(transaction, {
         trackId: 0,
         rating: index % 10,
-        at: getDayTime(index - 1000),
+        timestamp: getDayTime(index - 1000),
       });
     }
   });

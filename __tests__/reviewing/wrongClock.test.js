@@ -18,12 +18,12 @@ const readDates = entity =>
     ({ newValue, time }) => `${newValue} on ${formatDate(time)}`,
   );
 
-const writeRating = (title, rating, at) =>
+const writeRating = (title, rating, timestamp) =>
   app.writeTables(transaction =>
     applyRating(transaction, {
       trackId: findTrack(app.store, title).id,
       rating,
-      at,
+      timestamp,
     }),
   );
 

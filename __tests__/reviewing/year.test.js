@@ -74,7 +74,7 @@ function writeListen(transaction, { id: albumId, trackIds }, listen) {
   } = listen;
   const getTrackTime = index => time + index * TRACK_SEC * 1000;
   if (isLogged) {
-    insertLoggedPlay(transaction, { albumId, at: time });
+    insertLoggedPlay(transaction, { albumId, timestamp: time });
   } else if (year > 0) {
     trackIds.forEach((trackId, index) =>
       transaction.insertRow('playEvents', {
@@ -89,12 +89,16 @@ function writeListen(transaction, { id: albumId, trackIds }, listen) {
     (rating === track.rating ? confirmRating : applyRating)(transaction, {
       trackId: track.id,
       rating,
-      at: getTrackTime(index),
+      timestamp: getTrackTime(index),
       undated: year === 0,
     });
   });
   if (manualScore !== undefined) {
-    applyOverride(transaction, { albumId, manualScore, at: getTrackTime(5) });
+    applyOverride(transaction, {
+      albumId,
+      manualScore,
+      timestamp: getTrackTime(5),
+    });
   }
 }
 

@@ -19,10 +19,10 @@ it('opens the albums behind each figure of a chosen year', async () => {
     [0, 'Live at Dusk', {}],
   ]) {
     app.setDay(dayOffset);
-    await app.writeTables((transaction, at) =>
+    await app.writeTables((transaction, timestamp) =>
       insertLoggedPlay(transaction, {
         albumId: findAlbum(app.store, title).id,
-        at,
+        timestamp,
       }),
     );
     await app.rateTracks(ratings);

@@ -43,8 +43,8 @@ async function createLinkedApp() {
   const [{ pairs }] = await app.dispatch(loadSuggestions());
   await app.dispatch(linkFiles({ pairs }));
   await app.dispatch(
-    runTransaction(({ insertRow }, at) => {
-      insertRow('loggedPlays', { albumId: 0, at });
+    runTransaction(({ insertRow }, timestamp) => {
+      insertRow('loggedPlays', { albumId: 0, at: timestamp });
       insertRow('rejectedLinks', { trackId: 0, newTrackId: 1 });
       insertRow('albumLists', { name: 'Winter' });
       insertRow('albumListItems', { albumListId: 0, albumId: 0 });

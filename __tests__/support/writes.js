@@ -2,10 +2,11 @@ import { rateTrack } from '../../src/store/ratings/thunks';
 import { createWriteThunk } from '../../src/store/tables/createWriteThunk';
 import { findTrack } from './library';
 
-/** A thunk that commits `applyChanges(transaction, at)` without validation. */
+/** A thunk that commits `applyChanges(transaction, timestamp)` without validation. */
 export const runTransaction = createWriteThunk(
   'test',
-  (transaction, applyChanges, { at }) => applyChanges(transaction, at),
+  (transaction, applyChanges, { timestamp }) =>
+    applyChanges(transaction, timestamp),
 );
 
 export const editRow = (tableName, id, changes) =>

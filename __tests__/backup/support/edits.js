@@ -39,8 +39,12 @@ export const RECORDS = [
 const defineNote =
   (tableName, field) =>
   ({ pickId, text }) =>
-    runTransaction((transaction, at) =>
-      insertNote(transaction, { [field]: pickId(tableName), body: text, at }),
+    runTransaction((transaction, timestamp) =>
+      insertNote(transaction, {
+        [field]: pickId(tableName),
+        body: text,
+        timestamp,
+      }),
     );
 
 const defineDeletion =
@@ -51,21 +55,21 @@ const defineDeletion =
 
 const EDITS = {
   rateTrack: ({ pickId, seed }) =>
-    runTransaction((transaction, at) =>
+    runTransaction((transaction, timestamp) =>
       applyRating(transaction, {
         trackId: pickId('tracks'),
         rating: seed % 22 === 21 ? null : (seed % 22) / 2,
         undated: seed % 5 === 0,
-        at,
+        timestamp,
       }),
     ),
   overrideScore: ({ pickId, seed }) =>
-    runTransaction((transaction, at) =>
+    runTransaction((transaction, timestamp) =>
       applyOverride(transaction, {
         albumId: resolveAlbum(transaction.tables, pickId('albums')).id,
         manualScore: (seed % 101) / 10,
         imported: seed % 5 === 0,
-        at,
+        timestamp,
       }),
     ),
   updateTrackScoring: ({ pickId, pickItem, seed }) =>
@@ -80,11 +84,15 @@ const EDITS = {
       shortThresholdSec: seed % 200,
     }),
   playTrack: ({ pickId, seed }) =>
-    runTransaction(({ insertRow, updateRow }, at) => {
-      const changes = { playCount: seed, lastPlayedAt: at };
+    runTransaction(({ insertRow, updateRow }, timestamp) => {
+      const changes = { playCount: seed, lastPlayedAt: timestamp };
       const { id, albumId } = updateRow('tracks', pickId('tracks'), changes);
-      updateRow('albums', albumId, { lastPlayedAt: at });
-      insertRow('playEvents', { trackId: id, startedAt: at, completed: true });
+      updateRow('albums', albumId, { lastPlayedAt: timestamp });
+      insertRow('playEvents', {
+        trackId: id,
+        startedAt: timestamp,
+        completed: true,
+      });
     }),
   addTrackNote: defineNote('tracks', 'trackId'),
   addAlbumNote: defineNote('albums', 'albumId'),

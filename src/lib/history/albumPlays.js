@@ -50,8 +50,8 @@ function createSpans({ playEvents, loggedPlays, ratingTimes }) {
     }
   });
   ratingTimes.forEach(addTime);
-  loggedPlays.forEach(({ at }) => {
-    addTime(at).isLogged = true;
+  loggedPlays.forEach(play => {
+    addTime(play.at).isLogged = true;
   });
   return spans;
 }

@@ -75,7 +75,10 @@ export function* applyPlan(
   importTime,
 ) {
   const { tables } = transaction;
-  const getEventTime = at => ({ at: at ?? importTime, undated: at === null });
+  const getEventTime = timestamp => ({
+    timestamp: timestamp ?? importTime,
+    undated: timestamp === null,
+  });
   const insertions = yield* scaleProgress(
     insertNewTargets(transaction, plan.insertions),
     0,

@@ -85,7 +85,7 @@ const findLastOverrideEvent = (tables, albumId) =>
   ).at(-1);
 
 /** Undoes each copy of the album's override that the user has not changed since. */
-function undoScoreCopy(transaction, album, at) {
+function undoScoreCopy(transaction, album, timestamp) {
   if (!album.manualScoreCopied) {
     return;
   }
@@ -97,14 +97,14 @@ function undoScoreCopy(transaction, album, at) {
   if (target?.manualScore !== album.manualScore) {
     return;
   }
-  undoScoreCopy(transaction, target, at);
+  undoScoreCopy(transaction, target, timestamp);
   // `copyJoinedScore` records the replaced override in an event. A scan replaces none.
   const event = findLastOverrideEvent(tables, target.id);
   if (event?.newValue === album.manualScore) {
     applyOverride(transaction, {
       albumId: target.id,
       manualScore: event.oldValue,
-      at,
+      timestamp,
     });
   } else {
     transaction.updateRow('albums', target.id, {
@@ -115,7 +115,7 @@ function undoScoreCopy(transaction, album, at) {
 }
 
 /** Applies a joined album's override to its target, until the two are separated. */
-export function copyJoinedScore(transaction, albumId, at) {
+export function copyJoinedScore(transaction, albumId, timestamp) {
   const { joinedAlbumId, manualScore, manualScoreImported } =
     transaction.requireRow('albums', albumId);
   if (manualScore === null) {
@@ -124,7 +124,7 @@ export function copyJoinedScore(transaction, albumId, at) {
   getRows(
     transaction.tables.albums,
     album => album.joinedAlbumId === joinedAlbumId,
-  ).forEach(album => undoScoreCopy(transaction, album, at));
+  ).forEach(album => undoScoreCopy(transaction, album, timestamp));
   const target = transaction.requireRow('albums', joinedAlbumId);
   transaction.updateRow('albums', albumId, {
     manualScoreCopied: manualScore !== target.manualScore,
@@ -133,13 +133,17 @@ export function copyJoinedScore(transaction, albumId, at) {
     albumId: joinedAlbumId,
     manualScore,
     imported: manualScoreImported,
-    at,
+    timestamp,
   });
 }
 
 /** Undoes an album's join. Both albums get their own override back. */
-export function clearAlbumJoin(transaction, albumId, at) {
-  undoScoreCopy(transaction, transaction.requireRow('albums', albumId), at);
+export function clearAlbumJoin(transaction, albumId, timestamp) {
+  undoScoreCopy(
+    transaction,
+    transaction.requireRow('albums', albumId),
+    timestamp,
+  );
   transaction.updateRow('albums', albumId, {
     joinedAlbumId: null,
     joinedByScan: false,

@@ -45,10 +45,10 @@ function findScoreCause(baseTables, album, tracks) {
 
 /**
  * Recomputes the score and counts of an album. A change of its effective score
- * writes a timeline event with `eventFields` (`{ at, undated, cause }`), unless
- * that is null.
+ * writes a timeline event with `eventOptions` (`{ timestamp, undated, cause }`),
+ * unless that is null.
  */
-export function updateAlbumSummary(transaction, albumId, eventFields) {
+export function updateAlbumSummary(transaction, albumId, eventOptions) {
   const { tables } = transaction;
   const album = transaction.requireRow('albums', albumId);
   const tracks = getAlbumTracks(tables, album);
@@ -58,9 +58,12 @@ export function updateAlbumSummary(transaction, albumId, eventFields) {
     transaction.updateRow('albums', albumId, summary),
   );
 
-  if (eventFields !== null && newValue !== oldValue && tracks.length > 0) {
-    const { cause = findScoreCause(transaction.baseTables, album, tracks) } =
-      eventFields;
+  if (eventOptions !== null && newValue !== oldValue && tracks.length > 0) {
+    const {
+      timestamp,
+      undated = false,
+      cause = findScoreCause(transaction.baseTables, album, tracks),
+    } = eventOptions;
     transaction.insertRow('timelineEvents', {
       entity: 'album',
       entityId: albumId,
@@ -68,7 +71,8 @@ export function updateAlbumSummary(transaction, albumId, eventFields) {
       oldValue,
       newValue,
       cause,
-      ...eventFields,
+      at: timestamp,
+      undated,
     });
   }
 }

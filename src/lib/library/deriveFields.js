@@ -83,9 +83,9 @@ function deriveTrackIds(transaction, album, tracks) {
 /**
  * A task that brings sort keys, album membership, counts and scores up to date
  * with the changes in `transaction`. Score changes are recorded on the timeline
- * at time `at`, unless `at` is null or the global weights changed.
+ * at `timestamp`, unless that is null or the global weights changed.
  */
-export function* deriveFields(transaction, at) {
+export function* deriveFields(transaction, timestamp) {
   const { baseTables, tables } = transaction;
   const artistChanges = getRowChanges(transaction, 'artists');
   const albumChanges = getRowChanges(transaction, 'albums');
@@ -101,7 +101,8 @@ export function* deriveFields(transaction, at) {
   );
 
   const hasNewWeights = tables.scoringConfig !== baseTables.scoringConfig;
-  const eventTime = hasNewWeights || at === null ? null : { at };
+  const eventOptions =
+    hasNewWeights || timestamp === null ? null : { timestamp };
   const albums = hasNewWeights
     ? getRows(tables.albums)
     : Array.from(tracksByAlbumId.keys(), albumId =>
@@ -111,7 +112,7 @@ export function* deriveFields(transaction, at) {
     if (tracksByAlbumId.has(album.id)) {
       deriveTrackIds(transaction, album, tracksByAlbumId.get(album.id));
     }
-    updateAlbumSummary(transaction, album.id, eventTime);
+    updateAlbumSummary(transaction, album.id, eventOptions);
   };
   yield* forEachInBatches(albums, deriveAlbum);
 }

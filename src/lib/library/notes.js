@@ -40,7 +40,7 @@ export function splitNoteBody(body) {
 /** Adds a note to a track or to an album, with its "noted" event. */
 export function insertNote(
   transaction,
-  { trackId = null, albumId = null, body, at, undated = false },
+  { trackId = null, albumId = null, body, timestamp, undated = false },
 ) {
   if ((trackId === null) === (albumId === null)) {
     throw new TypeError(
@@ -54,28 +54,28 @@ export function insertNote(
     trackId,
     albumId,
     body,
-    createdAt: at,
-    updatedAt: at,
+    createdAt: timestamp,
+    updatedAt: timestamp,
   });
   transaction.insertRow('timelineEvents', {
     entity,
     entityId,
     kind: 'noted',
     noteId: note.id,
-    at,
+    at: timestamp,
     undated,
   });
   return note;
 }
 
-export function updateNote(transaction, { noteId, body, at }) {
+export function updateNote(transaction, { noteId, body, timestamp }) {
   assertNoteLength(body);
   const note = transaction.requireRow('notes', noteId);
   return body === note.body
     ? note
     : transaction.updateRow('notes', noteId, {
         body,
-        updatedAt: at,
+        updatedAt: timestamp,
         originalChecksum:
           note.originalChecksum ?? computeNoteChecksum(note.body),
       });

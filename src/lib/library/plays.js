@@ -3,24 +3,27 @@ import { getRow, getRows } from '../tables/table';
 import { getAlbumTracks, getTrackAlbum, resolveAlbum } from './overrides';
 
 /** Returns the id of the new play event. */
-export function insertPlayEvent(transaction, trackId, at) {
-  const track = transaction.updateRow('tracks', trackId, { lastPlayedAt: at });
-  transaction.updateRow('albums', getTrackAlbum(transaction.tables, track).id, {
-    lastPlayedAt: at,
+export function insertPlayEvent(transaction, trackId, timestamp) {
+  const track = transaction.updateRow('tracks', trackId, {
+    lastPlayedAt: timestamp,
   });
-  return transaction.insertRow('playEvents', { trackId, startedAt: at }).id;
+  transaction.updateRow('albums', getTrackAlbum(transaction.tables, track).id, {
+    lastPlayedAt: timestamp,
+  });
+  return transaction.insertRow('playEvents', { trackId, startedAt: timestamp })
+    .id;
 }
 
 /** Only a track that reaches its end adds to its play count. */
 export function applyPlayCompletion(
   transaction,
   { trackId, playEventId },
-  { at },
+  { timestamp },
 ) {
   const playEvent = getRow(transaction.tables.playEvents, playEventId);
   transaction.updateRow(
     'playEvents',
-    playEvent?.id ?? insertPlayEvent(transaction, trackId, at),
+    playEvent?.id ?? insertPlayEvent(transaction, trackId, timestamp),
     { completed: true },
   );
   const { playCount } = transaction.requireRow('tracks', trackId);
@@ -28,13 +31,16 @@ export function applyPlayCompletion(
 }
 
 /** Records a listen to a whole album that Verso did not play. Returns the new row. */
-export function insertLoggedPlay(transaction, { albumId, at }) {
+export function insertLoggedPlay(transaction, { albumId, timestamp }) {
   transaction.requireRow('albums', albumId);
   const album = resolveAlbum(transaction.tables, albumId);
   transaction.updateRow('albums', album.id, {
-    lastPlayedAt: getLatestTime(album.lastPlayedAt, at),
+    lastPlayedAt: getLatestTime(album.lastPlayedAt, timestamp),
   });
-  return transaction.insertRow('loggedPlays', { albumId: album.id, at });
+  return transaction.insertRow('loggedPlays', {
+    albumId: album.id,
+    at: timestamp,
+  });
 }
 
 export function getLoggedPlays(tables, albumId) {
@@ -54,7 +60,7 @@ export function deleteLoggedPlay(transaction, loggedPlayId) {
     transaction.updateRow('albums', album.id, {
       lastPlayedAt: [
         ...getAlbumTracks(tables, album).map(track => track.lastPlayedAt),
-        ...getLoggedPlays(tables, album.id).map(({ at }) => at),
+        ...getLoggedPlays(tables, album.id).map(loggedPlay => loggedPlay.at),
       ].reduce(getLatestTime, null),
     });
   }

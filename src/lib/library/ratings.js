@@ -57,7 +57,7 @@ function updateValidatedRow(transaction, tableName, id, changes) {
 
 export function insertRatingEvent(
   transaction,
-  { trackId, oldValue, newValue, at, undated = false },
+  { trackId, oldValue, newValue, timestamp, undated = false },
 ) {
   transaction.insertRow('timelineEvents', {
     entity: 'track',
@@ -65,7 +65,7 @@ export function insertRatingEvent(
     kind: getRatingEventKind(oldValue),
     oldValue,
     newValue,
-    at,
+    at: timestamp,
     undated,
   });
 }
@@ -76,7 +76,7 @@ export function insertRatingEvent(
  */
 export function writeTrackRating(
   transaction,
-  { trackId, rating, at, undated = false },
+  { trackId, rating, timestamp, undated = false },
 ) {
   assertValidField('rating', rating);
   const track = transaction.requireRow('tracks', trackId);
@@ -85,13 +85,13 @@ export function writeTrackRating(
   }
   transaction.updateRow('tracks', trackId, {
     rating,
-    ratedAt: rating === null || undated ? null : at,
+    ratedAt: rating === null || undated ? null : timestamp,
   });
   insertRatingEvent(transaction, {
     trackId,
     oldValue: track.rating,
     newValue: rating,
-    at,
+    timestamp,
     undated,
   });
 }
@@ -99,27 +99,27 @@ export function writeTrackRating(
 /** Sets or clears a track's rating and writes the track and album events. */
 export function applyRating(
   transaction,
-  { trackId, rating, at, undated = false },
+  { trackId, rating, timestamp, undated = false },
 ) {
   const track = transaction.requireRow('tracks', trackId);
-  writeTrackRating(transaction, { trackId, rating, at, undated });
+  writeTrackRating(transaction, { trackId, rating, timestamp, undated });
   updateAlbumSummary(transaction, getTrackAlbum(transaction.tables, track).id, {
-    at,
+    timestamp,
     undated,
     cause: null,
   });
 }
 
 /** Records that a rated track was given the same rating again. */
-export function confirmRating(transaction, { trackId, at }) {
+export function confirmRating(transaction, { trackId, timestamp }) {
   const { rating } = transaction.requireRow('tracks', trackId);
   if (rating !== null) {
-    transaction.updateRow('tracks', trackId, { ratedAt: at });
+    transaction.updateRow('tracks', trackId, { ratedAt: timestamp });
     insertRatingEvent(transaction, {
       trackId,
       oldValue: rating,
       newValue: rating,
-      at,
+      timestamp,
     });
   }
 }
@@ -127,7 +127,7 @@ export function confirmRating(transaction, { trackId, at }) {
 /** Sets or clears an album's override. Its event holds the old and new override. */
 export function applyOverride(
   transaction,
-  { albumId, manualScore, at, undated = false, imported = false },
+  { albumId, manualScore, timestamp, undated = false, imported = false },
 ) {
   assertValidField('manualScore', manualScore);
   const album = transaction.requireRow('albums', albumId);
@@ -144,7 +144,7 @@ export function applyOverride(
     kind: 'overridden',
     oldValue: album.manualScore,
     newValue: manualScore,
-    at,
+    at: timestamp,
     undated,
   });
 }

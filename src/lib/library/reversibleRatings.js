@@ -9,17 +9,20 @@ import {
 
 const MAX_STEP_INTERVAL_MS = 3000;
 
-const canAmendStep = (tables, lastChange, { trackId, isStep, at }) =>
+const canAmendStep = (tables, lastChange, { trackId, isStep, timestamp }) =>
   isStep &&
   lastChange?.isStep &&
   lastChange.id === trackId &&
-  Math.abs(at - lastChange.at) <= MAX_STEP_INTERVAL_MS &&
+  Math.abs(timestamp - lastChange.timestamp) <= MAX_STEP_INTERVAL_MS &&
   lastChange.endEventId === getNextId(tables.timelineEvents);
 
 /** Whether `change` replaced a rating from before this album play. An undated one counts. */
-export const replacesEarlierRating = ({ oldFields: { rating, ratedAt }, at }) =>
+export const replacesEarlierRating = ({
+  oldFields: { rating, ratedAt },
+  timestamp,
+}) =>
   rating !== null &&
-  (ratedAt === null || Math.abs(at - ratedAt) > MAX_ALBUM_PLAY_GAP_MS);
+  (ratedAt === null || Math.abs(timestamp - ratedAt) > MAX_ALBUM_PLAY_GAP_MS);
 
 /** Whether one of `changes` set the stored rating of `trackId`. */
 export const hasCurrentChange = (tables, changes, trackId) =>
@@ -28,13 +31,13 @@ export const hasCurrentChange = (tables, changes, trackId) =>
   );
 
 function isConfirmation(transaction, request, freshChanges) {
-  const { trackId, rating, canConfirm, at } = request;
+  const { trackId, rating, canConfirm, timestamp } = request;
   const track = transaction.requireRow('tracks', trackId);
   if (rating === null || rating !== track.rating) {
     return false;
   }
   return freshChanges === undefined
-    ? canConfirm && replacesEarlierRating({ oldFields: track, at })
+    ? canConfirm && replacesEarlierRating({ oldFields: track, timestamp })
     : !hasCurrentChange(transaction.tables, freshChanges, trackId);
 }
 
@@ -52,7 +55,7 @@ export function applyReversibleRating(
   request,
   { lastChange, freshChanges },
 ) {
-  const { trackId, isStep, at } = request;
+  const { trackId, isStep, timestamp } = request;
   if (canAmendStep(transaction.tables, lastChange, request)) {
     revertChange(transaction, lastChange);
   }
@@ -62,5 +65,5 @@ export function applyReversibleRating(
     { tableName: 'tracks', id: trackId },
     () => (isConfirmed ? confirmRating : applyRating)(transaction, request),
   );
-  return { ...change, isConfirmed, isStep, at };
+  return { ...change, isConfirmed, isStep, timestamp };
 }

@@ -98,7 +98,7 @@ function* replaceAlbumFiles(transaction, album, newAlbum) {
 }
 
 /** One of the two `albums` is now joined to the other. Moves its notes and override there. */
-function* mergeAlbums(transaction, albums, manualScore, at) {
+function* mergeAlbums(transaction, albums, manualScore, timestamp) {
   const joinedAlbum = albums
     .map(({ id }) => transaction.requireRow('albums', id))
     .find(album => album.joinedAlbumId !== null);
@@ -107,7 +107,7 @@ function* mergeAlbums(transaction, albums, manualScore, at) {
     throw new UserError('Choose which album score to keep.');
   }
   if (scores.size === 1 || manualScore === joinedAlbum.manualScore) {
-    copyJoinedScore(transaction, joinedAlbum.id, at);
+    copyJoinedScore(transaction, joinedAlbum.id, timestamp);
   }
   transaction.updateRow('albums', joinedAlbum.id, {
     manualScore: null,
@@ -128,11 +128,11 @@ function* mergeAlbums(transaction, albums, manualScore, at) {
  * `albumId` and `newAlbumId` link whole albums, and a manual album then needs no pair.
  * Returns `linkId`, for `revertLink`, and `replacedTrackIds`, the result of `mergeTracks`.
  */
-export function* applyLinks(transaction, request, { at }) {
+export function* applyLinks(transaction, request, { timestamp }) {
   const { albumId, manualScore } = request;
   const { links, album, newAlbum } = readLinks(transaction.baseTables, request);
 
-  const replacedTrackIds = yield* mergeTracks(transaction, links, at);
+  const replacedTrackIds = yield* mergeTracks(transaction, links, timestamp);
   links.forEach(({ track, newTrack }) =>
     transaction.updateRow('tracks', track.id, {
       ...pickFields(newTrack, TRACK_SOURCE_FIELDS),
@@ -147,15 +147,15 @@ export function* applyLinks(transaction, request, { at }) {
     } else {
       joinAlbum(transaction, album.id, newAlbum.id, true);
     }
-    yield* mergeAlbums(transaction, [album, newAlbum], manualScore, at);
+    yield* mergeAlbums(transaction, [album, newAlbum], manualScore, timestamp);
   }
   // The record must cover the score events of the link.
-  yield* deriveFields(transaction, at);
+  yield* deriveFields(transaction, timestamp);
   const linkId = recordLink(transaction, {
     album,
     newAlbum,
     pairs: links,
-    linkedAt: at,
+    linkedAt: timestamp,
   });
   return { linkId, replacedTrackIds };
 }

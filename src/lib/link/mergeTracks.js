@@ -43,7 +43,7 @@ function mergeRows(transaction, { track, newTrack, rating }) {
 }
 
 /** A task that ends each merged history with the rating that its track has now. */
-export function* closeRatingHistories(transaction, trackIds, at) {
+export function* closeRatingHistories(transaction, trackIds, timestamp) {
   const events = yield* getRowsInBatches(
     transaction.tables.timelineEvents,
     event => event.entity === 'track' && trackIds.has(event.entityId),
@@ -55,7 +55,12 @@ export function* closeRatingHistories(transaction, trackIds, at) {
     const oldValue = ratingEvents.at(-1).newValue;
     const newValue = transaction.requireRow('tracks', trackId).rating;
     if (newValue !== oldValue) {
-      insertRatingEvent(transaction, { trackId, oldValue, newValue, at });
+      insertRatingEvent(transaction, {
+        trackId,
+        oldValue,
+        newValue,
+        timestamp,
+      });
     }
   });
 }
@@ -64,14 +69,18 @@ export function* closeRatingHistories(transaction, trackIds, at) {
  * A task over `{ track, newTrack, rating }` items. It returns a Map from the id of
  * each deleted new track to the id that replaces it.
  */
-export function* mergeTracks(transaction, merges, at) {
+export function* mergeTracks(transaction, merges, timestamp) {
   const idsByNewId = new Map(
     merges.map(({ track, newTrack }) => [newTrack.id, track.id]),
   );
   if (merges.length > 0) {
     yield* forEachInBatches(merges, merge => mergeRows(transaction, merge));
     yield* moveDependentRows(transaction, 'tracks', idsByNewId);
-    yield* closeRatingHistories(transaction, new Set(idsByNewId.values()), at);
+    yield* closeRatingHistories(
+      transaction,
+      new Set(idsByNewId.values()),
+      timestamp,
+    );
   }
   return idsByNewId;
 }

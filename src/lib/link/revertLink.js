@@ -146,7 +146,7 @@ function restoreDependentRows(transaction, { movedRows, deletedRows }) {
 }
 
 /** A task that returns `{ replacedTrackIds }`, a Map from each missing track's id to its file's. */
-export function* revertLink(transaction, linkId, { at: timestamp }) {
+export function* revertLink(transaction, linkId, { timestamp }) {
   const link = listUndoableLinks(transaction.tables).find(
     ({ id }) => id === linkId,
   );

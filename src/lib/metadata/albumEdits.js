@@ -149,7 +149,7 @@ function writeAlbumArtist(transaction, album, name) {
 export function applyAlbumEdit(
   transaction,
   { albumId, texts, decision },
-  { at },
+  { timestamp },
 ) {
   const { tables } = transaction;
   const album = resolveAlbum(tables, albumId);
@@ -166,7 +166,7 @@ export function applyAlbumEdit(
     writeAlbumYear(transaction, target, changes.year);
     writeAlbumGenre(transaction, target, changes.genre);
     if (decision.usesOwnScore) {
-      copyJoinedScore(transaction, album.id, at);
+      copyJoinedScore(transaction, album.id, timestamp);
     }
     return null;
   }
@@ -188,20 +188,24 @@ export function applyAlbumEdit(
 }
 
 /** Takes the id of one of the `joinedAlbums` of `describeAlbum`. */
-export function applyAlbumSeparation(transaction, joinedAlbumId, { at }) {
+export function applyAlbumSeparation(
+  transaction,
+  joinedAlbumId,
+  { timestamp },
+) {
   const album = resolveAlbum(transaction.tables, joinedAlbumId);
-  clearAlbumJoin(transaction, joinedAlbumId, at);
+  clearAlbumJoin(transaction, joinedAlbumId, timestamp);
   joinEmptiedAlbum(transaction, album);
 }
 
 /** Clears an album's overrides, separates its joined albums and returns the tracks moved to it. */
-export function clearAlbumEdits(transaction, albumId, { at }) {
+export function clearAlbumEdits(transaction, albumId, { timestamp }) {
   const { baseTables } = transaction;
   const album = resolveAlbum(baseTables, albumId);
   const joinedAlbums = getJoinedAlbums(baseTables, album);
-  joinedAlbums.forEach(({ id }) => clearAlbumJoin(transaction, id, at));
+  joinedAlbums.forEach(({ id }) => clearAlbumJoin(transaction, id, timestamp));
   getMovedTracks(baseTables, album).forEach(track =>
-    returnTrack(transaction, track, at),
+    returnTrack(transaction, track, timestamp),
   );
   transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
   joinEmptiedAlbum(transaction, album);

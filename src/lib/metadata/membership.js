@@ -37,9 +37,9 @@ export function getOriginalAlbum(tables, track) {
   return chain.find(isEmptied) ?? chain.at(-1);
 }
 
-export function returnTrack(transaction, track, at) {
+export function returnTrack(transaction, track, timestamp) {
   const { id } = getOriginalAlbum(transaction.baseTables, track);
-  clearAlbumJoin(transaction, id, at);
+  clearAlbumJoin(transaction, id, timestamp);
   transaction.updateRow('tracks', track.id, {
     overrideAlbumId: null,
     overrideDisc: null,
@@ -76,7 +76,7 @@ const hasOtherTracks = (tables, album) =>
  * A task for the end of a scan, over the albums that the user moved tracks from. One
  * that has no other track left is joined, and an emptied one with new files is separated.
  */
-export function* updateEmptiedAlbums(transaction, at) {
+export function* updateEmptiedAlbums(transaction, timestamp) {
   const { baseTables, tables } = transaction;
   const isMoved = track => track.overrideAlbumId !== null;
   const movedTracks = getRows(baseTables.tracks, isMoved);
@@ -95,7 +95,7 @@ export function* updateEmptiedAlbums(transaction, at) {
       occupiedAlbumIds.has(originalAlbum.id) &&
       hasOtherTracks(tables, originalAlbum)
     ) {
-      clearAlbumJoin(transaction, originalAlbum.id, at);
+      clearAlbumJoin(transaction, originalAlbum.id, timestamp);
     }
     const { albumId } = transaction.requireRow('tracks', track.id);
     joinAlbumIfEmptied(

@@ -121,7 +121,7 @@ function chooseArtist(transaction, track, name, target) {
 export function applyTrackEdit(
   transaction,
   { trackId, texts, decision },
-  { at },
+  { timestamp },
 ) {
   const { baseTables } = transaction;
   const track = transaction.requireRow('tracks', trackId);
@@ -170,7 +170,7 @@ export function applyTrackEdit(
   const target =
     existingTarget ?? insertAlbum(transaction, album, artist, changes.album);
   if (isReturn) {
-    returnTrack(transaction, track, at);
+    returnTrack(transaction, track, timestamp);
   } else if (isMove) {
     transaction.updateRow('tracks', trackId, { overrideAlbumId: target.id });
     changes.disc ??= getDiscAfterMove(baseTables, track, target);
@@ -179,7 +179,7 @@ export function applyTrackEdit(
     joinEmptiedAlbum(transaction, album) &&
     (existingTarget === undefined || decision?.usesOwnScore)
   ) {
-    copyJoinedScore(transaction, album.id, at);
+    copyJoinedScore(transaction, album.id, timestamp);
   }
 
   if (isMove || changes.artist !== undefined) {
@@ -191,10 +191,10 @@ export function applyTrackEdit(
 }
 
 /** Gives a track the `originals` of `describeTrack`, apart from the year, which is its album's. */
-export function clearTrackEdits(transaction, trackId, { at }) {
+export function clearTrackEdits(transaction, trackId, { timestamp }) {
   const track = transaction.requireRow('tracks', trackId);
   const album = getTrackAlbum(transaction.baseTables, track);
-  returnTrack(transaction, track, at);
+  returnTrack(transaction, track, timestamp);
   transaction.updateRow('tracks', trackId, NO_TRACK_OVERRIDES);
   joinEmptiedAlbum(transaction, album);
 }

@@ -13,7 +13,12 @@ import { upsertRow, writeGroups } from './writeGroups';
  * `counts`, this scan's `{ addedCount, missingCount, returnedCount }`, and
  * `replacedTrackIds`, the result of `mergeTracks`.
  */
-export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
+export function* applyScan(
+  transaction,
+  library,
+  areSourceIdsUntrusted,
+  timestamp,
+) {
   const matches = yield* matchFiles(
     transaction.baseTables,
     library,
@@ -26,7 +31,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
     transaction,
     library,
     matches,
-    at,
+    timestamp,
   );
   const counts = {
     addedCount: library.files.length - tracksByFile.size,
@@ -38,7 +43,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
     rowIdsByAlbum,
     tracksByFile,
   );
-  const replacedTrackIds = yield* mergeTracks(transaction, merges, at);
+  const replacedTrackIds = yield* mergeTracks(transaction, merges, timestamp);
   const scannedAlbumIds = new Set(rowIdsByAlbum.values());
 
   function getFormerAlbumId({ formerAlbumId, albumId }) {
@@ -86,7 +91,7 @@ export function* applyScan(transaction, library, areSourceIdsUntrusted, at) {
 
   yield* forEachInBatches(library.files, writeFile);
   yield* forEachInBatches(unmatchedTracks, markMissing);
-  yield* updateEmptiedAlbums(transaction, at);
-  yield* updateExcludedAlbums(transaction, at);
+  yield* updateEmptiedAlbums(transaction, timestamp);
+  yield* updateExcludedAlbums(transaction, timestamp);
   return { counts, replacedTrackIds };
 }

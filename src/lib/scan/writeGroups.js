@@ -138,7 +138,12 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
  * `rowIdsByAlbum`, and `remapArtistId`, which gives the row that now has a stored
  * artist's name.
  */
-export function* writeGroups(transaction, { artists, albums }, matches, at) {
+export function* writeGroups(
+  transaction,
+  { artists, albums },
+  matches,
+  timestamp,
+) {
   const { storedLibrary } = matches;
   const { getArtistVotes, getAlbumVotes } = yield* countVotes(albums, matches);
   const artistIdsByKey = yield* writeArtists(
@@ -167,7 +172,7 @@ export function* writeGroups(transaction, { artists, albums }, matches, at) {
   getRows(
     transaction.baseTables.albums,
     row => row.joinedByScan && scannedAlbumIds.has(row.id),
-  ).forEach(row => clearAlbumJoin(transaction, row.id, at));
+  ).forEach(row => clearAlbumJoin(transaction, row.id, timestamp));
   // An album without votes has no files of its own, so tags do not decide its artist.
   const unscannedAlbums = getRows(
     transaction.baseTables.albums,

@@ -8,10 +8,10 @@ import { isOverrideEvent, isRatingEvent } from '../history/replay';
 import { computeScore, StepKind } from '../history/steps';
 import { getRow } from '../tables/table';
 
-const createNoteEntries = (tables, { id, at, noteId }, fields) =>
+const createNoteEntries = (tables, { id, at: timestamp, noteId }, fields) =>
   getRow(tables.notes, noteId) === null
     ? []
-    : [{ id, kind: 'noted', time: at, noteId, ...fields }];
+    : [{ id, kind: 'noted', time: timestamp, noteId, ...fields }];
 
 function getTrackEntryKind({ isFirst, oldValue, newValue }) {
   if (isFirst) {
@@ -76,7 +76,7 @@ function getScoreCause(tables, history, event) {
 
 /** The entry for a score that an exclusion, a kind or a move of tracks changed. */
 function createScoringEntries(tables, history, event) {
-  const { id, entity, entityId, at, oldValue, newValue } = event;
+  const { id, entity, entityId, at: timestamp, oldValue, newValue } = event;
   const cause =
     entity === 'album' &&
     entityId === history.album.id &&
@@ -89,7 +89,7 @@ function createScoringEntries(tables, history, event) {
         {
           id,
           kind: 'scoring',
-          time: at,
+          time: timestamp,
           albumId: entityId,
           oldValue,
           newValue,

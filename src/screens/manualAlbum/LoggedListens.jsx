@@ -26,16 +26,16 @@ export function LoggedListens({ albumId }) {
   return (
     plays.length > 0 && (
       <Section title="Logged listens">
-        {plays.map(({ id, at }) => (
+        {plays.map(({ id, at: timestamp }) => (
           <ListRow
             key={id}
-            title={formatDate(at)}
+            title={formatDate(timestamp)}
             trailing={
               <IconButton
                 icon="trash"
                 size={18}
                 color="textSecondary"
-                label={`Remove the listen of ${formatDate(at)}`}
+                label={`Remove the listen of ${formatDate(timestamp)}`}
                 onPress={() => handleRemovePress(id)}
               />
             }

@@ -48,11 +48,11 @@ function completesAlbumPlay(oldState, state, track, time) {
   return isComplete && (!wasComplete || isReplayed);
 }
 
-function findHeardAlbumIds(oldState, state, { cause, at }) {
+function findHeardAlbumIds(oldState, state, { cause, timestamp }) {
   const { tables } = state;
   const getChanges = name => diffTables(oldState.tables[name], tables[name]);
   if (cause === WriteCause.RECORD_PLAY_COMPLETION) {
-    const todayStart = dayjs(at).startOf('day').valueOf();
+    const todayStart = dayjs(timestamp).startOf('day').valueOf();
     return getChanges('playEvents')
       .map(({ newRow }) => getRow(tables.tracks, newRow.trackId))
       .filter(track => completesAlbumPlay(oldState, state, track, todayStart))

@@ -11,13 +11,17 @@ import { selectAlbumListItems } from './selectors';
 /** Resolves to the id of a new list that holds `albumIds` in order. */
 export const createAlbumList = createWriteThunk(
   'createAlbumList',
-  (transaction, { name, albumIds = [], ...fields }, { at }) => {
+  (transaction, { name, albumIds = [], ...fields }, { timestamp }) => {
     const { id: albumListId } = transaction.insertRow('albumLists', {
       ...fields,
       name: parsePlaylistName(name),
-      createdAt: at,
+      createdAt: timestamp,
     });
-    appendAlbums(transaction, [], { albumListId, albumIds, addedAt: at });
+    appendAlbums(transaction, [], {
+      albumListId,
+      albumIds,
+      addedAt: timestamp,
+    });
     return albumListId;
   },
 );
@@ -64,11 +68,11 @@ export const restoreAlbumList = createWriteThunk(
 /** Appends the album, unless the list holds it. */
 export const addListAlbum = createWriteThunk(
   'addListAlbum',
-  (transaction, { albumListId, albumId }, { at, state }) => {
+  (transaction, { albumListId, albumId }, { timestamp, state }) => {
     appendAlbums(transaction, selectAlbumListItems(state, albumListId), {
       albumListId,
       albumIds: [albumId],
-      addedAt: at,
+      addedAt: timestamp,
     });
   },
 );

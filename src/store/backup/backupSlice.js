@@ -116,15 +116,21 @@ export const backupSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(tablesChanged, ({ persisted }, { payload: { cause, at } }) => {
-        if (cause !== WriteCause.SCAN) {
-          [persisted, ...Object.values(persisted.cloudStatusByUid)].forEach(
-            status => {
-              status.firstChangeAt = getEarliestTime(status.firstChangeAt, at);
-            },
-          );
-        }
-      })
+      .addCase(
+        tablesChanged,
+        ({ persisted }, { payload: { cause, timestamp } }) => {
+          if (cause !== WriteCause.SCAN) {
+            [persisted, ...Object.values(persisted.cloudStatusByUid)].forEach(
+              status => {
+                status.firstChangeAt = getEarliestTime(
+                  status.firstChangeAt,
+                  timestamp,
+                );
+              },
+            );
+          }
+        },
+      )
       // A restore passes `backupChanges`, so they are saved atomically with its tables.
       .addCase(tablesReplaced, ({ operation, persisted }, { payload }) => {
         if (operation !== null) {

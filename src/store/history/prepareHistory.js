@@ -8,8 +8,12 @@ import { selectHistoryReader } from './selectors';
 
 const storeCorrectedTimes = createWriteThunk(
   'storeCorrectedTimes',
-  (transaction, _argument, { at, state }) =>
-    writeCorrectedTimes(transaction, selectHistoryReader(state, at).tables, at),
+  (transaction, _argument, { timestamp, state }) =>
+    writeCorrectedTimes(
+      transaction,
+      selectHistoryReader(state, timestamp).tables,
+      timestamp,
+    ),
 );
 
 function* loadLatestYear(reader) {

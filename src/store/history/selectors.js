@@ -86,8 +86,8 @@ export const selectEarliestEventTime = createSelector(
   [state => state.tables.timelineEvents],
   events => {
     let earliestTime = Infinity;
-    forEachRow(events, ({ at }) => {
-      earliestTime = at < earliestTime ? at : earliestTime;
+    forEachRow(events, ({ at: timestamp }) => {
+      earliestTime = timestamp < earliestTime ? timestamp : earliestTime;
     });
     return earliestTime;
   },

@@ -66,10 +66,10 @@ export const pickPlaylistFile =
 /** Takes `{ name, trackIds }`, without repeated ids. Resolves to the new playlist's id. */
 export const importPlaylist = createSlicedWriteThunk(
   'importPlaylist',
-  function* (transaction, { name, trackIds }, { at }) {
+  function* (transaction, { name, trackIds }, { timestamp }) {
     const playlist = transaction.insertRow('playlists', {
       name: parsePlaylistName(name),
-      createdAt: at,
+      createdAt: timestamp,
     });
     yield* forEachInBatches(trackIds, (trackId, index) => {
       if (getRow(transaction.tables.tracks, trackId) === null) {

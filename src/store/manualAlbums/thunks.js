@@ -44,17 +44,17 @@ export const restoreManualAlbum = createWriteThunk(
 /** Logs a listen on the local day of `dayTime`. Resolves to the row of `loggedPlays`. */
 export const logListen = createWriteThunk(
   'logListen',
-  (transaction, { albumId, dayTime }, { at: currentTime, state }) => {
+  (transaction, { albumId, dayTime }, { timestamp: currentTime, state }) => {
     const day = dayjs(dayTime);
     if (
-      selectLoggedPlays(state, albumId).some(({ at }) => day.isSame(at, 'day'))
+      selectLoggedPlays(state, albumId).some(play => day.isSame(play.at, 'day'))
     ) {
       throw new UserError('You already logged a listen on that day.');
     }
     return insertLoggedPlay(transaction, {
       albumId,
       // Local noon keeps the date stable across time zone changes.
-      at: day.isSame(currentTime, 'day')
+      timestamp: day.isSame(currentTime, 'day')
         ? currentTime
         : day.startOf('day').hour(12).valueOf(),
     });
@@ -66,5 +66,9 @@ export const removeListen = createWriteThunk('removeListen', deleteLoggedPlay);
 
 export const restoreListen = createWriteThunk(
   'restoreListen',
-  insertLoggedPlay,
+  (transaction, play) =>
+    insertLoggedPlay(transaction, {
+      albumId: play.albumId,
+      timestamp: play.at,
+    }),
 );

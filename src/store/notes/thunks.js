@@ -12,11 +12,11 @@ import { createWriteThunk } from '../tables/createWriteThunk';
  */
 export const saveNote = createWriteThunk(
   'saveNote',
-  (transaction, { noteId = null, body, ...owner }, { at }) =>
+  (transaction, { noteId = null, body, ...owner }, { timestamp }) =>
     splitNoteBody(body).map((part, index) =>
       index === 0 && noteId !== null
-        ? updateNote(transaction, { noteId, body: part, at })
-        : insertNote(transaction, { ...owner, body: part, at }),
+        ? updateNote(transaction, { noteId, body: part, timestamp })
+        : insertNote(transaction, { ...owner, body: part, timestamp }),
     )[0]?.id,
 );
 

@@ -36,7 +36,10 @@ const finishTrack =
     }
     dispatch(skipToNext());
     dispatch(
-      trackFinished({ trackId: state.playback.trackId, at: clock.getTime() }),
+      trackFinished({
+        trackId: state.playback.trackId,
+        timestamp: clock.getTime(),
+      }),
     );
   };
 

@@ -5,7 +5,8 @@ import { WriteCause } from '../tables/tablesSlice';
 /** Resolves to the id of the new play event. */
 export const recordPlayStart = createWriteThunk(
   WriteCause.RECORD_PLAY_START,
-  (transaction, trackId, { at }) => insertPlayEvent(transaction, trackId, at),
+  (transaction, trackId, { timestamp }) =>
+    insertPlayEvent(transaction, trackId, timestamp),
 );
 
 export const recordPlayCompletion = createWriteThunk(

@@ -10,17 +10,17 @@ import { selectAbsentTrackIds, selectPlaylistItems } from './selectors';
 /** Resolves to the id of a new, empty manual playlist. */
 export const createPlaylist = createWriteThunk(
   'createPlaylist',
-  (transaction, name, { at }) =>
+  (transaction, name, { timestamp }) =>
     transaction.insertRow('playlists', {
       name: parsePlaylistName(name),
-      createdAt: at,
+      createdAt: timestamp,
     }).id,
 );
 
 /** Updates the smart playlist `playlistId`, or creates one. Resolves to its id. */
 export const saveSmartPlaylist = createWriteThunk(
   'saveSmartPlaylist',
-  (transaction, { playlistId = null, name, rules, order }, { at }) => {
+  (transaction, { playlistId = null, name, rules, order }, { timestamp }) => {
     assertSmartCriteria(rules, order);
     const fields = {
       type: 'smart',
@@ -30,7 +30,10 @@ export const saveSmartPlaylist = createWriteThunk(
     };
     const playlist =
       playlistId === null
-        ? transaction.insertRow('playlists', { ...fields, createdAt: at })
+        ? transaction.insertRow('playlists', {
+            ...fields,
+            createdAt: timestamp,
+          })
         : transaction.updateRow('playlists', playlistId, fields);
     return playlist.id;
   },

@@ -85,9 +85,9 @@ export const chooseCandidate = (entryId, entityId) => (dispatch, getState) =>
 
 const writeImport = createSlicedWriteThunk(
   WriteCause.APPLY_IMPORT,
-  function* generateChanges(transaction, preview, { at }) {
+  function* generateChanges(transaction, preview, { timestamp }) {
     return {
-      counts: yield* applyPlan(transaction, preview, at),
+      counts: yield* applyPlan(transaction, preview, timestamp),
       fileName: preview.fileName,
       oldTables: transaction.baseTables,
     };
@@ -115,12 +115,12 @@ export const applyImport = () => async (dispatch, getState) => {
 
 export const undoImport = createSlicedWriteThunk(
   WriteCause.UNDO_IMPORT,
-  function* generateChanges(transaction, _argument, { at, state }) {
+  function* generateChanges(transaction, _argument, { timestamp, state }) {
     const undoData = selectImportUndoData(state);
     if (undoData === null) {
       throw new UserError('There is no import to undo.');
     }
-    yield* revertImport(transaction, undoData, at);
+    yield* revertImport(transaction, undoData, timestamp);
   },
   { isProtected: true },
 );

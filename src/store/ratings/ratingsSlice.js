@@ -9,7 +9,7 @@ import {
 const initialState = {
   // The result of the last `rateTrack`.
   lastChange: null,
-  // `{ trackId, at }` if the track before the current one played to its end.
+  // `{ trackId, timestamp }` if the track before the current one played to its end.
   finishedTrack: null,
   persisted: {
     // `{ startEventId, startNoteId, isFresh, isHiding, hasEnded, changes }` for each

@@ -27,7 +27,7 @@ export const getHeardTrackId =
     const { finishedTrack } = getState().ratings;
     const isRecent =
       finishedTrack !== null &&
-      Math.abs(clock.getTime() - finishedTrack.at) <= REACTION_TIME_MS;
+      Math.abs(clock.getTime() - finishedTrack.timestamp) <= REACTION_TIME_MS;
     return isRecent ? finishedTrack.trackId : selectCurrentTrackId(getState());
   };
 
@@ -37,12 +37,12 @@ export const rateTrack = createWriteThunk(
   (
     transaction,
     { trackId, rating, isStep = false, canConfirm = false },
-    { at, state },
+    { timestamp, state },
   ) => {
     const freshListen = selectTrackFreshListen(state, trackId);
     const change = applyReversibleRating(
       transaction,
-      { trackId, rating, isStep, canConfirm, at },
+      { trackId, rating, isStep, canConfirm, timestamp },
       {
         lastChange: state.ratings.lastChange,
         freshChanges: freshListen?.changes,
@@ -72,14 +72,14 @@ export const undoRating = createWriteThunk('undoRating', revertChange);
 /** A `manualScore` of null clears the override. Resolves to the argument of `undoOverride`. */
 export const overrideAlbumScore = createWriteThunk(
   'overrideAlbumScore',
-  (transaction, { albumId, manualScore }, { at }) => {
+  (transaction, { albumId, manualScore }, { timestamp }) => {
     transaction.requireRow('albums', albumId);
     const { id } = resolveAlbum(transaction.tables, albumId);
     return recordChange(transaction, { tableName: 'albums', id }, () =>
       applyOverride(transaction, {
         albumId: id,
         manualScore,
-        at,
+        timestamp,
       }),
     );
   },

@@ -36,12 +36,12 @@ const CANCELED_MESSAGE = 'The scan stopped because your data was replaced.';
  */
 export const writeScan = createSlicedWriteThunk(
   WriteCause.SCAN,
-  function* (transaction, { library, persistedChanges }, { at, state }) {
+  function* (transaction, { library, persistedChanges }, { timestamp, state }) {
     const { counts, replacedTrackIds } = yield* applyScan(
       transaction,
       library,
       selectAreSourceIdsUntrusted(state),
-      at,
+      timestamp,
     );
     return { counts, replacedTrackIds, persistedChanges };
   },

@@ -18,17 +18,17 @@ function commitTransaction(
   dispatch,
   { baseTables, tables },
   cause,
-  at,
+  timestamp,
   result,
 ) {
   if (!isShallowEqual(baseTables, tables)) {
-    dispatch(tablesChanged({ tables, cause, at, result }));
+    dispatch(tablesChanged({ tables, cause, timestamp, result }));
   }
   return result;
 }
 
 /**
- * Creates a thunk that runs `applyChanges(transaction, argument, { at, state })`,
+ * Creates a thunk that runs `applyChanges(transaction, argument, { timestamp, state })`,
  * updates derived fields and commits all of it as one action. The thunk resolves
  * to the result of `applyChanges`; if that throws, nothing changes. After
  * hydration the write is synchronous.
@@ -54,11 +54,11 @@ export function createWriteThunk(
       if (isProtected) {
         assertUnlocked(state);
       }
-      const at = clock.getTime();
+      const timestamp = clock.getTime();
       const transaction = createTransaction(state.tables);
-      const result = applyChanges(transaction, argument, { at, state });
-      runToCompletion(deriveFields(transaction, at));
-      return commitTransaction(dispatch, transaction, cause, at, result);
+      const result = applyChanges(transaction, argument, { timestamp, state });
+      runToCompletion(deriveFields(transaction, timestamp));
+      return commitTransaction(dispatch, transaction, cause, timestamp, result);
     };
 }
 
@@ -81,21 +81,21 @@ export function createSlicedWriteThunk(
       }
 
       function* runTransaction(state) {
-        const at = clock.getTime();
+        const timestamp = clock.getTime();
         const transaction = createTransaction(state.tables);
         const result = yield* scaleProgress(
-          generateChanges(transaction, argument, { at, state }),
+          generateChanges(transaction, argument, { timestamp, state }),
           0,
           0.5,
         );
-        yield* scaleProgress(deriveFields(transaction, at), 0.5, 0.8);
+        yield* scaleProgress(deriveFields(transaction, timestamp), 0.5, 0.8);
         yield* scaleProgress(
           dispatch(prepareTables(transaction.tables)),
           0.8,
           1,
         );
         return () =>
-          commitTransaction(dispatch, transaction, cause, at, result);
+          commitTransaction(dispatch, transaction, cause, timestamp, result);
       }
 
       let state = initialState;

@@ -15,7 +15,7 @@ export const WriteCause = Object.freeze({
 /** Payload: `{ tables }`, the subset just read from storage. */
 export const tablesLoaded = createAction('tables/loaded');
 
-/** Payload: `{ tables, cause, at, result }`, with the name and result of the write thunk. */
+/** Payload: `{ tables, cause, timestamp, result }`, with the name and result of the write thunk. */
 export const tablesChanged = createAction('tables/changed');
 
 /**
