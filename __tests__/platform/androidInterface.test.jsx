@@ -5,6 +5,7 @@ import {
   DeviceEventEmitter,
   StyleSheet,
 } from 'react-native';
+import { Provider } from 'react-redux';
 import { Toast } from '../../src/components/overlay/Toast';
 import { KeyboardSafeView } from '../../src/components/ui/KeyboardSafeView';
 import { TextField } from '../../src/components/ui/TextField';
@@ -78,7 +79,12 @@ it('pads a page while the keyboard is visible, and not after it hides', async ()
 it('shows a toast above a keyboard that is already visible', async () => {
   const getToastOffset = () =>
     StyleSheet.flatten(screen.toJSON().props.style).bottom;
-  const toast = <Toast message="Note deleted" onDismiss={() => {}} />;
+  const { store } = await createTestStore();
+  const toast = (
+    <Provider store={store}>
+      <Toast message="Note deleted" onDismiss={() => {}} />
+    </Provider>
+  );
   render(<KeyboardSafeView />);
   await showKeyboard();
 
