@@ -1,10 +1,13 @@
-import { expect, pressButton, test } from './support';
 import {
-  expectPlayback,
-  finishTrack,
-  getPosition,
-  startAlbum,
-} from './support/player';
+  createAlbumRecords,
+  expect,
+  openAlbum,
+  openApp,
+  pressButton,
+  test,
+} from './support';
+import { enableLock } from './support/lock';
+import { expectPlayback, finishTrack, getPosition } from './support/player';
 
 const getVolume = page =>
   page.evaluate(() => window.verso.services.trackPlayer.default.getVolume());
@@ -16,10 +19,15 @@ const advanceClock = (page, durationSec) =>
     clock.getMonotonicTime = () => getMonotonicTime() + durationMs;
   }, durationSec * 1000);
 
-test('the sleep timer fades, stops and offers both positions', async ({
+test('under the lock, the sleep timer fades, stops and offers both positions', async ({
   page,
 }) => {
-  await startAlbum(page);
+  await openApp(page, { records: createAlbumRecords() });
+  await pressButton(page, 'Settings');
+  await enableLock(page);
+  await openAlbum(page, 'Tin Orchard');
+  await pressButton(page, 'Play');
+  await expectPlayback(page, 'First Frost');
   await pressButton(page, 'Sleep timer');
   await pressButton(page, '15 minutes');
 

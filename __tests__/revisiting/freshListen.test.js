@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { selectLastAlbumPlayChanges } from '../../src/store/history/selectors';
-import { restartAlbum } from '../../src/store/playback/thunks';
+import { restartAlbum, togglePlayback } from '../../src/store/playback/thunks';
 import { selectVisibleRating } from '../../src/store/ratings/listenSelectors';
+import {
+  freshListenEnded,
+  listenEnded,
+} from '../../src/store/ratings/ratingsSlice';
 import { rateTrack, revertFreshRating } from '../../src/store/ratings/thunks';
 import { DAY_MS, START_TIME } from '../support/createTestStore';
 import { getTableRows } from '../support/library';
@@ -71,6 +75,38 @@ it('leaves an abandoned ordinary listen out of the next one', async () => {
   await player.startAlbum('Tin Orchard', 'Glass Road');
 
   expect(getChanges(player, albumId).trackChanges).toEqual([]);
+});
+
+describe('a year after a fresh listen', () => {
+  let player;
+  let albumId;
+  let trackIds;
+
+  beforeEach(async () => {
+    ({ player, albumId, trackIds } = await setUpRatedAlbum());
+    await player.dispatch(restartAlbum(albumId, { isFresh: true }));
+    await player.dispatch(rateTrack({ trackId: trackIds[0], rating: 9.5 }));
+  });
+
+  it('leaves out its ratings if it was ended early', async () => {
+    await player.dispatch(freshListenEnded(albumId));
+    player.services.clock.advanceTime(365 * DAY_MS);
+    await player.startAlbum();
+
+    expect(getChanges(player, albumId).trackChanges).toEqual([]);
+  });
+
+  it('leaves out its ratings when the ended queue plays again', async () => {
+    for (let index = 0; index < trackIds.length; index++) {
+      await player.finishTrack();
+    }
+    await player.dispatch(listenEnded(albumId));
+    expect(getChanges(player, albumId).trackChanges).toHaveLength(1);
+    player.services.clock.advanceTime(365 * DAY_MS);
+    await player.dispatch(togglePlayback());
+
+    expect(getChanges(player, albumId).trackChanges).toEqual([]);
+  });
 });
 
 it('shows only its own ratings, and restores the earlier ones when they are cleared', async () => {

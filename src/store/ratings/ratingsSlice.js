@@ -5,6 +5,12 @@ import {
   tablesReplaced,
   WriteCause,
 } from '../tables/tablesSlice';
+import {
+  rekeyListens,
+  resetEndedListens,
+  revealListen,
+  startListen,
+} from './listens';
 
 const initialState = {
   // The result of the last `rateTrack`.
@@ -12,39 +18,12 @@ const initialState = {
   // `{ trackId, timestamp }` if the track before the current one played to its end.
   finishedTrack: null,
   persisted: {
-    // `{ startEventId, startNoteId, isFresh, isHiding, hasEnded, changes }` for each
-    // unfinished album and the one that ended last. Rows with lower ids precede the
-    // listen. `changes` holds the results of `rateTrack` while `isHiding`.
+    // `startListen` describes the values.
     listensByAlbumId: {},
   },
 };
 
-function clearFinishedTrack(state) {
-  state.finishedTrack = null;
-}
-
-function startListen({ listensByAlbumId }, { albumId, isFresh, nextRowIds }) {
-  Object.keys(listensByAlbumId)
-    .filter(id => listensByAlbumId[id].hasEnded)
-    .forEach(id => delete listensByAlbumId[id]);
-  if (albumId !== undefined && (isFresh || !listensByAlbumId[albumId])) {
-    listensByAlbumId[albumId] = {
-      startEventId: nextRowIds.timelineEvents,
-      startNoteId: nextRowIds.notes,
-      isFresh,
-      isHiding: isFresh,
-      hasEnded: false,
-      changes: [],
-    };
-  }
-}
-
-function revealListen(state, albumId, fields) {
-  const listen = state.persisted.listensByAlbumId[albumId];
-  if (listen !== undefined) {
-    Object.assign(listen, { isHiding: false, changes: [] }, fields);
-  }
-}
+const getListens = state => state.persisted.listensByAlbumId;
 
 export const ratingsSlice = createSlice({
   name: 'ratings',
@@ -54,24 +33,29 @@ export const ratingsSlice = createSlice({
       state.finishedTrack = payload;
     },
     freshListenEnded: (state, { payload: albumId }) =>
-      revealListen(state, albumId),
+      revealListen(getListens(state), albumId, { isFresh: false }),
     listenEnded: (state, { payload: albumId }) =>
-      revealListen(state, albumId, { hasEnded: true }),
+      revealListen(getListens(state), albumId, { hasEnded: true }),
   },
   extraReducers: builder =>
     builder
-      .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
+      .addCase(tablesChanged, (state, { payload }) => {
+        const { cause, result, tables } = payload;
         if (cause === WriteCause.RATE_TRACK) {
-          const { listensByAlbumId } = state.persisted;
           state.lastChange = result;
-          listensByAlbumId[result.freshAlbumId]?.changes.push(result);
+          getListens(state)[result.freshAlbumId]?.changes.push(result);
+        } else {
+          rekeyListens(getListens(state), tables);
         }
       })
       .addCase(queueStarted, (state, { payload }) => {
-        clearFinishedTrack(state);
-        startListen(state.persisted, payload);
+        state.finishedTrack = null;
+        startListen(getListens(state), payload);
       })
-      .addCase(trackChanged, clearFinishedTrack)
+      .addCase(trackChanged, state => {
+        state.finishedTrack = null;
+        resetEndedListens(getListens(state));
+      })
       .addCase(tablesReplaced, () => initialState),
 });
 
