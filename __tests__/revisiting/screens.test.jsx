@@ -145,7 +145,7 @@ it('opens a track’s notes from its icon, without playing it', async () => {
   expect(player.store.getState().playback.trackId).toBeNull();
 });
 
-it('sets and clears the override from the score', async () => {
+it('sets the override from the Album page’s score, and clears it from that of Rate tracks', async () => {
   await pressButton('Album score 4.50');
   await pressButton('Save override');
   expect(findAlbum(player.store, 'Tin Orchard')).toMatchObject({
@@ -153,6 +153,7 @@ it('sets and clears the override from the score', async () => {
     manualScore: 4.5,
   });
 
+  await pressButton('Rate tracks');
   await pressButton('Album score 4.5');
   await pressButton('Clear override');
   expect(findAlbum(player.store, 'Tin Orchard').manualScore).toBeNull();

@@ -3,8 +3,9 @@ import { createDevCloud } from '../../dev/firebase/createDevCloud';
 import { startRenderCount } from '../../dev/renderCounter';
 import { dependencies } from '../../package.json';
 import { rateTrack } from '../../src/store/ratings/thunks';
-import { createTestStore } from '../support/createTestStore';
+import { createTestStore, DAY_MS } from '../support/createTestStore';
 import { createAlbumRecords, findTrack } from '../support/library';
+import { setUpPlayback } from '../support/playback';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
 
 function mockRecordEvaluation(moduleName) {
@@ -63,16 +64,99 @@ it('starts without evaluating Firebase, an import parser or the backup schema', 
   );
 });
 
-it('renders at most 60 components for a rating in the player', async () => {
-  const { store } = await renderAlbumScreen();
-  await pressButton(/^\d* ?Hallway/);
-  await screen.findByRole('button', { name: 'Minimise player' });
+describe('while a twelve-track album with three years of ratings plays', () => {
+  const titles = Array.from(
+    { length: 12 },
+    (_item, index) => `Song ${index + 1}`,
+  );
+  let player;
 
-  for (const rating of [1, 9.5]) {
-    const { renderCount } = await countRatingRenders(store, 'Hallway', rating);
-    expect(renderCount).toBeGreaterThan(0);
-    expect(renderCount).toBeLessThanOrEqual(60);
+  async function expectRenderLimit(title) {
+    for (const rating of [1, 9.5]) {
+      const { renderCount } = await countRatingRenders(
+        player.store,
+        title,
+        rating,
+      );
+      expect(renderCount).toBeGreaterThan(0);
+      expect(renderCount).toBeLessThanOrEqual(60);
+    }
   }
+
+  beforeEach(async () => {
+    player = await setUpPlayback({
+      records: [
+        ...createAlbumRecords({ tracks: titles }),
+        ...records.slice(-2),
+      ],
+    });
+    const rateTitle = (title, rating) =>
+      player.dispatch(
+        rateTrack({ trackId: findTrack(player.store, title).id, rating }),
+      );
+    await rateTitle('Slip', 6);
+    for (const rating of [4, 5, 6]) {
+      for (const title of titles.slice(0, -1)) {
+        await rateTitle(title, rating);
+      }
+      player.services.clock.advanceTime(365 * DAY_MS);
+    }
+    await renderApp(player);
+    await pressButton(/Tin Orchard/);
+    await pressButton('Play');
+  });
+
+  it.each([
+    ['the player', [], 'Song 1'],
+    ['the track list', ['Track list', /^Rate Song 1,/], 'Song 1'],
+    [
+      'the current track’s sheet',
+      ['Minimise player', /^Options for Song 1,/],
+      'Song 1',
+    ],
+    [
+      'an unrated track’s sheet',
+      ['Minimise player', /^Options for Song 12,/],
+      'Song 12',
+    ],
+    ['Rate tracks', ['Minimise player', 'Rate tracks'], 'Song 1'],
+  ])(
+    'renders at most 60 components for a rating in %s',
+    async (_name, buttonNames, title) => {
+      for (const name of buttonNames) {
+        await pressButton(name);
+      }
+      await expectRenderLimit(title);
+    },
+  );
+
+  it('renders at most 60 components for a rating in the end sheet', async () => {
+    await countRatingRenders(player.store, 'Song 1', 9);
+    for (let index = 0; index < titles.length; index++) {
+      await act(() => player.finishTrack());
+    }
+    await pressButton(/^Song 2, kept/);
+    await expectRenderLimit('Song 2');
+    await expectRenderLimit('Song 12');
+  });
+
+  it('shows a rating from a sheet in the chart and both players once they are uncovered', async () => {
+    await pressButton('Minimise player');
+    await pressButton(/^Options for Song 1,/);
+    await countRatingRenders(player.store, 'Song 1', 0.5);
+    await pressButton('Edit metadata');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Album score 5.50')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Score over time.*5\.50 on [^,]+$/),
+    ).toBeOnTheScreen();
+    expect(screen.getByHintText(/rated 0\.5$/)).toBeOnTheScreen();
+    await pressButton('Open current track');
+    expect(screen.getByLabelText('Rating')).toHaveAccessibilityValue({
+      text: '0.5 out of 10',
+    });
+  });
 });
 
 it('shows a rating on each covered screen once that is uncovered', async () => {
@@ -90,14 +174,19 @@ it('shows a rating on each covered screen once that is uncovered', async () => {
   );
 });
 
-it('renders only the row and header of the album for a rating in the track sheet', async () => {
+it('renders only the row and score of the album for a rating in the track sheet', async () => {
   const { store } = await renderAlbumScreen();
   await pressButton(/Options for Hallway/);
 
   const { countsByName } = await countRatingRenders(store, 'Hallway', 7);
 
-  expect(countsByName).toMatchObject({ AlbumTrackRow: 1, AlbumHeader: 1 });
-  for (const name of ['TrackSheet', 'AlbumScreen', 'AlbumTile']) {
+  expect(countsByName).toMatchObject({ AlbumTrackRow: 1, AlbumScoreButton: 1 });
+  for (const name of [
+    'TrackSheet',
+    'AlbumScreen',
+    'AlbumHeader',
+    'AlbumTile',
+  ]) {
     expect(countsByName).not.toHaveProperty(name);
   }
 });

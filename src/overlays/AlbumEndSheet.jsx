@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -58,6 +58,26 @@ function useRevealProgress() {
   return progress;
 }
 
+/** Returns the ref of a FlashList, which scrolls until the scale at `index` is in view. */
+function useScrollToScale(index) {
+  const listRef = useRef(null);
+  const { fontScale } = useWindowDimensions();
+  useEffect(() => {
+    const list = listRef.current;
+    if (list === null || index < 0) {
+      return;
+    }
+    const rowHeight = TRACK_RATING_ROW_HEIGHT * Math.max(1, fontScale);
+    const offset =
+      list.getLayout(index).y -
+      Math.max(0, list.getWindowSize().height - rowHeight);
+    if (offset > list.getAbsoluteLastScrollOffset()) {
+      list.scrollToOffset({ offset, animated: true });
+    }
+  }, [fontScale, index]);
+  return listRef;
+}
+
 // It keeps its line when the last track is rated, so that no scale moves.
 function UnratedHeading({ albumId }) {
   const isFullyRated = useSelector(state => {
@@ -91,6 +111,9 @@ export function AlbumEndSheet({ albumId }) {
     ...prependItem(HEADING_ITEM, unratedItems),
   ].map(item =>
     item.id === adjustedTrackId ? { ...item, type: 'scale' } : item,
+  );
+  const listRef = useScrollToScale(
+    items.findIndex(({ id }) => id === adjustedTrackId),
   );
   // At full height only the rows scroll, so the buttons stay in view.
   const isFullHeight =
@@ -129,6 +152,7 @@ export function AlbumEndSheet({ albumId }) {
       />
       <View style={[styles.list, isFullHeight && styles.fill]}>
         <SheetList
+          ref={listRef}
           isVirtualized={isFullHeight}
           data={items}
           getItemType={getItemType}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useListenLaterToast } from '../components/albumLists/useListenLaterToast';
+import { CoveredRegion } from '../components/overlay/CoveredRegion';
 import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import {
@@ -64,13 +65,15 @@ export function PlayerOverlay({ isPreloaded }) {
           collapsable={false}
           style={[styles.player, !isPlayerShown && styles.hidden]}
         >
-          <NowPlaying
-            isOpen={isOpen}
-            isCovered={isFocusMode}
-            noteScheme={scheme}
-            onClose={() => dispatch(playerMinimized())}
-            onFocusModePress={() => dispatch(focusModeChanged(true))}
-          />
+          <CoveredRegion isCovered={!isOpen}>
+            <NowPlaying
+              isOpen={isOpen}
+              isCovered={isFocusMode}
+              noteScheme={scheme}
+              onClose={() => dispatch(playerMinimized())}
+              onFocusModePress={() => dispatch(focusModeChanged(true))}
+            />
+          </CoveredRegion>
         </View>
       )}
       {isFocusModeMounted && track !== null && (

@@ -8,6 +8,7 @@ import {
   TrackRatingRow,
 } from '../components/player/TrackRatingRow';
 import { useStopPreviewOnUnmount } from '../components/player/useStopPreviewOnUnmount';
+import { AlbumScoreButton } from '../components/scoring/AlbumScoreButton';
 import { Button } from '../components/ui/Button';
 import { Caption } from '../components/ui/Text';
 import { usePageLayout } from '../hooks/usePageLayout';
@@ -16,7 +17,6 @@ import { selectIsFreshListen } from '../store/ratings/listenSelectors';
 import {
   describeOverride,
   describeRatedCount,
-  formatAlbumScore,
   joinDetails,
 } from '../utils/format';
 
@@ -29,9 +29,17 @@ function ScoreHeading({ albumId }) {
   return (
     <View style={{ paddingHorizontal: gutter }}>
       <AlbumHeading
-        album={album}
+        albumId={albumId}
         label="Rate tracks"
-        scoreText={!isFresh && formatAlbumScore(album)}
+        score={
+          !isFresh && (
+            <AlbumScoreButton
+              albumId={albumId}
+              aria-live="polite"
+              variant="pageTitle"
+            />
+          )
+        }
       >
         <Caption>
           {isFresh

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Heading, Label, Text } from '../ui/Text';
+import { useAlbumMetadata } from '../../hooks/useAlbumMetadata';
+import { Heading, Label } from '../ui/Text';
 import { Thumbnail } from './Artwork';
 
-/** A small cover beside `label`, the album's title and `children`, then an optional `scoreText`. */
-export function AlbumHeading({ album, label, scoreText, children }) {
+/** A small cover beside `label`, the album's title and `children`, then an optional `score` element. */
+export function AlbumHeading({ albumId, label, score, children }) {
+  const album = useAlbumMetadata(albumId);
   return (
     <View style={styles.row}>
       <Thumbnail artworkUri={album.artworkUri} title={album.title} size={60} />
@@ -12,11 +14,7 @@ export function AlbumHeading({ album, label, scoreText, children }) {
         <Heading numberOfLines={2}>{album.title}</Heading>
         {children}
       </View>
-      {Boolean(scoreText) && (
-        <Text aria-live="polite" variant="pageTitle" style={styles.score}>
-          {scoreText}
-        </Text>
-      )}
+      {Boolean(score) && <View style={styles.score}>{score}</View>}
     </View>
   );
 }
@@ -30,5 +28,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   // The first score does not wrap the title, which would move the scales below it.
-  score: { minWidth: 68, textAlign: 'right' },
+  score: { minWidth: 68, alignItems: 'flex-end' },
 });

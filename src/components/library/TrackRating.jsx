@@ -4,6 +4,7 @@ import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { selectVisibleRating } from '../../store/ratings/listenSelectors';
 import { getHeardTrackId } from '../../store/ratings/thunks';
+import { useSelectorUnlessCovered } from '../overlay/CoveredRegion';
 import { useActiveInput } from '../player/useActiveInput';
 import { RatingSlider } from '../ui/RatingSlider';
 import { Label } from '../ui/Text';
@@ -32,8 +33,9 @@ export function TrackRating({
   // A quick tap is released before `touchedTrackId` has rendered.
   const lastTouchedIdRef = useRef(trackId);
   const displayedTrackId = touchedTrackId ?? trackId;
-  const displayedRating = useSelector(state =>
-    selectVisibleRating(state, displayedTrackId),
+  const displayedRating = useSelectorUnlessCovered(
+    selectVisibleRating,
+    displayedTrackId,
   );
   useActiveInput(touchedTrackId !== null);
 

@@ -5,6 +5,7 @@ import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
+import { CoveredRegion } from './CoveredRegion';
 import { createSheetShortcuts } from './createSheetShortcuts';
 import { OverlayContext, SheetContext } from './OverlayContext';
 import { Toast } from './Toast';
@@ -107,7 +108,9 @@ export function OverlayProvider({ children }) {
   return (
     <OverlayContext value={overlayApi}>
       <InertView isInert={topSheet !== undefined} style={styles.content}>
-        {children}
+        <CoveredRegion isCovered={topSheet !== undefined}>
+          {children}
+        </CoveredRegion>
       </InertView>
       {sheets.map(sheet => (
         <InertView

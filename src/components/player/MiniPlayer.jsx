@@ -15,6 +15,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { CONTROL_MAX_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { formatRating } from '../../utils/format';
 import { Artwork } from '../library/Artwork';
+import { useSelectorUnlessCovered } from '../overlay/CoveredRegion';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TouchableRow } from '../ui/Touchable';
@@ -58,8 +59,10 @@ function ProgressRing() {
 function TrackButton({ track }) {
   const dispatch = useDispatch();
   // Constant under the open player, so that a rating there does not render this.
-  const rating = useSelector(state =>
-    selectIsPlayerOpen(state) ? null : selectVisibleRating(state, track.id),
+  const rating = useSelectorUnlessCovered(
+    state =>
+      selectIsPlayerOpen(state) ? null : selectVisibleRating(state, track.id),
+    track.id,
   );
   const ratingHint = rating === null ? '' : `, rated ${formatRating(rating)}`;
   return (

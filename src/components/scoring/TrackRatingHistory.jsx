@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
@@ -38,12 +39,34 @@ function createItems({ startValue, isImported, changes }) {
     : [{ ...startItem, date: 'Each rating you give is kept here' }];
 }
 
-/** One line of ratings, newest first. Its height is constant, so a new rating does not move the slider above it. */
-export function TrackRatingHistory({ trackId }) {
+const HistoryItem = memo(function HistoryItem({ value, date, isLatest }) {
+  return (
+    <View accessible>
+      <Text
+        variant="rowScore"
+        color={isLatest ? 'textPrimary' : 'textSecondary'}
+      >
+        {value}
+      </Text>
+      <Caption>{date}</Caption>
+    </View>
+  );
+});
+
+function HistoryItems({ trackId }) {
   const currentTime = useCurrentTime('day');
   const history = useSelector(state =>
     selectTrackHistory(state, trackId, currentTime),
   );
+  return createItems(history ?? NO_HISTORY).map(
+    ({ id, value, date }, index) => (
+      <HistoryItem key={id} value={value} date={date} isLatest={index === 0} />
+    ),
+  );
+}
+
+/** One line of ratings, newest first. Its height is constant, so a new rating does not move the slider above it. */
+export function TrackRatingHistory({ trackId }) {
   return (
     <Section title="Rating history">
       <ScrollView
@@ -53,19 +76,7 @@ export function TrackRatingHistory({ trackId }) {
         style={styles.line}
         contentContainerStyle={styles.items}
       >
-        {createItems(history ?? NO_HISTORY).map(
-          ({ id, value, date }, index) => (
-            <View key={id} accessible>
-              <Text
-                variant="rowScore"
-                color={index === 0 ? 'textPrimary' : 'textSecondary'}
-              >
-                {value}
-              </Text>
-              <Caption>{date}</Caption>
-            </View>
-          ),
-        )}
+        <HistoryItems trackId={trackId} />
       </ScrollView>
     </Section>
   );

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { useOverlay } from '../../hooks/useOverlay';
 import { MAX_RATING, OVERRIDE_STEP } from '../../lib/scoring';
+import { selectAlbum } from '../../store/library/entitySelectors';
 import { selectIsChangeCurrent } from '../../store/ratings/selectors';
 import { overrideAlbumScore, undoOverride } from '../../store/ratings/thunks';
 import { formatRating, formatScore } from '../../utils/format';
@@ -20,7 +22,7 @@ export const describeComputedScore = ({ computedScore }) =>
 function OverrideSheet({
   album,
   confirmLabel = 'Save override',
-  canClear = false,
+  offersClear = false,
   onClose,
 }) {
   const [score, setScore] = useState(
@@ -44,7 +46,7 @@ function OverrideSheet({
           label={confirmLabel}
           onPress={() => onClose(score)}
         />
-        {canClear && (
+        {offersClear && album.isOverridden && (
           <Button label="Clear override" onPress={() => onClose(null)} />
         )}
         <Button label="Cancel" onPress={() => onClose()} />
@@ -53,15 +55,16 @@ function OverrideSheet({
   );
 }
 
-/** Returns `{ editOverride(sheetProps), clearOverride() }` for `album`. */
-export function useOverrideActions(album) {
+/** Returns `{ editOverride(sheetProps), clearOverride() }` for `albumId`. */
+export function useOverrideActions(albumId) {
+  const store = useStore();
   const requestUnlock = useRequestUnlock();
   const runProtectedAction = useRunProtectedAction();
   const { openSheet, showToast } = useOverlay();
 
   // The unlock can expire while the sheet or the Undo toast is open.
   const saveOverride = manualScore =>
-    runProtectedAction(overrideAlbumScore({ albumId: album.id, manualScore }));
+    runProtectedAction(overrideAlbumScore({ albumId, manualScore }));
 
   async function clearOverride() {
     const { isSuccess, result: change } = await saveOverride(null);
@@ -78,6 +81,7 @@ export function useOverrideActions(album) {
     if (!(await requestUnlock())) {
       return;
     }
+    const album = selectAlbum(store.getState(), albumId);
     const score = await openSheet(OverrideSheet, { album, ...sheetProps });
     if (score === null) {
       await clearOverride();

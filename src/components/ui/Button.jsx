@@ -13,6 +13,7 @@ export function Button({
   isBusy = false,
   disabled,
   numberOfLines,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -35,6 +36,7 @@ export function Button({
         variant="button"
         color={contentColor}
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

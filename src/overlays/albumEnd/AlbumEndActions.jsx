@@ -2,13 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/ui/Button';
-import { ListRow } from '../../components/ui/ListRow';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { TouchableRow } from '../../components/ui/Touchable';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { playerMinimized } from '../../store/playback/playbackSlice';
 import { playAlbum } from '../../store/playback/thunks';
 import { useTheme } from '../../theme/ThemeContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/tokens';
+
+// The actions do not scroll, so larger text would leave the tracks no height.
+const TEXT_PROPS = { maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE };
 
 export function AlbumEndActions({ albumId, style }) {
   const { colors } = useTheme();
@@ -37,23 +43,34 @@ export function AlbumEndActions({ albumId, style }) {
 
   return (
     <View style={[styles.actions, { borderColor: colors.border }, style]}>
-      <ListRow
-        hasChevron
-        icon="note"
-        title="Write about this listen"
+      <TouchableRow
         onPress={() => navigateTo('Note', { albumId })}
+        style={styles.noteRow}
+      >
+        <Icon name="note" />
+        <Text {...TEXT_PROPS} variant="rowTitle" style={styles.fill}>
+          Write about this listen
+        </Text>
+        <Icon name="chevronRight" size={16} color="control" />
+      </TouchableRow>
+      <Button
+        {...TEXT_PROPS}
+        variant="primary"
+        label="Pick album"
+        onPress={handlePickPress}
       />
-      <Button variant="primary" label="Pick album" onPress={handlePickPress} />
       <View style={styles.buttonRow}>
         <Button
+          {...TEXT_PROPS}
           label="Go to artist"
           onPress={() => navigateTo('Artist', { artistId })}
-          style={styles.button}
+          style={styles.fill}
         />
         <Button
+          {...TEXT_PROPS}
           label="Replay"
           onPress={handleReplayPress}
-          style={styles.button}
+          style={styles.fill}
         />
       </View>
     </View>
@@ -63,5 +80,6 @@ export function AlbumEndActions({ albumId, style }) {
 const styles = StyleSheet.create({
   actions: { borderTopWidth: 1 },
   buttonRow: { flexDirection: 'row', gap: 8, marginTop: 8 },
-  button: { flex: 1 },
+  noteRow: { minHeight: 52 },
+  fill: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { AlbumHeading } from '../../components/library/AlbumHeading';
-import { Caption } from '../../components/ui/Text';
+import { Caption, Text } from '../../components/ui/Text';
 import { ValueChange } from '../../components/ui/ValueChange';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectLastAlbumPlayRanks } from '../../store/history/rankSelectors';
@@ -28,10 +28,15 @@ export function AlbumEndHeading({ albumId, hasComparison }) {
   const { oldRank, newRank } = ranks ?? {};
   return (
     <AlbumHeading
-      album={album}
+      albumId={albumId}
       label="End of album"
-      scoreText={
-        !hasComparison && album.score !== null && formatAlbumScore(album)
+      score={
+        !hasComparison &&
+        album.score !== null && (
+          <Text aria-live="polite" variant="pageTitle">
+            {formatAlbumScore(album)}
+          </Text>
+        )
       }
     >
       {oldRank && newRank ? (

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useSelector } from 'react-redux';
+import { useSelectorUnlessCovered } from '../../components/overlay/CoveredRegion';
 import { Label } from '../../components/ui/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectIsInFreshListen } from '../../store/ratings/listenSelectors';
@@ -21,8 +21,9 @@ function selectLabelText(state, trackId, currentTime) {
 /** The heading of a track's scale, which dates the rating on it. */
 export function RatingLabel({ trackId }) {
   const currentTime = useCurrentTime('day');
-  const text = useSelector(state =>
-    selectLabelText(state, trackId, currentTime),
+  const text = useSelectorUnlessCovered(
+    state => selectLabelText(state, trackId, currentTime),
+    trackId,
   );
   return <Label>{text}</Label>;
 }

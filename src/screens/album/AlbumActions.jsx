@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useRestartAlbum } from '../../components/player/useRestartAlbum';
 import { Button } from '../../components/ui/Button';
 import { useOverlay } from '../../hooks/useOverlay';
+import { selectAlbum } from '../../store/library/entitySelectors';
 import { freshListenEnded } from '../../store/ratings/ratingsSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { ResumeButton } from './ResumeButton';
@@ -14,8 +15,13 @@ const LINKS = [
   { label: 'Edit metadata', routeName: 'MetadataEditor' },
 ];
 
-function PlayButtons({ albumId, hasRatings, isFresh }) {
-  const dispatch = useDispatch();
+function selectHasRatings(state, albumId) {
+  const album = selectAlbum(state, albumId);
+  return album.score !== null || album.ratedTrackCount > 0;
+}
+
+function PlayButtons({ albumId, isFresh }) {
+  const hasRatings = useSelector(state => selectHasRatings(state, albumId));
   const restartAlbum = useRestartAlbum();
   const { dismissToast } = useOverlay();
 
@@ -26,7 +32,7 @@ function PlayButtons({ albumId, hasRatings, isFresh }) {
   }
 
   return (
-    <View style={styles.buttons}>
+    <>
       <Button
         variant="primary"
         icon="play"
@@ -42,15 +48,7 @@ function PlayButtons({ albumId, hasRatings, isFresh }) {
           style={styles.button}
         />
       )}
-      {isFresh && (
-        <Button
-          label="End fresh listen"
-          onPress={() => dispatch(freshListenEnded(albumId))}
-          style={styles.button}
-        />
-      )}
-      <ResumeButton albumId={albumId} style={styles.resumeButton} />
-    </View>
+    </>
   );
 }
 
@@ -73,25 +71,33 @@ function AlbumLinks({ albumId }) {
 }
 
 export function AlbumActions({ album, isFresh }) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const albumId = album.id;
   return (
     <>
-      {album.missing ? (
-        <Button
-          variant="primary"
-          icon="link"
-          label="Link to other files"
-          disabled={album.trackIds.length === 0}
-          onPress={() => navigation.navigate('LinkFiles', { albumId })}
-        />
-      ) : (
-        <PlayButtons
-          albumId={albumId}
-          hasRatings={album.score !== null || album.ratedTrackCount > 0}
-          isFresh={isFresh}
-        />
-      )}
+      <View style={styles.buttons}>
+        {album.missing ? (
+          <Button
+            variant="primary"
+            icon="link"
+            label="Link to other files"
+            disabled={album.trackIds.length === 0}
+            onPress={() => navigation.navigate('LinkFiles', { albumId })}
+            style={styles.fullWidthButton}
+          />
+        ) : (
+          <PlayButtons albumId={albumId} isFresh={isFresh} />
+        )}
+        {isFresh && (
+          <Button
+            label="End fresh listen"
+            onPress={() => dispatch(freshListenEnded(albumId))}
+            style={styles.button}
+          />
+        )}
+        <ResumeButton albumId={albumId} style={styles.fullWidthButton} />
+      </View>
       <AlbumLinks albumId={albumId} />
     </>
   );
@@ -100,7 +106,7 @@ export function AlbumActions({ album, isFresh }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { minWidth: '48%', flexGrow: 1, paddingHorizontal: 10 },
-  resumeButton: { width: '100%' },
+  fullWidthButton: { width: '100%' },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { Caption, Label } from '../../components/ui/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectLastHeardTime } from '../../store/history/selectors';
-import { selectAlbumTracks } from '../../store/library/entitySelectors';
+import {
+  selectAlbum,
+  selectAlbumTracks,
+} from '../../store/library/entitySelectors';
 import { LOCKED } from '../../store/lock/guards';
 import { selectAlbumRank } from '../../store/rankings/selectors';
 import {
@@ -29,11 +32,24 @@ export function AlbumRank({ albumId }) {
   );
 }
 
+function selectCountText(state, albumId, isFresh) {
+  const album = selectAlbum(state, albumId);
+  const isFullyRated =
+    album.ratedTrackCount > 0 &&
+    album.ratedTrackCount === album.includedTrackCount;
+  return isFullyRated || isFresh || album.isManual
+    ? describeTrackCount(album.trackIds.length)
+    : describeRatedCount(album);
+}
+
 /** "8 tracks · 28 min · last heard July 2024". A partly rated album starts "3 of 8 rated". */
-export function AlbumFacts({ album, isFresh }) {
+export function AlbumFacts({ albumId, isFresh }) {
+  const countText = useSelector(state =>
+    selectCountText(state, albumId, isFresh),
+  );
   const currentTime = useCurrentTime('day');
   const durationSec = useSelector(state =>
-    selectAlbumTracks(state, album.id)?.reduce(
+    selectAlbumTracks(state, albumId)?.reduce(
       (sum, track) => sum + track.durationSec,
       0,
     ),
@@ -41,17 +57,12 @@ export function AlbumFacts({ album, isFresh }) {
   // The page's first render does not wait for the replay of the history.
   const readsHistory = useDeferredValue(true, false);
   const lastHeardTime = useSelector(state =>
-    readsHistory ? selectLastHeardTime(state, album.id, currentTime) : null,
+    readsHistory ? selectLastHeardTime(state, albumId, currentTime) : null,
   );
-  const isFullyRated =
-    album.ratedTrackCount > 0 &&
-    album.ratedTrackCount === album.includedTrackCount;
   return (
     <Caption>
       {joinDetails(
-        isFullyRated || isFresh || album.isManual
-          ? describeTrackCount(album.trackIds.length)
-          : describeRatedCount(album),
+        countText,
         durationSec > 0 && formatDuration(durationSec),
         lastHeardTime !== null &&
           `last heard ${describePastTime(lastHeardTime, currentTime)}`,

@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScoredTitle } from '../../components/library/ScoredTitle';
 import { SuggestionLine } from '../../components/library/SuggestionLine';
-import { useOverrideActions } from '../../components/scoring/useOverrideActions';
+import { AlbumScoreButton } from '../../components/scoring/AlbumScoreButton';
 import { Badge } from '../../components/ui/Badge';
 import { Label } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useAlbumMetadata } from '../../hooks/useAlbumMetadata';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { sizes } from '../../theme/tokens';
 import {
   describeAvailability,
   describeOverride,
-  formatAlbumScore,
   joinDetails,
 } from '../../utils/format';
 import { ManualAlbumActions } from '../manualAlbum/ManualAlbumActions';
@@ -23,12 +23,18 @@ import { AlbumFacts, AlbumRank } from './AlbumFacts';
 import { HiddenNotice } from './HiddenNotice';
 import { ImportedScoreOffer } from './ImportedScoreOffer';
 
+function OverrideBadge({ albumId }) {
+  const label = useSelector(state => {
+    const album = selectAlbum(state, albumId);
+    return album.isOverridden && describeOverride(album);
+  });
+  return label && <Badge label={label} />;
+}
+
 export function AlbumHeader({ albumId, isFresh }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const album = useSelector(state => selectAlbum(state, albumId));
-  const { editOverride } = useOverrideActions(album);
-  const scoreText = !isFresh && album.score !== null && formatAlbumScore(album);
+  const album = useAlbumMetadata(albumId);
 
   return (
     <View>
@@ -51,26 +57,17 @@ export function AlbumHeader({ albumId, isFresh }) {
           </Label>
         </TouchableRow>
         {album.missing && <Badge label={describeAvailability(album)} />}
-        {album.isOverridden && !isFresh && (
-          <Badge label={describeOverride(album)} />
-        )}
+        {!isFresh && <OverrideBadge albumId={albumId} />}
         {isFresh ? (
           <Label>Listening fresh</Label>
         ) : (
           <AlbumRank albumId={albumId} />
         )}
       </View>
-      <ScoredTitle
-        title={album.title}
-        scoreText={scoreText}
-        scoreButtonProps={{
-          'aria-label': `Album score ${scoreText}`,
-          accessibilityHint: 'Overrides the score',
-          onPress: () => editOverride({ canClear: album.isOverridden }),
-        }}
-        style={styles.title}
-      />
-      <AlbumFacts album={album} isFresh={isFresh} />
+      <ScoredTitle title={album.title} style={styles.title}>
+        {!isFresh && <AlbumScoreButton albumId={albumId} variant="pageScore" />}
+      </ScoredTitle>
+      <AlbumFacts albumId={albumId} isFresh={isFresh} />
       <View style={styles.actions}>
         {album.isManual ? (
           <ManualAlbumActions albumId={albumId} />

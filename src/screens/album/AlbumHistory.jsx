@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { StepChart } from '../../components/charts/StepChart';
+import { useSelectorUnlessCovered } from '../../components/overlay/CoveredRegion';
 import { Caption, Heading } from '../../components/ui/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
@@ -27,8 +28,9 @@ const describePlayThroughs = count =>
 
 export function AlbumHistory({ albumId }) {
   const currentTime = useCurrentTime('day');
-  const history = useSelector(state =>
-    selectScoreHistory(state, albumId, currentTime),
+  const history = useSelectorUnlessCovered(
+    state => selectScoreHistory(state, albumId, currentTime),
+    albumId,
   );
   const playThroughCount = useSelector(state =>
     selectPlayThroughCount(state, albumId),

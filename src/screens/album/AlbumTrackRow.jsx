@@ -67,7 +67,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
     </>
   );
   const duration = track.durationSec > 0 && (
-    <Caption style={styles.duration}>
+    <Caption style={!isLargeText && styles.duration}>
       {formatPosition(track.durationSec)}
     </Caption>
   );
@@ -94,10 +94,15 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
           {track.artistId !== track.albumArtistId && (
             <Caption numberOfLines={1}>{track.artistName}</Caption>
           )}
-          {isLargeText && <View style={styles.badges}>{badges}</View>}
+          {isLargeText && (
+            <View style={styles.details}>
+              {duration}
+              {badges}
+            </View>
+          )}
         </View>
         {!isLargeText && badges}
-        {!hasNote && duration}
+        {!isLargeText && !hasNote && duration}
       </TouchableRow>
       {hasNote && (
         <>
@@ -110,7 +115,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
             tabIndex={-1}
             style={styles.fill}
           >
-            {duration}
+            {!isLargeText && duration}
           </TouchableRow>
         </>
       )}
@@ -135,6 +140,11 @@ const styles = StyleSheet.create({
   duration: { flexShrink: 0, marginLeft: 'auto' },
   number: { minWidth: 20 },
   texts: { flexShrink: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+  },
   options: { minWidth: 74, justifyContent: 'flex-end', paddingLeft: 12 },
 });

@@ -40,7 +40,7 @@ function PageHeader({ linerNotes: { album, notes, tracks } }) {
     notes.length === 0 && tracks.every(track => track.notes.length === 0);
   return (
     <View style={styles.header}>
-      <AlbumHeading album={album} label="Liner notes">
+      <AlbumHeading albumId={album.id} label="Liner notes">
         <Caption>
           {joinDetails(album.artistName, describeListens(albumPlays ?? []))}
         </Caption>

@@ -12,7 +12,7 @@ export function ManualAlbumActions({ albumId }) {
   const navigation = useNavigation();
   const { openSheet } = useOverlay();
   const album = useSelector(state => selectAlbum(state, albumId));
-  const { editOverride } = useOverrideActions(album);
+  const { editOverride } = useOverrideActions(albumId);
 
   return (
     <View style={styles.buttons}>

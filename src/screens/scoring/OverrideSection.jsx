@@ -8,7 +8,7 @@ import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
 
 export function OverrideSection({ album }) {
-  const { editOverride, clearOverride } = useOverrideActions(album);
+  const { editOverride, clearOverride } = useOverrideActions(album.id);
   return (
     <Section title="Override">
       <Caption>

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getRow } from '../../lib/tables/table';
+import { isShallowEqual } from '../../utils/collections';
 import { selectAlbumTracks, selectTrack } from '../library/entitySelectors';
 import { LOCKED } from '../lock/guards';
 import { selectIsLocked } from '../lock/lockSlice';
@@ -48,6 +49,8 @@ const selectAlbumQueue = createSelector(
     (tracks ?? [])
       .filter(track => !track.missing || track.id === currentTrackId)
       .map(track => track.id),
+  // A rating changes the tracks but not their ids.
+  { memoizeOptions: { resultEqualityCheck: isShallowEqual } },
 );
 
 /** An album's queue follows edits and scans; a playlist's is a copy, which `syncQueuedPlaylist` updates. */
