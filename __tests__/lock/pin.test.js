@@ -1,6 +1,6 @@
 import { scryptSync } from 'node:crypto';
 import fc from 'fast-check';
-import { createPinRecord, verifyPin } from '../../src/lib/lock/pinRecord';
+import * as pinRecord from '../../src/lib/lock/pinRecord';
 import { createAppStore } from '../../src/store/createAppStore';
 import { refreshLock } from '../../src/store/lock/deadlines';
 import { LockedError } from '../../src/store/lock/guards';
@@ -37,6 +37,8 @@ import {
   WRONG_PIN,
 } from './support/lockedStore';
 
+const { createPinRecord, verifyPin } = pinRecord;
+
 const getLockoutSec = store => selectLockoutRemainingSec(store.getState());
 const getAttemptCount = store => selectRemainingAttemptCount(store.getState());
 
@@ -60,18 +62,16 @@ function advanceTime(
 describe('PIN record', () => {
   const { random } = createTestServices();
 
-  it('salts each hash, and accepts only the exact digits', () => {
-    const record = createPinRecord('0120', random);
+  it('salts each hash, and accepts only the exact digits', async () => {
+    const record = await createPinRecord('0120', random);
 
-    expect(createPinRecord('0120', random).hash).not.toBe(record.hash);
-    expect(
-      ['0120', '120', '00120', '01200', '012000', '0121'].filter(pin =>
-        verifyPin(pin, record),
-      ),
-    ).toEqual(['0120']);
+    expect((await createPinRecord('0120', random)).hash).not.toBe(record.hash);
+    for (const pin of ['0120', '120', '00120', '01200', '012000', '0121']) {
+      expect(await verifyPin(pin, record)).toBe(pin === '0120');
+    }
   });
 
-  it('verifies with the stored parameters, and agrees with the scrypt of Node', () => {
+  it('verifies with the stored parameters, and agrees with the scrypt of Node', async () => {
     const salt = '00112233445566778899aabbccddeeff';
     const cost = { N: 16, r: 2, p: 3 };
     const hash = scryptSync(PIN, Buffer.from(salt, 'hex'), 20, cost).toString(
@@ -79,14 +79,14 @@ describe('PIN record', () => {
     );
 
     expect(
-      verifyPin(PIN, { parameters: { ...cost, dkLen: 20 }, salt, hash }),
+      await verifyPin(PIN, { parameters: { ...cost, dkLen: 20 }, salt, hash }),
     ).toBe(true);
   });
 
   it.each(['123', '1234567', '12a4', '1234\n', 1234])(
     'rejects the PIN %j',
-    pin => {
-      expect(() => createPinRecord(pin, random)).toThrow(RangeError);
+    async pin => {
+      await expect(createPinRecord(pin, random)).rejects.toThrow(RangeError);
     },
   );
 });
@@ -117,6 +117,18 @@ describe('settings', () => {
       expect(await store.dispatch(unlockWithPin(PIN))).toBe(true);
     },
   );
+
+  it('counts an unlock from the entry of the PIN, however long the check is suspended', async () => {
+    const { store, services } = await createLockedStore();
+    jest.spyOn(pinRecord, 'verifyPin').mockImplementationOnce(async () => {
+      services.clock.advanceTime(300000);
+      return true;
+    });
+
+    await store.dispatch(unlockWithPin(PIN));
+
+    expect(isLocked(store)).toBe(true);
+  });
 
   it('leaves the lock off when the keychain write fails', async () => {
     const services = createTestServices();
@@ -284,10 +296,10 @@ describe('the two copies of the PIN record', () => {
     ],
     [
       'holds the PIN of another install',
-      ({ random, secureStorage }) =>
+      async ({ random, secureStorage }) =>
         secureStorage.setItem(
           'pin',
-          JSON.stringify(createPinRecord(WRONG_PIN, random)),
+          JSON.stringify(await createPinRecord(WRONG_PIN, random)),
         ),
     ],
   ])(

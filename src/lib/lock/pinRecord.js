@@ -1,4 +1,4 @@
-import { scrypt } from '@noble/hashes/scrypt.js';
+import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from './policy';
 
@@ -10,11 +10,11 @@ const SCRYPT_PARAMETERS = { N: 512, r: 8, p: 1, dkLen: 32 };
 
 const encodePin = pin => Uint8Array.from(pin, digit => digit.charCodeAt(0));
 
-const computeHash = (pin, { salt, parameters }) =>
-  bytesToHex(scrypt(encodePin(pin), hexToBytes(salt), parameters));
+const computeHash = async (pin, { salt, parameters }) =>
+  bytesToHex(await scryptAsync(encodePin(pin), hexToBytes(salt), parameters));
 
-/** Returns `{ algorithm, parameters, salt, hash }`, with bytes in hexadecimal. */
-export function createPinRecord(pin, random) {
+/** Resolves to `{ algorithm, parameters, salt, hash }`, with bytes in hexadecimal. */
+export async function createPinRecord(pin, random) {
   if (!isValidPin(pin)) {
     throw new RangeError(
       `pin must be a string of ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`,
@@ -25,8 +25,8 @@ export function createPinRecord(pin, random) {
     parameters: SCRYPT_PARAMETERS,
     salt: bytesToHex(random.getRandomBytes(SALT_BYTE_COUNT)),
   };
-  return { ...settings, hash: computeHash(pin, settings) };
+  return { ...settings, hash: await computeHash(pin, settings) };
 }
 
-export const verifyPin = (pin, record) =>
-  isValidPin(pin) && computeHash(pin, record) === record.hash;
+export const verifyPin = async (pin, record) =>
+  isValidPin(pin) && (await computeHash(pin, record)) === record.hash;

@@ -71,7 +71,7 @@ export const readStoredPin =
 export const writeStoredPin =
   pin =>
   async (dispatch, getState, { random, secureStorage }) => {
-    const record = createPinRecord(pin, random);
+    const record = await createPinRecord(pin, random);
     record.lockId = getLockId(selectPinRecord(getState()) ?? record);
     await secureStorage
       .setItem(PIN_KEY, JSON.stringify(record))

@@ -35,8 +35,13 @@ export const unlockWithPin =
       attemptCounted({ lockedUntil: clock.getTime() + LOCKOUT_DURATION_MS }),
     );
     await dispatch(waitForAttemptWrite());
-    const isCorrect = verifyPin(pin, record);
-    dispatch(isCorrect ? unlockStarted(readClocks(clock)) : refreshLock());
+    // The check pauses in the background, which must not extend the unlock.
+    const enteredAt = readClocks(clock);
+    const isCorrect = await verifyPin(pin, record);
+    if (isCorrect) {
+      dispatch(unlockStarted(enteredAt));
+    }
+    dispatch(refreshLock());
     return isCorrect;
   };
 
