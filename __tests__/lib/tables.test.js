@@ -42,7 +42,11 @@ it('leaves base tables untouched and keeps every index equal to a full rebuild, 
   const includeRow = row => row.position > 2;
   const compareRows = (left, right) =>
     left.position - right.position || left.id - right.id;
-  const getSortedRows = createSortedIndex(includeRow, compareRows);
+  const getSortedRows = createSortedIndex(
+    includeRow,
+    compareRows,
+    row => row.position,
+  );
   const getGroup = createGroupIndex(row => row.playlistId);
   const getPositions = createColumnIndex(row => row.position);
 

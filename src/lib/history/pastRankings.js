@@ -4,17 +4,20 @@ import { forEachInBatches } from '../../utils/tasks';
 import { isAlbumRanked } from '../library/albumStatus';
 import { summarizeTracks } from '../library/albumSummary';
 import { compareAlbumsByRank, compareTracksByRank } from '../library/order';
+import { createRow } from '../tables/transaction';
 import { getValuesAt } from './albumHistory';
 import { forEachHistory } from './periods';
 
-/** A copy of the album's row with the score and counts of earlier values. */
+/** The album's row with the score and counts of earlier values: a copy, if they differ. */
 export function getPastAlbum(history, { ratingsByTrackId, manualScore }) {
   const { album, tracks, config } = history;
-  return {
-    ...album,
-    ...summarizeTracks(tracks, config, ({ id }) => ratingsByTrackId.get(id)),
-    manualScore,
-  };
+  const fields = summarizeTracks(tracks, config, ({ id }) =>
+    ratingsByTrackId.get(id),
+  );
+  fields.manualScore = manualScore;
+  return Object.keys(fields).every(name => fields[name] === album[name])
+    ? album
+    : createRow('albums', album, fields);
 }
 
 export const getAlbumAt = (history, time) =>
@@ -26,7 +29,9 @@ function getChangedTracksAt(history, time) {
     .filter(({ id, rating }) => ratingsByTrackId.get(id) !== rating)
     .map(track => {
       const rating = ratingsByTrackId.get(track.id);
-      return rating === null ? { id: track.id, rating } : { ...track, rating };
+      return rating === null
+        ? { id: track.id, rating }
+        : createRow('tracks', track, { rating });
     });
 }
 

@@ -1,4 +1,4 @@
-import { sortInBatches } from '../../utils/sortTasks';
+import { sortBucketsInBatches } from '../../utils/sortTasks';
 import { forEachInBatches, runToCompletion } from '../../utils/tasks';
 import { diffTables, getRows, getRowsInBatches, PAGE_SIZE } from './table';
 import { updateSortedRows } from './updateSortedRows';
@@ -12,9 +12,14 @@ const NO_ROWS = Object.freeze([]);
  * Returns a memoised `table => rows`, filtered and sorted. Only rows that changed
  * since the previous call move. `includeRow` and `compareRows` must read nothing
  * but the rows, and `compareRows` must never tie. Its `load(table)` is a task
- * with the same result, which can interrupt a full sort.
+ * with the same result, which can interrupt a full sort, and which passes
+ * `getBucketKey` to `sortBucketsInBatches`.
  */
-export function createSortedIndex(includeRow, compareRows) {
+export function createSortedIndex(
+  includeRow,
+  compareRows,
+  getBucketKey = () => 0,
+) {
   let indexedTable = [];
   let sortedRows = NO_ROWS;
 
@@ -55,9 +60,10 @@ export function createSortedIndex(includeRow, compareRows) {
   getSortedRows.load = function* loadIndex(table) {
     if (table !== indexedTable && getIncrementalChanges(table) === null) {
       const initialTable = indexedTable;
-      const rows = yield* sortInBatches(
+      const rows = yield* sortBucketsInBatches(
         yield* getRowsInBatches(table, includeRow),
         compareRows,
+        getBucketKey,
       );
       // A call made meanwhile has done its own sort, on a table at least as new.
       if (indexedTable !== initialTable) {

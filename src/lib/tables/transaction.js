@@ -2,7 +2,7 @@ import { ROW_FACTORIES } from './schema';
 import { getNextId, getPageIndex, getRow, PAGE_SIZE } from './table';
 
 // Only the schema's fields are stored, so assigning another one throws a TypeError.
-const createRow = (tableName, fields, changes) =>
+export const createRow = (tableName, fields, changes) =>
   Object.assign(
     Object.preventExtensions(ROW_FACTORIES[tableName]()),
     fields,

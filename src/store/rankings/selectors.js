@@ -26,6 +26,7 @@ export const getRankedAlbums = createSortedIndex(
 export const getRankedTracks = createSortedIndex(
   track => track.rating !== null,
   compareTracksByRank,
+  track => track.rating,
 );
 
 function memoizeFilter(filterRows) {
