@@ -4,7 +4,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { selectIsLockEnabled } from '../../src/store/lock/lockSlice';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
 import {
-  selectProtectedCounts,
+  loadProtectedCounts,
   wipeProtectedData,
 } from '../../src/store/lock/wipe';
 import { createTestStore } from '../support/createTestStore';
@@ -99,7 +99,7 @@ it('counts the protected data, and returns the library to its scanned state', as
   const { store: expectedStore } = await createTestStore({ records });
   const { store, services } = await createLockedStore({ records });
   await writeRows(store, transaction => applyEdits(store, transaction));
-  expect(selectProtectedCounts(store.getState())).toEqual({
+  expect(await store.dispatch(loadProtectedCounts())).toEqual({
     noteCount: 1,
     ratingCount: 1,
     overrideCount: 1,

@@ -7,7 +7,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { linkFiles, loadSuggestions } from '../../src/store/link/thunks';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
 import {
-  selectProtectedCounts,
+  loadProtectedCounts,
   wipeProtectedData,
 } from '../../src/store/lock/wipe';
 import { saveDueSnapshot } from '../../src/store/snapshots/dailySnapshots';
@@ -146,7 +146,7 @@ describe('a salvage', () => {
 
 it('counts logged plays before a wipe, which erases them with the links', async () => {
   const { services, store } = await createLinkedApp();
-  expect(selectProtectedCounts(store.getState()).timelineEventCount).toBe(
+  expect((await store.dispatch(loadProtectedCounts())).timelineEventCount).toBe(
     getTableRows(store, 'timelineEvents').length + 1,
   );
 

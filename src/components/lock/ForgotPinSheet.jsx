@@ -1,11 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
-import {
-  selectProtectedCounts,
-  wipeProtectedData,
-} from '../../store/lock/wipe';
+import { loadProtectedCounts, wipeProtectedData } from '../../store/lock/wipe';
 import { selectReadErrorCode } from '../../store/storage/storageSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatInteger } from '../../utils/format';
@@ -44,26 +41,36 @@ function SummaryRow({ label, value }) {
   );
 }
 
+function ProtectedCounts() {
+  const runAction = useRunAction();
+  const [counts, setCounts] = useState(null);
+  useEffect(() => {
+    runAction(loadProtectedCounts()).then(({ result = null }) =>
+      setCounts(result),
+    );
+  }, [runAction]);
+  return (
+    <View>
+      {Object.entries(COUNT_LABELS).map(([countName, label]) => (
+        <SummaryRow
+          key={countName}
+          label={label}
+          value={counts === null ? '…' : formatInteger(counts[countName])}
+        />
+      ))}
+    </View>
+  );
+}
+
 function WipeSummary() {
   const hasReadError = useSelector(selectReadErrorCode) !== null;
-  const counts = useSelector(selectProtectedCounts);
   return (
     <View style={styles.summary}>
       <Text color="textSecondary">
         The only way to remove a forgotten PIN is to erase what it protects.
         This can’t be undone.
       </Text>
-      {!hasReadError && (
-        <View>
-          {Object.entries(COUNT_LABELS).map(([countName, label]) => (
-            <SummaryRow
-              key={countName}
-              label={label}
-              value={counts === null ? '…' : formatInteger(counts[countName])}
-            />
-          ))}
-        </View>
-      )}
+      {!hasReadError && <ProtectedCounts />}
       <RecoverableBackups />
       <Caption>
         {hasReadError

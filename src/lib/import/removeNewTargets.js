@@ -26,10 +26,8 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
 
   const userTables = { ...tables };
   DERIVED_TABLE_NAMES.forEach(tableName => (userTables[tableName] = []));
-  const usedTrackIds = collectReferencedIds(userTables, 'tracks');
-  yield;
-  const usedAlbumIds = collectReferencedIds(userTables, 'albums');
-  yield;
+  const usedTrackIds = yield* collectReferencedIds(userTables, 'tracks');
+  const usedAlbumIds = yield* collectReferencedIds(userTables, 'albums');
 
   // A track list that the user has completed keeps all its tracks.
   const isInTypedList = track =>
@@ -55,15 +53,14 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
       !usedAlbumIds.has(album.id) &&
       album.trackIds.every(id => trackIds.has(id)),
   );
-  removeRows(
+  yield* removeRows(
     transaction,
     yield* collectRemovedRows(tables, Array.from(trackIds), albums),
   );
-  yield;
 
   // The undo data of a later link can hold any artist's id.
   if (tables.links === newTables.links) {
-    const usedArtistIds = collectReferencedIds(tables, 'artists');
+    const usedArtistIds = yield* collectReferencedIds(tables, 'artists');
     getAddedRows('artists')
       .filter(({ id }) => !usedArtistIds.has(id))
       .forEach(({ id }) => transaction.deleteRow('artists', id));

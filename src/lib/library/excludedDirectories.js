@@ -1,4 +1,4 @@
-import { forEachInBatches, runToCompletion } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import { getRow, getRows } from '../tables/table';
 import { hasTracks, isAlbumMissing } from './albumStatus';
 import { deriveFields } from './deriveFields';
@@ -51,10 +51,10 @@ export function* updateExcludedAlbums(transaction, timestamp) {
 }
 
 /**
- * Leaves a directory out or takes it back, with each album that lies wholly in it.
- * The next scan splits or rejoins the albums that lie partly in it.
+ * A task that leaves a directory out or takes it back, with each album that lies wholly
+ * in it. The next scan splits or rejoins the albums that lie partly in it.
  */
-export function applyDirectoryExclusion(transaction, { path, isExcluded }) {
+export function* applyDirectoryExclusion(transaction, { path, isExcluded }) {
   const { tables } = transaction;
   getRows(tables.excludedDirectories, row => row.path === path).forEach(
     ({ id }) => transaction.deleteRow('excludedDirectories', id),
@@ -62,5 +62,5 @@ export function applyDirectoryExclusion(transaction, { path, isExcluded }) {
   if (isExcluded) {
     transaction.insertRow('excludedDirectories', { path });
   }
-  runToCompletion(markExcludedAlbums(transaction));
+  yield* markExcludedAlbums(transaction);
 }

@@ -1,9 +1,9 @@
 // Deletes missing music, with every row that refers to it.
-import { runToCompletion } from '../../utils/tasks';
+import { forEachInBatches } from '../../utils/tasks';
 import { UserError } from '../errors';
-import { getReferencesFrom, getTargetId } from '../tables/references';
+import { collectReferringRows, getReferencesFrom } from '../tables/references';
 import { TABLE_NAMES } from '../tables/schema';
-import { getRow, getRows, getRowsInBatches } from '../tables/table';
+import { getRow, getRowsInBatches } from '../tables/table';
 import { getTrackAlbum, resolveAlbum } from './overrides';
 
 const DEPENDENT_TABLE_NAMES = TABLE_NAMES.filter(
@@ -12,24 +12,31 @@ const DEPENDENT_TABLE_NAMES = TABLE_NAMES.filter(
 
 const getIds = rows => new Set(rows.map(row => row.id));
 
-/** The albums that lose every track, and those that are joined to them. */
-function findEmptiedAlbums(tables, tracks, otherAlbums) {
+/** A task that returns the albums that lose every track, and those that are joined to them. */
+function* findEmptiedAlbums(tables, tracks, otherAlbums) {
   const trackIds = getIds(tracks);
-  const albums = Array.from(
-    new Set(
-      tracks
-        .map(track => getTrackAlbum(tables, track))
-        .filter(album => !album.manualAlbum)
-        .concat(otherAlbums),
-    ),
-  ).filter(album => album.trackIds.every(id => trackIds.has(id)));
-  return albums.concat(
-    getRows(
-      tables.albums,
-      ({ id, joinedAlbumId }) =>
-        joinedAlbumId !== null && albums.includes(resolveAlbum(tables, id)),
-    ),
+  const albumsById = new Map();
+  function addEmptiedAlbum(album) {
+    if (
+      !albumsById.has(album.id) &&
+      album.trackIds.every(id => trackIds.has(id))
+    ) {
+      albumsById.set(album.id, album);
+    }
+  }
+  yield* forEachInBatches(tracks, track => {
+    const album = getTrackAlbum(tables, track);
+    if (!album.manualAlbum) {
+      addEmptiedAlbum(album);
+    }
+  });
+  yield* forEachInBatches(otherAlbums, addEmptiedAlbum);
+  const joinedAlbums = yield* getRowsInBatches(
+    tables.albums,
+    ({ id, joinedAlbumId }) =>
+      joinedAlbumId !== null && albumsById.has(resolveAlbum(tables, id).id),
   );
+  return Array.from(albumsById.values()).concat(joinedAlbums);
 }
 
 /**
@@ -40,21 +47,22 @@ export function* collectRemovedRows(tables, trackIds, albums = []) {
   const tracks = trackIds.map(id => getRow(tables.tracks, id)).filter(Boolean);
   const rowsByTable = {
     tracks,
-    albums: findEmptiedAlbums(tables, tracks, albums),
+    albums: yield* findEmptiedAlbums(tables, tracks, albums),
   };
   const idsByTable = {
     tracks: getIds(tracks),
     albums: getIds(rowsByTable.albums),
   };
   for (const tableName of DEPENDENT_TABLE_NAMES) {
-    const references = getReferencesFrom(tableName).filter(
-      ({ targetName }) => idsByTable[targetName]?.size > 0,
-    );
-    rowsByTable[tableName] = yield* getRowsInBatches(tables[tableName], row =>
-      references.some(reference =>
-        idsByTable[reference.targetName].has(getTargetId(reference, row)),
-      ),
-    );
+    const rowsById = new Map();
+    for (const reference of getReferencesFrom(tableName)) {
+      const targetIds = idsByTable[reference.targetName] ?? new Set();
+      yield* forEachInBatches(
+        yield* collectReferringRows(tables, reference, targetIds),
+        row => rowsById.set(row.id, row),
+      );
+    }
+    rowsByTable[tableName] = Array.from(rowsById.values());
   }
   return rowsByTable;
 }
@@ -87,21 +95,16 @@ function* deleteAlbums(transaction, albums) {
 }
 
 /** A task over the result of `collectRemovedRows`. */
-function* deleteRows(transaction, { albums, ...rowsByTable }) {
-  Object.entries(rowsByTable).forEach(([tableName, rows]) =>
-    rows.forEach(({ id }) => transaction.deleteRow(tableName, id)),
-  );
+export function* removeRows(transaction, { albums, ...rowsByTable }) {
+  for (const [tableName, rows] of Object.entries(rowsByTable)) {
+    yield* forEachInBatches(rows, ({ id }) =>
+      transaction.deleteRow(tableName, id),
+    );
+  }
   if (albums.length > 0) {
     yield* deleteAlbums(transaction, albums);
   }
 }
-
-// The two tasks, for a write that does not run in time slices.
-export const planRemoval = (tables, trackIds, albums) =>
-  runToCompletion(collectRemovedRows(tables, trackIds, albums));
-
-export const removeRows = (transaction, rowsByTable) =>
-  runToCompletion(deleteRows(transaction, rowsByTable));
 
 export function* applyRemoval(transaction, trackIds) {
   const rowsByTable = yield* collectRemovedRows(
@@ -113,5 +116,5 @@ export function* applyRemoval(transaction, trackIds) {
       'This music is back on your device, so nothing was removed.',
     );
   }
-  yield* deleteRows(transaction, rowsByTable);
+  yield* removeRows(transaction, rowsByTable);
 }

@@ -12,7 +12,7 @@ import {
 import { deleteAllManualRows } from '../manualAlbums/rows';
 import { collectReferencedIds } from '../tables/references';
 import { ROW_DEFAULTS, TABLE_DEFINITIONS } from '../tables/schema';
-import { getRows } from '../tables/table';
+import { getRows, getRowsInBatches } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
 
 const UNEDITED_VALUES = {
@@ -24,24 +24,31 @@ const UNEDITED_VALUES = {
 const isEdited = (tableName, row) =>
   hasOverrides(row, UNEDITED_VALUES[tableName]);
 
-/** Counts what `eraseProtectedData` removes. An edited row counts once. */
-export function countProtectedData(tables) {
-  const countRows = (tableName, predicate) =>
-    getRows(tables[tableName], predicate).length;
-  return {
-    noteCount: countRows('notes'),
-    ratingCount: countRows('tracks', track => track.rating !== null),
-    overrideCount: countRows('albums', album => album.manualScore !== null),
-    manualAlbumCount: countRows('albums', isManualAlbum),
-    timelineEventCount: countRows('timelineEvents') + countRows('loggedPlays'),
-    metadataEditCount:
-      countRows('artists', artist => isEdited('artists', artist)) +
-      countRows(
-        'albums',
-        album => isEdited('albums', album) || isJoinedByUser(album),
-      ) +
-      countRows('tracks', track => isEdited('tracks', track)),
-  };
+// For each count, the tables that it covers and the rows of each.
+const COUNTED_ROWS = {
+  noteCount: { notes: () => true },
+  ratingCount: { tracks: track => track.rating !== null },
+  overrideCount: { albums: album => album.manualScore !== null },
+  manualAlbumCount: { albums: isManualAlbum },
+  timelineEventCount: { timelineEvents: () => true, loggedPlays: () => true },
+  metadataEditCount: {
+    artists: artist => isEdited('artists', artist),
+    albums: album => isEdited('albums', album) || isJoinedByUser(album),
+    tracks: track => isEdited('tracks', track),
+  },
+};
+
+/** A task that counts what `eraseProtectedData` removes. An edited row counts once. */
+export function* countProtectedData(tables) {
+  const counts = {};
+  for (const [countName, predicates] of Object.entries(COUNTED_ROWS)) {
+    counts[countName] = 0;
+    for (const [tableName, predicate] of Object.entries(predicates)) {
+      const rows = yield* getRowsInBatches(tables[tableName], predicate);
+      counts[countName] += rows.length;
+    }
+  }
+  return counts;
 }
 
 function resetFields(transaction, tableName, fields) {
@@ -53,8 +60,12 @@ function resetFields(transaction, tableName, fields) {
   );
 }
 
-function deleteUnreferencedRows({ tables, deleteRow }, tableName, isDeletable) {
-  const referencedIds = collectReferencedIds(tables, tableName);
+function* deleteUnreferencedRows(
+  { tables, deleteRow },
+  tableName,
+  isDeletable,
+) {
+  const referencedIds = yield* collectReferencedIds(tables, tableName);
   getRows(tables[tableName], isDeletable)
     .filter(row => !referencedIds.has(row.id))
     .forEach(row => deleteRow(tableName, row.id));
@@ -78,15 +89,15 @@ export function* eraseProtectedData(tables) {
       yield* resetFields(transaction, tableName, onWipe.resetFields);
     }
   }
-  deleteAllManualRows(transaction);
+  yield* deleteAllManualRows(transaction);
   deleteRankingLists(transaction);
   // An album or artist that only an edit referred to still holds the typed name.
-  deleteUnreferencedRows(
+  yield* deleteUnreferencedRows(
     transaction,
     'albums',
     album => album.joinedAlbumId === null,
   );
-  deleteUnreferencedRows(transaction, 'artists');
+  yield* deleteUnreferencedRows(transaction, 'artists');
   yield* deriveFields(transaction, null);
   return transaction.tables;
 }

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '../../utils/collections';
 import { isAlbumListed } from '../library/albumStatus';
-import { getAlbumArtist, getArtistName } from '../library/overrides';
-import { getRows } from '../tables/table';
+import { getArtistName, resolveArtist } from '../library/overrides';
+import { forEachRow, getRows } from '../tables/table';
 import {
   cleanText,
   createArtistMatchKey,
@@ -22,19 +22,19 @@ export const createArtistKey = name =>
 
 // Later entries win: a shown name over a tagged one, and an artist with albums over one without.
 const getArtistIdsByName = memoizeByIdentity(({ tables }) => {
-  const artists = getRows(tables.artists);
-  const albumArtists = new Set(
-    getRows(tables.albums, isAlbumListed).map(album =>
-      getAlbumArtist(tables, album),
-    ),
+  const idsByName = new Map();
+  forEachRow(tables.artists, ({ id, name }) =>
+    idsByName.set(foldText(name), id),
   );
-  return new Map([
-    ...artists.map(({ id, name }) => [foldText(name), id]),
-    ...Array.from(albumArtists, artist => [
-      foldText(getArtistName(artist)),
-      artist.id,
-    ]),
-  ]);
+  const albumArtistIds = new Set();
+  getRows(tables.albums, isAlbumListed).forEach(album =>
+    albumArtistIds.add(album.overrideArtistId ?? album.artistId),
+  );
+  albumArtistIds.forEach(artistId => {
+    const artist = resolveArtist(tables, artistId);
+    idsByName.set(foldText(getArtistName(artist)), artist.id);
+  });
+  return idsByName;
 });
 
 /** Returns the id of the artist named `text`. The names are indexed once per transaction. */

@@ -1,5 +1,5 @@
 // Inserts and deletes albums and tracks that never had files.
-import { planRemoval, removeRows } from '../library/removal';
+import { collectRemovedRows, removeRows } from '../library/removal';
 import { assertTrackCount, MAX_TRACK_COUNT } from '../limits';
 import { getNextId, getRows } from '../tables/table';
 import { cleanText, UNKNOWN_ALBUM, UNKNOWN_TITLE } from '../tags/names';
@@ -41,23 +41,29 @@ export function insertManualTrack(
   });
 }
 
-/** Deletes the albums with their committed tracks, and every row that refers to either. */
-export function deleteManualAlbums(transaction, albumIds) {
+/** A task that deletes the albums with their committed tracks, and every row that refers to either. */
+export function* deleteManualAlbums(transaction, albumIds) {
   const albums = albumIds.map(id => transaction.requireRow('albums', id));
   const scannedAlbum = albums.find(album => !album.manualAlbum);
   if (scannedAlbum !== undefined) {
     throw new RangeError(`album ${scannedAlbum.id} is not a manualAlbum`);
   }
   const trackIds = albums.flatMap(album => album.trackIds);
-  removeRows(transaction, planRemoval(transaction.tables, trackIds, albums));
+  yield* removeRows(
+    transaction,
+    yield* collectRemovedRows(transaction.tables, trackIds, albums),
+  );
 }
 
-/** Deletes every manual album, and the manual tracks of albums that have files. */
-export function deleteAllManualRows(transaction) {
+/** A task that deletes every manual album, and the manual tracks of albums that have files. */
+export function* deleteAllManualRows(transaction) {
   const { tables } = transaction;
   const trackIds = getRows(tables.tracks, track => track.manualTrack).map(
     track => track.id,
   );
   const albums = getRows(tables.albums, album => album.manualAlbum);
-  removeRows(transaction, planRemoval(tables, trackIds, albums));
+  yield* removeRows(
+    transaction,
+    yield* collectRemovedRows(tables, trackIds, albums),
+  );
 }

@@ -1,11 +1,12 @@
 import { groupItems } from '../../utils/collections';
+import { runToCompletion } from '../../utils/tasks';
 import {
   getAlbumTracks,
   getTrackDisc,
   getTrackNumber,
   getTrackTitle,
 } from '../library/overrides';
-import { planRemoval, removeRows } from '../library/removal';
+import { collectRemovedRows, removeRows } from '../library/removal';
 import { FieldError } from '../metadata/fields';
 import { getTitleKey, pairManualTracks } from './pairTracks';
 import { insertManualTrack } from './rows';
@@ -37,13 +38,13 @@ function matchItems(tracks, items) {
 }
 
 function removeTracks(transaction, tracks) {
-  const plan = planRemoval(
-    transaction.tables,
-    tracks.map(({ id }) => id),
+  const trackIds = tracks.map(({ id }) => id);
+  const removedRows = runToCompletion(
+    collectRemovedRows(transaction.tables, trackIds),
   );
   const usedTrack = tracks.find(
     ({ id, rating }) =>
-      rating !== null || plan.notes.some(note => note.trackId === id),
+      rating !== null || removedRows.notes.some(note => note.trackId === id),
   );
   if (usedTrack !== undefined) {
     throw new FieldError(
@@ -51,7 +52,7 @@ function removeTracks(transaction, tracks) {
       `“${getTrackTitle(usedTrack)}” has a rating or a note, so keep it in this list. You can rename or remove it from its own menu.`,
     );
   }
-  removeRows(transaction, plan);
+  runToCompletion(removeRows(transaction, removedRows));
 }
 
 /** Makes the album's tracks those of `items`. A rating or a note stays with its title. */

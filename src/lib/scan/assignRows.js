@@ -1,10 +1,6 @@
 // Decides which stored album or artist row each scanned one, a group, continues.
-import {
-  groupItems,
-  incrementCount,
-  memoizeByValue,
-} from '../../utils/collections';
-import { forEachInBatches } from '../../utils/tasks';
+import { incrementCount, memoizeByValue } from '../../utils/collections';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { compareStrings } from '../text';
 
 /** Counts, for each row id, its tracks in each group. The null group holds the missing ones. */
@@ -99,7 +95,7 @@ export function* assignRows({
     }
   });
 
-  const unusedRowsByKey = groupItems(unusedRows, getKey);
+  const unusedRowsByKey = yield* groupInBatches(unusedRows, getKey);
   const assignUnusedRow = group =>
     unusedRowsByKey
       .get(group.key)

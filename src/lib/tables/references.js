@@ -1,7 +1,7 @@
 // Operations that follow the `references` of the table definitions.
 import { forEachInBatches } from '../../utils/tasks';
 import { TABLE_DEFINITIONS } from './schema';
-import { forEachRow, getRow, getRows, getRowsInBatches } from './table';
+import { getRow } from './table';
 
 const REFERENCES = Object.entries(TABLE_DEFINITIONS).flatMap(
   ([tableName, { references = [] }]) =>
@@ -30,37 +30,64 @@ export function isDangling(tables, reference, row) {
 
 /** Restores deleted `rows`, except those whose target was deleted or merged since. */
 export function restoreReferringRows(transaction, tableName, rows) {
-  const references = getReferencesFrom(tableName).filter(
-    ({ isWeak }) => !isWeak,
-  );
-  rows
-    .filter(
-      row =>
-        !references.some(reference =>
-          isDangling(transaction.tables, reference, row),
-        ),
-    )
-    .forEach(row => transaction.restoreRow(tableName, row));
+  let validRows = rows;
+  getReferencesFrom(tableName)
+    .filter(({ isWeak }) => !isWeak)
+    .forEach(reference => {
+      validRows = validRows.filter(
+        row => !isDangling(transaction.tables, reference, row),
+      );
+    });
+  validRows.forEach(row => transaction.restoreRow(tableName, row));
 }
 
-const createReferenceTest = (reference, targetIds) => row =>
-  targetIds.has(getTargetId(reference, row));
+/** A task that calls `visitRow(row, targetId)` for each row whose `reference` is in [minId, maxId]. */
+function forEachReferringRow(tables, reference, [minId, maxId], visitRow) {
+  const { tableName, field, appliesTo } = reference;
+  // Calls are slow on Hermes, so a row outside the range makes none.
+  return forEachInBatches(tables[tableName], page => {
+    for (let rowIndex = 0; rowIndex < page.length; rowIndex++) {
+      const row = page[rowIndex];
+      const targetId = row && row[field];
+      if (
+        targetId !== null &&
+        targetId >= minId &&
+        targetId <= maxId &&
+        (appliesTo === undefined || appliesTo(row))
+      ) {
+        visitRow(row, targetId);
+      }
+    }
+  });
+}
 
-export const getReferringRows = (tables, reference, targetIds) =>
-  getRows(
-    tables[reference.tableName],
-    createReferenceTest(reference, targetIds),
-  );
+/** A task that returns the rows whose `reference` is in the Set `targetIds`. */
+export function* collectReferringRows(tables, reference, targetIds) {
+  const rows = [];
+  if (targetIds.size > 0) {
+    let minId = Infinity;
+    let maxId = 0;
+    targetIds.forEach(id => {
+      minId = Math.min(minId, id);
+      maxId = Math.max(maxId, id);
+    });
+    yield* forEachReferringRow(
+      tables,
+      reference,
+      [minId, maxId],
+      (row, targetId) => targetIds.has(targetId) && rows.push(row),
+    );
+  }
+  return rows;
+}
 
-/** Returns the Set of the ids of `targetName` that any row refers to. */
-export function collectReferencedIds(tables, targetName) {
+/** A task that returns the Set of the ids of `targetName` that any row refers to. */
+export function* collectReferencedIds(tables, targetName) {
   const ids = new Set();
-  getReferencesTo(targetName).forEach(reference =>
-    forEachRow(tables[reference.tableName], row =>
-      ids.add(getTargetId(reference, row)),
-    ),
-  );
-  ids.delete(null);
+  const addId = (_row, targetId) => ids.add(targetId);
+  for (const reference of getReferencesTo(targetName)) {
+    yield* forEachReferringRow(tables, reference, [0, Infinity], addId);
+  }
   return ids;
 }
 
@@ -68,16 +95,15 @@ function* moveRows(transaction, reference, newIdsByOldId, firstId = 0) {
   const { tables, updateRow, deleteRow } = transaction;
   const { tableName, field, uniqueWithin } = reference;
   const getKey = (row, targetId) => `${row[uniqueWithin]} ${targetId}`;
+  const collectRows = targetIds =>
+    collectReferringRows(tables, reference, new Set(targetIds));
+  const existingRows = uniqueWithin
+    ? yield* collectRows(newIdsByOldId.values())
+    : [];
   const existingKeys = new Set(
-    uniqueWithin &&
-      getReferringRows(tables, reference, new Set(newIdsByOldId.values())).map(
-        row => getKey(row, row[field]),
-      ),
+    existingRows.map(row => getKey(row, row[field])),
   );
-  const rows = yield* getRowsInBatches(
-    tables[tableName],
-    createReferenceTest(reference, newIdsByOldId),
-  );
+  const rows = yield* collectRows(newIdsByOldId.keys());
   yield* forEachInBatches(
     rows.filter(row => row.id >= firstId),
     row => {

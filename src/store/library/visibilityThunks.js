@@ -22,7 +22,7 @@ export const setAlbumHidden = createWriteThunk(
   },
 );
 
-const writeDirectoryExclusion = createWriteThunk(
+const writeDirectoryExclusion = createSlicedWriteThunk(
   'setDirectoryExcluded',
   applyDirectoryExclusion,
 );

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { UserError } from '../../lib/errors';
 import {
   countProtectedData,
@@ -10,14 +9,18 @@ import { discardBackupAccess } from '../backup/discardBackupAccess';
 import { clearErrorLog } from '../errorLog/errorLog';
 import { refreshSnapshots, runSnapshotTask } from '../snapshots/snapshotFiles';
 import { selectIsHydrated } from '../storage/storageSlice';
-import { prepareTables, replaceTables } from '../storage/thunks';
+import {
+  prepareTables,
+  replaceTables,
+  waitForHydration,
+} from '../storage/thunks';
 import { cleanUpDisabledLock, flushState } from './storedPin';
 
-/** The counts of what a wipe removes, or null until every table is loaded. */
-export const selectProtectedCounts = createSelector(
-  [selectIsHydrated, state => state.tables],
-  (isHydrated, tables) => (isHydrated ? countProtectedData(tables) : null),
-);
+/** Resolves to the counts of what a wipe removes. */
+export const loadProtectedCounts = () => async (dispatch, getState) => {
+  await dispatch(waitForHydration());
+  return runInSlices(countProtectedData(getState().tables));
+};
 
 function* prepareWipedTables(dispatch, tables) {
   const wipedTables = yield* scaleProgress(eraseProtectedData(tables), 0, 0.6);

@@ -5,7 +5,10 @@ import { applyTexts } from '../../lib/manualAlbums/form';
 import { deleteManualAlbums } from '../../lib/manualAlbums/rows';
 import { TABLE_NAMES } from '../../lib/tables/schema';
 import { diffTables } from '../../lib/tables/table';
-import { createWriteThunk } from '../tables/createWriteThunk';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
 import { selectLoggedPlays } from './selectors';
 
 /** Takes `{ albumId, texts }`, without `albumId` for a new album. Resolves to the album's id. */
@@ -14,16 +17,16 @@ export const saveManualAlbum = createWriteThunk('saveManualAlbum', applyTexts, {
 });
 
 /** Resolves to the argument of `restoreManualAlbum`. */
-export const deleteManualAlbum = createWriteThunk(
+export const deleteManualAlbum = createSlicedWriteThunk(
   'deleteManualAlbum',
-  (transaction, albumId) => {
+  function* (transaction, albumId) {
     const { baseTables, tables } = transaction;
     if (!transaction.requireRow('albums', albumId).manualAlbum) {
       throw new UserError(
         'This album is on your device now, so it wasn’t deleted.',
       );
     }
-    deleteManualAlbums(transaction, [albumId]);
+    yield* deleteManualAlbums(transaction, [albumId]);
     return TABLE_NAMES.flatMap(tableName =>
       diffTables(baseTables[tableName], tables[tableName]).map(
         ({ oldRow }) => ({ tableName, row: oldRow }),

@@ -4,7 +4,10 @@ import {
   parsePlaylistName,
 } from '../../lib/playlists/validation';
 import { restoreReferringRows } from '../../lib/tables/references';
-import { createWriteThunk } from '../tables/createWriteThunk';
+import {
+  createSlicedWriteThunk,
+  createWriteThunk,
+} from '../tables/createWriteThunk';
 import { selectAbsentTrackIds, selectPlaylistItems } from './selectors';
 
 /** Resolves to the id of a new, empty manual playlist. */
@@ -62,11 +65,12 @@ export const deletePlaylist = createWriteThunk(
 const restoreItems = (transaction, items) =>
   restoreReferringRows(transaction, 'playlistItems', items);
 
-export const restorePlaylist = createWriteThunk(
+export const restorePlaylist = createSlicedWriteThunk(
   'restorePlaylist',
-  (transaction, { playlist, items }) => {
+  function* (transaction, { playlist, items }) {
     transaction.restoreRow('playlists', playlist);
     restoreItems(transaction, items);
+    yield;
   },
 );
 
