@@ -10,11 +10,11 @@ import {
 import { getRows } from '../src/lib/tables/table';
 import { createSlicedWriteThunk } from '../src/store/tables/createWriteThunk';
 import { forEachInBatches } from '../src/utils/tasks';
+import { MINUTE_MS } from '../src/utils/times';
 import { createIntegerGenerator } from './createIntegerGenerator';
 import sampleNotes from './sampleNotes.json';
 
 const SEED = 1;
-const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const HISTORY_DAY_COUNT = 3 * 365;

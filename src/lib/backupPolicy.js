@@ -1,16 +1,16 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { DAY_MS, HOUR_MS } from '../utils/times';
 
-export const BACKUP_INTERVAL_MS = 24 * HOUR_MS;
+export const BACKUP_INTERVAL_MS = DAY_MS;
 // Twelve retries a day leave part of the server's upload quota to the user.
 export const RETRY_INTERVAL_MS = 2 * HOUR_MS;
-export const ATTENTION_DELAY_MS = 7 * 24 * HOUR_MS;
-export const REMINDER_DELAY_MS = 30 * 24 * HOUR_MS;
-export const REMINDER_REPEAT_MS = 14 * 24 * HOUR_MS;
+const ATTENTION_DELAY_MS = 7 * DAY_MS;
+export const REMINDER_DELAY_MS = 30 * DAY_MS;
+export const REMINDER_REPEAT_MS = 14 * DAY_MS;
 
 export const MAX_METERED_SIZE_MB = 5;
 export const MAX_METERED_BYTE_COUNT = MAX_METERED_SIZE_MB * 2 ** 20;
 
-const MAX_CLOCK_SKEW_MS = 24 * HOUR_MS;
+const MAX_CLOCK_SKEW_MS = DAY_MS;
 
 /** Why an automatic backup did not happen. */
 export const DeferralCause = Object.freeze({

@@ -8,6 +8,7 @@ import { ChipField } from '../components/ui/Chip';
 import { TextField } from '../components/ui/TextField';
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { useRunAction } from '../hooks/useRunAction';
+import { useTextFieldProps } from '../hooks/useTextFieldProps';
 import { getNameError } from '../lib/limits';
 import {
   createRule,
@@ -38,24 +39,12 @@ const ORDER_OPTIONS = SMART_ORDERS.map(value => ({
 const getFormValues = ({ name, rules, order }) => ({ name, rules, order });
 
 function NameField({ control }) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({
+  const boundProps = useTextFieldProps({
     control,
     name: 'name',
     rules: { validate: name => getNameError(name) ?? true },
   });
-  return (
-    <TextField
-      ref={ref}
-      label="Name"
-      enterKeyHint="done"
-      value={value}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-    />
-  );
+  return <TextField label="Name" enterKeyHint="done" {...boundProps} />;
 }
 
 /** Edits the smart playlist `playlistId`, or creates one from an optional `template`. */

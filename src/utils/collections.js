@@ -89,3 +89,14 @@ export function findMostFrequent(items, getValue) {
   countsByValue.delete(null);
   return findHighestCount(countsByValue);
 }
+
+export const pickFields = (object, fields) =>
+  Object.fromEntries(fields.map(field => [field, object[field]]));
+
+/** Sorts `items` in place. The check is first because Hermes sorts ordered input no faster. */
+export function sortIfUnordered(items, compareItems) {
+  const isSorted = items.every(
+    (item, index) => index === 0 || compareItems(items[index - 1], item) < 0,
+  );
+  return isSorted ? items : items.sort(compareItems);
+}

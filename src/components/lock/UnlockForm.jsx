@@ -11,6 +11,7 @@ import {
 import { checkStoredPin } from '../../store/lock/storedPin';
 import { replaceAbsentPin, unlockWithPin } from '../../store/lock/thunks';
 import { formatCount } from '../../utils/format';
+import { MINUTE_MS } from '../../utils/times';
 import { useOverlay } from '../overlay/OverlayContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -18,7 +19,7 @@ import { ForgotPinSheet } from './ForgotPinSheet';
 import { NewPinForm, PIN_LENGTH_HINT } from './NewPinForm';
 import { PinEntry } from './PinEntry';
 
-const UNLOCK_HINT = `Verso stays unlocked for ${formatCount(UNLOCK_DURATION_MS / 60_000, 'minute')}.`;
+const UNLOCK_HINT = `Verso stays unlocked for ${formatCount(UNLOCK_DURATION_MS / MINUTE_MS, 'minute')}.`;
 
 function selectLockoutMessage(state) {
   const remainingSec = selectLockoutRemainingSec(state);

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectAlbum } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { Artwork } from '../library/Artwork';
+import { AlbumArtwork } from '../library/AlbumArtwork';
 import { Icon } from '../ui/Icon';
 
 // For each album count, the rows of album indexes. Equal covers never share an edge.
@@ -23,21 +21,6 @@ const LAYOUTS = [
     [2, 3],
   ],
 ];
-
-function Tile({ albumId, size }) {
-  const album = useSelector(state => selectAlbum(state, albumId));
-  return (
-    album && (
-      <Artwork
-        artworkUri={album.artworkUri}
-        title={album.title}
-        size={size}
-        radius={0}
-        isMissing={album.missing}
-      />
-    )
-  );
-}
 
 /** The covers of up to four albums in one square, or `icon` when there are none. */
 export function Mosaic({
@@ -71,10 +54,11 @@ export function Mosaic({
       {rows.map((albumIndexes, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {albumIndexes.map(albumIndex => (
-            <Tile
+            <AlbumArtwork
               key={albumIndex}
               albumId={albumIds[albumIndex]}
               size={size / rows.length}
+              radius={0}
             />
           ))}
         </View>

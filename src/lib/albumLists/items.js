@@ -75,7 +75,7 @@ export function moveAlbum(transaction, items, { albumId, toIndex }) {
   });
 }
 
-export const getRankingLists = tables =>
+const getRankingLists = tables =>
   getRows(tables.albumLists, albumList => albumList.fromRanking);
 
 export function deleteRankingLists({ tables, deleteRow }) {

@@ -1,7 +1,6 @@
 // `toISOString` for each time would be a third of a backup's work on Hermes. Times
 // mostly ascend, so the day is formatted once and the rest is looked up.
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '../../utils/times';
 
 const formatTime = time => JSON.stringify(new Date(time).toISOString());
 

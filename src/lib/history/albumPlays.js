@@ -1,6 +1,7 @@
+import { HOUR_MS } from '../../utils/times';
 import { findPeriodIndex } from './periods';
 
-export const MAX_ALBUM_PLAY_GAP_MS = 6 * 60 * 60 * 1000;
+export const MAX_ALBUM_PLAY_GAP_MS = 6 * HOUR_MS;
 
 const MIN_COMPLETE_PERCENT = 80;
 

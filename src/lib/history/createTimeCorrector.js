@@ -1,13 +1,13 @@
 // Rows dated in the future were written under a wrong clock. They are corrected on
 // reading, since today's clock may be the wrong one, until `writeCorrectedTimes` applies.
+import { DAY_MS, HOUR_MS } from '../../utils/times';
 import { getRows } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
 
-const HOUR_MS = 60 * 60 * 1000;
 // The longest local day, so that `currentTime` may be the start of today.
 const TOLERANCE_MS = 25 * HOUR_MS;
 // Future rows that span more than this show that today's clock is behind.
-export const MAX_WRONG_CLOCK_DURATION_MS = 30 * 24 * HOUR_MS;
+export const MAX_WRONG_CLOCK_DURATION_MS = 30 * DAY_MS;
 
 /** Gives each run of future rows the time of the next row that was written live. */
 function correctTimes(tables, tableName, field, latestTimes, currentTime) {

@@ -1,3 +1,4 @@
+import { pickFields } from '../../utils/collections';
 import {
   forEachInBatches,
   groupInBatches,
@@ -6,7 +7,6 @@ import {
 import { getOverrideAlbumId } from '../history/replay';
 import { updateAlbumSummary } from '../library/albumSummary';
 import { getTrackAlbum } from '../library/overrides';
-import { pickFields } from '../link/mergeFields';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getRow } from '../tables/table';
 import { removeNewTargets } from './removeNewTargets';

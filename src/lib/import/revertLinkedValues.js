@@ -1,9 +1,8 @@
 // The part of undoing an import that follows its values through later links, undone
 // links and scans that merged a copy.
-import { groupItems } from '../../utils/collections';
+import { groupItems, pickFields } from '../../utils/collections';
 import { compareChronologically } from '../history/replay';
 import { expandRow } from '../link/linkRecords';
-import { pickFields } from '../link/mergeFields';
 import { closeRatingHistories } from '../link/mergeTracks';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getNextId, getRow, getRows } from '../tables/table';

@@ -1,24 +1,21 @@
 // The effective value of each field that the user can override.
-import { memoizeByIdentity } from '../../utils/collections';
+import { memoizeByIdentity, pickFields } from '../../utils/collections';
+import { ALBUM_OVERRIDE_FIELDS } from '../tables/definitions/albums';
+import { TRACK_OVERRIDE_FIELDS } from '../tables/definitions/tracks';
+import { ROW_DEFAULTS } from '../tables/schema';
 import { getRow } from '../tables/table';
 import { isVariousArtists } from '../tags/names';
 
 // The fields that metadata edits write, with their unedited values.
-export const NO_ALBUM_OVERRIDES = {
-  overrideArtistId: null,
-  overrideTitle: null,
-  overrideYear: null,
-  overrideGenre: null,
-};
+export const NO_ALBUM_OVERRIDES = pickFields(
+  ROW_DEFAULTS.albums,
+  ALBUM_OVERRIDE_FIELDS,
+);
 
-export const NO_TRACK_OVERRIDES = {
-  overrideAlbumId: null,
-  overrideArtistId: null,
-  overrideDisc: null,
-  overrideNumber: null,
-  overrideTitle: null,
-  kind: 'normal',
-};
+export const NO_TRACK_OVERRIDES = pickFields(
+  ROW_DEFAULTS.tracks,
+  TRACK_OVERRIDE_FIELDS,
+);
 
 export const hasOverrides = (row, uneditedValues) =>
   Object.keys(uneditedValues).some(
@@ -26,6 +23,8 @@ export const hasOverrides = (row, uneditedValues) =>
   );
 
 export const isTrackEdited = track => hasOverrides(track, NO_TRACK_OVERRIDES);
+
+export const isTrackMoved = track => track.overrideAlbumId !== null;
 
 export const getArtistName = artist => artist.overrideName ?? artist.name;
 

@@ -1,3 +1,4 @@
+import { pickFields } from '../../utils/collections';
 import { getEarliestTime, getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
 import { copyJoinedScore, joinAlbum } from '../library/albumJoins';
@@ -13,7 +14,7 @@ import { moveDependentRows } from '../tables/references';
 import { ALBUM_SOURCE_FIELDS, TRACK_SOURCE_FIELDS } from '../tables/schema';
 import { getRow, getRowsInBatches } from '../tables/table';
 import { recordLink } from './linkRecords';
-import { mergeEdits, pickFields } from './mergeFields';
+import { mergeEdits } from './mergeFields';
 import { mergeTracks } from './mergeTracks';
 
 const coversHalf = (album, pairCount) => pairCount * 2 >= album.trackIds.length;

@@ -1,8 +1,7 @@
 // The rows of the `links` table.
-import { mapValues } from '../../utils/collections';
+import { mapValues, pickFields } from '../../utils/collections';
 import { ROW_DEFAULTS, TABLE_NAMES } from '../tables/schema';
 import { diffTables, getNextId, getRow, getRows } from '../tables/table';
-import { pickFields } from './mergeFields';
 
 const pickDifferences = (row, otherRow) =>
   pickFields(

@@ -1,6 +1,3 @@
-export const pickFields = (row, fields) =>
-  Object.fromEntries(fields.map(field => [field, row[field]]));
-
 /** For each field of `defaults`, the value of `row`, or of `newRow` where that is the default. */
 export const mergeEdits = (row, newRow, defaults) =>
   Object.fromEntries(

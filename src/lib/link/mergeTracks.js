@@ -1,5 +1,5 @@
 // Merges the user data of each new track into the track that takes over its file.
-import { groupItems } from '../../utils/collections';
+import { groupItems, pickFields } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { getLatestTime } from '../../utils/times';
 import { UserError } from '../errors';
@@ -8,7 +8,7 @@ import { getTrackTitle, NO_TRACK_OVERRIDES } from '../library/overrides';
 import { insertRatingEvent } from '../library/ratings';
 import { moveDependentRows } from '../tables/references';
 import { getRowsInBatches } from '../tables/table';
-import { mergeEdits, pickFields } from './mergeFields';
+import { mergeEdits } from './mergeFields';
 
 export const hasRatingConflict = (track, newTrack) =>
   track.rating !== null &&

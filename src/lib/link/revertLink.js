@@ -1,6 +1,6 @@
 // Undoes a link. The missing music takes back what it had. Whatever the user has added
 // since was about the new files, and stays with them.
-import { mapValues } from '../../utils/collections';
+import { mapValues, pickFields } from '../../utils/collections';
 import { UserError } from '../errors';
 import { isOverrideEvent, isRatingEvent } from '../history/replay';
 import {
@@ -21,7 +21,6 @@ import {
 } from '../tables/schema';
 import { getRow, getRowsInBatches } from '../tables/table';
 import { expandRow, hasMergedAlbums, listUndoableLinks } from './linkRecords';
-import { pickFields } from './mergeFields';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from './valueEvents';
 
 const FILE_FIELDS = {

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '../../utils/times';
+
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
 export const MAX_ATTEMPT_COUNT = 5;
-export const LOCKOUT_DURATION_MS = 60 * 1000;
-export const UNLOCK_DURATION_MS = 5 * 60 * 1000;
+export const LOCKOUT_DURATION_MS = MINUTE_MS;
+export const UNLOCK_DURATION_MS = 5 * MINUTE_MS;
 
 const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
 

@@ -13,6 +13,7 @@ import {
   hasOverrides,
   isCompilationArtist,
   isTrackEdited,
+  isTrackMoved,
   NO_ALBUM_OVERRIDES,
   NO_TRACK_OVERRIDES,
   resolveAlbum,
@@ -35,11 +36,11 @@ const getTexts = (tables, album) => ({
 });
 
 const getMovedTracks = (tables, album) =>
-  getAlbumTracks(tables, album).filter(track => track.overrideAlbumId !== null);
+  getAlbumTracks(tables, album).filter(isTrackMoved);
 
 const getOwnEditedTracks = (tables, album) =>
   getAlbumTracks(tables, album).filter(
-    track => track.overrideAlbumId === null && isTrackEdited(track),
+    track => !isTrackMoved(track) && isTrackEdited(track),
   );
 
 /** The other albums with the same artist and title after `changes`, those of the same year first. */

@@ -10,6 +10,7 @@ import { hasRepeatedPositions } from '../library/albumOrder';
 import {
   getAlbumTracks,
   getTrackAlbum,
+  isTrackMoved,
   resolveAlbum,
 } from '../library/overrides';
 import { getRow, getRows } from '../tables/table';
@@ -78,14 +79,13 @@ const hasOtherTracks = (tables, album) =>
  */
 export function* updateEmptiedAlbums(transaction, timestamp) {
   const { baseTables, tables } = transaction;
-  const isMoved = track => track.overrideAlbumId !== null;
-  const movedTracks = getRows(baseTables.tracks, isMoved);
+  const movedTracks = getRows(baseTables.tracks, isTrackMoved);
   if (movedTracks.length === 0) {
     return;
   }
   const occupiedAlbumIds = new Set();
   yield* forEachInBatches(
-    getRows(tables.tracks, track => !isMoved(track)),
+    getRows(tables.tracks, track => !isTrackMoved(track)),
     track => occupiedAlbumIds.add(track.albumId),
   );
   yield* forEachInBatches(movedTracks, track => {

@@ -10,12 +10,11 @@ import {
 } from '../../utils/format';
 import { LISTEN_LATER } from '../albumLists/items';
 import {
-  getAlbumArtist,
   getAlbumScore,
   getAlbumTracks,
   getAlbumYear,
-  getArtistName,
 } from '../library/overrides';
+import { getAlbumArtistName } from '../metadata/lookup';
 
 const MIN_LOVED_SCORE = 8;
 const MIN_UNHEARD_MONTH_COUNT = 6;
@@ -27,14 +26,14 @@ function formatAge(time, currentTime) {
   return unit === undefined ? null : formatCount(getAge(unit), unit);
 }
 
-const getAlbumArtistName = ({ tables }, album) =>
-  getArtistName(getAlbumArtist(tables, album));
-
 const formatLength = ({ durationsSec }, { id }) =>
   durationsSec[id] > 0 && formatDuration(durationsSec[id]);
 
 const describeAlbum = (context, album) =>
-  joinDetails(getAlbumArtistName(context, album), formatLength(context, album));
+  joinDetails(
+    getAlbumArtistName(context.tables, album),
+    formatLength(context, album),
+  );
 
 /** `listAlbums(context)` returns the candidates, best first. `isFirst` marks the best of all. */
 function defineReason(listAlbums, describePick) {
@@ -63,7 +62,7 @@ export const findNextInList = defineReason(
 export const findNextByArtist = defineReason(
   context => context.laterArtistAlbums,
   (context, album, isFirst) => ({
-    reason: `${isFirst ? 'Next' : 'Also'} by ${getAlbumArtistName(context, album)}`,
+    reason: `${isFirst ? 'Next' : 'Also'} by ${getAlbumArtistName(context.tables, album)}`,
     detail: joinDetails(
       getAlbumYear(album),
       formatLength(context, album),
@@ -125,7 +124,7 @@ export const findUnfinished = defineReason(
     return {
       reason: `Left at track ${trackIndex + 1}`,
       detail: joinDetails(
-        getAlbumArtistName(context, album),
+        getAlbumArtistName(context.tables, album),
         remainingSec > 0 && `${formatDuration(remainingSec)} to go`,
       ),
     };

@@ -1,10 +1,9 @@
 import { memoizeByIdentity, memoizeByValue } from '../../utils/collections';
+import { DAY_MS } from '../../utils/times';
 import { getAlbumScore } from '../library/overrides';
 import { MAX_RATING, RATING_STEP } from '../scoring';
 import { createColumnIndex } from '../tables/indexes';
 import { forEachRow, getNextId, PAGE_SIZE } from '../tables/table';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // Stands for null. It is below the range of every comparison, so an unrated track
 // satisfies no rating rule, and before every date, so it counts as not played.

@@ -3,7 +3,7 @@ import { groupItems, hasSingleValue } from '../../utils/collections';
 import { UNKNOWN_ARTIST_KEY, VARIOUS_ARTISTS } from '../tags/names';
 import { getPosition } from '../tags/numbers';
 import { compareStrings, foldText } from '../text';
-import { getFileYear } from './editions';
+import { getAlbumDirectory, getFileYear } from './editions';
 import { createCredit } from './normalizeRecords';
 import { getBaseName, getDirectory, isSharedDirectory } from './paths';
 
@@ -14,8 +14,6 @@ const COLLABORATION_SEPARATOR_PATTERN =
 export const getAlbumArtistKey = file => file.albumArtist.key;
 
 const hasAlbumArtistTag = file => file.tags.albumArtist !== null;
-
-const getAlbumDirectory = file => file.tags.albumDirectory;
 
 const countValues = (files, getValue) => new Set(files.map(getValue)).size;
 

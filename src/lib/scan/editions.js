@@ -4,6 +4,7 @@ import {
   findMostFrequent,
   groupItems,
   hasSingleValue,
+  sortIfUnordered,
 } from '../../utils/collections';
 import { getPosition } from '../tags/numbers';
 import { compareStrings, foldText } from '../text';
@@ -18,7 +19,7 @@ export const getFileFormat = file => getFormat(file.path);
 
 const isExcluded = file => file.tags.inExcludedDirectory;
 
-const getAlbumDirectory = file => file.tags.albumDirectory;
+export const getAlbumDirectory = file => file.tags.albumDirectory;
 
 function addFiles(edition, files) {
   files.forEach(file => {
@@ -121,13 +122,6 @@ const compareFiles = (left, right) =>
   compareStrings(left.path ?? '', right.path ?? '') ||
   compareStrings(left.sourceId, right.sourceId);
 
-function sortFiles(files) {
-  const isSorted = files.every(
-    (file, index) => index === 0 || compareFiles(files[index - 1], file) < 0,
-  );
-  return isSorted ? files : files.sort(compareFiles);
-}
-
 const hasRepeatedPosition = sortedFiles =>
   sortedFiles.some(
     (file, index) =>
@@ -141,7 +135,7 @@ const splitExcludedFiles = files => splitFiles(files, isExcluded, () => true);
 
 /** Returns the files of each album among `files`, in an order independent of the input's. */
 export function splitEditions(files) {
-  const parts = splitExcludedFiles(sortFiles(files));
+  const parts = splitExcludedFiles(sortIfUnordered(files, compareFiles));
   return hasRepeatedPosition(files)
     ? parts
         .flatMap(part =>

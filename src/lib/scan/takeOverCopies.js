@@ -2,6 +2,7 @@
 import { hasSingleValue } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { isAlbumHidden } from '../library/albumStatus';
+import { isTrackMoved } from '../library/overrides';
 import { getPosition } from '../tags/numbers';
 import { matchSameSongs } from './rules/sameSong';
 import { createScannedSong, hasArtistAndAlbum, isUnmatched } from './songs';
@@ -30,14 +31,12 @@ function* listPossibleCopies(lostSongs, albums, tracksByFile) {
   return songs;
 }
 
-const isMoved = track => track.overrideAlbumId !== null;
-
 /** Returns `{ track, newTrack }`, the row to keep and the row to merge into it, or null. */
 function planMerge(tracks, { hasRatingOrNote, getListedAlbum }) {
   const [track, newTrack] = tracks.sort(
     (left, right) =>
       hasRatingOrNote(right) - hasRatingOrNote(left) ||
-      isMoved(right) - isMoved(left) ||
+      isTrackMoved(right) - isTrackMoved(left) ||
       left.id - right.id,
   );
   const albums = tracks.map(getListedAlbum);
@@ -46,7 +45,7 @@ function planMerge(tracks, { hasRatingOrNote, getListedAlbum }) {
     // One album can have two movements named "Allegro" of similar length.
     hasSingleValue(tracks, getPosition) &&
     !hasRatingOrNote(newTrack) &&
-    !isMoved(newTrack) &&
+    !isTrackMoved(newTrack) &&
     hasSingleValue(albums, isAlbumHidden) &&
     (scores.includes(null) || scores[0] === scores[1]);
   return canMerge ? { track, newTrack } : null;

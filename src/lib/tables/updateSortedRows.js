@@ -1,3 +1,5 @@
+import { sortIfUnordered } from '../../utils/collections';
+
 export function findInsertionIndex(sortedRows, row, compareRows) {
   let lowIndex = 0;
   let highIndex = sortedRows.length;
@@ -12,14 +14,6 @@ export function findInsertionIndex(sortedRows, row, compareRows) {
   return lowIndex;
 }
 
-// The sort of Hermes gains nothing from input that is in order already.
-function sortRows(rows, compareRows) {
-  const isSorted = rows.every(
-    (row, index) => index === 0 || compareRows(rows[index - 1], row) < 0,
-  );
-  return isSorted ? rows : rows.sort(compareRows);
-}
-
 /**
  * Returns a copy of `sortedRows` without `removedRows` and with `addedRows`, and takes
  * ownership of those two. It copies in one pass, because on Hermes each `splice` costs
@@ -30,11 +24,11 @@ export function updateSortedRows(
   { removedRows, addedRows },
   compareRows,
 ) {
-  sortRows(addedRows, compareRows);
+  sortIfUnordered(addedRows, compareRows);
   if (removedRows.length === sortedRows.length) {
     return addedRows;
   }
-  sortRows(removedRows, compareRows);
+  sortIfUnordered(removedRows, compareRows);
   const rows = new Array(
     sortedRows.length - removedRows.length + addedRows.length,
   );

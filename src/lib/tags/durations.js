@@ -3,7 +3,7 @@
 /** What another encoder or drive changes. One in 60 unrelated songs is this close. */
 const SAME_DURATION_SEC = 2;
 /** What another pressing or another gap between tracks changes. */
-export const NEAR_DURATION_SEC = 10;
+const NEAR_DURATION_SEC = 10;
 
 const hasDurations = (left, right) =>
   left.durationSec > 0 && right.durationSec > 0;

@@ -12,7 +12,7 @@ const PUNCTUATION_PATTERN = /[ -/:-@[-`{-~]/g;
 const ABSENT_KEY_PATTERN = /^(?:unknown(?:genre)?|none|genre|\d{0,3})$/;
 
 /** Equal for "Hip-Hop", "hip hop" and "HipHop", or "Drum & Bass" and "Drum 'n' Bass". */
-export const createGenreKey = name =>
+const createGenreKey = name =>
   foldText(name)
     .replace(CONJUNCTION_PATTERN, 'n')
     .replace(PUNCTUATION_PATTERN, '');

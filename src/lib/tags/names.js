@@ -80,8 +80,6 @@ export const createAlbumMatchKey = albumTitle =>
 /** Unambiguous, because a match key contains no tab. */
 export const joinKeys = (leftKey, rightKey) => leftKey + '\t' + rightKey;
 
-export const splitKeys = joinedKey => joinedKey.split('\t');
-
 const GENERIC_TITLE_PATTERN =
   /^[\d\s._#()[\]-]*(?:(?:audio ?|hidden |bonus |unknown |untitled )?track|title|titel|titre|pista|piste|traccia|faixa|spar|spor|трек|дорожка|トラック|曲目|트랙|untitled|unknown|no title|audio|recording|intro|outro|interlude|skit|silence|side [a-h]|[a-h]\d)?[\d\s._#()[\]-]*$/;
 

@@ -1,6 +1,7 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { CloudErrorCode } from '../../api/CloudError';
 import { ErrorText, TextField } from '../../components/ui/TextField';
+import { useTextFieldProps } from '../../hooks/useTextFieldProps';
 import { CLOUD_ERROR_MESSAGES } from '../../store/account/cloudErrorMessages';
 
 // Firebase Authentication's minimum.
@@ -15,20 +16,13 @@ const EMAIL_RULES = {
 };
 
 function LoginField({ control, name, rules, ...fieldProps }) {
-  const {
-    field: { ref, value, onBlur, onChange },
-    fieldState,
-  } = useController({ control, name, rules });
+  const boundProps = useTextFieldProps({ control, name, rules });
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
       {...fieldProps}
-      ref={ref}
-      value={value}
-      error={fieldState.error?.message}
-      onBlur={onBlur}
-      onChangeText={onChange}
+      {...boundProps}
     />
   );
 }

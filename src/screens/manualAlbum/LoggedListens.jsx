@@ -2,26 +2,17 @@ import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunUndoableAction } from '../../hooks/useRunUndoableAction';
 import { selectLoggedPlays } from '../../store/manualAlbums/selectors';
 import { removeListen, restoreListen } from '../../store/manualAlbums/thunks';
 import { formatDate } from '../../utils/format';
 
 export function LoggedListens({ albumId }) {
-  const runAction = useRunAction();
-  const { showToast } = useOverlay();
+  const runUndoableAction = useRunUndoableAction();
   const plays = useSelector(state => selectLoggedPlays(state, albumId));
 
-  async function handleRemovePress(playId) {
-    const { isSuccess, result } = await runAction(removeListen(playId));
-    if (isSuccess) {
-      showToast('Listen removed', {
-        label: 'Undo',
-        onPress: () => runAction(restoreListen(result)),
-      });
-    }
-  }
+  const handleRemovePress = playId =>
+    runUndoableAction(removeListen(playId), 'Listen removed', restoreListen);
 
   return (
     plays.length > 0 && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { PageScrollView } from '../../components/nav/PageScroll';
@@ -11,6 +11,7 @@ import {
 } from '../../components/nav/Screen';
 import { TextField } from '../../components/ui/TextField';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useTextFieldProps } from '../../hooks/useTextFieldProps';
 import { resolveAlbum } from '../../lib/library/overrides';
 import {
   EMPTY_TEXTS,
@@ -22,10 +23,7 @@ import { useMetadataForm } from '../metadata/useMetadataForm';
 import { TrackListPreview } from './TrackListPreview';
 
 function FormField({ form, name, nextName, ...fieldProps }) {
-  const {
-    field: { ref, value, onBlur, onChange },
-    fieldState,
-  } = useController({
+  const boundProps = useTextFieldProps({
     control: form.control,
     name,
     rules: { validate: text => getTextError(name, text) ?? true },
@@ -41,11 +39,7 @@ function FormField({ form, name, nextName, ...fieldProps }) {
         onSubmitEditing: () => form.setFocus(nextName),
       })}
       {...fieldProps}
-      ref={ref}
-      value={value}
-      error={fieldState.error?.message}
-      onBlur={onBlur}
-      onChangeText={onChange}
+      {...boundProps}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form';
 import { TRACK_KIND_LABELS } from '../../components/scoring/trackKinds';
 import { TextField } from '../../components/ui/TextField';
+import { useTextFieldProps } from '../../hooks/useTextFieldProps';
 import { getFieldError } from '../../lib/metadata/fields';
 
 export const FIELD_LABELS = {
@@ -29,10 +29,7 @@ export function MetadataField({
   ...fieldProps
 }) {
   const originalText = metadata.originals[name];
-  const {
-    field: { ref, value, onBlur, onChange },
-    fieldState,
-  } = useController({
+  const boundProps = useTextFieldProps({
     control: form.control,
     name,
     rules: {
@@ -50,14 +47,10 @@ export function MetadataField({
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={() => nextName && form.setFocus(nextName)}
       {...fieldProps}
-      ref={ref}
-      value={value}
-      hint={[formatOriginalHint(name, value, originalText), hint]
+      {...boundProps}
+      hint={[formatOriginalHint(name, boundProps.value, originalText), hint]
         .filter(Boolean)
         .join('\n')}
-      error={fieldState.error?.message}
-      onBlur={onBlur}
-      onChangeText={onChange}
     />
   );
 }

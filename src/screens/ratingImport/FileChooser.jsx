@@ -1,14 +1,9 @@
-import { ActionBar } from '../../components/nav/ActionBar';
-import { PageScrollView } from '../../components/nav/PageScroll';
-import { PageTitle } from '../../components/nav/Screen';
-import { Button } from '../../components/ui/Button';
-import { ListRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
 import { useRunAction } from '../../hooks/useRunAction';
 import { pickImportFile } from '../../store/ratingImport/thunks';
+import { FilePrompt } from './FilePrompt';
 import { ImportFailure } from './ImportFailure';
 
-const SOURCES = [
+const FORMATS = [
   {
     title: 'iTunes or Apple Music',
     detail:
@@ -36,26 +31,12 @@ const SOURCES = [
 export function FileChooser() {
   const runAction = useRunAction();
   return (
-    <>
-      <PageScrollView>
-        <PageTitle
-          title="Import ratings"
-          description="You’ll see what matches your library before anything changes."
-        />
-        <ImportFailure />
-        <Section title="Files that work">
-          {SOURCES.map(source => (
-            <ListRow key={source.title} {...source} />
-          ))}
-        </Section>
-      </PageScrollView>
-      <ActionBar>
-        <Button
-          variant="primary"
-          label="Choose a file"
-          onPress={() => runAction(pickImportFile())}
-        />
-      </ActionBar>
-    </>
+    <FilePrompt
+      title="Import ratings"
+      formats={FORMATS}
+      onChoosePress={() => runAction(pickImportFile())}
+    >
+      <ImportFailure />
+    </FilePrompt>
   );
 }

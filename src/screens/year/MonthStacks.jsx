@@ -1,11 +1,9 @@
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Artwork } from '../../components/library/Artwork';
+import { AlbumArtwork } from '../../components/library/AlbumArtwork';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePageLayout } from '../../hooks/usePageLayout';
-import { selectAlbum } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { CONTROL_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
@@ -13,20 +11,6 @@ import { formatCount } from '../../utils/format';
 const MAX_COVER_COUNT = 7;
 const GAP = 3;
 const RADIUS = 3;
-
-function Cover({ albumId, size }) {
-  const album = useSelector(state => selectAlbum(state, albumId));
-  return (
-    album && (
-      <Artwork
-        artworkUri={album.artworkUri}
-        title={album.title}
-        size={size}
-        radius={RADIUS}
-      />
-    )
-  );
-}
 
 /** One stack of each month's best albums. Its height is in proportion to the albums heard. */
 export function MonthStacks({ months, onOpenMonth }) {
@@ -68,7 +52,13 @@ export function MonthStacks({ months, onOpenMonth }) {
               />
             )}
             {albumIds.slice(0, coverCount).map(albumId => (
-              <Cover key={albumId} albumId={albumId} size={size} />
+              <AlbumArtwork
+                key={albumId}
+                albumId={albumId}
+                size={size}
+                radius={RADIUS}
+                isMissing={false}
+              />
             ))}
           </Touchable>
         );

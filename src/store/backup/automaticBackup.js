@@ -24,7 +24,7 @@ import { recordFailure, refreshAccount } from './session';
 import { selectIsAutomaticBackupDue } from './statusSelectors';
 
 // Keeps the work away from a launch and from a run of ratings.
-export const CHECK_DEBOUNCE_MS = 5000;
+const CHECK_DEBOUNCE_MS = 5000;
 
 export const backupCheckRequested = createAction('backup/checkRequested');
 

@@ -1,5 +1,6 @@
 // Progress events drive the sleep timer: unlike timeouts, they fire with the screen off.
 import { clampNumber } from '../../utils/numbers';
+import { MINUTE_MS } from '../../utils/times';
 import {
   sleepTimerCanceled,
   sleepTimerExpired,
@@ -36,7 +37,7 @@ export const startSleepTimer =
   durationMin =>
   (dispatch, getState, { clock }) => {
     const addDuration = time =>
-      durationMin === null ? null : time + durationMin * 60_000;
+      durationMin === null ? null : time + durationMin * MINUTE_MS;
     dispatch(
       sleepTimerStarted({
         deadline: addDuration(clock.getMonotonicTime()),

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { convertUndoCopies } from '../../storage/migrations/convertUndoCopies';
 import { isDailySnapshot } from '../../storage/snapshots/retention';
 import { SnapshotKind } from '../../storage/snapshots/snapshotNames';
+import { HOUR_MS } from '../../utils/times';
 import { recordError } from '../errorLog/errorLog';
 import {
   selectIsHydrated,
@@ -23,7 +24,7 @@ import {
 
 // Keeps the work away from the interaction that caused it.
 export const SNAPSHOT_DELAY_MS = 5000;
-const RETRY_DELAY_MS = 60 * 60 * 1000;
+const RETRY_DELAY_MS = HOUR_MS;
 
 /** Payload: whether the app is in the foreground. */
 export const appStateChanged = createAction('snapshots/appStateChanged');

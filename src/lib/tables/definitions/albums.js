@@ -13,6 +13,14 @@ export const ALBUM_SOURCE_FIELDS = [
   'manualAlbum',
 ];
 
+/** The fields that metadata edits write. */
+export const ALBUM_OVERRIDE_FIELDS = [
+  'overrideArtistId',
+  'overrideTitle',
+  'overrideYear',
+  'overrideGenre',
+];
+
 export const albums = {
   createRow: () => ({
     id: 0,
@@ -78,10 +86,7 @@ export const albums = {
   ],
   onWipe: {
     resetFields: [
-      'overrideArtistId',
-      'overrideTitle',
-      'overrideYear',
-      'overrideGenre',
+      ...ALBUM_OVERRIDE_FIELDS,
       'manualScore',
       'manualScoreCopied',
       'manualScoreImported',

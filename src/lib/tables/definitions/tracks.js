@@ -18,6 +18,16 @@ export const TRACK_SOURCE_FIELDS = [
   'formerAlbumId',
 ];
 
+/** The fields that metadata edits write. */
+export const TRACK_OVERRIDE_FIELDS = [
+  'overrideAlbumId',
+  'overrideArtistId',
+  'overrideDisc',
+  'overrideNumber',
+  'overrideTitle',
+  'kind',
+];
+
 export const tracks = {
   createRow: () => ({
     id: 0,
@@ -66,16 +76,6 @@ export const tracks = {
     { field: 'overrideArtistId', targetName: 'artists' },
   ],
   onWipe: {
-    resetFields: [
-      'overrideAlbumId',
-      'overrideArtistId',
-      'overrideDisc',
-      'overrideNumber',
-      'overrideTitle',
-      'kind',
-      'rating',
-      'ratedAt',
-      'tie',
-    ],
+    resetFields: [...TRACK_OVERRIDE_FIELDS, 'rating', 'ratedAt', 'tie'],
   },
 };
