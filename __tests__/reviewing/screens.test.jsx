@@ -107,6 +107,20 @@ it('marks an override on its tile and in Compare, and never shows “0 of 0 rate
   );
 });
 
+it('marks an override among the discoveries of a year', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Slip: 6.5 });
+  await app.overrideScore('Afterglaze', 9.5);
+  await renderApp(app);
+
+  await pressByRole('tab', 'Timelines');
+  await pressButton('Your year');
+
+  expect(
+    await screen.findByRole('button', { name: 'Afterglaze' }),
+  ).toHaveTextContent(/9\.5overridden/);
+});
+
 it('groups a listen’s songs under one heading, and jumps both timelines to a month', async () => {
   await renderRatedApp();
   await pressByRole('tab', 'Timelines');

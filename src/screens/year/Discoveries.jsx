@@ -30,7 +30,7 @@ function Discovery({ item, size }) {
         </Caption>
         <View style={styles.score}>
           <Text variant="rowValue">{formatAlbumScore(item)}</Text>
-          {item.isOverridden && <OverrideMark />}
+          {item.isOverridden && <OverrideMark album={album} />}
         </View>
       </Touchable>
     )
