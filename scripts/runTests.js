@@ -7,8 +7,10 @@ const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
 const { runMain } = require('./runMain');
 
 const REPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/test-reports');
-const JEST_WORKER_COUNT = Math.min(os.availableParallelism(), 4);
-const BROWSER_WORKER_COUNT = Math.min(os.availableParallelism(), 2);
+// Jest and the browser tests run at the same time.
+const CORE_COUNT = Math.min(os.availableParallelism(), 8);
+const JEST_WORKER_COUNT = Math.ceil(CORE_COUNT / 2);
+const BROWSER_WORKER_COUNT = Math.floor(CORE_COUNT / 2) + 1;
 
 // With an empty Jest cache, the first test that renders the app also transforms
 // every lazily loaded module.
@@ -50,6 +52,7 @@ async function runJest(configName, extraArguments = []) {
   const reportPath = path.join(REPORT_DIRECTORY, `${configName}.json`);
   const isSuccess = await runCommand('jest', [
     `--config=${configName}.config.js`,
+    `--maxWorkers=${JEST_WORKER_COUNT}`,
     '--json',
     `--outputFile=${reportPath}`,
     ...extraArguments,
@@ -83,24 +86,27 @@ async function runPlaywright() {
   });
 }
 
+// The emulators start while the first suite, which needs none, runs.
+async function runJestSuites(backend) {
+  const unitCounts = await runJest('jest', [
+    `--testTimeout=${COLD_CACHE_TEST_TIMEOUT_MS}`,
+  ]);
+  const firebaseCounts = (await backend.ready)
+    ? await runJest('jest.firebase')
+    : ABORTED_SUITE_COUNTS;
+  return [unitCounts, firebaseCounts];
+}
+
 async function main() {
   assertPrerequisites();
   fs.rmSync(REPORT_DIRECTORY, { recursive: true, force: true });
   fs.mkdirSync(REPORT_DIRECTORY, { recursive: true });
 
-  // The emulators start while the first suite, which needs none, runs.
   const backend = startDevBackend();
-  const suiteCounts = [
-    await runJest('jest', [
-      `--maxWorkers=${JEST_WORKER_COUNT}`,
-      `--testTimeout=${COLD_CACHE_TEST_TIMEOUT_MS}`,
-    ]),
-  ];
+  const suiteCounts = (
+    await Promise.all([runJestSuites(backend), runPlaywright()])
+  ).flat();
   const isBackendReady = await backend.ready;
-  suiteCounts.push(
-    isBackendReady ? await runJest('jest.firebase') : ABORTED_SUITE_COUNTS,
-    await runPlaywright(),
-  );
   await backend.stop();
 
   const sumCounts = key =>

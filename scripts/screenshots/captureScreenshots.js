@@ -3,7 +3,7 @@ import { test } from '../../e2e/support';
 import { visitEveryScreen } from '../../e2e/support/screenTour';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../docs/images');
-const SCREEN_NAMES = ['library', 'nowPlaying', 'albumHistory', 'rankings'];
+const SCREEN_NAMES = ['album', 'linerNotes', 'albumEnd', 'year'];
 const ANIMATION_DELAY_MS = 1500;
 
 test('captures the images of the README', async ({ page }) => {
