@@ -1,6 +1,10 @@
 import { linkFiles, undoLink } from '../../src/store/link/thunks';
 import { editAlbum, separateAlbum } from '../../src/store/metadata/thunks';
-import { restartAlbum } from '../../src/store/playback/thunks';
+import {
+  playPlaylist,
+  restartAlbum,
+  resumeAlbum,
+} from '../../src/store/playback/thunks';
 import {
   selectIsFreshListen,
   selectVisibleRating,
@@ -8,7 +12,8 @@ import {
 import { freshListenEnded } from '../../src/store/ratings/ratingsSlice';
 import { rateTrack } from '../../src/store/ratings/thunks';
 import { scanLibrary } from '../../src/store/scan/thunks';
-import { createAlbumRecords, findAlbum } from '../support/library';
+import { tablesReplaced } from '../../src/store/tables/tablesSlice';
+import { createAlbumRecords, findAlbum, getTables } from '../support/library';
 import { relaunchPlayback } from '../support/playback';
 import { setUpRatedAlbum } from './support/ratedAlbum';
 
@@ -52,6 +57,24 @@ it('keeps a fresh listen through a join, a restart and a separation', async () =
   await player.dispatch(separateAlbum(albumId));
   expect(getVisibleRatings()).toEqual(FRESH_RATINGS);
   expect(isFreshListen(otherAlbum.id)).toBe(false);
+});
+
+it('resumes at its bookmark after a join', async () => {
+  await player.finishTrack();
+  await player.dispatch(playPlaylist({ playlistId: 0, name: 'Mix', trackIds }));
+  await player.startAlbum('Afterglaze');
+  await player.finishTrack();
+
+  await joinOtherAlbum();
+  await player.dispatch(resumeAlbum(otherAlbum.id));
+
+  player.expectPlayback('Hallway', 'playing');
+});
+
+it('ends a fresh listen when a restore replaces the tables', async () => {
+  await player.dispatch(tablesReplaced({ tables: getTables(player.store) }));
+
+  expect(getVisibleRatings()).toEqual([6.5, 9, 3.5]);
 });
 
 it('merges the fresh listens of two joined albums, and ends them together', async () => {

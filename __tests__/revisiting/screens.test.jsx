@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setPin } from '../../src/store/lock/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { selectPreviewTrackId } from '../../src/store/playback/preview';
@@ -71,6 +71,27 @@ it('keeps the hidden rating when a fresh one is cleared', async () => {
   await pressButton('Clear rating');
 
   expect(findTrack(player.store, 'First Frost').rating).toBe(6.5);
+  expect(countEarlierData()).toBe(0);
+});
+
+it('names no earlier rating in a toast during a fresh listen', async () => {
+  const incrementRating = () =>
+    act(async () =>
+      fireEvent(screen.getByLabelText('Rating'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      }),
+    );
+  await pressButton('Play');
+  await incrementRating();
+  expect(await screen.findByText('6.5 → 7.0')).toBeOnTheScreen();
+  await pressButton('Minimise player');
+
+  await pressButton('Listen fresh');
+  expect(countEarlierData()).toBe(0);
+  await act(() => player.finishTrack());
+  await incrementRating();
+
+  expect(findTrack(player.store, 'Hallway').rating).toBe(0.5);
   expect(countEarlierData()).toBe(0);
 });
 
