@@ -1,10 +1,40 @@
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
+import RNFS from 'react-native-fs';
 import FileShare from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import {
+  deletePath,
+  formatFileUri,
+  getExportDirectoryPath,
+  parseFileUri,
+} from './fileSystem/paths';
 
-// One name for every image, so that each replaces the last in the cache directory.
-// Android appends the extension itself.
-const IMAGE_FILE_NAME = Platform.OS === 'android' ? 'Verso' : 'Verso.png';
+/**
+ * Resolves to the path of a PNG of `view`. The file stays until the next capture,
+ * because an Android app reads it after the share sheet has closed.
+ */
+async function captureImage(view) {
+  const capturePath = parseFileUri(
+    await captureRef(view, {
+      format: 'png',
+      result: 'tmpfile',
+      // iOS's default method can return a blank image of a view larger than the screen.
+      useRenderInContext: true,
+    }),
+  );
+  const directoryPath = `${getExportDirectoryPath()}/images`;
+  // Receiving apps cache images by URI, so each has a new name.
+  const path = `${directoryPath}/Verso-${Date.now()}.png`;
+  try {
+    await deletePath(directoryPath);
+    await RNFS.mkdir(directoryPath);
+    // Android may capture to the external cache, which FileShare's provider does not serve.
+    await RNFS.moveFile(capturePath, path);
+  } finally {
+    await deletePath(capturePath);
+  }
+  return path;
+}
 
 export function createSharing() {
   return {
@@ -14,19 +44,10 @@ export function createSharing() {
     },
 
     async shareImage({ title, view }) {
-      const dataUri = await captureRef(view, {
-        format: 'png',
-        // Android may write a 'tmpfile' to the external cache, which FileShare cannot serve.
-        result: 'data-uri',
-        // iOS's default method can return a blank image of a view larger than the screen.
-        useRenderInContext: true,
-      });
       await FileShare.open({
         subject: title,
-        url: dataUri,
-        filename: IMAGE_FILE_NAME,
+        url: formatFileUri(await captureImage(view)),
         type: 'image/png',
-        useInternalStorage: true,
         failOnCancel: false,
       });
     },

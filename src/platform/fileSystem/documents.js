@@ -5,14 +5,17 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import { deletePath, formatFileUri, parseFileUri } from './paths';
+import {
+  deletePath,
+  formatFileUri,
+  getExportDirectoryPath,
+  parseFileUri,
+} from './paths';
 import { readBlocks } from './readBlocks';
 import { writeTextFile } from './textFiles';
 
 const PICKED_COPY_NAME = 'picked-document';
 const ANDROID_EMPTY_FILE_ERROR = 'No data was copied';
-
-const getExportDirectoryPath = () => `${RNFS.CachesDirectoryPath}/exports`;
 
 /** Resolves to the picker's first document, or null when the user cancels. */
 async function getFirstDocument(pickerPromise) {

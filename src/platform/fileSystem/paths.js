@@ -1,5 +1,9 @@
 import RNFS from 'react-native-fs';
 
+/** Holds the files that are handed to other apps. A wipe deletes it. */
+export const getExportDirectoryPath = () =>
+  `${RNFS.CachesDirectoryPath}/exports`;
+
 export function formatFileUri(path) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }

@@ -24,7 +24,6 @@
         android:name="android.permission.USE_FINGERPRINT"
         tools:node="remove" />
 
-    <!-- largeHeap: sharing an image holds several copies of its Base64 text on the Java heap. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -34,7 +33,6 @@
         android:hasFragileUserData="true"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:largeHeap="true"
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
