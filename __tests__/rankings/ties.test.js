@@ -4,6 +4,7 @@ import { selectArtistAlbums } from '../../src/store/library/artistSelectors';
 import { linkFiles } from '../../src/store/link/thunks';
 import { LOCKED, LockedError } from '../../src/store/lock/guards';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
+import { wipeProtectedData } from '../../src/store/lock/wipe';
 import { editAlbum } from '../../src/store/metadata/thunks';
 import { selectRanking } from '../../src/store/rankings/selectors';
 import {
@@ -176,6 +177,41 @@ it.each(['album', 'track'])(
     expect(selectTieQuestion(store.getState(), entity).candidateId).toBe(2);
   },
 );
+
+it.each(['album', 'track'])(
+  'asks again about the %s that is rated back to its old score, unless both ratings are undone',
+  async entity => {
+    const { store } = await createTiedApp([8, 8, 8]);
+    await answerQuestions(store, [2, 1, 0], { entity });
+
+    const changes = [
+      await store.dispatch(rateTrack({ trackId: 2, rating: 5 })),
+      await store.dispatch(rateTrack({ trackId: 2, rating: 8 })),
+    ];
+
+    expect(getRankedIds(store, entity)).toEqual([1, 0, 2]);
+    expect(selectTieQuestion(store.getState(), entity).candidateId).toBe(2);
+    for (const change of changes.reverse()) {
+      await store.dispatch(undoRating(change));
+    }
+    expect(getRankedIds(store, entity)).toEqual([2, 1, 0]);
+  },
+);
+
+it('erases the order in a wipe', async () => {
+  const app = await createTiedApp([8, 8]);
+  await answerQuestions(app.store, [1, 0]);
+  await answerQuestions(app.store, [1, 0], { entity: 'track' });
+
+  await app.store.dispatch(wipeProtectedData());
+
+  const store = await openStore(app.services);
+  expect(
+    ['albums', 'tracks'].flatMap(tableName =>
+      getTableRows(store, tableName).map(row => row.tie),
+    ),
+  ).toEqual([null, null, null, null]);
+});
 
 it('uses the order on the artist page and in the export, after a restore and a re-scan', async () => {
   const app = await createTiedApp([8, 8, 8]);

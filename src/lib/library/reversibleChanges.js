@@ -1,4 +1,5 @@
 import { isShallowEqual } from '../../utils/collections';
+import { clearRegainedTie, revertTies } from '../rankings/tieWrites';
 import { getNextId, getRow } from '../tables/table';
 import { updateAlbumSummary } from './albumSummary';
 import { getTrackAlbum } from './overrides';
@@ -15,16 +16,30 @@ function readFields(tables, { tableName, id }) {
   );
 }
 
+/** By entity, the rows whose score depends on the target. */
+function getScoredRows({ tables, requireRow }, { tableName, id }) {
+  const row = requireRow(tableName, id);
+  return tableName === 'tracks'
+    ? { track: row, album: getTrackAlbum(tables, row) }
+    : { album: row };
+}
+
 /**
  * Runs `applyChange`, which sets the rating or the override of `target`
  * (`{ tableName, id }`), and returns the argument of `revertChange`.
  */
-export function recordChange({ tables }, target, applyChange) {
+export function recordChange(transaction, target, applyChange) {
+  const { tables } = transaction;
+  const oldRows = getScoredRows(transaction, target);
   const oldFields = readFields(tables, target);
   const startEventId = getNextId(tables.timelineEvents);
   applyChange();
+  const tieChanges = Object.entries(oldRows).map(([entity, oldRow]) =>
+    clearRegainedTie(transaction, entity, oldRow),
+  );
   return {
     ...target,
+    tieChanges,
     oldFields,
     newFields: readFields(tables, target),
     startEventId,
@@ -45,6 +60,7 @@ export function revertChange(transaction, change) {
   for (let eventId = startEventId; eventId < endEventId; eventId++) {
     transaction.deleteRow('timelineEvents', eventId);
   }
+  change.tieChanges.forEach(tieChange => revertTies(transaction, tieChange));
   const row = transaction.updateRow(tableName, id, oldFields);
   if (tableName === 'tracks') {
     updateAlbumSummary(transaction, getTrackAlbum(tables, row).id, null);

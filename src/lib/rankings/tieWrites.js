@@ -94,6 +94,23 @@ export function clearTies(transaction, { entity, scopeIds }) {
   return describeChanges(transaction, tableName);
 }
 
+/**
+ * Clears a lapsed `tie` if the row has regained its score since `oldRow`. Until then it
+ * stays stored, for past rankings and for an undo of the change that lapsed it.
+ */
+export function clearRegainedTie(transaction, entity, oldRow) {
+  const { tableName, getScore } = RANKED_ENTITIES[entity];
+  const { id, tie } = oldRow;
+  const isRegained =
+    tie !== null &&
+    getScore(oldRow) !== tie.score &&
+    getScore(transaction.requireRow(tableName, id)) === tie.score;
+  if (isRegained) {
+    transaction.updateRow(tableName, id, { tie: null });
+  }
+  return { tableName, oldTies: isRegained ? [{ id, tie }] : [] };
+}
+
 export function revertTies(transaction, { tableName, oldTies }) {
   oldTies
     .filter(({ id }) => getRow(transaction.tables[tableName], id) !== null)
