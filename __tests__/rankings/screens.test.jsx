@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectListAlbums } from '../../src/store/albumLists/selectors';
 import { lockEnabledChanged } from '../../src/store/lock/lockSlice';
 import { saveNote } from '../../src/store/notes/thunks';
+import { playerMinimized } from '../../src/store/playback/playbackSlice';
+import { playAlbum } from '../../src/store/playback/thunks';
 import { createReviewApp } from '../reviewing/support/reviewApp';
 import { createTestStore } from '../support/createTestStore';
 import {
@@ -26,6 +28,14 @@ async function openRankings() {
   await renderApp(app);
   await pressByRole('tab', 'Rankings');
   return app;
+}
+
+/** Opens the card of the only album by `artistName`. */
+async function openCard(app, artistName) {
+  await renderApp(app);
+  await pressByRole('tab', 'Artists');
+  await pressButton(artistName);
+  await pressButton('Share as image');
 }
 
 const getButton = name => screen.getByRole('button', { name });
@@ -88,6 +98,45 @@ it('filters by the year first heard, and makes one album a card without its note
     screen.queryByLabelText(/^Preview/, { includeHiddenElements: true }),
   ).toBeNull();
 });
+
+it('leaves what a fresh listen hides out of the album’s card', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Wick: 5, Duet: 6 });
+  const albumId = findAlbum(app.store, 'Cold Lantern').id;
+  await app.store.dispatch(playAlbum({ albumId, isFresh: true }));
+  app.store.dispatch(playerMinimized());
+  await app.rateTracks({ Wick: 9 });
+
+  await openCard(app, /Björna.*album/);
+
+  expect(getPreview()).toHaveTextContent(/20141Wick9\.02Duet\D$/);
+  expect(screen.getByText(/You’re listening fresh/)).toBeOnTheScreen();
+});
+
+it.each([
+  [19, 19, ''],
+  [83, 80, 'and 3 more tracks'],
+])(
+  'lists an album of %i tracks in order on its card',
+  async (trackCount, expectedCount, expectedFooter) => {
+    const tracks = Array.from(
+      { length: trackCount },
+      (_item, index) => `Song ${index}`,
+    );
+
+    await openCard(
+      await createTestStore({ records: createAlbumRecords({ tracks }) }),
+      /Mara Venn/,
+    );
+
+    expect(
+      screen.getAllByText(/^Song/).map(title => title.props.children),
+    ).toEqual(tracks.slice(0, expectedCount));
+    expect(getPreview()).toHaveTextContent(
+      new RegExp(`${expectedCount}Song \\d+\\D${expectedFooter}$`),
+    );
+  },
+);
 
 it('enables Share once every cover has loaded or failed, and reports a failed share', async () => {
   const app = await createTestStore({

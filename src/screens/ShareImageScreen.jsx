@@ -16,6 +16,7 @@ import {
 import { selectAlbum } from '../store/library/entitySelectors';
 import { selectIsLocked } from '../store/lock/lockSlice';
 import { shareImage } from '../store/rankings/thunks';
+import { selectIsFreshListen } from '../store/ratings/listenSelectors';
 import { formatCount } from '../utils/format';
 import { AlbumCard } from './shareImage/AlbumCard';
 import { CoverGrid } from './shareImage/CoverGrid';
@@ -29,6 +30,17 @@ const DEFAULT_OPTIONS = {
   hasScores: true,
   isDark: true,
 };
+
+function FreshListenCaption({ albumId }) {
+  const isFresh = useSelector(state => selectIsFreshListen(state, albumId));
+  return (
+    isFresh && (
+      <Caption style={styles.caption}>
+        You’re listening fresh, so your earlier ratings and score are left out.
+      </Caption>
+    )
+  );
+}
 
 /** `useShareImage` builds the route's params. */
 export function ShareImageScreen({ route: { params } }) {
@@ -86,8 +98,10 @@ export function ShareImageScreen({ route: { params } }) {
             hasScores={hasScores}
           />
         </ImageCanvas>
-        {!isCard && (
-          <Caption style={styles.count}>
+        {isCard ? (
+          <FreshListenCaption albumId={entries[0].albumId} />
+        ) : (
+          <Caption style={styles.caption}>
             {`${entries.length} of ${formatCount(params.albumCount, 'album')}`}
           </Caption>
         )}
@@ -110,5 +124,5 @@ export function ShareImageScreen({ route: { params } }) {
 
 const styles = StyleSheet.create({
   page: { paddingBottom: 12 },
-  count: { marginTop: 8, textAlign: 'center' },
+  caption: { marginTop: 8, textAlign: 'center' },
 });

@@ -5,6 +5,10 @@ import {
   selectAlbum,
   selectAlbumTracks,
 } from '../../store/library/entitySelectors';
+import {
+  selectIsFreshListen,
+  selectVisibleRating,
+} from '../../store/ratings/listenSelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import {
   formatAlbumScore,
@@ -32,13 +36,30 @@ function RatingBar({ rating }) {
   );
 }
 
+function CardRating({ trackId, size, hasBar }) {
+  const rating = useSelector(state => selectVisibleRating(state, trackId));
+  const minWidth = 2.2 * size * useUnit();
+  return (
+    <>
+      {hasBar && rating !== null && <RatingBar rating={rating} />}
+      <ImageFigure
+        size={size}
+        font="semibold"
+        style={[styles.rating, { minWidth }]}
+      >
+        {formatRating(rating)}
+      </ImageFigure>
+    </>
+  );
+}
+
 function TrackColumn({ tracks, firstNumber, isWide, hasScores }) {
   const unit = useUnit();
   const size = isWide ? 31 : 23;
   const em = size * unit;
   return (
     <View style={[styles.fill, { gap: 0.6 * em }]}>
-      {tracks.map(({ id, title, rating }, index) => (
+      {tracks.map(({ id, title }, index) => (
         <View key={id} style={[styles.track, { gap: 0.6 * em }]}>
           <ImageFigure
             size={size}
@@ -55,28 +76,18 @@ function TrackColumn({ tracks, firstNumber, isWide, hasScores }) {
           >
             {title}
           </ImageText>
-          {hasScores && isWide && rating !== null && (
-            <RatingBar rating={rating} />
-          )}
-          {hasScores && (
-            <ImageFigure
-              size={size}
-              font="semibold"
-              style={[styles.rating, { minWidth: 2.2 * em }]}
-            >
-              {formatRating(rating)}
-            </ImageFigure>
-          )}
+          {hasScores && <CardRating trackId={id} size={size} hasBar={isWide} />}
         </View>
       ))}
     </View>
   );
 }
 
-/** One album with today's track ratings. */
+/** One album with today's track ratings, apart from what a fresh listen hides. */
 export function AlbumCard({ entries: [{ albumId }], hasScores }) {
   const album = useSelector(state => selectAlbum(state, albumId));
   const allTracks = useSelector(state => selectAlbumTracks(state, albumId));
+  const isFresh = useSelector(state => selectIsFreshListen(state, albumId));
   const unit = useUnit();
   const tracks = allTracks.slice(0, MAX_LISTED_TRACK_COUNT);
   const isWide = tracks.length <= MAX_SINGLE_COLUMN_LENGTH;
@@ -99,7 +110,7 @@ export function AlbumCard({ entries: [{ albumId }], hasScores }) {
           <ImageFigure size={32} color="textSecondary">
             {album.year}
           </ImageFigure>
-          {hasScores && album.score !== null && (
+          {hasScores && !isFresh && album.score !== null && (
             <ImageFigure
               size={120}
               font="semibold"
