@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { insertLoggedPlay } from '../../src/lib/library/plays';
-import { findAlbum } from '../support/library';
+import { insertLoggedPlay, insertPlayEvent } from '../../src/lib/library/plays';
+import { findAlbum, findTrack } from '../support/library';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
 import { createReviewApp } from './support/reviewApp';
 
@@ -41,6 +41,7 @@ it('opens the albums behind each figure of a chosen year', async () => {
     ['For the first time: 1', ['Afterglaze']],
     [/^Hours/, ['Cold Lantern', 'Afterglaze']],
     ['September, 2 listens', ['Cold Lantern', 'Afterglaze']],
+    ['Diary', ['Cold Lantern', 'Afterglaze']],
     ['Rated 9–9.5: 1 track', ['Cold Lantern']],
   ]) {
     await pressButton(name);
@@ -48,6 +49,18 @@ it('opens the albums behind each figure of a chosen year', async () => {
     expect(titles.map(title => title.props.children)).toEqual(expectedTitles);
     await pressButton('Back');
   }
+});
+
+it('shows the empty state for a year in which every track was skipped', async () => {
+  const app = await createReviewApp();
+  await app.writeTables((transaction, at) =>
+    insertPlayEvent(transaction, findTrack(app.store, 'Wick').id, at),
+  );
+
+  await openYear(app);
+
+  expect(await screen.findByText('No listens yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share as image' })).toBeNull();
 });
 
 it('leads to the library from a year without data', async () => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { Button, IconButton } from '../components/ui/Button';
+import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Heading } from '../components/ui/Text';
 import { useOverlay } from '../hooks/useOverlay';
@@ -15,6 +16,11 @@ function YearSummary({ summary, navigation }) {
   const { year, years, months, isEmpty } = summary;
   const openList = (listName, rating) =>
     navigation.navigate('YearAlbums', { year, listName, rating });
+  const openDiary = monthIndex =>
+    navigation.navigate('Diary', { year, monthIndex });
+  const lastMonthIndex = months.findLastIndex(
+    month => month.albumPlays.length > 0,
+  );
   const pickYear = () =>
     showMenu({
       title: 'Your year',
@@ -38,6 +44,11 @@ function YearSummary({ summary, navigation }) {
             onPress={pickYear}
           />
         )}
+        {lastMonthIndex >= 0 && (
+          <View style={styles.diaryButton}>
+            <Chip label="Diary" onPress={() => openDiary(lastMonthIndex)} />
+          </View>
+        )}
       </View>
       {isEmpty ? (
         <EmptyState
@@ -54,12 +65,7 @@ function YearSummary({ summary, navigation }) {
       ) : (
         <>
           <YearFigures summary={summary} onOpenList={openList} />
-          <MonthStacks
-            months={months}
-            onOpenMonth={monthIndex =>
-              navigation.navigate('Diary', { year, monthIndex })
-            }
-          />
+          <MonthStacks months={months} onOpenMonth={openDiary} />
           <YearHighlights summary={summary} onOpenList={openList} />
         </>
       )}
@@ -85,7 +91,10 @@ const styles = StyleSheet.create({
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     marginVertical: 6,
   },
+  diaryButton: { marginLeft: 'auto' },
 });

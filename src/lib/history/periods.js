@@ -57,7 +57,7 @@ export function addPeriods(periods, table, source, unit) {
   return periods;
 }
 
-export const isOverlapping = (left, right) =>
+const isOverlapping = (left, right) =>
   left.startTime <= right.endTime && left.endTime >= right.startTime;
 
 /** A task that calls `visitHistory` for each album with a row of `tableNames` in `period`. */

@@ -1,17 +1,20 @@
 import { HISTORY_SOURCES } from '../history/datedSources';
 import { findChangedAlbumIds } from '../history/findChangedAlbumIds';
-import { forEachHistory, getPeriod, isOverlapping } from '../history/periods';
+import { forEachHistory, getPeriod } from '../history/periods';
 import { getRow } from '../tables/table';
-import { summarizeAlbumYear } from './summarizeAlbumYear';
+import { isSkippedPlay, summarizeAlbumYear } from './summarizeAlbumYear';
 
 // `{ year, tables, itemsByAlbumId }` of the last completed call.
 let cache = null;
 
-const hasActivity = ({ albumPlays, changes }, period) =>
-  albumPlays.some(albumPlay => isOverlapping(albumPlay, period)) ||
-  changes.some(
-    ({ time }) => time >= period.startTime && time <= period.endTime,
+function hasActivity(history, { startTime, endTime }) {
+  const isInYear = time => time >= startTime && time <= endTime;
+  return (
+    history.albumPlays.some(
+      play => isInYear(play.startTime) && !isSkippedPlay(history, play),
+    ) || history.changes.some(change => isInYear(change.time))
   );
+}
 
 /**
  * A task that returns the result of `summarizeAlbumYear` for each album with activity in

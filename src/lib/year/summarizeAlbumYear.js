@@ -28,16 +28,17 @@ function collectRatings(steps) {
   return ratings;
 }
 
+/** Whether `albumPlay` neither finished nor rated a track. It counts for no year. */
+export const isSkippedPlay = (history, albumPlay) =>
+  !albumPlay.isLogged &&
+  albumPlay.finishedTrackCount === 0 &&
+  !history.steps.some(step => step.albumPlay === albumPlay);
+
 /** Reads one year from an album's history. A listen belongs to the year in which it starts. */
 export function summarizeAlbumYear(history, { startTime, endTime }) {
   const isInYear = time => time >= startTime && time <= endTime;
-  // A listen in which every track was skipped leaves no trace.
   const albumPlays = history.albumPlays.filter(
-    play =>
-      isInYear(play.startTime) &&
-      (play.isLogged ||
-        play.finishedTrackCount > 0 ||
-        history.steps.some(step => step.albumPlay === play)),
+    play => isInYear(play.startTime) && !isSkippedPlay(history, play),
   );
   const firstPlayTime =
     history.albumPlays.find(play => play.isComplete)?.startTime ?? Infinity;
