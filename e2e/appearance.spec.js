@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, getButton, openApp, test } from './support';
 import { visitEveryScreen } from './support/screenTour';
 
 const HIDDEN_ARTWORK_STYLE = '[data-testid="artwork"] * { visibility: hidden }';
@@ -29,4 +29,22 @@ async function countColoredPixels(page) {
       expect.soft(await countColoredPixels(page), screenName).toBe(0);
     });
   });
+});
+
+test('the closed player gives the app no overflow that focus could scroll', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.getByLabel('Minimise player').waitFor({ state: 'attached' });
+
+  const scrollOffset = await getButton(page, 'Search').evaluate(button => {
+    let offset = 0;
+    for (let element = button; element; element = element.parentElement) {
+      element.scrollTop = 300;
+      offset += element.scrollTop;
+    }
+    return offset;
+  });
+
+  expect(scrollOffset).toBe(0);
 });
