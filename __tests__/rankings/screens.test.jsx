@@ -103,11 +103,13 @@ it('leaves what a fresh listen hides out of the album’s card', async () => {
   const app = await createReviewApp();
   await app.rateTracks({ Wick: 5, Duet: 6 });
   const albumId = findAlbum(app.store, 'Cold Lantern').id;
-  await app.store.dispatch(playAlbum({ albumId, isFresh: true }));
-  app.store.dispatch(playerMinimized());
-  await app.rateTracks({ Wick: 9 });
+  await openCard(app, /Björna/);
 
-  await openCard(app, /Björna.*album/);
+  await act(async () => {
+    await app.store.dispatch(playAlbum({ albumId, isFresh: true }));
+    app.store.dispatch(playerMinimized());
+    await app.rateTracks({ Wick: 9 });
+  });
 
   expect(getPreview()).toHaveTextContent(/20141Wick9\.02Duet\D$/);
   expect(screen.getByText(/You’re listening fresh/)).toBeOnTheScreen();

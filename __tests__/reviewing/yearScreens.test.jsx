@@ -53,8 +53,8 @@ it('opens the albums behind each figure of a chosen year', async () => {
 
 it('shows the empty state for a year in which every track was skipped', async () => {
   const app = await createReviewApp();
-  await app.writeTables((transaction, at) =>
-    insertPlayEvent(transaction, findTrack(app.store, 'Wick').id, at),
+  await app.writeTables((transaction, timestamp) =>
+    insertPlayEvent(transaction, findTrack(app.store, 'Wick').id, timestamp),
   );
 
   await openYear(app);
