@@ -58,7 +58,7 @@ it.each([
     'album-rankings',
     /1,"Grey Kiln","Afterglaze",2019,9.1,.*"Not on this device"/,
   ],
-  ['track-ratings', /"Tin Orchard","Halway",8/],
+  ['track-ratings', /"Tin Orchard","Halway",8,.*"Not on this device"/],
   ['notes', /Tin Orchard · 2019 · score 7.00 · Not on this device/],
 ])('appears in the %s export', async (exportName, expectedPattern) => {
   await app.dispatch(saveExport(exportName));

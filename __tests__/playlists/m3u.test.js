@@ -112,10 +112,21 @@ describe.each([
 it.each([
   [{ text: '#EXTM3U\n' }, 'lists no songs'],
   [{ text: 'Artist,Album,Rating\nA,B,8' }, 'lists no songs'],
-  [{ bytes: Uint8Array.of(0xc9, 0x74) }, 'again as M3U8'],
+  [{ bytes: Uint8Array.of(0xc9, 0x74) }, 'lists no songs'],
   [{ text: 'a.mp3', byteCount: 2 ** 30 }, 'at most 32 MB'],
 ])('refuses invalid file %#', async (file, expectedMessage) => {
   await expect(
     readPlan(await createTestStore({ records: [] }), file),
   ).rejects.toThrow(expectedMessage);
+});
+
+it('matches the entries of a Windows-1252 file whose names are readable', async () => {
+  const text = ['01 Intro', '02 Étang']
+    .map(stem => `C:\\Zoë\\Mara Venn\\Tin Orchard\\${stem}.mp3`)
+    .join('\r\n');
+  expect(
+    await readPlan(await createTestStore({ records: ANDROID_RECORDS }), {
+      bytes: Uint8Array.from(text, character => character.charCodeAt(0)),
+    }),
+  ).toMatchObject({ matched: [{ trackId: 0 }], unmatched: [{ id: 1 }] });
 });

@@ -169,9 +169,16 @@ describe('the year of an album', () => {
   it.each([
     ['separates editions', 'Live', [2001, 2009], ['2009,8'], [null, 8]],
     ['is needed among editions', 'Live', [2001, 2009], [',8'], [null, null]],
-    ['can differ for a reissue', 'Live', [2009], ['2001,8'], [8]],
+    ['can differ for a reissue', 'Flue', [2009], ['2001,8'], [8]],
+    [
+      'must agree for a reused title',
+      'Greatest Hits',
+      [2009],
+      ['2001,8'],
+      [null],
+    ],
     ['must agree when self-titled', 'Mara Venn', [2009], ['2001,8'], [null]],
-    ['separates rows', 'Live', [2009], ['2001,8', '2009,6'], [6]],
+    ['separates rows', 'Flue', [2009], ['2001,8', '2009,6'], [6]],
   ])('%s', async (_name, album, years, rows, expectedScores) => {
     const app = await createApp(
       years.flatMap(year => createEditionRecords(year, { album, year })),

@@ -6,6 +6,7 @@ import {
   logListen,
   saveManualAlbum,
 } from '../../src/store/manualAlbums/thunks';
+import { editTrack } from '../../src/store/metadata/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { selectRanking } from '../../src/store/rankings/selectors';
 import {
@@ -155,6 +156,35 @@ it('keeps namesakes of different years apart', async () => {
   expect((await importText(app, text)).unchanged).toHaveLength(3);
 });
 
+it('matches again when files arrive between the preview and the import', async () => {
+  await previewText(app, formatRows('Ash,Flue,,7'));
+  await addFiles({ artist: 'Ash', album: 'Flue', tracks: ['Soot'] });
+  await dispatch(applyImport());
+  expect(getPreview(app).plan.additions).toHaveLength(1);
+  await dispatch(applyImport());
+  expect(getScores(app)).toEqual([null, 7]);
+});
+
+it.each([
+  [2019, [7, 8, 9]],
+  [1990, [null, null, null]],
+])(
+  'gives files of %i the numbered ratings %j of an album of 2019',
+  async (year, expectedRatings) => {
+    const tracks = ['Soot', 'Coal', 'Ember'];
+    await importText(
+      app,
+      formatRows(
+        ...[1, 2, 3].map(number => `Ash,Flue,,${6 + number},,2019,${number}`),
+      ),
+    );
+    await addFiles({ artist: 'Ash', album: 'Flue', year, tracks });
+    expect(tracks.map(title => findTrack(app.store, title).rating)).toEqual(
+      expectedRatings,
+    );
+  },
+);
+
 describe('a near match', () => {
   it.each([
     'Mara Venn,Tin Orchrad,,8',
@@ -274,6 +304,17 @@ describe('Undo', () => {
     ]);
     expect(getScores(app)).toEqual([null, 9, null, null, null]);
     expect(getRatings(app)).toEqual([null, null, null, 4]);
+    expect(findDanglingReferences(getTables(app.store))).toEqual([]);
+  });
+
+  it('keeps the note of an album whose only track was imported and moved there', async () => {
+    await importText(app, formatRows('Ash,Flue,Soot,8', 'Ash,Flue,Coal,8'));
+    await dispatch(editTrack({ trackId: 3, texts: { album: 'Kiln' } }));
+    const albumId = findAlbum(app.store, 'Kiln').id;
+    await dispatch(saveNote({ albumId, body: 'Mine' }));
+    await dispatch(undoImport());
+    expect(getTitles()).toContain('Kiln');
+    expect(getColumn(app, 'notes', 'body')).toEqual(['Mine']);
     expect(findDanglingReferences(getTables(app.store))).toEqual([]);
   });
 

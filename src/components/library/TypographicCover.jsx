@@ -4,6 +4,8 @@ import { fonts, palettes } from '../../theme/tokens';
 
 const MIN_FONT_SIZE = 11;
 const MIN_TITLED_SIZE = 80;
+// From this size, the artist stays clear of a badge in the bottom corner.
+const MIN_BADGED_SIZE = 150;
 const PADDING_FRACTION = 0.09;
 // The mean advance of a semibold letter, with a margin.
 const LETTER_WIDTH_EM = 0.6;
@@ -36,6 +38,7 @@ export function TypographicCover({ title, artistName, size, isRound }) {
       </Text>
     );
   }
+  const hasBadgeInset = size >= MIN_BADGED_SIZE;
   return (
     <View style={[styles.texts, { padding: size * PADDING_FRACTION }]}>
       <Text
@@ -47,9 +50,10 @@ export function TypographicCover({ title, artistName, size, isRound }) {
       </Text>
       <Text
         allowFontScaling={false}
-        numberOfLines={1}
+        numberOfLines={hasBadgeInset ? 2 : 1}
         style={[
           styles.artist,
+          hasBadgeInset && styles.badgeInset,
           createTextSize(Math.max(MIN_FONT_SIZE, size * 0.075)),
         ]}
       >
@@ -63,4 +67,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between' },
   title: { fontFamily: fonts.semibold, color: palettes.dark.textPrimary },
   artist: { fontFamily: fonts.regular, color: palettes.dark.textSecondary },
+  badgeInset: { marginRight: 44 },
 });

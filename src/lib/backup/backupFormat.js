@@ -157,6 +157,11 @@ export const TABLE_FORMATS = {
     rowLabel: 'Pair kept apart',
     optional: { albumId: ID, newAlbumId: ID, trackId: ID, newTrackId: ID },
   },
+  deletedNotes: {
+    rowLabel: 'Deleted note',
+    required: { originalChecksum: INTEGER },
+    optional: { trackId: ID, albumId: ID },
+  },
   loggedPlays: {
     rowLabel: 'Logged listen',
     required: { albumId: ID, at: TIME },

@@ -95,6 +95,7 @@ function formatAlbumRatings(
       (track && getTrackNumber(track)) || null,
       track?.durationSec || null,
       fileTrack && getFileId(fileTrack),
+      (track ? track.manualTrack : album.manualAlbum) ? NOT_ON_DEVICE : null,
     ]);
   }
   return formatRows([
@@ -116,5 +117,5 @@ export function* exportTrackRatings(tables) {
   const chunks = yield* formatAlbums(tables, item =>
     formatAlbumRatings(item, overrideTimes.get(item.album.id)),
   );
-  return prependHeader(RATING_HEADINGS, chunks);
+  return prependHeader([...RATING_HEADINGS, 'Status'], chunks);
 }

@@ -9,13 +9,12 @@ export class EncodingError extends UserError {}
  * Awaits `onText(text)` for each block of `file`, without a byte order mark. A
  * block can end anywhere but inside a character. Rejects with an EncodingError
  * for text that is not UTF-8, or the encoding that its byte order mark names.
+ * With `fatal` false, each invalid sequence becomes U+FFFD instead.
  */
-export async function readTextBlocks(file, onText) {
+export async function readTextBlocks(file, onText, { fatal = true } = {}) {
   let decoder = null;
   function decodeBlock(bytes, stream) {
-    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
-      fatal: true,
-    });
+    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal });
     try {
       return decoder.decode(bytes, { stream });
     } catch (cause) {
@@ -28,9 +27,9 @@ export async function readTextBlocks(file, onText) {
 }
 
 /** Resolves to the whole text, so the caller must bound the size of `file`. */
-export async function readText(file) {
+export async function readText(file, options) {
   const texts = [];
-  await readTextBlocks(file, text => texts.push(text));
+  await readTextBlocks(file, text => texts.push(text), options);
   return texts.join('');
 }
 

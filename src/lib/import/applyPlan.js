@@ -1,9 +1,5 @@
 import { groupItems } from '../../utils/collections';
-import {
-  forEachInBatches,
-  groupInBatches,
-  scaleProgress,
-} from '../../utils/tasks';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { getLatestTime } from '../../utils/times';
 import { updateAlbumSummary } from '../library/albumSummary';
 import { insertNote } from '../library/notes';
@@ -79,16 +75,9 @@ export function* applyPlan(
     timestamp: timestamp ?? importTime,
     undated: timestamp === null,
   });
-  const insertions = yield* scaleProgress(
-    insertNewTargets(transaction, plan.insertions),
-    0,
-    0,
-  );
-  const { timesByTarget, scoreTimesByAlbumId } = yield* scaleProgress(
-    collectLastEventTimes(tables),
-    0,
-    0.1,
-  );
+  const insertions = yield* insertNewTargets(transaction, plan.insertions);
+  const { timesByTarget, scoreTimesByAlbumId } =
+    yield* collectLastEventTimes(tables);
 
   const appliedChanges = [];
   const writes = [];
@@ -125,11 +114,7 @@ export function* applyPlan(
       );
     }
   }
-  yield* scaleProgress(
-    forEachInBatches(getChanges({ ...plan, insertions }), applyChange),
-    0.1,
-    0.4,
-  );
+  yield* forEachInBatches(getChanges({ ...plan, insertions }), applyChange);
 
   const writeValue = ({ albumId, trackId, value, at }) =>
     trackId === null
@@ -167,14 +152,10 @@ export function* applyPlan(
     });
   }
 
-  const writesByAlbumId = yield* scaleProgress(
-    groupInBatches(writes, write => write.albumId),
-    0.4,
-    0.45,
-  );
+  const writesByAlbumId = yield* groupInBatches(writes, write => write.albumId);
   let albumCount = 0;
   for (const albumWrites of writesByAlbumId.values()) {
-    yield 0.45 + (0.55 * albumCount++) / writesByAlbumId.size;
+    yield albumCount++ / writesByAlbumId.size;
     writeAlbumHistory(albumWrites);
   }
   return countChanges(appliedChanges, replacesConflicts);

@@ -2,10 +2,13 @@ export const getChanges = plan =>
   plan.additions.concat(plan.conflicts, plan.insertions);
 
 /** Whether an import writes the rating or override of a change. */
-export const isValueImported = ({ oldValue, newValue }, replacesConflicts) =>
+export const isValueImported = (
+  { oldValue, newValue, isConflict },
+  replacesConflicts,
+) =>
   newValue !== null &&
   newValue !== oldValue &&
-  (oldValue === null || replacesConflicts);
+  (!isConflict || replacesConflicts);
 
 /** The number of new albums, and of new tracks on albums that exist. */
 export const countNewTargets = newTargets => ({

@@ -33,10 +33,11 @@ export function resolveRatings(records, chosenIds) {
 }
 
 /**
- * A text is known if a stored note has it, or had it before it was edited. In an
- * export, a repeated text is a note of its own; elsewhere it is a repeated row.
+ * A text is known if a note has it, or had it before it was edited or deleted. An export
+ * brings a deleted note back, and its repeated text is a note of its own; elsewhere that
+ * is a repeated row.
  */
-function collectNewNotes(records, storedNotes, isOwnExport) {
+function collectNewNotes(records, { storedNotes, deletedNotes }, isOwnExport) {
   const notedRecords = records.filter(({ entry }) => entry.notes.length > 0);
   if (notedRecords.length === 0) {
     return notedRecords;
@@ -46,6 +47,11 @@ function collectNewNotes(records, storedNotes, isOwnExport) {
     incrementCount(countsByKey, createNoteKey(body));
     incrementCount(countsByKey, originalChecksum);
   });
+  if (!isOwnExport) {
+    deletedNotes.forEach(({ originalChecksum }) =>
+      incrementCount(countsByKey, originalChecksum),
+    );
+  }
   return notedRecords
     .flatMap(({ entry, notedAt }) =>
       entry.notes.map(body => ({ body, at: notedAt })),
@@ -80,22 +86,31 @@ function collectNewPlays(records, track) {
     : { playCount, lastPlayedAt };
 }
 
-/** What `records` change in the track or album `row`. */
+/** What `records` change in the `storedData` of their track or album. */
 export function createChange(
-  { records, ratings, row, storedNotes, newTarget },
+  { records, ratings, newTarget },
+  storedData,
   isOwnExport,
 ) {
   const { id, entity, entityId } = records[0];
+  const { row, formerValues } = storedData;
+  const oldValue = getTargetValue(entity, row);
+  const newValue = ratings[ratings.length - 1]?.value ?? null;
   return {
     id,
     entity,
     entityId,
     newTarget,
     entries: records.map(record => record.entry),
-    oldValue: getTargetValue(entity, row),
-    newValue: ratings[ratings.length - 1]?.value ?? null,
+    oldValue,
+    newValue,
+    // The user has set another value, or has removed this one.
+    isConflict:
+      oldValue === null
+        ? formerValues.includes(newValue)
+        : newValue !== null && newValue !== oldValue,
     ratings,
-    notes: collectNewNotes(records, storedNotes, isOwnExport),
+    notes: collectNewNotes(records, storedData, isOwnExport),
     plays: entity === 'track' ? collectNewPlays(records, row) : null,
   };
 }

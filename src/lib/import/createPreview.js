@@ -1,4 +1,5 @@
 import { runInSlices } from '../../utils/tasks';
+import { getNextId } from '../tables/table';
 import { classifyTitles } from './matching/classifyTitles';
 import { createLibraryIndex } from './matching/libraryIndex';
 import { matchEntries } from './matching/matchEntries';
@@ -26,6 +27,18 @@ function moveChosenIds({ source, options }, entries) {
   );
 }
 
+function* matchSource(tables, index, preview) {
+  return {
+    ...preview,
+    matches: yield* matchEntries(tables, index, preview.source),
+    nextTrackId: getNextId(tables.tracks),
+  };
+}
+
+/** Whether a scan has added tracks since the entries of `preview` were matched. */
+export const isPreviewStale = (tables, preview) =>
+  preview.nextTrackId !== getNextId(tables.tracks);
+
 /** A task that matches `parsedSource`. An option keeps its value while the file suggests the same one. */
 function* replaceSource(tables, preview, parsedSource) {
   const index = yield* createLibraryIndex(tables);
@@ -44,21 +57,20 @@ function* replaceSource(tables, preview, parsedSource) {
   INFERRED_OPTION_NAMES.filter(
     name => source[name] !== preview.source?.[name],
   ).forEach(name => (options[name] = source[name]));
-  const matches = yield* matchEntries(tables, index, source);
-  return { ...preview, source, options, matches };
+  return yield* matchSource(tables, index, { ...preview, source, options });
 }
 
 /** A task that returns `preview` with the source and plan that follow from its options. */
 export function* planPreview(tables, preview, currentTime) {
   const { source, options } = preview;
-  const newPreview =
-    options.layout === source.layout
-      ? preview
-      : yield* replaceSource(
-          tables,
-          preview,
-          yield* createSheetSource(source, options.layout),
-        );
+  let newPreview = preview;
+  if (options.layout !== source.layout) {
+    const newSource = yield* createSheetSource(source, options.layout);
+    newPreview = yield* replaceSource(tables, preview, newSource);
+  } else if (isPreviewStale(tables, preview)) {
+    const index = yield* createLibraryIndex(tables);
+    newPreview = yield* matchSource(tables, index, preview);
+  }
   return {
     ...newPreview,
     plan: yield* planImport(tables, newPreview, currentTime),

@@ -2,6 +2,7 @@ import { isShallowEqual } from '../../utils/collections';
 import { formatInteger } from '../../utils/format';
 import { UserError } from '../errors';
 import { MAX_FILE_TEXT_LENGTH, MAX_TRACK_COUNT } from '../limits';
+import { formatNumberAsTitle } from '../manualAlbums/pairTracks';
 
 // An export has one row for each note, so it can have more rows than tracks.
 export const MAX_ROW_COUNT = MAX_TRACK_COUNT + 50_000;
@@ -80,4 +81,4 @@ export const getEntryEntity = entry =>
 
 /** The title of the entry's track, or '' for an album. */
 export const getEntryTitle = ({ title, number }) =>
-  title === '' && number > 0 ? `Track ${number}` : title;
+  title === '' && number > 0 ? formatNumberAsTitle(number) : title;

@@ -1,21 +1,28 @@
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
-import { resolveAlbum } from '../library/overrides';
-import { getRow, getRows } from '../tables/table';
+import { getRow } from '../tables/table';
 import { countNewTargets } from './changes';
 import { createChange, resolveRatings } from './createChange';
 import { getEntryEntity } from './entries';
 import { createValueReader } from './entryValues';
 import { groupNewTargets, hasAlbumName, NEW_TARGET_ID } from './newTargets';
-import { BLANK_ROWS, getTargetKey } from './targets';
+import { createStoredDataReader } from './storedData';
+import { getTargetKey } from './targets';
 
-function getListName({ newTarget, oldValue, newValue, notes, plays }) {
+function getListName({
+  newTarget,
+  isConflict,
+  oldValue,
+  newValue,
+  notes,
+  plays,
+}) {
   if (newTarget !== null) {
     return 'insertions';
   }
-  const hasNewValue = newValue !== null && newValue !== oldValue;
-  if (hasNewValue && oldValue !== null) {
+  if (isConflict) {
     return 'conflicts';
   }
+  const hasNewValue = newValue !== null && newValue !== oldValue;
   return hasNewValue || notes.length > 0 || plays !== null
     ? 'additions'
     : 'unchanged';
@@ -101,7 +108,9 @@ export function* planImport(tables, preview, currentTime) {
     })),
   };
 
-  function addChange(targetRecords, row, storedNotes, newTarget) {
+  const readStoredData = yield* createStoredDataReader(tables);
+  function addChange(targetRecords, newTarget) {
+    const { entity, entityId } = targetRecords[0];
     let records = targetRecords;
     let ratings = resolveRatings(records, options.chosenIds);
     if (ratings === null) {
@@ -115,7 +124,8 @@ export function* planImport(tables, preview, currentTime) {
     }
     if (records.length > 0) {
       const change = createChange(
-        { records, ratings, row, storedNotes, newTarget },
+        { records, ratings, newTarget },
+        readStoredData(entity, newTarget ? null : entityId),
         source.isOwnExport,
       );
       plan[getListName(change)].push(change);
@@ -126,16 +136,9 @@ export function* planImport(tables, preview, currentTime) {
     matched,
     ({ entity, entityId }) => getTargetKey(entity, entityId),
   );
-  const notesByTarget = yield* groupInBatches(getRows(tables.notes), note =>
-    note.trackId === null
-      ? getTargetKey('album', resolveAlbum(tables, note.albumId).id)
-      : getTargetKey('track', note.trackId),
+  yield* forEachInBatches(Array.from(recordsByTarget.values()), records =>
+    addChange(records, null),
   );
-  yield* forEachInBatches(Array.from(recordsByTarget.keys()), targetKey => {
-    const records = recordsByTarget.get(targetKey);
-    const row = getRow(tables[`${records[0].entity}s`], records[0].entityId);
-    addChange(records, row, notesByTarget.get(targetKey) ?? [], null);
-  });
 
   const absentTargets = [];
   const targets = yield* groupNewTargets(insertable, source);
@@ -145,7 +148,7 @@ export function* planImport(tables, preview, currentTime) {
       absentTargets.push(newTarget);
     }
     if (hasUserData && options.keepsUnmatched) {
-      addChange(records, BLANK_ROWS[records[0].entity], [], newTarget);
+      addChange(records, newTarget);
     } else {
       records.forEach(record => plan.unmatched.push(record));
     }

@@ -1,11 +1,20 @@
 import { isManualAlbum } from '../library/albumStatus';
-import { getAlbumTracks, getTrackAlbum } from '../library/overrides';
+import {
+  getAlbumTracks,
+  getTrackAlbum,
+  resolveAlbum,
+} from '../library/overrides';
 import { collectRemovedRows, removeRows } from '../library/removal';
 import { collectReferencedIds } from '../tables/references';
 import { getNextId, getRow, getRows } from '../tables/table';
 
 // A row of any other table that refers to a track or album is the user's work.
-const DERIVED_TABLE_NAMES = ['tracks', 'timelineEvents', 'rejectedLinks'];
+const DERIVED_TABLE_NAMES = [
+  'tracks',
+  'timelineEvents',
+  'rejectedLinks',
+  'deletedNotes',
+];
 
 /**
  * A task that deletes the albums, tracks and artists that an import added, once its values
@@ -46,12 +55,19 @@ export function* removeNewTargets(transaction, { oldTables, newTables }) {
       )
       .map(track => track.id),
   );
+  const usedAlbums = new Set(
+    getRows(
+      tables.albums,
+      ({ id, manualScore }) => manualScore !== null || usedAlbumIds.has(id),
+    ).map(({ id }) => resolveAlbum(tables, id)),
+  );
+  const isEmptied = album => album.trackIds.every(id => trackIds.has(id));
+  // Unless it is a manual album, an album is deleted with its last track.
+  Array.from(usedAlbums)
+    .filter(album => !album.manualAlbum && isEmptied(album))
+    .forEach(album => album.trackIds.forEach(id => trackIds.delete(id)));
   const albums = addedAlbums.filter(
-    album =>
-      isManualAlbum(album) &&
-      album.manualScore === null &&
-      !usedAlbumIds.has(album.id) &&
-      album.trackIds.every(id => trackIds.has(id)),
+    album => isManualAlbum(album) && !usedAlbums.has(album) && isEmptied(album),
   );
   yield* removeRows(
     transaction,

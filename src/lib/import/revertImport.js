@@ -1,14 +1,11 @@
 import { pickFields } from '../../utils/collections';
-import {
-  forEachInBatches,
-  groupInBatches,
-  scaleProgress,
-} from '../../utils/tasks';
+import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { getOverrideAlbumId } from '../history/replay';
 import { updateAlbumSummary } from '../library/albumSummary';
+import { getOriginalChecksum } from '../library/notes';
 import { getTrackAlbum } from '../library/overrides';
 import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
-import { diffTables, getRow } from '../tables/table';
+import { diffTables, getNextId, getRow, getRows } from '../tables/table';
 import { removeNewTargets } from './removeNewTargets';
 import { revertLinkedValues } from './revertLinkedValues';
 import {
@@ -17,6 +14,24 @@ import {
   getTargetKey,
   getTargetValue,
 } from './targets';
+
+/** Lets a later import add those of this import's notes that the user has deleted. */
+function revertDeletedNotes(transaction, { oldTables, newTables }) {
+  const { tables } = transaction;
+  const startId = getNextId(oldTables.notes);
+  const checksums = new Set(
+    getRows(
+      newTables.notes,
+      ({ id }) => id >= startId && getRow(tables.notes, id) === null,
+    ).map(getOriginalChecksum),
+  );
+  getRows(
+    tables.deletedNotes,
+    ({ id, originalChecksum }) =>
+      checksums.has(originalChecksum) &&
+      getRow(newTables.deletedNotes, id) === null,
+  ).forEach(({ id }) => transaction.deleteRow('deletedNotes', id));
+}
 
 /**
  * A task that reverts the import that turned `oldTables` into `newTables`. Ratings,
@@ -44,10 +59,9 @@ export function* revertImport(transaction, undoData, timestamp) {
   )
     .map(({ newRow }) => newRow)
     .filter(event => event !== null && event.kind !== 'noted');
-  const laterEventsByTarget = yield* scaleProgress(
-    groupInBatches(laterEvents, getEventTargetKey),
-    0,
-    0,
+  const laterEventsByTarget = yield* groupInBatches(
+    laterEvents,
+    getEventTargetKey,
   );
 
   const albumIds = new Set();
@@ -95,30 +109,15 @@ export function* revertImport(transaction, undoData, timestamp) {
     }
   }
 
-  yield* scaleProgress(
-    forEachChange('tracks', createRowReverter('track')),
-    0,
-    0.5,
-  );
-  yield* scaleProgress(
-    forEachChange('albums', createRowReverter('album')),
-    0.5,
-    0.6,
-  );
-  yield* scaleProgress(forEachChange('notes', revertNote), 0.6, 0.65);
-  yield* scaleProgress(
-    forEachChange('timelineEvents', revertEvent),
-    0.65,
-    0.85,
-  );
+  yield* forEachChange('tracks', createRowReverter('track'));
+  yield* forEachChange('albums', createRowReverter('album'));
+  revertDeletedNotes(transaction, undoData);
+  yield* forEachChange('notes', revertNote);
+  yield* forEachChange('timelineEvents', revertEvent);
 
   // `deriveFields` would record each reverted score as an event.
-  yield* scaleProgress(
-    forEachInBatches(Array.from(albumIds), albumId =>
-      updateAlbumSummary(transaction, albumId, null),
-    ),
-    0.85,
-    1,
+  yield* forEachInBatches(Array.from(albumIds), albumId =>
+    updateAlbumSummary(transaction, albumId, null),
   );
   yield* removeNewTargets(transaction, undoData);
 }

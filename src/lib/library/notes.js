@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { UserError } from '../errors';
 import { getNoteError, MAX_NOTE_LENGTH } from '../limits';
+import { getRows } from '../tables/table';
 import { truncateText } from '../text';
 
 /** Equal for bodies that differ only in spacing or Unicode form. */
@@ -8,6 +9,9 @@ export const createNoteKey = body =>
   body.normalize('NFC').replace(/\s+/g, ' ').trim();
 
 export const computeNoteChecksum = body => CRC32.str(createNoteKey(body));
+
+export const getOriginalChecksum = note =>
+  note.originalChecksum ?? computeNoteChecksum(note.body);
 
 function assertNoteLength(body) {
   const message = getNoteError(body);
@@ -76,7 +80,38 @@ export function updateNote(transaction, { noteId, body, timestamp }) {
     : transaction.updateRow('notes', noteId, {
         body,
         updatedAt: timestamp,
-        originalChecksum:
-          note.originalChecksum ?? computeNoteChecksum(note.body),
+        originalChecksum: getOriginalChecksum(note),
       });
+}
+
+/** Returns the deleted row. Its "noted" event stays, for `revertNoteDeletion`. */
+export function applyNoteDeletion(transaction, noteId) {
+  const note = transaction.deleteRow('notes', noteId);
+  transaction.insertRow('deletedNotes', {
+    trackId: note.trackId,
+    albumId: note.albumId,
+    originalChecksum: getOriginalChecksum(note),
+  });
+  return note;
+}
+
+export function revertNoteDeletion(transaction, deletedNote) {
+  const { tables } = transaction;
+  // The event has followed any link or scan that merged the note's track or album since.
+  const [event] = getRows(
+    tables.timelineEvents,
+    ({ noteId }) => noteId === deletedNote.id,
+  );
+  const note = event
+    ? { ...deletedNote, [`${event.entity}Id`]: event.entityId }
+    : deletedNote;
+  transaction.restoreRow('notes', note);
+  const checksum = getOriginalChecksum(note);
+  getRows(
+    tables.deletedNotes,
+    row =>
+      row.originalChecksum === checksum &&
+      row.trackId === note.trackId &&
+      row.albumId === note.albumId,
+  ).forEach(({ id }) => transaction.deleteRow('deletedNotes', id));
 }

@@ -15,16 +15,13 @@ import { hasYearConflict } from '../scan/editions';
 import { getRow, getRows } from '../tables/table';
 import {
   createAlbumMatchKey,
-  isVariousArtists,
   UNKNOWN_ALBUM_KEY,
   UNKNOWN_ARTIST_KEY,
 } from '../tags/names';
 import { createArtistKey, upsertArtist } from './artists';
-import { pairManualTracks } from './pairTracks';
+import { hasNumberAsTitle, pairManualTracks } from './pairTracks';
+import { areReusedNames } from './reusedNames';
 
-// One artist can release several albums under such a title.
-const REUSED_TITLE_PATTERN =
-  /^(?:the )?(?:greatest hits|(?:very )?best of.*|live|demos?|ep|singles|untitled)$/;
 // A track list this long that shares no song with the files describes another album.
 const MIN_CONTRADICTING_TRACK_COUNT = 3;
 
@@ -37,10 +34,11 @@ const hasSameArtist = (tables, row, { artist }) =>
     .map(createArtistKey)
     .includes(createArtistKey(artist.name));
 
-const hasReusedTitle = ({ artist, titleKey }) =>
+/** A reissue has another year, so a year counts only where the names prove little. */
+const requiresSameYear = (tables, { row, album: { artist, titleKey } }) =>
   titleKey === artist.key ||
-  REUSED_TITLE_PATTERN.test(titleKey) ||
-  isVariousArtists(artist.name);
+  areReusedNames(artist.name, titleKey) ||
+  getAlbumTracks(tables, row).some(hasNumberAsTitle);
 
 function keepUniquePairs(pairs) {
   const pairsByRow = groupItems(pairs, pair => pair.row);
@@ -51,7 +49,7 @@ function keepUniquePairs(pairs) {
   );
 }
 
-/** `rows` and the scanned `albums` share a title. A year counts only where names can't decide. */
+/** `rows` and the scanned `albums` share a title. */
 function pairNamesakes(tables, rows, albums) {
   const pairs = rows.flatMap(row =>
     albums
@@ -63,7 +61,7 @@ function pairNamesakes(tables, rows, albums) {
     pairs.filter(
       pair =>
         !hasYearConflict({ year: getAlbumYear(pair.row) }, pair.album) ||
-        (uniquePairs.has(pair) && !hasReusedTitle(pair.album)),
+        (uniquePairs.has(pair) && !requiresSameYear(tables, pair)),
     ),
   );
 }

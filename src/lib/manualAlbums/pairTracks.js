@@ -10,6 +10,12 @@ import { areSimilarTitles } from '../tags/titles';
 
 export const getTitleKey = track => createMatchKey(getTrackTitle(track));
 
+export const formatNumberAsTitle = number => `Track ${number}`;
+
+/** Whether the track was imported with a number and no title. */
+export const hasNumberAsTitle = track =>
+  getTrackTitle(track) === formatNumberAsTitle(getTrackNumber(track));
+
 const hasSamePosition = (track, file) =>
   getTrackNumber(track) > 0 &&
   getTrackNumber(track) === getTrackNumber(file) &&
@@ -31,7 +37,8 @@ export function pairManualTracks(tracks, files) {
         file =>
           hasSamePosition(track, file) &&
           !tracksByTitle.has(getTitleKey(file)) &&
-          areSimilarTitles(titleKey, getTitleKey(file)),
+          (hasNumberAsTitle(track) ||
+            areSimilarTitles(titleKey, getTitleKey(file))),
       );
     }
     const isTitleUnique =

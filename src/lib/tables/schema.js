@@ -5,7 +5,7 @@ import { artists } from './definitions/artists';
 import { excludedDirectories } from './definitions/excludedDirectories';
 import { links, rejectedLinks } from './definitions/links';
 import { loggedPlays } from './definitions/loggedPlays';
-import { notes } from './definitions/notes';
+import { deletedNotes, notes } from './definitions/notes';
 import { playEvents } from './definitions/playEvents';
 import { playlistItems, playlists } from './definitions/playlists';
 import { scoringConfig } from './definitions/scoringConfig';
@@ -51,6 +51,7 @@ export const TABLE_DEFINITIONS = {
   excludedDirectories,
   links,
   rejectedLinks,
+  deletedNotes,
 };
 
 export const TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);

@@ -4,6 +4,7 @@ import { ActionBar } from '../../components/nav/ActionBar';
 import { PageList } from '../../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../../components/nav/Screen';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useRunAction } from '../../hooks/useRunAction';
 import { planPlaylist } from '../../lib/m3u/planPlaylist';
 import { importPlaylist } from '../../store/m3u/thunks';
@@ -33,6 +34,9 @@ const LISTS = [
     description: 'A playlist holds each track once, where it first appears.',
   },
 ];
+
+const hasUndecodedText = ({ entry }) =>
+  (entry.path + entry.label).includes('\ufffd');
 
 /** `preview` is the result of `pickPlaylistFile`. */
 export function PlaylistPreview({ preview: { fileName, name, records } }) {
@@ -76,6 +80,12 @@ export function PlaylistPreview({ preview: { fileName, name, records } }) {
             <ImportCounts
               counts={{ playlistTrackCount: plan.matched.length }}
             />
+            {plan.unmatched.some(hasUndecodedText) && (
+              <Notice
+                title="Some letters can’t be read"
+                detail="This file isn’t UTF-8 text. Export it as M3U8 to match names with accents too."
+              />
+            )}
             <ListPicker
               plan={plan}
               lists={lists}

@@ -13,13 +13,12 @@ import {
 } from '../../utils/format';
 
 /** The value after the import, over the value that loses or whatever else is added. */
-function ChangeValues({ change: { oldValue, newValue, notes, plays } }) {
+function ChangeValues({ change }) {
+  const { oldValue, newValue, isConflict, notes, plays } = change;
   const replacesConflicts = useSelector(selectReplacesConflicts);
-  const isConflict =
-    oldValue !== null && newValue !== null && oldValue !== newValue;
   const value = isConflict && !replacesConflicts ? oldValue : newValue;
   const conflictDetail = replacesConflicts
-    ? `was ${formatRating(oldValue)}`
+    ? `was ${oldValue === null ? 'cleared' : formatRating(oldValue)}`
     : `file has ${formatRating(newValue)}`;
   const details = [
     isConflict && conflictDetail,

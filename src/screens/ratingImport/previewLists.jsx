@@ -23,7 +23,7 @@ export const PREVIEW_LISTS = [
   {
     name: 'conflicts',
     label: 'Different',
-    description: 'You rated these differently in Verso.',
+    description: 'You rated these differently in Verso, or cleared the rating.',
     renderItem: renderChangeRow,
   },
   {
@@ -48,7 +48,7 @@ export const PREVIEW_LISTS = [
   {
     name: 'unchanged',
     label: 'Unchanged',
-    description: 'Verso already has these.',
+    description: 'Verso already has these, or you deleted their note.',
     renderItem: renderChangeRow,
   },
   {

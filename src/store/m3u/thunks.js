@@ -4,11 +4,7 @@ import {
   rethrowWithMessage,
   UserError,
 } from '../../lib/errors';
-import {
-  EncodingError,
-  observeBlocks,
-  readText,
-} from '../../lib/files/readFile';
+import { observeBlocks, readText } from '../../lib/files/readFile';
 import { createFileStem, formatM3u } from '../../lib/m3u/formatM3u';
 import { parseM3u } from '../../lib/m3u/parseM3u';
 import { matchEntries } from '../../lib/m3u/planPlaylist';
@@ -34,9 +30,6 @@ function assertPlaylistSize(byteCount) {
 }
 
 function rethrowReadError(cause) {
-  if (cause instanceof EncodingError) {
-    throw new UserError(`${cause.message} Export the playlist again as M3U8.`);
-  }
   throw cause instanceof UserError
     ? cause
     : new UserError(FILE_READ_MESSAGE, { cause });
@@ -51,8 +44,10 @@ export const pickPlaylistFile =
       return null;
     }
     assertPlaylistSize(file.byteCount);
+    // An .m3u file can be in any code page, and does not name it.
     const text = await readText(
       observeBlocks(file, (_bytes, endOffset) => assertPlaylistSize(endOffset)),
+      { fatal: false },
     ).catch(rethrowReadError);
     const { name, entries } = await runInSlices(parseM3u(text));
     await dispatch(waitForHydration());

@@ -1,6 +1,12 @@
 import { formatReview } from '../../lib/history/linerNotes';
-import { insertNote, splitNoteBody, updateNote } from '../../lib/library/notes';
-import { getRow, getRows } from '../../lib/tables/table';
+import {
+  applyNoteDeletion,
+  insertNote,
+  revertNoteDeletion,
+  splitNoteBody,
+  updateNote,
+} from '../../lib/library/notes';
+import { getRow } from '../../lib/tables/table';
 import { assertUnlocked } from '../lock/guards';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
@@ -20,12 +26,10 @@ export const saveNote = createWriteThunk(
     )[0]?.id,
 );
 
-/** Resolves to the deleted row. Its "noted" event stays, for `restoreNote`. */
-export const deleteNote = createWriteThunk(
-  'deleteNote',
-  (transaction, noteId) => transaction.deleteRow('notes', noteId),
-  { isProtected: true },
-);
+/** Resolves to the argument of `restoreNote`. */
+export const deleteNote = createWriteThunk('deleteNote', applyNoteDeletion, {
+  isProtected: true,
+});
 
 /**
  * `deleteNote` for the editor of an emptied note, which also runs when the unlock
@@ -35,24 +39,11 @@ export const deleteEmptiedNote = createWriteThunk(
   'deleteNote',
   (transaction, { noteId, savedBody }) =>
     getRow(transaction.tables.notes, noteId)?.body === savedBody
-      ? transaction.deleteRow('notes', noteId)
+      ? applyNoteDeletion(transaction, noteId)
       : null,
 );
 
-export const restoreNote = createWriteThunk(
-  'restoreNote',
-  (transaction, note) => {
-    // The event has followed any link or scan that merged the note's track or album since.
-    const [event] = getRows(
-      transaction.tables.timelineEvents,
-      ({ noteId }) => noteId === note.id,
-    );
-    transaction.restoreRow(
-      'notes',
-      event ? { ...note, [`${event.entity}Id`]: event.entityId } : note,
-    );
-  },
-);
+export const restoreNote = createWriteThunk('restoreNote', revertNoteDeletion);
 
 /** Shares the result of `selectLinerNotes` as plain text. */
 export const shareReview =

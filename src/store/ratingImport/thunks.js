@@ -17,6 +17,7 @@ import {
   selectImportStep,
   selectImportUndoData,
   selectReplacesConflicts,
+  stepFailed,
 } from './ratingImportSlice';
 import { runStep } from './runStep';
 
@@ -95,11 +96,25 @@ const writeImport = createSlicedWriteThunk(
   { isProtected: true },
 );
 
-/** Writes the stored preview in one transaction. */
+/** Writes the stored preview in one transaction. A stale preview is planned and shown again. */
 export const applyImport = () => async (dispatch, getState) => {
   const state = getState();
   const preview = selectImportPreview(state);
   if (preview === null || selectImportStep(state) !== null) {
+    return;
+  }
+  if (loadPreviewModule().isPreviewStale(state.tables, preview)) {
+    await dispatch(updateImportOptions({}));
+    if (
+      selectImportPreview(getState()) !== null &&
+      selectImportStep(getState()) === null
+    ) {
+      dispatch(
+        stepFailed(
+          'New music has arrived. Check the lists, then apply the import again.',
+        ),
+      );
+    }
     return;
   }
   const replacesConflicts = selectReplacesConflicts(state);

@@ -3,6 +3,7 @@ import {
   getTrackAlbum,
   getTrackNumber,
 } from '../../library/overrides';
+import { areReusedNames } from '../../manualAlbums/reusedNames';
 import { splitDiscLabel } from '../../tags/discLabels';
 import {
   createMatchKey,
@@ -59,11 +60,12 @@ export const createMatchRules = (tables, index) => ({
     isRenamed: (entry, album) =>
       index.hasAlbumTitle(album, entry) || index.hasArtist(album, entry),
     isConsistent: (entry, album) => matchYears(entry, album) !== false,
-    // A reissue has another year too, but an artist can have several self-titled albums,
-    // or name an album after an EP.
+    // A reissue has another year too, but an artist can have several self-titled albums
+    // or "Greatest Hits", or name an album after an EP.
     findAmbiguityReason: (entry, album) =>
       matchYears(entry, album) === false &&
       (index.hasArtist(album, { artists: [entry.album] }) ||
+        areReusedNames(entry.artists[0], index.getAlbumKey(entry.album)) ||
         (!index.hasAlbumTitle(album, entry) &&
           isEpTitle(entry.album) !== isEpTitle(album.title)))
         ? 'year'

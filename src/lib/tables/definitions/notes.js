@@ -17,3 +17,15 @@ export const notes = {
   ],
   onWipe: { deleteRows: true },
 };
+
+// The checksum of each deleted note's first text, so that an import does not add it again.
+export const deletedNotes = {
+  createRow: () => ({
+    id: 0,
+    trackId: null,
+    albumId: null,
+    originalChecksum: 0,
+  }),
+  references: notes.references,
+  onWipe: { deleteRows: true },
+};
