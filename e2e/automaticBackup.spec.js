@@ -30,7 +30,7 @@ async function rateWick(page, rating) {
   await pressButton(page, 'Back');
 }
 
-test('backs up by itself while locked, but never over another phone’s backup', async ({
+test('backs up automatically while locked, but never over another phone’s backup', async ({
   browser,
   page,
 }) => {

@@ -30,7 +30,7 @@ test.beforeEach(async ({ page }) => {
   await openAlbum(page, 'Tin Orchard');
 });
 
-test('under the lock, a fresh listen survives a restart and ends in then and now', async ({
+test('under the lock, a fresh listen survives a restart and ends with the score comparison', async ({
   page,
 }) => {
   await pressButton(page, 'Rate tracks');
@@ -74,7 +74,7 @@ test('under the lock, a fresh listen survives a restart and ends in then and now
   expect(await downloadText(page, 'Share')).toContain('8.50\nIt opened up.');
 });
 
-test('under the lock, the reminder and the sleep timer return to the music', async ({
+test('under the lock, playback resumes after a preview and after the sleep timer', async ({
   page,
 }) => {
   await pressButton(page, 'Play');

@@ -114,7 +114,7 @@ test('acceptance check 9: "rating ≥ 8 and has note" lists only the noted track
   await expect.poll(() => getTrackTitles(page)).toEqual(['Wick']);
 });
 
-test('a smart playlist changes on opening, and never under the listener', async ({
+test('a smart playlist is evaluated on opening, and not while it is open', async ({
   page,
 }) => {
   await openApp(page, { history: 'sample' });

@@ -204,7 +204,7 @@ test('in a list of scales, a slanted scroll rates nothing and quick taps each co
   );
 });
 
-test('the Undo of a cleared override lapses when a new one is set', async ({
+test('the Undo of a cleared override is dismissed when a new one is set', async ({
   page,
 }) => {
   await page.clock.install();

@@ -1,3 +1,5 @@
+const { inspect } = require('node:util');
+
 const STATUS_BY_CODE = {
   'invalid-request': 400,
   unauthenticated: 401,
@@ -20,4 +22,12 @@ class RequestError extends Error {
   }
 }
 
-module.exports = { RequestError };
+function createFieldError(name, requirement, value) {
+  const received = inspect(value, { depth: -1, maxStringLength: 64 });
+  return new RequestError(
+    'invalid-request',
+    `${name} must be ${requirement}, received ${received}`,
+  );
+}
+
+module.exports = { createFieldError, RequestError };

@@ -4,7 +4,7 @@ const {
   signUpload,
 } = require('./backupObjects');
 const { parseUploadRequest } = require('./parseUploadRequest');
-const { RequestError } = require('./RequestError');
+const { createFieldError, RequestError } = require('./RequestError');
 const { consumeUploadQuota } = require('./uploadQuota');
 
 async function createUpload(clients, uid, upload) {
@@ -43,9 +43,10 @@ async function handleBackupRequest(clients, { uid }, body) {
     case 'download':
       return createDownload(clients, uid);
     default:
-      throw new RequestError(
-        'invalid-request',
-        'action must be "info", "upload" or "download"',
+      throw createFieldError(
+        'action',
+        '"info", "upload" or "download"',
+        body?.action,
       );
   }
 }

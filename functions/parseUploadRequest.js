@@ -1,18 +1,15 @@
-const { RequestError } = require('./RequestError');
+const { createFieldError, RequestError } = require('./RequestError');
 
 const MAX_BACKUP_BYTE_COUNT = 256 * 1024 * 1024;
 
-// A generation is an int64, so it travels as a decimal string.
+// A generation is an int64, so it is encoded as a decimal string.
 const GENERATION_PATTERN = /^[1-9]\d{0,18}$/;
 
 const UPLOAD_ID_PATTERN = /^[0-9a-f]{32}$/;
 
 function parseInteger(body, name, minimum) {
   if (!Number.isSafeInteger(body[name]) || body[name] < minimum) {
-    throw new RequestError(
-      'invalid-request',
-      `${name} must be an integer >= ${minimum}`,
-    );
+    throw createFieldError(name, `an integer >= ${minimum}`, body[name]);
   }
   return body[name];
 }
@@ -24,9 +21,10 @@ function parseExpectedGeneration({ expectedGeneration: value }) {
   ) {
     return value;
   }
-  throw new RequestError(
-    'invalid-request',
-    'expectedGeneration must be null or a positive decimal string',
+  throw createFieldError(
+    'expectedGeneration',
+    'null or a positive decimal string',
+    value,
   );
 }
 
@@ -37,9 +35,10 @@ function parseUploadId({ uploadId: value }) {
   ) {
     return value;
   }
-  throw new RequestError(
-    'invalid-request',
-    'uploadId must be absent or 32 lower-case hexadecimal digits',
+  throw createFieldError(
+    'uploadId',
+    'absent or 32 lower-case hexadecimal digits',
+    value,
   );
 }
 

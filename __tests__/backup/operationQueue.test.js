@@ -56,7 +56,7 @@ it.each([
   },
 );
 
-it('lets no queued restore outlive a wipe', async () => {
+it('cancels a queued restore on a wipe', async () => {
   const app = await createRatedApp();
   const text = await saveBackupText(app);
   await app.store.dispatch(wipeProtectedData());

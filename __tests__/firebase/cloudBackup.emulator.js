@@ -159,7 +159,7 @@ it('recognises an upload whose response was lost, also after a restart', async (
   expect(await readRatingCount(store)).toBe(2);
 });
 
-it('does not take another phone’s upload for its own lost one', async () => {
+it('does not match another phone’s upload to its own pending one', async () => {
   const { store, services, login } = await createBackedUpApp();
   dropNextUploadResponse(services);
   await runBackup(store);

@@ -181,7 +181,7 @@ const STEP_NAMES = [
 ];
 
 it.each([...Array(SEED_COUNT).keys(), REGRESSION_SEED])(
-  'keeps all user data on its music, and can always be backed up, with seed %d',
+  'keeps all user data on its recording, and can always be backed up, with seed %d',
   async seed => {
     const getInteger = createIntegerGenerator(seed);
     const pickItem = items =>
@@ -207,12 +207,12 @@ it.each([...Array(SEED_COUNT).keys(), REGRESSION_SEED])(
       if (name in WRITE_STEPS) {
         oracle.acceptUserData(tables);
       }
-      const keptData = oracle.listIrreplaceableData(tables);
+      const retainedData = oracle.listIrreplaceableData(tables);
       const step = `${stepIndex} ${name}`;
       expect({
         step,
         misplaced: oracle.findMisplacedData(tables),
-        lost: expectedData.filter(value => !keptData.includes(value)),
+        lost: expectedData.filter(value => !retainedData.includes(value)),
         dangling: findDanglingReferences(tables),
         excluded: getRows(
           tables.albums,

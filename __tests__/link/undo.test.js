@@ -80,7 +80,7 @@ describe.each(EDITIONS)('undoing a link to %s', (_caseName, records) => {
     expect(listRows(store.getState().tables)).toEqual(expectedRows);
   });
 
-  it('leaves what was added since with the new files', async () => {
+  it('keeps data written after the link on the new files', async () => {
     const app = await createReplacedLibrary(records);
     const [missingAlbum] = app.describeUserData();
     const linkId = await app.acceptSuggestion();
@@ -152,7 +152,7 @@ describe.each(EDITIONS)(
   'undoing an import after a link to %s',
   (_caseName, records) => {
     it.each(['Long Winter', 'Long Winter (Deluxe)'])(
-      'brings back the 9 that a 2 replaced on "%s"',
+      'restores the 9 that a 2 replaced on "%s"',
       async title => {
         const app = await createReplacedLibrary(records);
         const [trackId, otherId] =
@@ -173,7 +173,7 @@ describe.each(EDITIONS)(
       },
     );
 
-    it('brings back the rating that gave way to an imported one', async () => {
+    it('restores the rating that an imported one replaced', async () => {
       const app = await createReplacedLibrary(records);
       await app.importRow('Long Winter (Deluxe),Wick,2');
       await app.acceptSuggestion({ rating: 2 });
@@ -191,7 +191,7 @@ describe.each(EDITIONS)(
     });
 
     it.each(['Long Winter', 'Long Winter (Deluxe)'])(
-      'brings back the override after an import for "%s"',
+      'restores the override after an import for "%s"',
       async title => {
         const app = await createReplacedLibrary(records);
         await app.importRow(`${title},,2`);

@@ -51,7 +51,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('renders nothing during an hour of playback in the background, and then catches up', async () => {
+it('renders nothing during an hour of playback in the background, and updates on return', async () => {
   await playInBackground();
   handleRender.mockClear();
 

@@ -78,7 +78,7 @@ it('offers its origin when the album ends first', async () => {
   expect(getOrigin()).toMatchObject({ index: 0, positionSec: 20 });
 });
 
-it('lapses when its deadline passes during a pause', async () => {
+it('is canceled when its deadline passes during a pause', async () => {
   await player.dispatch(startSleepTimer(15));
   await player.dispatch(togglePlayback());
   await player.playFor(3600, 600);

@@ -23,7 +23,7 @@ it('gives a first listen one first score', async () => {
   expect(readTrend(app, 'Cold Lantern')).toBe('First rated today');
 });
 
-it('counts a correction during the first listen as no change of mind', async () => {
+it('does not count a correction during the first listen as a re-rating', async () => {
   await app.rateTracks({ 'First Frost': 9 });
   await app.rateTracks({ 'First Frost': 9.5, Hallway: 5, 'Glass Road': 5 });
   app.setDay(365);

@@ -12,7 +12,7 @@ import { createReviewApp, getDayTime } from './support/reviewApp';
 const TRACK_COUNT = 7;
 const entityArbitrary = fc.constantFrom('album', 'track');
 
-// Changes that are not opinions, as arguments of `updateRow`.
+// Changes other than ratings and overrides, as arguments of `updateRow`.
 const editsArbitrary = fc.subarray([
   ['albums', 1, { joinedAlbumId: 2 }],
   ['tracks', 0, { excluded: true }],

@@ -65,7 +65,7 @@ it('shows past scores with each album’s movement since', async () => {
   expect(row).toContainElement(screen.getByLabelText('Up 1 place since'));
 });
 
-it('moves “A month ago” on as days pass, and blames the date for an empty list', async () => {
+it('moves “A month ago” on as days pass, and names the date as the cause of an empty list', async () => {
   const app = await createReviewApp();
   await app.rateTracks({ Slip: 7 });
   const addListener = jest.spyOn(AppState, 'addEventListener');

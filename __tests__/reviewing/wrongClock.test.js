@@ -27,7 +27,7 @@ const writeRating = (title, rating, timestamp) =>
     }),
   );
 
-it('gives real dates to what follows a rating under a clock set to 2035', async () => {
+it('keeps the dates of the events that follow a rating under a clock set to 2035', async () => {
   app.services.clock.setTime(FUTURE_TIME);
   await app.rateTracks({ Slip: 9 });
   app.setDay(1);

@@ -30,7 +30,7 @@ async function expectEverythingKept(records, ...laterScans) {
   await app.restoreOwnBackup();
 }
 
-describe('other music gets nothing', () => {
+describe('a different recording inherits no user data', () => {
   it.each([234, 232])(
     'from an untagged directory of the same name whose fourth track has %d s',
     async durationSec => {
@@ -118,7 +118,7 @@ describe('other music gets nothing', () => {
 
   it('from an album row that its own songs have left', async () => {
     const vespers = createRip('Vespers', SONGS, { album: 'Vespers' });
-    const strays = updateRecords(
+    const unrelatedRecords = updateRecords(
       createRip('Strays', { Ebb: 150, Flow: 170 }, { album: 'Low Tide' }),
       ({ trackNumber }) => ({ trackNumber: trackNumber + 3 }),
     );
@@ -127,12 +127,12 @@ describe('other music gets nothing', () => {
       { Kelp: 310, Reef: 330 },
       { album: 'Low Tide' },
     );
-    const app = await createUsedLibrary(strays);
+    const app = await createUsedLibrary(unrelatedRecords);
     const retagged = [
       ...vespers,
-      ...updateRecords(strays, { album: 'Vespers' }),
+      ...updateRecords(unrelatedRecords, { album: 'Vespers' }),
     ];
-    await app.scanRecords([...vespers, ...strays]);
+    await app.scanRecords([...vespers, ...unrelatedRecords]);
     await app.scanRecords(retagged);
     await app.scanRecords([...retagged, ...lowTide]);
     expect(
@@ -189,7 +189,7 @@ it.each([217, 201.3])(
   },
 );
 
-describe('everything is kept', () => {
+describe('all user data is preserved', () => {
   it.each([
     ['Salt and Wire', 'Salt & Wire'],
     ['Compas', 'Compass'],
@@ -311,7 +311,7 @@ describe('tracks stored without durationMs', () => {
   });
 
   it.each([217, 201.3])(
-    'give nothing to other audio when files of 200 s and %d s swap tags and names',
+    'transfer no user data to other audio when files of 200 s and %d s swap tags and names',
     async duration => {
       const records = createRip('Phone', { Oak: 200, Yew: duration });
       const app = await createUpgradedLibrary(records);

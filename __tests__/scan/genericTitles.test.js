@@ -86,7 +86,7 @@ describe('generic titles', () => {
     ).toEqual([null, null, null]);
   });
 
-  it('does not guess between identical untagged files without paths', async () => {
+  it('matches none of several identical untagged files without paths', async () => {
     const records = createRecords(
       { title: 'Track 01' },
       [200, 200, 300].map(duration => ({ duration })),

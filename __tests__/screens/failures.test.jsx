@@ -25,12 +25,14 @@ it('reads artwork again on the next mount after a failure', async () => {
     .mockRejectedValueOnce(new Error('access denied'))
     .mockResolvedValue('file:///thumbnail.jpg');
   const services = { mediaLibrary: { getArtworkUri } };
-  const wrapper = props => <ServicesContext {...props} value={services} />;
+  const ServicesProvider = props => (
+    <ServicesContext {...props} value={services} />
+  );
 
   for (const expectedUri of [null, 'file:///thumbnail.jpg']) {
     const { result, unmount } = renderHook(
       () => useArtworkUri('file:///cover.jpg', 64),
-      { wrapper },
+      { wrapper: ServicesProvider },
     );
     await waitFor(() => expect(result.current).toBe(expectedUri));
     unmount();

@@ -82,7 +82,7 @@ describe.each([0, 1])('replica %i', replicaIndex => {
     },
   );
 
-  it('catches up after it refused writes, while the other one saved', async () => {
+  it('is resynchronised after it refused writes, while the other one saved', async () => {
     const { store, services } = await createRatedApp();
     const failures = injectFailures([
       [services.replicaStorages[replicaIndex], 'set'],

@@ -56,7 +56,7 @@ function damageNewestSnapshot({ store, privateFiles }) {
 afterEach(() => jest.useRealTimers());
 
 describe('daily snapshots', () => {
-  it('are written unasked after a change, once a day, and again for a new PIN', async () => {
+  it('are written automatically after a change, once a day, and again for a new PIN', async () => {
     const { store, services } = await createRatedApp();
     const writeSpy = jest.spyOn(services.fileSystem, 'writePrivateFile');
     jest.useFakeTimers();
@@ -83,7 +83,7 @@ describe('daily snapshots', () => {
     ]);
   });
 
-  it('are thinned to recent days, weeks and months, and outlast a wrong clock', async () => {
+  it('are pruned to recent days, weeks and months, and are retained under a wrong clock', async () => {
     const { store, services } = await createRatedApp();
     for (let dayIndex = 0; dayIndex <= 365; dayIndex++) {
       const yearOffset = dayIndex === 300 ? 9 * 365 : 0;

@@ -60,7 +60,7 @@ it('rates where a drag ends, and nothing if it turns into a swipe', () =>
     { seed: 1, numRuns: 10 },
   ));
 
-it('offers Undo for an earlier listen’s rating only, and leaves nothing in the history', async () => {
+it('offers Undo for an earlier listen’s rating only, and deletes the undone events', async () => {
   await touchScale(7);
   await touchScale(8);
   expect(queryUndoButton()).toBeNull();

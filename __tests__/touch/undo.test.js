@@ -26,7 +26,7 @@ beforeEach(async () => {
   app.setDay(400);
 });
 
-it('leaves no trace of an undone rating', () => {
+it('restores the tables after an undone rating', () => {
   const ratings = fc.option(
     fc.integer({ min: 0, max: 20 }).map(stepCount => stepCount / 2),
   );
@@ -65,7 +65,7 @@ it('keeps a later rating of the album, and shows only that on its timeline', asy
   ]);
 });
 
-it('leaves no trace of an undone override change', async () => {
+it('restores the tables after an undone override change', async () => {
   await app.overrideScore('Cold Lantern', 9);
   const expectedRows = readRows();
 

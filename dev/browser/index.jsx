@@ -25,7 +25,7 @@ function loadFonts() {
   return Promise.allSettled(Array.from(document.fonts, font => font.load()));
 }
 
-// Two tabs would overwrite each other's pages, so the newest tab takes over.
+// Two tabs would overwrite each other's pages, so only the newest tab stays open.
 async function openExclusiveStorage(databaseName) {
   const { promise: lockAcquired, resolve } = Promise.withResolvers();
   const storagePromise = lockAcquired.then(() =>

@@ -15,7 +15,7 @@ function commitChanges(withObjectStore, changes) {
 }
 
 /**
- * Loads the IndexedDB database `databaseName` and hands out synchronous Maps
+ * Loads the IndexedDB database `databaseName` and provides synchronous Maps
  * that are mirrored to it.
  *
  * The writes of one synchronous run share a transaction, and transactions
@@ -36,7 +36,7 @@ export async function openPersistentStorage(databaseName) {
       (total, [, value]) => total + String(value).length,
       0,
     );
-    // A partial journal would be replayed over newer data, so it is all or none.
+    // A partial journal would be replayed over newer data, so it is written atomically.
     localStorage.removeItem(journalKey);
     if (changes.length > 0 && length <= MAX_JOURNAL_LENGTH) {
       localStorage.setItem(journalKey, JSON.stringify(changes));

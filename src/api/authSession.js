@@ -50,8 +50,8 @@ export function createAuthSession(cloud) {
 
   /**
    * Firebase deletes its stored user when its start-up request fails with any JSON
-   * error, such as a 503, and does not say why. This puts the record back, so that
-   * only a refusal of the token ends the session.
+   * error, such as a 503, and reports no cause. This restores the record, so that
+   * only a rejected token ends the session.
    */
   async function preserveStoredUser(auth, storedEntries) {
     const initialSignOutCount = signOutCount;

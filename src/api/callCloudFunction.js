@@ -57,7 +57,7 @@ export async function callCloudFunction({
   }
 
   let response = await sendRequest({ forceRefresh: false });
-  // Firebase judges expiry by the device clock, so its cached token can be stale.
+  // Firebase computes expiry from the device clock, so its cached token can be stale.
   if (response.status === 401) {
     response = await sendRequest({ forceRefresh: true });
   }

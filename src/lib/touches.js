@@ -1,7 +1,7 @@
-/** A finger slips this far in a tap. Past it, the touch has a direction. */
+/** The maximum movement of a tap, in points. */
 export const TOUCH_SLOP = 12;
 
-/** Two points this close are aimed at one target. */
+/** The maximum distance, in points, between two touches on one target. */
 const TARGET_RADIUS = 24;
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -29,8 +29,8 @@ const isDoubleTap = (firstTouch, secondTouch) =>
   isSameTarget(firstTouch, secondTouch);
 
 /**
- * Keeps the second tap of a double tap from a control that the first tap revealed.
- * The control that took the first tap takes the second too, as a keypad must.
+ * Rejects the second tap of a double tap on a control that the first tap revealed.
+ * The control that accepted the first tap accepts both, as a keypad must.
  */
 export function createTapGuard() {
   let currentTouch = null;
@@ -44,12 +44,12 @@ export function createTapGuard() {
 
   /** Returns whether `controlId` may act on the current touch. */
   function claimTap(controlId) {
-    const isStray =
+    const isRejected =
       currentTouch !== null &&
       lastTap !== null &&
       lastTap.controlId !== controlId &&
       isDoubleTap(lastTap, currentTouch);
-    return !isStray && acceptTap(controlId);
+    return !isRejected && acceptTap(controlId);
   }
 
   /** Like `claimTap` for the `event` of `onPress`, which also ends a swipe over a button. */
@@ -78,7 +78,7 @@ export function createTapGuard() {
     consumedTouch = currentTouch;
   }
 
-  /** The root view's `onStartShouldSetResponderCapture`. It never takes the touch. */
+  /** The root view's `onStartShouldSetResponderCapture`. It never becomes the responder. */
   function recordTouchStart({ nativeEvent }) {
     const { pageX, pageY, timestamp, touches, type } = nativeEvent;
     // With several fingers down, a release can belong to any of them.

@@ -74,7 +74,7 @@ export function createNativeQueue(trackPlayer, mediaLibrary) {
   async function clearItems() {
     if (platform === 'ios' && !isAppActive()) {
       // A reset deactivates the audio session and the remote commands, which a
-      // locked iPhone does not get back.
+      // locked iPhone cannot reactivate.
       await removeUpcomingItems();
     } else if (items.length > 0) {
       items = [];

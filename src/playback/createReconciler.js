@@ -6,7 +6,7 @@ import { createTransport } from './createTransport';
  * Keeps the track player equal to `handlers.getTarget()`: null when no item is
  * active, or `{ playId, isPlaying, items, range }`. `playId` changes with each start
  * of a track, and `items` holds the current track and those after it. The optional
- * `range`, `{ startSec, endSec }`, plays an excerpt and leaves `progressStore` alone.
+ * `range`, `{ startSec, endSec }`, plays an excerpt without updating `progressStore`.
  *
  * Passes never overlap, and each reads the latest target, so rapid commands
  * coalesce. A pass queries the player rather than trusting event payloads, which

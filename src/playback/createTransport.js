@@ -48,7 +48,7 @@ export function createTransport({ player, clock, handlers }) {
     },
 
     // The system pauses on unplug and on an interruption. iOS resumes after every
-    // interruption, which stands only if that interruption caused the pause.
+    // interruption, which is accepted only if that interruption caused the pause.
     readSystemChange(nativePlayWhenReady) {
       if (nativePlayWhenReady === playWhenReady) {
         return;

@@ -42,7 +42,7 @@ export function AlbumListScreen({ route }) {
   const { albumListId } = route.params;
   const runAction = useRunAction();
   const isHydrated = useSelector(selectIsHydrated);
-  // null while the screen of a deleted list slides away.
+  // null during the exit transition after the list is deleted.
   const albumList = useSelector(state =>
     selectAlbumListById(state, albumListId),
   );

@@ -16,7 +16,7 @@ export function PlaylistScreen({ route }) {
   const runAction = useRunAction();
   const mosaicSize = useMosaicSize();
   const isHydrated = useSelector(selectIsHydrated);
-  // null while the screen of a deleted playlist slides away.
+  // null during the exit transition after the playlist is deleted.
   const playlist = useSelector(state => selectPlaylist(state, playlistId));
   if (!isHydrated || playlist === null) {
     return <DetailScreen>{!isHydrated && <Spinner />}</DetailScreen>;

@@ -26,7 +26,7 @@ function AlbumList({ title, description, items, getRowProps }) {
   );
 }
 
-/** The albums behind one figure of the year page. */
+/** The albums that one figure of the year page counts. */
 export function YearAlbumsScreen({ route: { params } }) {
   const getList = summary => LIST_GETTERS[params.listName](summary, params);
 

@@ -3,7 +3,7 @@ import { getPageKey, isPageKey, isQuarantineKey, MANIFEST_KEY } from './keys';
 import { readManifest, writeManifest } from './manifest';
 import { FORMAT_VERSION } from './migrations/migrations';
 
-/** Stands in a table for a stored page that has not been read yet. */
+/** The placeholder for a stored page that has not been read yet. */
 export const UNLOADED_PAGE = Object.freeze([]);
 
 /**

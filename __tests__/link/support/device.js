@@ -1,4 +1,4 @@
-// A phone's music files, each of which knows its recording. Artists share album and
+// A phone's music files, each with the identity of its recording. Artists share album and
 // song titles, and many durations are within 2 s of each other.
 const ARTISTS = ['Björna', 'Grey Kiln', 'Mara Venn'];
 const ALBUM_TITLES = ['Greatest Hits', 'Low Tide', 'Vespers'];

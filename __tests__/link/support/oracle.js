@@ -1,4 +1,4 @@
-// Knows which recordings each rating, note and override was given to.
+// Records the recordings that each rating, note and override belongs to.
 import { hasTracks } from '../../../src/lib/library/albumStatus';
 import {
   getAlbumTracks,
@@ -8,7 +8,7 @@ import { getRow, getRows } from '../../../src/lib/tables/table';
 
 /** Returns `{ value, names }` for all user data that shows, with the names of its recordings. */
 function listUserData(tables, getRecording) {
-  const describe = (value, tracks) => ({
+  const createEntry = (value, tracks) => ({
     value,
     names: tracks.map(track => getRecording(track).name),
   });
@@ -17,16 +17,16 @@ function listUserData(tables, getRecording) {
       [
         track.rating !== null && `rating ${track.rating}`,
         track.overrideTitle,
-      ].map(value => describe(value, [track])),
+      ].map(value => createEntry(value, [track])),
     ),
     ...getRows(tables.albums, hasTracks).flatMap(album =>
       [
         album.manualScore !== null && `score ${album.manualScore}`,
         album.overrideYear,
-      ].map(value => describe(value, getAlbumTracks(tables, album))),
+      ].map(value => createEntry(value, getAlbumTracks(tables, album))),
     ),
     ...getRows(tables.notes).map(({ body, trackId, albumId }) =>
-      describe(
+      createEntry(
         body,
         trackId === null
           ? getAlbumTracks(tables, resolveAlbum(tables, albumId))
@@ -38,12 +38,13 @@ function listUserData(tables, getRecording) {
 
 export function createOracle(getRecording) {
   const allowedKeys = new Set();
-  const allow = ({ value, names }) =>
+  const allowEntry = ({ value, names }) =>
     names.forEach(name => allowedKeys.add(`${value} on ${name}`));
 
   return {
-    /** Call after the user has written data: wherever that is now is right. */
-    acceptUserData: tables => listUserData(tables, getRecording).forEach(allow),
+    /** Call after the user has written data: its current recordings become the expected ones. */
+    acceptUserData: tables =>
+      listUserData(tables, getRecording).forEach(allowEntry),
 
     /** An album may gain and lose tracks, but must keep one that its data was seen with. */
     findMisplacedData(tables) {
@@ -52,11 +53,11 @@ export function createOracle(getRecording) {
         ({ value, names }) =>
           !names.some(name => allowedKeys.has(`${value} on ${name}`)),
       );
-      entries.forEach(allow);
+      entries.forEach(allowEntry);
       return misplacedEntries;
     },
 
-    /** What no scan, edit, link or Undo of a link may reduce. */
+    /** The values that no scan, edit, link or Undo of a link may remove. */
     listIrreplaceableData: tables => [
       ...getRows(tables.notes).map(note => note.body),
       ...getRows(tables.tracks, track => track.rating !== null).map(

@@ -1,4 +1,4 @@
-// History in the words of the screens, for an app of `createReviewApp`.
+// History as the screens format it, for an app of `createReviewApp`.
 import { getAlbumScore } from '../../../src/lib/library/overrides';
 import { describeTrend } from '../../../src/screens/album/describeTrend';
 import { describeChange } from '../../../src/screens/timelines/describeChange';

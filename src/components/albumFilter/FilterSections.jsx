@@ -161,7 +161,7 @@ export function FlagSection({ filter, onChange }) {
   );
 }
 
-/** A choice clears any other that would leave no score possible. */
+/** Setting `minimum` or `limit` clears the other if the range would be empty. */
 export function ScoreSection({ filter, onChange }) {
   const { minimum = null, limit = null } = filter.scoreRange ?? {};
   const setRange = range =>

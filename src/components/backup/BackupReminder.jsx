@@ -37,7 +37,7 @@ function OperationNotice({ name, buttonLabel, children, ...noticeProps }) {
         {children}
       </Notice>
       <OperationStatus name={name} />
-      {/* A backup's question offers a restore. */}
+      {/* The overwrite confirmation can start a restore. */}
       <OperationStatus name="restoreFromCloud" />
     </View>
   );
@@ -66,7 +66,7 @@ function ReminderNotice({ isSignedIn, style }) {
   const time = useCurrentTime('hour');
   const dispatch = useDispatch();
   const changeAt = useSelector(selectFirstUnsavedChangeAt);
-  // An account that is not signed in may hold the changes, but cannot be asked.
+  // An account that is not signed in may hold the changes, but cannot be queried.
   const hasUsedCloudBackup = useSelector(selectHasUsedCloudBackup);
   const changesText = isFutureTime(changeAt, time)
     ? 'latest changes'

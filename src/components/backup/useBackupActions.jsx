@@ -8,7 +8,7 @@ import { useOverlay } from '../overlay/OverlayContext';
 import { CountComparison } from './CountComparison';
 import { LastEditComparison } from './LastEditComparison';
 import { OverwriteBackupSheet } from './OverwriteBackupSheet';
-import { useFailureToast } from './useFailureToast';
+import { useBackupFailureToast } from './useBackupFailureToast';
 
 const BACKUP_TEXTS = {
   title: 'Restore this backup?',
@@ -44,13 +44,13 @@ function getConfirmationProps(
     },
     { label: texts.columnLabel, counts, lastEditAt },
   ];
-  const consequence =
+  const warningText =
     currentCounts === null
       ? 'The unreadable data is set aside, not erased.'
       : 'It replaces everything you have in Verso now. A copy is kept, so you can undo this in Settings.';
   return {
     title: texts.title,
-    message: `${texts.describeSource(createdAt)} ${consequence}`,
+    message: `${texts.describeSource(createdAt)} ${warningText}`,
     details: (
       <>
         <CountComparison columns={columns} />
@@ -61,16 +61,16 @@ function getConfirmationProps(
   };
 }
 
-/** Returns a function for each backup operation, with its PIN request, questions and toast. */
+/** Returns a function for each backup operation, with its PIN request, confirmations and toast. */
 export function useBackupActions() {
   const store = useStore();
-  const showFailureToast = useFailureToast();
+  const showFailureToast = useBackupFailureToast();
   const requestUnlock = useRequestUnlock();
   const { dismissToast, openSheet, requestConfirmation, showToast } =
     useOverlay();
 
   async function runProtected(action) {
-    // An earlier success must not read as the result of this operation.
+    // An earlier success toast would be mistaken for this operation's result.
     dismissToast();
     if (!(await requestUnlock())) {
       return null;
@@ -83,7 +83,7 @@ export function useBackupActions() {
   }
 
   async function runRestore(createThunk, texts, argument) {
-    // The unlock can expire while the question is open.
+    // The unlock can expire while the confirmation is open.
     const confirmRestore = async comparison =>
       (await requestConfirmation(getConfirmationProps(texts, comparison))) &&
       requestUnlock();

@@ -60,7 +60,7 @@ export function Artwork({
   );
 }
 
-/** An `Artwork` beside text. Large text takes its place. */
+/** An `Artwork` beside text. It is omitted at a large font scale. */
 export function Thumbnail(artworkProps) {
   return useIsLargeText() ? null : <Artwork {...artworkProps} />;
 }

@@ -37,7 +37,7 @@ export function MediaRow({
   children,
   ...touchableProps
 }) {
-  const hasLostFiles = isMissing && !isManual;
+  const hasMissingFiles = isMissing && !isManual;
   return (
     <TouchableRow {...touchableProps} style={styles.row}>
       {leading}
@@ -50,13 +50,13 @@ export function MediaRow({
       <View style={styles.texts}>
         <Text
           variant="rowTitle"
-          color={hasLostFiles ? 'textSecondary' : 'textPrimary'}
+          color={hasMissingFiles ? 'textSecondary' : 'textPrimary'}
           numberOfLines={titleLineCount}
         >
           {title}
         </Text>
         <Caption numberOfLines={detailLineCount}>
-          {joinDetails(hasLostFiles && 'Missing', detail)}
+          {joinDetails(hasMissingFiles && 'Missing', detail)}
         </Caption>
         {isManual && <NotOnDeviceMark />}
         {children}

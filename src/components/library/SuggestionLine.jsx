@@ -21,7 +21,7 @@ function getMessage(suggestions, albumId) {
     : null;
 }
 
-/** Leads to Review changes while the library, or the album `albumId`, has a suggestion. */
+/** Links to Review changes while the library, or the album `albumId`, has a suggestion. */
 export function SuggestionLine({ albumId, style }) {
   const navigation = useNavigation();
   const message = getMessage(useSuggestions() ?? [], albumId);

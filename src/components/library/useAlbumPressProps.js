@@ -9,7 +9,7 @@ import { AlbumActionsSheet } from './AlbumActionsSheet';
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Album actions' }];
 
 /**
- * The props of a touchable that stands for an album: a tap opens it, and a long press
+ * The props of a touchable that represents an album: a tap opens it, and a long press
  * offers its actions. `albumListId` is the list that shows it.
  */
 export function useAlbumPressProps(albumId, albumListId = null) {

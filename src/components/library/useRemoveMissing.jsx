@@ -8,7 +8,7 @@ import { formatInteger } from '../../utils/format';
 import { useRunProtectedAction } from '../lock/useRunProtectedAction';
 import { ListRow } from '../ui/ListRow';
 
-const listLosses = plan =>
+const listRemovedRows = plan =>
   [
     ['Tracks', plan.tracks],
     ['Ratings', plan.tracks.filter(track => track.rating !== null)],
@@ -24,8 +24,8 @@ const listLosses = plan =>
   ].filter(([, rows]) => rows.length > 0);
 
 /**
- * Returns `({ title, trackIds }) => Promise`, which shows what goes with these missing
- * tracks and removes them once the user confirms.
+ * Returns `({ title, trackIds }) => Promise`, which counts the dependent rows of these
+ * missing tracks and removes them once the user confirms.
  */
 export function useRemoveMissing() {
   const runProtectedAction = useRunProtectedAction();
@@ -40,7 +40,7 @@ export function useRemoveMissing() {
         message: `Verso will forget ${plan.albums.length > 0 ? 'the album and ' : ''}everything below, even if the files come back. This can’t be undone.`,
         details: (
           <View style={styles.losses}>
-            {listLosses(plan).map(([label, rows]) => (
+            {listRemovedRows(plan).map(([label, rows]) => (
               <ListRow
                 key={label}
                 title={label}

@@ -41,7 +41,7 @@ function describeCloudBackup({ account, result }, cloudStatus) {
       };
 }
 
-/** What could bring erased data back. It names a cloud backup only once the server has confirmed it. */
+/** The backups that can restore erased data. A cloud backup is listed once the server confirms it. */
 export function RecoverableBackups() {
   const cloudStatus = useSelector(selectCloudStatus);
   const { lastFileBackupAt } = useSelector(selectBackupRecord);

@@ -59,7 +59,7 @@ function CurrentPinEntry() {
   );
 }
 
-/** The way to unlock that fits the state of the PIN record. */
+/** The unlock form for the current `pinStatus`. */
 export function UnlockForm() {
   const { openSheet } = useOverlay();
   const runAction = useRunAction();

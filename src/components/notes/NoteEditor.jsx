@@ -57,7 +57,7 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
   const isEarlierNote = note !== undefined && !isFromToday(note);
   const error = getNoteError(draft.body);
   const otherNotes = notes.filter(otherNote => otherNote !== note);
-  // Until the user writes, the other notes get the height of the page.
+  // Until the input is focused, the other notes fill the page.
   const [isReading, setIsReading] = useState(
     !autoFocus && noteId === undefined && otherNotes.length > 0,
   );

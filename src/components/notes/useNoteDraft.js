@@ -112,7 +112,7 @@ function createDraftActions(
       debounceTimeoutId = setTimeout(saveDraft, AUTOSAVE_DEBOUNCE_MS);
       maxDelayTimeoutId ??= setTimeout(saveDraft, AUTOSAVE_MAX_DELAY_MS);
     },
-    /** Also saves text over the limit and deletes an emptied note: there may be no later chance. */
+    /** Also saves text over the limit and deletes an emptied note, since this can be the last write. */
     flushDraft: () => enqueueWrite(writeOrDelete),
     deleteDraft: () => enqueueWrite(writeAndDelete),
   };

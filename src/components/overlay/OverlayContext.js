@@ -2,5 +2,5 @@ import { createContext } from 'react';
 
 export { OverlayContext, useOverlay } from '../../hooks/useOverlay';
 
-/** `{ isOpen, isUnasked, onClose }` of the sheet being rendered. */
+/** `{ isOpen, isAutomatic, onClose }` of the sheet being rendered. */
 export const SheetContext = createContext(null);

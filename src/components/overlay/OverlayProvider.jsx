@@ -31,7 +31,7 @@ function createOverlayApi(store, setSheets, setToast) {
     );
   }
 
-  function openSheet(Component, props, { isUnasked = false } = {}) {
+  function openSheet(Component, props, { isAutomatic = false } = {}) {
     // The second tap of a double tap opens nothing.
     if (
       currentSheets.some(sheet => sheet.isOpen && sheet.Component === Component)
@@ -48,7 +48,7 @@ function createOverlayApi(store, setSheets, setToast) {
       };
       updateSheets(sheets => [
         ...sheets,
-        { key, Component, props, scheme, isOpen: true, isUnasked, onClose },
+        { key, Component, props, scheme, isOpen: true, isAutomatic, onClose },
       ]);
     });
   }
@@ -77,9 +77,9 @@ function createOverlayApi(store, setSheets, setToast) {
 /**
  * Owns every sheet, confirmation and toast. `useOverlay()` returns:
  *
- * - `openSheet(Component, props, { isUnasked })`: `Component` renders a `Sheet` and
+ * - `openSheet(Component, props, { isAutomatic })`: `Component` renders a `Sheet` and
  *   receives `onClose(result)`. Resolves to that result, or undefined when dismissed.
- *   A sheet opened over the player is dark. `isUnasked` marks one that no input opened.
+ *   A sheet opened over the player is dark. `isAutomatic` marks one that no input opened.
  * - `showMenu`, `requestConfirmation`, `requestText`: `openSheet` for `MenuSheet`,
  *   `ConfirmationSheet` and `TextPromptSheet`.
  * - `showToast(message, action)`, where the optional `action` is
@@ -97,10 +97,10 @@ export function OverlayProvider({ children }) {
   const [overlayApi] = useState(() =>
     createOverlayApi(store, setSheets, setToast),
   );
-  const hasToastLapsed = useSelector(
+  const isToastStale = useSelector(
     state => toast?.action?.selectValue?.(state) !== toast?.initialValue,
   );
-  if (hasToastLapsed) {
+  if (isToastStale) {
     setToast(null);
   }
   const topSheet = sheets.findLast(sheet => sheet.isOpen);

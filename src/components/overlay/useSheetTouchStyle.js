@@ -9,25 +9,25 @@ import {
 } from 'react-native-reanimated';
 import { SheetContext } from './OverlayContext';
 
-// The last points of a spring are too slow to move a control from under a finger.
+// Within this many points of its final position, the sheet counts as at rest.
 const REST_DISTANCE = 2;
-const UNASKED_DELAY = { duration: 500, reduceMotion: ReduceMotion.Never };
+const INPUT_DELAY = { duration: 500, reduceMotion: ReduceMotion.Never };
 
 /**
  * Returns an animated style that refuses touches while the sheet moves, and for
- * `UNASKED_DELAY` after an unasked sheet appears. Such a touch was aimed elsewhere.
+ * `INPUT_DELAY` after a sheet with `isAutomatic` appears. Such a touch targets the view beneath.
  */
 export function useSheetTouchStyle() {
-  const { isUnasked } = useContext(SheetContext);
+  const { isAutomatic } = useContext(SheetContext);
   const { animatedAnimationState, animatedIndex, animatedPosition } =
     useBottomSheetInternal();
-  const delayProgress = useSharedValue(isUnasked ? 0 : 1);
+  const delayProgress = useSharedValue(isAutomatic ? 0 : 1);
 
   useAnimatedReaction(
     () => animatedIndex.get() > -1,
     (isVisible, wasVisible) => {
-      if (isUnasked && isVisible && !wasVisible) {
-        delayProgress.set(withTiming(1, UNASKED_DELAY));
+      if (isAutomatic && isVisible && !wasVisible) {
+        delayProgress.set(withTiming(1, INPUT_DELAY));
       }
     },
   );

@@ -8,7 +8,7 @@ import { TouchableRow } from '../../components/ui/Touchable';
 import { sizes } from '../../theme/tokens';
 import { ReorderContext } from './ReorderableList';
 
-// Below the scroll view's own threshold on both platforms, so the handle wins.
+// Below the scroll view's own threshold on both platforms, so this gesture activates first.
 const ACTIVATION_DISTANCE = 4;
 
 // No handler has this tag, so none can move the row while it settles.

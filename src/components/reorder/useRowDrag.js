@@ -15,14 +15,14 @@ import {
 } from '../../lib/playlists/dragGeometry';
 import { durations } from '../../theme/motion';
 
-// A stalled frame must not scroll the list out from under the row.
+// Bounds the scroll distance after a stalled frame.
 const MAX_FRAME_MS = 50;
 
 /**
  * The state of one drag over the FlashList in `listRef`, whose rows are equally tall.
  * `drag` is null or `{ item, geometry, toIndex, isReleased }`. A gesture writes
  * `translation` on the UI thread. Scrolling runs on the JavaScript thread, so it
- * cannot outrun the rendering of rows.
+ * stays in step with the rendering of rows.
  */
 export function useRowDrag(listRef, items, onMove) {
   const bottomClearance = useBottomClearance();

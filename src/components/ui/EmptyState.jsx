@@ -6,7 +6,7 @@ import { Heading, Text } from './Text';
 
 const SHORT_WINDOW_HEIGHT = 640;
 
-/** Says why a page is empty and what to do next; `children` are its controls. */
+/** The `title` and `message` of an empty page; `children` are its controls. */
 export function EmptyState({ icon, title, message, children }) {
   const { colors } = useTheme();
   const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;

@@ -1,6 +1,6 @@
 import { Caption, Text } from './Text';
 
-/** A quiet `prefix`, such as "5.0 →" or "Still", before a strong `valueText`. Either is optional. */
+/** A secondary `prefix`, such as "5.0 →" or "Still", before a bold `valueText`. Either is optional. */
 export function ValueChange({ prefix, valueText }) {
   return (
     <Caption>

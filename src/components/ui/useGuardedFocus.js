@@ -8,18 +8,18 @@ import { TapGuardContext } from './TapGuardContext';
 export function useGuardedFocus(onFocus) {
   const tapGuard = useContext(TapGuardContext);
   const controlId = useId();
-  const isStrayRef = useRef(false);
+  const isRejectedRef = useRef(false);
   return {
     onStartShouldSetResponderCapture: ({ nativeEvent, target }) => {
-      isStrayRef.current =
+      isRejectedRef.current =
         nativeEvent.type !== 'mousedown' &&
         !tapGuard.claimTap(controlId) &&
         !target?.isFocused?.();
       return false;
     },
     onFocus: event => {
-      if (isStrayRef.current) {
-        isStrayRef.current = false;
+      if (isRejectedRef.current) {
+        isRejectedRef.current = false;
         event.target.blur();
       } else {
         onFocus?.(event);

@@ -1,11 +1,11 @@
 // An item keeps the id of the album that was added. Joins are resolved on reading,
-// so that separating two albums gives each its own index back.
+// so that separating two albums restores the index of each.
 import { isAlbumListed } from '../library/albumStatus';
 import { resolveAlbum } from '../library/overrides';
 import { POSITION_STEP, positionItem } from '../playlists/positions';
 import { getRow, getRows } from '../tables/table';
 
-/** Stands in for a row of `albumLists`. */
+/** A virtual row of `albumLists`, which is never stored. */
 export const LISTEN_LATER = Object.freeze({
   id: -1,
   name: 'Listen later',
@@ -18,11 +18,11 @@ export const getItemListId = item => item.albumListId ?? LISTEN_LATER.id;
 const isItemOfAlbum = (tables, item, albumId) =>
   resolveAlbum(tables, item.albumId) === resolveAlbum(tables, albumId);
 
-/** After a join, several of `items` can stand for one album. */
+/** After a join, several of `items` can resolve to one album. */
 export const findAlbumItems = (tables, items, albumId) =>
   items.filter(item => isItemOfAlbum(tables, item, albumId));
 
-/** The distinct album rows that the sorted `items` stand for. */
+/** The distinct album rows that the sorted `items` resolve to. */
 export const resolveItems = (tables, items) =>
   Array.from(
     new Set(items.map(item => resolveAlbum(tables, item.albumId))),

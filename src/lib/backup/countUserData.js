@@ -1,6 +1,6 @@
 import { getRows } from '../tables/table';
 
-/** The figures by which the user tells two sets of tables apart. */
+/** The counts that a restore or overwrite confirmation compares. */
 export function countUserData(tables) {
   const tracks = getRows(tables.tracks);
   return {

@@ -19,7 +19,7 @@ const adaptAlbumFields = fields => [
   { name: 'computedScore', presence: 'optional', schema: v.number('a number') },
 ];
 
-/** A column remembers its members, since most values repeat, often the previous row's. */
+/** A column caches its JSON members, since most values repeat, often the previous row's. */
 function createColumns(tableName) {
   const fields = getFields(tableName);
   return (tableName === 'albums' ? adaptAlbumFields(fields) : fields).map(
@@ -86,7 +86,7 @@ export function createPageWriter(tables, tableName, countRow) {
     for (let index = 0; index < references.length; index++) {
       const reference = references[index];
       const id = row[reference.field];
-      // The first two conditions only spare most rows the slower third.
+      // The first two conditions are a fast path around `isDangling`.
       if (
         id !== null &&
         getRow(targetTables[index], id) === null &&

@@ -12,7 +12,7 @@ import { checkTableRules } from './tableRules';
 /** Validates the rows of a file as they arrive, with its tables in any order. */
 export function createRowCollector() {
   const tables = {};
-  // Rows that precede the file's version wait as JSON, which takes less memory.
+  // Rows that precede the file's version are buffered as JSON, which takes less memory.
   const pendingBatches = [];
   let createRowCounter = null;
   let fileVersion = null;

@@ -24,7 +24,7 @@ export const FORMULA_PATTERN = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 export const unescapeFormula = cell =>
   cell[0] === "'" && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
 
-/** Tells apart tracks whose tags are equal. A track has no path on iOS. */
+/** Distinguishes tracks whose tags are equal. A track has no path on iOS. */
 export const getFileId = track => track.path ?? track.sourceId;
 
 /** Spreadsheets save headings without the quotes that the export writes. */

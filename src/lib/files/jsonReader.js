@@ -25,7 +25,9 @@ function* skipCharacter(input, character) {
 
 function* requireCharacter(input, character) {
   if (!(yield* skipCharacter(input, character))) {
-    throw new SyntaxError(`expected '${character}' in JSON`);
+    throw new SyntaxError(
+      `expected '${character}' in JSON, received '${input.text.charAt(input.index)}'`,
+    );
   }
 }
 

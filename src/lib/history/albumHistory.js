@@ -1,4 +1,4 @@
-// The one replay of an album, under today's weights, kinds and exclusions. Timelines,
+// Replays an album under the current weights, kinds and exclusions. Timelines,
 // the chart, the trend, past rankings and the year page all read its result.
 import { groupItems } from '../../utils/collections';
 import { computeAlbumPlays } from './albumPlays';
@@ -78,7 +78,7 @@ export function getScorePoints(history) {
 
 /**
  * Returns the `{ score, isOverridden }` that the album would have at `endTime` without
- * any change of mind since `startTime`: tracks first rated in between count with the
+ * any re-rating since `startTime`: tracks first rated in between count with the
  * rating that they had at the end of that listen.
  */
 export function computeBaseline(history, startTime, endTime) {

@@ -82,7 +82,7 @@ export function createKeyIndex(getKey) {
     for (let keyIndex = keys.length - 1; keyIndex >= 0; keyIndex--) {
       let id = lastIdsByKey[keys[keyIndex]] ?? NONE;
       for (; id !== NONE; id = previousIds[id]) {
-        // A link outlives its deleted row.
+        // `previousIds` still holds the ids of deleted rows.
         const rowIndex = id % PAGE_SIZE;
         const row = table[(id - rowIndex) / PAGE_SIZE]?.[rowIndex];
         if (row) {

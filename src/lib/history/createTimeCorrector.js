@@ -1,15 +1,15 @@
 // Rows dated in the future were written under a wrong clock. They are corrected on
-// reading, since today's clock may be the wrong one, until `writeCorrectedTimes` applies.
+// reading, since `currentTime` may be the wrong one, until `writeCorrectedTimes` applies.
 import { DAY_MS, HOUR_MS } from '../../utils/times';
 import { getRows } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
 
 // The longest local day, so that `currentTime` may be the start of today.
 const TOLERANCE_MS = 25 * HOUR_MS;
-// Future rows that span more than this show that today's clock is behind.
+// Future rows that span more than this indicate that `currentTime` is behind.
 export const MAX_WRONG_CLOCK_DURATION_MS = 30 * DAY_MS;
 
-/** Gives each run of future rows the time of the next row that was written live. */
+/** Gives each run of future rows the time of the next row that is not back-dated. */
 function correctTimes(tables, tableName, field, latestTimes, currentTime) {
   const transaction = createTransaction(tables);
   const maxTime = currentTime + TOLERANCE_MS;

@@ -1,4 +1,4 @@
-// Tasks that rank copies of today's rows, holding the values of an earlier time.
+// Tasks that rank copies of the current rows, holding the values of an earlier time.
 import { mergeInBatches, sortInBatches } from '../../utils/sortTasks';
 import { forEachInBatches } from '../../utils/tasks';
 import { isAlbumRanked } from '../library/albumStatus';
@@ -48,7 +48,7 @@ const RANKINGS = {
   },
 };
 
-/** Replays only the albums that changed after `time`, and merges them into today's `rankedRows`. */
+/** Replays only the albums that changed after `time`, and merges them into the current `rankedRows`. */
 export function* computePastRanking(reader, entity, time, rankedRows) {
   const { getPastRows, isRanked, compareRows } = RANKINGS[entity];
   const changedIds = new Set();

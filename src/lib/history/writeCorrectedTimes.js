@@ -3,8 +3,8 @@ import { MAX_WRONG_CLOCK_DURATION_MS } from './createTimeCorrector';
 import { HISTORY_SOURCES } from './datedSources';
 
 /**
- * Returns the time since which every play agrees with today's clock, for longer than a
- * clock stays wrong, or else -Infinity. Plays are evidence because none is imported.
+ * Returns the time since which no play exceeds `currentTime`, for longer than
+ * `MAX_WRONG_CLOCK_DURATION_MS`, or else -Infinity. Plays are never imported.
  */
 function findConfirmedTime(playEvents, currentTime) {
   let latestTime = -Infinity;

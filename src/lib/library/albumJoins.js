@@ -137,7 +137,7 @@ export function copyJoinedScore(transaction, albumId, timestamp) {
   });
 }
 
-/** Undoes an album's join. Both albums get their own override back. */
+/** Undoes an album's join. The override of each album is restored. */
 export function clearAlbumJoin(transaction, albumId, timestamp) {
   undoScoreCopy(
     transaction,

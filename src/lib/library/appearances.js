@@ -1,4 +1,4 @@
-// The artists that a track credits, and the albums on which they are guests.
+// The artists that a track credits, and the albums of other artists that credit them.
 import { memoizeByIdentity } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { getRow, getRows } from '../tables/table';
@@ -51,7 +51,7 @@ const getCreditParser = memoizeByIdentity(artists => {
   });
 });
 
-/** The artist rows that `credit`, a track's artist row, stands for. */
+/** The artist rows that `credit`, a track's artist row, resolves to. */
 export const getCreditedArtists = (tables, credit) =>
   getCreditParser(tables.artists)(credit);
 

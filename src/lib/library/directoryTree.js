@@ -14,7 +14,7 @@ const createNode = path => ({
   children: [],
 });
 
-/** A directory that only leads to one other is shown together with it. */
+/** Collapses a chain of unlisted directories that have one child each. */
 const skipPassThroughNodes = node =>
   !node.isListed && node.children.length === 1
     ? skipPassThroughNodes(node.children[0])

@@ -14,7 +14,7 @@ export function createPathMatcher(directories) {
     prefixes.some(prefix => path.startsWith(prefix));
 }
 
-/** Excluded files are still scanned, so that they never go missing and keep their data. */
+/** Excluded files are still scanned, so that their tracks are never marked `missing`. */
 export function markExcludedRecords(tables, records) {
   const directories = getExcludedPaths(tables);
   const isExcluded = createPathMatcher(directories);

@@ -72,7 +72,7 @@ export const isCompilationArtist = memoizeByIdentity(artist =>
   isVariousArtists(getArtistName(artist)),
 );
 
-/** An album that the user gave to Various Artists, or joined to theirs, keeps its performer. */
+/** The effective artist of `albumId`, or its tagged artist if that is Various Artists. */
 export function getPerformer(tables, albumId) {
   const album = getRow(tables.albums, albumId);
   const artist = getAlbumArtist(tables, album);

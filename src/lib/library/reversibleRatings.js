@@ -44,8 +44,8 @@ function isConfirmation(transaction, request, freshChanges) {
 /**
  * Like `applyRating`, and returns a change for `revertChange`, which is also the
  * `lastChange` of the next call. `request.isStep` marks a key press or screen-reader
- * increment. It replaces a step that directly precedes it, so that a series of steps
- * is one change on the timeline.
+ * increment. It replaces a step that directly precedes it, so that consecutive steps
+ * write one timeline change.
  *
  * An earlier listen's value is recorded again with `request.canConfirm`, and during
  * a fresh listen, whose changes so far are `freshChanges`.

@@ -74,7 +74,7 @@ function readLinks(tables, { pairs, albumId, newAlbumId }) {
   return { links, album, newAlbum };
 }
 
-/** Gives `album` the files of `newAlbum`, so that it keeps its id and history. */
+/** Moves the files of `newAlbum` to `album`, so that it keeps its id and history. */
 function* replaceAlbumFiles(transaction, album, newAlbum) {
   const getFiles = ({ id }) =>
     getRowsInBatches(transaction.tables.tracks, track => track.albumId === id);
@@ -142,7 +142,7 @@ export function* applyLinks(transaction, request, { timestamp }) {
     }),
   );
   if (mergesAlbums(album, newAlbum, links.length, albumId !== undefined)) {
-    // The edits of a single would not fit the box set that contains it.
+    // The overrides of a much smaller `album` must not apply to `newAlbum`.
     if (album.manualAlbum || coversHalf(newAlbum, links.length)) {
       yield* replaceAlbumFiles(transaction, album, newAlbum);
     } else {

@@ -50,7 +50,7 @@ export function rankAlbumCandidates(tables, albumId) {
         !track.missing && missingTracksByPosition.get(getPosition(track));
       return missingTrack ? sum + scoreDurations(missingTrack, track) : sum;
     }, 0);
-    // One or two durations can agree by chance.
+    // One or two durations can match by chance.
     return Math.min(1, scoreSum / Math.max(4, album.missingTrackCount));
   }
 

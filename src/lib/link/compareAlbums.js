@@ -1,4 +1,4 @@
-// Decides whether a playable album, or some of its songs, may be the missing music.
+// Decides whether a playable album, or some of its tracks, may replace missing tracks.
 import { isAlbumMissing } from '../library/albumStatus';
 import { getAlbumTracks, getTrackArtist } from '../library/overrides';
 import { getRow } from '../tables/table';
@@ -41,7 +41,7 @@ function isLikelySameAlbum(album, newAlbum, pairs, isEdition) {
   );
 }
 
-/** Where most titles agree, another title is another song until the user says otherwise. */
+/** If at least half of `pairs` have similar titles, drops those with different non-generic titles. */
 const omitRetitledSongs = pairs =>
   pairs.filter(pair => pair.hasSimilarTitle).length * 2 >= pairs.length
     ? pairs.filter(pair => pair.hasSimilarTitle || pair.hasGenericTitle)
@@ -55,7 +55,7 @@ const isLikelySameSong = (pair, isEdition) =>
     : pair.hasSameDuration &&
       (pair.hasSamePath || (isEdition && pair.hasSamePosition));
 
-/** Equal for a suggestion and for the row of `rejectedLinks` that answers it. */
+/** Equal for a suggestion and for the row of `rejectedLinks` that rejects it. */
 export const getSuggestionId = ({
   albumId,
   newAlbumId,
@@ -68,7 +68,7 @@ export const getSuggestionId = ({
 
 /**
  * Returns suggestions, `{ id, isAlbum, albumId, newAlbumId, pairs }`: one for the
- * whole of `album`, or one for each likely song. `pairs` hold the evidence.
+ * whole of `album`, or one for each likely song. `pairs` hold the match flags.
  */
 export function compareAlbums(tables, album, missingTracks, newAlbum) {
   const newIdsByTrackId = proposePairs(

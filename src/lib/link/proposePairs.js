@@ -10,7 +10,7 @@ import {
   hasSimilarTitle,
 } from './similarity';
 
-// A title that more tracks of one album have, such as "Allegro", is no evidence.
+// A title that more tracks of one album have, such as "Allegro", is not matched on.
 const MAX_NAMESAKE_COUNT = 40;
 
 /** Returns `track => tracks`: those that share its position, path or base title. */

@@ -1,5 +1,5 @@
-// Undoes a link. The missing music takes back what it had. Whatever the user has added
-// since was about the new files, and stays with them.
+// Undoes a link. The missing rows are restored to their recorded values. User data
+// written after the link stays on the rows of the new files.
 import { mapValues, pickFields } from '../../utils/collections';
 import { UserError } from '../errors';
 import { isOverrideEvent, isRatingEvent } from '../history/replay';
@@ -128,8 +128,8 @@ function* splitAlbums(transaction, link, laterEvents, timestamp) {
     yield* moveDependentRows(transaction, 'albums', newIds, changes.nextIds);
   }
   if (laterJoin.joinedAlbumId !== null) {
-    const join = laterJoin.joinedByScan ? joinRetaggedAlbum : joinAlbum;
-    join(transaction, newAlbum.id, laterJoin.joinedAlbumId);
+    const applyJoin = laterJoin.joinedByScan ? joinRetaggedAlbum : joinAlbum;
+    applyJoin(transaction, newAlbum.id, laterJoin.joinedAlbumId);
   }
 }
 

@@ -1,4 +1,4 @@
-// Finds the few playable albums worth comparing with missing music.
+// Selects the playable albums that `compareAlbums` compares with missing tracks.
 import { incrementCount } from '../../utils/collections';
 import { groupInBatches } from '../../utils/tasks';
 import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';

@@ -1,5 +1,5 @@
-// Evidence that a file is another rip of a missing track. It only orders and
-// proposes: the user confirms every link.
+// Similarity measures between a file and a missing track. They only rank
+// candidates: the user confirms every link.
 import { hasNearDuration, hasSameDuration } from '../tags/durations';
 import { isGenericTitleKey } from '../tags/names';
 import { getPosition } from '../tags/numbers';

@@ -1,5 +1,5 @@
-// A suggestion asks whether playable music is the missing music that the user rated.
-// Suggestions are derived from the tables; only the answers are stored.
+// A suggestion proposes a link between playable tracks and missing ones with user data.
+// Suggestions are derived from the tables; only links and rejections are stored.
 import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
 import { getAlbumTracks, resolveAlbum } from '../library/overrides';
 import { suggestManualAlbums } from '../manualAlbums/suggestAlbums';
@@ -7,7 +7,7 @@ import { diffTables, getRow, getRows, getRowsInBatches } from '../tables/table';
 import { compareAlbums, getSuggestionId } from './compareAlbums';
 import { createSimilarAlbumFinder } from './similarAlbums';
 
-// A write that changes none of these, such as a rating or a play, keeps the comparisons.
+// A write that changes none of these, such as a rating or a play, keeps the cache valid.
 const COMPARED_FIELDS = {
   artists: ['joinedArtistId'],
   albums: [
@@ -45,7 +45,7 @@ function createUserDataDetector(tables) {
   };
 }
 
-/** A song that is part of an open album suggestion is not asked about twice. */
+/** Drops each track suggestion whose track is part of an album suggestion. */
 function omitCoveredSongs(suggestions) {
   const coveredIds = new Set(
     suggestions
@@ -59,7 +59,7 @@ function omitCoveredSongs(suggestions) {
 
 /**
  * A task that returns `{ tables, suggestions, cache }`, with the unanswered results of
- * `compareAlbums` that would carry over a rating, note or override. `previousResult`
+ * `compareAlbums` that would transfer a rating, note or override. `previousResult`
  * is that of an earlier call, or null.
  */
 export function* findSuggestions(tables, previousResult) {
@@ -113,7 +113,7 @@ export function* findSuggestions(tables, previousResult) {
           ),
       );
     }
-    const carriesData = ({ isAlbum, pairs }) =>
+    const transfersUserData = ({ isAlbum, pairs }) =>
       pairs.some(pair => hasTrackData(pair.trackId)) ||
       (hasAlbumData(album) && (isAlbum || album.trackIds.length === 1));
     suggestions.push(
@@ -121,7 +121,8 @@ export function* findSuggestions(tables, previousResult) {
         cache.suggestionsByAlbumId
           .get(album.id)
           .filter(
-            suggestion => carriesData(suggestion) && !isRejected(suggestion),
+            suggestion =>
+              transfersUserData(suggestion) && !isRejected(suggestion),
           ),
       ),
     );

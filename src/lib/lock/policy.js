@@ -12,8 +12,8 @@ export const isValidPin = pin =>
   typeof pin === 'string' && PIN_PATTERN.test(pin);
 
 /**
- * `unlockedAt` and `now` are `{ time, monotonicTime }`. Either clock ends the
- * unlock, so one that was set back or stood still cannot extend it.
+ * `unlockedAt` and `now` are `{ time, monotonicTime }`. Either clock expires
+ * the unlock, so one that was set back or paused cannot extend it.
  */
 export const isUnlockExpired = (unlockedAt, now) =>
   Math.max(

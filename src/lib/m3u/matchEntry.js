@@ -51,7 +51,7 @@ const listReadings = text => [
   }),
 ];
 
-/** Applies each of `predicates` that leaves a track. */
+/** Applies each of `predicates` that matches at least one remaining track. */
 const narrowTracks = (tracks, predicates) =>
   predicates.reduce((candidates, predicate) => {
     const matches = candidates.length > 1 ? candidates.filter(predicate) : [];
@@ -60,7 +60,7 @@ const narrowTracks = (tracks, predicates) =>
 
 /**
  * A task that indexes the library and returns `entry => { tracks, isCertain }`: the
- * best candidates, and whether a single one may be taken without asking.
+ * best candidates, and whether a single one needs no confirmation.
  */
 export function* createEntryMatcher(tables) {
   const allTracks = yield* getRowsInBatches(tables.tracks);

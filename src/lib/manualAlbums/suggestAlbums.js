@@ -1,4 +1,4 @@
-// Asks whether a playable album with nearly the same names is a manual album's files.
+// Suggests links between manual albums and playable albums with similar names.
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import {
   isAlbumHidden,

@@ -1,5 +1,5 @@
-// Reads a track list as people type it, or paste it from a shop, a wiki or a player.
-// A title can start with a number or end in a time, so the other lines decide.
+// Parses a free-form track list, typed or pasted from a web page or a player.
+// A title can start with a number or end in a time, so the format is inferred from all lines.
 import { formatPosition } from '../../utils/format';
 import { splitDiscLabel } from '../tags/discLabels';
 import { cleanText, UNKNOWN_TITLE } from '../tags/names';

@@ -62,11 +62,11 @@ export function writeTrackList(transaction, albumId, items) {
     transaction.requireRow('albums', albumId),
   );
   const tracksByItem = matchItems(tracks, items);
-  const keptTracks = new Set(tracksByItem.values());
-  if (keptTracks.size < tracks.length) {
+  const retainedTracks = new Set(tracksByItem.values());
+  if (retainedTracks.size < tracks.length) {
     removeTracks(
       transaction,
-      tracks.filter(track => !keptTracks.has(track)),
+      tracks.filter(track => !retainedTracks.has(track)),
     );
   }
   items.forEach(item =>

@@ -102,7 +102,7 @@ function writeAlbumGenre(transaction, album, genre) {
   );
 }
 
-/** Before an edited album artist gives way to Various Artists, makes it that of the tracks. */
+/** Copies `album.overrideArtistId` to its tracks before Various Artists replaces it. */
 function keepEditedPerformer(transaction, album) {
   const { tables } = transaction;
   const { overrideArtistId } = album;

@@ -28,7 +28,7 @@ function findRowsByName(table, getName, name) {
   );
 }
 
-/** An album without files is no target of a join or a move: a link gives it files. */
+/** Omits manual albums, which can be linked but are no target of a join or a move. */
 export const findAlbumsByTitle = (tables, title) =>
   findRowsByName(tables.albums, getAlbumTitle, title).filter(
     album => hasTracks(album) && !album.manualAlbum,

@@ -1,4 +1,4 @@
-// How joins and moves placed tracks on an album, and where they came from.
+// The current and original album of a track, after joins and moves.
 import { forEachInBatches } from '../../utils/tasks';
 import {
   clearAlbumJoin,
@@ -83,16 +83,16 @@ export function* updateEmptiedAlbums(transaction, timestamp) {
   if (movedTracks.length === 0) {
     return;
   }
-  const occupiedAlbumIds = new Set();
+  const nonEmptyAlbumIds = new Set();
   yield* forEachInBatches(
     getRows(tables.tracks, track => !isTrackMoved(track)),
-    track => occupiedAlbumIds.add(track.albumId),
+    track => nonEmptyAlbumIds.add(track.albumId),
   );
   yield* forEachInBatches(movedTracks, track => {
     const originalAlbum = getOriginalAlbum(baseTables, track);
     if (
       isJoinedByUser(originalAlbum) &&
-      occupiedAlbumIds.has(originalAlbum.id) &&
+      nonEmptyAlbumIds.has(originalAlbum.id) &&
       hasOtherTracks(tables, originalAlbum)
     ) {
       clearAlbumJoin(transaction, originalAlbum.id, timestamp);

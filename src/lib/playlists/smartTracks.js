@@ -5,7 +5,7 @@ import { MAX_RATING, RATING_STEP } from '../scoring';
 import { createColumnIndex } from '../tables/indexes';
 import { forEachRow, getNextId, PAGE_SIZE } from '../tables/table';
 
-// Stands for null. It is below the range of every comparison, so an unrated track
+// The sentinel for null. It is below the range of every comparison, so an unrated track
 // satisfies no rating rule, and before every date, so it counts as not played.
 const NO_VALUE = -Infinity;
 

@@ -102,7 +102,7 @@ function createQuestion({ score, rows }, scopeIds, skippedIds) {
 /**
  * Returns the next comparison in the unfiltered `rankedRows`, or null. Only rows in the
  * Set `scopeIds` are inserted, but among all settled rows: each score has one order.
- * Scores from `skippedScore` up are left out.
+ * Scores of at least `skippedScore` are skipped.
  */
 export function findTieQuestion(
   entity,

@@ -33,7 +33,7 @@ const getPositions = files =>
   files.filter(file => file.number > 0).map(getPosition);
 
 /** Whether the other artists mostly repeat the track numbers of the largest. */
-function hasCompetingNumbers([largestGroup, ...otherGroups]) {
+function hasDuplicateTrackNumbers([largestGroup, ...otherGroups]) {
   // Collected singles are all track 1.
   if (largestGroup.length === 1 && otherGroups.length > 1) {
     return false;
@@ -59,7 +59,7 @@ function unifyAlbumArtist(files, chooseCredit, ignoresTags = false) {
   if (
     artistGroups.length < 2 ||
     countValues(taggedFiles, getAlbumArtistKey) > 1 ||
-    hasCompetingNumbers(artistGroups)
+    hasDuplicateTrackNumbers(artistGroups)
   ) {
     return;
   }
@@ -119,7 +119,7 @@ function unifySelfCreditedCompilation(files) {
   unifyAlbumArtist(compilationFiles, () => VARIOUS_ARTISTS_CREDIT, true);
 }
 
-/** Whether the files of several artists look like downloads that share a title by chance. */
+/** Whether `files` of several artists probably share an album title by coincidence. */
 function areUnrelatedFiles(files, directory) {
   const isNamedAfterAlbum = foldText(getBaseName(directory)).includes(
     files[0].tags.albumTitleKey,

@@ -8,7 +8,7 @@ import { matchFiles } from './matchFiles';
 import { upsertRow, writeGroups } from './writeGroups';
 
 /**
- * A task that brings the source fields of `transaction` in line with `library`, a
+ * A task that synchronises the source fields of `transaction` with `library`, a
  * result of `groupSourceRecords`, which it does not modify. It returns
  * `counts`, this scan's `{ addedCount, missingCount, returnedCount }`, and
  * `replacedTrackIds`, the result of `mergeTracks`.

@@ -24,7 +24,7 @@ function forEachRun(files, tracksByFile, visitRun) {
   runs.forEach(({ track, file, count }) => visitRun(track, file, count));
 }
 
-/** A task that counts where the tracks of each stored artist and album went. */
+/** A task that counts the tracks of each stored artist and album by scanned group. */
 export function* countVotes(
   albums,
   { storedLibrary, tracksByFile, unmatchedTracks, merges },

@@ -9,8 +9,8 @@ import { createStoredLibrary } from './storedLibrary';
 import { createSwapDetector } from './swaps';
 import { takeOverCopies } from './takeOverCopies';
 
-// Each rule is a task that pairs some of the songs that the earlier ones left. What
-// none of them pairs is at most a suggestion: see src/lib/link/suggestions.js.
+// Each rule is a task that pairs some of the songs that the earlier ones left. An
+// unpaired song can still get a suggestion: see src/lib/link/suggestions.js.
 const RULES = [
   matchSameSongs,
   matchSameFiles,

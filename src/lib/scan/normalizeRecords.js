@@ -147,7 +147,7 @@ function createFile(record, sourceId, path, tags) {
     artworkUri: getString(record.artworkUri),
     addedAt: parseTime(record.dateAdded),
     tags,
-    // Grouping settles the remaining fields.
+    // Grouping assigns the remaining fields.
     albumArtist: tags.albumArtist ?? tags.leadArtist,
     artist: null,
     album: null,

@@ -18,7 +18,7 @@ const PARTITION_KEY_GETTERS = [
 export const hasUnmatchedPair = ({ storedSongs, scannedSongs }) =>
   storedSongs.some(isUnmatched) && scannedSongs.some(isUnmatched);
 
-/** Evidence that tells duplicates apart, strongest first. */
+/** The scores that rank duplicate candidates, most significant first. */
 function computeMatchScores(stored, scanned) {
   const hasPaths = stored.path !== null && scanned.path !== null;
   const isDurationEqual = hasEqualDuration(stored, scanned);
@@ -50,7 +50,7 @@ const compareCandidates = (left, right) =>
   compareStrings(left.scanned.path ?? '', right.scanned.path ?? '') ||
   compareStrings(left.scanned.sourceId, right.scanned.sourceId);
 
-/** Pairs the best candidates. A tie that would decide where a rating or note goes pairs nothing. */
+/** Pairs the best candidates. Tied candidates stay unpaired if one has a rating or note. */
 function pairDuplicates(candidates, hasRatingOrNote) {
   const tiedSongs = new Set();
   const isOpen = ({ stored, scanned }) =>

@@ -19,7 +19,7 @@ export const getFileStem = path =>
 export const getExtension = path =>
   EXTENSION_PATTERN.exec(path)?.[0].toLowerCase() ?? '';
 
-/** The file type as users know it: "FLAC". Null without a path or an extension. */
+/** The upper-case extension: "FLAC". Null without a path or an extension. */
 export const getFormat = path =>
   getExtension(path ?? '')
     .slice(1)

@@ -1,4 +1,4 @@
-// Positions that only the other files of an album can settle.
+// Disc and track numbers that depend on the other files of an album.
 import { DISC_MULTIPLIER } from '../tags/numbers';
 
 const HIGH_TRACK_NUMBER = 900;

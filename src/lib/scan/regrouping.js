@@ -1,4 +1,4 @@
-// Keeps the user's album edits and overrides with their music when newer grouping
+// Preserves the user's album edits and overrides when newer grouping
 // rules split or merge albums whose files did not change.
 import { findHighestCount } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
@@ -33,7 +33,7 @@ const pickEdits = album =>
       .map(field => [field, album[field]]),
   );
 
-/** A part that splits off `album` looks as it did. Notes and the override stay on `album`. */
+/** Copies the edits and join of `album` to `partId`. Notes and the override stay on `album`. */
 function copyEditsToPart(transaction, album, partId) {
   transaction.updateRow('albums', partId, pickEdits(album));
   if (isJoinedByUser(album)) {

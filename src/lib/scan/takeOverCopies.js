@@ -8,11 +8,13 @@ import { matchSameSongs } from './rules/sameSong';
 import { createScannedSong, hasArtistAndAlbum, isUnmatched } from './songs';
 import { createSwapDetector } from './swaps';
 
-/** A task that returns a song for each already scanned file that rule 1 could pair with `lostSongs`. */
-function* listPossibleCopies(lostSongs, albums, tracksByFile) {
-  const albumTitleKeys = new Set(lostSongs.map(song => song.albumTitleKey));
+/** A task that returns a song for each already scanned file that rule 1 could pair with `newlyMissingSongs`. */
+function* listPossibleCopies(newlyMissingSongs, albums, tracksByFile) {
+  const albumTitleKeys = new Set(
+    newlyMissingSongs.map(song => song.albumTitleKey),
+  );
   const untaggedArtistKeys = new Set(
-    lostSongs
+    newlyMissingSongs
       .filter(song => !hasArtistAndAlbum(song))
       .map(song => song.artistKey),
   );
@@ -61,15 +63,19 @@ export function* takeOverCopies(
   albums,
   tracksByFile,
 ) {
-  const lostSongs = storedSongs.filter(
+  const newlyMissingSongs = storedSongs.filter(
     song => isUnmatched(song) && !song.source.missing,
   );
-  if (lostSongs.length === 0) {
+  if (newlyMissingSongs.length === 0) {
     return [];
   }
   const songs = {
-    storedSongs: lostSongs,
-    scannedSongs: yield* listPossibleCopies(lostSongs, albums, tracksByFile),
+    storedSongs: newlyMissingSongs,
+    scannedSongs: yield* listPossibleCopies(
+      newlyMissingSongs,
+      albums,
+      tracksByFile,
+    ),
   };
   yield* matchSameSongs({
     ...songs,
@@ -79,7 +85,7 @@ export function* takeOverCopies(
   });
 
   const merges = [];
-  yield* forEachInBatches(lostSongs, song => {
+  yield* forEachInBatches(newlyMissingSongs, song => {
     const file = song.match?.source;
     const merge =
       file && planMerge([song.source, tracksByFile.get(file)], storedLibrary);

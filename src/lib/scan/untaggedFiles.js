@@ -80,7 +80,7 @@ export function* inferAlbumTags(files) {
   }
 }
 
-/** The directory that stands in for the album of a file without artist and album, or null. */
+/** The directory that names the album of a file without artist and album, or null. */
 function getNamingDirectory(file) {
   const { albumTitleKey, albumDirectory } = file.tags;
   return albumTitleKey !== UNKNOWN_ALBUM_KEY ||

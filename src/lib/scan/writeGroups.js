@@ -45,7 +45,7 @@ const hasEdits = album =>
     album.joinedAlbumId) !== null;
 
 // Scans can see an album re-tagged one file at a time. Each part that splits off
-// inherits its sourceId, so that the original row takes the whole album back.
+// inherits its sourceId, so that the parts merge into the original row.
 const isOriginOf = (album, otherAlbum) =>
   album.sourceId === otherAlbum.sourceId &&
   album.id < otherAlbum.id &&
@@ -63,9 +63,10 @@ function isAlbumContinued({ storedLibrary, tracksByFile }, row, album) {
   );
 }
 
-// A row without files keeps its notes, override and history, so a name alone never
-// gets it. It must hold tracks that the user moved to it, or get its own tracks back.
-const isTypedAlbum = (row, votes) => votes.size === 0 && !isAlbumMissing(row);
+// A row without files keeps its notes, override and history, so an equal key alone
+// never reuses it. It must hold tracks that the user moved to it, or match its former tracks.
+const isUserCreatedAlbum = (row, votes) =>
+  votes.size === 0 && !isAlbumMissing(row);
 
 const hasReturningTrack = ({ tracksByFile }, row, album) =>
   album.files.some(file => tracksByFile.get(file)?.formerAlbumId === row.id);
@@ -100,7 +101,7 @@ function* writeAlbums(transaction, matches, albums, getVotes, artistIdsByKey) {
     getKey: row => getAlbumTags(row.id).key,
     isContinuedBy: (row, album) => isAlbumContinued(matches, row, album),
     canReuse: (row, album) =>
-      isTypedAlbum(row, getVotes(row.id)) ||
+      isUserCreatedAlbum(row, getVotes(row.id)) ||
       hasReturningTrack(matches, row, album),
     isNameUnique: false,
     isOriginOf,

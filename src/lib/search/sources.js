@@ -1,4 +1,4 @@
-// What Search reads from each table.
+// The indexed text of each table.
 import { memoizeByIdentity } from '../../utils/collections';
 import { LISTEN_LATER } from '../albumLists/items';
 import { isAlbumHidden, isAlbumVisible } from '../library/albumStatus';

@@ -57,7 +57,7 @@ function createPlaceholderWriter({ tables, insertRow, deleteRow, restoreRow }) {
 
 /**
  * A task that returns consistent tables from `damagedTables`, whose unreadable pages
- * are null. Every row keeps its id, so no note or rating changes its song.
+ * are null. Every row keeps its id, so no note or rating moves to another track.
  */
 export function* salvageTables(damagedTables) {
   const emptyTables = createEmptyTables();

@@ -1,8 +1,8 @@
 // Comparison of two tracks or files by `durationSec` and `durationMs`. 0 means unknown.
 
-/** What another encoder or drive changes. One in 60 unrelated songs is this close. */
+/** The tolerance for another encoder or drive. One in 60 unrelated songs is this close. */
 const SAME_DURATION_SEC = 2;
-/** What another pressing or another gap between tracks changes. */
+/** The tolerance for another pressing or another gap between tracks. */
 const NEAR_DURATION_SEC = 10;
 
 const hasDurations = (left, right) =>

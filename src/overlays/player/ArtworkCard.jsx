@@ -18,7 +18,7 @@ import { ThemeProvider } from '../../theme/ThemeContext';
 import { palettes, radii } from '../../theme/tokens';
 import { useExitDelay } from './useExitDelay';
 
-// The note faces away after half of this, which is when it unmounts.
+// The note is hidden, and unmounts, after half of this duration.
 const FLIP_DURATION_MS = 2 * durations.exit;
 
 function CardFace({ angle, angleOffset, isActive, children }) {

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: 28,
     outlineWidth: 0,
   },
-  // Room for three lines, so that the artwork stays still between tracks.
+  // The height of three lines, so that a track change does not shift the artwork.
   title: {
     minHeight: 84,
     paddingHorizontal: sizes.gutter,

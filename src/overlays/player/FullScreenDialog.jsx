@@ -14,7 +14,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { durations, springs } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 
-// Past the vertical offset at which a slider gives up its touch.
+// Above the vertical offset at which a slider's gesture fails.
 const ACTIVATION_OFFSET = 16;
 const CLOSE_DISTANCE = 110;
 const CLOSE_VELOCITY = 900;

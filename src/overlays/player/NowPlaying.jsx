@@ -170,7 +170,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
   },
-  // With the keyboard open, the controls give up their height before the card does.
+  // With the keyboard open, the controls shrink before the card does.
   card: {
     flexShrink: 1,
     marginTop: CARD_MARGIN,

@@ -10,7 +10,7 @@ const CHARACTER_WIDTH = 13.5;
 // Aligns the button's icon, rather than its touch target, with the gutter.
 const BUTTON_MARGIN = -13;
 
-/** A long title gets smaller type in the same height, so the controls stay still. */
+/** A long title uses a smaller font in the same height, so the controls do not shift. */
 export function TrackHeading({ trackId, width, dimStyle, onOptionsPress }) {
   const { title, artistName } = useTrackMetadata(trackId) ?? { title: '' };
   const titleWidth = width - sizes.touchTarget - BUTTON_MARGIN;

@@ -32,7 +32,7 @@ export function useAlbumEndSheet() {
     isSheetOpenRef.current = true;
     // A fresh listen lasts through a rating or a note that outlasts the music.
     dispatch(listenEnded(albumId));
-    await openSheet(AlbumEndSheet, { albumId }, { isUnasked: true });
+    await openSheet(AlbumEndSheet, { albumId }, { isAutomatic: true });
     dispatch(albumEndAcknowledged());
     isSheetOpenRef.current = false;
   });

@@ -14,7 +14,7 @@ const MAX_TOP_SPACING = 34;
 
 export const CARD_MARGIN = 8;
 
-/** Gives the cover the height that the controls leave, up to the content width. */
+/** Sizes the cover to the remaining height, up to `contentWidth`. */
 export function usePlayerLayout(isNoteOpen) {
   const insets = useSafeAreaInsets();
   // Up to Android 14, the window's dimensions exclude the system bars.
@@ -35,7 +35,7 @@ export function usePlayerLayout(isNoteOpen) {
   const artworkSize = Math.floor(
     clampNumber(availableHeight, MIN_ARTWORK_SIZE, contentWidth),
   );
-  const spareHeight = Math.max(0, availableHeight - artworkSize);
+  const remainingHeight = Math.max(0, availableHeight - artworkSize);
   const cardHeight = isNoteOpen ? contentWidth : artworkSize;
 
   return {
@@ -44,7 +44,7 @@ export function usePlayerLayout(isNoteOpen) {
     contentWidth,
     paddingBottom,
     paddingTop:
-      topInset + Math.min(MAX_TOP_SPACING, Math.floor(spareHeight / 3)),
+      topInset + Math.min(MAX_TOP_SPACING, Math.floor(remainingHeight / 3)),
     isOverflowing: cardHeight > availableHeight,
     handleControlsLayout: ({ nativeEvent }) =>
       setControlsHeight(nativeEvent.layout.height),

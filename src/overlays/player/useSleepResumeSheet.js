@@ -23,7 +23,7 @@ export function useSleepResumeSheet() {
   const isKeyboardVisible = useKeyboardHeight() > 0;
   useEffect(() => {
     if (origin !== null && !isKeyboardVisible) {
-      openSheet(SleepResumeSheet, { origin }, { isUnasked: true }).then(() =>
+      openSheet(SleepResumeSheet, { origin }, { isAutomatic: true }).then(() =>
         dispatch(sleepOriginDiscarded()),
       );
     }

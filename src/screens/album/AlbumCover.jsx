@@ -30,7 +30,7 @@ export function useArtworkSize() {
   );
 }
 
-/** The cover, which turns over to the liner notes. */
+/** The cover, which flips to the liner notes. */
 export function AlbumCover({ album, isFresh }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -49,7 +49,7 @@ export function AlbumCover({ album, isFresh }) {
     angle.set(
       withSequence(
         withTiming(90, { duration: durations.press, easing }),
-        // It turns back beneath the new route.
+        // The rotation reverses beneath the new route.
         withDelay(durations.reveal, withTiming(0)),
       ),
     );

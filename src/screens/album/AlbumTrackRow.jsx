@@ -48,7 +48,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
     state => selectCurrentTrackId(state) === trackId,
   );
   const isLargeText = useIsLargeText();
-  // The header of an album without files says so for all its tracks.
+  // The header of an album without files shows that status for all its tracks.
   const isUnavailable = useSelector(
     state => track.missing && !selectAlbum(state, track.albumId)?.isManual,
   );

@@ -19,7 +19,7 @@ export function describeTrend({ points, baseline }, currentTime) {
   if (dayjs(firstTime).isSame(currentTime, 'day')) {
     return 'First rated today';
   }
-  // Rating further tracks moves the chart without any change of mind.
+  // Rating further tracks changes the score without any re-rating.
   return points.length === 1
     ? `Unchanged at ${formatScore(score, isOverridden)} ${since}`
     : `No change of mind ${since}`;

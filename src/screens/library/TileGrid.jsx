@@ -8,7 +8,7 @@ import { AlphabetIndex } from './AlphabetIndex';
 import { useColumnCount } from './useColumnCount';
 
 const GAPS_BY_COLUMN_COUNT = { 1: 14, 2: 14, 3: 11, 4: 8 };
-// Keeps the touch area of the index off the covers.
+// Keeps the touch target of the index from overlapping the covers.
 const INDEX_CLEARANCE = 12;
 const MIN_INDEXED_ITEM_COUNT = 40;
 

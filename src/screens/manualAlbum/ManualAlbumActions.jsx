@@ -7,7 +7,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { LogListenSheet } from './LogListenSheet';
 
-/** The buttons of the Album page, where there is nothing to play. */
+/** The buttons of the Album page for a manual album. */
 export function ManualAlbumActions({ albumId }) {
   const navigation = useNavigation();
   const { openSheet } = useOverlay();

@@ -11,7 +11,7 @@ import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { sizes } from '../../theme/tokens';
 
 /**
- * A track away from its album. A tap calls `onPlay(track)`; the rating opens the
+ * A track row outside its album's page. A tap calls `onPlay(track)`; the rating opens the
  * track's sheet, with `extraOptions`. `renderTrailing(track)` ends the row.
  */
 export function PlayableTrackRow({

@@ -31,7 +31,7 @@ function useRankingName(
   );
 }
 
-/** The length of the ranking `rows` at `time` (null for today), and what can be done with it. */
+/** The length of the ranking `rows` at `time` (null for today), and its actions. */
 export function RankingActions({ entity, rows, filters, time }) {
   const navigation = useNavigation();
   const name = useRankingName(filters, time);

@@ -17,7 +17,7 @@ import {
 const MAX_ARTWORK_SIZE = 180;
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-/** Number one of a ranking. `trailing` replaces its score. */
+/** The first row of a ranking. `trailing` replaces its score. */
 export function TopRankingRow({ entity, id, trailing }) {
   const { colors } = useTheme();
   const { contentWidth } = usePageLayout();

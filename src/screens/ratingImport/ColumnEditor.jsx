@@ -64,7 +64,7 @@ function ColumnRow({ column, role, detectedRole, onChange }) {
   );
 }
 
-/** The step in which the user says what each column of a spreadsheet holds. */
+/** The step in which the user assigns a role to each spreadsheet column. */
 export function ColumnEditor({ preview, isPlanning }) {
   const dispatch = useDispatch();
   const { columns, columnQuestion, entries, layouts, sheets } = preview.source;

@@ -13,7 +13,7 @@ function describeReadColumn(column, role) {
 const formatLine = (label, names) =>
   names.length > 0 && `${label}: ${names.join(', ')}`;
 
-/** Names every column and sheet of `source`, with what it is read as. */
+/** Names every column and sheet of `source`, with its role. */
 export function ColumnSummary({ source, onPress }) {
   const { columns, sheets, layout } = source;
   const { roles, sheetIndex } = layout;

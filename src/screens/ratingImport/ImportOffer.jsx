@@ -9,7 +9,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { selectHasAnyScore } from '../../store/ratingImport/selectors';
 import { sizes } from '../../theme/tokens';
 
-/** Leads to the importer until an album has a score or the user declines. */
+/** Links to the importer until an album has a score or the user declines. */
 export function ImportOffer() {
   const navigation = useNavigation();
   const [isDismissed, setIsDismissed] = usePreference('isImportOfferDismissed');

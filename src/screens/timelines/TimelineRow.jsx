@@ -18,7 +18,7 @@ import { DayHeading } from './DayHeading';
 import { describeChange } from './describeChange';
 import { AlbumEntryRow, ARTWORK_SIZE, TrackEntryRow } from './EntryRows';
 
-// More than two lines hold on the widest page.
+// More characters than fit two lines on the widest page.
 const MAX_EXCERPT_LENGTH = 400;
 
 const createExcerpt = body =>

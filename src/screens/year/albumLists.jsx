@@ -1,4 +1,4 @@
-// The lists of albums behind the figures of a year. Each has a `title`, a
+// The album list of each figure of a year. Each has a `title`, a
 // `description`, its `items` and the `AlbumRow` props of an item.
 import { AlbumScore } from '../../components/library/MediaRows';
 import { Text } from '../../components/ui/Text';

@@ -66,7 +66,7 @@ export const version2 = {
     return {
       ...settings,
       backup: migrateBackupStatus(backupFields),
-      // The scan cache stays behind in the first replica, and is rebuilt.
+      // The scan cache is not migrated; the next scan rebuilds it.
       scan: { ...scan, snapshot: undefined },
       snapshots: { hasNewChanges: true, version1Copies },
     };

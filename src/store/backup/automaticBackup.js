@@ -23,7 +23,7 @@ import { cancelBackgroundOperations, enqueueOperation } from './operationQueue';
 import { recordFailure, refreshAccount } from './session';
 import { selectIsAutomaticBackupDue } from './statusSelectors';
 
-// Keeps the work away from a launch and from a run of ratings.
+// Defers the check past a launch and past consecutive ratings.
 const CHECK_DEBOUNCE_MS = 5000;
 
 export const backupCheckRequested = createAction('backup/checkRequested');
@@ -92,7 +92,7 @@ async function backUpIfDue(context) {
   }
 }
 
-/** Backs up to the cloud if that is due and needs no question, also while locked. Never rejects. */
+/** Backs up to the cloud if that is due and needs no confirmation, also while locked. Never rejects. */
 export const runAutomaticBackup =
   () => async (dispatch, getState, services) => {
     await services.hydration;

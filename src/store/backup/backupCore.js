@@ -1,5 +1,5 @@
 // The steps of a backup, shared by the user's operations and the automatic one. They
-// check no lock and ask no question. `context` comes from `createOperationContext`.
+// check no lock and request no confirmation. `context` comes from `createOperationContext`.
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { createCloudClients } from '../../api/cloudClients';
 import { countUserData } from '../../lib/backup/countUserData';
@@ -76,7 +76,7 @@ export async function uploadSource(
 ) {
   const { dispatch, getInstance, random, runStep, signal } = context;
   const { accountClient, backupClient } = getInstance(createCloudClients);
-  // The comparison says nothing about an account that was signed in since.
+  // The comparison is valid only for the account `uid`.
   accountClient.requireAccount(uid);
   const uploadId = bytesToHex(random.getRandomBytes(UPLOAD_ID_BYTE_COUNT));
   // Stored first, so that the upload is recognised if its response never arrives.

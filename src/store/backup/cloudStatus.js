@@ -1,4 +1,4 @@
-// What this install knows of one account's cloud backup. The functions change a draft.
+// The local status of one account's cloud backup. The functions mutate an Immer draft.
 import { DeferralCause, isConflictCause } from '../../lib/backupPolicy';
 
 const MAX_PENDING_UPLOAD_COUNT = 5;

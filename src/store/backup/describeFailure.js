@@ -5,7 +5,7 @@ import { CLOUD_ERROR_MESSAGES } from '../account/cloudErrorMessages';
 export const UNAVAILABLE_TITLE =
   'Backup unavailable: signed out of cloud storage';
 
-// With these codes the cloud was available, and the fault lies elsewhere.
+// With these codes the cloud was available, and the data or the device caused the failure.
 const DATA_ERROR_CODES = [
   CloudErrorCode.CONFLICT,
   CloudErrorCode.FILE_ERROR,

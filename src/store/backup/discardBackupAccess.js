@@ -4,7 +4,7 @@ import { cancelAllOperations } from './operationQueue';
 
 /**
  * Signs out and deletes the Undo snapshots and every cached backup, so that none
- * leads past a forgotten PIN. It works while locked, and rejects when a file
+ * bypasses a forgotten PIN. It works while locked, and rejects when a file
  * cannot be deleted.
  */
 export const discardBackupAccess =

@@ -24,7 +24,7 @@ const STORAGE_ADVICE = 'Storage may be full: free some space and try again.';
 const prepareCommit = ({ dispatch, runTask }, tables) =>
   runTask('Preparing your data', dispatch(prepareTables(tables)));
 
-/** Replaces the tables and saves them, or puts the previous ones back and throws. */
+/** Replaces the tables and saves them, or rolls back and throws. */
 function commitTables({ dispatch, getState }, payload) {
   const previousState = getState();
   dispatch(tablesReplaced(payload));

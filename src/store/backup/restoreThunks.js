@@ -66,7 +66,7 @@ export const restoreFromCloud = createRestoreThunk(
   },
 );
 
-/** Quarantines unreadable data and starts with empty tables. Readable data is left alone. */
+/** Quarantines unreadable data and starts with empty tables. Readable data is not changed. */
 export const resetUnreadableData = createOperationThunk(
   { name: 'resetUnreadableData', failureTitle: 'Couldn’t start again' },
   async context => {

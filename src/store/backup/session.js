@@ -13,7 +13,7 @@ export const refreshAccount =
 
 /** Logs the `error` of a backup or account call, which may have ended the session. */
 export const recordFailure = error => dispatch => {
-  // A UserError already tells the user all that is known.
+  // A UserError has no details beyond its displayed message.
   if (!(error instanceof UserError)) {
     dispatch(recordError('backup', error));
   }

@@ -9,7 +9,7 @@ import { selectAlbumHistory, selectLastAlbumPlayChanges } from './selectors';
 
 /**
  * `(state, albumId, currentTime) => { oldRank, newRank }`: the album's rank among
- * today's other albums before its latest listen, and now. A rank is null without a
+ * the other current albums before its latest listen, and now. A rank is null without a
  * score, and the result is null without a listen.
  */
 export const selectLastAlbumPlayRanks = protectSelector(

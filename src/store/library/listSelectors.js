@@ -69,7 +69,7 @@ export const selectHasAlbums = state =>
     page.some(album => album?.manualAlbum === false),
   );
 
-/** Albums without files appear only where the filter asks for them. */
+/** Manual albums pass only with `filter.isManual`. */
 const selectLibraryTest = createSelector(
   [
     (state, _sort, filter) => selectAlbumTest(state, filter),

@@ -49,7 +49,7 @@ export const previewRemoval = trackIds => async (dispatch, getState) => {
   return runInSlices(collectRemovedRows(getState().tables, trackIds));
 };
 
-/** Takes the ids of missing tracks. An album goes with its last track. */
+/** Takes the ids of missing tracks. An album is deleted with its last track. */
 export const removeMissingTracks = createSlicedWriteThunk(
   'removeMissingTracks',
   applyRemoval,

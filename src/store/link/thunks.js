@@ -53,7 +53,7 @@ export const undoRejection = createWriteThunk(
 
 const createSuggestionCache = () => ({ resultPromise: Promise.resolve(null) });
 
-/** Resolves to the open suggestions, which hold ids and evidence but no rating or note. */
+/** Resolves to the open suggestions, which hold ids and match flags but no rating or note. */
 export const loadSuggestions =
   () =>
   async (dispatch, getState, { getInstance }) => {

@@ -6,7 +6,7 @@ export const readClocks = clock => ({
   monotonicTime: Math.round(clock.getMonotonicTime()),
 });
 
-// The wall clock only carries a lockout from one launch to the next, capped in
+// The wall clock only persists a lockout across launches, capped in
 // case it was set back. Within a launch the monotonic clock counts it down.
 const refreshLockout = now => (dispatch, getState) => {
   const { lockout, attempts } = getState().lock;

@@ -15,7 +15,7 @@ const initialState = {
   attempts: { failedPinCount: 0, lockedUntil: null },
   persisted: {
     lockEnabled: false,
-    // A copy of the keychain's record, which stays with the data wherever it goes.
+    // A copy of the keychain's record, which is stored with the tables.
     pinRecord: null,
     // A wipe was committed, and storage may still hold the earlier pages.
     isPurgePending: false,

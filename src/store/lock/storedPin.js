@@ -31,7 +31,7 @@ async function readKeychainRecord(secureStorage) {
 }
 
 // The keychain is written first, so for one lock its record is never the older.
-// The record of another lock, as left by an earlier install, must not open this data.
+// The record of another lock, as left by an earlier install, must not unlock this data.
 function chooseRecord(keychainRecord, persistedRecord) {
   if (keychainRecord === null || persistedRecord === null) {
     return keychainRecord ?? persistedRecord;
@@ -107,7 +107,7 @@ export const cleanUpDisabledLock =
     }
   };
 
-/** Reconciles the keychain with the lock flag, which can outlive each other. */
+/** Reconciles the keychain entry with `lockEnabled`; either can exist without the other. */
 export const checkStoredPin =
   () =>
   async (dispatch, getState, { hydration }) => {

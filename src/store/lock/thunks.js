@@ -49,7 +49,7 @@ export const unlockWithPin =
 export const setPin = pin => async (dispatch, getState) => {
   dispatch(refreshLock());
   assertUnlocked(getState());
-  // After a wipe that is not stored yet, the new PIN would open the earlier data.
+  // After a wipe that is not stored yet, the new PIN would unlock the earlier data.
   if (!dispatch(flushState())) {
     throw new UserError('Free up some space on this device, then try again.');
   }

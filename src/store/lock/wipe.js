@@ -30,7 +30,7 @@ function* prepareWipedTables(dispatch, tables) {
 
 async function computeWipedTables(dispatch, getState, onProgress) {
   if (!selectIsHydrated(getState())) {
-    // Protected rows cannot be told from the rest of unreadable data.
+    // Protected rows cannot be identified in unreadable data.
     return createEmptyTables();
   }
   const { tables } = getState();

@@ -93,11 +93,11 @@ export const createAlbumPicker =
   () =>
   (dispatch, getState, { clock }) => {
     const state = getState();
-    const moment = {
+    const timing = {
       currentTime: clock.getTime(),
       positionSec: getTrackPositionSec(dispatch),
     };
     return memoizeByValue(lengthRange =>
-      selectPicks(state, lengthRange, moment),
+      selectPicks(state, lengthRange, timing),
     );
   };

@@ -52,7 +52,7 @@ const applyRemoteSeek = positionSec => (dispatch, getState) => {
 
 /** The store's side of `startPlaybackService`. */
 export function createHandlers(dispatch, getState) {
-  // After the queue ends, only a choice on screen starts playback.
+  // After the queue ends, remote commands are ignored.
   const handleUnlessEnded = createAction => argument => {
     const { trackId, status } = getState().playback;
     if (trackId !== null && status !== 'ended') {

@@ -56,7 +56,7 @@ function getRemainingMs(state, clock) {
   return deadline === null ? Infinity : deadline - clock.getMonotonicTime();
 }
 
-/** Returns the gain in [0, 1]. Its square law makes the fade sound even. */
+/** Returns the gain in [0, 1]. It is squared to approximate linear loudness. */
 export const getFadeVolume =
   () =>
   (_dispatch, getState, { clock }) =>

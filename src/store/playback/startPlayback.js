@@ -16,7 +16,7 @@ import { syncQueuedPlaylist } from './syncQueuedPlaylist';
 
 const OBSERVED_SLICE_NAMES = ['playback', 'preferences', 'storage', 'tables'];
 
-/** Fails a track whose file is gone, and pauses a failed one whose file may be back. */
+/** Fails a track whose file is missing, and retries a failed one, paused, after a scan or link. */
 const checkFiles = (action, previousState) => (dispatch, getState) => {
   const state = getState();
   const { trackId, status, playId, preview } = state.playback;

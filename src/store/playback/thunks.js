@@ -1,4 +1,4 @@
-// Each command changes the slice at once and resolves when the audio has followed.
+// Each command changes the slice at once and resolves when the player is reconciled.
 import { UserError } from '../../lib/errors';
 import { hasProtectedCriteria } from '../../lib/playlists/smartRules';
 import { getNextId, getRow } from '../../lib/tables/table';

@@ -22,7 +22,7 @@ import {
   version1CopiesConverted,
 } from './snapshotsSlice';
 
-// Keeps the work away from the interaction that caused it.
+// Defers the snapshot past the interaction that made it due.
 export const SNAPSHOT_DELAY_MS = 5000;
 const RETRY_DELAY_MS = HOUR_MS;
 

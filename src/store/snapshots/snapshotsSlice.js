@@ -14,7 +14,7 @@ export const snapshotsSlice = createSlice({
     persisted: {
       // The user has changed something since the last daily snapshot.
       hasNewChanges: false,
-      // That snapshot predates a restore or a change of the lock, so it cannot wait a day.
+      // That snapshot predates a restore or a change of the lock, so a new one is due at once.
       isSuperseded: false,
       // The Undo copies of format 1 that are still to be converted.
       version1Copies: [],

@@ -58,7 +58,7 @@ export const storageSlice = createSlice({
     selectRecoveredTime: state => state.persisted.recoveredTime,
     selectReadErrorCode: state => state.readErrorCode,
     selectHasWriteError: state => state.hasWriteError,
-    /** Increments whenever row ids lose their meaning. */
+    /** Increments whenever row ids become invalid. */
     selectTablesGeneration: state => state.tablesGeneration,
   },
 });

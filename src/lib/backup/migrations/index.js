@@ -20,7 +20,7 @@ export const isTableRequired = (fileVersion, tableName) =>
     addsTable(tableName),
   );
 
-/** Returns the functions that bring a row of `fileVersion` up to date, in order. */
+/** Returns the functions that migrate a row of `fileVersion`, in order. */
 export const getRowConverters = (fileVersion, tableName) =>
   getPendingMigrations(fileVersion).flatMap(
     ({ rowConverters }) => rowConverters[tableName] ?? [],

@@ -33,7 +33,7 @@ function isSameAlbum(storedSongs, scannedSongs) {
     storedSongs.every(isAligned) &&
     (countPairs(hasSimilarTitle) >= MIN_TITLE_COUNT ||
       (countPairs(canPair) >= MIN_DURATION_COUNT &&
-        // Lessons and samples can all be cut to one length.
+        // Uniform durations, as of lessons or samples, identify no album.
         storedSongs.some(song => hasDurationConflict(song, storedSongs[0]))))
   );
 }

@@ -1,4 +1,4 @@
-// "Track 01" without an artist and album is identified only by the files around it.
+// "Track 01" without an artist and album is identified only by its sibling files.
 import { groupItems } from '../../../utils/collections';
 import { forEachInBatches, groupInBatches } from '../../../utils/tasks';
 import { hasDurationConflict, hasEqualDuration } from '../../tags/durations';
@@ -41,22 +41,23 @@ const getNamesakes = (directory, song) =>
 
 function compareDirectories(stored, scanned) {
   const hasSameName = stored.nameKey === scanned.nameKey;
-  const isAgreeing = song =>
+  const hasMatchingFile = song =>
     getNamesakes(scanned, song).some(other =>
       hasSameName
         ? !hasDurationConflict(song, other)
         : hasEqualDuration(song, other),
     );
   return {
-    agreesWholly:
+    isFullMatch:
       stored.songs.length === scanned.songs.length &&
       stored.songs.some(song => !hasEqualDuration(song, stored.songs[0])) &&
-      stored.songs.every(isAgreeing),
-    // Files were added or removed, and none of the rest disagrees.
-    agreesPartly:
+      stored.songs.every(hasMatchingFile),
+    // Files were added or removed, and every remaining duration matches.
+    isPartialMatch:
       hasSameName &&
       stored.songs.every(
-        song => isAgreeing(song) || getNamesakes(scanned, song).length === 0,
+        song =>
+          hasMatchingFile(song) || getNamesakes(scanned, song).length === 0,
       ),
   };
 }
@@ -84,6 +85,6 @@ export function hasSameDirectory(stored, scanned) {
       compareDirectories(stored.directory, scanned.directory),
     );
   }
-  const { agreesWholly, agreesPartly } = comparisons.get(scanned.directory);
-  return agreesWholly || (agreesPartly && hasEqualDuration(stored, scanned));
+  const { isFullMatch, isPartialMatch } = comparisons.get(scanned.directory);
+  return isFullMatch || (isPartialMatch && hasEqualDuration(stored, scanned));
 }

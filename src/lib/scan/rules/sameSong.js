@@ -79,7 +79,7 @@ const PASSES = [
 ];
 
 // A scan can see a file while it is still being copied or downloaded. It can also be
-// other audio under the same tags, so a rating or note needs the user's answer.
+// other audio under the same tags, so a rating or note needs confirmation.
 const isRewrittenFile = (stored, scanned, { hasRatingOrNote }) =>
   hasSamePath(stored, scanned) &&
   hasArtistAndAlbum(scanned) &&

@@ -1,4 +1,4 @@
-// What Undo needs of one link, as `recordLink` describes it. The values hold raw row
+// The Undo data of one link, as `recordLink` describes it. The values hold raw row
 // ids, which a restore renumbers, so no backup has this table.
 export const links = {
   createRow: () => ({

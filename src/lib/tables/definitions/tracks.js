@@ -49,7 +49,7 @@ export const tracks = {
     manualTrack: false,
     // While missing: the match key of the artist and album that the file last had.
     lastSeenKey: null,
-    // The album row that re-tagging left without files. Only such tracks get it back.
+    // The album row that re-tagging left without files. Only such tracks can reuse it.
     formerAlbumId: null,
     overrideAlbumId: null,
     overrideArtistId: null,

@@ -10,7 +10,7 @@ import { selectIsLocked } from '../../store/lock/lockSlice';
 import { selectIsPlayerOpen } from '../../store/playback/selectors';
 
 /** Returns a function that shows an operation's failure as a toast, if the caller's screen is no longer in view. */
-export function useFailureToast() {
+export function useBackupFailureToast() {
   const store = useStore();
   const navigation = useNavigation();
   const { showToast } = useOverlay();
