@@ -70,7 +70,7 @@ describe.each([
     expect(`${albumTitle}/${title}`).toBe(expectedTrack);
   });
 
-  it('puts each entry in one list, and takes no doubtful match', async () => {
+  it('assigns each entry to one list, and accepts no ambiguous match', async () => {
     const plan = await readPlan(app, {
       text: [
         'Oslo Kid/Dune/01 100% Sand.flac',

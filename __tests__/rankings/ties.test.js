@@ -159,7 +159,7 @@ it('ranks skipped and filtered-out rows after the settled ones', async () => {
 });
 
 it.each(['album', 'track'])(
-  'lapses the order of one %s when its score changes, unless that is undone',
+  'invalidates the order of one %s when its score changes, unless that is undone',
   async entity => {
     const { store } = await createTiedApp([8, 8, 8, 7, 7]);
     await answerQuestions(store, [2, 1, 0, 4, 3], { entity });

@@ -14,7 +14,7 @@ import {
 } from './support/importHarness';
 
 const getDates = plan =>
-  plan.additions.map(change => formatDate(change.ratings[0].at));
+  plan.additions.map(change => formatDate(change.ratings[0].timestamp));
 
 let app;
 beforeEach(async () => {

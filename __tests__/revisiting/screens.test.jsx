@@ -95,7 +95,7 @@ it('names no earlier rating in a toast during a fresh listen', async () => {
   expect(countEarlierData()).toBe(0);
 });
 
-it('shows then and now at the end, without the rank once locked', async () => {
+it('shows the old and new score at the end, without the rank once locked', async () => {
   await pressButton('Listen fresh');
   await rateTrackAt(0, 6.5);
   await rateTrackAt(1, 9.5);

@@ -75,7 +75,7 @@ function YearSummary({ summary, navigation }) {
 
 const getImage = ({ year, lists }) => ({
   heading: `My ${year}`,
-  // A year can have ratings or parts of listens, and no album heard through.
+  // A year can have ratings or partial listens, and no complete listen.
   items: lists.heard.length > 0 ? lists.heard : lists.all,
 });
 

@@ -6,11 +6,10 @@ import { isOverrideEvent } from '../history/replay';
 import { isAlbumRanked } from '../library/albumStatus';
 import { compareAlbumsByRank } from '../library/order';
 import {
-  getAlbumArtist,
+  getAlbumArtistName,
   getAlbumScore,
   getAlbumTitle,
   getAlbumYear,
-  getArtistName,
   getTrackDisc,
   getTrackNumber,
   getTrackTitle,
@@ -58,7 +57,7 @@ export function* exportAlbumRankings(tables) {
   yield* forEachInBatches(albums, (album, index) => {
     const row = [
       index + 1,
-      getArtistName(getAlbumArtist(tables, album)),
+      getAlbumArtistName(tables, album),
       getAlbumTitle(album),
       getAlbumYear(album),
       getAlbumScore(album),

@@ -19,8 +19,8 @@ import {
 function* collectLastEventTimes(tables) {
   const timesByTarget = new Map();
   const scoreTimesByAlbumId = new Map();
-  const recordTime = (times, key, at) =>
-    times.set(key, Math.max(at, times.get(key) ?? at));
+  const recordTime = (times, key, timestamp) =>
+    times.set(key, Math.max(timestamp, times.get(key) ?? timestamp));
   yield* forEachInBatches(getRows(tables.timelineEvents), event => {
     if (event.undated || event.kind === 'noted') {
       return;
@@ -44,11 +44,11 @@ function getRatingsAfter(ratings, lastEventTime, importTime) {
     return ratings;
   }
   const laterRatings = ratings.filter(
-    ({ at }) => at !== null && at > lastEventTime,
+    ({ timestamp }) => timestamp !== null && timestamp > lastEventTime,
   );
   return laterRatings.length > 0
     ? laterRatings
-    : [{ value: ratings[ratings.length - 1].value, at: importTime }];
+    : [{ value: ratings[ratings.length - 1].value, timestamp: importTime }];
 }
 
 function writePlays(transaction, track, album, { playCount, lastPlayedAt }) {
@@ -91,11 +91,11 @@ export function* applyPlan(
       return;
     }
     const album = isTrack ? getTrackAlbum(tables, row) : row;
-    notes.forEach(({ body, at }) =>
+    notes.forEach(({ body, timestamp }) =>
       insertNote(transaction, {
         [`${entity}Id`]: row.id,
         body,
-        ...getEventTime(at),
+        ...getEventTime(timestamp),
       }),
     );
     if (plays !== null) {
@@ -109,25 +109,25 @@ export function* applyPlan(
         change.ratings,
         timesByTarget.get(getTargetKey(entity, row.id)),
         importTime,
-      ).forEach(({ value, at }) =>
-        writes.push({ albumId: album.id, trackId, value, at }),
+      ).forEach(({ value, timestamp }) =>
+        writes.push({ albumId: album.id, trackId, value, timestamp }),
       );
     }
   }
   yield* forEachInBatches(getChanges({ ...plan, insertions }), applyChange);
 
-  const writeValue = ({ albumId, trackId, value, at }) =>
+  const writeValue = ({ albumId, trackId, value, timestamp }) =>
     trackId === null
       ? applyOverride(transaction, {
           albumId,
           manualScore: value,
           imported: !source.isOwnExport,
-          ...getEventTime(at),
+          ...getEventTime(timestamp),
         })
       : writeTrackRating(transaction, {
           trackId,
           rating: value,
-          ...getEventTime(at),
+          ...getEventTime(timestamp),
         });
 
   // Values of one time give one change of the album's score. Each change starts from
@@ -135,18 +135,18 @@ export function* applyPlan(
   function writeAlbumHistory(albumWrites) {
     const { albumId } = albumWrites[0];
     const writeGroups = Array.from(
-      groupItems(albumWrites, write => write.at).values(),
+      groupItems(albumWrites, write => write.timestamp).values(),
     ).sort((left, right) => compareTimes(left[0], right[0]));
     const isBackdated =
       compareTimes(writeGroups[0][0], {
-        at: scoreTimesByAlbumId.get(albumId),
+        timestamp: scoreTimesByAlbumId.get(albumId),
       }) < 0;
     (isBackdated ? [writeGroups.flat()] : writeGroups).forEach(group => {
       group.forEach(writeValue);
-      const at = isBackdated ? importTime : group[0].at;
+      const timestamp = isBackdated ? importTime : group[0].timestamp;
       // The ratings change the score, also on tracks that the import has added.
       updateAlbumSummary(transaction, albumId, {
-        ...getEventTime(at),
+        ...getEventTime(timestamp),
         cause: null,
       });
     });

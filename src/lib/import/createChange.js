@@ -7,18 +7,18 @@ import { compareTimes, getTargetValue } from './targets';
 const collectRatings = records =>
   records
     .filter(record => record.rating !== null)
-    .map(record => ({ value: record.rating, at: record.ratedAt }))
+    .map(record => ({ value: record.rating, timestamp: record.ratedAt }))
     .sort(compareTimes);
 
 const hasContradiction = ratings =>
   ratings.some(
-    ({ at, value }, index) =>
+    ({ timestamp, value }, index) =>
       index > 0 &&
-      at === ratings[index - 1].at &&
+      timestamp === ratings[index - 1].timestamp &&
       value !== ratings[index - 1].value,
   );
 
-/** Returns the ratings of one target, or null when they contradict and no choice settles it. */
+/** Returns the ratings of one target, or null when they conflict and no choice resolves that. */
 export function resolveRatings(records, chosenIds) {
   const ratings = collectRatings(records);
   if (!hasContradiction(ratings)) {
@@ -34,7 +34,7 @@ export function resolveRatings(records, chosenIds) {
 
 /**
  * A text is known if a note has it, or had it before it was edited or deleted. An export
- * brings a deleted note back, and its repeated text is a note of its own; elsewhere that
+ * restores a deleted note, and its repeated text is a note of its own; elsewhere that
  * is a repeated row.
  */
 function collectNewNotes(records, { storedNotes, deletedNotes }, isOwnExport) {
@@ -54,7 +54,7 @@ function collectNewNotes(records, { storedNotes, deletedNotes }, isOwnExport) {
   }
   return notedRecords
     .flatMap(({ entry, notedAt }) =>
-      entry.notes.map(body => ({ body, at: notedAt })),
+      entry.notes.map(body => ({ body, timestamp: notedAt })),
     )
     .filter(({ body }) => {
       const textKey = createNoteKey(body);
@@ -70,7 +70,7 @@ function collectNewNotes(records, { storedNotes, deletedNotes }, isOwnExport) {
     });
 }
 
-/** The higher count wins: a sum would grow with each import of the same file. */
+/** Takes the maximum: a sum would grow with each import of the same file. */
 function collectNewPlays(records, track) {
   let { playCount, lastPlayedAt } = track;
   records.forEach(({ entry, playedAt }) => {

@@ -7,7 +7,7 @@ dayjs.extend(customParseFormat);
 
 const MAX_DATE_LENGTH = 60;
 const MONTH_COUNT = 12;
-// A date without a time zone becomes noon, so that it keeps its day after travel.
+// A date without a time zone becomes local noon, which is stable across time zone changes.
 const NOON_HOUR = 12;
 
 const TIMESTAMP_PATTERN =
@@ -114,7 +114,7 @@ export function parseDate(fullText, dateOrder) {
 
 /**
  * A task that returns `{ hasAmbiguousDates, dateOrder }`. The order is the one that
- * the other dates prove, null when they disagree, or else `defaultOrder`.
+ * the other dates imply, null when they conflict, or else `defaultOrder`.
  */
 export function* inferDateOrder(entries, defaultOrder = null) {
   const orders = new Set();

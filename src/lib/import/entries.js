@@ -32,8 +32,8 @@ export function assertTextLength(textLength) {
 }
 
 /**
- * Appends an entry: what one record of a file says about a track or, without `title`
- * and `number`, about an album. Ratings and dates stay text, because their meaning
+ * Appends an entry: the values of one file record for a track or, without `title` and
+ * `number`, for an album. Ratings and dates stay text, because their meaning
  * depends on the scale and the date order. `error` is a user-facing message.
  */
 export function appendEntry(entries, fields) {

@@ -31,7 +31,7 @@ function getListName({
 const hasRatingOrNote = ({ rating, entry }) =>
   rating !== null || entry.notes.length > 0;
 
-/** A task that returns the record of each entry, by what becomes of it. */
+/** A task that returns the record of each entry, grouped by outcome. */
 function* createRecords(tables, { source, matches, options }, currentTime) {
   const readValues = createValueReader(source, options, currentTime);
   const records = {

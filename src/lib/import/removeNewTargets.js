@@ -8,7 +8,7 @@ import { collectRemovedRows, removeRows } from '../library/removal';
 import { collectReferencedIds } from '../tables/references';
 import { getNextId, getRow, getRows } from '../tables/table';
 
-// A row of any other table that refers to a track or album is the user's work.
+// A row of any other table that refers to a track or album is user data.
 const DERIVED_TABLE_NAMES = [
   'tracks',
   'timelineEvents',

@@ -8,7 +8,7 @@ import { hasSameValue, rebaseEvent, VALUE_FIELDS } from '../link/valueEvents';
 import { diffTables, getNextId, getRow, getRows } from '../tables/table';
 import { BLANK_ROWS, getEventTargetKey, getTargetKey } from './targets';
 
-/** Takes the import out of the rows that `link` recorded, and its plays out of the merged tracks. */
+/** Reverts the import in the rows that `link` recorded, and its plays in the merged tracks. */
 function revertLinkRecord(transaction, link, { oldTables, newTables }) {
   function revertRow(entity, recordedRow) {
     const [oldRow, newRow] = [oldTables, newTables].map(
@@ -43,7 +43,7 @@ function revertLinkRecord(transaction, link, { oldTables, newTables }) {
   });
 }
 
-/** `row` holds the value of one of `importedEvents`. Gives it the one that this replaced. */
+/** `row` holds the value of one of `importedEvents`. Restores the value that it replaced. */
 function restoreValue(transaction, row, importedEvents, otherEvents, isLater) {
   const { entity } = importedEvents[0];
   const importedValue = row[VALUE_FIELDS[entity][0]];

@@ -25,6 +25,6 @@ export const getEventTargetKey = event =>
     ? getTargetKey(event.entity, event.entityId)
     : null;
 
-/** Orders values by `at`, oldest first. An undated value has `at` null and comes first. */
+/** Orders values by `timestamp`, oldest first. Undated values, with null, come first. */
 export const compareTimes = (left, right) =>
-  (left.at ?? HISTORY_START) - (right.at ?? HISTORY_START);
+  (left.timestamp ?? HISTORY_START) - (right.timestamp ?? HISTORY_START);

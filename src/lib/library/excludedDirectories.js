@@ -51,7 +51,7 @@ export function* updateExcludedAlbums(transaction, timestamp) {
 }
 
 /**
- * A task that leaves a directory out or takes it back, with each album that lies wholly
+ * A task that excludes or includes the directory `path`, with each album that lies wholly
  * in it. The next scan splits or rejoins the albums that lie partly in it.
  */
 export function* applyDirectoryExclusion(transaction, { path, isExcluded }) {

@@ -62,6 +62,9 @@ export function resolveAlbum(tables, albumId) {
 export const getAlbumArtist = (tables, album) =>
   resolveArtist(tables, album.overrideArtistId ?? album.artistId);
 
+export const getAlbumArtistName = (tables, album) =>
+  getArtistName(getAlbumArtist(tables, album));
+
 export const getAlbumTracks = (tables, album) =>
   album.trackIds.map(trackId => getRow(tables.tracks, trackId));
 

@@ -1,4 +1,4 @@
-import { mapValues } from '../../utils/collections';
+import { mapValues, pickFields } from '../../utils/collections';
 import { forEachInBatches } from '../../utils/tasks';
 import { deleteRankingLists } from '../albumLists/items';
 import { isJoinedByUser } from '../library/albumJoins';
@@ -52,9 +52,7 @@ export function* countProtectedData(tables) {
 }
 
 function resetFields(transaction, tableName, fields) {
-  const defaults = Object.fromEntries(
-    fields.map(field => [field, ROW_DEFAULTS[tableName][field]]),
-  );
+  const defaults = pickFields(ROW_DEFAULTS[tableName], fields);
   return forEachInBatches(getRows(transaction.tables[tableName]), row =>
     transaction.updateRow(tableName, row.id, defaults),
   );

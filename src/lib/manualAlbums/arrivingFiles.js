@@ -1,14 +1,13 @@
 // The steps of a scan that give new files to albums and tracks that never had any.
-// What they leave is at most a suggestion: see suggestAlbums.js.
+// An unmatched album can still get a suggestion: see suggestAlbums.js.
 import { groupItems } from '../../utils/collections';
 import { forEachInBatches, groupInBatches } from '../../utils/tasks';
 import { isManualAlbum } from '../library/albumStatus';
 import {
-  getAlbumArtist,
+  getAlbumArtistName,
   getAlbumTitle,
   getAlbumTracks,
   getAlbumYear,
-  getArtistName,
   resolveAlbum,
 } from '../library/overrides';
 import { hasYearConflict } from '../scan/editions';
@@ -25,16 +24,13 @@ import { areReusedNames } from './reusedNames';
 // A track list this long that shares no song with the files describes another album.
 const MIN_CONTRADICTING_TRACK_COUNT = 3;
 
-const getShownArtistName = (tables, album) =>
-  getArtistName(getAlbumArtist(tables, album));
-
 const hasSameArtist = (tables, row, { artist }) =>
   artist.key !== UNKNOWN_ARTIST_KEY &&
-  [getRow(tables.artists, row.artistId).name, getShownArtistName(tables, row)]
+  [getRow(tables.artists, row.artistId).name, getAlbumArtistName(tables, row)]
     .map(createArtistKey)
     .includes(createArtistKey(artist.name));
 
-/** A reissue has another year, so a year counts only where the names prove little. */
+/** A reissue has another year, so years are compared only for ambiguous names. */
 const requiresSameYear = (tables, { row, album: { artist, titleKey } }) =>
   titleKey === artist.key ||
   areReusedNames(artist.name, titleKey) ||
@@ -70,7 +66,7 @@ const hasOtherTracks = (tables, row, album) =>
   row.trackIds.length >= MIN_CONTRADICTING_TRACK_COUNT &&
   pairManualTracks(getAlbumTracks(tables, row), album.files).length === 0;
 
-/** The typed year outlasts files that have none. */
+/** Keeps the year of `manualAlbum` as an override if the files have no `year`. */
 export const getYearOverride = (manualAlbum, { year, overrideYear = null }) =>
   manualAlbum.overrideYear ??
   overrideYear ??
@@ -140,15 +136,15 @@ export const assignManualTracks = (tables, rowIdsByAlbum, tracksByFile) => {
 };
 
 /** A task that keeps the typed artist of manual albums when re-tagged files rename that row. */
-export function keepTypedArtists(transaction) {
+export function preserveManualArtists(transaction) {
   const { baseTables, tables } = transaction;
   const albums =
     tables.artists === baseTables.artists
       ? []
       : getRows(tables.albums, isManualAlbum);
   return forEachInBatches(albums, album => {
-    const name = getShownArtistName(baseTables, album);
-    const newName = getShownArtistName(tables, album);
+    const name = getAlbumArtistName(baseTables, album);
+    const newName = getAlbumArtistName(tables, album);
     if (
       name !== newName &&
       createArtistKey(name) !== createArtistKey(newName)

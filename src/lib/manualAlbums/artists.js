@@ -5,17 +5,10 @@ import { forEachRow, getRows } from '../tables/table';
 import {
   cleanText,
   createArtistMatchKey,
-  isVariousArtists,
+  normalizeArtistName,
   removeFeaturedArtists,
-  UNKNOWN_ARTIST,
-  VARIOUS_ARTISTS,
 } from '../tags/names';
 import { foldText } from '../text';
-
-function normalizeArtistName(text) {
-  const name = cleanText(text) || UNKNOWN_ARTIST;
-  return isVariousArtists(name) ? VARIOUS_ARTISTS : name;
-}
 
 export const createArtistKey = name =>
   createArtistMatchKey(normalizeArtistName(name));

@@ -3,6 +3,7 @@ import { formatInteger } from '../../utils/format';
 import { UserError } from '../errors';
 import { isAlbumListed, isManualAlbum } from '../library/albumStatus';
 import {
+  getAlbumArtistName,
   getAlbumTitle,
   getAlbumTracks,
   getAlbumYear,
@@ -13,7 +14,7 @@ import {
   formatIntegerField,
   getFieldError,
 } from '../metadata/fields';
-import { getAlbumArtistName, isSameName } from '../metadata/lookup';
+import { isSameName } from '../metadata/lookup';
 import { hasYearConflict } from '../scan/editions';
 import { getRow, getRows } from '../tables/table';
 import { cleanText } from '../tags/names';

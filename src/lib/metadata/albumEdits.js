@@ -6,6 +6,7 @@ import {
 import { isAlbumHidden } from '../library/albumStatus';
 import {
   getAlbumArtist,
+  getAlbumArtistName,
   getAlbumGenreText,
   getAlbumTitle,
   getAlbumTracks,
@@ -20,7 +21,7 @@ import {
   resolveArtist,
 } from '../library/overrides';
 import { formatIntegerField, parseChanges, writeOverride } from './fields';
-import { findAlbums, findOrInsertArtist, getAlbumArtistName } from './lookup';
+import { findAlbums, findOrInsertArtist } from './lookup';
 import {
   joinEmptiedAlbum,
   getJoinedAlbums,

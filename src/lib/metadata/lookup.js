@@ -2,6 +2,7 @@
 import { hasTracks, isAlbumListed } from '../library/albumStatus';
 import {
   getAlbumArtist,
+  getAlbumArtistName,
   getAlbumTitle,
   getAlbumTracks,
   getArtistName,
@@ -15,9 +16,6 @@ import { createSortKey } from '../text';
 
 export const isSameName = (left, right) =>
   createMatchKey(left) === createMatchKey(right);
-
-export const getAlbumArtistName = (tables, album) =>
-  getArtistName(getAlbumArtist(tables, album));
 
 function findRowsByName(table, getName, name) {
   // The stored sort key rules out most rows without folding their names.

@@ -3,6 +3,7 @@ import { hasSingleValue } from '../../utils/collections';
 import { isAlbumHidden } from '../library/albumStatus';
 import {
   getAlbumArtist,
+  getAlbumArtistName,
   getAlbumGenreText,
   getAlbumTitle,
   getAlbumTracks,
@@ -15,7 +16,7 @@ import {
   resolveArtist,
 } from '../library/overrides';
 import { removeFeaturedArtists } from '../tags/names';
-import { findAlbumsByTitle, getAlbumArtistName, isSameName } from './lookup';
+import { findAlbumsByTitle, isSameName } from './lookup';
 import { getOriginalAlbum } from './membership';
 
 export const getOriginalArtist = (tables, track) => {

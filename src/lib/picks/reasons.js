@@ -10,11 +10,11 @@ import {
 } from '../../utils/format';
 import { LISTEN_LATER } from '../albumLists/items';
 import {
+  getAlbumArtistName,
   getAlbumScore,
   getAlbumTracks,
   getAlbumYear,
 } from '../library/overrides';
-import { getAlbumArtistName } from '../metadata/lookup';
 
 const MIN_LOVED_SCORE = 8;
 const MIN_UNHEARD_MONTH_COUNT = 6;

@@ -63,7 +63,7 @@ export function applyTieAnswer(transaction, { entity, question, winnerId }) {
     return describeChanges(transaction, tableName);
   }
 
-  // Rows that left this score take no part in the answer, so their positions expire.
+  // Rows that no longer have `score` were not compared, so their `tie` is cleared.
   tiedRows
     .filter(row => !hasScore(row))
     .forEach(({ id }) => transaction.updateRow(tableName, id, { tie: null }));
@@ -95,8 +95,8 @@ export function clearTies(transaction, { entity, scopeIds }) {
 }
 
 /**
- * Clears a lapsed `tie` if the row has regained its score since `oldRow`. Until then it
- * stays stored, for past rankings and for an undo of the change that lapsed it.
+ * Clears a stale `tie` if the row has regained its score since `oldRow`. Until then it
+ * stays stored, for past rankings and for an undo of the change that made it stale.
  */
 export function clearRegainedTie(transaction, entity, oldRow) {
   const { tableName, getScore } = RANKED_ENTITIES[entity];

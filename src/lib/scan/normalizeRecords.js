@@ -3,13 +3,11 @@ import { forEachInBatches } from '../../utils/tasks';
 import { splitDiscLabel } from '../tags/discLabels';
 import {
   cleanText,
-  isVariousArtists,
+  normalizeArtistName,
   removeFeaturedArtists,
   UNKNOWN_ALBUM,
-  UNKNOWN_ARTIST,
   UNKNOWN_ARTIST_KEY,
   UNKNOWN_TITLE,
-  VARIOUS_ARTISTS,
 } from '../tags/names';
 import {
   isFileNumberedZero,
@@ -34,8 +32,7 @@ const MAX_TIME = Date.UTC(3000, 0);
 export const createCredit = name => ({ name, key: foldText(name) });
 
 function parseArtistTag(value) {
-  const text = cleanText(value) || UNKNOWN_ARTIST;
-  const name = isVariousArtists(text) ? VARIOUS_ARTISTS : text;
+  const name = normalizeArtistName(value);
   return {
     fullCredit: createCredit(name),
     leadCredit: createCredit(removeFeaturedArtists(name)),

@@ -5,7 +5,7 @@ import { clearAlbumJoin, joinRetaggedAlbum } from '../library/albumJoins';
 import { isAlbumMissing } from '../library/albumStatus';
 import {
   assignManualAlbums,
-  keepTypedArtists,
+  preserveManualArtists,
 } from '../manualAlbums/arrivingFiles';
 import { getRow, getRows } from '../tables/table';
 import { UNKNOWN_ALBUM_KEY } from '../tags/names';
@@ -192,6 +192,6 @@ export function* writeGroups(
       joinRetaggedAlbum(transaction, id, findHighestCount(countsByAlbumId));
     }
   });
-  yield* keepTypedArtists(transaction);
+  yield* preserveManualArtists(transaction);
   return { artistIdsByKey, rowIdsByAlbum, remapArtistId };
 }

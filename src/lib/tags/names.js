@@ -42,6 +42,11 @@ export function cleanText(value) {
     : text;
 }
 
+export function normalizeArtistName(text) {
+  const name = cleanText(text) || UNKNOWN_ARTIST;
+  return isVariousArtists(name) ? VARIOUS_ARTISTS : name;
+}
+
 const FEATURING_WORD = '(?:featuring|feat|ft|ｆｅａｔ|при уч(?:астии)?)';
 const FEATURED_ARTISTS_PATTERN = new RegExp(
   [

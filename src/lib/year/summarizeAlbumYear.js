@@ -54,7 +54,7 @@ export function summarizeAlbumYear(history, { startTime, endTime }) {
     playCount: albumPlays.filter(play => play.isComplete).length,
     durationSec: albumPlays.reduce((sum, play) => sum + play.durationSec, 0),
     isFirstListen: isNew && isInYear(firstPlayTime),
-    // One highly rated track from a playlist does not make a discovery.
+    // A partly rated album needs a complete listen or an override.
     isDiscovery:
       isNew &&
       score !== null &&

@@ -12,7 +12,7 @@ import {
   joinDetails,
 } from '../../utils/format';
 
-/** The value after the import, over the value that loses or whatever else is added. */
+/** The value after the import, over the discarded value or the other additions. */
 function ChangeValues({ change }) {
   const { oldValue, newValue, isConflict, notes, plays } = change;
   const replacesConflicts = useSelector(selectReplacesConflicts);

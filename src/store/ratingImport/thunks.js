@@ -59,7 +59,7 @@ export const updateImportOptions =
       return;
     }
     const options = { ...preview.options, ...optionChanges };
-    // The controls show the new options at once; the lists follow.
+    // Stores `options` first, so that the controls update before the plan.
     dispatch(previewChanged({ ...preview, options }));
     await dispatch(
       runStep('plan', async onProgress => {

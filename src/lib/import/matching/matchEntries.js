@@ -99,7 +99,7 @@ function* addNearMatches(tables, index, rules, entries, matches) {
   });
 }
 
-/** A task that asks about all `entries` with the names of an ambiguous one. */
+/** A task that marks as ambiguous all `entries` with the names of an ambiguous one. */
 function* shareAmbiguities(index, entries, matches) {
   const getKey = entry =>
     joinKeys(

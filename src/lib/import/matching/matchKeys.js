@@ -17,7 +17,7 @@ const EDITION_PATTERN =
 const OTHER_RECORDING_PATTERN =
   /\b(?:live|(?:re)?mix(?:e[sd])?|acoustic|instrumentals?|demos?|karaoke|edit|take|reprise|part|pt|vol(?:ume)?)\b|\be\.?p\W*[\div]/;
 
-// Catalogues and tags disagree on "&" and on an artist's article.
+// Catalogues and tags differ in "&" and in an artist's article.
 const replaceAmpersands = key => key.replace(/ & /g, ' and ');
 
 /** "B, The A & C" becomes ['a', 'b', 'c']. */
@@ -35,7 +35,7 @@ const removeEdition = key =>
       : text,
   );
 
-/** Takes the edition and the punctuation out of a title's key. */
+/** Removes the edition and the punctuation from a title's key. */
 export function loosenKey(key) {
   const baseKey = removeEdition(key);
   return splitWords(baseKey.replace(/'/g, '')).join(' ') || baseKey;

@@ -1,4 +1,4 @@
-// Finds the rows that an unmatched entry may mean. These are asked about, never assumed.
+// Finds candidate rows for an unmatched entry. Each needs the user's confirmation.
 import { memoizeByValue } from '../../../utils/collections';
 import { forEachInBatches } from '../../../utils/tasks';
 import { isAlbumListed } from '../../library/albumStatus';
@@ -21,7 +21,7 @@ import { addByKeys, listTitles, removeDuplicates } from './libraryIndex';
 import { loosenKey } from './matchKeys';
 import { matchDiscs, matchNumbers } from './matchRules';
 
-/** Whether a title such as "Track 03" stands in for the real one. */
+/** Whether a title such as "Track 03" is a placeholder. */
 function hasPlaceholderTitle(track) {
   const title = getTrackTitle(track);
   return /\d/.test(title) && isGenericTitleKey(createMatchKey(title));

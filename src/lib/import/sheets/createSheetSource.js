@@ -61,7 +61,7 @@ function* findScales(entries, headings, { format, roles }) {
   };
 }
 
-/** An unread column that tells apart the rows of each album, where most albums have several. */
+/** An unread column that distinguishes the rows of each album, where most albums have several. */
 function findUnreadTrackColumn(sampleRows, unreadColumns, roles) {
   if (hasAnyRole(roles, ['title', 'albumOrTitle', 'number'])) {
     return undefined;

@@ -139,7 +139,7 @@ function findSheetLayout(sheet, sheetIndex) {
 export const findLayouts = sheets =>
   sheets.map(findSheetLayout).filter(Boolean);
 
-/** The first of `layouts` with every required heading, or else the best understood. */
+/** The first of `layouts` with every required heading, or else the closest match. */
 export const chooseLayout = layouts =>
   layouts.find(layout => layout.isComplete) ??
   Array.from(layouts).sort(
