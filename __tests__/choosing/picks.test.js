@@ -64,7 +64,7 @@ it('gives each of at most four albums a reason of its own', async () => {
 
 it('limits the picks by length', () => {
   expect(describePicks(LENGTH_RANGES[0])).toEqual([
-    'Damson: Added 2 days ago / Grey Kiln · 20 min · unplayed',
+    'Damson: Added 2 days ago, unplayed / Grey Kiln · 20 min',
   ]);
 });
 
@@ -97,6 +97,6 @@ it('uses no score and no saved ranking while locked', async () => {
 
   expect(describePicks()).toEqual([
     'Damson: Next by Grey Kiln / 2000 · 20 min',
-    'Elm: Added 1 day ago / Oslo Kid · 1 h 0 min · unplayed',
+    'Elm: Added 1 day ago, unplayed / Oslo Kid · 1 h 0 min',
   ]);
 });

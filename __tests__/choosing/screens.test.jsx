@@ -5,6 +5,7 @@ import { addListAlbum } from '../../src/store/albumLists/thunks';
 import { selectPreference } from '../../src/store/preferences/preferencesSlice';
 import { openStore } from '../support/createTestStore';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
+import { editRow } from '../support/writes';
 import { setUpCollection } from './support/collection';
 
 let app;
@@ -13,6 +14,9 @@ const getTitles = () =>
   screen
     .getAllByText(/^(Ash|Birch|Cedar|Damson|Elm)$/)
     .map(({ props }) => props.children);
+
+const getListenLater = () =>
+  selectListAlbums(app.store.getState(), LISTEN_LATER.id);
 
 const showActions = name =>
   act(async () => fireEvent(screen.getByRole('button', { name }), 'longPress'));
@@ -73,8 +77,6 @@ it('builds a list by long presses, plays it, and offers its next album', async (
 });
 
 it('offers Undo when a heard album leaves Listen later', async () => {
-  const getListenLater = () =>
-    selectListAlbums(app.store.getState(), LISTEN_LATER.id);
   await pressButton(/Ash/);
   await pressButton('Listen later');
   await act(() => app.startAlbum('Ash'));
@@ -87,7 +89,7 @@ it('offers Undo when a heard album leaves Listen later', async () => {
   expect(getListenLater()).toMatchObject([{ title: 'Ash' }]);
 });
 
-it('holds its picks still while open', async () => {
+it('keeps its picks unchanged while open', async () => {
   await pressButton('Pick an album');
   const expectedTitles = ['Birch', 'Elm', 'Cedar', 'Damson'];
   expect(getTitles()).toEqual(expectedTitles);
@@ -99,4 +101,28 @@ it('holds its picks still while open', async () => {
   expect(getTitles()).toEqual(['Cedar', 'Damson']);
   await pressByRole('radio', 'Any length');
   expect(getTitles()).toEqual(expectedTitles);
+});
+
+it('returns an album to Listen later with the Undo of a logged listen', async () => {
+  await pressButton(/Ash/);
+  await pressButton('Listen later');
+  await pressButton('Album options');
+  await pressButton('Log a listen');
+  await pressButton('Log listen');
+  expect(
+    screen.getByText(/^Listen logged.*left Listen later/),
+  ).toBeOnTheScreen();
+  expect(getListenLater()).toEqual([]);
+
+  await pressButton('Undo');
+  expect(getListenLater()).toMatchObject([{ title: 'Ash' }]);
+});
+
+it('marks an overridden score on a tile that shows a sort value', async () => {
+  await act(() => app.dispatch(editRow('albums', 0, { manualScore: 9.5 })));
+  expect(screen.getByText('overridden')).toBeOnTheScreen();
+
+  await pressButton('Order: A–Z');
+  await pressByRole('radio', 'Release year');
+  expect(screen.getByLabelText('9.5, overridden')).toHaveTextContent('9.5*');
 });

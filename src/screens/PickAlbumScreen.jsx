@@ -21,7 +21,7 @@ const LENGTH_OPTIONS = [null, ...LENGTH_RANGES].map((range, index) => ({
   range,
 }));
 
-// The picks are read on mounting, so that they hold still.
+// The picks are read on mounting, so that store updates do not change them.
 function Picks({ lengthRange }) {
   const dispatch = useDispatch();
   const [getPicks] = useState(() => dispatch(createAlbumPicker()));

@@ -42,7 +42,12 @@ export async function setUpCollection() {
         const { id, trackIds } = findAlbum(app.store, title);
         updateRow('albums', id, { lastPlayedAt: time });
         trackIds.forEach(trackId =>
-          updateRow('tracks', trackId, { rating, playCount, ratedAt: time }),
+          updateRow('tracks', trackId, {
+            rating,
+            playCount,
+            ratedAt: time,
+            lastPlayedAt: time,
+          }),
         );
       }),
     ),

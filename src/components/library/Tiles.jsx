@@ -10,6 +10,7 @@ import { selectIsLocked } from '../../store/lock/lockSlice';
 import { fonts } from '../../theme/tokens';
 import {
   describeAvailability,
+  describeOverride,
   formatAlbumScore,
   formatCount,
   formatRatedCount,
@@ -29,14 +30,17 @@ const MIN_TWO_VALUE_SIZE = 78;
 /** The height that a tile of `size` takes in a grid, at the default text size. */
 export const getTileHeight = size => size + (size < MIN_WIDE_SIZE ? 51 : 60);
 
-/** `valueText` is what the grid is sorted by. A narrow tile shows it in place of `detail`. */
+/**
+ * `valueText` is what the grid is sorted by. A narrow tile shows it in place of `detail`.
+ * An asterisk replaces the mark of `overriddenAlbum` where its text does not fit.
+ */
 function Tile({
   title,
   detail,
   valueText,
   scoreText,
   countText,
-  scoreMark,
+  overriddenAlbum,
   isMissing,
   isManual,
   pressProps,
@@ -49,6 +53,8 @@ function Tile({
   const detailVariant = isWide ? 'caption' : 'footnote';
   const availability = describeAvailability({ missing: isMissing, isManual });
   const hasTrailingText = valueText === null || size >= MIN_TWO_VALUE_SIZE;
+  const isMarkVisible = isWide && valueText === null;
+  const hasAsterisk = overriddenAlbum && !isMarkVisible;
   return (
     <Touchable
       {...pressProps}
@@ -74,10 +80,21 @@ function Tile({
             ? joinDetails(valueText, availability, detail)
             : valueText}
         </Text>
-        {isWide && valueText === null && !isLocked && scoreMark}
+        {overriddenAlbum && isMarkVisible && !isLocked && (
+          <OverrideMark album={overriddenAlbum} />
+        )}
         {hasTrailingText && scoreText && !isLocked && (
-          <Text variant={detailVariant} color={color} style={styles.score}>
-            {scoreText}
+          <Text
+            variant={detailVariant}
+            color={color}
+            aria-label={
+              hasAsterisk
+                ? `${scoreText}, ${describeOverride(overriddenAlbum)}`
+                : undefined
+            }
+            style={styles.score}
+          >
+            {hasAsterisk ? `${scoreText}*` : scoreText}
           </Text>
         )}
         {countText && <Text variant={detailVariant}>{countText}</Text>}
@@ -110,9 +127,7 @@ export const AlbumTile = memo(function AlbumTile({
         valueText={valueText}
         scoreText={!hasCount && album.score !== null && formatAlbumScore(album)}
         countText={hasCount && formatRatedCount(album)}
-        scoreMark={
-          !hasCount && album.isOverridden && <OverrideMark album={album} />
-        }
+        overriddenAlbum={!hasCount && album.isOverridden && album}
         isMissing={album.missing}
         isManual={album.isManual}
         pressProps={pressProps}

@@ -3,7 +3,7 @@ import { findPeriodIndex } from './periods';
 
 export const MAX_ALBUM_PLAY_GAP_MS = 6 * HOUR_MS;
 
-const MIN_COMPLETE_PERCENT = 80;
+export const MIN_COMPLETE_PERCENT = 80;
 
 // A duration of 0 is unknown. Such a track counts as 1 s, so that it is not ignored.
 const getLengthSec = track => track.durationSec || 1;

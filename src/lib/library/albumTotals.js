@@ -1,5 +1,6 @@
 import { forEachInBatches, runToCompletion } from '../../utils/tasks';
 import { diffTables, getRow, PAGE_SIZE } from '../tables/table';
+import { countPlayThroughs } from './countPlayThroughs';
 import { getTrackAlbum } from './overrides';
 
 // Past this many changed tracks, summing every album is faster.
@@ -9,6 +10,7 @@ const MAX_INCREMENTAL_CHANGE_COUNT = 512;
 function sumAlbum(totals, tracks, { id, trackIds }) {
   let durationSec = 0;
   let playCount = 0;
+  const albumTracks = [];
   for (let index = 0; index < trackIds.length; index++) {
     const rowIndex = trackIds[index] % PAGE_SIZE;
     // Albums load before tracks.
@@ -16,15 +18,16 @@ function sumAlbum(totals, tracks, { id, trackIds }) {
     if (track) {
       durationSec += track.durationSec;
       playCount += track.playCount;
+      albumTracks[albumTracks.length] = track;
     }
   }
   totals.durationsSec[id] = durationSec;
-  totals.playCounts[id] = Math.round(playCount / (trackIds.length || 1));
+  totals.playCounts[id] = playCount === 0 ? 0 : countPlayThroughs(albumTracks);
 }
 
 /**
  * Returns a memoised `tables => { durationsSec, playCounts }`, two arrays by album id.
- * An album's play count is the rounded mean of its tracks'. The next call may overwrite
+ * A play count is the result of `countPlayThroughs`. The next call may overwrite
  * the arrays. Its `load(tables)` is a task that does the work of a first call.
  */
 export function createAlbumTotalsIndex() {

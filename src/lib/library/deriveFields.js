@@ -4,6 +4,7 @@ import { diffTables, getRow, getRows } from '../tables/table';
 import { createSortKey } from '../text';
 import { sortAlbumTracks } from './albumOrder';
 import { updateAlbumSummary } from './albumSummary';
+import { deriveLastPlayTimes } from './deriveLastPlayTimes';
 import {
   getAlbumTitle,
   getArtistName,
@@ -115,4 +116,5 @@ export function* deriveFields(transaction, timestamp) {
     updateAlbumSummary(transaction, album.id, eventOptions);
   };
   yield* forEachInBatches(albums, deriveAlbum);
+  yield* deriveLastPlayTimes(transaction);
 }

@@ -51,6 +51,13 @@ export function getLoggedPlays(tables, albumId) {
   );
 }
 
+/** The latest time among the album's tracks and its `loggedPlays`, or null. */
+export const findLastPlayTime = (tables, album, loggedPlays) =>
+  getAlbumTracks(tables, album)
+    .map(track => track.lastPlayedAt)
+    .concat(loggedPlays.map(loggedPlay => loggedPlay.at))
+    .reduce(getLatestTime, null);
+
 /** Returns the deleted row. */
 export function deleteLoggedPlay(transaction, loggedPlayId) {
   const { tables } = transaction;
@@ -58,10 +65,11 @@ export function deleteLoggedPlay(transaction, loggedPlayId) {
   const album = resolveAlbum(tables, play.albumId);
   if (album.lastPlayedAt === play.at) {
     transaction.updateRow('albums', album.id, {
-      lastPlayedAt: [
-        ...getAlbumTracks(tables, album).map(track => track.lastPlayedAt),
-        ...getLoggedPlays(tables, album.id).map(loggedPlay => loggedPlay.at),
-      ].reduce(getLatestTime, null),
+      lastPlayedAt: findLastPlayTime(
+        tables,
+        album,
+        getLoggedPlays(tables, album.id),
+      ),
     });
   }
   return play;

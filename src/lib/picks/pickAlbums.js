@@ -25,7 +25,7 @@ export const isAlbumPickable = album =>
 
 /**
  * Returns `{ albumId, albumListId, reason, detail }` for a few distinct albums that pass
- * `testAlbum`. A reason repeats only after every other has had its turn.
+ * `testAlbum`. The reasons are applied round-robin.
  *
  * `context` holds `tables`, `currentTime`, `isLocked`, `durationsSec` by album id,
  * `getBookmark(albumId)`, and each reason's candidate album rows, best first.

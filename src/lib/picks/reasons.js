@@ -133,10 +133,10 @@ export const findUnfinished = defineReason(
 
 function describeAddition({ addedAt }, currentTime) {
   if (addedAt === null) {
-    return 'In your library';
+    return 'Never played';
   }
   const age = formatAge(dayjs(addedAt).startOf('day'), currentTime);
-  return `Added ${age === null ? 'today' : `${age} ago`}`;
+  return `Added ${age === null ? 'today' : `${age} ago`}, unplayed`;
 }
 
 export const findUnplayed = defineReason(
@@ -144,6 +144,6 @@ export const findUnplayed = defineReason(
     context.albumsByRecentlyAdded.filter(album => album.lastPlayedAt === null),
   (context, album) => ({
     reason: describeAddition(album, context.currentTime),
-    detail: joinDetails(describeAlbum(context, album), 'unplayed'),
+    detail: describeAlbum(context, album),
   }),
 );

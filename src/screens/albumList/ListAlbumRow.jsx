@@ -12,6 +12,7 @@ import { selectAlbum } from '../../store/library/entitySelectors';
 import { selectAlbumDuration } from '../../store/library/filterSelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
+  describeOverride,
   formatAlbumScore,
   formatDuration,
   joinDetails,
@@ -50,8 +51,9 @@ export function ListAlbumRow({ albumList, albumId, index, isMovable }) {
             {!album.isManual && (
               <Caption numberOfLines={1}>
                 {joinDetails(
-                  formatDuration(durationSec),
+                  durationSec > 0 && formatDuration(durationSec),
                   !isLocked && album.score !== null && formatAlbumScore(album),
+                  !isLocked && album.isOverridden && describeOverride(album),
                 )}
               </Caption>
             )}

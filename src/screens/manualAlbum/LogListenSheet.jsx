@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SheetButtons } from '../../components/overlay/SheetButtons';
 import { SheetTextInput } from '../../components/overlay/SheetTextInput';
@@ -10,7 +11,9 @@ import { ErrorText, TextField } from '../../components/ui/TextField';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
+import { LISTEN_LATER } from '../../lib/albumLists/items';
 import { parseListenDate } from '../../lib/manualAlbums/listenDate';
+import { selectIsInList } from '../../store/albumLists/selectors';
 import { logListen, removeListen } from '../../store/manualAlbums/thunks';
 import { formatDate } from '../../utils/format';
 import { LoggedListens } from './LoggedListens';
@@ -23,6 +26,7 @@ function formatDateFields(time) {
 }
 
 export function LogListenSheet({ albumId, onClose }) {
+  const store = useStore();
   const runAction = useRunAction();
   const { showToast } = useOverlay();
   const currentTime = useCurrentTime('day');
@@ -39,10 +43,17 @@ export function LogListenSheet({ albumId, onClose }) {
     if (error !== undefined) {
       return;
     }
+    const isInListenLater = () =>
+      selectIsInList(store.getState(), LISTEN_LATER.id, albumId);
+    const wasInListenLater = isInListenLater();
     const { result: play } = await runAction(logListen({ albumId, dayTime }));
     if (play !== undefined) {
       onClose();
-      showToast(`Listen logged for ${formatDate(play.at)}`, {
+      const removalText =
+        wasInListenLater && !isInListenLater()
+          ? '. The album left Listen later'
+          : '';
+      showToast(`Listen logged for ${formatDate(play.at)}${removalText}`, {
         label: 'Undo',
         onPress: () => runAction(removeListen(play.id)),
       });

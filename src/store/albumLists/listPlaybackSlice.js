@@ -7,6 +7,8 @@ const initialState = {
   chosenEntry: null,
   // The deleted rows of Listen later for which Undo has not been offered yet.
   heardItems: [],
+  // The rows of Listen later that each logged listen deleted.
+  itemsByLoggedPlayId: {},
   persisted: {
     // The `chosenEntry` that started the queue.
     queuedEntry: null,
@@ -22,6 +24,9 @@ export const listPlaybackSlice = createSlice({
     },
     heardItemsRemoved(state, { payload: items }) {
       state.heardItems.push(...items);
+    },
+    loggedItemsRemoved(state, { payload: { loggedPlayId, items } }) {
+      state.itemsByLoggedPlayId[loggedPlayId] = items;
     },
     heardItemsAcknowledged(state) {
       state.heardItems = [];
@@ -39,5 +44,9 @@ export const listPlaybackSlice = createSlice({
       .addCase(tablesReplaced, () => initialState),
 });
 
-export const { albumChosen, heardItemsAcknowledged, heardItemsRemoved } =
-  listPlaybackSlice.actions;
+export const {
+  albumChosen,
+  heardItemsAcknowledged,
+  heardItemsRemoved,
+  loggedItemsRemoved,
+} = listPlaybackSlice.actions;

@@ -7,7 +7,7 @@ import {
   getTrackAlbum,
   resolveAlbum,
 } from '../../lib/library/overrides';
-import { diffTables, getRow } from '../../lib/tables/table';
+import { diffTables, getNextId, getRow } from '../../lib/tables/table';
 import { selectAlbumPlays } from '../history/selectors';
 import {
   selectCurrentTrack,
@@ -15,9 +15,9 @@ import {
 } from '../playback/selectors';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { tablesChanged, WriteCause } from '../tables/tablesSlice';
-import { heardItemsRemoved } from './listPlaybackSlice';
+import { heardItemsRemoved, loggedItemsRemoved } from './listPlaybackSlice';
 import { selectAlbumListItems } from './selectors';
-import { removeListAlbum } from './thunks';
+import { removeListAlbum, restoreAlbumListItems } from './thunks';
 
 /** Null for an album that is not in Listen later. */
 const selectAddedTime = (state, albumId) =>
@@ -48,24 +48,47 @@ function completesAlbumPlay(oldState, state, track, time) {
   return isComplete && (!wasComplete || isReplayed);
 }
 
-function findHeardAlbumIds(oldState, state, { cause, timestamp }) {
+const removeAlbum = albumId =>
+  removeListAlbum({ albumListId: LISTEN_LATER.id, albumId });
+
+async function syncPlayCompletion(dispatch, oldState, state, timestamp) {
   const { tables } = state;
-  const getChanges = name => diffTables(oldState.tables[name], tables[name]);
-  if (cause === WriteCause.RECORD_PLAY_COMPLETION) {
-    const todayStart = dayjs(timestamp).startOf('day').valueOf();
-    return getChanges('playEvents')
-      .map(({ newRow }) => getRow(tables.tracks, newRow.trackId))
-      .filter(track => completesAlbumPlay(oldState, state, track, todayStart))
-      .map(track => getTrackAlbum(tables, track).id);
+  const todayStart = dayjs(timestamp).startOf('day').valueOf();
+  const tracks = diffTables(oldState.tables.playEvents, tables.playEvents)
+    .map(({ newRow }) => getRow(tables.tracks, newRow.trackId))
+    .filter(track => completesAlbumPlay(oldState, state, track, todayStart));
+  for (const track of tracks) {
+    const items = await dispatch(removeAlbum(getTrackAlbum(tables, track).id));
+    dispatch(heardItemsRemoved(items));
   }
-  // A listen logged for a day before the album was added is not the intended one.
-  return getChanges('loggedPlays')
-    .filter(({ oldRow, newRow }) => {
-      const addedTime =
-        oldRow === null ? selectAddedTime(state, newRow.albumId) : null;
-      return addedTime !== null && !dayjs(newRow.at).isBefore(addedTime, 'day');
-    })
-    .map(({ newRow }) => newRow.albumId);
+}
+
+/** A listen logged for a day before the album was added does not count. */
+function isLoggedSinceAdded(state, loggedPlay) {
+  const addedTime = selectAddedTime(state, loggedPlay.albumId);
+  return addedTime !== null && !dayjs(loggedPlay.at).isBefore(addedTime, 'day');
+}
+
+/** The Undo of a logged listen also undoes the removal, which therefore gets no notice. */
+async function syncLoggedPlays(dispatch, oldState, state) {
+  const oldTable = oldState.tables.loggedPlays;
+  for (const { oldRow, newRow } of diffTables(
+    oldTable,
+    state.tables.loggedPlays,
+  )) {
+    if (newRow === null) {
+      const items = state.listPlayback.itemsByLoggedPlayId[oldRow.id];
+      if (items && selectAddedTime(state, oldRow.albumId) === null) {
+        await dispatch(restoreAlbumListItems(items));
+      }
+    } else if (
+      newRow.id >= getNextId(oldTable) &&
+      isLoggedSinceAdded(state, newRow)
+    ) {
+      const items = await dispatch(removeAlbum(newRow.albumId));
+      dispatch(loggedItemsRemoved({ loggedPlayId: newRow.id, items }));
+    }
+  }
 }
 
 export const startListenLaterSync = () =>
@@ -75,16 +98,17 @@ export const startListenLaterSync = () =>
       selectIsHydrated(state) &&
       (action.payload.cause === WriteCause.RECORD_PLAY_COMPLETION ||
         state.tables.loggedPlays !== oldState.tables.loggedPlays),
-    async effect({ payload }, { dispatch, getOriginalState, getState }) {
-      const albumIds = findHeardAlbumIds(
+    effect({ payload }, { dispatch, getOriginalState, getState }) {
+      const syncItems =
+        payload.cause === WriteCause.RECORD_PLAY_COMPLETION
+          ? syncPlayCompletion
+          : syncLoggedPlays;
+      return syncItems(
+        dispatch,
         getOriginalState(),
         getState(),
-        payload,
+        payload.timestamp,
       );
-      for (const albumId of albumIds) {
-        const entry = { albumListId: LISTEN_LATER.id, albumId };
-        dispatch(heardItemsRemoved(await dispatch(removeListAlbum(entry))));
-      }
     },
   });
 

@@ -7,9 +7,11 @@ import {
 } from '../../lib/history/albumHistory';
 import { createHistoryIndex } from '../../lib/history/createHistoryIndex';
 import { compareListen } from '../../lib/history/listenComparison';
+import { countPlayThroughs } from '../../lib/library/countPlayThroughs';
 import { resolveAlbum } from '../../lib/library/overrides';
 import { forEachRow, getRow } from '../../lib/tables/table';
 import { selectAlbumTracks } from '../library/entitySelectors';
+import { selectLoggedPlayCount } from '../library/filterSelectors';
 import { selectListen } from '../ratings/listenSelectors';
 import { selectIsHydrated } from '../storage/storageSlice';
 
@@ -93,13 +95,7 @@ export const selectEarliestEventTime = createSelector(
   },
 );
 
-/** The number of times that every included track of the album has been played. */
-export function selectPlayThroughCount(state, albumId) {
-  const playCounts = selectAlbumTracks(state, albumId)
-    .filter(track => !track.excluded)
-    .map(track => track.playCount);
-  return playCounts.reduce(
-    (minimum, count) => Math.min(minimum, count),
-    playCounts[0] ?? 0,
-  );
-}
+/** The count by which Library's "Most played" orders the album. */
+export const selectPlayThroughCount = (state, albumId) =>
+  countPlayThroughs(selectAlbumTracks(state, albumId) ?? []) +
+  selectLoggedPlayCount(state, resolveAlbum(state.tables, albumId)?.id);

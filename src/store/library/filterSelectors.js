@@ -5,6 +5,7 @@ import { createAlbumTotalsIndex } from '../../lib/library/albumTotals';
 import { listGenres } from '../../lib/library/genres';
 import { listYears } from '../../lib/library/order';
 import { resolveAlbum } from '../../lib/library/overrides';
+import { createGroupIndex } from '../../lib/tables/indexes';
 import { forEachRow, getRows } from '../../lib/tables/table';
 import { incrementCount } from '../../utils/collections';
 import { selectIsLocked } from '../lock/lockSlice';
@@ -29,16 +30,27 @@ const countLoggedPlays = lruMemoize((albums, loggedPlays) => {
   return countsByAlbumId;
 });
 
+const selectLoggedPlayCounts = state =>
+  countLoggedPlays(
+    state.tables.albums,
+    selectIsHydrated(state) ? state.tables.loggedPlays : null,
+  );
+
+const getLoggedPlayGroup = createGroupIndex(play => play.albumId);
+const getJoinedAlbums = createGroupIndex(album => album.joinedAlbumId);
+
+/** One album's count, without the pass over all logged listens after each rating. */
+export const selectLoggedPlayCount = (state, albumId) =>
+  selectIsHydrated(state)
+    ? getJoinedAlbums(state.tables.albums, albumId).reduce(
+        (count, { id }) => count + selectLoggedPlayCount(state, id),
+        getLoggedPlayGroup(state.tables.loggedPlays, albumId).length,
+      )
+    : 0;
+
 /** Returns `albumId => playCount`, which includes the listens logged by hand. */
 export const selectPlayCountGetter = createSelector(
-  [
-    state => getAlbumTotals(state.tables),
-    state =>
-      countLoggedPlays(
-        state.tables.albums,
-        selectIsHydrated(state) ? state.tables.loggedPlays : null,
-      ),
-  ],
+  [state => getAlbumTotals(state.tables), selectLoggedPlayCounts],
   ({ playCounts }, loggedCounts) =>
     albumId =>
       playCounts[albumId] + (loggedCounts.get(albumId) ?? 0),
