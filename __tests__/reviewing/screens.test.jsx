@@ -116,9 +116,9 @@ it('marks an override among the discoveries of a year', async () => {
   await pressByRole('tab', 'Timelines');
   await pressButton('Your year');
 
-  expect(
-    await screen.findByRole('button', { name: 'Afterglaze' }),
-  ).toHaveTextContent(/9\.5overridden/);
+  await screen.findByText('Best discoveries');
+  const [discovery] = screen.getAllByRole('button', { name: 'Afterglaze' });
+  expect(discovery).toHaveTextContent(/9\.5overridden/);
 });
 
 it('groups a listen’s songs under one heading, and jumps both timelines to a month', async () => {
