@@ -133,6 +133,35 @@ describe('note editor', () => {
     ]);
   });
 
+  it('autosaves text over the limit, and deletes the second note when the text fits again', async () => {
+    const fullBody = 'a'.repeat(20_000);
+    const editNote = async body => {
+      fireEvent.changeText(screen.getByLabelText('Note'), body);
+      await advanceTimers(1000);
+    };
+    await pressButton('Flip artwork');
+
+    await editNote(`${fullBody}Tail`);
+    await editNote(`${fullBody}Tails`);
+    expect(getNoteBodies()).toEqual([fullBody, 'Tails']);
+    expect(screen.queryByText('Tails')).toBeNull();
+
+    await editNote('Short');
+    expect(getNoteBodies()).toEqual(['Short']);
+  });
+
+  it('deletes and restores every part of a text over the limit', async () => {
+    const fullBody = 'a'.repeat(20_000);
+    await typeNote(`${fullBody}Tail`);
+    await advanceTimers(1000);
+
+    await pressButton('Delete note');
+    expect(getNoteBodies()).toEqual([]);
+    await pressButton('Undo');
+
+    expect(getNoteBodies()).toEqual([fullBody, 'Tail']);
+  });
+
   it('starts a new note on a later day, and restores a deleted one with Undo', async () => {
     const trackId = findTrack(store, 'First Frost').id;
     await act(() => store.dispatch(saveNote({ trackId, body: 'Dull' })));

@@ -53,10 +53,11 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
       notes.find(({ id }) => id === noteId) ?? notes.find(isFromToday),
     onRestore: onOpenNote,
   });
-  const note = notes.find(({ id }) => id === draft.noteId);
+  const draftNoteIds = draft.savedParts.map(part => part.noteId);
+  const note = notes.find(({ id }) => id === draftNoteIds[0]);
   const isEarlierNote = note !== undefined && !isFromToday(note);
   const error = getNoteError(draft.body);
-  const otherNotes = notes.filter(otherNote => otherNote !== note);
+  const otherNotes = notes.filter(({ id }) => !draftNoteIds.includes(id));
   // Until the input is focused, the other notes fill the page.
   const [isReading, setIsReading] = useState(
     !autoFocus && noteId === undefined && otherNotes.length > 0,

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useRunAction } from '../../hooks/useRunAction';
-import { splitNoteBody } from '../../lib/library/notes';
-import { getNoteError } from '../../lib/limits';
-import { selectIsNoteStored } from '../../store/notes/selectors';
 import {
-  deleteEmptiedNote,
-  deleteNote,
-  restoreNote,
-  saveNote,
-} from '../../store/notes/thunks';
+  deleteEmptiedNoteParts,
+  deleteNoteParts,
+  restoreNotes,
+  saveNoteParts,
+  toNotePart,
+} from '../../store/notes/noteParts';
+import { selectIsNoteStored } from '../../store/notes/selectors';
 import { useOverlay } from '../overlay/OverlayContext';
 
 const AUTOSAVE_DEBOUNCE_MS = 1000;
@@ -18,6 +17,11 @@ const AUTOSAVE_MAX_DELAY_MS = 4000;
 
 export const isBlank = body => body.trim() === '';
 
+const toSavedFields = notes => ({
+  savedParts: notes.map(toNotePart),
+  savedBody: notes.map(note => note.body).join(''),
+});
+
 function createDraftActions(
   initialDraft,
   { owner, runAction, showToast, onDraftChange, onRestore },
@@ -25,7 +29,7 @@ function createDraftActions(
   let draft = initialDraft;
   let debounceTimeoutId;
   let maxDelayTimeoutId = null;
-  let emptiedNote = null;
+  let emptiedNotes = [];
   let lastWrite = Promise.resolve();
 
   function updateDraft(changes) {
@@ -42,67 +46,60 @@ function createDraftActions(
   }
 
   // Text typed after a return from the background continues the note and keeps its date.
-  async function restoreEmptiedNote() {
-    const note = emptiedNote;
-    emptiedNote = null;
-    if ((await runAction(restoreNote(note))).isSuccess) {
-      updateDraft({ noteId: note.id, savedBody: note.body });
+  async function restoreEmptiedNotes() {
+    const notes = emptiedNotes;
+    emptiedNotes = [];
+    if ((await runAction(restoreNotes(notes))).isSuccess) {
+      updateDraft(toSavedFields(notes));
     }
   }
 
   async function writeBody() {
-    if (emptiedNote && !isBlank(draft.body)) {
-      await restoreEmptiedNote();
+    if (emptiedNotes.length > 0 && !isBlank(draft.body)) {
+      await restoreEmptiedNotes();
     }
-    const { noteId, body, savedBody } = draft;
+    const { savedParts, body, savedBody } = draft;
     if (body === savedBody || isBlank(body)) {
       return;
     }
     const { isSuccess, result } = await runAction(
-      saveNote({ ...owner, noteId, body }),
+      saveNoteParts({ owner, savedParts, body }),
     );
     if (isSuccess) {
-      const [firstPart] = splitNoteBody(body);
-      updateDraft({
-        noteId: result,
-        savedBody: firstPart,
-        ...(draft.body === body && { body: firstPart }),
-      });
+      updateDraft({ savedParts: result, savedBody: body });
     }
   }
 
-  const writeValidBody = () => getNoteError(draft.body) === null && writeBody();
-
-  async function deleteWithUndo(deleteAction) {
-    const { result: note } = await runAction(deleteAction);
-    if (note) {
-      updateDraft({ noteId: null, body: '', savedBody: '' });
+  async function deleteWithUndo(deleteParts) {
+    const { result = [] } = await runAction(deleteParts(draft.savedParts));
+    const notes = result.filter(Boolean);
+    if (notes.length > 0) {
+      const noteId = notes[0].id;
+      updateDraft({ body: '', ...toSavedFields([]) });
       showToast('Note deleted', {
         label: 'Undo',
         onPress: async () =>
-          (await runAction(restoreNote(note))).isSuccess && onRestore(note.id),
-        selectValue: state => selectIsNoteStored(state, note.id),
+          (await runAction(restoreNotes(notes))).isSuccess && onRestore(noteId),
+        selectValue: state => selectIsNoteStored(state, noteId),
       });
     }
-    return note;
+    return notes;
   }
 
   async function writeOrDelete() {
     if (!isBlank(draft.body)) {
       await writeBody();
-    } else if (draft.noteId !== null) {
-      emptiedNote = await deleteWithUndo(deleteEmptiedNote(draft));
+    } else if (draft.savedParts.length > 0) {
+      emptiedNotes = await deleteWithUndo(deleteEmptiedNoteParts);
     }
   }
 
   async function writeAndDelete() {
-    await writeValidBody();
-    if (draft.noteId !== null) {
-      await deleteWithUndo(deleteNote(draft.noteId));
-    }
+    await writeBody();
+    await deleteWithUndo(deleteNoteParts);
   }
 
-  const saveDraft = () => enqueueWrite(writeValidBody);
+  const saveDraft = () => enqueueWrite(writeBody);
 
   return {
     saveDraft,
@@ -112,7 +109,7 @@ function createDraftActions(
       debounceTimeoutId = setTimeout(saveDraft, AUTOSAVE_DEBOUNCE_MS);
       maxDelayTimeoutId ??= setTimeout(saveDraft, AUTOSAVE_MAX_DELAY_MS);
     },
-    /** Also saves text over the limit and deletes an emptied note, since this can be the last write. */
+    /** Also deletes an emptied note, since this can be the last write. */
     flushDraft: () => enqueueWrite(writeOrDelete),
     deleteDraft: () => enqueueWrite(writeAndDelete),
   };
@@ -127,9 +124,8 @@ export function useNoteDraft({ owner, initialNote, onRestore }) {
   const runAction = useRunAction();
   const { showToast } = useOverlay();
   const [draft, setDraft] = useState({
-    noteId: initialNote?.id ?? null,
     body: initialNote?.body ?? '',
-    savedBody: initialNote?.body ?? '',
+    ...toSavedFields(initialNote ? [initialNote] : []),
   });
   const [actions] = useState(() =>
     createDraftActions(draft, {

@@ -3,7 +3,6 @@ import {
   applyNoteDeletion,
   insertNote,
   revertNoteDeletion,
-  splitNoteBody,
   updateNote,
 } from '../../lib/library/notes';
 import { getRow } from '../../lib/tables/table';
@@ -12,18 +11,15 @@ import { createWriteThunk } from '../tables/createWriteThunk';
 
 /**
  * Updates the note `noteId`, or without one adds a note to `trackId` or `albumId`.
- * Text past `MAX_NOTE_LENGTH` continues in new notes. Resolves to the first note's
- * id. It reveals no text and works while locked, so that an editor can save when
- * the unlock expires.
+ * Resolves to the note's id. It reveals no text and works while locked, so that an
+ * editor can save when the unlock expires.
  */
 export const saveNote = createWriteThunk(
   'saveNote',
   (transaction, { noteId = null, body, ...owner }, { timestamp }) =>
-    splitNoteBody(body).map((part, index) =>
-      index === 0 && noteId !== null
-        ? updateNote(transaction, { noteId, body: part, timestamp })
-        : insertNote(transaction, { ...owner, body: part, timestamp }),
-    )[0]?.id,
+    noteId === null
+      ? insertNote(transaction, { ...owner, body, timestamp }).id
+      : updateNote(transaction, { noteId, body, timestamp }).id,
 );
 
 /** Resolves to the argument of `restoreNote`. */
