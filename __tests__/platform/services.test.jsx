@@ -65,6 +65,28 @@ it('keeps the tables outside Documents on iOS, and never compacts on a memory wa
   expect(AppState.addEventListener).not.toHaveBeenCalled();
 });
 
+it.each([
+  ['active', 0],
+  ['background', 1],
+])(
+  'flushes a commit once while the app is %s',
+  (appState, expectedImmediateCount) => {
+    const { openMmkvFile } = require('../../src/platform/openMmkvFile');
+    jest.useFakeTimers();
+    AppState.currentState = appState;
+    const storage = openMmkvFile(appState);
+    const flushSpy = jest.spyOn(storage, 'flush');
+
+    storage.set('tracks/0/1', '{}');
+    storage.set('manifest', '{}');
+
+    expect(flushSpy).toHaveBeenCalledTimes(expectedImmediateCount);
+    jest.runAllTimers();
+    expect(flushSpy).toHaveBeenCalledTimes(1);
+    jest.useRealTimers();
+  },
+);
+
 describe('secure storage', () => {
   const entries = new Map();
   const keychain = {

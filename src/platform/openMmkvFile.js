@@ -1,10 +1,31 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { MMKV } from 'react-native-mmkv';
+import { MANIFEST_KEY } from '../storage/keys';
 import {
   createPrivateDirectory,
   getDataDirectoryPath,
   getPrivateDirectoryPath,
 } from './privateDirectory';
+
+const FLUSH_DELAY_MS = 50;
+
+/**
+ * Left to itself, the kernel can write a `.crc` file ahead of its data, and a power
+ * loss then rolls the file back. A flush blocks, so on screen it follows the render.
+ */
+function flushAfterCommits(storage) {
+  storage.addOnValueChangedListener(key => {
+    if (key !== MANIFEST_KEY) {
+      return;
+    }
+    if (AppState.currentState === 'active') {
+      setTimeout(() => storage.flush(), FLUSH_DELAY_MS);
+    } else {
+      storage.flush();
+    }
+  });
+  return storage;
+}
 
 export function openMmkvFile(id, { isPrivate = false } = {}) {
   if (isPrivate) {
@@ -14,7 +35,11 @@ export function openMmkvFile(id, { isPrivate = false } = {}) {
     return new MMKV({ id, path });
   }
   // MMKV's default is `mmkv` in the data directory on Android, but in Documents on iOS.
-  return new MMKV(
-    Platform.OS === 'ios' ? { id, path: getDataDirectoryPath('mmkv') } : { id },
+  return flushAfterCommits(
+    new MMKV(
+      Platform.OS === 'ios'
+        ? { id, path: getDataDirectoryPath('mmkv') }
+        : { id },
+    ),
   );
 }
