@@ -6,6 +6,9 @@ import { PAGE_SIZE } from '../lib/tables/table';
 import { memoizeByIdentity } from '../utils/collections';
 import { StorageReadError } from './StorageReadError';
 
+// Not an identifier, so that it cannot be the name of a field.
+const CHECKSUM_KEY = '#checksum';
+
 /** A Map from each stored field to its default value. */
 const getColumnDefaults = memoizeByIdentity(
   createRow =>
@@ -54,7 +57,7 @@ export function encodePage(tableName, page) {
     }
   });
   if (checksum !== undefined) {
-    members.push(`"checksum":${checksum}`);
+    members.push(`"${CHECKSUM_KEY}":${checksum}`);
   }
   return `{${members.join(',')}}`;
 }
@@ -101,7 +104,7 @@ export function decodePage(tableName, pageIndex, storedPage) {
   const rows = omitDeletedRows(page);
   const defaults = getColumnDefaults(createRow);
   Object.keys(storedPage).forEach(field => {
-    if (field === 'id' || field === 'checksum') {
+    if (field === 'id' || field === CHECKSUM_KEY) {
       return;
     }
     const values = storedPage[field];
