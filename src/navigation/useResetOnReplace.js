@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { useOverlay } from '../components/overlay/OverlayContext';
+import { useOverlay } from '../hooks/useOverlay';
 import { tablesReplaced } from '../store/tables/tablesSlice';
 
 /** Replacing the tables invalidates the ids that routes, sheets and Undo toasts hold. */

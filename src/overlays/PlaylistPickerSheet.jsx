@@ -1,5 +1,4 @@
 import { useSelector } from 'react-redux';
-import { useOverlay } from '../components/overlay/OverlayContext';
 import { Sheet } from '../components/overlay/Sheet';
 import {
   MAX_FITTED_ROW_COUNT,
@@ -10,6 +9,7 @@ import { useCreatePlaylist } from '../components/playlists/useNamePrompts';
 import { Badge } from '../components/ui/Badge';
 import { ListRow } from '../components/ui/ListRow';
 import { Spinner } from '../components/ui/Spinner';
+import { useOverlay } from '../hooks/useOverlay';
 import { useRunAction } from '../hooks/useRunAction';
 import { describeSummary } from '../lib/playlists/summary';
 import {

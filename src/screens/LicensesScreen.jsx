@@ -1,7 +1,7 @@
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
-import { useOverlay } from '../components/overlay/OverlayContext';
 import { ListRow } from '../components/ui/ListRow';
+import { useOverlay } from '../hooks/useOverlay';
 import licenses from './licenses/licenses.json';
 import { LicenseSheet } from './licenses/LicenseSheet';
 

@@ -2,7 +2,6 @@ import { useSelector } from 'react-redux';
 import { AlbumListRow } from '../components/albumLists/AlbumListRow';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
-import { useOverlay } from '../components/overlay/OverlayContext';
 import { PlaylistRow } from '../components/playlists/PlaylistRow';
 import {
   useCreateAlbumList,
@@ -13,6 +12,7 @@ import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListHeading } from '../components/ui/ListHeading';
 import { Spinner } from '../components/ui/Spinner';
+import { useOverlay } from '../hooks/useOverlay';
 import { LISTEN_LATER } from '../lib/albumLists/items';
 import { selectAlbumLists } from '../store/albumLists/selectors';
 import { selectPlaylists } from '../store/playlists/selectors';

@@ -1,10 +1,10 @@
 import { useStore } from 'react-redux';
+import { useOverlay } from '../../hooks/useOverlay';
 import * as backupThunks from '../../store/backup/backupThunks';
 import * as restoreThunks from '../../store/backup/restoreThunks';
 import * as snapshotThunks from '../../store/backup/snapshotRestoreThunks';
 import { formatDateTime } from '../../utils/format';
 import { useRequestUnlock } from '../lock/useRequestUnlock';
-import { useOverlay } from '../overlay/OverlayContext';
 import { CountComparison } from './CountComparison';
 import { LastEditComparison } from './LastEditComparison';
 import { OverwriteBackupSheet } from './OverwriteBackupSheet';

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { loadProtectedCounts, wipeProtectedData } from '../../store/lock/wipe';
 import { selectReadErrorCode } from '../../store/storage/storageSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatInteger } from '../../utils/format';
-import { useOverlay } from '../overlay/OverlayContext';
 import { Sheet } from '../overlay/Sheet';
 import { SheetButtons } from '../overlay/SheetButtons';
 import { SheetTextInput } from '../overlay/SheetTextInput';

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { OverlayContext, useOverlay } from '../../hooks/useOverlay';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import { memoizeByIdentity } from '../../utils/collections';
 import { DetailScreen } from '../nav/Screen';
 import { createSheetShortcuts } from '../overlay/createSheetShortcuts';
-import { OverlayContext, useOverlay } from '../overlay/OverlayContext';
 import { InertView } from '../ui/InertView';
 import { PinGate } from './PinGate';
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { UNLOCK_DURATION_MS } from '../../lib/lock/policy';
 import {
@@ -12,7 +13,6 @@ import { checkStoredPin } from '../../store/lock/storedPin';
 import { replaceAbsentPin, unlockWithPin } from '../../store/lock/thunks';
 import { formatCount } from '../../utils/format';
 import { MINUTE_MS } from '../../utils/times';
-import { useOverlay } from '../overlay/OverlayContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ForgotPinSheet } from './ForgotPinSheet';

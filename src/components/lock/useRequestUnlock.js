@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
+import { useOverlay } from '../../hooks/useOverlay';
 import { refreshLock } from '../../store/lock/deadlines';
 import { selectIsLocked } from '../../store/lock/lockSlice';
-import { useOverlay } from '../overlay/OverlayContext';
 import { UnlockSheet } from './UnlockSheet';
 
 /** Returns a function that asks for the PIN if needed, and resolves to whether the app is unlocked. */

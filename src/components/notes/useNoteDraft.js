@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import {
   deleteEmptiedNoteParts,
@@ -9,7 +10,6 @@ import {
   toNotePart,
 } from '../../store/notes/noteParts';
 import { selectIsNoteStored } from '../../store/notes/selectors';
-import { useOverlay } from '../overlay/OverlayContext';
 
 const AUTOSAVE_DEBOUNCE_MS = 1000;
 // From the first unsaved keystroke, so steady typing is saved at least every 5 s.

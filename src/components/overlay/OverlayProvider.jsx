@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { OverlayContext } from '../../hooks/useOverlay';
 import { selectIsPlayerOpen } from '../../store/playback/selectors';
 import { durations } from '../../theme/motion';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
 import { CoveredRegion } from './CoveredRegion';
 import { createSheetShortcuts } from './createSheetShortcuts';
-import { OverlayContext, SheetContext } from './OverlayContext';
+import { SheetContext } from './OverlayContext';
 import { Toast } from './Toast';
 
 function createOverlayApi(store, setSheets, setToast) {

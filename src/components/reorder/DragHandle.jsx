@@ -2,9 +2,9 @@ import { useContext, useMemo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Icon } from '../../components/ui/Icon';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useOverlay } from '../../hooks/useOverlay';
 import { sizes } from '../../theme/tokens';
 import { ReorderContext } from './ReorderableList';
 

@@ -10,9 +10,9 @@ import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TrackRating } from '../../components/library/TrackRating';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useOverlay } from '../../hooks/useOverlay';
 import {
   selectCurrentTrackId,
   selectEndedAlbumId,

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
 import { TrackRating } from '../../components/library/TrackRating';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { IconButton } from '../../components/ui/Button';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useOverlay } from '../../hooks/useOverlay';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import {

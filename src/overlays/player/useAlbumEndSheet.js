@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useOverlay } from '../../hooks/useOverlay';
 import { albumEndAcknowledged } from '../../store/playback/playbackSlice';
 import {
   selectEndedAlbumId,

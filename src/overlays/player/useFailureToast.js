@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useOverlay } from '../../hooks/useOverlay';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { selectFailedPreviewTrackId } from '../../store/playback/preview';
 import {

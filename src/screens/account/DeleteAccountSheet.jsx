@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SheetActions } from '../../components/overlay/SheetButtons';
 import { SheetTextInput } from '../../components/overlay/SheetTextInput';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
+import { useOverlay } from '../../hooks/useOverlay';
 import { deleteAccount } from '../../store/account/thunks';
 import { FormError, PasswordField } from './loginFields';
 import { useAccountForm } from './useAccountForm';

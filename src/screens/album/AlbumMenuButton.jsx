@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { AlbumListPickerSheet } from '../../components/albumLists/AlbumListPickerSheet';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useShareImage } from '../../components/share/useShareImage';
 import { IconButton } from '../../components/ui/Button';
+import { useOverlay } from '../../hooks/useOverlay';
 import { resolveAlbum } from '../../lib/library/overrides';
 import { PlaylistPickerSheet } from '../../overlays/PlaylistPickerSheet';
 import { selectAlbum } from '../../store/library/entitySelectors';

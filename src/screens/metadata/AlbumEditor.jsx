@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PageList } from '../../components/nav/PageScroll';
 import { DetailScreen } from '../../components/nav/Screen';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
+import { useOverlay } from '../../hooks/useOverlay';
 import {
   selectAlbum,
   selectAlbumTracks,

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SheetButtons } from '../../components/overlay/SheetButtons';
 import { SheetTextInput } from '../../components/overlay/SheetTextInput';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';
+import { useOverlay } from '../../hooks/useOverlay';
 import { selectArtist } from '../../store/library/entitySelectors';
 import { selectArtistMetadata } from '../../store/metadata/selectors';
 import {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useOverlay } from '../../hooks/useOverlay';
 import { JoinSheet } from './JoinSheet';
 import { RevertSheet } from './RevertSheet';
 import { useMetadataForm } from './useMetadataForm';

@@ -1,5 +1,5 @@
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useOverlay } from '../../hooks/useOverlay';
 import { RenameArtistSheet } from './RenameArtistSheet';
 
 /** Returns a function that asks for the PIN if needed, and opens the rename sheet. */

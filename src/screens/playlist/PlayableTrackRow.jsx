@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { CurrentTrackIcon } from '../../components/library/CurrentTrackIcon';
 import { TrackRow } from '../../components/library/MediaRows';
 import { TrackOptionsButton } from '../../components/library/TrackOptionsButton';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useOverlay } from '../../hooks/useOverlay';
 import { TrackSheet } from '../../overlays/TrackSheet';
 import { selectTrack } from '../../store/library/entitySelectors';
 import { selectIsLocked } from '../../store/lock/lockSlice';

@@ -1,9 +1,9 @@
 import { useStore, useSelector } from 'react-redux';
 import { AlbumFilterChip } from '../../components/albumFilter/AlbumFilterChip';
 import { ArtistPickerSheet } from '../../components/library/ArtistPickerSheet';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { createDateOptions, TODAY } from '../../lib/rankings/dateOptions';
 import { selectEarliestEventTime } from '../../store/history/selectors';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useOverlay } from '../../hooks/useOverlay';
 import { getEntryTitle } from '../../lib/import/entries';
 import { hasAlbumName, NEW_TARGET_ID } from '../../lib/import/newTargets';
 import { cleanText, UNKNOWN_TITLE } from '../../lib/tags/names';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOverlay } from '../../components/overlay/OverlayContext';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { undoImport } from '../../store/ratingImport/thunks';
 

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { version } from '../../../package.json';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { saveErrorLog } from '../../store/errorLog/saveErrorLog';
 

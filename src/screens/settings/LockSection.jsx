@@ -2,11 +2,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { NewPinForm, PIN_LENGTH_HINT } from '../../components/lock/NewPinForm';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow, SwitchRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
+import { useOverlay } from '../../hooks/useOverlay';
 import {
   selectIsLocked,
   selectIsLockEnabled,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Button, IconButton } from '../../components/ui/Button';
 import { Caption, Label } from '../../components/ui/Text';
+import { useOverlay } from '../../hooks/useOverlay';
 import { MAX_RULE_COUNT } from '../../lib/limits';
 import { createRule } from '../../lib/playlists/smartRules';
 import { RULE_COUNT_MESSAGE } from '../../lib/playlists/validation';

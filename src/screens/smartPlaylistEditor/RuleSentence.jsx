@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useOverlay } from '../../components/overlay/OverlayContext';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { ErrorText, Input } from '../../components/ui/TextField';
 import { Touchable } from '../../components/ui/Touchable';
+import { useOverlay } from '../../hooks/useOverlay';
 import { createRule, isValidRule } from '../../lib/playlists/smartRules';
 import { useTheme } from '../../theme/ThemeContext';
 import { fonts, radii, sizes } from '../../theme/tokens';
