@@ -45,7 +45,7 @@ function Picks({ lengthRange }) {
   );
 }
 
-/** A new `route.params.playId` asks for new picks, after another album has ended. */
+/** A new `route.params.playId` recomputes the picks, after another album has ended. */
 export function PickAlbumScreen({ route }) {
   const browseAlbums = useBrowseAlbums();
   const isHydrated = useSelector(selectIsHydrated);

@@ -8,7 +8,7 @@ export const MIN_COMPLETE_PERCENT = 80;
 // A duration of 0 is unknown. Such a track counts as 1 s, so that it is not ignored.
 const getLengthSec = track => track.durationSec || 1;
 
-/** An album whose files have all gone keeps its past listens. */
+/** Returns all `tracks` if each is missing, so that past listens stay complete. */
 function getPlayableTracks(tracks) {
   const playableTracks = tracks.filter(track => !track.missing);
   return playableTracks.length > 0 ? playableTracks : tracks;
@@ -65,7 +65,7 @@ export function findAlbumPlay(albumPlays, time, marginMs = 0) {
 
 /**
  * Returns the listens to the album of `tracks`, oldest first. Each spans its events
- * from `startTime` to `endTime`, and `durationSec` is the length of what was heard.
+ * from `startTime` to `endTime`, and `durationSec` sums its completed plays.
  */
 export function computeAlbumPlays(tracks, events) {
   const countersByTrackId = new Map(

@@ -1,7 +1,7 @@
 import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
 import {
   findInListenLater,
-  findLovedButUnheard,
+  findStaleFavorite,
   findNextByArtist,
   findNextInList,
   findUnfinished,
@@ -15,7 +15,7 @@ const findNext = (context, isEligible) =>
 
 const REPEATABLE_REASONS = [
   findInListenLater,
-  findLovedButUnheard,
+  findStaleFavorite,
   findUnfinished,
   findUnplayed,
 ];

@@ -16,7 +16,7 @@ import {
   getAlbumYear,
 } from '../library/overrides';
 
-const MIN_LOVED_SCORE = 8;
+const MIN_FAVORITE_SCORE = 8;
 const MIN_UNHEARD_MONTH_COUNT = 6;
 
 /** "3 years", "5 months" or "2 days"; null under a day. */
@@ -92,7 +92,7 @@ function describeScore({ tables }, album) {
     : `${text} in ${dayjs(ratedAt).year()}`;
 }
 
-export const findLovedButUnheard = defineReason(
+export const findStaleFavorite = defineReason(
   ({ albumsByLongestUnheard, currentTime, isLocked }) => {
     const cutoffTime = dayjs(currentTime)
       .subtract(MIN_UNHEARD_MONTH_COUNT, 'month')
@@ -102,7 +102,7 @@ export const findLovedButUnheard = defineReason(
       : albumsByLongestUnheard.filter(
           album =>
             (album.lastPlayedAt ?? Infinity) <= cutoffTime &&
-            getAlbumScore(album) >= MIN_LOVED_SCORE,
+            getAlbumScore(album) >= MIN_FAVORITE_SCORE,
         );
   },
   (context, album) => ({

@@ -1,4 +1,4 @@
-// An album leaves Listen later with the write that completes a listen to it.
+// Removes an album from Listen later after the write that completes a listen to it.
 import { addListener } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import { findAlbumItems, LISTEN_LATER } from '../../lib/albumLists/items';
@@ -112,7 +112,7 @@ export const startListenLaterSync = () =>
     },
   });
 
-/** The notice waits while the album still plays: a listen is complete before its end. */
+/** The notice is deferred while the album plays: a listen is complete before its end. */
 export function selectIsHeardNoticeDue(state) {
   const item = state.listPlayback.heardItems.at(-1);
   return (
