@@ -2,7 +2,7 @@ import { NO_ALBUM_FILTER } from '../../src/lib/albumFilter/criteria';
 import { countPlayThroughs } from '../../src/lib/library/countPlayThroughs';
 import { resolveAlbum } from '../../src/lib/library/overrides';
 import { selectPlayThroughCount } from '../../src/store/history/selectors';
-import { selectAlbumList } from '../../src/store/library/listSelectors';
+import { selectLibraryAlbums } from '../../src/store/library/listSelectors';
 import { selectSortValueText } from '../../src/store/library/sortValueSelectors';
 import { logListen } from '../../src/store/manualAlbums/thunks';
 import { editAlbum, separateAlbum } from '../../src/store/metadata/thunks';
@@ -41,7 +41,7 @@ describe('when tracks change album', () => {
   const getAlbum = title =>
     resolveAlbum(getTables(app.store), findAlbum(app.store, title).id);
   const getUnplayedTitles = () =>
-    selectAlbumList(app.store.getState(), 'alphabetical', {
+    selectLibraryAlbums(app.store.getState(), 'alphabetical', {
       ...NO_ALBUM_FILTER,
       isNeverPlayed: true,
     }).map(album => album.title);

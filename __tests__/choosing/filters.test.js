@@ -5,7 +5,7 @@ import {
 import { insertManualAlbum } from '../../src/lib/manualAlbums/rows';
 import { NO_FILTERS } from '../../src/lib/rankings/filters';
 import {
-  selectAlbumList,
+  selectLibraryAlbums,
   selectUnratedAlbumList,
 } from '../../src/store/library/listSelectors';
 import { selectSortValueText } from '../../src/store/library/sortValueSelectors';
@@ -25,7 +25,7 @@ const getState = () => app.store.getState();
 const getTitles = rows => rows.map(row => row.title).join(' ');
 const filterTitles = fields =>
   getTitles(
-    selectAlbumList(getState(), 'alphabetical', {
+    selectLibraryAlbums(getState(), 'alphabetical', {
       ...NO_ALBUM_FILTER,
       ...fields,
     }),
@@ -65,7 +65,7 @@ it.each([
   ['longestUnheard', 'Birch Cedar Ash Damson Elm', 'Mar 2020'],
   ['mostPlayed', 'Cedar Ash Birch Damson Elm', '12 plays'],
 ])('orders by %s', (sort, expectedTitles, expectedValue) => {
-  const albums = selectAlbumList(getState(), sort);
+  const albums = selectLibraryAlbums(getState(), sort);
 
   expect(getTitles(albums)).toBe(expectedTitles);
   expect(selectSortValueText(getState(), albums[0], sort)).toBe(expectedValue);
@@ -82,7 +82,7 @@ it('counts an album as unfinished until it ends', async () => {
 
 it('follows the lengths of both albums when a track moves', async () => {
   const filter = { ...NO_ALBUM_FILTER, lengthRange: UNDER_45_MINUTES };
-  selectAlbumList(getState(), 'alphabetical', filter);
+  selectLibraryAlbums(getState(), 'alphabetical', filter);
 
   await app.dispatch(
     editRow('tracks', findAlbum(app.store, 'Birch').trackIds[0], {
@@ -90,9 +90,9 @@ it('follows the lengths of both albums when a track moves', async () => {
     }),
   );
 
-  expect(getTitles(selectAlbumList(getState(), 'alphabetical', filter))).toBe(
-    'Birch Cedar Damson',
-  );
+  expect(
+    getTitles(selectLibraryAlbums(getState(), 'alphabetical', filter)),
+  ).toBe('Birch Cedar Damson');
 });
 
 it('applies to Unrated and to both rankings', () => {

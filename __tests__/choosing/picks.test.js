@@ -1,5 +1,6 @@
 import { LENGTH_RANGES } from '../../src/lib/albumFilter/criteria';
 import { LISTEN_LATER } from '../../src/lib/albumLists/items';
+import { insertManualAlbum } from '../../src/lib/manualAlbums/rows';
 import { albumChosen } from '../../src/store/albumLists/listPlaybackSlice';
 import {
   addListAlbum,
@@ -13,6 +14,7 @@ import { scanLibrary } from '../../src/store/scan/thunks';
 import { PIN } from '../lock/support/lockedStore';
 import { findAlbum } from '../support/library';
 import { relaunchPlayback } from '../support/playback';
+import { runTransaction } from '../support/writes';
 import { setUpCollection } from './support/collection';
 
 let app;
@@ -68,7 +70,15 @@ it('limits the picks by length', () => {
   ]);
 });
 
-it('picks no hidden or missing album', async () => {
+it('picks no hidden, missing or manual album, even from Listen later', async () => {
+  await app.dispatch(
+    runTransaction(transaction =>
+      insertManualAlbum(transaction, { artist: 'Oslo Kid', title: 'Vinyl' }),
+    ),
+  );
+  for (const albumId of ['Vinyl', 'Cedar', 'Ash'].map(getId)) {
+    await app.dispatch(addListAlbum({ albumListId: LISTEN_LATER.id, albumId }));
+  }
   await app.dispatch(setAlbumHidden({ albumId: getId('Cedar'), hidden: true }));
   app.services.mediaLibrary.dropRecords(4);
   await app.dispatch(scanLibrary());

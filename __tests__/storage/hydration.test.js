@@ -1,7 +1,7 @@
 import { generateSourceRecords } from '../../dev/generateSourceRecords';
 import { createAppStore } from '../../src/store/createAppStore';
 import { selectTrack } from '../../src/store/library/entitySelectors';
-import { selectAlbumList } from '../../src/store/library/listSelectors';
+import { selectLibraryAlbums } from '../../src/store/library/listSelectors';
 import {
   preferencesChanged,
   selectPreference,
@@ -26,7 +26,7 @@ async function createAppWithHistory() {
 it('lists albums before any track has loaded', async () => {
   const { getState } = createAppStore((await createAppWithHistory()).services);
 
-  expect(selectAlbumList(getState(), 'score')[0].computedScore).toBe(6);
+  expect(selectLibraryAlbums(getState(), 'score')[0].computedScore).toBe(6);
   expect(selectTrack(getState(), 3)).toBeNull();
 });
 

@@ -6,7 +6,7 @@ import {
   selectTrack,
 } from '../../src/store/library/entitySelectors';
 import {
-  selectAlbumList,
+  selectLibraryAlbums,
   selectArtistList,
   selectUnratedAlbumList,
 } from '../../src/store/library/listSelectors';
@@ -52,12 +52,12 @@ it('orders albums, artists and unrated albums by each sort', async () => {
   const getNames = sort =>
     selectArtistList(state, sort).map(({ id }) => selectArtist(state, id).name);
 
-  expect(getTitles(state, selectAlbumList(state, 'alphabetical'))).toEqual([
+  expect(getTitles(state, selectLibraryAlbums(state, 'alphabetical'))).toEqual([
     'Étang',
     'Fables',
     'Long Winter',
   ]);
-  expect(getTitles(state, selectAlbumList(state, 'score'))).toEqual([
+  expect(getTitles(state, selectLibraryAlbums(state, 'score'))).toEqual([
     'Étang',
     'Long Winter',
     'Fables',
@@ -122,7 +122,7 @@ it('preloads a sorted list, which then follows a rating', async () => {
   const { store } = await createTestStore({
     records: generateSourceRecords({ trackCount: 1000, seed: 1 }),
   });
-  const getAlbums = () => selectAlbumList(store.getState(), 'score');
+  const getAlbums = () => selectLibraryAlbums(store.getState(), 'score');
 
   await store.dispatch(preloadIndexes());
   expect(getAlbums()).toEqual(

@@ -7,7 +7,7 @@ import {
   selectAlbum,
   selectAlbumTracks,
 } from '../../../src/store/library/entitySelectors';
-import { selectAlbumList } from '../../../src/store/library/listSelectors';
+import { selectLibraryAlbums } from '../../../src/store/library/listSelectors';
 import { selectAlbumNotes } from '../../../src/store/notes/selectors';
 import { runToCompletion } from '../../../src/utils/tasks';
 import { createScanHarness } from '../../scan/support/scanHarness';
@@ -19,7 +19,7 @@ export async function createEditHarness(records) {
   const harness = await createScanHarness(records);
   const { dispatch, getState } = harness.store;
   const listAlbums = () =>
-    selectAlbumList(getState(), 'alphabetical').map(({ id }) =>
+    selectLibraryAlbums(getState(), 'alphabetical').map(({ id }) =>
       selectAlbum(getState(), id),
     );
   const listTracks = albumId => selectAlbumTracks(getState(), albumId);

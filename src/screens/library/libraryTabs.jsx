@@ -1,6 +1,6 @@
 import { AlbumTile, ArtistTile } from '../../components/library/Tiles';
 import {
-  selectAlbumList,
+  selectLibraryAlbums,
   selectArtistList,
   selectUnratedAlbumList,
 } from '../../store/library/listSelectors';
@@ -56,7 +56,7 @@ export const LIBRARY_TABS = [
     isFilterable: true,
     sortPreference: 'albumSort',
     sortOptions: ALBUM_SORT_OPTIONS,
-    selectItems: selectAlbumList,
+    selectItems: selectLibraryAlbums,
     renderTile: renderAlbumTile,
     emptyState: ALL_MISSING_STATE,
   },

@@ -7,7 +7,7 @@ import {
   searchReplacements,
 } from '../../lib/link/listReplacements';
 import { parseQuery } from '../../lib/search/query';
-import { selectAlbumList } from '../../store/library/listSelectors';
+import { selectLibraryAlbums } from '../../store/library/listSelectors';
 import { findLinkCandidates } from '../../store/link/thunks';
 import { selectTables } from '../../store/tables/tablesSlice';
 
@@ -33,7 +33,9 @@ function useCandidateIds(tables, albumId, trackId) {
  */
 export function useCandidateItems({ albumId, trackId, searchText }) {
   const tables = useSelector(selectTables);
-  const albums = useSelector(state => selectAlbumList(state, 'alphabetical'));
+  const albums = useSelector(state =>
+    selectLibraryAlbums(state, 'alphabetical'),
+  );
   const candidateIds = useCandidateIds(tables, albumId, trackId);
   const searchIndex = useSearchIndex();
   const isAlbum = trackId === undefined;

@@ -105,7 +105,7 @@ const selectFilteredAlbums = createSelector(
 );
 
 /** `(state, sort, filter)`: those of `selectSortedAlbums` that the Albums tab shows. */
-export const selectAlbumList = protectScoreSort(selectFilteredAlbums);
+export const selectLibraryAlbums = protectScoreSort(selectFilteredAlbums);
 
 const selectSortedCatalogs = createSelector(
   [state => selectCatalogs(state), (_state, sort) => sort],
