@@ -34,6 +34,13 @@ export function memoizeByIdentity(compute) {
 
 /** Compares two arrays, or two objects, one level deep. */
 export function isShallowEqual(left, right) {
+  // `Object.keys` would create a string for each index.
+  if (Array.isArray(left)) {
+    return (
+      left.length === right.length &&
+      left.every((value, index) => value === right[index])
+    );
+  }
   const keys = Object.keys(left);
   return (
     keys.length === Object.keys(right).length &&
