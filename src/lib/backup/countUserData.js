@@ -1,12 +1,17 @@
-import { getRows } from '../tables/table';
+import { forEachRow, getRows } from '../tables/table';
 
-/** The counts that a restore or overwrite confirmation compares. */
+/** The figures by which the user tells two sets of tables apart. */
 export function countUserData(tables) {
-  const tracks = getRows(tables.tracks);
+  let trackCount = 0;
+  let ratingCount = 0;
+  forEachRow(tables.tracks, track => {
+    trackCount += 1;
+    ratingCount += track.rating === null ? 0 : 1;
+  });
   return {
-    ratingCount: tracks.filter(track => track.rating !== null).length,
+    ratingCount,
     noteCount: getRows(tables.notes).length,
     playlistCount: getRows(tables.playlists).length,
-    trackCount: tracks.length,
+    trackCount,
   };
 }

@@ -34,6 +34,8 @@ function hasSameRows(oldRows, newRows) {
  *   the album's rows change;
  * - `computeHistory(album)`, the same without the cache, for a pass over many albums;
  * - `loadIndexes()`, a task that does the work of a first call.
+ *
+ * Its `load(tables)` is a task that does the work of creating the first reader.
  */
 export function createHistoryIndex() {
   const correctEvents = createTimeCorrector('timelineEvents', 'at');
@@ -45,7 +47,7 @@ export function createHistoryIndex() {
   const getJoinedAlbums = createGroupIndex(album => album.joinedAlbumId);
   const cachesByAlbum = new WeakMap();
 
-  return (storedTables, currentTime) => {
+  function createReader(storedTables, currentTime) {
     const tables = {
       ...storedTables,
       timelineEvents: correctEvents(storedTables, currentTime),
@@ -111,5 +113,11 @@ export function createHistoryIndex() {
         getJoinedAlbums(tables.albums, null);
       },
     };
+  }
+
+  createReader.load = function* loadCorrectors(tables) {
+    yield* correctEvents.load(tables);
+    yield* correctPlayEvents.load(tables);
   };
+  return createReader;
 }

@@ -1,5 +1,6 @@
 // Rows dated in the future were written under a wrong clock. They are corrected on
 // reading, since `currentTime` may be the wrong one, until `writeCorrectedTimes` applies.
+import { forEachInBatches } from '../../utils/tasks';
 import { DAY_MS, HOUR_MS } from '../../utils/times';
 import { getRows } from '../tables/table';
 import { createTransaction } from '../tables/transaction';
@@ -58,19 +59,27 @@ function findLatestTime(page, field) {
   return latestTime;
 }
 
-/** Returns `(tables, currentTime) => table`: `tables[tableName]` without future times in `field`. */
+/**
+ * Returns `(tables, currentTime) => table`: `tables[tableName]` without future times in
+ * `field`. Its `load(tables)` is a task that reads the rows ahead of the first call.
+ */
 export function createTimeCorrector(tableName, field) {
   const latestTimes = [];
+  const indexedPages = [];
   let indexedTable = [];
   let latestTime = -Infinity;
 
+  function indexPage(page, pageIndex) {
+    indexedPages[pageIndex] = page;
+    latestTimes[pageIndex] = findLatestTime(page, field);
+  }
+
   function indexTable(table) {
-    const oldTable = indexedTable;
     const pageCount = table.length;
     let maximum = -Infinity;
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-      if (table[pageIndex] !== oldTable[pageIndex]) {
-        latestTimes[pageIndex] = findLatestTime(table[pageIndex], field);
+      if (table[pageIndex] !== indexedPages[pageIndex]) {
+        indexPage(table[pageIndex], pageIndex);
       }
       const time = latestTimes[pageIndex];
       maximum = time > maximum ? time : maximum;
@@ -79,12 +88,21 @@ export function createTimeCorrector(tableName, field) {
     latestTime = maximum;
   }
 
-  return (tables, currentTime) => {
+  function getCorrectedTable(tables, currentTime) {
     if (tables[tableName] !== indexedTable) {
       indexTable(tables[tableName]);
     }
     return latestTime > currentTime + TOLERANCE_MS
       ? correctTimes(tables, tableName, field, latestTimes, currentTime)
       : tables[tableName];
-  };
+  }
+
+  // A call made meanwhile has indexed pages that are at least as new.
+  getCorrectedTable.load = tables =>
+    forEachInBatches(tables[tableName], (page, pageIndex) => {
+      if (indexedPages[pageIndex] === undefined) {
+        indexPage(page, pageIndex);
+      }
+    });
+  return getCorrectedTable;
 }

@@ -88,6 +88,7 @@ function deriveTrackIds(transaction, album, tracks) {
  */
 export function* deriveFields(transaction, timestamp) {
   const { baseTables, tables } = transaction;
+  yield;
   const artistChanges = getRowChanges(transaction, 'artists');
   const albumChanges = getRowChanges(transaction, 'albums');
   const trackChanges = getRowChanges(transaction, 'tracks');

@@ -87,6 +87,7 @@ export function* matchFiles(tables, library, areSourceIdsUntrusted) {
     areSourceIdsUntrusted,
   };
   for (const applyRule of RULES) {
+    yield;
     if (hasUnmatchedPair(matching)) {
       yield* applyRule(matching);
     }

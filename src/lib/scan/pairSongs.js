@@ -113,6 +113,7 @@ export function* pairSongs(
   { getKey, canPair },
   partitionKeyGetters = PARTITION_KEY_GETTERS,
 ) {
+  yield;
   if (!hasUnmatchedPair(matching)) {
     return;
   }

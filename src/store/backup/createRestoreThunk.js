@@ -1,11 +1,31 @@
 import { countUserData } from '../../lib/backup/countUserData';
 import { findLastEditTime } from '../../lib/library/findLastEditTime';
-import { yieldToEventLoop } from '../../utils/tasks';
+import { runInSlices, yieldToEventLoop } from '../../utils/tasks';
 import { assertUnlocked } from '../lock/guards';
 import { scanLibrary } from '../scan/thunks';
 import { selectIsHydrated } from '../storage/storageSlice';
 import { createOperationThunk } from './createOperationThunk';
 import { replaceUserData } from './replaceUserData';
+
+function* summarizeTables(tables) {
+  yield;
+  const counts = countUserData(tables);
+  yield;
+  return { counts, lastEditAt: findLastEditTime(tables) };
+}
+
+/** A task that returns the argument of `confirmRestore`. */
+function* compareSource({ createdAt, tables }, state) {
+  const current = selectIsHydrated(state)
+    ? yield* summarizeTables(state.tables)
+    : { counts: null, lastEditAt: null };
+  return {
+    createdAt,
+    ...(yield* summarizeTables(tables)),
+    currentCounts: current.counts,
+    currentLastEditAt: current.lastEditAt,
+  };
+}
 
 /**
  * `loadSource(context, argument)` resolves to the `createdAt` and the replacement
@@ -21,20 +41,12 @@ export const createRestoreThunk = (name, loadSource) =>
     async (context, argument) => {
       const { assertActive, dispatch, getState, reportProgress } = context;
       const source = await loadSource(context, argument);
-      const isConfirmed =
-        source !== null &&
-        (await argument.confirmRestore({
-          createdAt: source.createdAt,
-          counts: countUserData(source.tables),
-          currentCounts: selectIsHydrated(getState())
-            ? countUserData(getState().tables)
-            : null,
-          lastEditAt: findLastEditTime(source.tables),
-          currentLastEditAt: selectIsHydrated(getState())
-            ? findLastEditTime(getState().tables)
-            : null,
-        }));
-      if (!isConfirmed) {
+      if (source === null) {
+        return null;
+      }
+      const comparison = await runInSlices(compareSource(source, getState()));
+      assertActive();
+      if (!(await argument.confirmRestore(comparison))) {
         return null;
       }
       assertActive();

@@ -15,7 +15,9 @@ import { selectLoggedPlayCount } from '../library/filterSelectors';
 import { selectListen } from '../ratings/listenSelectors';
 import { selectIsHydrated } from '../storage/storageSlice';
 
-const getHistoryReader = lruMemoize(createHistoryIndex());
+export const createHistoryReader = createHistoryIndex();
+
+const getHistoryReader = lruMemoize(createHistoryReader);
 
 /** The reader of `createHistoryIndex`. It needs every table to be loaded. */
 export const selectHistoryReader = (state, currentTime) =>

@@ -1,7 +1,7 @@
 import { loadCreditIndex } from '../../lib/library/appearances';
 import { loadTimelineBounds } from '../../lib/timeline/createTimelineReader';
 import { runInSlices } from '../../utils/tasks';
-import { selectHistoryReader } from '../history/selectors';
+import { createHistoryReader, selectHistoryReader } from '../history/selectors';
 import { selectTrackHasNote } from '../notes/selectors';
 import { loadSmartPlaylistIndexes } from '../playlists/selectors';
 import { getRankedAlbums } from '../rankings/selectors';
@@ -14,6 +14,7 @@ function* loadIndexes(state, currentTime) {
   selectTrackHasNote(state, 0);
   yield* getRankedAlbums.load(state.tables.albums);
   yield* loadSmartPlaylistIndexes(state.tables);
+  yield* createHistoryReader.load(state.tables);
   const historyReader = selectHistoryReader(state, currentTime);
   yield* historyReader.loadIndexes();
   yield* loadTimelineBounds(historyReader.tables.timelineEvents);
