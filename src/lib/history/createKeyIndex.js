@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '../tables/table';
 
 const NO_ID = -1;
-const LOAD_PAGE_COUNT = 64;
+const LOAD_PAGE_COUNT = 16;
 
 /**
  * Returns a memoised `(table, keys) => rows`, with each key's rows in id order.
@@ -31,8 +31,8 @@ export function createKeyIndex(getKey) {
       keysById[id] = key;
       previousIds[id] = NO_ID;
       if (key !== null) {
-        while (lastIdsByKey.length <= key) {
-          lastIdsByKey.push(NO_ID);
+        for (let newKey = lastIdsByKey.length; newKey <= key; newKey++) {
+          lastIdsByKey[newKey] = NO_ID;
         }
         previousIds[id] = lastIdsByKey[key];
         lastIdsByKey[key] = id;

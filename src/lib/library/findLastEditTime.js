@@ -1,8 +1,15 @@
 import { getLatestTime } from '../../utils/times';
-import { getRows } from '../tables/table';
+import { forEachRow } from '../tables/table';
 
-const findLatestValue = (table, field) =>
-  getRows(table).reduce((time, row) => getLatestTime(time, row[field]), null);
+function findLatestValue(table, field) {
+  let latestTime = null;
+  forEachRow(table, row => {
+    if (row[field] !== null && row[field] > (latestTime ?? -Infinity)) {
+      latestTime = row[field];
+    }
+  });
+  return latestTime;
+}
 
 /** The time of the newest rating or note in `tables`, or null. */
 export const findLastEditTime = tables =>
