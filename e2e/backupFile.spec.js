@@ -19,6 +19,7 @@ import {
 } from './support/backup';
 import { advanceClock, restartApp } from './support/device';
 import { enableLock, enterPin, PIN } from './support/lock';
+import { setVisibility } from './support/player';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -94,15 +95,16 @@ test('saves, restores and undoes a backup file, signed out and without a network
   expect([...requestOrigins]).toEqual([new URL(baseURL).origin]);
 });
 
-test('reminds after 30 days, and backs up from the reminder', async ({
+test('reminds on a return after 30 days, and backs up from the reminder', async ({
   page,
 }) => {
   await openRatedLibrary(page, { cloud: 'off' });
   const reminder = getVisibleText(page, 'Time for a backup');
   await expect(reminder).toHaveCount(0);
 
-  await advanceClock(page, 30 * DAY_MS);
-  await selectTab(page, 'Artists');
+  await setVisibility(page, 'hidden');
+  await advanceClock(page, 31 * DAY_MS);
+  await setVisibility(page, 'visible');
   await expect(reminder).toBeVisible();
   await pressButton(page, 'Back up');
 

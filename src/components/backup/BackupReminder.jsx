@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { CloudErrorCode } from '../../api/CloudError';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useServices } from '../../hooks/useServices';
 import { isFutureTime } from '../../lib/backupPolicy';
 import { CLOUD_ERROR_MESSAGES } from '../../store/account/cloudErrorMessages';
 import {
@@ -96,13 +95,13 @@ function ReminderNotice({ isSignedIn, style }) {
 /** The most urgent of: an ended session, a deferred automatic backup, and the reminder. */
 export function BackupReminder({ style }) {
   const { account } = useAccount();
-  const { clock } = useServices();
+  const currentTime = useCurrentTime('minute');
   const needsSignIn = useSelector(
     state => selectIsSessionEnded(state) && selectHasUsedCloudBackup(state),
   );
   const deferral = useSelector(selectReportedDeferral);
   const isReminderDue = useSelector(state =>
-    selectIsReminderDue(state, clock.getTime()),
+    selectIsReminderDue(state, currentTime),
   );
 
   if (needsSignIn) {
