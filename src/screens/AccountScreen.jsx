@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CloudErrorCode } from '../api/CloudError';
-import { CloudOperationRows } from '../components/backup/OperationRow';
+import {
+  CloudBackupRow,
+  CloudRestoreRow,
+} from '../components/backup/CloudRows';
 import { useAccount } from '../components/backup/useAccount';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
@@ -28,7 +31,8 @@ function AccountDetails() {
       <View style={styles.summary}>
         <CloudBackupSummary />
       </View>
-      <CloudOperationRows />
+      <CloudBackupRow />
+      <CloudRestoreRow />
       <Section title="Manage account">
         <ListRow
           title="Sign out"

@@ -8,7 +8,8 @@ import { Section } from '../components/ui/Section';
 import { usePreference } from '../hooks/usePreference';
 import { BackupSection } from './settings/BackupSection';
 import { ErrorLogRow } from './settings/ErrorLogRow';
-import { ImportExportSection } from './settings/ImportExportSection';
+import { ExportSection } from './settings/ExportSection';
+import { ImportSection } from './settings/ImportSection';
 import { LibrarySection } from './settings/LibrarySection';
 import { LockSection } from './settings/LockSection';
 import { PlaybackSection } from './settings/PlaybackSection';
@@ -25,20 +26,21 @@ export function SettingsScreen({ navigation }) {
     <DetailScreen title="Settings">
       <PageScrollView>
         <PageTitle title="Settings" />
-        <LibrarySection />
-        <PlaybackSection />
-        <Section title="Appearance">
-          <ChipGroup
-            label="Appearance"
-            options={APPEARANCE_OPTIONS}
-            value={appearance}
-            onChange={setAppearance}
-          />
-        </Section>
+        <BackupSection />
+        <ImportSection />
         <Deferred>
+          <ExportSection />
+          <LibrarySection />
+          <PlaybackSection />
           <LockSection />
-          <BackupSection />
-          <ImportExportSection />
+          <Section title="Appearance">
+            <ChipGroup
+              label="Appearance"
+              options={APPEARANCE_OPTIONS}
+              value={appearance}
+              onChange={setAppearance}
+            />
+          </Section>
           <Section title="About">
             <ListRow title="Version" value={version} />
             <ErrorLogRow />

@@ -5,7 +5,10 @@ import { ListRow } from '../ui/ListRow';
 import { OperationStatus } from './OperationStatus';
 import { useBackupActions } from './useBackupActions';
 
-/** A row that starts the operation `name` of `useBackupActions` and shows its status. */
+/**
+ * A row that starts the operation `name` of `useBackupActions` and shows its status.
+ * `children` are buttons for a failure.
+ */
 export function OperationRow({
   name,
   argument,
@@ -28,24 +31,6 @@ export function OperationRow({
         onPress={() => actions[name](argument)}
       />
       <OperationStatus name={name}>{children}</OperationStatus>
-    </>
-  );
-}
-
-/** `children` are buttons for a failure. */
-export function CloudOperationRows({ children }) {
-  return (
-    <>
-      <OperationRow name="backUpToCloud" title="Back up now" icon="upload">
-        {children}
-      </OperationRow>
-      <OperationRow
-        name="restoreFromCloud"
-        title="Restore from cloud"
-        icon="download"
-      >
-        {children}
-      </OperationRow>
     </>
   );
 }
