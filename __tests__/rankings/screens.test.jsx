@@ -165,6 +165,7 @@ it('enables Share once every cover has loaded or failed, and reports a failed sh
 it('saves the ranking as a numbered list', async () => {
   const { store } = await openRankings();
 
+  await pressButton('Ranking options');
   await pressButton('Save as list');
   await saveText('Name', 'Sevens');
 

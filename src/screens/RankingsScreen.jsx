@@ -5,7 +5,6 @@ import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
 import { PageTitle, TabScreen } from '../components/nav/Screen';
-import { IconButton } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Spinner } from '../components/ui/Spinner';
@@ -72,36 +71,30 @@ export function RankingsScreen({ navigation }) {
   }
 
   const isPast = asOf !== TODAY;
+  const isFiltered = hasActiveFilter(entity, filters);
   const openCompare = () =>
     navigation.navigate('Compare', {
       artistIds: filters.artistId === null ? [] : [filters.artistId],
     });
   const header = (
-    <View style={styles.header}>
+    <View>
       <PageTitle
         title="Rankings"
-        action={
-          <View style={styles.actions}>
-            <IconButton
-              icon="add"
-              label="Add an album"
-              onPress={() => navigation.navigate('ManualAlbum')}
-            />
-            <Chip label="Compare" onPress={openCompare} />
-          </View>
-        }
+        action={<Chip label="Compare" onPress={openCompare} />}
       />
       <EntityTabs entity={entity} onChange={setEntity} />
-      <View style={styles.filters}>
-        <RankingFilters
-          entity={entity}
-          filters={filters}
-          asOf={asOf}
-          selectCount={selectCount}
-          onFiltersChange={setFilters}
-          onAsOfChange={setAsOf}
-        />
-      </View>
+      {(isFiltered || isPast || rows?.length !== 0) && (
+        <View style={styles.filters}>
+          <RankingFilters
+            entity={entity}
+            filters={filters}
+            asOf={asOf}
+            selectCount={selectCount}
+            onFiltersChange={setFilters}
+            onAsOfChange={setAsOf}
+          />
+        </View>
+      )}
       {rows?.length > 0 && (
         <RankingActions
           entity={entity}
@@ -141,7 +134,7 @@ export function RankingsScreen({ navigation }) {
           ) : (
             <EmptyRanking
               entity={entity}
-              isFiltered={hasActiveFilter(entity, filters)}
+              isFiltered={isFiltered}
               isPast={isPast && currentRows?.length > 0}
               onClearFilters={() => setFilters(NO_FILTERS)}
               onShowToday={() => setAsOf(TODAY)}
@@ -154,9 +147,7 @@ export function RankingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 4 },
-  actions: { flexDirection: 'row', marginLeft: -12 },
-  filters: { marginTop: 4 },
+  filters: { marginTop: 2, marginBottom: -2 },
   columnLabels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
@@ -8,6 +7,7 @@ import { PageTitle, TabScreen } from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
+import { HeaderLink, ListHeader } from '../components/ui/ListHeader';
 import { Spinner } from '../components/ui/Spinner';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useOverlay } from '../hooks/useOverlay';
@@ -19,6 +19,7 @@ import {
   TIMELINE_PAGE_SIZE,
 } from '../store/timeline/selectors';
 import { formatMonth } from '../utils/format';
+import { formatDay } from './timelines/DayHeading';
 import { LATEST, MonthPickerSheet } from './timelines/MonthPickerSheet';
 import { getItemType, TimelineRow } from './timelines/TimelineRow';
 
@@ -66,6 +67,9 @@ export function TimelinesScreen({ navigation }) {
   }
 
   const isLatest = endTime === LATEST.value;
+  const items = timeline && insertHeadings(timeline.entries);
+  // The first day's heading shares the header's line with the month picker.
+  const firstDay = items?.[0]?.kind === 'day' ? items[0] : undefined;
   const header = (
     <>
       <PageTitle
@@ -79,14 +83,16 @@ export function TimelinesScreen({ navigation }) {
         onChange={newEntity => showTimeline(newEntity, endTime)}
       />
       {(!isLatest || timeline?.entries.length > 0) && (
-        <View style={styles.filters}>
-          <Chip
+        <ListHeader
+          label={firstDay && formatDay(firstDay.time, currentTime)}
+          labelRole={firstDay && 'heading'}
+        >
+          <HeaderLink
             label={isLatest ? 'Jump to a month' : formatMonth(endTime)}
             icon="chevronDown"
-            isSelected={!isLatest}
             onPress={pickMonth}
           />
-        </View>
+        </ListHeader>
       )}
     </>
   );
@@ -118,7 +124,7 @@ export function TimelinesScreen({ navigation }) {
   return (
     <TabScreen>
       <PageList
-        data={timeline && insertHeadings(timeline.entries)}
+        data={firstDay ? items.slice(1) : items}
         renderItem={({ item }) => (
           <TimelineRow {...item} entity={entity} currentTime={currentTime} />
         )}
@@ -134,7 +140,3 @@ export function TimelinesScreen({ navigation }) {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', marginTop: 4, marginBottom: -10 },
-});

@@ -80,11 +80,14 @@ export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
 export const formatMonth = time => dayjs(time).format('MMMM YYYY');
 
-/** "earlier today", "3 July" within this month, or "July 2024". */
+/** "earlier today", "yesterday", "3 July" within this month, or "July 2024". */
 export function describePastTime(time, currentTime) {
   const date = dayjs(time);
   if (date.isSame(currentTime, 'day')) {
     return 'earlier today';
+  }
+  if (date.add(1, 'day').isSame(currentTime, 'day')) {
+    return 'yesterday';
   }
   return date.isSame(currentTime, 'month')
     ? date.format('D MMMM')

@@ -21,22 +21,22 @@ function getMessage(suggestions, albumId) {
     : null;
 }
 
-/** Links to Review changes while the library, or the album `albumId`, has a suggestion. */
-export function SuggestionLine({ albumId, style }) {
+/** A link to Review changes while the library, or the album `albumId`, has a suggestion; else `fallback`. */
+export function SuggestionLine({ albumId, fallback = null, style }) {
   const navigation = useNavigation();
   const message = getMessage(useSuggestions() ?? [], albumId);
-  return (
-    message && (
-      <TouchableRow
-        aria-label={`${message}. Review changes`}
-        onPress={() => navigation.navigate('ReviewChanges', { albumId })}
-        style={[styles.line, style]}
-      >
-        <Icon name="link" size={16} color="textSecondary" />
-        <Caption style={styles.message}>{message}</Caption>
-        <Icon name="chevronRight" size={16} color="control" />
-      </TouchableRow>
-    )
+  return message === null ? (
+    fallback
+  ) : (
+    <TouchableRow
+      aria-label={`${message}. Review changes`}
+      onPress={() => navigation.navigate('ReviewChanges', { albumId })}
+      style={[styles.line, style]}
+    >
+      <Icon name="link" size={16} color="textSecondary" />
+      <Caption style={styles.message}>{message}</Caption>
+      <Icon name="chevronRight" size={16} color="control" />
+    </TouchableRow>
   );
 }
 

@@ -115,7 +115,11 @@ export function PageTitle({ title, description, action }) {
         </Heading>
         {action}
       </View>
-      {Boolean(description) && <Text color="textSecondary">{description}</Text>}
+      {Boolean(description) && (
+        <Text color="textSecondary" style={styles.description}>
+          {description}
+        </Text>
+      )}
     </View>
   );
 }
@@ -143,4 +147,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  description: { marginBottom: 6 },
 });

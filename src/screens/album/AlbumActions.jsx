@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { useOverlay } from '../../hooks/useOverlay';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { freshListenEnded } from '../../store/ratings/ratingsSlice';
-import { useTheme } from '../../theme/ThemeContext';
+import { AlbumLinks } from './AlbumLinks';
 import { ResumeButton } from './ResumeButton';
 
 const LINKS = [
@@ -52,24 +52,6 @@ function PlayButtons({ albumId, isFresh }) {
   );
 }
 
-function AlbumLinks({ albumId }) {
-  const { colors } = useTheme();
-  const navigation = useNavigation();
-  return (
-    <View style={[styles.links, { borderColor: colors.border }]}>
-      {LINKS.map(({ label, routeName }) => (
-        <Button
-          key={routeName}
-          variant="plain"
-          label={label}
-          onPress={() => navigation.navigate(routeName, { albumId })}
-          style={styles.link}
-        />
-      ))}
-    </View>
-  );
-}
-
 export function AlbumActions({ album, isFresh }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -98,7 +80,12 @@ export function AlbumActions({ album, isFresh }) {
         )}
         <ResumeButton albumId={albumId} style={styles.fullWidthButton} />
       </View>
-      <AlbumLinks albumId={albumId} />
+      <AlbumLinks
+        links={LINKS.map(({ label, routeName }) => ({
+          label,
+          onPress: () => navigation.navigate(routeName, { albumId }),
+        }))}
+      />
     </>
   );
 }
@@ -107,10 +94,4 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { minWidth: '48%', flexGrow: 1, paddingHorizontal: 10 },
   fullWidthButton: { width: '100%' },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderBottomWidth: 1,
-  },
-  link: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -9,6 +9,7 @@ import { Label } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
 import { useAlbumMetadata } from '../../hooks/useAlbumMetadata';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { splitGenres } from '../../lib/tags/genres';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { sizes } from '../../theme/tokens';
 import {
@@ -51,13 +52,14 @@ export function AlbumHeader({ albumId, isFresh }) {
             {joinDetails(
               album.artistName,
               album.year,
-              album.genre,
+              splitGenres(album.genre)
+                .map(genre => genre.name)
+                .join(', '),
               album.format,
             )}
           </Label>
         </TouchableRow>
         {album.missing && <Badge label={describeAvailability(album)} />}
-        {!isFresh && <OverrideBadge albumId={albumId} />}
         {isFresh ? (
           <Label>Listening fresh</Label>
         ) : (
@@ -67,7 +69,12 @@ export function AlbumHeader({ albumId, isFresh }) {
       <ScoredTitle title={album.title} style={styles.title}>
         {!isFresh && <AlbumScoreButton albumId={albumId} variant="pageScore" />}
       </ScoredTitle>
-      <AlbumFacts albumId={albumId} isFresh={isFresh} />
+      <View style={isLargeText ? styles.stackedFacts : styles.facts}>
+        <View style={!isLargeText && styles.fill}>
+          <AlbumFacts albumId={albumId} isFresh={isFresh} />
+        </View>
+        {!isFresh && <OverrideBadge albumId={albumId} />}
+      </View>
       <View style={styles.actions}>
         {album.isManual ? (
           <ManualAlbumActions albumId={albumId} />
@@ -102,5 +109,11 @@ const styles = StyleSheet.create({
   },
   artistName: { flexShrink: 1 },
   title: { marginBottom: 0 },
+  facts: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  stackedFacts: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-start',
+    gap: 4,
+  },
   actions: { marginTop: 14 },
 });

@@ -22,7 +22,7 @@ export function AlbumMenuButton({ albumId }) {
       label: 'Write album note',
       onPress: () => navigation.navigate('Note', { albumId: album.id }),
     },
-    {
+    !album.isManual && {
       icon: 'clock',
       label: 'Log a listen',
       onPress: () => openSheet(LogListenSheet, { albumId: album.id }),
@@ -35,6 +35,7 @@ export function AlbumMenuButton({ albumId }) {
     {
       icon: 'gridAdd',
       label: 'Add to list',
+      startsGroup: true,
       onPress: () => openSheet(AlbumListPickerSheet, { albumId: album.id }),
     },
     !album.isManual && {
@@ -55,6 +56,7 @@ export function AlbumMenuButton({ albumId }) {
     {
       icon: 'account',
       label: 'Go to artist',
+      startsGroup: true,
       onPress: () =>
         navigation.navigate('Artist', { artistId: album.artistId }),
     },

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/ui/Icon';
-import { Label, Text } from '../../components/ui/Text';
-import { TouchableRow } from '../../components/ui/Touchable';
+import { HeaderLink, ListHeader } from '../../components/ui/ListHeader';
 import { formatCount, formatInteger } from '../../utils/format';
 
 /** "38 of 456 albums", beside the link to Pick an album. */
@@ -10,30 +7,17 @@ export function GridHeading({ noun, itemCount, totalCount }) {
   const navigation = useNavigation();
   const totalText = formatCount(totalCount, noun);
   return (
-    <View style={styles.heading}>
-      <Label>
-        {itemCount < totalCount
+    <ListHeader
+      label={
+        itemCount < totalCount
           ? `${formatInteger(itemCount)} of ${totalText}`
-          : totalText}
-      </Label>
-      <TouchableRow
+          : totalText
+      }
+    >
+      <HeaderLink
+        label="Pick an album"
         onPress={() => navigation.navigate('PickAlbum')}
-        style={styles.link}
-      >
-        <Text variant="button">Pick an album</Text>
-        <Icon name="chevronRight" size={14} />
-      </TouchableRow>
-    </View>
+      />
+    </ListHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
-  link: { minHeight: 44, gap: 3 },
-});

@@ -41,7 +41,10 @@ function LibraryNotices() {
       <Button variant="primary" {...error.action} />
     </Notice>
   ) : (
-    <BackupReminder style={styles.notice} />
+    <>
+      <BackupReminder style={styles.notice} />
+      <SuggestionLine fallback={<ImportOffer />} />
+    </>
   );
 }
 
@@ -104,8 +107,6 @@ export function LibraryBrowser() {
           }
           header={
             <>
-              <SuggestionLine />
-              <ImportOffer />
               <LibraryNotices />
               <GridHeading
                 noun={tab.noun}

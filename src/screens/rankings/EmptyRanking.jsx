@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { AddAlbumButton } from '../manualAlbum/AddAlbumButton';
 
 /** `isPast` means that the date is the cause: today the same filters have matches. */
 export function EmptyRanking({
@@ -49,6 +50,7 @@ export function EmptyRanking({
         label="Import ratings"
         onPress={() => navigation.navigate('ImportRatings')}
       />
+      <AddAlbumButton variant="plain" />
     </EmptyState>
   );
 }

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ShareImageButton } from '../../components/share/ShareImageButton';
-import { Button } from '../../components/ui/Button';
-import { Label } from '../../components/ui/Text';
+import { IconButton } from '../../components/ui/Button';
+import { HeaderLink, ListHeader } from '../../components/ui/ListHeader';
+import { useOverlay } from '../../hooks/useOverlay';
 import { describeFilter } from '../../lib/albumFilter/criteria';
 import { hasActiveFilter } from '../../lib/rankings/filters';
 import { hasEqualScores } from '../../lib/rankings/ties';
 import { selectArtist } from '../../store/library/entitySelectors';
-import { sizes } from '../../theme/tokens';
 import { formatCount, formatDate, joinDetails } from '../../utils/format';
-import { SaveListButton } from './SaveListButton';
+import { useSaveAsList } from './useSaveAsList';
 import { formatYears } from './YearPickerSheet';
 
 function useRankingName(
@@ -34,7 +34,9 @@ function useRankingName(
 /** The length of the ranking `rows` at `time` (null for today), and its actions. */
 export function RankingActions({ entity, rows, filters, time }) {
   const navigation = useNavigation();
+  const { showMenu } = useOverlay();
   const name = useRankingName(filters, time);
+  const saveAsList = useSaveAsList(rows, name);
   const openTies = () =>
     navigation.navigate('Ties', {
       entity,
@@ -42,43 +44,45 @@ export function RankingActions({ entity, rows, filters, time }) {
         ? rows.map(row => row.id)
         : undefined,
     });
+  const showOptions = () =>
+    showMenu({
+      title: name,
+      options: [
+        { icon: 'gridAdd', label: 'Save as list', onPress: saveAsList },
+        {
+          icon: 'add',
+          label: 'Add an album',
+          onPress: () => navigation.navigate('ManualAlbum'),
+        },
+      ],
+    });
   return (
-    <View style={styles.row}>
-      <Label style={styles.count}>
-        {formatCount(rows.length, entity === 'album' ? 'album' : 'song')}
-      </Label>
+    <ListHeader
+      label={formatCount(rows.length, entity === 'album' ? 'album' : 'song')}
+    >
       {time === null && hasEqualScores(entity, rows) && (
-        <Button
-          variant="plain"
-          label="Settle ties"
-          onPress={openTies}
-          style={styles.button}
-        />
+        <HeaderLink label="Settle ties" onPress={openTies} />
       )}
       {entity === 'album' && (
-        <>
-          <SaveListButton defaultName={name} rows={rows} />
+        <View style={styles.iconButtons}>
           <ShareImageButton
             heading={name}
             selectAlbums={() => rows}
             isPast={time !== null}
           />
-        </>
+          <IconButton
+            icon="more"
+            label="Ranking options"
+            size={20}
+            onPress={showOptions}
+          />
+        </View>
       )}
-    </View>
+    </ListHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    marginRight: -14,
-    marginVertical: -4,
-  },
-  count: { flexGrow: 1 },
-  button: { paddingHorizontal: 13 },
+  // The last icon, rather than its touch target, aligns with the page gutter.
+  iconButtons: { flexDirection: 'row', marginLeft: 4, marginRight: -14 },
 });

@@ -93,14 +93,10 @@ export function RankingFilters({
         }
       />
       <Chip
-        label={
-          firstHeardYear === null
-            ? 'First heard'
-            : `First heard in ${firstHeardYear}`
-        }
-        accessibilityHint="Filters by the year in which you first heard an album"
-        isSelected={firstHeardYear !== null}
-        onPress={pickFirstHeardYear}
+        label={asOf.label}
+        accessibilityHint="Shows the rankings as of an earlier date"
+        isSelected={asOf !== TODAY}
+        onPress={pickDate}
       />
       {entity === 'album' && (
         <Chip
@@ -114,10 +110,14 @@ export function RankingFilters({
         />
       )}
       <Chip
-        label={asOf.label}
-        accessibilityHint="Shows the rankings as of an earlier date"
-        isSelected={asOf !== TODAY}
-        onPress={pickDate}
+        label={
+          firstHeardYear === null
+            ? 'First heard'
+            : `First heard in ${firstHeardYear}`
+        }
+        accessibilityHint="Filters by the year in which you first heard an album"
+        isSelected={firstHeardYear !== null}
+        onPress={pickFirstHeardYear}
       />
     </ChipBar>
   );

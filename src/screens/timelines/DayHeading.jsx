@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { ListHeading } from '../../components/ui/ListHeading';
 
-function formatDay(time, currentTime) {
+export function formatDay(time, currentTime) {
   const day = dayjs(time);
   if (day.isSame(currentTime, 'day')) {
     return 'Today';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '../../components/ui/Button';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { getNameError } from '../../lib/limits';
@@ -8,8 +7,8 @@ import { formatCount, formatInteger } from '../../utils/format';
 
 const TOP_COUNTS = [10, 25, 50, 100];
 
-/** Copies the first of the album `rows` to a numbered list. */
-export function SaveListButton({ defaultName, rows }) {
+/** Returns a function that copies the first of the album `rows` to a numbered list. */
+export function useSaveAsList(rows, defaultName) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const { requestText, showMenu } = useOverlay();
@@ -41,16 +40,8 @@ export function SaveListButton({ defaultName, rows }) {
     label: `${count < rows.length ? 'Top' : 'All'} ${formatInteger(count)}`,
     onPress: () => saveList(count),
   }));
-  return (
-    <IconButton
-      icon="listAdd"
-      label="Save as list"
-      size={20}
-      onPress={() =>
-        options.length === 1
-          ? saveList(rows.length)
-          : showMenu({ title: 'Save as list', options })
-      }
-    />
-  );
+  return () =>
+    options.length === 1
+      ? saveList(rows.length)
+      : showMenu({ title: 'Save as list', options });
 }
