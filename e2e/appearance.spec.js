@@ -22,7 +22,6 @@ async function countColoredPixels(page) {
   test(`every ${colorScheme} screen is grey outside artwork and has no serious axe violation`, async ({
     page,
   }) => {
-    test.slow();
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await visitEveryScreen(page, async screenName => {
       await expectAccessible(page, screenName);

@@ -14,3 +14,10 @@ export const advanceClock = (page, durationMs) =>
     clock.getTime = () => getTime() + offsetMs;
     clock.getMonotonicTime = () => getMonotonicTime() + offsetMs;
   }, durationMs);
+
+/** Sets the `clock` service, which keeps running, to `time` until the next reload. */
+export const setClock = (page, time) =>
+  page.evaluate(newTime => {
+    const offsetMs = newTime - Date.now();
+    window.verso.services.clock.getTime = () => Date.now() + offsetMs;
+  }, time);

@@ -20,6 +20,17 @@ export async function waitUntilDimmed(page) {
   await expect(getPlayerControls(page)).toHaveCSS('opacity', '0.2');
 }
 
+/** Sends the open player a key event every second, so that its controls never dim. */
+export const preventDimming = page =>
+  getPlayer(page).evaluate(player => {
+    const sendKeyEvent = () =>
+      player.dispatchEvent(
+        new KeyboardEvent('keydown', { key: 'Shift', bubbles: true }),
+      );
+    sendKeyEvent();
+    setInterval(sendKeyEvent, 1000);
+  });
+
 /** Drags to `fraction` of the slider's width and returns the held touch. */
 export async function startSliderDrag(slider, fraction) {
   const touch = await startTouch(

@@ -1,3 +1,4 @@
+import { test } from '@playwright/test';
 import {
   closeSheet,
   downloadText,
@@ -12,13 +13,19 @@ import {
   selectTab,
 } from './actions';
 import { waitForScan } from './app';
+import { setClock } from './device';
 import { enableLock } from './lock';
 import {
   dragSlider,
   expectAudio,
   finishTrack,
   getAlbumEndSheet,
+  preventDimming,
 } from './player';
+
+// The sample history ends at the current time, which decides what Your year shows.
+const START_TIME = Date.parse('2025-12-28T21:00:00Z');
+const SCREEN_TIMEOUT_MS = 15000;
 
 const RATINGS_CSV = `Artist,Album,Track,Rating
 Björna,Cold Lantern,Wick,9.5
@@ -38,6 +45,7 @@ const createScrollStep = name => page =>
 async function playToAlbumEnd(page) {
   await pressRow(page.getByRole('dialog', { name: 'Track list' }), '8 ');
   await expectAudio(page, 'Blue Flame');
+  await getSlider(page, 'Rating').click({ trial: true });
   await dragSlider(getSlider(page, 'Rating'), 0.95);
   await finishTrack(page);
   await getAlbumEndSheet(page).waitFor();
@@ -67,18 +75,17 @@ async function linkMissingAlbum(page) {
   await pressButton(page.getByRole('dialog'), 'Link to other files');
 }
 
-/**
- * Visits every screen of a fresh install opened with `history=sample`. Each
- * entry lists the actions that lead to it from the previous one.
- */
+/** Each entry lists the actions that lead to its screen from the previous one. */
 const ACTIONS_BY_SCREEN = {
-  onboarding: [page => getButton(page, 'Allow music access').waitFor()],
+  onboarding: [],
   library: [createPressStep('Allow music access'), waitForScan],
   albumFilter: [createPressStep('Filter')],
   pickAlbum: [closeSheet, createPressStep('Pick an album')],
   artists: [createPressStep('Back'), createTabStep('Artists')],
   album: [createTabStep('Albums'), page => openAlbum(page, 'Cold Lantern')],
+  albumOptions: [createPressStep('Album options')],
   linerNotes: [
+    closeSheet,
     createRowStep('Liner notes'),
     page => getButton(page, 'Share').waitFor(),
   ],
@@ -95,7 +102,11 @@ const ACTIONS_BY_SCREEN = {
     createScrollStep('Write about this album'),
   ],
   albumNote: [createPressStep('Write about this album')],
-  nowPlaying: [createPressStep('Done'), createRowStep('2 Norrsken')],
+  nowPlaying: [
+    createPressStep('Done'),
+    createRowStep('2 Norrsken'),
+    preventDimming,
+  ],
   sleepTimer: [createPressStep('Sleep timer')],
   trackNote: [closeSheet, createPressStep('Flip artwork')],
   focusMode: [createPressStep('Done'), createPressStep('Focus mode')],
@@ -118,7 +129,11 @@ const ACTIONS_BY_SCREEN = {
     createTabStep('Albums'),
     createPressStep('All artists'),
   ],
-  addAlbum: [closeSheet, createPressStep('Add an album')],
+  addAlbum: [
+    closeSheet,
+    createPressStep('Ranking options'),
+    createPressStep('Add an album'),
+  ],
   manualAlbum: [
     createPressStep('Back'),
     page => page.getByRole('button', { name: 'Quarry Songs' }).click(),
@@ -133,7 +148,7 @@ const ACTIONS_BY_SCREEN = {
     page => page.getByText('Albums heard').waitFor(),
   ],
   yearAlbums: [createRowStep('Albums heard')],
-  diary: [createPressStep('Back'), createRowStep('January')],
+  diary: [createPressStep('Back'), createPressStep('Diary')],
   playlists: [createTabStep('Playlists')],
   importPlaylist: [
     createPressStep('New playlist'),
@@ -207,13 +222,23 @@ const ACTIONS_BY_SCREEN = {
   forgotPin: [createRowStep('Forgot PIN')],
 };
 
-/** Calls `inspectScreen(name)` on each screen. */
-export async function visitEveryScreen(page, inspectScreen) {
+/** Opens the onboarding of a fresh install, whose first scan adds the sample history. */
+export async function openSampleApp(page) {
   await page.goto('/?history=sample');
+  await getButton(page, 'Allow music access').waitFor();
+  await setClock(page, START_TIME);
+}
+
+/** Calls `inspectScreen(name)` on each screen, and extends the test's timeout for each. */
+export async function visitEveryScreen(page, inspectScreen) {
+  await openSampleApp(page);
   for (const [name, actions] of Object.entries(ACTIONS_BY_SCREEN)) {
-    for (const runAction of actions) {
-      await runAction(page);
-    }
-    await inspectScreen(name);
+    test.setTimeout(test.info().timeout + SCREEN_TIMEOUT_MS);
+    await test.step(name, async () => {
+      for (const runAction of actions) {
+        await runAction(page);
+      }
+      await inspectScreen(name);
+    });
   }
 }
