@@ -230,11 +230,41 @@ it('mounts the player and the tabs hidden when idle, and renders no list on a ch
   expect(screen.queryByRole('heading', { name: 'Rankings' })).toBeNull();
   expect(idleCounts.countsByName).toHaveProperty('NowPlaying');
   expect(screen.queryByLabelText('Minimise player')).toBeNull();
+  expect(idleCounts.countsByName).toHaveProperty('Sheet');
+  expect(
+    screen.queryByLabelText('Close', { includeHiddenElements: true }),
+  ).toBeNull();
 
   const { countsByName } = await countRenders(async () => {
+    await pressByRole('tab', 'Timelines');
     await pressByRole('tab', 'Rankings');
     expect(screen.getByRole('heading', { name: 'Rankings' })).toBeOnTheScreen();
     await pressByRole('tab', 'Library');
   });
   expect(countsByName).not.toHaveProperty('PageList');
+  expect(countsByName.BottomTabNavigator).toBe(3);
 });
+
+it.each([
+  { trackCount: 30, isVirtualized: false },
+  { trackCount: 200, isVirtualized: true },
+])(
+  'opens an album of $trackCount tracks with isVirtualized $isVirtualized',
+  async ({ trackCount, isVirtualized }) => {
+    const tracks = Array.from(
+      { length: trackCount },
+      (_item, index) => `Song ${index + 1}`,
+    );
+    await renderApp(
+      await createTestStore({ records: createAlbumRecords({ tracks }) }),
+    );
+
+    const { countsByName } = await countRenders(() =>
+      pressButton(/Tin Orchard/),
+    );
+
+    expect(screen.getByText('Song 1')).toBeOnTheScreen();
+    expect('PageList' in countsByName).toBe(isVirtualized);
+    expect(screen.queryByText(tracks.at(-1)) === null).toBe(isVirtualized);
+  },
+);

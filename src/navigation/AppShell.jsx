@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAutomaticBackup } from '../components/backup/useAutomaticBackup';
 import { useLockLifecycle } from '../components/lock/useLockLifecycle';
 import { Screen } from '../components/nav/Screen';
+import { SheetPreloader } from '../components/overlay/SheetPreloader';
 import { InertView } from '../components/ui/InertView';
 import { Spinner } from '../components/ui/Spinner';
 import { useAppStateChange } from '../hooks/useAppStateChange';
@@ -39,7 +40,8 @@ export function AppShell() {
   const permissionStatus = useSelector(selectPermissionStatus);
   const isPlayerOpen = useSelector(selectIsPlayerOpen);
   const tabControllerRef = useRef(null);
-  const isPlayerPreloaded = usePreloading(tabControllerRef);
+  const { isPlayerPreloaded, isPreloadingSheet } =
+    usePreloading(tabControllerRef);
 
   useAutomaticBackup();
   useLockLifecycle();
@@ -78,6 +80,7 @@ export function AppShell() {
         <NavigatorTabBar tabControllerRef={tabControllerRef} />
       </InertView>
       <PlayerOverlay isPreloaded={isPlayerPreloaded} />
+      {isPreloadingSheet && <SheetPreloader />}
     </>
   );
 }

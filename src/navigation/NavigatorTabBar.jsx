@@ -4,36 +4,35 @@ import { TabBar } from '../components/nav/TabBar';
 import { TabBarFade } from '../components/nav/TabBarFade';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
+const hidesTabBar = routeName =>
+  STACK_ROUTES.some(route => route.name === routeName && route.hidesTabBar);
+
 /** Connects the tab bar to the navigator, from outside it. */
 export function NavigatorTabBar({ tabControllerRef }) {
   const navigation = useNavigation();
-  const [routes, setRoutes] = useState([]);
+  const [tabIndex, setTabIndex] = useState(0);
+  const [isHidden, setIsHidden] = useState(false);
   useEffect(
     () =>
-      navigation.addListener('state', () =>
-        setRoutes(navigation.getRootState()?.routes ?? []),
-      ),
+      navigation.addListener('state', () => {
+        const routes = navigation.getRootState()?.routes ?? [];
+        setTabIndex(routes[0]?.state?.index ?? 0);
+        setIsHidden(hidesTabBar(routes.at(-1)?.name));
+      }),
     [navigation],
   );
 
-  function handleTabPress(screen) {
-    tabControllerRef.current?.emitTabPress(screen);
-    navigation.navigate('Tabs', { screen }, { pop: true });
+  if (isHidden) {
+    return null;
   }
-
-  const topRoute = STACK_ROUTES.find(
-    ({ name }) => name === routes.at(-1)?.name,
-  );
   return (
-    !topRoute?.hidesTabBar && (
-      <>
-        <TabBarFade />
-        <TabBar
-          tabs={TAB_ROUTES}
-          activeTabName={TAB_ROUTES[routes[0]?.state?.index ?? 0].name}
-          onTabPress={handleTabPress}
-        />
-      </>
-    )
+    <>
+      <TabBarFade />
+      <TabBar
+        tabs={TAB_ROUTES}
+        activeTabName={TAB_ROUTES[tabIndex].name}
+        onTabPress={name => tabControllerRef.current?.pressTab(name)}
+      />
+    </>
   );
 }

@@ -42,8 +42,15 @@ function TabController({ ref, navigation }) {
   const findRoute = routeName =>
     navigation.getState().routes.find(({ name }) => name === routeName);
   useImperativeHandle(ref, () => ({
-    emitTabPress: routeName =>
-      navigation.emit({ type: 'tabPress', target: findRoute(routeName).key }),
+    pressTab(routeName) {
+      navigation.emit({ type: 'tabPress', target: findRoute(routeName).key });
+      // An action on the parent stack renders both navigators twice.
+      if (navigation.isFocused()) {
+        navigation.jumpTo(routeName);
+      } else {
+        navigation.navigate('Tabs', { screen: routeName }, { pop: true });
+      }
+    },
     preloadTab: routeName =>
       navigation.preload(routeName, findRoute(routeName).params),
   }));

@@ -8,7 +8,6 @@ import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 // Metro's inline requires would evaluate each of these during the first tap that needs it.
 const MODULE_LOADERS = [
-  () => require('@gorhom/bottom-sheet').default,
   () => require('react-hook-form'),
   ...STACK_ROUTES.map(({ getComponent }) => getComponent),
 ];
@@ -16,13 +15,14 @@ const MODULE_LOADERS = [
 const waitForIdle = () => new Promise(resolve => requestIdleCallback(resolve));
 
 /**
- * Builds the indexes, then mounts the player and the tabs and evaluates modules, one
- * per idle period, and prepares the history. Returns whether the player is to be mounted.
+ * Builds the indexes, then mounts the player, the tabs and a sheet and evaluates modules,
+ * one per idle period, and prepares the history. Returns what the caller is to mount.
  */
 export function usePreloading(tabControllerRef) {
   const store = useStore();
   const hasAlbums = useSelector(selectHasAlbums);
   const [isPlayerPreloaded, setIsPlayerPreloaded] = useState(false);
+  const [isPreloadingSheet, setIsPreloadingSheet] = useState(false);
 
   useEffect(() => {
     async function preloadInterface() {
@@ -36,10 +36,13 @@ export function usePreloading(tabControllerRef) {
           tabControllerRef.current?.preloadTab(name);
         }
       }
+      await waitForIdle();
+      setIsPreloadingSheet(true);
       for (const loadModule of MODULE_LOADERS) {
         await waitForIdle();
         loadModule();
       }
+      setIsPreloadingSheet(false);
       await store.dispatch(prepareHistory());
     }
     if (hasAlbums) {
@@ -47,5 +50,5 @@ export function usePreloading(tabControllerRef) {
     }
   }, [hasAlbums, store, tabControllerRef]);
 
-  return isPlayerPreloaded;
+  return { isPlayerPreloaded, isPreloadingSheet };
 }

@@ -18,6 +18,9 @@ import { AlbumMenuButton } from './album/AlbumMenuButton';
 import { AlbumNotes } from './album/AlbumNotes';
 import { AlbumTrackRow } from './album/AlbumTrackRow';
 
+// The toolbar, the titles and the buttons above the first track.
+const MIN_CONTROLS_HEIGHT = 260;
+
 const renderTrack = track => <AlbumTrackRow trackId={track.id} />;
 
 // A rating changes none of these fields, so it does not render the list.
@@ -72,6 +75,7 @@ export function AlbumScreen({ route }) {
         key={albumId}
         tracks={tracks}
         renderTrack={renderTrack}
+        minHeaderHeight={artworkSize + MIN_CONTROLS_HEIGHT}
         ListHeaderComponent={
           <AlbumHeader albumId={albumId} isFresh={isFresh} />
         }

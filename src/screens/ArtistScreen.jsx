@@ -4,11 +4,14 @@ import {
   CatalogChart,
   isAlbumCharted,
 } from '../components/library/CatalogChart';
-import { AlbumRow } from '../components/library/MediaRows';
+import {
+  AlbumRow,
+  MEDIA_ROW_MIN_HEIGHT,
+} from '../components/library/MediaRows';
 import { RankNumber } from '../components/library/RankNumber';
 import { ScoredTitle } from '../components/library/ScoredTitle';
-import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
+import { ShortPageList } from '../components/nav/ShortPageList';
 import { ShareImageButton } from '../components/share/ShareImageButton';
 import { Button } from '../components/ui/Button';
 import { ChipGroup } from '../components/ui/Chip';
@@ -143,8 +146,9 @@ export function ArtistScreen({ navigation, route }) {
         )
       }
     >
-      <PageList
+      <ShortPageList
         data={items}
+        minItemHeight={MEDIA_ROW_MIN_HEIGHT}
         getItemType={getItemType}
         renderItem={renderItem}
         ListHeaderComponent={

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { ArtistPickerSheet } from '../components/library/ArtistPickerSheet';
 import { CatalogChart } from '../components/library/CatalogChart';
 import { PinGate } from '../components/lock/PinGate';
-import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { ShortPageList } from '../components/nav/ShortPageList';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { useOverlay } from '../hooks/useOverlay';
@@ -90,8 +90,8 @@ function Comparison({ artists, onChange }) {
   );
 
   return (
-    <PageList
-      data={isComparable ? createCatalogItems(artists) : null}
+    <ShortPageList
+      data={isComparable ? createCatalogItems(artists) : []}
       renderItem={renderItem}
       getItemType={getItemType}
       ListHeaderComponent={header}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumHeading } from '../components/library/AlbumHeading';
-import { PageList } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
+import { ShortPageList } from '../components/nav/ShortPageList';
 import {
   TRACK_RATING_ROW_HEIGHT,
   TrackRatingRow,
@@ -19,6 +19,8 @@ import {
   describeRatedCount,
   joinDetails,
 } from '../utils/format';
+
+const MIN_HEADER_HEIGHT = 120;
 
 const renderTrack = ({ item: trackId }) => <TrackRatingRow trackId={trackId} />;
 
@@ -70,9 +72,10 @@ export function RateTracksScreen({ navigation, route }) {
       }
     >
       <ScoreHeading albumId={albumId} />
-      <PageList
+      <ShortPageList
         data={trackIds}
         keyExtractor={String}
+        minHeaderHeight={MIN_HEADER_HEIGHT}
         minItemHeight={TRACK_RATING_ROW_HEIGHT}
         renderItem={renderTrack}
       />

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
+import { LIST_ROW_MIN_HEIGHT } from '../components/ui/ListRow';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Section } from '../components/ui/Section';
 import { Spinner } from '../components/ui/Spinner';
@@ -20,11 +21,15 @@ import { ScoreFormula, TrackWeightRow } from './scoring/TrackWeights';
 import { useScoringConfig } from './scoring/useScoringConfig';
 import { WeightsSection } from './scoring/WeightsSection';
 
+const MIN_HEADER_HEIGHT = 360;
+
 function AlbumScoring({ album, tracks, config, children }) {
   const [expandedTrackId, setExpandedTrackId] = useState(null);
   return (
     <AlbumTrackList
       tracks={tracks}
+      minHeaderHeight={MIN_HEADER_HEIGHT}
+      minItemHeight={LIST_ROW_MIN_HEIGHT}
       renderTrack={track => (
         <TrackWeightRow
           track={track}

@@ -13,6 +13,7 @@ import { formatCount } from '../../utils/format';
 import { ActionBar } from '../nav/ActionBar';
 import { Sheet } from '../overlay/Sheet';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import {
   FlagSection,
   GenreSection,
@@ -47,10 +48,14 @@ export function AlbumFilterSheet({
           {genres.length > 0 && (
             <GenreSection genres={genres} {...sectionProps} />
           )}
-          {years.length > 0 && <YearSection years={years} {...sectionProps} />}
-          <LengthSection {...sectionProps} />
-          <FlagSection {...sectionProps} />
-          {!isLocked && <ScoreSection {...sectionProps} />}
+          <Deferred>
+            {years.length > 0 && (
+              <YearSection years={years} {...sectionProps} />
+            )}
+            <LengthSection {...sectionProps} />
+            <FlagSection {...sectionProps} />
+            {!isLocked && <ScoreSection {...sectionProps} />}
+          </Deferred>
         </BottomSheetScrollView>
         <ActionBar>
           <View style={styles.buttons}>

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { groupItems } from '../../utils/collections';
-import { PageList } from '../nav/PageScroll';
+import { ShortPageList } from '../nav/ShortPageList';
 import { Label } from '../ui/Text';
 
 function insertDiscHeadings(tracks) {
@@ -32,7 +32,7 @@ export function AlbumTrackList({ tracks, renderTrack, ...listProps }) {
     [renderTrack],
   );
   return (
-    <PageList
+    <ShortPageList
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}

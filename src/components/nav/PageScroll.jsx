@@ -1,21 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import {
-  createContext,
-  useContext,
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { createContext, useContext, useDeferredValue, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
+import { useValueChange } from '../../hooks/useValueChange';
 import { sizes } from '../../theme/tokens';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-// FlashList's default on phones; in a browser it is twice that.
-const DRAW_DISTANCE = 250;
+// At FlashList's default for phones, 250, a fast scroll reaches rows before they render.
+const DRAW_DISTANCE = 500;
 
 const FIRST_RENDER_PROPS = {
   drawDistance: 0,
@@ -23,7 +18,7 @@ const FIRST_RENDER_PROPS = {
   onEndReached: null,
 };
 
-const getItemKey = item => String(item.id);
+export const getItemKey = item => String(item.id);
 
 /** The scroll listener of the screen that contains the page. */
 export const PageScrollContext = createContext(undefined);
@@ -52,16 +47,6 @@ export function PageScrollView({ contentStyle, ...scrollViewProps }) {
   );
 }
 
-function useScrollReset(listRef, resetKey) {
-  const previousKeyRef = useRef(resetKey);
-  useLayoutEffect(() => {
-    if (previousKeyRef.current !== resetKey) {
-      previousKeyRef.current = resetKey;
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [listRef, resetKey]);
-}
-
 /**
  * A virtualised page, which a press on its active tab scrolls to the top. Takes
  * FlashList's props and an object `ref`; items are keyed by `id`.
@@ -88,7 +73,9 @@ export function PageList({
     useDeferredValue(contentKey, null) !== contentKey && contentKey !== null;
 
   useScrollToTop(listRef);
-  useScrollReset(listRef, resetKey);
+  useValueChange(resetKey, () =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+  );
 
   return (
     <FlashList

@@ -1,4 +1,4 @@
-import { useContext, useMemo } from 'react';
+import { useContext, useDeferredValue, useMemo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,6 +13,8 @@ const ACTIVATION_DISTANCE = 4;
 
 // No handler has this tag, so none can move the row while it settles.
 const RELEASED_TAG = -1;
+
+const HANDLE_ICON = <Icon name="drag" color="textSecondary" />;
 
 function useDragGesture(index) {
   const { translation, activeGestureTag, startDrag, releaseDrag } =
@@ -44,11 +46,7 @@ function useDragGesture(index) {
   );
 }
 
-/**
- * Drags the row at `index`. A tap, or a screen reader, offers the moves by name; the
- * tap's menu ends with `extraOptions`.
- */
-export function DragHandle({ index, title, extraOptions = [] }) {
+function InteractiveHandle({ index, title, extraOptions = [] }) {
   const { showMenu } = useOverlay();
   const { items, activeGestureTag, onMove } = useContext(ReorderContext);
   const gesture = useDragGesture(index);
@@ -108,13 +106,32 @@ export function DragHandle({ index, title, extraOptions = [] }) {
           onPress={handlePress}
           style={styles.handle}
         >
-          <Icon name="drag" color="textSecondary" />
+          {HANDLE_ICON}
         </TouchableRow>
       </View>
     </GestureDetector>
   );
 }
 
+/**
+ * Drags the row at `index`. A tap, or a screen reader, offers the moves by name; the
+ * tap's menu ends with `extraOptions`.
+ */
+export function DragHandle(handleProps) {
+  // The gestures of a new list attach in a background render.
+  const isFirstRender = useDeferredValue(false, true);
+  return isFirstRender ? (
+    <View style={styles.staticHandle}>{HANDLE_ICON}</View>
+  ) : (
+    <InteractiveHandle {...handleProps} />
+  );
+}
+
 const styles = StyleSheet.create({
+  staticHandle: {
+    width: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   handle: { flex: 1, width: sizes.touchTarget, justifyContent: 'flex-end' },
 });

@@ -11,6 +11,8 @@ import { Icon } from './Icon';
 import { Caption, Text } from './Text';
 import { TouchableRow } from './Touchable';
 
+export const LIST_ROW_MIN_HEIGHT = 52;
+
 const THUMB_SIZE = 20;
 const THUMB_TRAVEL = 18;
 
@@ -102,7 +104,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: LIST_ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -1,27 +1,51 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import { MAX_RATING, RATING_STEP } from '../../lib/scoring';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { getRemainingPercent, useFillStyle } from './SliderParts';
 
 const TICK_WIDTH = 2;
-const TICK_VALUES = Array.from(
-  { length: MAX_RATING / RATING_STEP + 1 },
-  (_item, index) => index * RATING_STEP,
-);
+const WHOLE_TICK_HEIGHT = 22;
+const HALF_TICK_HEIGHT = 12;
+const VIEW_BOX_WIDTH = 300;
 
+function drawTick(tickValue) {
+  const x =
+    TICK_WIDTH / 2 + (tickValue / MAX_RATING) * (VIEW_BOX_WIDTH - TICK_WIDTH);
+  const height = Number.isInteger(tickValue)
+    ? WHOLE_TICK_HEIGHT
+    : HALF_TICK_HEIGHT;
+  // The two round caps add `TICK_WIDTH` to the line.
+  const length = height - TICK_WIDTH;
+  return `M${x} ${(WHOLE_TICK_HEIGHT - length) / 2}v${length}`;
+}
+
+const TICKS_PATH = Array.from(
+  { length: MAX_RATING / RATING_STEP + 1 },
+  (_item, index) => drawTick(index * RATING_STEP),
+).join('');
+
+// One path stretched to the slider's width mounts faster than a view per tick.
 function Ticks({ color }) {
-  return TICK_VALUES.map(tickValue => (
-    <View
-      key={tickValue}
-      style={[
-        styles.tick,
-        Number.isInteger(tickValue) && styles.wholeTick,
-        { backgroundColor: color },
-      ]}
-    />
-  ));
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height={WHOLE_TICK_HEIGHT}
+      viewBox={`0 0 ${VIEW_BOX_WIDTH} ${WHOLE_TICK_HEIGHT}`}
+      preserveAspectRatio="none"
+    >
+      <Path
+        d={TICKS_PATH}
+        stroke={color}
+        strokeWidth={TICK_WIDTH}
+        strokeLinecap="round"
+        vectorEffect="non-scaling-stroke"
+      />
+    </Svg>
+  );
 }
 
 /** The ticks and thumb of a `RatingSlider`. It fills its parent. */
@@ -63,8 +87,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   clip: { overflow: 'hidden' },
-  tick: { width: TICK_WIDTH, height: 12, borderRadius: radii.capsule },
-  wholeTick: { height: 22 },
   thumbLayer: { left: TICK_WIDTH, justifyContent: 'flex-end' },
   thumb: {
     width: 3 * TICK_WIDTH,

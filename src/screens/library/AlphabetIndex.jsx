@@ -1,4 +1,4 @@
-import { useContext, useId, useMemo, useRef, useState } from 'react';
+import { memo, useContext, useId, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SLIDER_ACCESSIBILITY_PROPS } from '../../components/ui/SliderBase';
 import { TapGuardContext } from '../../components/ui/TapGuardContext';
@@ -12,6 +12,18 @@ import { clampNumber } from '../../utils/numbers';
 const MAX_LETTER_HEIGHT = 20;
 const MIN_LETTER_HEIGHT = 12;
 const INDICATOR_SIZE = 56;
+
+const Letter = memo(function Letter({ label, height }) {
+  return (
+    <View style={[styles.letter, { height }]}>
+      {label && (
+        <Text variant="footnote" color="textSecondary" allowFontScaling={false}>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+});
 
 /** Letters at the edge of a sorted list. A touch calls `onSelect(itemIndex)`. */
 export function AlphabetIndex({ items, onSelect }) {
@@ -82,17 +94,11 @@ export function AlphabetIndex({ items, onSelect }) {
         style={styles.letters}
       >
         {sections.map(({ label }, index) => (
-          <View key={label} style={[styles.letter, { height: letterHeight }]}>
-            {index % labelInterval === 0 && (
-              <Text
-                variant="footnote"
-                color="textSecondary"
-                allowFontScaling={false}
-              >
-                {label}
-              </Text>
-            )}
-          </View>
+          <Letter
+            key={label}
+            label={index % labelInterval === 0 && label}
+            height={letterHeight}
+          />
         ))}
         {isDragging && (
           <View

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PageList } from '../../components/nav/PageScroll';
 import { DetailScreen } from '../../components/nav/Screen';
+import { ShortPageList } from '../../components/nav/ShortPageList';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
-import { ListRow } from '../../components/ui/ListRow';
+import { LIST_ROW_MIN_HEIGHT, ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { Caption } from '../../components/ui/Text';
@@ -27,6 +27,8 @@ import { EditorForm, SaveButton } from './EditorForm';
 import { JoinedRow } from './JoinedRow';
 import { MetadataField } from './MetadataField';
 import { useEditorScreen } from './useEditorScreen';
+
+const MIN_FORM_HEIGHT = 600;
 
 function EditableTrackRow({ track }) {
   const navigation = useNavigation();
@@ -134,9 +136,11 @@ export function AlbumEditor({ albumId, metadata }) {
   );
   return (
     <DetailScreen title="Edit album" toolbar={<SaveButton editor={editor} />}>
-      <PageList
+      <ShortPageList
         data={tracks}
         renderItem={renderTrack}
+        minHeaderHeight={MIN_FORM_HEIGHT}
+        minItemHeight={LIST_ROW_MIN_HEIGHT}
         ListHeaderComponent={header}
       />
     </DetailScreen>

@@ -1,10 +1,10 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumListRow } from '../../components/albumLists/AlbumListRow';
 import { AlbumRow } from '../../components/library/MediaRows';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
-import { PageList } from '../../components/nav/PageScroll';
+import { ShortPageList } from '../../components/nav/ShortPageList';
 import { PlaylistRow } from '../../components/playlists/PlaylistRow';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -76,7 +76,8 @@ function createGroupItems(group, ids, maxRowCount) {
     { id: group, type: 'heading', group, hasMore: ids.length > maxRowCount },
     ...ids
       .slice(0, maxRowCount)
-      .map(rowId => ({ id: `${group} ${rowId}`, type: group, rowId })),
+      // Keyed by index, so that a keystroke updates the rows and does not remount them.
+      .map((rowId, index) => ({ id: `${group} ${index}`, type: group, rowId })),
   ];
 }
 
@@ -90,7 +91,6 @@ export const SearchResults = memo(function SearchResults({
   onExpand,
 }) {
   const requestUnlock = useRequestUnlock();
-  const listRef = useRef(null);
   const [expandedLimit, setExpandedLimit] = useState(FIRST_PAGE_ROW_COUNT);
   const isExpanded = expandedGroup !== null;
   if (!isExpanded && expandedLimit !== FIRST_PAGE_ROW_COUNT) {
@@ -110,10 +110,6 @@ export const SearchResults = memo(function SearchResults({
         createGroupItems(group, results[group], PREVIEW_ROW_COUNT),
       );
 
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [expandedGroup, query]);
-
   function handleEndReached() {
     if (isExpanded && results[expandedGroup].length === expandedLimit) {
       setExpandedLimit(2 * expandedLimit);
@@ -121,9 +117,10 @@ export const SearchResults = memo(function SearchResults({
   }
 
   return (
-    <PageList
-      ref={listRef}
+    <ShortPageList
+      key={expandedGroup}
       data={items}
+      resetKey={query}
       getItemType={getItemType}
       renderItem={({ item }) =>
         item.type === 'heading' ? (

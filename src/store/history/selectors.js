@@ -10,6 +10,7 @@ import { compareListen } from '../../lib/history/listenComparison';
 import { countPlayThroughs } from '../../lib/library/countPlayThroughs';
 import { resolveAlbum } from '../../lib/library/overrides';
 import { forEachRow, getRow } from '../../lib/tables/table';
+import { memoizeByIdentity } from '../../utils/collections';
 import { selectAlbumTracks } from '../library/entitySelectors';
 import { selectLoggedPlayCount } from '../library/filterSelectors';
 import { selectListen } from '../ratings/listenSelectors';
@@ -17,11 +18,16 @@ import { selectIsHydrated } from '../storage/storageSlice';
 
 export const createHistoryReader = createHistoryIndex();
 
-const getHistoryReader = lruMemoize(createHistoryReader);
+// A thunk passes another time of day than the screens, and must not evict their reader.
+const getReaderCache = memoizeByIdentity(tables =>
+  lruMemoize(currentTime => createHistoryReader(tables, currentTime), {
+    maxSize: 4,
+  }),
+);
 
 /** The reader of `createHistoryIndex`. It needs every table to be loaded. */
 export const selectHistoryReader = (state, currentTime) =>
-  getHistoryReader(state.tables, currentTime);
+  getReaderCache(state.tables)(currentTime);
 
 /** The result of `replayAlbum`, or null for an unknown album and until the tables are loaded. */
 export function selectAlbumHistory(state, albumId, currentTime) {
