@@ -8,7 +8,7 @@ import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
 import { CoveredRegion } from './CoveredRegion';
 import { createSheetShortcuts } from './createSheetShortcuts';
-import { SheetContext } from './OverlayContext';
+import { SheetContext } from './SheetContext';
 import { Toast } from './Toast';
 
 function createOverlayApi(store, setSheets, setToast) {

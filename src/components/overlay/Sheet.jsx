@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Heading } from '../ui/Text';
 import { useGuardedPress } from '../ui/Touchable';
-import { SheetContext } from './OverlayContext';
+import { SheetContext } from './SheetContext';
 import { useSheetTouchStyle } from './useSheetTouchStyle';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { InertView } from '../ui/InertView';
-import { SheetContext } from './OverlayContext';
 import { Sheet } from './Sheet';
+import { SheetContext } from './SheetContext';
 
-const CLOSED_SHEET = { isOpen: false, isUnasked: false, onClose() {} };
+const CLOSED_SHEET = { isOpen: false, isAutomatic: false, onClose() {} };
 
 /** An empty, hidden sheet. The first sheet to mount evaluates the modules and worklets of all. */
 export function SheetPreloader() {

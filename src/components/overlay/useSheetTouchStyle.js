@@ -7,7 +7,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { SheetContext } from './OverlayContext';
+import { SheetContext } from './SheetContext';
 
 // Within this many points of its final position, the sheet counts as at rest.
 const REST_DISTANCE = 2;

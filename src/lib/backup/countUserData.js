@@ -1,6 +1,6 @@
 import { forEachRow, getRows } from '../tables/table';
 
-/** The figures by which the user tells two sets of tables apart. */
+/** The counts that a restore or overwrite confirmation compares. */
 export function countUserData(tables) {
   let trackCount = 0;
   let ratingCount = 0;

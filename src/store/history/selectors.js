@@ -1,4 +1,4 @@
-// One album's or track's own history stays open while the app is locked.
+// One album's or track's own history is not protected by the lock.
 // `currentTime` is any time today, usually `useCurrentTime('day')`.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
