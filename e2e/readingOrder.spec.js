@@ -12,7 +12,10 @@ import {
 async function expectRanksInDocumentOrder(page, expectedFirstTitle) {
   const rows = getButton(page, /^\d+ .+ · /);
   await expect(rows.first()).toContainText(expectedFirstTitle);
-  const ranks = (await rows.allInnerTexts()).map(text => parseInt(text, 10));
+  // The text of a typographic cover can precede the rank.
+  const ranks = (await rows.allInnerTexts()).map(text =>
+    Number(text.match(/^\d+$/m)),
+  );
   expect(ranks).toEqual(ranks.map((_rank, index) => index + 1));
 }
 

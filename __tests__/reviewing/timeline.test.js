@@ -1,6 +1,7 @@
 import { applyRating } from '../../src/lib/library/ratings';
 import { PAGE_SIZE } from '../../src/lib/tables/table';
 import { insertHeadings } from '../../src/lib/timeline/insertHeadings';
+import { prepareHistory } from '../../src/store/history/prepareHistory';
 import {
   deleteNote,
   restoreNote,
@@ -136,4 +137,17 @@ it('reads no old event to show a new rating', async () => {
     6.5,
   );
   expect(getTime).not.toHaveBeenCalled();
+});
+
+it('returns the same timeline after idle work has read the history', async () => {
+  const app = await createReviewApp();
+  await app.rateTracks({ Wick: 1 });
+  const options = { currentTime: getDayTime(0) };
+  const timeline = selectTimeline(app.store.getState(), 'track', options);
+
+  app.setDay(0.25);
+  await app.store.dispatch(prepareHistory());
+
+  expect(timeline.entries).toHaveLength(1);
+  expect(selectTimeline(app.store.getState(), 'track', options)).toBe(timeline);
 });
