@@ -21,9 +21,16 @@ const MIN_UNHEARD_MONTH_COUNT = 6;
 
 /** "3 years", "5 months" or "2 days"; null under a day. */
 function formatAge(time, currentTime) {
-  const getAge = unit => dayjs(currentTime).diff(time, unit);
-  const unit = ['year', 'month', 'day'].find(name => getAge(name) > 0);
-  return unit === undefined ? null : formatCount(getAge(unit), unit);
+  // A `diff` in months makes several time zone conversions, which are slow on Hermes.
+  const monthCount = dayjs(currentTime).diff(time, 'month');
+  if (monthCount >= 12) {
+    return formatCount(Math.floor(monthCount / 12), 'year');
+  }
+  if (monthCount > 0) {
+    return formatCount(monthCount, 'month');
+  }
+  const dayCount = dayjs(currentTime).diff(time, 'day');
+  return dayCount > 0 ? formatCount(dayCount, 'day') : null;
 }
 
 const formatLength = ({ durationsSec }, { id }) =>
