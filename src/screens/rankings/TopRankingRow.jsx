@@ -17,7 +17,7 @@ import {
 const MAX_ARTWORK_SIZE = 180;
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-/** The first row of a ranking. `trailing` replaces its score. */
+/** The first row of a ranking, in the same reading order as the others. `trailing` replaces its score. */
 export function TopRankingRow({ entity, id, trailing }) {
   const { colors } = useTheme();
   const { contentWidth } = usePageLayout();
@@ -50,10 +50,9 @@ export function TopRankingRow({ entity, id, trailing }) {
         isMissing={item.missing}
       />
       <View style={styles.texts}>
-        <View style={styles.figures}>
-          <Text variant="pageScore">1</Text>
-          {trailing ?? score}
-        </View>
+        <Text variant="pageScore" style={styles.rank}>
+          1
+        </Text>
         <Text
           variant={
             item.title.length > MAX_LARGE_TITLE_LENGTH
@@ -72,6 +71,7 @@ export function TopRankingRow({ entity, id, trailing }) {
             track ? album.title : album.year,
           )}
         </Caption>
+        <View style={styles.score}>{trailing ?? score}</View>
       </View>
     </TouchableRow>
   );
@@ -87,11 +87,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   texts: { flex: 1, gap: 2 },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    marginBottom: 'auto',
-  },
+  rank: { marginBottom: 'auto' },
+  score: { alignSelf: 'flex-end' },
 });
