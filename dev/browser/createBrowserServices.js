@@ -1,4 +1,4 @@
-import { createTrackPlayer } from '../../src/platform/createTrackPlayer';
+import { createTrackPlayer } from '../../src/playback/createTrackPlayer';
 import { openStorageFiles } from '../../src/storage/keys';
 import { createFakeAudioRoute } from '../fakeAudioRoute';
 import { createFakeBackgroundTasks } from '../fakeBackgroundTasks';
