@@ -5,6 +5,7 @@ import {
   getInitials,
 } from '../../src/lib/text';
 import {
+  describePastTime,
   formatDuration,
   formatInteger,
   formatPosition,
@@ -61,4 +62,15 @@ it.each([
   [formatDuration, 4320, '1 h 12 min'],
 ])('%p turns %p into %p', (formatValue, value, expectedText) => {
   expect(formatValue(value)).toBe(expectedText);
+});
+
+it.each([
+  ['2026-03-01T00:05', '2026-03-01T09:00', 'earlier today'],
+  ['2026-02-28T23:55', '2026-03-01T00:00', 'yesterday'],
+  ['2026-03-01T23:55', '2026-03-03T00:00', '1 March'],
+  ['2026-02-27T12:00', '2026-03-01T00:00', 'February 2026'],
+])('describes %s at %s as %p', (date, currentDate, expectedText) => {
+  expect(describePastTime(Date.parse(date), Date.parse(currentDate))).toBe(
+    expectedText,
+  );
 });

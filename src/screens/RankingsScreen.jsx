@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginTop: 8,
+    marginBottom: 6,
   },
   progress: { gap: 10, marginTop: 4 },
 });
