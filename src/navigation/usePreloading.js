@@ -9,6 +9,9 @@ import { STACK_ROUTES, TAB_ROUTES } from './routes';
 // Metro's inline requires would evaluate each of these during the first tap that needs it.
 const MODULE_LOADERS = [
   () => require('react-hook-form'),
+  () => require('valibot'),
+  () => require('d3-scale'),
+  () => require('d3-shape'),
   ...STACK_ROUTES.map(({ getComponent }) => getComponent),
 ];
 

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useListenLaterToast } from '../components/albumLists/useListenLaterToast';
 import { CoveredRegion } from '../components/overlay/CoveredRegion';
 import { useAppStateChange } from '../hooks/useAppStateChange';
+import { useExitDelay } from '../hooks/useExitDelay';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import {
   focusModeChanged,
@@ -20,7 +21,6 @@ import { ThemeProvider, useTheme } from '../theme/ThemeContext';
 import { FocusMode } from './player/FocusMode';
 import { NowPlaying } from './player/NowPlaying';
 import { useAlbumEndSheet } from './player/useAlbumEndSheet';
-import { useExitDelay } from './player/useExitDelay';
 import { useFailureToast } from './player/useFailureToast';
 import { useSleepResumeSheet } from './player/useSleepResumeSheet';
 

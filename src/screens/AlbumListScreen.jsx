@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { DetailScreen } from '../components/nav/Screen';
 import { ReorderableList } from '../components/reorder/ReorderableList';
@@ -20,6 +21,9 @@ import { selectIsHydrated } from '../store/storage/storageSlice';
 import { AlbumListHeader } from './albumList/AlbumListHeader';
 import { AlbumListMenuButton } from './albumList/AlbumListMenuButton';
 import { ListAlbumRow } from './albumList/ListAlbumRow';
+
+// The toolbar and the titles.
+const MIN_HEADER_HEIGHT = 130;
 
 function EmptyAlbumList({ isListenLater }) {
   const browseAlbums = useBrowseAlbums();
@@ -81,6 +85,8 @@ export function AlbumListScreen({ route }) {
       <ReorderableList
         key={albumListId}
         data={albums}
+        minHeaderHeight={MIN_HEADER_HEIGHT}
+        minItemHeight={MEDIA_ROW_MIN_HEIGHT}
         renderItem={({ item, index }) => (
           <ListAlbumRow
             albumList={albumList}

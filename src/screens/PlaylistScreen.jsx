@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { DetailScreen } from '../components/nav/Screen';
 import { Spinner } from '../components/ui/Spinner';
 import { useRunAction } from '../hooks/useRunAction';
@@ -10,6 +11,9 @@ import { ManualTrackList } from './playlist/ManualTrackList';
 import { useMosaicSize } from './playlist/PlaylistHeader';
 import { PlaylistMenuButton } from './playlist/PlaylistMenuButton';
 import { SmartTrackList } from './playlist/SmartTrackList';
+
+// The toolbar, the titles and the button above the first track.
+const MIN_CONTROLS_HEIGHT = 200;
 
 export function PlaylistScreen({ route }) {
   const { playlistId } = route.params;
@@ -39,7 +43,13 @@ export function PlaylistScreen({ route }) {
       titleOffset={mosaicSize + sizes.header}
       toolbar={<PlaylistMenuButton playlist={playlist} />}
     >
-      <TrackList key={playlistId} playlist={playlist} onPlay={playTracks} />
+      <TrackList
+        key={playlistId}
+        playlist={playlist}
+        minHeaderHeight={mosaicSize + MIN_CONTROLS_HEIGHT}
+        minItemHeight={MEDIA_ROW_MIN_HEIGHT}
+        onPlay={playTracks}
+      />
     </DetailScreen>
   );
 }

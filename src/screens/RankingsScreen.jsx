@@ -4,7 +4,11 @@ import { EntityTabs } from '../components/library/EntityTabs';
 import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
-import { PageTitle, TabScreen } from '../components/nav/Screen';
+import {
+  MIN_TAB_HEADER_HEIGHT,
+  PageTitle,
+  TabScreen,
+} from '../components/nav/Screen';
 import { Chip } from '../components/ui/Chip';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Spinner } from '../components/ui/Spinner';
@@ -38,6 +42,8 @@ function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
     <PageList
       data={rows}
       resetKey={entity}
+      // Number one is more than twice as tall as the other rows.
+      minHeaderHeight={MIN_TAB_HEADER_HEIGHT + MEDIA_ROW_MIN_HEIGHT}
       minItemHeight={MEDIA_ROW_MIN_HEIGHT}
       renderItem={({ item, index }) => (
         <RankingRow

@@ -10,6 +10,8 @@ import { LOCKED } from '../store/lock/guards';
 import { LinkRow } from './reviewChanges/LinkRow';
 import { SuggestionCard } from './reviewChanges/SuggestionCard';
 
+const MIN_CARD_HEIGHT = 220;
+
 // The keys give a recycled cell new buttons, which refuse the second tap of a double tap.
 const ITEM_RENDERERS = {
   suggestion: ({ id, suggestion }) => (
@@ -61,6 +63,7 @@ export function ReviewChangesScreen({ route }) {
           data={listItems(suggestions, links, route.params?.albumId)}
           renderItem={renderItem}
           getItemType={getItemType}
+          minItemHeight={suggestions.length > 0 ? MIN_CARD_HEIGHT : undefined}
           ListHeaderComponent={
             <PageTitle
               title="Review changes"

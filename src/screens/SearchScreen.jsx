@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen } from '../components/nav/Screen';
@@ -16,9 +16,7 @@ export function SearchScreen() {
   const searchIndex = useSearchIndex();
   const [text, setText] = useState('');
   const [expandedGroup, setExpandedGroup] = useState(null);
-  // The field shows each character before the results render.
-  const queryText = useDeferredValue(text);
-  const query = useMemo(() => parseQuery(queryText), [queryText]);
+  const query = useMemo(() => parseQuery(text), [text]);
   const isFocused = useIsFocused();
 
   const isExpanded = expandedGroup !== null;

@@ -3,7 +3,11 @@ import { useSelector } from 'react-redux';
 import { EntityTabs } from '../components/library/EntityTabs';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
-import { PageTitle, TabScreen } from '../components/nav/Screen';
+import {
+  MIN_TAB_HEADER_HEIGHT,
+  PageTitle,
+  TabScreen,
+} from '../components/nav/Screen';
 import { Button } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -129,6 +133,7 @@ export function TimelinesScreen({ navigation }) {
           <TimelineRow {...item} entity={entity} currentTime={currentTime} />
         )}
         resetKey={`${entity} ${endTime}`}
+        minHeaderHeight={MIN_TAB_HEADER_HEIGHT}
         getItemType={getItemType}
         onEndReached={() =>
           timeline?.hasMore && setEntryCount(entryCount + TIMELINE_PAGE_SIZE)

@@ -59,9 +59,15 @@ body,
   scrollbar-width: none;
 }
 
-::selection {
+/* Without a subject, each of these selectors is resolved again for every element. */
+:is(:root, input, textarea)::selection {
   background: #80808066;
   color: inherit;
+}
+
+:is(input, textarea)::spelling-error,
+:is(input, textarea)::grammar-error {
+  text-decoration: none;
 }
 
 :focus-visible {
@@ -77,11 +83,6 @@ textarea:focus-visible {
 
 input:autofill {
   background-clip: text;
-}
-
-::spelling-error,
-::grammar-error {
-  text-decoration: none;
 }
 
 a {

@@ -37,6 +37,18 @@ function usePageScrollProps(contentStyle) {
   };
 }
 
+/**
+ * Returns the most rows that the window can show. `minHeaderHeight` is the least
+ * distance from the top of the window to the first row.
+ */
+export function useWindowRowCount(
+  minHeaderHeight = 0,
+  minItemHeight = sizes.touchTarget,
+) {
+  const { height } = useWindowDimensions();
+  return Math.max(1, Math.ceil((height - minHeaderHeight) / minItemHeight));
+}
+
 export function PageScrollView({ contentStyle, ...scrollViewProps }) {
   return (
     <ScrollView
@@ -51,7 +63,7 @@ export function PageScrollView({ contentStyle, ...scrollViewProps }) {
  * A virtualised page, which a press on its active tab scrolls to the top. Takes
  * FlashList's props and an object `ref`; items are keyed by `id`.
  *
- * The first render has only enough items of `minItemHeight` to fill the window; the
+ * The first render has only the items that `useWindowRowCount` allows for; the
  * rest and the footer follow in a background render. A new `resetKey` repeats that
  * from the top of the page.
  */
@@ -59,15 +71,16 @@ export function PageList({
   ref,
   data,
   resetKey = '',
-  minItemHeight = sizes.touchTarget,
+  minHeaderHeight,
+  minItemHeight,
   contentStyle,
   ...listProps
 }) {
   const defaultRef = useRef(null);
   const listRef = ref ?? defaultRef;
-  const { height } = useWindowDimensions();
   const windowItemCount =
-    Math.ceil(height / minItemHeight) * (listProps.numColumns ?? 1);
+    useWindowRowCount(minHeaderHeight, minItemHeight) *
+    (listProps.numColumns ?? 1);
   const contentKey = data?.length > 0 ? resetKey : null;
   const isFirstRender =
     useDeferredValue(contentKey, null) !== contentKey && contentKey !== null;

@@ -15,6 +15,10 @@ import { PageScrollContext } from './PageScroll';
 
 const BACK_ICON_INSET = 16;
 
+/** The floating header and the three rows of controls above a tab's list. */
+export const MIN_TAB_HEADER_HEIGHT =
+  sizes.barMargin + sizes.header + 3 * sizes.touchTarget;
+
 /** A page that stays clear of the status bar, side cut-outs and keyboard. */
 export function Screen({ children }) {
   const { colors } = useTheme();

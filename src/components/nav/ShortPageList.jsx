@@ -1,8 +1,12 @@
 import { Fragment, useDeferredValue, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useValueChange } from '../../hooks/useValueChange';
-import { sizes } from '../../theme/tokens';
-import { getItemKey, PageList, PageScrollView } from './PageScroll';
+import {
+  getItemKey,
+  PageList,
+  PageScrollView,
+  useWindowRowCount,
+} from './PageScroll';
 
 const MAX_UNVIRTUALIZED_ITEM_COUNT = 30;
 
@@ -11,19 +15,16 @@ function UnvirtualizedList({
   renderItem,
   keyExtractor = getItemKey,
   resetKey,
-  minHeaderHeight = 0,
-  minItemHeight = sizes.touchTarget,
+  minHeaderHeight,
+  minItemHeight,
   ListHeaderComponent,
   ListEmptyComponent,
   ListFooterComponent,
   onScrollBeginDrag,
 }) {
   const scrollViewRef = useRef(null);
-  const { height } = useWindowDimensions();
   const isFirstRender = useDeferredValue(false, true);
-  const windowItemCount = Math.ceil(
-    Math.max(0, height - minHeaderHeight) / minItemHeight,
-  );
+  const windowItemCount = useWindowRowCount(minHeaderHeight, minItemHeight);
   const items = isFirstRender ? data.slice(0, windowItemCount) : data;
 
   useValueChange(resetKey, () =>
@@ -49,13 +50,11 @@ function UnvirtualizedList({
 /**
  * A `PageList` for `data` that is usually short. It then renders in one commit, where
  * FlashList commits and measures three times. The header remounts when `data` becomes long.
- *
- * `minHeaderHeight` is the least distance from the top of the window to the first item.
  */
-export function ShortPageList({ minHeaderHeight, ...listProps }) {
+export function ShortPageList(listProps) {
   return listProps.data.length > MAX_UNVIRTUALIZED_ITEM_COUNT ? (
     <PageList {...listProps} />
   ) : (
-    <UnvirtualizedList minHeaderHeight={minHeaderHeight} {...listProps} />
+    <UnvirtualizedList {...listProps} />
   );
 }

@@ -11,12 +11,12 @@ import { Button } from '../../components/ui/Button';
 import { InertView } from '../../components/ui/InertView';
 import { Label } from '../../components/ui/Text';
 import { useGuardedPress } from '../../components/ui/Touchable';
+import { useExitDelay } from '../../hooks/useExitDelay';
 import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import { durations, PERSPECTIVE } from '../../theme/motion';
 import { ThemeProvider } from '../../theme/ThemeContext';
 import { palettes, radii } from '../../theme/tokens';
-import { useExitDelay } from './useExitDelay';
 
 // The note is hidden, and unmounts, after half of this duration.
 const FLIP_DURATION_MS = 2 * durations.exit;

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTileHeight } from '../../components/library/Tiles';
 import { PageList } from '../../components/nav/PageScroll';
+import { MIN_TAB_HEADER_HEIGHT } from '../../components/nav/Screen';
 import { Deferred } from '../../components/ui/Deferred';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { AlphabetIndex } from './AlphabetIndex';
@@ -37,6 +38,7 @@ export function TileGrid({
         ref={listRef}
         data={items}
         resetKey={`${orderKey} ${columnCount}`}
+        minHeaderHeight={MIN_TAB_HEADER_HEIGHT}
         minItemHeight={getTileHeight(size)}
         renderItem={renderItem}
         numColumns={columnCount}

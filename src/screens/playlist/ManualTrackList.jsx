@@ -27,7 +27,7 @@ function SummaryHeader({ playlist, onPlay }) {
   );
 }
 
-export function ManualTrackList({ playlist, onPlay }) {
+export function ManualTrackList({ playlist, onPlay, ...listProps }) {
   const navigation = useNavigation();
   const store = useStore();
   const runUndoableAction = useRunUndoableAction();
@@ -63,6 +63,7 @@ export function ManualTrackList({ playlist, onPlay }) {
 
   return (
     <ReorderableList
+      {...listProps}
       data={items}
       renderItem={renderItem}
       onMove={(item, toIndex) =>

@@ -34,7 +34,7 @@ function useTablesSnapshot() {
   return tables;
 }
 
-export function SmartTrackList({ playlist, onPlay }) {
+export function SmartTrackList({ playlist, onPlay, ...listProps }) {
   const tables = useTablesSnapshot();
   const time = useEvaluationTime();
   const tracks = useSelector(state =>
@@ -49,6 +49,7 @@ export function SmartTrackList({ playlist, onPlay }) {
 
   return (
     <PageList
+      {...listProps}
       data={tracks}
       renderItem={({ item, index }) => (
         <PlayableTrackRow

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { durations } from '../../theme/motion';
+import { durations } from '../theme/motion';
 
-/** Returns true while `isOpen`, and for the length of an exit animation after it. */
-export function useExitDelay(isOpen) {
+/** Returns true while `isOpen`, and for `delayMs` after it. */
+export function useExitDelay(isOpen, delayMs = durations.exit) {
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
@@ -11,8 +11,8 @@ export function useExitDelay(isOpen) {
     if (isOpen || !isMounted) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setIsMounted(false), durations.exit);
+    const timeoutId = setTimeout(() => setIsMounted(false), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [isMounted, isOpen]);
+  }, [delayMs, isMounted, isOpen]);
   return isMounted;
 }
