@@ -7,10 +7,9 @@ const { PROJECT_DIRECTORY, runCommand } = require('./runCommand');
 const { runMain } = require('./runMain');
 
 const REPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/test-reports');
-// Jest and the browser tests run at the same time.
+// Jest and the browser tests run at the same time, and both wait on timers.
 const CORE_COUNT = Math.min(os.availableParallelism(), 8);
-const JEST_WORKER_COUNT = Math.ceil(CORE_COUNT / 2);
-const BROWSER_WORKER_COUNT = Math.floor(CORE_COUNT / 2) + 1;
+const WORKER_COUNT = Math.floor(CORE_COUNT / 2) + 1;
 
 // With an empty Jest cache, the first test that renders the app also transforms
 // every lazily loaded module.
@@ -52,7 +51,7 @@ async function runJest(configName, extraArguments = []) {
   const reportPath = path.join(REPORT_DIRECTORY, `${configName}.json`);
   const isSuccess = await runCommand('jest', [
     `--config=${configName}.config.js`,
-    `--maxWorkers=${JEST_WORKER_COUNT}`,
+    `--maxWorkers=${WORKER_COUNT}`,
     '--json',
     `--outputFile=${reportPath}`,
     ...extraArguments,
@@ -72,7 +71,7 @@ async function runPlaywright() {
   const reportPath = path.join(REPORT_DIRECTORY, 'playwright.json');
   const isSuccess = await runCommand(
     'playwright',
-    ['test', '--reporter=list,json', `--workers=${BROWSER_WORKER_COUNT}`],
+    ['test', '--reporter=list,json', `--workers=${WORKER_COUNT}`],
     { PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath },
   );
   return readCounts({
