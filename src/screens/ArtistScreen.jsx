@@ -39,11 +39,6 @@ const SORT_OPTIONS = [
   { value: 'year', label: 'Release order' },
 ];
 
-const describeAverage = ({ albums, ratedAlbumCount }) =>
-  ratedAlbumCount === albums.length
-    ? 'Average score'
-    : `Average of ${formatCount(ratedAlbumCount, 'album')}`;
-
 function ArtistHeader({ artist, onCompare }) {
   const catalog = useSelector(state => selectCatalog(state, artist.id));
   const renameArtist = useRenameArtist(artist.id);
@@ -56,7 +51,9 @@ function ArtistHeader({ artist, onCompare }) {
         <View style={styles.labels}>
           <Label>{formatCount(catalog.albums.length, 'album')}</Label>
           <Label>
-            {averageScore === null ? noScoreLabel : describeAverage(catalog)}
+            {averageScore === null
+              ? noScoreLabel
+              : `Average of ${formatCount(catalog.ratedAlbumCount, 'album')}`}
           </Label>
         </View>
       )}
