@@ -4,6 +4,10 @@ import '../../dev/renderCounter';
 // No idle period occurs unless a test implements this.
 global.requestIdleCallback = jest.fn();
 
+// The library's own cleanup first yields to the event loop, where a due timer would
+// update the tree outside `act`.
+afterEach(() => require('@testing-library/react-native/pure').cleanup());
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
