@@ -2,7 +2,7 @@ import { createFakeKeyValueStorage } from '../../dev/fakeKeyValueStorage';
 import { MANIFEST_KEY } from '../../src/storage/keys';
 import { injectFailures } from './failures';
 
-export const getEntries = storage =>
+const getEntries = storage =>
   storage.getAllKeys().map(key => [key, storage.getString(key)]);
 
 const copyStorage = storage =>

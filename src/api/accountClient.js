@@ -8,8 +8,6 @@ export function createAccountClient({ cloud, session }) {
     );
 
   return {
-    isConfigured: Boolean(cloud),
-
     // These are synchronous, and none loads Firebase or uses the network.
     getAccount: session.getAccount,
     requireAccount: session.requireAccount,

@@ -137,7 +137,6 @@ function createFile(record, sourceId, path, tags) {
     disc: getDisc(tags, position),
     number: position.number,
     numberedZero: position.number === 0 && isNumberedZero(position, path, tags),
-    hasNumberTag: taggedPosition.number > 0,
     numberTagDisc: taggedPosition.disc,
     durationSec,
     durationMs: durationSec && Math.round(record.duration * 1000),

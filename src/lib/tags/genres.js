@@ -31,7 +31,7 @@ export function splitGenres(value) {
 }
 
 /** The stored text of `genres`, without those that would exceed `MAX_NAME_LENGTH`. */
-export const joinGenres = genres =>
+const joinGenres = genres =>
   genres.reduce((text, { name }) => {
     const longerText = text === '' ? name : text + SEPARATOR + name;
     return longerText.length > MAX_NAME_LENGTH ? text : longerText;
