@@ -19,18 +19,21 @@ export const mapValues = (object, mapValue) =>
     Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
   );
 
+const memoizeInCache = (cache, compute) => key => {
+  let result = cache.get(key);
+  if (result === undefined) {
+    result = compute(key);
+    cache.set(key, result);
+  }
+  return result;
+};
+
 /** Caches `compute(object)` for as long as `object` is reachable. */
-export function memoizeByIdentity(compute) {
-  const results = new WeakMap();
-  return object => {
-    let result = results.get(object);
-    if (result === undefined) {
-      result = compute(object);
-      results.set(object, result);
-    }
-    return result;
-  };
-}
+export const memoizeByIdentity = compute =>
+  memoizeInCache(new WeakMap(), compute);
+
+/** Caches `compute(value)` for as long as the returned function is reachable. */
+export const memoizeByValue = compute => memoizeInCache(new Map(), compute);
 
 /** Compares two arrays, or two objects, one level deep. */
 export function isShallowEqual(left, right) {
@@ -46,19 +49,6 @@ export function isShallowEqual(left, right) {
     keys.length === Object.keys(right).length &&
     keys.every(key => left[key] === right[key])
   );
-}
-
-/** Caches `compute(value)` for as long as the returned function is reachable. */
-export function memoizeByValue(compute) {
-  const results = new Map();
-  return value => {
-    let result = results.get(value);
-    if (result === undefined) {
-      result = compute(value);
-      results.set(value, result);
-    }
-    return result;
-  };
 }
 
 export function incrementCount(countsByValue, value, increment = 1) {

@@ -7,6 +7,7 @@ import { revertLink } from '../../lib/link/revertLink';
 import { findSuggestions } from '../../lib/link/suggestions';
 import { runInSlices } from '../../utils/tasks';
 import { waitForHydration } from '../storage/thunks';
+import { createCachedReadThunk } from '../tables/createCachedReadThunk';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
@@ -51,23 +52,11 @@ export const undoRejection = createWriteThunk(
   { isProtected: true },
 );
 
-const createSuggestionCache = () => ({ resultPromise: Promise.resolve(null) });
+const loadSuggestionResult = createCachedReadThunk(findSuggestions);
 
 /** Resolves to the open suggestions, which hold ids and match flags but no rating or note. */
-export const loadSuggestions =
-  () =>
-  async (dispatch, getState, { getInstance }) => {
-    await dispatch(waitForHydration());
-    const cache = getInstance(createSuggestionCache);
-    cache.resultPromise = cache.resultPromise
-      .catch(() => null)
-      .then(result =>
-        result?.tables === getState().tables
-          ? result
-          : runInSlices(findSuggestions(getState().tables, result)),
-      );
-    return (await cache.resultPromise).suggestions;
-  };
+export const loadSuggestions = () => async dispatch =>
+  (await dispatch(loadSuggestionResult())).suggestions;
 
 /** Resolves to the ids of the albums or tracks likeliest to replace `albumId` or `trackId`. */
 export const findLinkCandidates =

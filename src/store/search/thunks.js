@@ -1,22 +1,5 @@
 import { buildSearchIndex } from '../../lib/search/searchIndex';
-import { runInSlices } from '../../utils/tasks';
-import { waitForHydration } from '../storage/thunks';
+import { createCachedReadThunk } from '../tables/createCachedReadThunk';
 
-const createIndexCache = () => ({ indexPromise: Promise.resolve(null) });
-
-/**
- * Resolves to the search index of the current tables. The first call builds it in
- * time slices; a later call waits for that and indexes only the changed pages.
- */
-export const loadSearchIndex =
-  () =>
-  async (dispatch, getState, { getInstance }) => {
-    await dispatch(waitForHydration());
-    const cache = getInstance(createIndexCache);
-    cache.indexPromise = cache.indexPromise
-      .catch(() => null)
-      .then(oldIndex =>
-        runInSlices(buildSearchIndex(getState().tables, oldIndex)),
-      );
-    return cache.indexPromise;
-  };
+/** Resolves to the search index of the current tables. Later calls index only the changed pages. */
+export const loadSearchIndex = createCachedReadThunk(buildSearchIndex);
