@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Thumbnail } from '../components/library/Artwork';
+import { MediaSheetHeader } from '../components/library/MediaSheetHeader';
 import { TrackRating } from '../components/library/TrackRating';
 import { useRemoveMissing } from '../components/library/useRemoveMissing';
 import { MenuRows } from '../components/overlay/MenuSheet';
 import { Sheet } from '../components/overlay/Sheet';
 import { TrackRatingHistory } from '../components/scoring/TrackRatingHistory';
 import { TrackScoringControls } from '../components/scoring/TrackScoringControls';
-import { Caption, Heading } from '../components/ui/Text';
 import { useOverlay } from '../hooks/useOverlay';
 import { useTrackMetadata } from '../hooks/useTrackMetadata';
 import { selectMainArtistId } from '../store/library/artistSelectors';
@@ -102,25 +101,15 @@ export function TrackSheet({
 
   return (
     <Sheet label={track.title}>
-      <View style={styles.header}>
-        <Thumbnail
-          artworkUri={track.artworkUri}
-          title={track.albumTitle}
-          size={58}
-          isMissing={track.missing}
-        />
-        <View style={styles.texts}>
-          <Heading numberOfLines={3}>{track.title}</Heading>
-          <Caption>
-            {joinDetails(
-              describeAvailability(track),
-              track.artistName,
-              track.durationSec > 0 && formatPosition(track.durationSec),
-              track.playCount > 0 && formatCount(track.playCount, 'play'),
-            )}
-          </Caption>
-        </View>
-      </View>
+      <MediaSheetHeader
+        item={track}
+        detail={joinDetails(
+          describeAvailability(track),
+          track.artistName,
+          track.durationSec > 0 && formatPosition(track.durationSec),
+          track.playCount > 0 && formatCount(track.playCount, 'play'),
+        )}
+      />
       <TrackRating
         trackId={trackId}
         heading={<RatingLabel trackId={trackId} />}
@@ -134,8 +123,4 @@ export function TrackSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1 },
-  menu: { marginTop: 12 },
-});
+const styles = StyleSheet.create({ menu: { marginTop: 12 } });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { joinDetails } from '../../utils/format';
@@ -7,8 +7,7 @@ import { useAlbumListOptions } from '../albumLists/useAlbumListOptions';
 import { MenuRows } from '../overlay/MenuSheet';
 import { Sheet } from '../overlay/Sheet';
 import { useRestartAlbum } from '../player/useRestartAlbum';
-import { Caption, Heading } from '../ui/Text';
-import { Thumbnail } from './Artwork';
+import { MediaSheetHeader } from './MediaSheetHeader';
 
 export function AlbumActionsSheet({ albumId, albumListId, onClose }) {
   const navigation = useNavigation();
@@ -34,31 +33,14 @@ export function AlbumActionsSheet({ albumId, albumListId, onClose }) {
   ];
   return (
     <Sheet label={album.title}>
-      <View style={styles.header}>
-        <Thumbnail
-          artworkUri={album.artworkUri}
-          title={album.title}
-          size={56}
-          isMissing={album.missing}
-        />
-        <View style={styles.texts}>
-          <Heading numberOfLines={2}>{album.title}</Heading>
-          <Caption numberOfLines={1}>
-            {joinDetails(album.artistName, album.year)}
-          </Caption>
-        </View>
-      </View>
+      <MediaSheetHeader
+        item={album}
+        detail={joinDetails(album.artistName, album.year)}
+        style={styles.header}
+      />
       <MenuRows options={options} onClose={onClose} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginBottom: 10,
-  },
-  texts: { flex: 1 },
-});
+const styles = StyleSheet.create({ header: { marginBottom: 10 } });
