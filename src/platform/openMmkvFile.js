@@ -10,8 +10,8 @@ import {
 const FLUSH_DELAY_MS = 50;
 
 /**
- * Left to itself, the kernel can write a `.crc` file ahead of its data, and a power
- * loss then rolls the file back. A flush blocks, so on screen it follows the render.
+ * Without a flush, the kernel can write a `.crc` file before its data, and a power loss
+ * then rolls the file back. `flush()` blocks, so an active app defers it past the render.
  */
 function flushAfterCommits(storage) {
   storage.addOnValueChangedListener(key => {

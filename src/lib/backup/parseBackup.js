@@ -82,8 +82,11 @@ function* readDocument(input, header, collector) {
   }
 
   yield* readMembers(input, readMember);
-  if ((yield* peekCharacter(input)) !== '') {
-    throw new SyntaxError('unexpected text after the JSON document');
+  const nextCharacter = yield* peekCharacter(input);
+  if (nextCharacter !== '') {
+    throw new SyntaxError(
+      `expected the end of the JSON document, received '${nextCharacter}'`,
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 // RNFS.moveFile cannot overwrite on iOS, so a replacement moves the old file to
-// `<name>.previous` first. That file stays readable if the process dies before
-// the second move.
+// `<name>.previous` first. That file stays readable if the process is killed
+// before the second move.
 
 import RNFS from 'react-native-fs';
 import {
