@@ -16,6 +16,11 @@ const findInResources = pattern =>
     file => readProjectFile(file).match(pattern) ?? [],
   );
 
+const readApplicationAttributes = () =>
+  parseXmlFile(MANIFEST_FILE).children.find(
+    child => child.name === 'application',
+  ).attributes;
+
 it('defines every resource that is referenced', () => {
   const definedNames = RESOURCE_FILES.flatMap(file => {
     const root = parseXmlFile(file);
@@ -49,9 +54,7 @@ it('ships a copy of every font', () => {
 });
 
 it('gives a cloud backup the newest snapshot alone, and a transfer the MMKV files too', () => {
-  const { attributes } = parseXmlFile(MANIFEST_FILE).children.find(
-    child => child.name === 'application',
-  );
+  const attributes = readApplicationAttributes();
   const parseRules = attributeName =>
     parseXmlFile(
       `${MAIN_DIRECTORY}/res/${attributes[attributeName].slice(1)}.xml`,
@@ -69,6 +72,17 @@ it('gives a cloud backup the newest snapshot alone, and a transfer the MMKV file
     { name: 'cloud-backup', children },
     { name: 'device-transfer', children: createRules('mmkv', 'systemBackup') },
   ]);
+});
+
+it('registers an existing backup agent without leaving Auto Backup', () => {
+  const attributes = readApplicationAttributes();
+
+  // Without this attribute, an agent selects key-value backup, which would save nothing.
+  expect(attributes['android:fullBackupOnly']).toBe('true');
+  const className = attributes['android:backupAgent'].slice(1);
+  expect(
+    readProjectFile(`${MAIN_DIRECTORY}/java/app/verso/player/${className}.kt`),
+  ).toContain(`class ${className} `);
 });
 
 it('uses the registered component name and the package version', () => {
