@@ -50,6 +50,8 @@ it('hides earlier ratings, the score and notes throughout a fresh listen, until 
     'Go to album',
     'Rate tracks',
     'Done',
+    'Scoring',
+    'Back',
     'Album options',
     'Write album note',
     'Done',

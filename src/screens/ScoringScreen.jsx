@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumTrackList } from '../components/library/AlbumTrackList';
+import { FreshListenNotice } from '../components/library/FreshListenNotice';
 import { PageScrollView } from '../components/nav/PageScroll';
 import { DetailScreen, PageTitle } from '../components/nav/Screen';
 import { LIST_ROW_MIN_HEIGHT } from '../components/ui/ListRow';
@@ -13,6 +14,7 @@ import {
   selectAlbum,
   selectAlbumTracks,
 } from '../store/library/entitySelectors';
+import { selectIsFreshListen } from '../store/ratings/listenSelectors';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import { sizes } from '../theme/tokens';
 import { LiveScore } from './scoring/LiveScore';
@@ -76,12 +78,23 @@ export function ScoringScreen({ route }) {
   const albumId = route.params?.albumId;
   const album = useSelector(state => selectAlbum(state, albumId));
   const tracks = useSelector(state => selectAlbumTracks(state, albumId));
+  const isFresh = useSelector(state => selectIsFreshListen(state, albumId));
   const isHydrated = useSelector(selectIsHydrated);
   const { config, progress, saveValue, previewValue } = useScoringConfig();
   if (!isHydrated) {
     return (
       <DetailScreen>
         <Spinner />
+      </DetailScreen>
+    );
+  }
+  if (isFresh) {
+    return (
+      <DetailScreen>
+        <FreshListenNotice
+          albumId={album.id}
+          detail={`Your scoring of ${album.title} comes back when the album ends.`}
+        />
       </DetailScreen>
     );
   }
