@@ -6,7 +6,7 @@ global.requestIdleCallback = jest.fn();
 
 // The library's own cleanup first yields to the event loop, where a due timer would
 // update the tree outside `act`.
-afterEach(() => require('@testing-library/react-native/pure').cleanup());
+afterEach(() => require('@testing-library/react-native/pure').cleanupAsync());
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
