@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
-import { createApp, getScores } from './support/importHarness';
+import { createApp, getScores, importText } from './support/importHarness';
 
 const OFFER_NAME = /Import your ratings/;
 
@@ -55,3 +55,25 @@ it('stays offered on empty Rankings after the first offer is declined', async ()
     screen.getByRole('button', { name: 'Choose a file' }),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['Tin Orchard', true],
+  ['Flue', false],
+])(
+  'offers the computed score of %s only if files list its tracks',
+  async (title, isOffered) => {
+    await act(() =>
+      importText(
+        app,
+        ['', 'First Frost', 'Hallway', 'Glass Road'].reduce(
+          (text, track) => `${text}\nMara Venn,${title},${track},8`,
+          'Artist,Album,Track,Rating',
+        ),
+      ),
+    );
+    await pressByRole('tab', 'Rankings');
+    await pressButton(new RegExp(title));
+    await screen.findByText('Glass Road');
+    expect(screen.queryByText('Every track is rated') !== null).toBe(isOffered);
+  },
+);

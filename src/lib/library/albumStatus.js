@@ -28,8 +28,12 @@ export const isAlbumFullyRated = album =>
 export const isAlbumMissing = album =>
   album.missingTrackCount === album.trackIds.length;
 
-/** Whether an imported override hides the computed score of a fully rated album. */
+/**
+ * Whether an imported override hides the computed score of a fully rated album.
+ * An imported manual album lists only the tracks that the import file names.
+ */
 export const isComputedScoreOffered = album =>
+  !album.manualAlbum &&
   album.manualScoreImported &&
   album.manualScore !== null &&
   album.computedScore !== null &&
