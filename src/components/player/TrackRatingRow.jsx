@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     paddingTop: 20,
   },
   number: { minWidth: 20 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   previewButton: {
     width: 44,
     height: 44,
