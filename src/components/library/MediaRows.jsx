@@ -67,13 +67,13 @@ export function MediaRow({
 }
 
 /** The score of `album`, over its "overridden" badge or its rated count. The lock hides it. */
-export function AlbumScore({ album, variant = 'rowScore' }) {
+export function AlbumScore({ album, variant = 'rowScore', style }) {
   const isPartlyRated = album.ratedTrackCount > 0 && isAlbumUnrated(album);
   if (useSelector(selectIsLocked)) {
     return null;
   }
   return (
-    <View style={styles.score}>
+    <View style={[styles.score, style]}>
       <Text variant={variant}>{formatAlbumScore(album)}</Text>
       {album.isOverridden && <Badge label={describeOverride(album)} />}
       {!album.isOverridden && isPartlyRated && (

@@ -8,6 +8,7 @@ import {
 import { RankNumber } from '../../components/library/RankNumber';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getAlbumScore } from '../../lib/library/overrides';
 import { formatCount, formatRating } from '../../utils/format';
 import { TopRankingRow } from './TopRankingRow';
@@ -73,6 +74,7 @@ export const RankingRow = memo(function RankingRow({
   rank,
   currentRank,
 }) {
+  const isLargeText = useIsLargeText();
   const rowProps = { leading: <RankNumber rank={rank} /> };
   if (useWindowDimensions().width < NARROW_WINDOW_WIDTH) {
     rowProps.artworkSize = NARROW_ARTWORK_SIZE;
@@ -85,7 +87,7 @@ export const RankingRow = memo(function RankingRow({
       </View>
     );
   }
-  if (rank === 1) {
+  if (rank === 1 && !isLargeText) {
     return (
       <TopRankingRow entity={entity} id={row.id} trailing={rowProps.trailing} />
     );

@@ -8,6 +8,7 @@ import { TouchableRow } from '../../components/ui/Touchable';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
 import { useTheme } from '../../theme/ThemeContext';
+import { useFittedVariant } from '../../theme/useFittedVariant';
 import {
   describeAvailability,
   formatRating,
@@ -15,7 +16,20 @@ import {
 } from '../../utils/format';
 
 const MAX_ARTWORK_SIZE = 180;
-const MAX_LARGE_TITLE_LENGTH = 16;
+const GAP = 16;
+const TITLE_VARIANTS = ['sectionTitle', 'rowScore', 'rowValue'];
+
+function Title({ title, width }) {
+  const variant = useFittedVariant(title, TITLE_VARIANTS, {
+    width,
+    lineCount: 2,
+  });
+  return (
+    <Text variant={variant} numberOfLines={3}>
+      {title}
+    </Text>
+  );
+}
 
 /** The first row of a ranking, in the same reading order as the others. `trailing` replaces its score. */
 export function TopRankingRow({ entity, id, trailing }) {
@@ -32,10 +46,14 @@ export function TopRankingRow({ entity, id, trailing }) {
     return null;
   }
   const item = track ?? album;
+  const artworkSize = Math.min(
+    MAX_ARTWORK_SIZE,
+    Math.round(contentWidth * 0.44),
+  );
   const score = track ? (
     <Text variant="title">{formatRating(track.rating)}</Text>
   ) : (
-    <AlbumScore album={album} variant="title" />
+    <AlbumScore album={album} variant="title" style={styles.albumScore} />
   );
   return (
     <TouchableRow
@@ -46,23 +64,14 @@ export function TopRankingRow({ entity, id, trailing }) {
         artworkUri={album.artworkUri}
         title={album.title}
         artistName={album.artistName}
-        size={Math.min(MAX_ARTWORK_SIZE, Math.round(contentWidth * 0.44))}
+        size={artworkSize}
         isMissing={item.missing}
       />
       <View style={styles.texts}>
-        <Text variant="pageScore" style={styles.rank}>
+        <Text variant="pageTitle" style={styles.rank}>
           1
         </Text>
-        <Text
-          variant={
-            item.title.length > MAX_LARGE_TITLE_LENGTH
-              ? 'rowScore'
-              : 'sectionTitle'
-          }
-          numberOfLines={3}
-        >
-          {item.title}
-        </Text>
+        <Title title={item.title} width={contentWidth - artworkSize - GAP} />
         <Caption numberOfLines={2}>
           {joinDetails(
             describeAvailability(item),
@@ -80,13 +89,19 @@ export function TopRankingRow({ entity, id, trailing }) {
 const styles = StyleSheet.create({
   row: {
     alignItems: 'stretch',
-    gap: 16,
+    gap: GAP,
     marginBottom: 8,
     paddingTop: 4,
     paddingBottom: 16,
     borderBottomWidth: 1,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1 },
   rank: { marginBottom: 'auto' },
-  score: { alignSelf: 'flex-end' },
+  score: { maxWidth: '100%', alignSelf: 'flex-end', marginTop: 4 },
+  albumScore: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
 });
