@@ -126,7 +126,8 @@ it('groups a listen’s songs under one heading, and jumps both timelines to a m
   await pressByRole('tab', 'Timelines');
 
   await pressButton('Jump to a month');
-  await pressByRole('radio', 'Dec');
+  expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(22);
+  fireEvent.press(screen.getByRole('radio', { name: 'Dec', disabled: false }));
   await waitForSheetRemoval();
   expect(screen.getByLabelText(/^Cold Lantern.*First rated/)).toBeOnTheScreen();
   expect(screen.queryByText('Score changed')).toBeNull();
