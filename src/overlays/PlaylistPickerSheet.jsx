@@ -4,7 +4,7 @@ import {
   MAX_FITTED_ROW_COUNT,
   SheetList,
 } from '../components/overlay/SheetList';
-import { Mosaic } from '../components/playlists/Mosaic';
+import { MosaicThumbnail } from '../components/playlists/Mosaic';
 import { useCreatePlaylist } from '../components/playlists/useNamePrompts';
 import { Badge } from '../components/ui/Badge';
 import { ListRow } from '../components/ui/ListRow';
@@ -34,7 +34,11 @@ function PickerRow({ playlist, trackIds, onSelect }) {
   return (
     <ListRow
       leading={
-        <Mosaic albumIds={summary.albumIds} icon="list" size={MOSAIC_SIZE} />
+        <MosaicThumbnail
+          albumIds={summary.albumIds}
+          icon="list"
+          size={MOSAIC_SIZE}
+        />
       }
       title={playlist.name}
       detail={describeSummary(summary)}
@@ -83,7 +87,7 @@ export function PlaylistPickerSheet({ trackIds, onClose }) {
   return (
     <Sheet title="Add to playlist" isFullHeight={isFullHeight}>
       <ListRow
-        leading={<Mosaic icon="add" size={MOSAIC_SIZE} />}
+        leading={<MosaicThumbnail icon="add" size={MOSAIC_SIZE} />}
         title="New playlist"
         onPress={() => handleSelect(null)}
       />

@@ -37,7 +37,11 @@ function EmptyAlbumList({ isListenLater }) {
           : 'Press and hold any album, and choose “Add to list”.'
       }
     >
-      <Button variant="primary" label="Browse albums" onPress={browseAlbums} />
+      <Button
+        variant="primary"
+        label="Choose an album"
+        onPress={browseAlbums}
+      />
     </EmptyState>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { selectIsLocked } from '../../store/lock/lockSlice';
 import { Sheet } from '../overlay/Sheet';
 import { MAX_FITTED_ROW_COUNT, SheetList } from '../overlay/SheetList';
-import { Mosaic } from '../playlists/Mosaic';
+import { MosaicThumbnail } from '../playlists/Mosaic';
 import { useCreateAlbumList } from '../playlists/useNamePrompts';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -54,7 +54,7 @@ export function AlbumListPickerSheet({ albumId, onClose }) {
   return (
     <Sheet title="Add to list" isFullHeight={isFullHeight}>
       <ListRow
-        leading={<Mosaic icon="add" size={MOSAIC_SIZE} />}
+        leading={<MosaicThumbnail icon="add" size={MOSAIC_SIZE} />}
         title="New list"
         onPress={() => handleSelect(null)}
       />

@@ -8,7 +8,7 @@ import {
 } from '../../store/albumLists/selectors';
 import { LOCKED } from '../../store/lock/guards';
 import { formatCount } from '../../utils/format';
-import { Mosaic } from '../playlists/Mosaic';
+import { MosaicThumbnail } from '../playlists/Mosaic';
 import { ListRow } from '../ui/ListRow';
 
 /** Opens the list. Any prop of `ListRow` can be replaced. */
@@ -30,7 +30,7 @@ export function AlbumListRow({ albumListId, mosaicSize = 58, ...rowProps }) {
   return (
     albumList && (
       <ListRow
-        leading={<Mosaic {...mosaicProps} size={mosaicSize} />}
+        leading={<MosaicThumbnail {...mosaicProps} size={mosaicSize} />}
         title={albumList.name}
         detail={
           albums === LOCKED ? 'Locked' : formatCount(albums.length, 'album')

@@ -35,7 +35,7 @@ function SummaryRow({ label, value }) {
       aria-label={`${label}: ${value}`}
       style={[styles.row, { borderColor: colors.border }]}
     >
-      <Text>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
       <Text variant="rowValue">{value}</Text>
     </View>
   );
@@ -143,11 +143,11 @@ const styles = StyleSheet.create({
   summary: { gap: 14, marginBottom: 20 },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: 12,
     paddingVertical: 7,
     borderBottomWidth: 1,
   },
+  label: { flex: 1 },
   progress: { marginVertical: 62 },
 });

@@ -7,7 +7,7 @@ const GRADIENT_STOPS = [
   { offset: 0, stopOpacity: 0 },
   { offset: 0.12, stopOpacity: 0.3 },
   { offset: 0.3, stopOpacity: 0.85 },
-  { offset: 0.55, stopOpacity: 1 },
+  { offset: 0.42, stopOpacity: 1 },
 ];
 
 /** Fades scrolling content into the background behind the tab bar. */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { AlbumArtwork } from '../library/AlbumArtwork';
@@ -65,6 +66,11 @@ export function Mosaic({
       ))}
     </View>
   );
+}
+
+/** A `Mosaic` beside text. It is omitted at a large font scale. */
+export function MosaicThumbnail(mosaicProps) {
+  return useIsLargeText() ? null : <Mosaic {...mosaicProps} />;
 }
 
 const styles = StyleSheet.create({

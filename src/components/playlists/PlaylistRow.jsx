@@ -9,7 +9,7 @@ import {
 } from '../../store/playlists/selectors';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
-import { Mosaic } from './Mosaic';
+import { MosaicThumbnail } from './Mosaic';
 import { useEvaluationTime } from './useEvaluationTime';
 
 const MOSAIC_SIZE = 58;
@@ -26,7 +26,7 @@ export const PlaylistRow = memo(function PlaylistRow({ playlistId }) {
     playlist && (
       <ListRow
         leading={
-          <Mosaic
+          <MosaicThumbnail
             albumIds={summary.albumIds}
             icon={summary === LOCKED ? 'lock' : 'list'}
             size={MOSAIC_SIZE}

@@ -59,7 +59,6 @@ export function AlbumHeader({ albumId, isFresh }) {
             )}
           </Label>
         </TouchableRow>
-        {album.missing && <Badge label={describeAvailability(album)} />}
         {isFresh ? (
           <Label>Listening fresh</Label>
         ) : (
@@ -75,6 +74,11 @@ export function AlbumHeader({ albumId, isFresh }) {
         </View>
         {!isFresh && <OverrideBadge albumId={albumId} />}
       </View>
+      {album.missing && (
+        <View style={styles.availability}>
+          <Badge label={describeAvailability(album)} />
+        </View>
+      )}
       <View style={styles.actions}>
         {album.isManual ? (
           <ManualAlbumActions albumId={albumId} />
@@ -115,5 +119,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 4,
   },
+  availability: { alignSelf: 'flex-start', marginTop: 6 },
   actions: { marginTop: 14 },
 });

@@ -5,6 +5,7 @@ import { Thumbnail } from '../../components/library/Artwork';
 import { useAlbumPressProps } from '../../components/library/useAlbumPressProps';
 import { Caption, Label, Text } from '../../components/ui/Text';
 import { TouchableRow } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MAX_PICK_COUNT } from '../../lib/picks/pickAlbums';
 import { selectAlbum } from '../../store/library/entitySelectors';
 import { radii } from '../../theme/tokens';
@@ -28,11 +29,15 @@ export function PickRow({ albumId, albumListId, reason, detail }) {
     MIN_COVER_SIZE,
     MAX_COVER_SIZE,
   );
+  const isLargeText = useIsLargeText();
   const pressProps = useAlbumPressProps(albumId, albumListId);
   const album = useSelector(state => selectAlbum(state, albumId));
   return (
     album && (
-      <TouchableRow {...pressProps} style={styles.row}>
+      <TouchableRow
+        {...pressProps}
+        style={isLargeText ? styles.textOnlyRow : styles.row}
+      >
         <Thumbnail
           artworkUri={album.artworkUri}
           title={album.title}
@@ -57,5 +62,6 @@ export function PickRow({ albumId, albumListId, reason, detail }) {
 
 const styles = StyleSheet.create({
   row: { gap: 16 },
+  textOnlyRow: { paddingVertical: 8 },
   texts: { flex: 1, gap: 2 },
 });

@@ -46,6 +46,7 @@ export function PlayableTrackRow({
       <TrackOptionsButton
         track={track}
         isDimmed={track.missing}
+        isRatingHidden={track.rating === null}
         isRatingLocked={isLocked}
         onPress={openTrackSheet}
         style={styles.options}

@@ -26,7 +26,7 @@ export function ImportOffer() {
           >
             <Icon name="download" size={16} color="textSecondary" />
             <Caption style={styles.fill}>
-              Rated music before? Import your ratings
+              Rated music before? Import ratings
             </Caption>
           </TouchableRow>
         </View>

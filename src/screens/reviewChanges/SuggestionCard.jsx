@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Artwork } from '../../components/library/Artwork';
+import { Thumbnail } from '../../components/library/Artwork';
 import { useRunProtectedAction } from '../../components/lock/useRunProtectedAction';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -31,7 +31,7 @@ function MusicSummary({ label, isAlbum, album, track, hasNamesake }) {
   const albumTitle = getAlbumTitle(album);
   return (
     <View style={styles.summary}>
-      <Artwork
+      <Thumbnail
         artworkUri={album.artworkUri}
         title={albumTitle}
         size={56}

@@ -10,7 +10,7 @@ import { Caption } from '../../components/ui/Text';
 export function OverrideSection({ album }) {
   const { editOverride, clearOverride } = useOverrideActions(album.id);
   return (
-    <Section title="Override">
+    <Section title="Override" isFirst>
       <Caption>
         {album.isOverridden
           ? `Your own score is used everywhere. ${describeComputedScore(album)}.`

@@ -20,7 +20,7 @@ export function BackupSection() {
     : 'Only needed for cloud backup';
 
   return (
-    <Section title="Backup">
+    <Section title="Backup" isFirst>
       <LastBackupRow />
       {isCloudConfigured ? (
         <>

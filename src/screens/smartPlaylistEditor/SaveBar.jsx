@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { ActionBar } from '../../components/nav/ActionBar';
-import { Mosaic } from '../../components/playlists/Mosaic';
+import { MosaicThumbnail } from '../../components/playlists/Mosaic';
 import { useEvaluationTime } from '../../components/playlists/useEvaluationTime';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
@@ -26,7 +26,7 @@ function MatchCount({ rules, order }) {
     state => draft && selectPlaylistSummary(state, draft, time),
   );
   const mosaic = (
-    <Mosaic
+    <MosaicThumbnail
       albumIds={summary?.albumIds}
       icon={summary === LOCKED ? 'lock' : 'filter'}
       size={sizes.touchTarget}

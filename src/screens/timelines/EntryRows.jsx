@@ -17,6 +17,11 @@ export function AlbumEntryRow({
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
+  const artistName = (
+    <Caption numberOfLines={1} style={!isLargeText && styles.fill}>
+      {album.artistName}
+    </Caption>
+  );
   return (
     <TouchableRow {...touchableProps} style={styles.albumRow}>
       <Thumbnail
@@ -34,12 +39,10 @@ export function AlbumEntryRow({
           >
             {album.title}
           </Text>
-          {trailing}
+          {isLargeText ? artistName : trailing}
         </View>
         <View style={!isLargeText && styles.line}>
-          <Caption numberOfLines={1} style={!isLargeText && styles.fill}>
-            {album.artistName}
-          </Caption>
+          {isLargeText ? trailing : artistName}
           <Caption>{label}</Caption>
         </View>
         {album.isManual && <NotOnDeviceMark />}
@@ -96,5 +99,5 @@ const styles = StyleSheet.create({
     paddingLeft: ARTWORK_SIZE / 2 + 11,
   },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Caption, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatInteger } from '../../utils/format';
 
 const HOUR_SEC = 60 * 60;
@@ -12,11 +13,12 @@ const formatHours = hours =>
     : formatInteger(Math.round(hours));
 
 function Figure({ value, label, onPress }) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      style={styles.figure}
+      style={isLargeText ? styles.figureRow : styles.figure}
     >
       <Text variant="pageScore">{value}</Text>
       <Caption>{label}</Caption>
@@ -29,7 +31,7 @@ export function YearFigures({ summary: { lists, durationSec }, onOpenList }) {
     <View style={styles.figures}>
       <Figure
         value={formatInteger(lists.heard.length)}
-        label="Albums heard"
+        label={lists.heard.length === 1 ? 'Album heard' : 'Albums heard'}
         onPress={() => onOpenList('heard')}
       />
       <Figure
@@ -47,6 +49,13 @@ export function YearFigures({ summary: { lists, durationSec }, onOpenList }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   figure: { flexGrow: 1 },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 12,
+  },
 });

@@ -20,8 +20,8 @@ function YearSection({ title, hasMore = false, onShowAll, children }) {
         <Heading style={styles.title}>{title}</Heading>
         {hasMore && (
           <Chip
-            aria-label={`See all: ${title}`}
-            label="See all"
+            aria-label={`Show all: ${title}`}
+            label="Show all"
             onPress={onShowAll}
           />
         )}
