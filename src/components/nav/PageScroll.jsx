@@ -1,6 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useDeferredValue, useRef } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
@@ -18,6 +25,8 @@ const FIRST_RENDER_PROPS = {
   onEndReached: null,
 };
 
+const INITIAL_SCROLL_EVENT = { nativeEvent: { contentOffset: { y: 0 } } };
+
 export const getItemKey = item => String(item.id);
 
 /** The scroll listener of the screen that contains the page. */
@@ -25,9 +34,18 @@ export const PageScrollContext = createContext(undefined);
 
 // The page gutter, a readable width on tablets and room for the tab bar.
 function usePageScrollProps(contentStyle) {
+  const onScroll = useContext(PageScrollContext);
+  // A page that replaces a scrolled one emits no scroll event.
+  const reportInitialOffset = useEffectEvent(() =>
+    onScroll?.(INITIAL_SCROLL_EVENT),
+  );
+  useEffect(() => {
+    reportInitialOffset();
+  }, []);
+
   return {
     keyboardShouldPersistTaps: 'handled',
-    onScroll: useContext(PageScrollContext),
+    onScroll,
     scrollEventThrottle: 16,
     contentContainerStyle: {
       paddingHorizontal: usePageLayout().gutter,

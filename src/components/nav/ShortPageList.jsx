@@ -1,4 +1,4 @@
-import { Fragment, useDeferredValue, useRef } from 'react';
+import { Fragment, useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useValueChange } from '../../hooks/useValueChange';
 import {
@@ -8,7 +8,8 @@ import {
   useWindowRowCount,
 } from './PageScroll';
 
-const MAX_UNVIRTUALIZED_ITEM_COUNT = 30;
+const MAX_INITIAL_ITEM_COUNT = 30;
+const MAX_GROWN_ITEM_COUNT = 60;
 
 function UnvirtualizedList({
   data,
@@ -47,12 +48,29 @@ function UnvirtualizedList({
   );
 }
 
+// A change of component loses the page's scroll offset and focus, so a list that has
+// rows becomes long only above `MAX_GROWN_ITEM_COUNT`, and then stays long.
+function getListSize(itemCount, previousSize = 'empty') {
+  const maxItemCount =
+    previousSize === 'empty' ? MAX_INITIAL_ITEM_COUNT : MAX_GROWN_ITEM_COUNT;
+  if (previousSize === 'long' || itemCount > maxItemCount) {
+    return 'long';
+  }
+  return itemCount === 0 ? 'empty' : 'short';
+}
+
 /**
  * A `PageList` for `data` that is usually short. It then renders in one commit, where
- * FlashList commits and measures three times. The header remounts when `data` becomes long.
+ * FlashList commits and measures three times.
  */
 export function ShortPageList(listProps) {
-  return listProps.data.length > MAX_UNVIRTUALIZED_ITEM_COUNT ? (
+  const itemCount = listProps.data.length;
+  const [previousSize, setPreviousSize] = useState(getListSize(itemCount));
+  const size = getListSize(itemCount, previousSize);
+  if (size !== previousSize) {
+    setPreviousSize(size);
+  }
+  return size === 'long' ? (
     <PageList {...listProps} />
   ) : (
     <UnvirtualizedList {...listProps} />
