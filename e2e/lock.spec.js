@@ -51,6 +51,12 @@ test('acceptance check 10: five wrong PINs disable entry for 60 s', async ({
   await advanceClock(page, 300000);
   await expect(getVisibleText(page, 'Enter your PIN')).toBeVisible();
   await expect(getAlbumTile(page)).toHaveCount(0);
+
+  // The keypad of a tab that is already mounted takes the keyboard focus.
+  await selectTab(page, 'Playlists');
+  await selectTab(page, 'Library');
+  await page.keyboard.type(`${PIN}\n`);
+  await expect(getAlbumTile(page)).toBeVisible();
 });
 
 test('removes a forgotten PIN only after the typed confirmation', async ({

@@ -3,7 +3,6 @@ import { useSelector, useStore } from 'react-redux';
 import { prepareHistory } from '../store/history/prepareHistory';
 import { selectHasAlbums } from '../store/library/listSelectors';
 import { preloadIndexes } from '../store/library/thunks';
-import { selectIsLocked } from '../store/lock/lockSlice';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 // Metro's inline requires would evaluate each of these during the first tap that needs it.
@@ -34,10 +33,7 @@ export function usePreloading(tabControllerRef) {
       startTransition(() => setIsPlayerPreloaded(true));
       for (const { name } of TAB_ROUTES) {
         await waitForIdle();
-        // A locked tab mounts the PIN entry, which takes the keyboard focus.
-        if (!selectIsLocked(store.getState())) {
-          tabControllerRef.current?.preloadTab(name);
-        }
+        tabControllerRef.current?.preloadTab(name);
       }
       await waitForIdle();
       setIsPreloadingSheet(true);

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import {
   AccessibilityInfo,
   StyleSheet,
@@ -70,11 +71,11 @@ export function PinEntry({
     transform: [{ translateX: shakeOffset.get() }],
   }));
 
-  // The container takes the events of a hardware keyboard.
-  const focusContainer = () => {
+  // The container takes the events of a hardware keyboard. It can mount in a hidden tab.
+  const focusContainer = useCallback(() => {
     containerRef.current?.focus({ preventScroll: true });
-  };
-  useEffect(focusContainer, []);
+  }, []);
+  useFocusEffect(focusContainer);
 
   async function submitPin() {
     setIsBusy(true);
