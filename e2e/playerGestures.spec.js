@@ -143,3 +143,18 @@ test('swipes leave focus mode, then minimise to the same scroll position', async
   await expect(trackRow).toBeInViewport();
   expect(await getPoint(trackRow)).toEqual(rowPoint);
 });
+
+test('the player reopens with its controls scrolled to the top', async ({
+  page,
+}) => {
+  await startAlbum(page);
+  await page.setViewportSize({ width: 740, height: 360 });
+  const title = getPlayer(page).getByRole('heading', { name: 'First Frost' });
+  await getSlider(page, 'Rating').scrollIntoViewIfNeeded();
+  await expect(title).not.toBeInViewport();
+
+  await pressButton(page, 'Minimise player');
+  await pressButton(page, 'Open current track');
+
+  await expect(title).toBeInViewport();
+});

@@ -15,6 +15,7 @@ import { NowPlaying } from '../../src/overlays/player/NowPlaying';
 import { unlockEnded } from '../../src/store/lock/lockSlice';
 import { setPin, unlockWithPin } from '../../src/store/lock/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
+import { playbackFailed } from '../../src/store/playback/playbackSlice';
 import {
   selectIsFocusMode,
   selectIsPlayerOpen,
@@ -303,4 +304,20 @@ it('renders only the progress views on a progress tick', async () => {
 
   expect(screen.getByText('1:01')).toBeOnTheScreen();
   getProps().forEach((props, index) => expect(props).toBe(initialProps[index]));
+});
+
+it('announces only the toast for a failure while the player is closed', async () => {
+  await act(() => player.startAlbum());
+  await pressButton('Minimise player');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await act(async () =>
+    store.dispatch(playbackFailed(store.getState().playback.playId)),
+  );
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['“First Frost” can’t be played.'],
+  ]);
+  await pressButton('Open current track');
+  expect(screen.getByText('This track can’t be played.')).toBeOnTheScreen();
 });

@@ -58,6 +58,10 @@ export function PlayerOverlay({ isPreloaded }) {
     });
   }, [dispatch, isOpen, navigation]);
 
+  // Inside the conditional JSX, the compiler would recreate these with `isOpen`.
+  const minimizePlayer = () => dispatch(playerMinimized());
+  const openFocusMode = () => dispatch(focusModeChanged(true));
+
   return (
     <ThemeProvider scheme="dark">
       {(isPreloaded || isPlayerShown) && (
@@ -70,8 +74,8 @@ export function PlayerOverlay({ isPreloaded }) {
               isOpen={isOpen}
               isCovered={isFocusMode}
               noteScheme={scheme}
-              onClose={() => dispatch(playerMinimized())}
-              onFocusModePress={() => dispatch(focusModeChanged(true))}
+              onClose={minimizePlayer}
+              onFocusModePress={openFocusMode}
             />
           </CoveredRegion>
         </View>

@@ -13,6 +13,7 @@ export function SearchField({
   ...inputProps
 }) {
   const { colors } = useTheme();
+  const hasText = value !== '';
   return (
     <View
       style={[
@@ -34,7 +35,7 @@ export function SearchField({
         onChangeText={onChangeText}
         style={styles.input}
       />
-      {value !== '' && (
+      {hasText && (
         <IconButton
           icon="close"
           label="Clear text"

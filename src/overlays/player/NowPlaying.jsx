@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -13,6 +13,7 @@ import { useRequestUnlock } from '../../components/lock/useRequestUnlock';
 import { KeyboardSafeView } from '../../components/ui/KeyboardSafeView';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useValueChange } from '../../hooks/useValueChange';
 import {
   selectCurrentTrackId,
   selectEndedAlbumId,
@@ -43,8 +44,9 @@ export function NowPlaying({
   const { openSheet } = useOverlay();
   const requestUnlock = useRequestUnlock();
   const trackId = useSelector(selectCurrentTrackId);
+  // A failure that mounted in the closed player would be announced over its toast.
   const hasFailed = useSelector(
-    state => selectPlaybackStatus(state) === 'failed',
+    state => isOpen && selectPlaybackStatus(state) === 'failed',
   );
   const isAlbumEndPending = useSelector(selectEndedAlbumId) !== null;
   // The note keeps the track that it was opened on.
@@ -58,6 +60,14 @@ export function NowPlaying({
   );
   const { registerInput, setIsTouched, shouldIgnoreTap } = dimmer;
   useAppStateChange(registerInput);
+
+  // The closed player stays mounted, and would keep its scroll offset.
+  const scrollViewRef = useRef(null);
+  useValueChange(isOpen, () => {
+    if (isOpen && layout.isOverflowing) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    }
+  });
 
   async function openNote() {
     if (await requestUnlock()) {
@@ -117,6 +127,7 @@ export function NowPlaying({
           />
         </View>
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           scrollEnabled={layout.isOverflowing}
           contentContainerStyle={{ paddingBottom: layout.paddingBottom }}
