@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createDevCloud } from '../../dev/firebase/createDevCloud';
 import { startRenderCount } from '../../dev/renderCounter';
 import { dependencies } from '../../package.json';
@@ -140,6 +140,17 @@ describe('while a twelve-track album with three years of ratings plays', () => {
     await expectRenderLimit('Song 12');
   });
 
+  it('reopens the player without rendering its header or transport controls', async () => {
+    await pressButton('Minimise player');
+
+    const { countsByName } = await countRenders(() =>
+      pressButton('Open current track'),
+    );
+
+    expect(countsByName).toHaveProperty('NowPlaying');
+    expect(countsByName).not.toHaveProperty('IconButton');
+  });
+
   it('shows a rating from a sheet in the chart and both players once they are uncovered', async () => {
     await pressButton('Minimise player');
     await pressButton(/^Options for Song 1,/);
@@ -172,6 +183,20 @@ it('shows a rating on each covered screen once that is uncovered', async () => {
   expect(screen.getByRole('button', { name: /Tin Orchard/ })).toHaveTextContent(
     /9\.5/,
   );
+});
+
+it('shows a rating in the library as soon as a back swipe reveals it', async () => {
+  const { store } = await renderAlbumScreen();
+  const options = { includeHiddenElements: true };
+  const tile = screen
+    .getAllByRole('button', options)
+    .find(button => within(button).queryAllByText('Tin Orchard', options)[0]);
+  await countRatingRenders(store, 'Hallway', 9.5);
+  expect(tile).not.toHaveTextContent(/9\.5/);
+
+  fireEvent(tile, 'willAppear');
+
+  expect(tile).toHaveTextContent(/9\.5/);
 });
 
 it('renders only the row and score of the album for a rating in the track sheet', async () => {

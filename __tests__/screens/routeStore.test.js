@@ -9,9 +9,13 @@ import { createAlbumRecords, findTrack } from '../support/library';
 
 it('notifies a covered route of a deleted row, but not of a rating', async () => {
   const { store } = await createTestStore({ records: createAlbumRecords() });
-  const navigation = { isFocused: () => false, addListener: jest.fn() };
+  const navigation = {
+    isFocused: () => false,
+    getParent: jest.fn(),
+    addListener: jest.fn(),
+  };
   const listener = jest.fn();
-  createRouteStore(store, navigation).subscribe(listener);
+  createRouteStore(store, { navigation }).subscribe(listener);
 
   const playlistId = await store.dispatch(createPlaylist('Night train'));
   await store.dispatch(

@@ -16,9 +16,11 @@ const TAB_OPTIONS = { headerShown: false };
 // From iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-function RouteStoreProvider({ navigation, children }) {
+function RouteStoreProvider({ navigation, route, children }) {
   const store = useStore();
-  const [routeStore] = useState(() => createRouteStore(store, navigation));
+  const [routeStore] = useState(() =>
+    createRouteStore(store, { navigation, route }),
+  );
   return (
     <StoreProvider store={routeStore}>
       <RemovedAlbumBoundary>{children}</RemovedAlbumBoundary>
@@ -26,12 +28,14 @@ function RouteStoreProvider({ navigation, children }) {
   );
 }
 
-const renderRoute = ({ navigation, children }) => (
-  <RouteStoreProvider navigation={navigation}>{children}</RouteStoreProvider>
+const renderRoute = ({ navigation, route, children }) => (
+  <RouteStoreProvider navigation={navigation} route={route}>
+    {children}
+  </RouteStoreProvider>
 );
 
-const renderProtectedRoute = ({ navigation, children }) => (
-  <RouteStoreProvider navigation={navigation}>
+const renderProtectedRoute = ({ navigation, route, children }) => (
+  <RouteStoreProvider navigation={navigation} route={route}>
     <LockBoundary>{children}</LockBoundary>
   </RouteStoreProvider>
 );

@@ -21,11 +21,25 @@ const invalidatesRoutes = (oldState, newState) =>
       hasDeletedRow(oldState.tables[name], newState.tables[name]),
   );
 
+// The iOS back swipe reveals `route` before it has focus. For a tab, the stack emits
+// the event on the parent route.
+function addRevealListener({ navigation, route }, listener) {
+  const parent = navigation.getParent();
+  return (parent ?? navigation).addListener('transitionStart', ({ data }) => {
+    const { routes, index } = navigation.getState();
+    const isInactiveTab =
+      parent !== undefined && routes[index].key !== route.key;
+    if (!data.closing && !isInactiveTab) {
+      listener();
+    }
+  });
+}
+
 /**
- * A view of `store` that does not notify its subscribers while the route of
- * `navigation` is under another route or the player. `getState` is always current.
+ * A view of `store` that does not notify its subscribers while `route` is under
+ * another route or the player. `getState` is always current.
  */
-export const createRouteStore = (store, navigation) => ({
+export const createRouteStore = (store, { navigation, route }) => ({
   ...store,
   subscribe(listener) {
     let state = store.getState();
@@ -40,8 +54,13 @@ export const createRouteStore = (store, navigation) => ({
       }
     });
     const unsubscribeFromFocus = navigation.addListener('focus', listener);
+    const unsubscribeFromReveal = addRevealListener(
+      { navigation, route },
+      listener,
+    );
     return () => {
       unsubscribeFromStore();
+      unsubscribeFromReveal();
       unsubscribeFromFocus();
     };
   },
