@@ -77,3 +77,18 @@ it.each([
     expect(screen.queryByText('Every track is rated') !== null).toBe(isOffered);
   },
 );
+
+it('closes with Back from edited columns that yield no entries', async () => {
+  app.services.fileSystem.queuePickedFile({
+    name: 'ratings.csv',
+    text: 'Artist,Album,Rating\nAsh,Flue,7',
+  });
+  for (const name of [OFFER_NAME, 'Choose a file', /^Columns/, /^Rating/]) {
+    await pressButton(name);
+  }
+  await pressByRole('radio', 'Not imported');
+  await screen.findByRole('button', { name: 'Continue', busy: false });
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /Tin Orchard/ })).toBeOnTheScreen();
+});

@@ -84,7 +84,11 @@ export const ratingImportSlice = createSlice({
     selectImportStep: state => state.step,
     selectImportFailure: state => state.failure,
     selectImportPreview: state => state.preview,
-    selectColumnStep: state => state.columnStep,
+    /** A layout without entries has no preview to return to. */
+    selectColumnStep: state =>
+      state.preview?.source.entries.length === 0
+        ? 'question'
+        : state.columnStep,
     selectReplacesConflicts: state => state.replacesConflicts,
     selectAppliedCounts: state => state.appliedCounts,
     selectImportUndoData: state => state.undoData,
