@@ -8,6 +8,7 @@ import { useReturnToPlayer } from '../components/player/useReturnToPlayer';
 import { Button } from '../components/ui/Button';
 import { Caption, Heading } from '../components/ui/Text';
 import { selectAlbum, selectTrack } from '../store/library/entitySelectors';
+import { selectMergedTrackId } from '../store/scan/scanSlice';
 import { sizes } from '../theme/tokens';
 import { joinDetails } from '../utils/format';
 
@@ -16,7 +17,9 @@ export function NoteScreen({ navigation, route }) {
   const { trackId, albumId, noteId } = route.params;
   const insets = useSafeAreaInsets();
   const owner = useSelector(
-    state => selectTrack(state, trackId) ?? selectAlbum(state, albumId),
+    state =>
+      selectTrack(state, selectMergedTrackId(state, trackId)) ??
+      selectAlbum(state, albumId),
   );
   useReturnToPlayer();
   if (owner === null) {

@@ -10,6 +10,7 @@ import {
   selectFirstVisibleNoteId,
   selectTrackNotes,
 } from '../../store/notes/selectors';
+import { selectMergedTrackId } from '../../store/scan/scanSlice';
 import {
   selectHasWriteError,
   selectIsHydrated,
@@ -120,13 +121,17 @@ function DraftEditor({ owner, notes, noteId, autoFocus, onOpenNote }) {
 export function NoteEditor({ trackId, albumId, noteId, isCompact }) {
   const isHydrated = useSelector(selectIsHydrated);
   const isTrackNote = typeof trackId === 'number';
+  // The editor's key keeps `trackId`, so that a merge does not interrupt typing.
+  const mergedTrackId = useSelector(state =>
+    selectMergedTrackId(state, trackId),
+  );
   const notes = useSelector(state =>
     isTrackNote
-      ? selectTrackNotes(state, trackId)
+      ? selectTrackNotes(state, mergedTrackId)
       : selectAlbumNotes(state, albumId),
   );
   const firstVisibleId = useSelector(state =>
-    selectFirstVisibleNoteId(state, { trackId, albumId }),
+    selectFirstVisibleNoteId(state, { trackId: mergedTrackId, albumId }),
   );
   const [selection, openNote] = useReducer(
     ({ key }, openedNoteId) => ({ key: key + 1, noteId: openedNoteId }),

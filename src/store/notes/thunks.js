@@ -7,6 +7,7 @@ import {
 } from '../../lib/library/notes';
 import { getRow } from '../../lib/tables/table';
 import { assertUnlocked } from '../lock/guards';
+import { selectMergedTrackId } from '../scan/scanSlice';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
 /**
@@ -16,9 +17,18 @@ import { createWriteThunk } from '../tables/createWriteThunk';
  */
 export const saveNote = createWriteThunk(
   'saveNote',
-  (transaction, { noteId = null, body, ...owner }, { timestamp }) =>
+  (
+    transaction,
+    { noteId = null, body, trackId, albumId },
+    { timestamp, state },
+  ) =>
     noteId === null
-      ? insertNote(transaction, { ...owner, body, timestamp }).id
+      ? insertNote(transaction, {
+          trackId: selectMergedTrackId(state, trackId),
+          albumId,
+          body,
+          timestamp,
+        }).id
       : updateNote(transaction, { noteId, body, timestamp }).id,
 );
 

@@ -10,6 +10,8 @@ export const scanSlice = createSlice({
   initialState: {
     progress: null,
     errorMessage: null,
+    // The non-empty `replacedTrackIds` of each scan since launch, oldest first.
+    trackMerges: [],
     persisted: {
       permissionStatus: 'unknown',
       skippedCount: 0,
@@ -53,11 +55,15 @@ export const scanSlice = createSlice({
       .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
         if (cause === WriteCause.SCAN) {
           Object.assign(state.persisted, result.persistedChanges);
+          if (result.replacedTrackIds.size > 0) {
+            state.trackMerges.push(Object.freeze(result.replacedTrackIds));
+          }
         } else if (cause === WriteCause.LINK_FILES) {
           state.persisted.cache = null;
         }
       })
       .addCase(tablesReplaced, state => {
+        state.trackMerges = [];
         state.persisted.cache = null;
         state.persisted.areSourceIdsUntrusted = true;
       }),
@@ -72,6 +78,9 @@ export const scanSlice = createSlice({
     /** True from a restore until the next scan: a `sourceId` may name another song. */
     selectAreSourceIdsUntrusted: state => state.persisted.areSourceIdsUntrusted,
     selectScanCache: state => state.persisted.cache,
+    /** The id of the track that scans have merged `trackId` into, or else `trackId`. */
+    selectMergedTrackId: (state, trackId) =>
+      state.trackMerges.reduce((id, merge) => merge.get(id) ?? id, trackId),
   },
 });
 
@@ -91,4 +100,5 @@ export const {
   selectSkippedCount,
   selectAreSourceIdsUntrusted,
   selectScanCache,
+  selectMergedTrackId,
 } = scanSlice.selectors;
