@@ -3,8 +3,9 @@ import { setPin } from '../../src/store/lock/thunks';
 import { saveNote } from '../../src/store/notes/thunks';
 import { selectPreviewTrackId } from '../../src/store/playback/preview';
 import { rateTrack } from '../../src/store/ratings/thunks';
+import { scanLibrary } from '../../src/store/scan/thunks';
 import { PIN } from '../lock/support/lockedStore';
-import { findAlbum, findTrack } from '../support/library';
+import { createAlbumRecords, findAlbum, findTrack } from '../support/library';
 import { pressButton, renderApp } from '../support/renderApp';
 import { setUpRatedAlbum } from './support/ratedAlbum';
 
@@ -189,4 +190,12 @@ it('stops a reminder on leaving Rate tracks', async () => {
 
   await pressButton('Done');
   expect(selectPreviewTrackId(player.store.getState())).toBeNull();
+});
+
+it('marks the scale of a missing track', async () => {
+  player.services.mediaLibrary.setRecords(createAlbumRecords().slice(1));
+  await act(() => player.dispatch(scanLibrary()));
+  await pressButton('Rate tracks');
+
+  expect(screen.getByText('Missing')).toBeOnTheScreen();
 });

@@ -3,7 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useTrackMetadata } from '../../hooks/useTrackMetadata';
-import { selectHasMultipleDiscs } from '../../store/library/entitySelectors';
+import {
+  selectHasMultipleDiscs,
+  selectIsTrackUnavailable,
+} from '../../store/library/entitySelectors';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
 import {
   selectPreviewTrackId,
@@ -12,7 +15,7 @@ import {
 import { selectLastRatedTrackId } from '../../store/ratings/selectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, typography } from '../../theme/tokens';
-import { formatTrackNumber } from '../../utils/format';
+import { describeAvailability, formatTrackNumber } from '../../utils/format';
 import { TrackRating } from '../library/TrackRating';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -87,6 +90,9 @@ export function TrackRatingRow({ trackId }) {
   const isLastRated = useSelector(
     state => selectLastRatedTrackId(state) === trackId,
   );
+  const isUnavailable = useSelector(state =>
+    selectIsTrackUnavailable(state, track),
+  );
   if (track === null) {
     return null;
   }
@@ -105,6 +111,9 @@ export function TrackRatingRow({ trackId }) {
               </Caption>
               <TrackTitle title={title} isNarrowed={isLastRated} />
               {track.excluded && <Badge label="Excluded" />}
+              {isUnavailable && !track.excluded && (
+                <Badge label={describeAvailability(track)} />
+              )}
             </View>
           }
           accessory={

@@ -12,7 +12,10 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { TrackSheet } from '../../overlays/TrackSheet';
-import { selectAlbum, selectTrack } from '../../store/library/entitySelectors';
+import {
+  selectIsTrackUnavailable,
+  selectTrack,
+} from '../../store/library/entitySelectors';
 import { selectTrackHasVisibleNote } from '../../store/notes/selectors';
 import { selectCurrentTrackId } from '../../store/playback/selectors';
 import { playAlbum } from '../../store/playback/thunks';
@@ -48,9 +51,8 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({ trackId }) {
     state => selectCurrentTrackId(state) === trackId,
   );
   const isLargeText = useIsLargeText();
-  // The header of an album without files shows that status for all its tracks.
-  const isUnavailable = useSelector(
-    state => track.missing && !selectAlbum(state, track.albumId)?.isManual,
+  const isUnavailable = useSelector(state =>
+    selectIsTrackUnavailable(state, track),
   );
   const color = isUnavailable ? 'textSecondary' : 'textPrimary';
   const openTrackSheet = () => openSheet(TrackSheet, { trackId });

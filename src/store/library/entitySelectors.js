@@ -110,3 +110,7 @@ export function selectHasMultipleDiscs(state, albumId) {
   const getDisc = index => selectTrack(state, trackIds.at(index))?.disc;
   return getDisc(0) !== getDisc(-1);
 }
+
+/** False for the tracks of a manual album, whose header shows that status once. */
+export const selectIsTrackUnavailable = (state, track) =>
+  track?.missing === true && !selectAlbum(state, track.albumId)?.isManual;
