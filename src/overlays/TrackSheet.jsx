@@ -15,6 +15,7 @@ import { selectTrackHasVisibleNote } from '../store/notes/selectors';
 import { playerMinimized } from '../store/playback/playbackSlice';
 import { selectIsInFreshListen } from '../store/ratings/listenSelectors';
 import { freshListenEnded } from '../store/ratings/ratingsSlice';
+import { selectMergedTrackId } from '../store/scan/scanSlice';
 import {
   describeAvailability,
   formatCount,
@@ -29,7 +30,7 @@ import { PlaylistPickerSheet } from './PlaylistPickerSheet';
  * "Go to artist" to its menu, and `extraOptions` follow them.
  */
 export function TrackSheet({
-  trackId,
+  trackId: openedTrackId,
   hasAlbumLinks = false,
   extraOptions = [],
   onClose,
@@ -37,6 +38,9 @@ export function TrackSheet({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { openSheet } = useOverlay();
+  const trackId = useSelector(state =>
+    selectMergedTrackId(state, openedTrackId),
+  );
   const track = useTrackMetadata(trackId);
   const hasNote = useSelector(state =>
     selectTrackHasVisibleNote(state, trackId),

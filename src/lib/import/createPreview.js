@@ -1,5 +1,5 @@
 import { runInSlices } from '../../utils/tasks';
-import { getNextId } from '../tables/table';
+import { getNextId, getRows } from '../tables/table';
 import { classifyTitles } from './matching/classifyTitles';
 import { createLibraryIndex } from './matching/libraryIndex';
 import { matchEntries } from './matching/matchEntries';
@@ -32,12 +32,14 @@ function* matchSource(tables, index, preview) {
     ...preview,
     matches: yield* matchEntries(tables, index, preview.source),
     nextTrackId: getNextId(tables.tracks),
+    trackCount: getRows(tables.tracks).length,
   };
 }
 
-/** Whether a scan has added tracks since the entries of `preview` were matched. */
+/** Whether a scan has added or merged tracks since the entries of `preview` were matched. */
 export const isPreviewStale = (tables, preview) =>
-  preview.nextTrackId !== getNextId(tables.tracks);
+  preview.nextTrackId !== getNextId(tables.tracks) ||
+  preview.trackCount !== getRows(tables.tracks).length;
 
 /** A task that matches `parsedSource`. An option keeps its value while the file suggests the same one. */
 function* replaceSource(tables, preview, parsedSource) {

@@ -4,6 +4,7 @@ import {
   parsePlaylistName,
 } from '../../lib/playlists/validation';
 import { restoreReferringRows } from '../../lib/tables/references';
+import { selectMergedTrackId } from '../scan/scanSlice';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
@@ -83,7 +84,8 @@ export const addPlaylistTracks = createWriteThunk(
     }
     const lastPosition =
       selectPlaylistItems(state, playlistId).at(-1)?.position ?? 0;
-    return selectAbsentTrackIds(state, playlistId, trackIds).map(
+    const mergedIds = trackIds.map(id => selectMergedTrackId(state, id));
+    return selectAbsentTrackIds(state, playlistId, mergedIds).map(
       (trackId, index) =>
         transaction.insertRow('playlistItems', {
           playlistId,

@@ -111,7 +111,7 @@ export const applyImport = () => async (dispatch, getState) => {
     ) {
       dispatch(
         stepFailed(
-          'New music has arrived. Check the lists, then apply the import again.',
+          'Your music has changed. Check the lists, then apply the import again.',
         ),
       );
     }
