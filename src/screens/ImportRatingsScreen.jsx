@@ -49,7 +49,7 @@ export function ImportRatingsScreen() {
   useEffect(() => () => dispatch(importClosed()), [dispatch]);
 
   return (
-    <DetailScreen>
+    <DetailScreen title="Import ratings">
       <ImportContent stepName={stepName} columnStep={columnStep} />
     </DetailScreen>
   );

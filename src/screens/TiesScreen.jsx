@@ -9,7 +9,7 @@ import { ProgressBar } from '../components/ui/ProgressBar';
 import { Caption, Heading, Label, Text } from '../components/ui/Text';
 import { useOverlay } from '../hooks/useOverlay';
 import { LOCKED } from '../store/lock/guards';
-import { sizes } from '../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, sizes } from '../theme/tokens';
 import {
   formatCount,
   formatInteger,
@@ -64,7 +64,10 @@ function TieProgress({
   return (
     <View style={styles.progress}>
       <View style={styles.progressRow}>
-        <Caption style={styles.fill}>
+        <Caption
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          style={styles.fill}
+        >
           {remainingCount === 1
             ? 'Last one for this score'
             : `About ${formatInteger(remainingCount)} more for this score`}

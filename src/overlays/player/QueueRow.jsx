@@ -129,6 +129,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     borderWidth: 1,
   },
-  options: { alignItems: 'flex-end', alignSelf: 'center' },
+  // The icon, rather than its touch target, aligns with the gutter.
+  options: { alignSelf: 'center', marginRight: -15 },
   slider: { paddingHorizontal: 2, paddingBottom: 16 },
 });

@@ -9,6 +9,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { Text } from '../../components/ui/Text';
 import { ErrorText, TextField } from '../../components/ui/TextField';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
 import { LISTEN_LATER } from '../../lib/albumLists/items';
@@ -29,6 +30,7 @@ export function LogListenSheet({ albumId, onClose }) {
   const store = useStore();
   const runAction = useRunAction();
   const { showToast } = useOverlay();
+  const isLargeText = useIsLargeText();
   const currentTime = useCurrentTime('day');
   const [texts, setTexts] = useState(() => formatDateFields(currentTime));
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -73,7 +75,10 @@ export function LogListenSheet({ albumId, onClose }) {
       />
       <View style={styles.fields}>
         {Object.entries(FIELD_LABELS).map(([name, label]) => (
-          <View key={name} style={styles.field}>
+          <View
+            key={name}
+            style={isLargeText ? styles.wideField : styles.field}
+          >
             <TextField
               component={SheetTextInput}
               label={label}
@@ -98,6 +103,12 @@ export function LogListenSheet({ albumId, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: 10, marginVertical: 6 },
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    marginVertical: 6,
+  },
   field: { flex: 1 },
+  wideField: { flexGrow: 1, flexBasis: '40%' },
 });

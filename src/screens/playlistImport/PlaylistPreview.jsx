@@ -66,7 +66,7 @@ export function PlaylistPreview({ preview: { fileName, name, records } }) {
   }
 
   return (
-    <DetailScreen>
+    <DetailScreen title="Review import">
       <PageList
         data={plan[list.name]}
         renderItem={({ item }) => (

@@ -28,7 +28,9 @@ export function RuleList({ rules, onChange }) {
       {rules.map((rule, index) => (
         <View key={index} role="group" aria-label={`Rule ${index + 1}`}>
           <View style={styles.heading}>
-            <Label>{index === 0 ? 'Include a track when' : 'And'}</Label>
+            <Label style={styles.label}>
+              {index === 0 ? 'Include a track when' : 'And'}
+            </Label>
             <IconButton
               icon="close"
               label={`Remove rule ${index + 1}`}
@@ -59,10 +61,7 @@ export function RuleList({ rules, onChange }) {
 
 const styles = StyleSheet.create({
   list: { marginTop: -12, marginBottom: 4 },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
   footer: { gap: 12, marginTop: 16 },
 });
