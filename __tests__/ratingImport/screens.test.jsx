@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
 import { createApp, getScores, importText } from './support/importHarness';
 
-const OFFER_NAME = /Import your ratings/;
+const OFFER_NAME = /Rated music before/;
 
 let app;
 beforeEach(async () => {
