@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 10,
+    gap: 10,
     marginVertical: 6,
   },
   field: { flex: 1 },
