@@ -120,19 +120,13 @@ it.each([
   ).rejects.toThrow(expectedMessage);
 });
 
-it.each([
-  ['C:\\Zoë\\Mara Venn\\Tin Orchard\\02 Étang.mp3', ANDROID_RECORDS, 1],
-  ['C:\\Zoë\\Mara Venn\\Tin Orchard\\02 Étang.mp3', IOS_RECORDS, 1],
-  ['#EXTINF:301,Mara Venn - Étang\r\nx.mp3', IOS_RECORDS, 4],
-  ['Mara Venn - Bär.mp3', createAlbumRecords({ tracks: ['Bör', 'Bär'] }), null],
-  // "Зима" in Windows-1251.
-  ['Mara Venn - Çèìà.mp3', createAlbumRecords({ tracks: ['Лето'] }), null],
-])(
-  'matches %j in a single-byte encoding only where one name fits',
-  async (text, records, expectedTrackId) => {
-    const { matched } = await readPlan(await createTestStore({ records }), {
+it('matches the entries of a Windows-1252 file whose names are readable', async () => {
+  const text = ['01 Intro', '02 Étang']
+    .map(stem => `C:\\Zoë\\Mara Venn\\Tin Orchard\\${stem}.mp3`)
+    .join('\r\n');
+  expect(
+    await readPlan(await createTestStore({ records: ANDROID_RECORDS }), {
       bytes: Uint8Array.from(text, character => character.charCodeAt(0)),
-    });
-    expect(matched[0]?.trackId ?? null).toBe(expectedTrackId);
-  },
-);
+    }),
+  ).toMatchObject({ matched: [{ trackId: 0 }], unmatched: [{ id: 1 }] });
+});

@@ -1,18 +1,13 @@
 import { forEachInBatches } from '../../utils/tasks';
 import { createEntryMatcher } from './matchEntry';
-import { createWildcardResolver, hasWildcard } from './resolveWildcards';
 
 const MAX_CANDIDATE_COUNT = 20;
 
 /** A task that returns `{ id, entry, trackId, candidateIds }` for each entry. `trackId` is null unless certain. */
 export function* matchEntries(tables, entries) {
   const matchEntry = yield* createEntryMatcher(tables);
-  const resolveWildcards = entries.some(hasWildcard)
-    ? yield* createWildcardResolver(tables)
-    : entry => entry;
   const records = [];
-  yield* forEachInBatches(entries, (rawEntry, id) => {
-    const entry = resolveWildcards(rawEntry);
+  yield* forEachInBatches(entries, (entry, id) => {
     const { tracks, isCertain } = matchEntry(entry);
     records.push({
       id,

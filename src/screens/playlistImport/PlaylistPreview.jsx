@@ -7,7 +7,6 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useRunAction } from '../../hooks/useRunAction';
 import { planPlaylist } from '../../lib/m3u/planPlaylist';
-import { hasWildcard } from '../../lib/m3u/resolveWildcards';
 import { importPlaylist } from '../../store/m3u/thunks';
 import { ImportCounts } from '../ratingImport/ImportCounts';
 import { ListPicker } from '../ratingImport/ListPicker';
@@ -35,6 +34,9 @@ const LISTS = [
     description: 'A playlist holds each track once, where it first appears.',
   },
 ];
+
+const hasUndecodedText = ({ entry }) =>
+  (entry.path + entry.label).includes('\ufffd');
 
 /** `preview` is the result of `pickPlaylistFile`. */
 export function PlaylistPreview({ preview: { fileName, name, records } }) {
@@ -78,7 +80,7 @@ export function PlaylistPreview({ preview: { fileName, name, records } }) {
             <ImportCounts
               counts={{ playlistTrackCount: plan.matched.length }}
             />
-            {plan.unmatched.some(({ entry }) => hasWildcard(entry)) && (
+            {plan.unmatched.some(hasUndecodedText) && (
               <Notice
                 title="Some letters can’t be read"
                 detail="This file isn’t UTF-8 text. Export it as M3U8 to match names with accents too."
