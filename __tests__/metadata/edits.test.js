@@ -178,6 +178,7 @@ describe('a track', () => {
     expect(selectTrackMetadata(app.getState(), trackId)).toEqual({
       values: texts,
       originals,
+      discardedScore: null,
       isEdited: true,
     });
     expect(app.summarizeLibrary()).toContain(

@@ -247,6 +247,40 @@ describe('a track given another album', () => {
     ]);
   });
 
+  it.each([
+    ['album', albumId => revertAlbum(albumId)],
+    ['track', () => revertTrack(findTrack(app.store, 'Ember').id)],
+  ])(
+    'returns the override of a wholly moved album when the %s is reverted',
+    async (_name, createRevertAction) => {
+      await moveTrack('Ember', 'Sketches');
+      const albumId = findAlbum(app.store, 'Sketches').id;
+      await setScore(albumId, 9);
+      expect(
+        selectAlbumMetadata(app.getState(), albumId).discardedScore,
+      ).toBeNull();
+
+      await app.dispatch(createRevertAction(albumId));
+      await app.scanRecords(RECORDS.slice().reverse());
+
+      expect(getScores()).toEqual([null, 9, null]);
+    },
+  );
+
+  it('reports that a revert discards the override of a part of an album', async () => {
+    await moveTrack('Demo', 'Sketches');
+    const { id: albumId, trackIds } = findAlbum(app.store, 'Sketches');
+    await setScore(albumId, 9);
+    expect([
+      selectAlbumMetadata(app.getState(), albumId).discardedScore,
+      selectTrackMetadata(app.getState(), trackIds[0]).discardedScore,
+    ]).toEqual([9, 9]);
+
+    await app.dispatch(revertAlbum(albumId));
+
+    expect(getScores()).toEqual([null, null, null]);
+  });
+
   it('moves the notes and override of the album that it empties', async () => {
     const trackId = findTrack(app.store, 'Ember').id;
     await setScore(duskId, 9);

@@ -23,8 +23,10 @@ import {
 import { formatIntegerField, parseChanges, writeOverride } from './fields';
 import { findAlbums, findOrInsertArtist } from './lookup';
 import {
-  joinEmptiedAlbum,
+  getDiscardedScore,
   getJoinedAlbums,
+  joinEmptiedAlbum,
+  joinRevertedAlbum,
   proposeJoin,
   returnTrack,
 } from './membership';
@@ -67,12 +69,14 @@ export function describeAlbum(tables, albumId) {
     id: row.id,
     ...getTexts(tables, row),
   }));
-  const movedTrackCount = getMovedTracks(tables, album).length;
+  const movedTracks = getMovedTracks(tables, album);
+  const movedTrackCount = movedTracks.length;
   return {
     values: getTexts(tables, album),
     originals: getTexts(tables, { ...album, ...NO_ALBUM_OVERRIDES }),
     joinedAlbums,
     movedTrackCount,
+    discardedScore: getDiscardedScore(tables, album, movedTracks),
     editedTrackCount: getOwnEditedTracks(tables, album).length,
     hasJoinTarget: findJoinTargets(tables, album).length > 0,
     isEdited:
@@ -210,7 +214,7 @@ export function clearAlbumEdits(transaction, albumId, { timestamp }) {
     returnTrack(transaction, track, timestamp),
   );
   transaction.updateRow('albums', album.id, NO_ALBUM_OVERRIDES);
-  joinEmptiedAlbum(transaction, album);
+  joinRevertedAlbum(transaction, album, timestamp);
   joinedAlbums.forEach(row => joinEmptiedAlbum(transaction, row));
 }
 

@@ -2,11 +2,13 @@
 import { forEachInBatches } from '../../utils/tasks';
 import {
   clearAlbumJoin,
+  copyJoinedScore,
   getJoinChain,
   isJoinedByUser,
   joinAlbumIfEmptied,
 } from '../library/albumJoins';
 import { hasRepeatedPositions } from '../library/albumOrder';
+import { hasTracks } from '../library/albumStatus';
 import {
   getAlbumTracks,
   getTrackAlbum,
@@ -62,6 +64,35 @@ export function joinEmptiedAlbum(transaction, album) {
     track !== null &&
     joinAlbumIfEmptied(transaction, album.id, getTrackAlbum(tables, track).id)
   );
+}
+
+/** Whether `tracks` all return to one album that has no other track. */
+function isWholeAlbumReturn(tables, tracks) {
+  const albums = tracks.map(track => getOriginalAlbum(tables, track));
+  return albums.every(album => album === albums[0] && !hasTracks(album));
+}
+
+/** `joinEmptiedAlbum` after a revert. The override follows only to an album of the same tracks. */
+export function joinRevertedAlbum(transaction, album, timestamp) {
+  const { baseTables } = transaction;
+  if (
+    joinEmptiedAlbum(transaction, album) &&
+    isWholeAlbumReturn(baseTables, getAlbumTracks(baseTables, album))
+  ) {
+    copyJoinedScore(transaction, album.id, timestamp);
+  }
+}
+
+/** The override of `album` if no album would show it after `tracks` have returned, or null. */
+export function getDiscardedScore(tables, album, tracks) {
+  const isDiscarded =
+    tracks.length === album.trackIds.length &&
+    !isWholeAlbumReturn(tables, tracks) &&
+    tracks.every(
+      track =>
+        getOriginalAlbum(tables, track).manualScore !== album.manualScore,
+    );
+  return isDiscarded ? album.manualScore : null;
 }
 
 /** Whether the album that `album` is joined to would keep any track without it. */

@@ -24,8 +24,10 @@ import {
 } from './fields';
 import { findOrInsertArtist } from './lookup';
 import {
-  joinEmptiedAlbum,
+  getDiscardedScore,
   getOriginalAlbum,
+  joinEmptiedAlbum,
+  joinRevertedAlbum,
   proposeJoin,
   returnTrack,
 } from './membership';
@@ -63,6 +65,7 @@ export function describeTrack(tables, trackId) {
       number: formatIntegerField(track.number),
       kind: NO_TRACK_OVERRIDES.kind,
     },
+    discardedScore: getDiscardedScore(tables, album, [track]),
     isEdited: isTrackEdited(track),
   };
 }
@@ -196,5 +199,5 @@ export function clearTrackEdits(transaction, trackId, { timestamp }) {
   const album = getTrackAlbum(transaction.baseTables, track);
   returnTrack(transaction, track, timestamp);
   transaction.updateRow('tracks', trackId, NO_TRACK_OVERRIDES);
-  joinEmptiedAlbum(transaction, album);
+  joinRevertedAlbum(transaction, album, timestamp);
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmationSheet } from '../../components/overlay/ConfirmationSheet';
 import { ListRow, SwitchRow } from '../../components/ui/ListRow';
-import { formatCount } from '../../utils/format';
+import { formatCount, formatRating } from '../../utils/format';
 import { FIELD_LABELS, formatFieldText } from './MetadataField';
 
 function listEffects(
-  { values, originals, joinedAlbums = [], movedTrackCount = 0 },
+  { values, originals, discardedScore, joinedAlbums = [], movedTrackCount = 0 },
   isTrack,
 ) {
   return [
@@ -25,6 +25,10 @@ function listEffects(
     movedTrackCount > 0 && {
       title: `${formatCount(movedTrackCount, 'track')} you moved here`,
       detail: 'Back on the original album',
+    },
+    discardedScore !== null && {
+      title: `Your album score of ${formatRating(discardedScore)} is dropped`,
+      detail: `“${values.album ?? values.title}” will have no tracks left`,
     },
   ].filter(Boolean);
 }
