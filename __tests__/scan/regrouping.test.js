@@ -3,13 +3,23 @@ import { createFakeFile } from '../../dev/createFakeFile';
 import { readBackup } from '../../src/lib/backup/backupFile';
 import { getTrackAlbum } from '../../src/lib/library/overrides';
 import { createSortKey } from '../../src/lib/text';
+import { setDirectoryExcluded } from '../../src/store/library/visibilityThunks';
+import { loadSuggestions } from '../../src/store/link/thunks';
 import { createEditHarness } from '../metadata/support/editHarness';
 import { findDanglingReferences } from '../support/integrity';
 import { findArtist } from '../support/library';
 import backup from './fixtures/version1Groups.json';
 import { REGROUPED_RECORDS } from './support/messyLibraries';
+import { updateRecords } from './support/scanHarness';
 
 const ADDED_RECORD = { sourceId: 'new', artist: 'Björna', album: 'Fjäll' };
+
+async function restoreFixture() {
+  const harness = await createEditHarness([]);
+  const file = createFakeFile({ bytes: Buffer.from(JSON.stringify(backup)) });
+  await harness.restoreTables((await readBackup(file)).tables);
+  return harness;
+}
 
 describe.each([
   ['the first scan', [REGROUPED_RECORDS]],
@@ -17,9 +27,7 @@ describe.each([
 ])('after %s', (_name, scans) => {
   let harness;
   beforeAll(async () => {
-    harness = await createEditHarness([]);
-    const file = createFakeFile({ bytes: Buffer.from(JSON.stringify(backup)) });
-    await harness.restoreTables((await readBackup(file)).tables);
+    harness = await restoreFixture();
     for (const records of scans) {
       await harness.scanRecords(records);
     }
@@ -92,6 +100,29 @@ describe.each([
       notes: ['Untagged'],
     });
   });
+});
+
+it('suggests links for newly tagged files unless their own directory is excluded', async () => {
+  const { dispatch, scanRecords } = await restoreFixture();
+  await scanRecords(
+    updateRecords(
+      REGROUPED_RECORDS,
+      ({ path }) =>
+        path === 'Music/2019 Coast/03 Lighthouse.mp3' && {
+          artist: 'My Band',
+          album: 'Rehearsal',
+          title: 'Slow Ferry',
+        },
+    ),
+  );
+  async function listSuggestionsWithout(path) {
+    await dispatch(setDirectoryExcluded({ path, isExcluded: true }));
+    return dispatch(loadSuggestions());
+  }
+
+  expect(await dispatch(loadSuggestions())).toHaveLength(1);
+  expect(await listSuggestionsWithout('Music/Demos')).toHaveLength(1);
+  expect(await listSuggestionsWithout('Music/2019 Coast')).toEqual([]);
 });
 
 it('renews the sort keys that version 1 stored', async () => {

@@ -1,6 +1,10 @@
 // A suggestion proposes a link between playable tracks and missing ones with user data.
 // Suggestions are derived from the tables; only links and rejections are stored.
-import { isAlbumHidden, isAlbumMissing } from '../library/albumStatus';
+import { isAlbumMissing } from '../library/albumStatus';
+import {
+  createPathMatcher,
+  getExcludedPaths,
+} from '../library/excludedDirectories';
 import { getAlbumTracks, resolveAlbum } from '../library/overrides';
 import { suggestManualAlbums } from '../manualAlbums/suggestAlbums';
 import { diffTables, getRow, getRows, getRowsInBatches } from '../tables/table';
@@ -19,6 +23,7 @@ const COMPARED_FIELDS = {
     'inExcludedDirectory',
   ],
   tracks: ['missing', 'sortKey', 'path', 'durationMs', 'disc', 'number'],
+  excludedDirectories: ['path'],
 };
 
 const hasSameMusic = (oldTables, newTables) =>
@@ -69,11 +74,9 @@ export function* findSuggestions(tables, previousResult) {
       : { findSimilarAlbums: null, suggestionsByAlbumId: new Map() };
   const albums = yield* getRowsInBatches(
     tables.albums,
-    album =>
-      album.missingTrackCount > 0 &&
-      !album.manualAlbum &&
-      !isAlbumHidden(album),
+    album => album.missingTrackCount > 0 && !album.manualAlbum && !album.hidden,
   );
+  const isPathExcluded = createPathMatcher(getExcludedPaths(tables));
   const { hasTrackData, hasAlbumData } = createUserDataDetector(tables);
   const rejectedIds = new Set(
     getRows(tables.rejectedLinks).map(getSuggestionId),
@@ -88,12 +91,13 @@ export function* findSuggestions(tables, previousResult) {
   );
   for (const album of albums) {
     yield;
+    // An excluded album can list the missing tracks of another directory.
     const missingTracks = getAlbumTracks(tables, album).filter(
-      track => track.missing,
+      ({ missing, path }) =>
+        missing && !(album.inExcludedDirectory && isPathExcluded(path)),
     );
     if (
-      !hasAlbumData(album) &&
-      !missingTracks.some(({ id }) => hasTrackData(id))
+      !missingTracks.some(({ id }) => hasAlbumData(album) || hasTrackData(id))
     ) {
       continue;
     }
