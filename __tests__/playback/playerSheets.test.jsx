@@ -177,3 +177,17 @@ it('offers Undo when Play discards the position', async () => {
   player.expectPlayback('Hallway', 'playing');
   expect(player.trackPlayer.getSnapshot().position).toBe(42);
 });
+
+it('keeps the text of an editor when the player opens another one', async () => {
+  await pressButton(/Tin Orchard/);
+  await pressButton(/^Options for Hallway/);
+  await pressButton('Edit metadata');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Corridor');
+
+  await act(() => player.startAlbum());
+  await pressButton(/options/i);
+  await pressButton('Edit metadata');
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('Corridor')).toBeOnTheScreen();
+});

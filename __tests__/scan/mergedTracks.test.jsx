@@ -1,6 +1,11 @@
 // A scan merges two copies of a track while a screen holds the id of the deleted row.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createPlaylist } from '../../src/store/playlists/thunks';
+import {
+  addPlaylistTracks,
+  createPlaylist,
+  removePlaylistItems,
+  restorePlaylistItems,
+} from '../../src/store/playlists/thunks';
 import { rateTrack } from '../../src/store/ratings/thunks';
 import { scanLibrary } from '../../src/store/scan/thunks';
 import { createTestStore } from '../support/createTestStore';
@@ -88,6 +93,38 @@ it('adds the remaining track from an open playlist picker', async () => {
   expect(getTableRows(store, 'playlistItems')).toMatchObject([
     { trackId: findTrack(store, 'First Frost').id },
   ]);
+});
+
+it('keeps the text of an open track editor, and saves it', async () => {
+  await openCopy();
+  await pressButtons([OPTIONS_NAME, 'Edit metadata']);
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Last Frost');
+
+  await deleteOriginalFiles();
+  await pressButton('Save');
+
+  expect(findTrack(store, 'Last Frost').title).toBe('First Frost');
+});
+
+it('undoes the playlist changes that preceded the merge', async () => {
+  const dispatch = action => act(() => store.dispatch(action));
+  const playlistId = await dispatch(createPlaylist('Night train'));
+  const addTracks = trackIds =>
+    dispatch(addPlaylistTracks({ playlistId, trackIds }));
+  // Tracks 3 to 5 are the copies of tracks 0 to 2.
+  await addTracks([1, 2]);
+  const removedItems = await dispatch(
+    removePlaylistItems(await addTracks([3, 4])),
+  );
+  const addedItemIds = await addTracks([5]);
+
+  await deleteOriginalFiles();
+  await dispatch(removePlaylistItems(addedItemIds));
+  await dispatch(restorePlaylistItems(removedItems));
+
+  expect(
+    getTableRows(store, 'playlistItems').map(item => item.trackId),
+  ).toEqual([1, 2, 0]);
 });
 
 it('matches an open import preview again', async () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { selectIsChangeCurrent } from '../../src/store/ratings/selectors';
 import {
   rateTrack,
   undoOverride,
@@ -7,6 +8,7 @@ import {
 import { selectTimeline } from '../../src/store/timeline/selectors';
 import { createReviewApp, getDayTime } from '../reviewing/support/reviewApp';
 import { findAlbum, findTrack, getTableRows } from '../support/library';
+import { editRow } from '../support/writes';
 
 let app;
 
@@ -88,4 +90,16 @@ it('undoes nothing once the value has changed again', async () => {
 
   expect(findTrack(app.store, 'Wick').rating).toBe(5);
   expect(findAlbum(app.store, 'Cold Lantern').manualScore).toBe(4);
+});
+
+it('outdates an override change when its album is joined to another', async () => {
+  await app.overrideScore('Cold Lantern', 9);
+  const change = await app.overrideScore('Cold Lantern', null);
+  const { id: joinedAlbumId } = getTableRows(app.store, 'albums').find(
+    ({ id }) => id !== change.id,
+  );
+
+  await app.store.dispatch(editRow('albums', change.id, { joinedAlbumId }));
+
+  expect(selectIsChangeCurrent(app.store.getState(), change)).toBe(false);
 });

@@ -5,7 +5,7 @@ import { Provider as StoreProvider, useSelector, useStore } from 'react-redux';
 import { LockBoundary } from '../components/lock/LockBoundary';
 import { selectIsFocusMode } from '../store/playback/selectors';
 import { createRouteStore } from './createRouteStore';
-import { RemovedAlbumBoundary } from './RemovedAlbumBoundary';
+import { DeletedRowBoundary } from './DeletedRowBoundary';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -23,7 +23,7 @@ function RouteStoreProvider({ navigation, route, children }) {
   );
   return (
     <StoreProvider store={routeStore}>
-      <RemovedAlbumBoundary>{children}</RemovedAlbumBoundary>
+      <DeletedRowBoundary>{children}</DeletedRowBoundary>
     </StoreProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MediaSheetHeader } from '../components/library/MediaSheetHeader';
@@ -48,9 +48,6 @@ export function TrackSheet({
   const artistId = useSelector(state => selectMainArtistId(state, trackId));
   const isFresh = useSelector(state => selectIsInFreshListen(state, trackId));
   const removeMissing = useRemoveMissing();
-  if (track === null) {
-    return null;
-  }
 
   // The route may already be the current one, beneath the player.
   function showRoute(name, params) {
@@ -72,7 +69,9 @@ export function TrackSheet({
     {
       icon: 'edit',
       label: 'Edit metadata',
-      onPress: () => navigation.navigate('MetadataEditor', { trackId }),
+      // `navigate` would replace the params of an editor that is open beneath the player.
+      onPress: () =>
+        navigation.dispatch(StackActions.push('MetadataEditor', { trackId })),
     },
     track.missing && {
       icon: 'link',

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { DetailScreen } from '../components/nav/Screen';
 import { Spinner } from '../components/ui/Spinner';
+import { selectMergedTrackId } from '../store/scan/scanSlice';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import { CandidatePicker } from './linkFiles/CandidatePicker';
 import { PairReview } from './linkFiles/PairReview';
@@ -11,7 +12,10 @@ import { PairReview } from './linkFiles/PairReview';
  * skips the picker, and sets `isSuggestion`.
  */
 export function LinkFilesScreen({ navigation, route }) {
-  const { albumId, trackId, newId, isSuggestion } = route.params;
+  const { albumId, newId, isSuggestion } = route.params;
+  const trackId = useSelector(state =>
+    selectMergedTrackId(state, route.params.trackId),
+  );
   if (!useSelector(selectIsHydrated)) {
     return (
       <DetailScreen>

@@ -5,13 +5,17 @@ import {
   selectAlbumMetadata,
   selectTrackMetadata,
 } from '../store/metadata/selectors';
+import { selectMergedTrackId } from '../store/scan/scanSlice';
 import { selectIsHydrated } from '../store/storage/storageSlice';
 import { AlbumEditor } from './metadata/AlbumEditor';
 import { TrackEditor } from './metadata/TrackEditor';
 
 /** Params: `{ albumId }` or `{ trackId }`. */
 export function MetadataEditorScreen({ route }) {
-  const { albumId, trackId } = route.params;
+  const { albumId, trackId: openedTrackId } = route.params;
+  const trackId = useSelector(state =>
+    selectMergedTrackId(state, openedTrackId),
+  );
   const isAlbum = trackId === undefined;
   const metadata = useSelector(
     state =>
@@ -21,11 +25,15 @@ export function MetadataEditorScreen({ route }) {
         : selectTrackMetadata(state, trackId)),
   );
   if (!metadata) {
-    return <DetailScreen>{metadata !== null && <Spinner />}</DetailScreen>;
+    return (
+      <DetailScreen>
+        <Spinner />
+      </DetailScreen>
+    );
   }
   return isAlbum ? (
     <AlbumEditor key={albumId} albumId={albumId} metadata={metadata} />
   ) : (
-    <TrackEditor key={trackId} trackId={trackId} metadata={metadata} />
+    <TrackEditor key={openedTrackId} trackId={trackId} metadata={metadata} />
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { EntityTabs } from '../components/library/EntityTabs';
 import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
@@ -17,6 +18,7 @@ import { useCurrentTime } from '../hooks/useCurrentTime';
 import { TODAY } from '../lib/rankings/dateOptions';
 import { hasActiveFilter, NO_FILTERS } from '../lib/rankings/filters';
 import { LOCKED } from '../store/lock/guards';
+import { selectHasDeletedRow } from '../store/tables/staleIds';
 import { formatDate } from '../utils/format';
 import { EmptyRanking } from './rankings/EmptyRanking';
 import { RankingActions } from './rankings/RankingActions';
@@ -61,6 +63,9 @@ function RankingList({ entity, rows, currentRows, isPast, ...listProps }) {
 export function RankingsScreen({ navigation }) {
   const [entity, setEntity] = useState('album');
   const [filters, setFilters] = useState(NO_FILTERS);
+  if (useSelector(state => selectHasDeletedRow(state, filters))) {
+    setFilters({ ...filters, artistId: null });
+  }
   const [asOf, setAsOf] = useState(TODAY);
   const asOfTime = asOf.getTime(useCurrentTime('day'));
   const { rows, currentRows, progress, selectCount } = useRanking(

@@ -14,9 +14,6 @@ export function AlbumActionsSheet({ albumId, albumListId, onClose }) {
   const restartAlbum = useRestartAlbum();
   const listOptions = useAlbumListOptions(albumId, albumListId);
   const album = useSelector(state => selectAlbum(state, albumId));
-  if (album === null) {
-    return <Sheet title="This album was removed" />;
-  }
 
   const options = [
     !album.missing && {

@@ -8,7 +8,7 @@ import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
 import { InertView } from '../ui/InertView';
 import { CoveredRegion } from './CoveredRegion';
 import { createSheetShortcuts } from './createSheetShortcuts';
-import { SheetContext } from './SheetContext';
+import { SheetHost } from './SheetHost';
 import { Toast } from './Toast';
 
 function createOverlayApi(store, setSheets, setToast) {
@@ -123,9 +123,7 @@ export function OverlayProvider({ children }) {
           ]}
         >
           <ThemeProvider scheme={sheet.scheme ?? theme.scheme}>
-            <SheetContext value={sheet}>
-              <sheet.Component {...sheet.props} onClose={sheet.onClose} />
-            </SheetContext>
+            <SheetHost sheet={sheet} />
           </ThemeProvider>
         </InertView>
       ))}

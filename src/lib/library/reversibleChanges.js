@@ -5,7 +5,8 @@ import { updateAlbumSummary } from './albumSummary';
 import { getTrackAlbum } from './overrides';
 
 const FIELDS_BY_TABLE_NAME = {
-  albums: ['manualScore', 'manualScoreImported'],
+  // A joined album shows its target's override, so a join outdates a change.
+  albums: ['manualScore', 'manualScoreImported', 'joinedAlbumId'],
   tracks: ['rating', 'ratedAt'],
 };
 

@@ -14,7 +14,6 @@ import { useGuardedPress } from '../../components/ui/Touchable';
 import { useExitDelay } from '../../hooks/useExitDelay';
 import { useTrackMetadata } from '../../hooks/useTrackMetadata';
 import { selectAbbreviatedTitle } from '../../store/library/titleSelectors';
-import { selectMergedTrackId } from '../../store/scan/scanSlice';
 import { durations, PERSPECTIVE } from '../../theme/motion';
 import { ThemeProvider } from '../../theme/ThemeContext';
 import { palettes, radii } from '../../theme/tokens';
@@ -43,9 +42,7 @@ function CardFace({ angle, angleOffset, isActive, children }) {
 }
 
 function NoteCard({ trackId, scheme, onClose }) {
-  const title = useSelector(state =>
-    selectAbbreviatedTitle(state, selectMergedTrackId(state, trackId)),
-  );
+  const title = useSelector(state => selectAbbreviatedTitle(state, trackId));
   return (
     <ThemeProvider scheme={scheme}>
       <View

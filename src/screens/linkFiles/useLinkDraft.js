@@ -42,7 +42,8 @@ export function useLinkDraft(isAlbum, id, newId) {
       rating: row.rating,
     }));
   const isManualAlbum = isAlbum && missing.album.manualAlbum;
-  const canLink = pairs.length > 0 || isManualAlbum;
+  const canLink =
+    pairs.length > 0 || (isManualAlbum && replacement.tracks.length > 0);
   const hasScoreChoice =
     canLink &&
     hasScoreConflict(missing.album, replacement.album, pairs.length, isAlbum);

@@ -1,14 +1,19 @@
+import { useSelector } from 'react-redux';
 import { TrackRow } from '../../components/library/MediaRows';
 import { ListRow } from '../../components/ui/ListRow';
 import { useOverlay } from '../../hooks/useOverlay';
 import { getFileStem } from '../../lib/scan/paths';
+import { selectMergedTrackId } from '../../store/scan/scanSlice';
 import { formatInteger, formatPosition, joinDetails } from '../../utils/format';
 import { CandidateSheet } from '../ratingImport/CandidateSheet';
 
 /** A record of `planPlaylist`. A tap offers its candidates. */
 export function EntryRow({ record, onChoose }) {
   const { openSheet } = useOverlay();
-  const { id, entry, trackId, candidateIds } = record;
+  const { id, entry, candidateIds } = record;
+  const trackId = useSelector(state =>
+    selectMergedTrackId(state, record.trackId),
+  );
   const { lineNumber, path, durationSec } = entry;
   const title = entry.label || getFileStem(path);
 

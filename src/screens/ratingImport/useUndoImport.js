@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -7,6 +8,10 @@ export function useUndoImport() {
   const runAction = useRunAction();
   const { showToast } = useOverlay();
   const [isUndoing, setIsUndoing] = useState(false);
+  // Elsewhere the user could start a note on a track that `undoImport` is about to delete.
+  usePreventRemove(isUndoing, () =>
+    showToast('One moment: the import is being undone.'),
+  );
 
   async function startUndo() {
     setIsUndoing(true);

@@ -37,7 +37,7 @@ function getSide(tables, isAlbum, id, isMissing) {
     : track && getTrackAlbum(tables, track);
   // The pair of one song can be changed to any track of the new album.
   const tracks =
-    isAlbum || (album && !isMissing) ? getAlbumTracks(tables, album) : [track];
+    album && (isAlbum || !isMissing) ? getAlbumTracks(tables, album) : [track];
   return { album, tracks: tracks.filter(row => row?.missing === isMissing) };
 }
 

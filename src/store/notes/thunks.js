@@ -7,28 +7,18 @@ import {
 } from '../../lib/library/notes';
 import { getRow } from '../../lib/tables/table';
 import { assertUnlocked } from '../lock/guards';
-import { selectMergedTrackId } from '../scan/scanSlice';
 import { createWriteThunk } from '../tables/createWriteThunk';
 
 /**
- * Updates the note `noteId`, or without one adds a note to `trackId` or `albumId`.
+ * Updates the note `noteId`, or if none is stored adds one to `trackId` or `albumId`.
  * Resolves to the note's id. It reveals no text and works while locked, so that an
  * editor can save when the unlock expires.
  */
 export const saveNote = createWriteThunk(
   'saveNote',
-  (
-    transaction,
-    { noteId = null, body, trackId, albumId },
-    { timestamp, state },
-  ) =>
-    noteId === null
-      ? insertNote(transaction, {
-          trackId: selectMergedTrackId(state, trackId),
-          albumId,
-          body,
-          timestamp,
-        }).id
+  (transaction, { noteId = null, body, ...owner }, { timestamp }) =>
+    getRow(transaction.tables.notes, noteId) === null
+      ? insertNote(transaction, { ...owner, body, timestamp }).id
       : updateNote(transaction, { noteId, body, timestamp }).id,
 );
 

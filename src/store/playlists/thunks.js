@@ -4,6 +4,7 @@ import {
   parsePlaylistName,
 } from '../../lib/playlists/validation';
 import { restoreReferringRows } from '../../lib/tables/references';
+import { getRow } from '../../lib/tables/table';
 import { selectMergedTrackId } from '../scan/scanSlice';
 import {
   createSlicedWriteThunk,
@@ -63,14 +64,24 @@ export const deletePlaylist = createWriteThunk(
   }),
 );
 
-const restoreItems = (transaction, items) =>
-  restoreReferringRows(transaction, 'playlistItems', items);
+/** An item follows its merged track, unless the playlist already holds the remaining one. */
+function restoreItems(transaction, items, { state }) {
+  const storedItems = selectPlaylistItems(state, items[0]?.playlistId);
+  const trackIds = new Set(
+    [...storedItems, ...items].map(item => item.trackId),
+  );
+  const resolveItem = item => {
+    const trackId = selectMergedTrackId(state, item.trackId);
+    return trackIds.has(trackId) ? item : { ...item, trackId };
+  };
+  restoreReferringRows(transaction, 'playlistItems', items.map(resolveItem));
+}
 
 export const restorePlaylist = createSlicedWriteThunk(
   'restorePlaylist',
-  function* (transaction, { playlist, items }) {
+  function* (transaction, { playlist, items }, context) {
     transaction.restoreRow('playlists', playlist);
-    restoreItems(transaction, items);
+    restoreItems(transaction, items, context);
     yield;
   },
 );
@@ -84,8 +95,7 @@ export const addPlaylistTracks = createWriteThunk(
     }
     const lastPosition =
       selectPlaylistItems(state, playlistId).at(-1)?.position ?? 0;
-    const mergedIds = trackIds.map(id => selectMergedTrackId(state, id));
-    return selectAbsentTrackIds(state, playlistId, mergedIds).map(
+    return selectAbsentTrackIds(state, playlistId, trackIds).map(
       (trackId, index) =>
         transaction.insertRow('playlistItems', {
           playlistId,
@@ -96,11 +106,13 @@ export const addPlaylistTracks = createWriteThunk(
   },
 );
 
-/** Resolves to the deleted rows, for `restorePlaylistItems`. */
+/** Skips items that a merge has deleted. Resolves to the argument of `restorePlaylistItems`. */
 export const removePlaylistItems = createWriteThunk(
   'removePlaylistItems',
   (transaction, itemIds) =>
-    itemIds.map(itemId => transaction.deleteRow('playlistItems', itemId)),
+    itemIds
+      .filter(itemId => getRow(transaction.tables.playlistItems, itemId))
+      .map(itemId => transaction.deleteRow('playlistItems', itemId)),
 );
 
 export const restorePlaylistItems = createWriteThunk(

@@ -11,7 +11,6 @@ import {
 import { applyReversibleRating } from '../../lib/library/reversibleRatings';
 import { selectTrack } from '../library/entitySelectors';
 import { selectCurrentTrackId } from '../playback/selectors';
-import { selectMergedTrackId } from '../scan/scanSlice';
 import {
   createSlicedWriteThunk,
   createWriteThunk,
@@ -37,10 +36,9 @@ export const rateTrack = createWriteThunk(
   WriteCause.RATE_TRACK,
   (
     transaction,
-    { trackId: requestedId, rating, isStep = false, canConfirm = false },
+    { trackId, rating, isStep = false, canConfirm = false },
     { timestamp, state },
   ) => {
-    const trackId = selectMergedTrackId(state, requestedId);
     const freshListen = selectTrackFreshListen(state, trackId);
     const change = applyReversibleRating(
       transaction,

@@ -1,17 +1,31 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { getRow } from '../../lib/tables/table';
 import {
   tablesChanged,
   tablesReplaced,
   WriteCause,
 } from '../tables/tablesSlice';
 
+// An undone link restores its deleted tracks, whose entries are then dropped.
+const addTrackMerges = (mergedTrackIds, replacedTrackIds, tracks) =>
+  Object.fromEntries(
+    [...Object.entries(mergedTrackIds), ...replacedTrackIds].filter(
+      ([trackId]) => getRow(tracks, Number(trackId)) === null,
+    ),
+  );
+
+const resolveTrackId = (mergedTrackIds, trackId) =>
+  trackId in mergedTrackIds
+    ? resolveTrackId(mergedTrackIds, mergedTrackIds[trackId])
+    : trackId;
+
 export const scanSlice = createSlice({
   name: 'scan',
   initialState: {
     progress: null,
     errorMessage: null,
-    // The non-empty `replacedTrackIds` of each scan since launch, oldest first.
-    trackMerges: [],
+    // By the id of each track that a scan or link has deleted since launch, its replacement's.
+    mergedTrackIds: {},
     persisted: {
       permissionStatus: 'unknown',
       skippedCount: 0,
@@ -52,18 +66,23 @@ export const scanSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(tablesChanged, (state, { payload: { cause, result } }) => {
+      .addCase(tablesChanged, (state, { payload }) => {
+        const { cause, result, tables } = payload;
+        if (result?.replacedTrackIds?.size > 0) {
+          state.mergedTrackIds = addTrackMerges(
+            original(state).mergedTrackIds,
+            result.replacedTrackIds,
+            tables.tracks,
+          );
+        }
         if (cause === WriteCause.SCAN) {
           Object.assign(state.persisted, result.persistedChanges);
-          if (result.replacedTrackIds.size > 0) {
-            state.trackMerges.push(Object.freeze(result.replacedTrackIds));
-          }
         } else if (cause === WriteCause.LINK_FILES) {
           state.persisted.cache = null;
         }
       })
       .addCase(tablesReplaced, state => {
-        state.trackMerges = [];
+        state.mergedTrackIds = {};
         state.persisted.cache = null;
         state.persisted.areSourceIdsUntrusted = true;
       }),
@@ -78,9 +97,9 @@ export const scanSlice = createSlice({
     /** True from a restore until the next scan: a `sourceId` may name another song. */
     selectAreSourceIdsUntrusted: state => state.persisted.areSourceIdsUntrusted,
     selectScanCache: state => state.persisted.cache,
-    /** The id of the track that scans have merged `trackId` into, or else `trackId`. */
+    /** The id of the track that `trackId` was merged into, or else `trackId`. */
     selectMergedTrackId: (state, trackId) =>
-      state.trackMerges.reduce((id, merge) => merge.get(id) ?? id, trackId),
+      resolveTrackId(state.mergedTrackIds, trackId),
   },
 });
 

@@ -10,6 +10,7 @@ import {
   selectTablesGeneration,
 } from '../storage/storageSlice';
 import { prepareTables, waitForHydration } from '../storage/thunks';
+import { resolveMergedTrackIds } from './staleIds';
 import { tablesChanged } from './tablesSlice';
 
 const MAX_SLICED_ATTEMPT_COUNT = 3;
@@ -31,7 +32,7 @@ function commitTransaction(
  * Creates a thunk that runs `applyChanges(transaction, argument, { timestamp, state })`,
  * updates derived fields and commits all of it as one action. The thunk resolves
  * to the result of `applyChanges`; if that throws, nothing changes. After
- * hydration the write is synchronous.
+ * hydration the write is synchronous. Track ids in `argument` follow merges.
  *
  * With `isAppendOnly` it runs before history has loaded: it may read only artists,
  * albums and tracks, and append to the other tables.
@@ -56,7 +57,11 @@ export function createWriteThunk(
       }
       const timestamp = clock.getTime();
       const transaction = createTransaction(state.tables);
-      const result = applyChanges(transaction, argument, { timestamp, state });
+      const result = applyChanges(
+        transaction,
+        resolveMergedTrackIds(state, argument),
+        { timestamp, state },
+      );
       runToCompletion(deriveFields(transaction, timestamp));
       return commitTransaction(dispatch, transaction, cause, timestamp, result);
     };
@@ -84,7 +89,10 @@ export function createSlicedWriteThunk(
         const timestamp = clock.getTime();
         const transaction = createTransaction(state.tables);
         const result = yield* scaleProgress(
-          generateChanges(transaction, argument, { timestamp, state }),
+          generateChanges(transaction, resolveMergedTrackIds(state, argument), {
+            timestamp,
+            state,
+          }),
           0,
           0.5,
         );
