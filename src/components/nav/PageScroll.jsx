@@ -13,6 +13,7 @@ import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { useValueChange } from '../../hooks/useValueChange';
 import { sizes } from '../../theme/tokens';
+import { FieldScrollContext, useFieldScroll } from '../ui/useFieldScroll';
 
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
@@ -67,13 +68,26 @@ export function useWindowRowCount(
   return Math.max(1, Math.ceil((height - minHeaderHeight) / minItemHeight));
 }
 
-export function PageScrollView({ contentStyle, ...scrollViewProps }) {
+export function PageScrollView({ ref, contentStyle, ...scrollViewProps }) {
+  const defaultRef = useRef(null);
+  const scrollViewRef = ref ?? defaultRef;
+  const { onScroll, ...pageProps } = usePageScrollProps(contentStyle);
+  const { fieldScroll, handleLayout, handleScroll } =
+    useFieldScroll(scrollViewRef);
   return (
-    <ScrollView
-      {...usePageScrollProps(contentStyle)}
-      style={styles.fill}
-      {...scrollViewProps}
-    />
+    <FieldScrollContext value={fieldScroll}>
+      <ScrollView
+        ref={scrollViewRef}
+        {...pageProps}
+        onLayout={handleLayout}
+        onScroll={event => {
+          handleScroll(event);
+          onScroll?.(event);
+        }}
+        style={styles.fill}
+        {...scrollViewProps}
+      />
+    </FieldScrollContext>
   );
 }
 

@@ -1,9 +1,11 @@
+import { useContext, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/ThemeContext';
 import { fonts, radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Caption, Label } from './Text';
+import { FieldScrollContext } from './useFieldScroll';
 import { useGuardedFocus } from './useGuardedFocus';
 
 /** A text input with the theme's font, cursor and selection, and no frame. */
@@ -41,14 +43,40 @@ export function ErrorText({ children }) {
   );
 }
 
-export function TextField({ label, hint, error, ...inputProps }) {
+export function TextField({
+  label,
+  hint,
+  error,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const { colors } = useTheme();
+  const fieldScroll = useContext(FieldScrollContext);
+  const fieldRef = useRef(null);
+
+  function handleFocus(event) {
+    fieldScroll?.setFocusedField(fieldRef);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    fieldScroll?.clearFocusedField(fieldRef);
+    onBlur?.(event);
+  }
+
   return (
-    <View style={styles.field}>
+    <View
+      ref={fieldRef}
+      onLayout={fieldScroll?.revealFocusedField}
+      style={styles.field}
+    >
       <Label aria-hidden>{label}</Label>
       <Input
         aria-label={label}
         {...inputProps}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         style={[
           styles.frame,
           inputProps.multiline && styles.multiline,
