@@ -12,6 +12,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { BannerLayout } from './src/components/nav/BannerLayout';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
 import { StorageBanner } from './src/components/StorageBanner';
 import { TapGuardContext } from './src/components/ui/TapGuardContext';
@@ -75,18 +76,19 @@ export function App({ store, services }) {
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemedRoot>
-            <StorageBanner />
-            <ErrorBoundary
-              FallbackComponent={CrashScreen}
-              onError={error => logError(services, 'render', error)}
-              onReset={closePlayerOverlays}
-            >
-              <NavigationProvider>
-                <OverlayProvider>
-                  <AppShell />
-                </OverlayProvider>
-              </NavigationProvider>
-            </ErrorBoundary>
+            <BannerLayout banner={<StorageBanner />}>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={error => logError(services, 'render', error)}
+                onReset={closePlayerOverlays}
+              >
+                <NavigationProvider>
+                  <OverlayProvider>
+                    <AppShell />
+                  </OverlayProvider>
+                </NavigationProvider>
+              </ErrorBoundary>
+            </BannerLayout>
           </ThemedRoot>
         </SafeAreaProvider>
       </ServicesContext>
