@@ -86,7 +86,7 @@ it('names no earlier rating in a toast during a fresh listen', async () => {
     );
   await pressButton('Play');
   await incrementRating();
-  expect(await screen.findByText('6.5 → 7.0')).toBeOnTheScreen();
+  expect(await screen.findByText('“First Frost” 6.5 → 7.0')).toBeOnTheScreen();
   await pressButton('Minimise player');
 
   await pressButton('Listen fresh');

@@ -68,7 +68,7 @@ it('offers Undo for an earlier listen’s rating only, and deletes the undone ev
   player.services.clock.advanceTime(DAY_MS);
 
   await touchScale(3);
-  expect(screen.getByText('8.0 → 3.0')).toBeOnTheScreen();
+  expect(screen.getByText('“First Frost” 8.0 → 3.0')).toBeOnTheScreen();
   await pressButton('Undo');
 
   expect(getRating('First Frost')).toBe(8);
@@ -77,7 +77,7 @@ it('offers Undo for an earlier listen’s rating only, and deletes the undone ev
 
 it('offers Undo for a cleared rating, until the track is rated again', async () => {
   await pressButton('Clear rating');
-  expect(screen.getByText('8.0 → not rated')).toBeOnTheScreen();
+  expect(screen.getByText('“First Frost” 8.0 → not rated')).toBeOnTheScreen();
 
   await touchScale(5);
 

@@ -46,7 +46,7 @@ export function TrackRating({
     rateTrack({
       trackId: targetId,
       rating,
-      namesTrack:
+      isOffScreen:
         followsPlayback && targetId !== selectCurrentTrackId(store.getState()),
     });
 

@@ -26,14 +26,14 @@ function describeChange(oldRating, newRating) {
     return `rated ${newText}`;
   }
   return oldRating === newRating
-    ? `Still ${newText}`
-    : `${formatRating(oldRating)} → ${newText}`;
+    ? `still ${newText}`
+    : `${formatRating(oldRating)}\u00a0→\u00a0${newText}`;
 }
 
 /**
  * Returns a function that takes the argument of `rateTrack`. It offers Undo after
  * replacing or confirming an earlier listen's rating, after clearing one, and with
- * `namesTrack`, which suits a track that is no longer on screen. A fresh listen
+ * `isOffScreen`, for a track that the player has already left. A fresh listen
  * never shows or clears the earlier rating.
  */
 export function useRateTrack() {
@@ -41,7 +41,7 @@ export function useRateTrack() {
   const runAction = useRunAction();
   const { showToast } = useOverlay();
 
-  return async ({ namesTrack = false, ...request }) => {
+  return async ({ isOffScreen = false, ...request }) => {
     const { trackId, rating } = request;
     const isFresh = selectIsInFreshListen(store.getState(), trackId);
     if (isFresh && rating === null) {
@@ -56,10 +56,10 @@ export function useRateTrack() {
       return;
     }
     const isRevision = rating === null || replacesEarlierRating(change);
-    if (namesTrack || (isRevision && !isFresh)) {
+    if (isOffScreen || (isRevision && !isFresh)) {
       const text = describeChange(isFresh ? null : oldRating, rating);
       const title = selectAbbreviatedTitle(store.getState(), trackId);
-      showToast(namesTrack ? `${quoteTitle(title)} ${text}` : text, {
+      showToast(`${quoteTitle(title)} ${text}`, {
         label: 'Undo',
         onPress: () => runAction(undoRating(change)),
         selectValue: state => selectIsChangeCurrent(state, change),

@@ -10,7 +10,7 @@ import {
 import { useFadeInStyle } from '../../hooks/useFadeInStyle';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { ThemeProvider, useTheme } from '../../theme/ThemeContext';
-import { radii, sizes } from '../../theme/tokens';
+import { CONTROL_MAX_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -44,6 +44,9 @@ export function Toast({
   const { colors, scheme } = useTheme();
   const position = useToastPosition(isSheetOpen, isPlayerOpen);
   const fadeStyle = useFadeInStyle();
+  // A taller toast would cover the controls of the sheet or player.
+  const maxFontScale =
+    isSheetOpen || isPlayerOpen ? CONTROL_MAX_FONT_SCALE : undefined;
 
   useAnnouncement(message);
   useEffect(() => {
@@ -73,11 +76,14 @@ export function Toast({
         ]}
       >
         <ThemeProvider scheme={scheme === 'dark' ? 'light' : 'dark'}>
-          <Text style={styles.message}>{message}</Text>
+          <Text maxFontSizeMultiplier={maxFontScale} style={styles.message}>
+            {message}
+          </Text>
           {action && (
             <Button
               variant="plain"
               label={action.label}
+              maxFontSizeMultiplier={maxFontScale}
               onPress={handleActionPress}
               style={styles.action}
             />
