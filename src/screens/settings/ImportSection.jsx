@@ -27,7 +27,7 @@ function ImportRow() {
   return (
     <ProtectedRow
       title="Import ratings"
-      detail="From iTunes, Apple Music, RateYourMusic, Album of the Year or a spreadsheet"
+      detail="From iTunes, Apple Music, RateYourMusic, Album of the Year, Discogs or a spreadsheet"
       icon="download"
       onUnlock={startImport}
     />
