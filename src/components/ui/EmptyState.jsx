@@ -1,17 +1,24 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 
-const SHORT_WINDOW_HEIGHT = 640;
-
 /** The `title` and `message` of an empty page; `children` are its controls. */
 export function EmptyState({ icon, title, message, children }) {
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      style={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        isLargeText && styles.wideContainer,
+      ]}
+    >
       <View
         style={[
           styles.iconFrame,
@@ -47,6 +54,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compactContainer: { paddingVertical: 16 },
+  wideContainer: { paddingHorizontal: 0 },
   compactIconFrame: { marginBottom: 6, padding: 14 },
   text: { textAlign: 'center' },
   controls: { minWidth: 200, maxWidth: '100%', gap: 10, marginTop: 16 },

@@ -9,6 +9,7 @@ import { RankNumber } from '../../components/library/RankNumber';
 import { Icon } from '../../components/ui/Icon';
 import { Caption, Text } from '../../components/ui/Text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getAlbumScore } from '../../lib/library/overrides';
 import { formatCount, formatRating } from '../../utils/format';
 import { TopRankingRow } from './TopRankingRow';
@@ -75,6 +76,7 @@ export const RankingRow = memo(function RankingRow({
   currentRank,
 }) {
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const rowProps = { leading: <RankNumber rank={rank} /> };
   if (useWindowDimensions().width < NARROW_WINDOW_WIDTH) {
     rowProps.artworkSize = NARROW_ARTWORK_SIZE;
@@ -87,7 +89,7 @@ export const RankingRow = memo(function RankingRow({
       </View>
     );
   }
-  if (rank === 1 && !isLargeText) {
+  if (rank === 1 && !isLargeText && !isShortWindow) {
     return (
       <TopRankingRow entity={entity} id={row.id} trailing={rowProps.trailing} />
     );

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+const SHORT_WINDOW_HEIGHT = 640;
+
+export const useIsShortWindow = () =>
+  useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
