@@ -1,16 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EntityTabs } from '../components/library/EntityTabs';
 import { MEDIA_ROW_MIN_HEIGHT } from '../components/library/MediaRows';
 import { PinGate } from '../components/lock/PinGate';
 import { PageList } from '../components/nav/PageScroll';
-import {
-  MIN_TAB_HEADER_HEIGHT,
-  PageTitle,
-  TabScreen,
-} from '../components/nav/Screen';
-import { Chip } from '../components/ui/Chip';
+import { MIN_TAB_HEADER_HEIGHT, TabScreen } from '../components/nav/Screen';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Spinner } from '../components/ui/Spinner';
 import { Label } from '../components/ui/Text';
@@ -23,6 +17,7 @@ import { formatDate } from '../utils/format';
 import { EmptyRanking } from './rankings/EmptyRanking';
 import { RankingActions } from './rankings/RankingActions';
 import { RankingFilters } from './rankings/RankingFilters';
+import { RankingHeader } from './rankings/RankingHeader';
 import { RankingRow } from './rankings/RankingRow';
 import { useRanking } from './rankings/useRanking';
 
@@ -89,11 +84,11 @@ export function RankingsScreen({ navigation }) {
     });
   const header = (
     <View>
-      <PageTitle
-        title="Rankings"
-        action={<Chip label="Compare" onPress={openCompare} />}
+      <RankingHeader
+        entity={entity}
+        onEntityChange={setEntity}
+        onComparePress={openCompare}
       />
-      <EntityTabs entity={entity} onChange={setEntity} />
       {(isFiltered || isPast || rows?.length !== 0) && (
         <View style={styles.filters}>
           <RankingFilters
