@@ -245,7 +245,10 @@ test.describe('a double tap acts once', () => {
     await startAlbum(page);
     const point = await getPoint(getSlider(page, 'Rating'), { x: 0.3 });
     await pressButton(page, 'Track list');
-    await getButton(page, /^Current track/).click({ trial: true });
+    // A trial click would scroll the container of a rising sheet, moving its rows off `point`.
+    const sheet = page.getByRole('dialog', { name: 'Track list' });
+    await expect(sheet).toBeInViewport({ ratio: 0.99 });
+    await expect(sheet).toHaveCSS('pointer-events', 'auto');
 
     await doubleTap(page, point, getSlider(page, 'Rating'));
 
