@@ -1,6 +1,6 @@
 import minimalBackup from '../__tests__/backup/fixtures/minimal.json';
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   getVisibleText,
@@ -23,7 +23,7 @@ import { setVisibility } from './support/player';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const records = createAlbumRecords({
+const records = createPlayableRecords({
   tracks: [
     { title: 'First Frost', duration: 180 },
     { title: 'Hallway', duration: 187 },

@@ -1,10 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { synthesizeWav } from '../dev/server/media/synthesizeWav';
-import { createAlbumRecords, expect, test } from './support';
+import { createPlayableRecords, expect, test } from './support';
 import { encodeInfoTaggedWav } from './support/taggedWav';
 
-const RECORDS = createAlbumRecords({
+const RECORDS = createPlayableRecords({
   artist: 'Zoé Marl',
   album: '...Étang #1?',
   year: 2003,

@@ -4,7 +4,7 @@ import {
 } from '../dev/formatItunesLibrary';
 import { generateSourceRecords } from '../dev/generateSourceRecords';
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   downloadText,
   expect,
   getButton,
@@ -19,13 +19,13 @@ import {
 import { enableLock, enterPin, PIN } from './support/lock';
 
 const RECORDS = [
-  ...createAlbumRecords({
+  ...createPlayableRecords({
     artist: 'The Birches',
     album: 'Salt & Wire',
     year: 1997,
     tracks: [{ title: 'Thaw' }, { title: 'Ember' }],
   }),
-  ...createAlbumRecords({
+  ...createPlayableRecords({
     artist: 'Björna',
     album: '4:23',
     year: 2014,

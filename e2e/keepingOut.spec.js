@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getRowButton,
   openAlbum,
@@ -12,7 +12,7 @@ import {
 } from './support';
 import { restartApp } from './support/device';
 
-const albumRecords = createAlbumRecords({
+const albumRecords = createPlayableRecords({
   artist: 'Mara Venn',
   album: 'Coastline',
   tracks: ['Oak', 'Yew'],

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   getPlayerStatus,
@@ -36,7 +36,7 @@ test('plays an album of tagged files through, rates it and ranks it after a relo
   musicServer,
 }) => {
   await musicServer.writeFiles(
-    createAlbumRecords({
+    createPlayableRecords({
       tracks: [
         { title: 'First Frost', duration: 60 },
         { title: 'Hallway', duration: 1 },
@@ -76,7 +76,7 @@ test('acceptance check 6: nothing plays after the last track until the user choo
 }) => {
   const sheet = getAlbumEndSheet(page);
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost'] }),
+    records: createPlayableRecords({ tracks: ['First Frost'] }),
   });
 
   await test.step('a connection resumes only with the setting on', async () => {
@@ -122,8 +122,8 @@ test('acceptance check 12: pause, a restart and another album all keep the posit
   const seekBar = getSlider(player, 'Position');
   await startAlbum(page, {
     records: [
-      ...createAlbumRecords(),
-      ...createAlbumRecords({
+      ...createPlayableRecords(),
+      ...createPlayableRecords({
         artist: 'Grey Kiln',
         album: 'Afterglaze',
         tracks: [{ title: 'Slip' }],
@@ -201,7 +201,7 @@ test('leaves out a missing track, and stops on a broken file until Skip', async 
   page,
   allowConsoleError,
 }) => {
-  const records = createAlbumRecords({
+  const records = createPlayableRecords({
     tracks: [
       'First Frost',
       'Hallway',
@@ -239,7 +239,7 @@ test('fifty rapid taps leave audio and screen in agreement', async ({
     (_item, index) => `Part ${index + 1}`,
   );
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', ...titles] }),
+    records: createPlayableRecords({ tracks: ['First Frost', ...titles] }),
   });
   await pressButton(page, 'Next track');
 

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {
   closeSheet,
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   getPlayerStatus,
@@ -19,7 +19,7 @@ import {
 } from './support';
 
 const createRecords = (artist, album, titles) =>
-  createAlbumRecords({
+  createPlayableRecords({
     artist,
     album,
     year: 2019,

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   dragTouch,
   dragTouchBy,
   expect,
@@ -51,7 +51,7 @@ test('a rating drag stays with its track through a track change and the album en
   page,
 }) => {
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
+    records: createPlayableRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
 
   const playerTouch = await startSliderDrag(getSlider(page, 'Rating'), 0.9);
@@ -121,7 +121,7 @@ test('swipes leave focus mode, then minimise to the same scroll position', async
   const focusMode = page.getByRole('dialog', { name: 'Focus mode' });
   const trackRow = page.getByRole('button', { name: /Part 12\b/ }).first();
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', ...titles] }),
+    records: createPlayableRecords({ tracks: ['First Frost', ...titles] }),
   });
   await pressButton(page, 'Minimise player');
   await page.getByRole('heading', { name: 'Tin Orchard' }).hover();

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   pressButton,
@@ -20,7 +20,7 @@ test('a note stays with its track through a track change and the album end', asy
   page,
 }) => {
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
+    records: createPlayableRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
   await getButton(page, 'Flip artwork').tap();
   await expect(getNoteField(page)).toBeFocused();

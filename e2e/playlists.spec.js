@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   getPlayerStatus,
@@ -47,7 +47,7 @@ const getScrollOffset = page =>
 test('builds, reorders, renames, plays and deletes a playlist', async ({
   page,
 }) => {
-  const records = createAlbumRecords({
+  const records = createPlayableRecords({
     tracks: ['Ash', 'Birch', 'Cedar', 'Yew'].map(title => ({
       title,
       duration: 1,

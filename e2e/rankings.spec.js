@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   doubleTap,
   expect,
   getButton,
@@ -27,7 +27,10 @@ function hasColor({ width, height, data }, left, top, size) {
 
 test('downloads a ranking as a PNG with every cover', async ({ page }) => {
   const records = Array.from({ length: 9 }, (_item, index) =>
-    createAlbumRecords({ album: `Album ${index}`, tracks: [`Song ${index}`] }),
+    createPlayableRecords({
+      album: `Album ${index}`,
+      tracks: [`Song ${index}`],
+    }),
   ).flat();
   await openApp(page, { records });
   await selectTab(page, 'Artists');

@@ -1,6 +1,6 @@
 import {
   closeSheet,
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   expectAccessible,
   getButton,
@@ -16,7 +16,7 @@ import {
   test,
 } from './support';
 
-const records = createAlbumRecords({
+const records = createPlayableRecords({
   tracks: [
     { title: 'First Frost' },
     { title: 'Glass Road' },

@@ -19,11 +19,11 @@ import {
   finishTrack,
   getAlbumEndSheet,
 } from './support/player';
-import { createAlbumRecords } from './support/records';
+import { createPlayableRecords } from './support/records';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
+    records: createPlayableRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
   await pressButton(page, 'Settings');
   await enableLock(page);

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   openAlbum,
   openApp,
@@ -22,7 +22,7 @@ const advanceClock = (page, durationSec) =>
 test('under the lock, the sleep timer fades, stops and offers both positions', async ({
   page,
 }) => {
-  await openApp(page, { records: createAlbumRecords() });
+  await openApp(page, { records: createPlayableRecords() });
   await pressButton(page, 'Settings');
   await enableLock(page);
   await openAlbum(page, 'Tin Orchard');

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   getPlayerStatus,
@@ -20,7 +20,7 @@ import { getTrackTitles } from './support/playlists';
 
 const NOTE_TEXT = 'The cello enters under the last verse.';
 
-const records = createAlbumRecords({
+const records = createPlayableRecords({
   artist: 'Björna',
   album: 'Cold Lantern',
   tracks: ['Wick', 'Taper', 'Ember', 'Soot'].map(title => ({ title })),

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   expect,
   getButton,
   openAlbum,
@@ -12,7 +12,7 @@ import {
 } from './support';
 import { confirmRestore } from './support/backup';
 
-const records = createAlbumRecords({
+const records = createPlayableRecords({
   tracks: [{ title: 'Hallway', duration: 187 }],
 });
 

@@ -1,5 +1,5 @@
 import {
-  createAlbumRecords,
+  createPlayableRecords,
   doubleTap,
   dragTouch,
   expect,
@@ -33,7 +33,9 @@ const pauseClock = async page =>
   page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 
 async function finishAlbum(page, titles) {
-  await startAlbum(page, { records: createAlbumRecords({ tracks: titles }) });
+  await startAlbum(page, {
+    records: createPlayableRecords({ tracks: titles }),
+  });
   for (let index = 0; index < titles.length; index++) {
     await pressButton(page, 'Next track');
   }
@@ -50,7 +52,7 @@ async function setOverride(page, score) {
 }
 
 async function openOverriddenAlbum(page) {
-  await openApp(page, { records: createAlbumRecords() });
+  await openApp(page, { records: createPlayableRecords() });
   await openAlbum(page, 'Tin Orchard');
   await pressButton(page, 'Scoring');
   await setOverride(page, 9);
@@ -118,7 +120,7 @@ test('the End of album sheet takes no tap in its first half second', async ({
 }) => {
   await page.clock.install();
   await startAlbum(page, {
-    records: createAlbumRecords({ tracks: ['First Frost', 'Hallway'] }),
+    records: createPlayableRecords({ tracks: ['First Frost', 'Hallway'] }),
   });
   await pressButton(page, 'Next track');
   await expectPlayback(page, 'Hallway');
@@ -262,7 +264,7 @@ test.describe('a double tap acts once', () => {
 
   test('on Pick album', async ({ page }) => {
     const records = ['Tin Orchard', 'U', 'V', 'W', 'X', 'Y'].flatMap(album =>
-      createAlbumRecords({ album, tracks: ['First Frost'] }),
+      createPlayableRecords({ album, tracks: ['First Frost'] }),
     );
     const pickHeading = page.getByRole('heading', { name: 'Pick an album' });
     await startAlbum(page, { records });
@@ -320,7 +322,7 @@ test.describe('a double tap acts once', () => {
   test('on a chip in Compare', async ({ page }) => {
     const chips = getButton(page, /^Remove /);
     const records = ['Aster', 'Birch'].flatMap(artist =>
-      createAlbumRecords({ artist }),
+      createPlayableRecords({ artist }),
     );
     await openApp(page, { records });
     await selectTab(page, 'Rankings');

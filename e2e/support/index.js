@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { getPlayerStatus, openApp, setRecords, waitForScan } from './app';
-export { createAlbumRecords } from './records';
+export { createPlayableRecords } from './records';
 export { test } from './test';
 export {
   doubleTap,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openAlbum, pressButton } from './actions';
 import { getPlayerStatus, openApp } from './app';
-import { createAlbumRecords } from './records';
+import { createPlayableRecords } from './records';
 import { getPoint, startTouch } from './touch';
 
 const IDLE_TIMEOUT_MS = 4000;
@@ -72,7 +72,7 @@ export async function expectPlayback(page, title, state = 'playing') {
 /** Opens a fresh install and plays Tin Orchard. Takes the options of `openApp`. */
 export async function startAlbum(
   page,
-  options = { records: createAlbumRecords() },
+  options = { records: createPlayableRecords() },
 ) {
   await openApp(page, options);
   await openAlbum(page, 'Tin Orchard');

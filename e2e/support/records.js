@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { createAlbumRecords as createTaggedRecords } from '../../dev/createAlbumRecords';
+import { createAlbumRecords } from '../../dev/createAlbumRecords';
 import { getAudioUri, getCoverUri } from '../../dev/mediaUris';
 
 const DEFAULT_DURATION_SEC = 180;
@@ -23,5 +23,5 @@ function describeServedFile({
 }
 
 /** The records of one album, with a cover and audio that the dev server generates. */
-export const createAlbumRecords = options =>
-  createTaggedRecords(options, describeServedFile);
+export const createPlayableRecords = options =>
+  createAlbumRecords(options, describeServedFile);
