@@ -3,6 +3,7 @@ const { getAuth } = require('firebase-admin/auth');
 const { getFirestore } = require('firebase-admin/firestore');
 const { createFunctions } = require('../../functions/createFunctions');
 const { OBJECT_STORE_URL } = require('../firebase/backendConfig');
+const { createDevAuth } = require('./createDevAuth');
 const { createDevBucket } = require('./createDevBucket');
 
 function createClients() {
@@ -12,7 +13,7 @@ function createClients() {
 
   const app = initializeApp();
   return {
-    auth: getAuth(app),
+    auth: createDevAuth(getAuth(app)),
     firestore: getFirestore(app),
     bucket: createDevBucket({
       url: OBJECT_STORE_URL,
