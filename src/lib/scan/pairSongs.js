@@ -118,11 +118,14 @@ export function* pairSongs(
     return;
   }
   const storedByKey = yield* groupUnmatched(matching.storedSongs, getKey);
-  const scannedByKey = yield* groupUnmatched(matching.scannedSongs, getKey);
+  // The stored group serves as the key, so the heap holds each key string once.
+  const scannedByStored = yield* groupUnmatched(
+    matching.scannedSongs,
+    song => storedByKey.get(getKey(song)) ?? null,
+  );
   const largeBuckets = [];
-  yield* forEachInBatches(Array.from(scannedByKey.keys()), key => {
-    const storedSongs = storedByKey.get(key) ?? [];
-    const scannedSongs = scannedByKey.get(key);
+  yield* forEachInBatches(Array.from(scannedByStored.keys()), storedSongs => {
+    const scannedSongs = scannedByStored.get(storedSongs);
     if (storedSongs.length * scannedSongs.length > MAX_CANDIDATE_COUNT) {
       largeBuckets.push({ ...matching, storedSongs, scannedSongs });
     } else {

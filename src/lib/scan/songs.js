@@ -10,6 +10,12 @@ import { getPosition } from '../tags/numbers';
 import { areSimilarTitles } from '../tags/titles';
 import { foldText } from '../text';
 
+// Returning `album.key` lets the songs of an album share one string.
+function getReleaseKey(artistKey, album) {
+  const releaseKey = joinKeys(artistKey, album.titleKey);
+  return releaseKey === album.key ? album.key : releaseKey;
+}
+
 const createSong = (source, titleKey, artistKey, album) => ({
   source,
   sourceId: source.sourceId,
@@ -20,7 +26,7 @@ const createSong = (source, titleKey, artistKey, album) => ({
   titleKey,
   artistKey,
   albumTitleKey: album.titleKey,
-  releaseKey: joinKeys(artistKey, album.titleKey),
+  releaseKey: getReleaseKey(artistKey, album),
   albumKey: album.key,
   year: album.year,
   isGeneric: isGenericTitleKey(titleKey),
