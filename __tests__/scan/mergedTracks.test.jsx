@@ -14,7 +14,7 @@ import {
   findTrack,
   getTableRows,
 } from '../support/library';
-import { pressButton, renderApp } from '../support/renderApp';
+import { dispatchAction, pressButton, renderApp } from '../support/renderApp';
 
 const OPTIONS_NAME = /^Options for First Frost/;
 const COPY_RECORDS = createAlbumRecords().map(record => {
@@ -38,7 +38,7 @@ async function openCopy() {
 
 function deleteOriginalFiles() {
   services.mediaLibrary.setRecords(COPY_RECORDS);
-  return act(() => store.dispatch(scanLibrary()));
+  return dispatchAction(store, scanLibrary());
 }
 
 beforeEach(async () => {
@@ -77,13 +77,13 @@ it('keeps the track sheet open, and saves a rating for the deleted id', async ()
 
   await deleteOriginalFiles();
   expect(screen.getByLabelText('Rating')).toBeOnTheScreen();
-  await act(() => store.dispatch(rateTrack({ trackId, rating: 8 })));
+  await dispatchAction(store, rateTrack({ trackId, rating: 8 }));
 
   expect(findTrack(store, 'First Frost').rating).toBe(8);
 });
 
 it('adds the remaining track from an open playlist picker', async () => {
-  await act(() => store.dispatch(createPlaylist('Night train')));
+  await dispatchAction(store, createPlaylist('Night train'));
   await openCopy();
   await pressButtons([OPTIONS_NAME, 'Add to playlist']);
 
@@ -107,20 +107,20 @@ it('keeps the text of an open track editor, and saves it', async () => {
 });
 
 it('undoes the playlist changes that preceded the merge', async () => {
-  const dispatch = action => act(() => store.dispatch(action));
-  const playlistId = await dispatch(createPlaylist('Night train'));
+  const playlistId = await dispatchAction(store, createPlaylist('Night train'));
   const addTracks = trackIds =>
-    dispatch(addPlaylistTracks({ playlistId, trackIds }));
+    dispatchAction(store, addPlaylistTracks({ playlistId, trackIds }));
   // Tracks 3 to 5 are the copies of tracks 0 to 2.
   await addTracks([1, 2]);
-  const removedItems = await dispatch(
+  const removedItems = await dispatchAction(
+    store,
     removePlaylistItems(await addTracks([3, 4])),
   );
   const addedItemIds = await addTracks([5]);
 
   await deleteOriginalFiles();
-  await dispatch(removePlaylistItems(addedItemIds));
-  await dispatch(restorePlaylistItems(removedItems));
+  await dispatchAction(store, removePlaylistItems(addedItemIds));
+  await dispatchAction(store, restorePlaylistItems(removedItems));
 
   expect(
     getTableRows(store, 'playlistItems').map(item => item.trackId),

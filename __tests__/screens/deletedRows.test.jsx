@@ -6,6 +6,7 @@ import { rateTrack } from '../../src/store/ratings/thunks';
 import { createApp, importText } from '../ratingImport/support/importHarness';
 import { findTrack, getTableRows } from '../support/library';
 import {
+  dispatchAction,
   pressButton,
   pressByRole,
   renderApp,
@@ -29,8 +30,6 @@ async function writeNote(body) {
   await act(async () => fireEvent(screen.getByLabelText('Note'), 'blur'));
 }
 
-const dispatch = action => act(() => store.dispatch(action));
-
 beforeEach(async () => {
   const app = await createApp();
   ({ store } = app);
@@ -48,7 +47,7 @@ it.each([
 ])('closes what %s opened on the rows of an undone import', async names => {
   await pressButtons([/Flue/, ...names]);
 
-  await dispatch(undoImport());
+  await dispatchAction(store, undoImport());
 
   expect(
     await screen.findByRole('button', { name: 'All artists' }),
@@ -61,7 +60,7 @@ it('clears the Rankings filter of a deleted artist', async () => {
   await waitForSheetRemoval();
   expect(screen.queryByText('Tin Orchard')).toBeNull();
 
-  await dispatch(undoImport());
+  await dispatchAction(store, undoImport());
 
   expect(screen.getByText('Tin Orchard')).toBeOnTheScreen();
 });
@@ -70,7 +69,7 @@ it('saves the text of an open note that an undone import deleted', async () => {
   await pressButtons([/Tin Orchard/, /^Options for Hallway/, 'Open notes']);
   await screen.findByDisplayValue('Narrow.');
 
-  await dispatch(undoImport());
+  await dispatchAction(store, undoImport());
   await writeNote('Narrow and cold.');
 
   expect(getTableRows(store, 'notes')).toMatchObject([
@@ -84,12 +83,13 @@ it('follows a linked track until the link is undone', async () => {
   await pressButtons([/Tin Orchard/, /^Options for Glass/, 'Write a note']);
   await screen.findByLabelText('Note');
 
-  const { linkId } = await dispatch(
+  const { linkId } = await dispatchAction(
+    store,
     linkFiles({ pairs: [{ trackId, newTrackId }] }),
   );
   await writeNote('Brittle.');
-  await dispatch(undoLink(linkId));
-  await dispatch(rateTrack({ trackId: newTrackId, rating: 9 }));
+  await dispatchAction(store, undoLink(linkId));
+  await dispatchAction(store, rateTrack({ trackId: newTrackId, rating: 9 }));
 
   expect(getTableRows(store, 'notes').at(-1)).toMatchObject({
     trackId: newTrackId,

@@ -21,6 +21,10 @@ export async function renderApp({ store, services }) {
   await waitForTabTransition();
 }
 
+/** Dispatches `action` while the app is rendered, and resolves to its result. */
+export const dispatchAction = (store, action) =>
+  act(() => store.dispatch(action));
+
 /** Presses the element with `role` and the accessible `name`, once it exists. */
 export async function pressByRole(role, name) {
   const element = await screen.findByRole(role, { name });
